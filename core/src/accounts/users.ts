@@ -1,0 +1,43 @@
+import anyAscii from 'any-ascii';
+import type { DutyStatus, Role, SpecialStatusSettings, User } from '../schemas';
+
+/** The reserved ELD username of driving with nobody logged in. */
+export const UNIDENTIFIED_USERNAME = 'unidentified';
+
+type PersonName = Pick<User, 'firstName' | 'lastName'>;
+
+export function getFullName({ firstName, lastName }: PersonName): string {
+  return `${firstName} ${lastName}`;
+}
+
+export function canDrive(role: Role): boolean {
+  return role !== 'manager';
+}
+
+export function canManage(role: Role): boolean {
+  return role !== 'driver';
+}
+
+/** PC and YM need both the company's setting and the driver's. */
+export function isStatusAllowed(
+  status: DutyStatus,
+  company: SpecialStatusSettings,
+  driver: SpecialStatusSettings,
+): boolean {
+  if (status === 'PC') return company.allowsPersonalConveyance && driver.allowsPersonalConveyance;
+  if (status === 'YM') return company.allowsYardMoves && driver.allowsYardMoves;
+  return true;
+}
+
+/** Derives an ASCII username of 4 to 60 characters (Appendix A 7.18) that is not in `existingUsernames`. */
+export function createEldUsername({ firstName, lastName }: PersonName, existingUsernames: string[]): string {
+  const stem = `${anyAscii(firstName).slice(0, 1)}${anyAscii(lastName)}`
+    .toLowerCase()
+    .replace(/[^a-z]/g, '')
+    .slice(0, 40)
+    .padEnd(4, '0');
+  const unavailableUsernames = new Set([UNIDENTIFIED_USERNAME, ...existingUsernames]);
+  let username = stem;
+  for (let suffix = 2; unavailableUsernames.has(username); suffix += 1) username = `${stem}${suffix}`;
+  return username;
+}

@@ -1,0 +1,112 @@
+import { UNIDENTIFIED_USERNAME } from '../accounts';
+import { formatGeoLocation, roundCoordinates, type Coordinates } from '../geo';
+import { isDutyStatus, type DutyEvent, type DutyStatus, type User, type Vehicle } from '../schemas';
+import { getUtcOffsetMinutes } from '../time';
+import { buildRegulatoryRows, SEQUENCE_ID_COUNT } from './regulatoryRows';
+
+/** The next record numbers of one installation. */
+export interface EventCounters {
+  installationId: string;
+  seq: number;
+  /** The event sequence id of Appendix A 4.4.4.1, which wraps after FFFF. */
+  sequenceId: number;
+}
+
+type LocationFields = Pick<DutyEvent, 'lat' | 'lon' | 'locationSource' | 'locationText'>;
+
+const OPTIONAL_FIELD_DEFAULTS = {
+  recordState: 'active',
+  coDriverId: null,
+  drivingPeriodId: null,
+  milesSinceFix: 0,
+  odometer: null,
+  engineHours: null,
+  accumulatedMiles: null,
+  elapsedEngineHours: null,
+  note: '',
+  isVinFromEngine: false,
+  trailerNumbers: '',
+  shippingDocument: '',
+  hasMalfunction: false,
+  hasDiagnostic: false,
+  faultCode: null,
+  certification: null,
+} satisfies Partial<DutyEvent>;
+
+const BLANK_ENGINE_VALUES = { odometer: null, engineHours: null, accumulatedMiles: null, elapsedEngineHours: null };
+
+/** What happened. `createDutyEvent` derives the other fields. */
+export interface EventDraft
+  extends
+    Pick<DutyEvent, 'id' | 'status' | 'origin' | 'startAt'>,
+    Partial<Pick<DutyEvent, keyof typeof OPTIONAL_FIELD_DEFAULTS | 'authorId' | 'recordedAt'>> {
+  coordinates?: Coordinates;
+  /** Used when there are no `coordinates`. */
+  manualLocation?: string;
+  hasPositioningMalfunction?: boolean;
+}
+
+export interface EventContext {
+  /** Null for unassigned driving. */
+  driver: Pick<User, 'id' | 'eldUsername'> | null;
+  vehicle: Pick<Vehicle, 'id' | 'unitNumber' | 'vin'> | null;
+  timezone: string;
+  /** The duty status in effect just before the event. */
+  previousStatus: DutyStatus | undefined;
+  counters: EventCounters;
+}
+
+/** Rounds to the precision of Appendix A 4.3.1.6: about 10 miles during PC, otherwise about 1 mile. */
+export function roundEventCoordinates(coordinates: Coordinates, isPersonalConveyance: boolean): Coordinates {
+  return roundCoordinates(coordinates, isPersonalConveyance ? 1 : 2);
+}
+
+function buildLocationFields(
+  coordinates: Coordinates | undefined,
+  manualLocation: string,
+  hasPositioningMalfunction: boolean,
+): LocationFields {
+  if (hasPositioningMalfunction)
+    return { lat: null, lon: null, locationSource: 'malfunction', locationText: manualLocation };
+  if (coordinates) return { ...coordinates, locationSource: 'gps', locationText: formatGeoLocation(coordinates) };
+  return { lat: null, lon: null, locationSource: manualLocation ? 'manual' : 'none', locationText: manualLocation };
+}
+
+/** Builds the immutable record of `draft`, and the counters for the next record. */
+export function createDutyEvent(
+  draft: EventDraft,
+  context: EventContext,
+): { event: DutyEvent; counters: EventCounters } {
+  const { coordinates, manualLocation = '', hasPositioningMalfunction = false, ...recordedFields } = draft;
+  const { driver, vehicle, timezone, previousStatus, counters } = context;
+  const isPersonalConveyance = (isDutyStatus(draft.status) ? draft.status : previousStatus) === 'PC';
+  // Appendix A 4.7.3(b)(2): during PC, only power events have miles and engine hours.
+  const hidesEngineValues = isPersonalConveyance && draft.status !== 'POWER_UP' && draft.status !== 'SHUT_DOWN';
+  const roundedCoordinates = coordinates && roundEventCoordinates(coordinates, isPersonalConveyance);
+
+  const fields: Omit<DutyEvent, 'regulatoryRows'> = {
+    ...OPTIONAL_FIELD_DEFAULTS,
+    authorId: driver?.id ?? null,
+    recordedAt: draft.startAt,
+    ...recordedFields,
+    ...(hidesEngineValues && BLANK_ENGINE_VALUES),
+    ...buildLocationFields(roundedCoordinates, manualLocation, hasPositioningMalfunction),
+    installationId: counters.installationId,
+    seq: counters.seq,
+    driverId: driver?.id ?? null,
+    eldUsername: driver?.eldUsername ?? UNIDENTIFIED_USERNAME,
+    vehicleId: vehicle?.id ?? null,
+    unitNumber: vehicle?.unitNumber ?? '',
+    vin: vehicle?.vin ?? '',
+    utcOffsetMinutes: getUtcOffsetMinutes(Date.parse(draft.startAt), timezone),
+  };
+  const regulatoryRows = buildRegulatoryRows(fields, previousStatus, counters.sequenceId);
+  return {
+    event: { ...fields, regulatoryRows },
+    counters: {
+      ...counters,
+      seq: counters.seq + 1,
+      sequenceId: (counters.sequenceId + regulatoryRows.length) % SEQUENCE_ID_COUNT,
+    },
+  };
+}

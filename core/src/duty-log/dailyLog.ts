@@ -1,0 +1,74 @@
+import type { DutyEvent, DutyStatus } from '../schemas';
+import { getDayInterval, getDurationMs, toTimestamp, type Interval } from '../time';
+import { buildTimeline, compareEvents, type StatusEvent } from './timeline';
+
+/** The rows of the 24-hour grid, from the top. */
+export const GRID_ROWS = ['OFF', 'SB', 'D', 'ON'] as const;
+export type GridRow = (typeof GRID_ROWS)[number];
+
+/** The part of one status that lies within a day. */
+export interface LogEntry extends Interval {
+  event: StatusEvent;
+}
+
+export interface DailyLog extends Interval {
+  date: string;
+  /** The first entry can belong to an event of an earlier day. */
+  entries: LogEntry[];
+  /** Every event dated within the day, of any status and record state, in order. */
+  events: DutyEvent[];
+  totalsMs: Record<GridRow, number>;
+  drivenMiles: number;
+}
+
+export function getGridRow(status: DutyStatus): GridRow {
+  if (status === 'PC') return 'OFF';
+  return status === 'YM' ? 'ON' : status;
+}
+
+function listEntries(timeline: StatusEvent[], day: Interval, nowMs: number): LogEntry[] {
+  return timeline.flatMap((event, index) => {
+    const nextEvent = timeline[index + 1];
+    const startMs = Date.parse(event.startAt);
+    const endMs = Math.min(nextEvent ? Date.parse(nextEvent.startAt) : Infinity, Math.max(nowMs, startMs));
+    const overlapsDay = startMs < day.endMs && (endMs > day.startMs || startMs === day.startMs);
+    return overlapsDay ? [{ event, startMs: Math.max(startMs, day.startMs), endMs: Math.min(endMs, day.endMs) }] : [];
+  });
+}
+
+/** Sums the odometer increases during a D entry. An increase across midnight is divided in proportion to time. */
+function sumEntryMiles(entry: LogEntry, timeline: StatusEvent[], events: DutyEvent[]): number {
+  const { vehicleId, startAt } = entry.event;
+  const endAt = timeline[timeline.indexOf(entry.event) + 1]?.startAt;
+  const readings = events
+    .filter((event) => event.startAt >= startAt && (!endAt || event.startAt <= endAt) && event.vehicleId === vehicleId)
+    .sort(compareEvents)
+    .flatMap((event) => (event.odometer === null ? [] : [{ atMs: Date.parse(event.startAt), miles: event.odometer }]));
+
+  return readings.reduce((totalMiles, reading, index) => {
+    const next = readings[index + 1];
+    if (!next || next.miles <= reading.miles) return totalMiles;
+    const overlapMs = Math.min(next.atMs, entry.endMs) - Math.max(reading.atMs, entry.startMs);
+    return overlapMs > 0
+      ? totalMiles + ((next.miles - reading.miles) * overlapMs) / (next.atMs - reading.atMs)
+      : totalMiles;
+  }, 0);
+}
+
+/** Builds the log of `date` up to `nowMs`. `events` must include the last status before that day. */
+export function buildDailyLog(events: DutyEvent[], date: string, timezone: string, nowMs: number): DailyLog {
+  const day = getDayInterval(date, timezone);
+  const timeline = buildTimeline(events);
+  const entries = listEntries(timeline, day, nowMs);
+
+  const totalsMs = { OFF: 0, SB: 0, D: 0, ON: 0 };
+  let drivenMiles = 0;
+  for (const entry of entries) {
+    totalsMs[getGridRow(entry.event.status)] += getDurationMs(entry);
+    if (entry.event.status === 'D') drivenMiles += sumEntryMiles(entry, timeline, events);
+  }
+
+  const [dayStartAt, dayEndAt] = [toTimestamp(day.startMs), toTimestamp(day.endMs)];
+  const dayEvents = events.filter(({ startAt }) => startAt >= dayStartAt && startAt < dayEndAt).sort(compareEvents);
+  return { date, ...day, entries, events: dayEvents, totalsMs, drivenMiles: Math.round(drivenMiles) };
+}

@@ -1,0 +1,5 @@
+export * from './createDutyEvent';
+export * from './dailyLog';
+export * from './evaluateLog';
+export * from './timeline';
+export * from './validateUploadedEvent';

@@ -1,0 +1,44 @@
+import { dutyEventSchema, parseOrRefuse, RefusalError, type DutyEvent } from '../schemas';
+import { DAY_MS } from '../time';
+
+/** How far a record can be dated after the server's time. A phone's clock can be wrong while it is offline. */
+export const MAX_CLOCK_LEAD_MS = DAY_MS;
+
+export interface UploadContext {
+  /** Null when a device uploads unassigned driving. */
+  driverId: string | null;
+  deactivatedAt: string | null;
+  /** The vehicles that the caller may name, deleted ones included. */
+  vehicleIds: Set<string>;
+  nowMs: number;
+}
+
+/** Throws unless `recordedAt` precedes the caller's deactivation. */
+export function assertRecordedWhileActive(recordedAt: string, deactivatedAt: string | null): void {
+  if (deactivatedAt !== null && recordedAt > deactivatedAt) {
+    throw new RefusalError('account_deactivated', `record time ${recordedAt} is after deactivatedAt ${deactivatedAt}`);
+  }
+}
+
+/**
+ * Returns `record` as an event, or throws a RefusalError. Company settings are not checked,
+ * because they may have changed while the phone was offline.
+ */
+export function validateUploadedEvent(record: unknown, context: UploadContext): DutyEvent {
+  const event = parseOrRefuse(dutyEventSchema, record);
+  if (event.driverId !== context.driverId || event.authorId !== context.driverId) {
+    throw new RefusalError('forbidden', `driverId and authorId must be ${context.driverId}`);
+  }
+  if (event.recordState !== 'active' || (event.origin !== 'auto' && event.origin !== 'driver')) {
+    throw new RefusalError('invalid_request', 'recordState must be active, and origin must be auto or driver');
+  }
+  if (event.vehicleId !== null && !context.vehicleIds.has(event.vehicleId)) {
+    throw new RefusalError('unknown_vehicle', `vehicleId ${event.vehicleId} is not available to the caller`);
+  }
+  if (Date.parse(event.startAt) > context.nowMs + MAX_CLOCK_LEAD_MS) {
+    throw new RefusalError('event_in_future', `startAt ${event.startAt} is more than 24 hours after the server time`);
+  }
+  assertRecordedWhileActive(event.recordedAt, context.deactivatedAt);
+  assertRecordedWhileActive(event.startAt, context.deactivatedAt);
+  return event;
+}

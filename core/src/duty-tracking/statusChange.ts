@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import {
+  annotationSchema,
+  DUTY_STATUSES,
+  latitudeSchema,
+  longitudeSchema,
+  manualLocationSchema,
+  noteSchema,
+} from '../schemas';
+
+/** A driver's choice of status. It needs a fix or a typed location, and PC and YM need a note. */
+export const statusSelectionSchema = z
+  .object({
+    status: z.enum(DUTY_STATUSES),
+    coordinates: z.object({ lat: latitudeSchema, lon: longitudeSchema }).nullable(),
+    manualLocation: z.string().trim(),
+    note: noteSchema,
+  })
+  .refine(
+    ({ coordinates, manualLocation }) => coordinates !== null || manualLocationSchema.safeParse(manualLocation).success,
+    { path: ['manualLocation'], error: 'location_length' },
+  )
+  .refine(({ status, note }) => (status !== 'PC' && status !== 'YM') || annotationSchema.safeParse(note).success, {
+    path: ['note'],
+    error: 'annotation_length',
+  });
+export type StatusSelection = z.infer<typeof statusSelectionSchema>;

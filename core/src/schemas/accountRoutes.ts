@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import {
+  companyProfileSchema,
+  companySchema,
+  companySettingsSchema,
+  emailSchema,
+  inviteCodeSchema,
+  inviteSchema,
+  MANAGING_ROLES,
+  newDriverSchema,
+  newUserSchema,
+  userSchema,
+  userSettingsSchema,
+} from './accounts';
+import { emptyResponseSchema, idParamsSchema } from './fields';
+import { defineRoute } from './routeContract';
+
+export const tokenResponseSchema = z.object({ token: z.string() });
+
+export const authRoutes = {
+  register: defineRoute({
+    method: 'POST',
+    path: '/auth/register',
+    summary: 'Create a company and its first user',
+    access: 'public',
+    body: z.object({
+      company: companyProfileSchema,
+      user: z.discriminatedUnion('role', [
+        newUserSchema.extend({ role: z.literal('manager') }),
+        newDriverSchema.extend({ role: z.literal('owner') }),
+      ]),
+    }),
+    response: tokenResponseSchema,
+  }),
+  login: defineRoute({
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in',
+    access: 'public',
+    body: z.object({ email: emailSchema, password: z.string().min(1, 'required').max(128, 'password_length') }),
+    response: tokenResponseSchema,
+  }),
+  previewInvite: defineRoute({
+    method: 'POST',
+    path: '/auth/invite/preview',
+    summary: 'Look up the company and role of an invite code',
+    access: 'public',
+    body: z.object({ code: inviteCodeSchema }),
+    response: z.object({ companyName: z.string(), role: inviteSchema.shape.role }),
+  }),
+  acceptInvite: defineRoute({
+    method: 'POST',
+    path: '/auth/invite/accept',
+    summary: 'Create a user with an invite code; a driver must send the licence fields',
+    access: 'public',
+    body: newUserSchema.extend({ code: inviteCodeSchema }),
+    response: tokenResponseSchema,
+  }),
+};
+
+export const inviteRoutes = {
+  create: defineRoute({
+    method: 'POST',
+    path: '/invites',
+    summary: 'Create a single-use invite code',
+    access: MANAGING_ROLES,
+    body: z.object({ role: inviteSchema.shape.role, inviteeName: inviteSchema.shape.inviteeName.default('') }),
+    response: inviteSchema,
+  }),
+  list: defineRoute({
+    method: 'GET',
+    path: '/invites',
+    summary: 'List the 500 newest pending invites',
+    access: MANAGING_ROLES,
+    response: z.object({ invites: z.array(inviteSchema) }),
+  }),
+  revoke: defineRoute({
+    method: 'DELETE',
+    path: '/invites/:id',
+    summary: 'Revoke an invite',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    response: emptyResponseSchema,
+  }),
+};
+
+export const companyRoutes = {
+  update: defineRoute({
+    method: 'PATCH',
+    path: '/company',
+    summary: 'Change company settings',
+    access: MANAGING_ROLES,
+    body: companySettingsSchema.partial(),
+    response: companySchema,
+  }),
+  listManagers: defineRoute({
+    method: 'GET',
+    path: '/managers',
+    summary: 'List the managers and the owner',
+    access: MANAGING_ROLES,
+    response: z.object({ managers: z.array(userSchema) }),
+  }),
+  updateUser: defineRoute({
+    method: 'PATCH',
+    path: '/users/:id',
+    summary: 'Deactivate or reactivate a user, or change their PC and YM permissions',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    body: userSettingsSchema.partial(),
+    response: userSchema,
+  }),
+};

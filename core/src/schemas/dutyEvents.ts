@@ -1,0 +1,127 @@
+import { z } from 'zod';
+import {
+  buildTextSchema,
+  dateSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  odometerSchema,
+  timestampSchema,
+} from './fields';
+
+export const DUTY_STATUSES = ['OFF', 'SB', 'D', 'ON', 'PC', 'YM'] as const;
+export type DutyStatus = (typeof DUTY_STATUSES)[number];
+
+export const EVENT_STATUSES = [
+  ...DUTY_STATUSES,
+  'INTERMEDIATE',
+  'LOGIN',
+  'LOGOUT',
+  'POWER_UP',
+  'SHUT_DOWN',
+  'CERTIFICATION',
+  'MALFUNCTION',
+  'MALFUNCTION_CLEARED',
+  'DIAGNOSTIC',
+  'DIAGNOSTIC_CLEARED',
+  // Dated at the last engine sample before samples stopped during D. It ends automatic driving, not the status.
+  'ENGINE_DATA_GAP',
+] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+export function isDutyStatus(status: string): status is DutyStatus {
+  return (DUTY_STATUSES as readonly string[]).includes(status);
+}
+
+export type SyncState = 'local' | 'synced' | 'failed';
+
+// Lengths from 49 CFR 395 Appendix A 7.6 and 7.12.
+export const noteSchema = buildTextSchema(0, 60, 'note_length');
+export const annotationSchema = buildTextSchema(4, 60, 'annotation_length');
+export const manualLocationSchema = buildTextSchema(5, 60, 'location_length');
+
+const engineHoursSchema = z.number().min(0).max(99_999.9);
+
+/** One line of the ELD output file. `checkValue` exists for event types 1 to 3. */
+const regulatoryRowSchema = z.object({
+  sequenceId: z.int().min(0).max(0xffff),
+  eventType: z.int().min(1).max(7),
+  eventCode: z.int().min(0).max(9),
+  checkValue: z
+    .string()
+    .regex(/^[0-9A-F]{2}$/)
+    .nullable(),
+});
+export type RegulatoryRow = z.infer<typeof regulatoryRowSchema>;
+
+/** Every field except `recordState` is immutable. Names and numbers are copies taken at recording time. */
+export const dutyEventSchema = z.object({
+  id: idSchema,
+  installationId: idSchema,
+  /** Counts the records of one installation and never wraps. */
+  seq: z.int().min(0),
+  /** Null for unassigned driving. */
+  driverId: idSchema.nullable(),
+  /** The user who entered or proposed the record. */
+  authorId: idSchema.nullable(),
+  coDriverId: idSchema.nullable(),
+  vehicleId: idSchema.nullable(),
+  status: z.enum(EVENT_STATUSES),
+  origin: z.enum(['auto', 'driver', 'edit', 'unassigned']),
+  recordState: z.enum(['active', 'inactive_changed', 'pending_edit', 'rejected']),
+  startAt: timestampSchema,
+  recordedAt: timestampSchema,
+  /** Offset of the company's time zone at `startAt`. */
+  utcOffsetMinutes: z.int().min(-720).max(840),
+  /** Shared by an automatic D, the events recorded during it, and the event that ends it. */
+  drivingPeriodId: idSchema.nullable(),
+  lat: latitudeSchema.nullable(),
+  lon: longitudeSchema.nullable(),
+  locationSource: z.enum(['gps', 'manual', 'none', 'malfunction']),
+  /** The driver's text, or the geo-location of Appendix A 7.29 when `locationSource` is gps. */
+  locationText: buildTextSchema(0, 60),
+  milesSinceFix: z.int().min(0).max(6),
+  odometer: odometerSchema.nullable(),
+  engineHours: engineHoursSchema.nullable(),
+  /** Miles since the last engine power-up. */
+  accumulatedMiles: odometerSchema.nullable(),
+  /** Engine hours since the last engine power-up. */
+  elapsedEngineHours: engineHoursSchema.nullable(),
+  note: noteSchema,
+  eldUsername: buildTextSchema(4, 60),
+  unitNumber: buildTextSchema(0, 10),
+  vin: buildTextSchema(0, 17),
+  isVinFromEngine: z.boolean(),
+  trailerNumbers: buildTextSchema(0, 32),
+  shippingDocument: buildTextSchema(0, 40),
+  hasMalfunction: z.boolean(),
+  hasDiagnostic: z.boolean(),
+  /** The code of Appendix A Table 4, on malfunction and diagnostic events. */
+  faultCode: z
+    .string()
+    .regex(/^[PETLRSO1-6]$/)
+    .nullable(),
+  /** On CERTIFICATION events: the day, and the status events that it had when the driver agreed. */
+  certification: z
+    .object({ date: dateSchema, count: z.int().min(1), eventIds: z.array(idSchema).max(1000) })
+    .nullable(),
+  regulatoryRows: z.array(regulatoryRowSchema).max(2),
+});
+export type DutyEvent = z.infer<typeof dutyEventSchema>;
+
+/** What the driver is operating. */
+export const equipmentSchema = z.object({
+  vehicleId: idSchema.nullable(),
+  // Appendix A 7.42: up to three numbers of up to 10 characters, separated by spaces.
+  trailerNumbers: buildTextSchema(0, 100)
+    .overwrite((text) =>
+      text
+        .split(/[\s,;/]+/)
+        .filter(Boolean)
+        .join(' ')
+        .toUpperCase(),
+    )
+    .regex(/^(\S{1,10}( \S{1,10}){0,2})?$/, 'invalid_trailer_numbers'),
+  shippingDocument: buildTextSchema(0, 40, 'shipping_document_length'),
+});
+export type Equipment = z.infer<typeof equipmentSchema>;

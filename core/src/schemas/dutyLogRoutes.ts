@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { DAY_MS } from '../time';
+import { ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES, userSchema } from './accounts';
+import { batchResultSchema, unvalidatedRecordSchema } from './batch';
+import { DUTY_STATUSES, dutyEventSchema } from './dutyEvents';
+import { buildTextSchema, dateSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import { defineRoute } from './routeContract';
+
+export const MAX_EVENT_BATCH_SIZE = 500;
+export const DRIVER_PAGE_SIZE = 50;
+const MAX_RANGE_DAY_COUNT = 190;
+
+/** An inclusive range of log dates, long enough for the six-month retention period. */
+export const dateRangeSchema = z
+  .object({ firstDate: dateSchema, lastDate: dateSchema })
+  .refine(
+    ({ firstDate, lastDate }) =>
+      firstDate <= lastDate && Date.parse(lastDate) - Date.parse(firstDate) < MAX_RANGE_DAY_COUNT * DAY_MS,
+    { path: ['lastDate'], error: 'invalid_date_range' },
+  );
+export type DateRange = z.infer<typeof dateRangeSchema>;
+
+export const remainingMsSchema = z.object({
+  drive: z.number(),
+  window: z.number(),
+  break: z.number(),
+  cycle: z.number(),
+});
+
+export const driverSummarySchema = z.object({
+  driver: userSchema,
+  currentStatus: z.object({ status: z.enum(DUTY_STATUSES), startAt: timestampSchema }).nullable(),
+  remainingMs: remainingMsSchema,
+  lastSyncedAt: timestampSchema.nullable(),
+});
+export type DriverSummary = z.infer<typeof driverSummarySchema>;
+
+/** The records of one driver that changed after a revision, up to and including `revision`. */
+export const logChangesSchema = z.object({
+  revision: z.int(),
+  hasMore: z.boolean(),
+  events: z.array(dutyEventSchema),
+});
+export type LogChanges = z.infer<typeof logChangesSchema>;
+
+export const dutyLogRoutes = {
+  uploadEvents: defineRoute({
+    method: 'POST',
+    path: '/events/batch',
+    summary: 'Upload duty events in seq order; idempotent by event id',
+    access: DRIVING_ROLES,
+    allowsDeactivatedUser: true,
+    body: z.object({
+      installationId: idSchema,
+      /** The time up to which this installation has uploaded everything, this batch included. */
+      syncWatermarkAt: timestampSchema,
+      events: z.array(unvalidatedRecordSchema).max(MAX_EVENT_BATCH_SIZE),
+    }),
+    response: batchResultSchema,
+  }),
+  pullChanges: defineRoute({
+    method: 'GET',
+    path: '/log/changes',
+    summary: "Read a page of changes to the caller's own log",
+    access: DRIVING_ROLES,
+    query: z.object({ afterRevision: z.coerce.number<number>().int().min(0) }),
+    response: logChangesSchema,
+  }),
+  listEvents: defineRoute({
+    method: 'GET',
+    path: '/drivers/:id/events',
+    summary: "Read a driver's events for up to 190 days, with the neighbouring events that the timeline needs",
+    access: ALL_ROLES,
+    params: idParamsSchema,
+    query: dateRangeSchema,
+    response: z.object({ events: z.array(dutyEventSchema) }),
+  }),
+};
+
+export const driverRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/drivers',
+    summary: 'List 50 drivers with their status and remaining hours',
+    access: MANAGING_ROLES,
+    query: z.object({
+      offset: z.coerce.number<number>().int().min(0).default(0),
+      search: buildTextSchema(0, 60).default(''),
+    }),
+    response: z.object({ drivers: z.array(driverSummarySchema), nextOffset: z.int().nullable() }),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/drivers/:id',
+    summary: "Read one driver's status and remaining hours",
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    response: driverSummarySchema,
+  }),
+};

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import type { ErrorCode } from './errorCodes';
+
+// PostgreSQL cannot store NUL or an unpaired surrogate.
+const STORABLE_TEXT_PATTERN = /^[^\0\ud800-\udfff]*$/u;
+const SUPPORTED_YEAR_PATTERN = /^(19[7-9]\d|2\d{3})-/;
+const SUPPORTED_YEAR_MESSAGE = 'year must be from 1970 to 2999';
+
+/** Builds the schema of trimmed free text. A length outside the limits is reported as `lengthCode`. */
+export function buildTextSchema(
+  minLength: number,
+  maxLength: number,
+  lengthCode: ErrorCode = 'text_too_long',
+): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength, lengthCode)
+    .max(maxLength, lengthCode)
+    .regex(STORABLE_TEXT_PATTERN, 'invalid_characters');
+}
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const emptyResponseSchema = z.object({});
+
+/** An ISO 8601 instant, normalized to UTC with milliseconds. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);
+
+export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const odometerSchema = z.number().min(0).max(9_999_999);

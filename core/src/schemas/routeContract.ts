@@ -1,0 +1,50 @@
+import type { z } from 'zod';
+import type { Role } from './accounts';
+
+/** Who a bearer token identifies: a user with a role, or a paired device. */
+export type CallerKind = Role | 'device';
+
+/** One HTTP route. The server validates and authorizes by it, and the app's client is typed by it. */
+export interface RouteContract {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Path parameters are written `:name`. */
+  path: string;
+  summary: string;
+  access: 'public' | readonly CallerKind[];
+  /** True for uploads, which a deactivated user needs for records made before the deactivation. */
+  allowsDeactivatedUser?: boolean;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  response: z.ZodType;
+}
+
+type RequestPart = 'params' | 'query' | 'body';
+
+/** What a client passes. */
+export type RouteInput<Route extends RouteContract> = { [Part in keyof Route & RequestPart]: z.input<Route[Part]> };
+
+/** What a handler receives after validation. */
+export type RouteRequest<Route extends RouteContract> = { [Part in keyof Route & RequestPart]: z.output<Route[Part]> };
+
+export type RouteResponse<Route extends RouteContract> = z.output<Route['response']>;
+
+export interface HttpRequest {
+  method: RouteContract['method'];
+  url: string;
+  body: unknown;
+}
+
+export function defineRoute<const Route extends RouteContract>(route: Route): Route {
+  return route;
+}
+
+export function buildHttpRequest<Route extends RouteContract>(route: Route, input: RouteInput<Route>): HttpRequest {
+  const { params = {}, query = {}, body } = input as Partial<Record<RequestPart, Record<string, unknown>>>;
+  const path = route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(String(params[name])));
+  const queryString = Object.entries(query)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
+    .join('&');
+  return { method: route.method, url: queryString ? `${path}?${queryString}` : path, body };
+}

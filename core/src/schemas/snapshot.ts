@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { ALL_ROLES, companySchema, userSchema } from './accounts';
+import { timestampSchema } from './fields';
+import { defineRoute } from './routeContract';
+import { vehicleSchema } from './vehicles';
+
+/** The company state that one user may see. The phone stores it for offline use, so a new field needs a default. */
+export const snapshotSchema = z.object({
+  user: userSchema,
+  company: companySchema,
+  /** Includes deleted vehicles, which old records still name. */
+  vehicles: z.array(vehicleSchema),
+  /** Every driver and owner for a manager; only the caller for a driver. */
+  drivers: z.array(userSchema),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export const snapshotRoute = defineRoute({
+  method: 'GET',
+  path: '/company/snapshot',
+  summary: 'Read the company state that the caller may see',
+  access: ALL_ROLES,
+  response: snapshotSchema.extend({
+    serverTime: timestampSchema,
+    /** Present when the caller's token is more than a day old. */
+    renewedToken: z.string().optional(),
+  }),
+});

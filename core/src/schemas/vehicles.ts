@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { jurisdictionSchema, MANAGING_ROLES } from './accounts';
+import { buildTextSchema, emptyResponseSchema, idParamsSchema, idSchema } from './fields';
+import { defineRoute } from './routeContract';
+
+/** Printable ASCII without a comma, because the unit number is part of each event's check value. */
+const UNIT_NUMBER_PATTERN = /^[ -+\--~]{1,10}$/;
+
+export const vehicleFieldsSchema = z.object({
+  unitNumber: z.string().trim().regex(UNIT_NUMBER_PATTERN, 'invalid_unit_number'),
+  vin: z
+    .string()
+    .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
+    .regex(/^[A-HJ-NPR-Z0-9]{17}$/, 'invalid_vin'),
+  plate: buildTextSchema(1, 12, 'plate_length').toUpperCase(),
+  baseJurisdiction: jurisdictionSchema,
+});
+export type VehicleFields = z.infer<typeof vehicleFieldsSchema>;
+
+export const vehicleSchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  unitNumber: z.string(),
+  vin: z.string(),
+  plate: z.string(),
+  baseJurisdiction: z.string(),
+  deleted: z.boolean(),
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+export const vehicleRoutes = {
+  create: defineRoute({
+    method: 'POST',
+    path: '/vehicles',
+    summary: 'Add a vehicle; idempotent by id',
+    access: MANAGING_ROLES,
+    body: vehicleFieldsSchema.extend({ id: idSchema }),
+    response: vehicleSchema,
+  }),
+  update: defineRoute({
+    method: 'PUT',
+    path: '/vehicles/:id',
+    summary: 'Edit a vehicle',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    body: vehicleFieldsSchema,
+    response: vehicleSchema,
+  }),
+  delete: defineRoute({
+    method: 'DELETE',
+    path: '/vehicles/:id',
+    summary: 'Soft-delete a vehicle; its records stay',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    response: emptyResponseSchema,
+  }),
+};

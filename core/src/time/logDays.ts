@@ -1,0 +1,51 @@
+import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, MINUTE_MS, toTimestamp, type Interval } from './durations';
+
+// Memoized because each offset lookup calls Intl, which is slow on Hermes.
+const dayStartCache = new Map<string, number>();
+
+/** Returns the offset of `timezone` from UTC at `epochMs`; negative in the Americas. */
+export function getUtcOffsetMinutes(epochMs: number, timezone: string): number {
+  const offsetMinutes = tzOffset(timezone, new Date(epochMs));
+  if (Number.isNaN(offsetMinutes)) throw new RangeError(`timezone must be an IANA name, received "${timezone}"`);
+  return offsetMinutes;
+}
+
+/** Returns the calendar date (YYYY-MM-DD) of `epochMs` in `timezone`. */
+export function getLogDate(epochMs: number, timezone: string): string {
+  return toTimestamp(epochMs + getUtcOffsetMinutes(epochMs, timezone) * MINUTE_MS).slice(0, 10);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+}
+
+/** Returns the instant of midnight at the start of `date` in `timezone`. */
+export function getDayStartMs(date: string, timezone: string): number {
+  const cacheKey = `${timezone} ${date}`;
+  let startMs = dayStartCache.get(cacheKey);
+  if (startMs === undefined) {
+    const utcMidnightMs = Date.parse(date);
+    const estimateMs = utcMidnightMs - getUtcOffsetMinutes(utcMidnightMs, timezone) * MINUTE_MS;
+    startMs = utcMidnightMs - getUtcOffsetMinutes(estimateMs, timezone) * MINUTE_MS;
+    dayStartCache.set(cacheKey, startMs);
+  }
+  return startMs;
+}
+
+/** Returns the interval from the start of `firstDate` to the end of `lastDate`. */
+export function getDateRangeInterval(firstDate: string, lastDate: string, timezone: string): Interval {
+  return { startMs: getDayStartMs(firstDate, timezone), endMs: getDayStartMs(addDays(lastDate, 1), timezone) };
+}
+
+/** Returns the log day of `date`. It lasts 23 or 25 hours when daylight saving starts or ends. */
+export function getDayInterval(date: string, timezone: string): Interval {
+  return getDateRangeInterval(date, date, timezone);
+}
+
+/** Lists the dates from `firstDate` to `lastDate`, inclusive. */
+export function listDates(firstDate: string, lastDate: string): string[] {
+  const dates: string[] = [];
+  for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
