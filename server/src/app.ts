@@ -1,0 +1,50 @@
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { registerAuthentication } from './auth/authentication';
+import { registerAuthRoutes } from './auth/routes';
+import { registerCompanyRoutes } from './companies/routes';
+import type { ServerDependencies } from './dependencies';
+import { registerDriverRoutes } from './drivers/routes';
+import { registerDutyLogRoutes } from './duty-log/routes';
+import { registerErrorHandlers } from './http/errorHandlers';
+import { registerSystemRoutes } from './http/systemRoutes';
+import { registerInviteRoutes } from './invites/routes';
+import { registerSnapshotRoute } from './snapshot/routes';
+import { registerUserRoutes } from './users/routes';
+import { registerVehicleRoutes } from './vehicles/routes';
+
+const JSON_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+
+const FEATURES = [
+  registerSystemRoutes,
+  registerAuthRoutes,
+  registerInviteRoutes,
+  registerCompanyRoutes,
+  registerUserRoutes,
+  registerVehicleRoutes,
+  registerSnapshotRoute,
+  registerDutyLogRoutes,
+  registerDriverRoutes,
+];
+
+export async function buildServer(
+  dependencies: ServerDependencies,
+  options: FastifyServerOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({ bodyLimit: JSON_BODY_LIMIT_BYTES, ...options });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(app);
+  registerAuthentication(app, dependencies);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Dutyline API', version: '1.0.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  for (const registerFeature of FEATURES) await registerFeature(app, dependencies);
+  return app;
+}

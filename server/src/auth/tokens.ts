@@ -1,0 +1,46 @@
+import { DAY_MS, RefusalError, SECOND_MS, type CallerKind } from '@dutyline/core';
+import { createSigner, createVerifier } from 'fast-jwt';
+import type { ServerDependencies } from '../dependencies';
+import type { UserRow } from '../users/queries';
+
+const USER_TOKEN_LIFETIME_MS = 30 * DAY_MS;
+
+export interface TokenClaims {
+  sub: string;
+  companyId: string;
+  role: CallerKind;
+  /** Must equal the subject's `tokenVersion`; incrementing that column revokes every earlier token. */
+  version: number;
+  /** Epoch seconds. */
+  iat: number;
+  exp?: number;
+}
+
+type TokenDependencies = Pick<ServerDependencies, 'jwtSecret' | 'clock'>;
+
+export function signUserToken({ jwtSecret, clock }: TokenDependencies, user: UserRow): string {
+  const signClaims = createSigner({
+    key: jwtSecret,
+    algorithm: 'HS256',
+    clockTimestamp: clock.now(),
+    expiresIn: USER_TOKEN_LIFETIME_MS,
+  });
+  return signClaims({ sub: user.id, companyId: user.companyId, role: user.role, version: user.tokenVersion });
+}
+
+/** Returns a function that gives the claims of a valid token and throws `unauthorized` for any other. */
+export function createTokenVerifier({ jwtSecret, clock }: TokenDependencies): (token: string) => TokenClaims {
+  // Expiry is checked below, against `clock`.
+  const verifySignature = createVerifier({ key: jwtSecret, algorithms: ['HS256'], ignoreExpiration: true });
+  return (token) => {
+    let claims: TokenClaims;
+    try {
+      claims = verifySignature(token);
+    } catch {
+      throw new RefusalError('unauthorized', 'the Authorization header must contain a valid bearer token');
+    }
+    if (claims.exp !== undefined && claims.exp * SECOND_MS <= clock.now())
+      throw new RefusalError('unauthorized', 'the token has expired');
+    return claims;
+  };
+}

@@ -1,0 +1,28 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+const POOL_SIZE = 16;
+
+/** Rows carry the value types of `core`: ISO timestamps, YYYY-MM-DD dates, and numbers for counters. */
+function buildTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(INT8, Number);
+  return parsers;
+}
+
+export function connectDatabase(connectionString: string): Database {
+  const pool = new pg.Pool({ connectionString, max: POOL_SIZE, types: buildTypeParsers() });
+  // Without a listener, the loss of an idle connection ends the process. The pool reconnects on the next query.
+  pool.on('error', (error) => console.error(`idle PostgreSQL connection failed: ${error.message}`));
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

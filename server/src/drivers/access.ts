@@ -1,0 +1,12 @@
+import { canDrive, canManage } from '@dutyline/core';
+import type { UserCaller } from '../auth/authentication';
+import type { Database } from '../database/connection';
+import { requireRow } from '../database/refusals';
+import { findUser, type UserRow } from '../users/queries';
+
+/** Returns the driver if the caller is that driver or manages their company; otherwise throws `not_found`. */
+export async function getAccessibleDriver(database: Database, caller: UserCaller, driverId: string): Promise<UserRow> {
+  const hasAccess = canManage(caller.user.role) || caller.user.id === driverId;
+  const user = hasAccess ? await findUser(database, caller.companyId, driverId) : undefined;
+  return requireRow(user && canDrive(user.role) ? user : undefined, `driver ${driverId}`);
+}

@@ -1,0 +1,28 @@
+import type { LogChanges } from '@dutyline/core';
+import type { Database } from '../database/connection';
+import type { UserRow } from '../users/queries';
+import { convertRowToEvent } from './eventQueries';
+
+/** A page ends with the revision that contains this many events, so that no revision is cut in two. */
+const PAGE_EVENT_COUNT = 1000;
+
+export async function listLogChanges(database: Database, driver: UserRow, afterRevision: number): Promise<LogChanges> {
+  const changedEvents = database
+    .selectFrom('dutyEvents')
+    .where('driverId', '=', driver.id)
+    .where('revision', '>', afterRevision);
+  const lastPageRow = await changedEvents
+    .select('revision')
+    .orderBy('revision')
+    .offset(PAGE_EVENT_COUNT)
+    .limit(1)
+    .executeTakeFirst();
+  const revision = Math.min(lastPageRow?.revision ?? Infinity, driver.logRevision);
+  const eventRows = await changedEvents
+    .select(['recorded', 'recordState'])
+    .where('revision', '<=', revision)
+    .orderBy('startAt')
+    .orderBy('seq')
+    .execute();
+  return { revision, hasMore: revision < driver.logRevision, events: eventRows.map(convertRowToEvent) };
+}

@@ -1,0 +1,43 @@
+import { errorResponseSchema, type RouteContract, type RouteRequest, type RouteResponse } from '@dutyline/core';
+import type { FastifyInstance, FastifyReply, RouteOptions } from 'fastify';
+import type { Caller } from '../auth/authentication';
+
+/** The callers that `access` admits. */
+type RouteCaller<Route extends RouteContract> = Route['access'] extends readonly (infer Kind)[]
+  ? Caller & { kind: Kind }
+  : null;
+
+export type HandlerRequest<Route extends RouteContract> = RouteRequest<Route> & {
+  caller: RouteCaller<Route>;
+  ip: string;
+};
+
+/** Converts a contract to Fastify's options. Use it directly only for a route that streams or returns a file. */
+export function buildRouteOptions(route: RouteContract): Pick<RouteOptions, 'method' | 'url' | 'config' | 'schema'> {
+  const { method, path, summary, access, params, query, body, response } = route;
+  return {
+    method,
+    url: path,
+    config: { contract: route },
+    schema: {
+      summary,
+      ...(access !== 'public' && { security: [{ bearer: [...access] }] }),
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { 200: response, '4xx': errorResponseSchema },
+    },
+  };
+}
+
+/** Serves `route`. The handler runs after the caller is authorized and the request is validated. */
+export function registerRoute<Route extends RouteContract>(
+  app: FastifyInstance,
+  route: Route,
+  handler: (request: HandlerRequest<Route>, reply: FastifyReply) => Promise<RouteResponse<Route>>,
+): void {
+  app.route({
+    ...buildRouteOptions(route),
+    handler: (request: unknown, reply) => handler(request as HandlerRequest<Route>, reply),
+  });
+}
