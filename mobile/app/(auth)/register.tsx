@@ -1,0 +1,56 @@
+import { authRoutes, TIMEZONES } from '@dutyline/core';
+import { getCalendars } from 'expo-localization';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { sendRequest } from '../../src/api/sendRequest';
+import { EMPTY_NEW_USER, NewUserFields } from '../../src/components/auth/NewUserFields';
+import { AppText, FormScreen, SegmentedControl } from '../../src/components/common';
+import { CompanyFields } from '../../src/components/company/CompanyFields';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useServices } from '../../src/hooks/useServices';
+
+export default function RegisterScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { adapters, session } = useServices();
+  const form = useSchemaForm({
+    schema: authRoutes.register.body,
+    defaultValues: {
+      company: {
+        name: '',
+        dotNumber: '',
+        cycleRule: 'US70_8',
+        timezone: TIMEZONES.find((timezone) => timezone === getCalendars()[0]?.timeZone),
+      },
+      user: { ...EMPTY_NEW_USER, role: 'manager' },
+    },
+    fieldByErrorCode: { email_in_use: 'user.email' },
+    async onSubmit(body) {
+      const { token } = await sendRequest(adapters.httpClient, authRoutes.register, { body });
+      await session.setOwnerMode('manage');
+      await session.signIn(token);
+    },
+  });
+  const role = form.watch('user.role');
+
+  return (
+    <FormScreen title={t('auth.createCompany')} form={form} submitLabel={t('auth.submitCompany')}>
+      <FormProvider {...form}>
+        <SegmentedControl
+          options={[
+            { value: 'manager', label: t('roles.manager') },
+            { value: 'owner', label: t('roles.owner') },
+          ]}
+          value={role}
+          onChange={(value) => form.setValue('user.role', value)}
+        />
+        <AppText variant="detail">{t(`auth.roleDescriptions.${role}`)}</AppText>
+        <CompanyFields namePrefix="company." />
+        <AppText variant="heading" role="heading">
+          {t('auth.aboutYou')}
+        </AppText>
+        <NewUserFields namePrefix="user." role={role} />
+      </FormProvider>
+    </FormScreen>
+  );
+}

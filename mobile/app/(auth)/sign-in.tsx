@@ -1,0 +1,49 @@
+import { authRoutes } from '@dutyline/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { sendRequest } from '../../src/api/sendRequest';
+import { BrandHeader } from '../../src/components/auth/BrandHeader';
+import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../src/constants/inputProps';
+import { Button, FormFooter, FormTextField, Notice, ScreenLayout } from '../../src/components/common';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useServices } from '../../src/hooks/useServices';
+
+export default function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { adapters, session } = useServices();
+  const isExpired = useStore(session.store, (state) => state.isExpired);
+  const form = useSchemaForm({
+    schema: authRoutes.login.body,
+    defaultValues: { email: '', password: '' },
+    async onSubmit(body) {
+      const { token } = await sendRequest(adapters.httpClient, authRoutes.login, { body });
+      await session.signIn(token);
+    },
+  });
+
+  return (
+    <ScreenLayout>
+      <BrandHeader />
+      {isExpired && <Notice tone="warning" text={t('auth.sessionExpired')} />}
+      <FormTextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        {...CURRENT_PASSWORD_INPUT}
+        returnKeyType="go"
+        onSubmitEditing={() => form.submission.run()}
+      />
+      <FormFooter form={form} submitLabel={t('auth.signIn')} />
+      <Button
+        variant="secondary"
+        icon="ticket-outline"
+        label={t('auth.haveInvite')}
+        onPress={() => router.push('/join')}
+      />
+      <Button variant="link" label={t('auth.createCompany')} onPress={() => router.push('/register')} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,34 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { STACK_OPTIONS } from '../src/components/app/Navigators';
+import { ToastHost } from '../src/components/common';
+import { SheetHost } from '../src/components/common/SheetHost';
+import { useAppArea } from '../src/hooks/useAppArea';
+
+export default function RootLayout(): ReactNode {
+  const area = useAppArea();
+  return (
+    <ThemeProvider value={DarkTheme}>
+      <StatusBar style="light" />
+      <SheetHost>
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={area === 'auth'}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+          <Stack.Protected guard={area === 'driver'}>
+            <Stack.Screen name="driver" />
+          </Stack.Protected>
+          <Stack.Protected guard={area === 'manager'}>
+            <Stack.Screen name="manager" />
+          </Stack.Protected>
+          <Stack.Protected guard={area === 'driver' || area === 'manager'}>
+            <Stack.Screen name="(shared)" />
+          </Stack.Protected>
+        </Stack>
+      </SheetHost>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,42 @@
+import { getDayInterval } from '@dutyline/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenLayout, type EmptyStateProps } from '../../../src/components/common';
+import { DailyLogView } from '../../../src/components/logs/DailyLogView';
+import { useAccount } from '../../../src/hooks/useAccount';
+import { useDriverLog, useRecentLog } from '../../../src/hooks/useDriverLog';
+import { useLogDate, useToday } from '../../../src/hooks/useLogDate';
+import { useServices } from '../../../src/hooks/useServices';
+
+function useEmptyState(date: string): EmptyStateProps {
+  const { t } = useTranslation();
+  const today = useToday();
+  const hasHistory = useRecentLog().data?.hasHistory;
+  if (hasHistory === false)
+    return { icon: 'cloud-download-outline', title: t('home.loadingHistory'), text: t('home.loadingHistoryText') };
+  if (date !== today) return { icon: 'reader-outline', title: t('logs.emptyDay') };
+  return {
+    icon: 'reader-outline',
+    title: t('logs.empty'),
+    action: { label: t('logs.chooseStatus'), onPress: () => router.navigate('/driver/home') },
+  };
+}
+
+export default function DriverLogsScreen(): ReactNode {
+  const { sync } = useServices();
+  const { company } = useAccount();
+  const [date, setDate] = useLogDate();
+  const query = useDriverLog(getDayInterval(date, company.timezone));
+  return (
+    <ScreenLayout isTab scrolls={false}>
+      <DailyLogView
+        date={date}
+        query={query}
+        emptyState={useEmptyState(date)}
+        onChangeDate={setDate}
+        onRefresh={() => sync.syncNow()}
+      />
+    </ScreenLayout>
+  );
+}

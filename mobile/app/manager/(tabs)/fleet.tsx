@@ -1,0 +1,44 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeButton, ScreenLayout, SegmentedControl } from '../../../src/components/common';
+import { DriverList } from '../../../src/components/drivers/DriverList';
+import { NewInviteSheet } from '../../../src/components/invites/NewInviteSheet';
+import { VehicleList } from '../../../src/components/vehicles/VehicleList';
+import { COLOR } from '../../../src/constants/theme';
+
+const SECTIONS = ['drivers', 'vehicles'] as const;
+
+export default function FleetScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const section = SECTIONS.find((name) => name === params.section) ?? 'drivers';
+  const [isInviting, setIsInviting] = useState(false);
+  const headerAction = (
+    <>
+      {section === 'drivers' && (
+        <BadgeButton icon="add" color={COLOR.accent} label={t('invites.invite')} onPress={() => setIsInviting(true)} />
+      )}
+      {section === 'vehicles' && (
+        <BadgeButton
+          icon="add"
+          color={COLOR.accent}
+          label={t('common.add')}
+          onPress={() => router.push('/manager/vehicles/new')}
+        />
+      )}
+    </>
+  );
+  return (
+    <ScreenLayout isTab scrolls={false} title={t('tabs.fleet')} headerAction={headerAction}>
+      <SegmentedControl
+        options={SECTIONS.map((value) => ({ value, label: t(`${value}.title`) }))}
+        value={section}
+        onChange={(value) => router.setParams({ section: value })}
+      />
+      {section === 'drivers' && <DriverList onInvite={() => setIsInviting(true)} />}
+      {section === 'vehicles' && <VehicleList />}
+      {isInviting && <NewInviteSheet initialRole="driver" onClose={() => setIsInviting(false)} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,44 @@
+import { companyRoutes, companySettingsSchema } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText, FormScreen, ListCard, navigateBack, showToast, SwitchRow } from '../../src/components/common';
+import { CompanyFields } from '../../src/components/company/CompanyFields';
+import { SPECIAL_STATUS_SETTINGS } from '../../src/components/drivers/DriverPermissions';
+import { useAccount } from '../../src/hooks/useAccount';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useMutationSender } from '../../src/hooks/useServerQuery';
+
+export default function CompanySettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useAccount();
+  const sendMutation = useMutationSender();
+  const form = useSchemaForm({
+    schema: companySettingsSchema,
+    defaultValues: company,
+    async onSubmit(body) {
+      await sendMutation(companyRoutes.update, { body });
+      showToast(t('common.saved'));
+      navigateBack();
+    },
+  });
+  return (
+    <FormScreen title={t('company.settings')} form={form} submitLabel={t('common.save')}>
+      <FormProvider {...form}>
+        <CompanyFields lockedTimezone={company.isTimezoneLocked ? company.timezone : undefined} />
+      </FormProvider>
+      <ListCard title={t('company.specialStatuses')}>
+        {SPECIAL_STATUS_SETTINGS.map((setting) => (
+          <SwitchRow
+            key={setting}
+            title={t(`company.${setting}.title`)}
+            detail={t(`company.${setting}.detail`)}
+            value={form.watch(setting)}
+            onChange={(value) => form.setValue(setting, value, { shouldDirty: true })}
+          />
+        ))}
+      </ListCard>
+      <AppText variant="detail">{t('company.specialStatusesHint')}</AppText>
+    </FormScreen>
+  );
+}

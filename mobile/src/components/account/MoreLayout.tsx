@@ -1,0 +1,40 @@
+import { getFullName } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAccount } from '../../hooks/useAccount';
+import { useServices } from '../../hooks/useServices';
+import { joinDetails } from '../../utils/formatters';
+import { Button, ScreenLayout, SegmentedControl } from '../common';
+import { SignOutSheet } from './SignOutSheet';
+
+/** The More tab of every role. `children` are the role's own entries. */
+export function MoreLayout({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useServices();
+  const { user, company } = useAccount();
+  const ownerMode = useStore(session.store, (state) => state.ownerMode);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  return (
+    <ScreenLayout isTab title={getFullName(user)} subtitle={joinDetails(t(`roles.${user.role}`), company.name)}>
+      {user.role === 'owner' && (
+        <SegmentedControl
+          options={[
+            { value: 'drive', label: t('account.drive') },
+            { value: 'manage', label: t('account.manage') },
+          ]}
+          value={ownerMode}
+          onChange={(mode) => session.setOwnerMode(mode)}
+        />
+      )}
+      {children}
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        label={t('account.signOut')}
+        onPress={() => setIsSigningOut(true)}
+      />
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,27 @@
+import { canDrive } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useServices } from '../../hooks/useServices';
+import { useQueueCounts } from '../../hooks/useSyncStatus';
+import { ConfirmSheet, Notice } from '../common';
+
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useServices();
+  const { user } = useAccount();
+  const { localCount, failedCount } = useQueueCounts();
+  return (
+    <ConfirmSheet
+      title={t('account.signOutTitle')}
+      text={t(canDrive(user.role) ? 'account.signOutDriverText' : 'account.signOutManagerText')}
+      confirmLabel={t('account.signOut')}
+      isDestructive
+      onConfirm={() => session.signOut(user.id)}
+      onClose={onClose}
+    >
+      {localCount > 0 && <Notice tone="warning" text={t('account.signOutUnsent', { count: localCount })} />}
+      {failedCount > 0 && <Notice tone="warning" text={t('account.signOutFailed', { count: failedCount })} />}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ServicesContext } from '../../hooks/useServices';
+import type { AppServices } from '../../lib/appServices';
+
+export function AppProviders({ services, children }: { services: AppServices; children: ReactNode }): ReactNode {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') void services.sync.syncNow();
+    });
+    return () => subscription.remove();
+  }, [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={services.i18n}>
+        <QueryClientProvider client={services.queryClient}>
+          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,70 @@
+import { Stack, Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { COLOR, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { AccountContext } from '../../hooks/useAccount';
+import { useServices } from '../../hooks/useServices';
+import { Icon, type IconName } from '../common';
+
+const TAB_BAR_HEIGHT = 60;
+
+export const STACK_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: COLOR.background } };
+
+/** A stack whose screens can call useAccount. They unmount at sign-out, and when another user takes over. */
+export function SignedInStack(): ReactNode {
+  const account = useStore(useServices().session.store, (state) => state.account);
+  if (!account) return null;
+  return (
+    <AccountContext key={account.user.id} value={account}>
+      <Stack screenOptions={STACK_OPTIONS} />
+    </AccountContext>
+  );
+}
+
+export interface TabDefinition {
+  name: string;
+  label: string;
+  icon: IconName;
+  selectedIcon: IconName;
+  badgeCount?: number;
+}
+
+export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: COLOR.accent,
+        tabBarInactiveTintColor: COLOR.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.tabLabel,
+        tabBarBadgeStyle: styles.tabBadge,
+        tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+      }}
+    >
+      {tabs.map(({ name, label, icon, selectedIcon, badgeCount }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: label,
+            tabBarAccessibilityLabel: label,
+            tabBarBadge: badgeCount || undefined,
+            tabBarIcon: ({ focused }) =>
+              focused ? <Icon name={selectedIcon} color={COLOR.accent} /> : <Icon name={icon} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { paddingTop: SPACING.xs, backgroundColor: COLOR.background, borderTopColor: COLOR.border },
+  tabLabel: { ...TYPOGRAPHY.overline, letterSpacing: 0.3 },
+  tabBadge: { ...TYPOGRAPHY.axis, lineHeight: 17, backgroundColor: COLOR.error, color: COLOR.inverseText },
+});

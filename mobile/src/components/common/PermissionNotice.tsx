@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PermissionName } from '../../adapters/types';
+import { usePermission } from '../../hooks/usePermission';
+import { useServices } from '../../hooks/useServices';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+/** Explains a permission before the system asks, and gives the steps after a denial. Renders nothing once granted. */
+export function PermissionNotice({ name }: { name: PermissionName }): ReactNode {
+  const { t } = useTranslation();
+  const { adapters } = useServices();
+  const { status, requestPermission } = usePermission(name);
+
+  if (status === 'undetermined') {
+    return (
+      <Notice text={t(`permissions.${name}.reason`)}>
+        <Button variant="secondary" label={t(`permissions.${name}.allow`)} onPress={requestPermission} />
+      </Notice>
+    );
+  }
+  if (status === 'denied') {
+    return (
+      <Notice tone="warning" text={t(`permissions.${name}.denied`)}>
+        <Button variant="secondary" label={t('permissions.openSettings')} onPress={adapters.system.openSettings} />
+      </Notice>
+    );
+  }
+  return null;
+}

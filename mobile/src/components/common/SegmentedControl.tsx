@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLOR, CORNER, SPACING } from '../../constants/theme';
+import { AppText } from './AppText';
+import { CARD_SURFACE } from './Card';
+import type { Option } from './ChipRow';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+export function SegmentedControl<const Value>({ options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" style={[CARD_SURFACE, styles.track]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant={options.length > 2 ? 'badge' : 'emphasis'}
+              color={isSelected ? COLOR.text : COLOR.secondaryText}
+              isCentered
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: CORNER.pill },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: CORNER.pill,
+    borderWidth: SPACING.xs,
+    borderColor: COLOR.card,
+  },
+  selected: { backgroundColor: COLOR.border },
+});

@@ -1,0 +1,114 @@
+import { JURISDICTION_NAMES } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { COLOR } from '../../constants/theme';
+import { AppText } from './AppText';
+import { ListCard } from './Card';
+import type { Option } from './ChipRow';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { ModalSheet } from './ModalSheet';
+import { SearchField, ValueField, type FormFieldProps } from './TextField';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 10;
+const MAX_VISIBLE_OPTIONS = 70;
+
+export const JURISDICTION_OPTIONS: Option<string>[] = Object.entries(JURISDICTION_NAMES).map(([code, name]) => ({
+  value: code,
+  label: `${name} (${code})`,
+}));
+
+interface SelectProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function OptionSheet<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: SelectProps<Value> & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const matches = options.filter((option) =>
+    `${option.label} ${option.detail ?? ''}`.toLowerCase().includes(search.trim().toLowerCase()),
+  );
+  const selectOption = (option: Option<Value>): void => {
+    onClose();
+    onChange(option.value);
+  };
+  return (
+    <ModalSheet title={label} onClose={onClose}>
+      {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
+        <SearchField label={t('common.search')} value={search} onChange={setSearch} />
+      )}
+      {matches.length === 0 ? (
+        <AppText variant="detail" isCentered>
+          {t('common.noMatches')}
+        </AppText>
+      ) : (
+        <ListCard>
+          {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
+            <ListRow
+              key={String(option.value)}
+              title={option.label}
+              detail={option.detail}
+              isSelected={option.value === value}
+              trailing={
+                option.value === value ? (
+                  <Icon name="checkmark-circle" color={COLOR.accent} />
+                ) : (
+                  <Icon name="ellipse-outline" />
+                )
+              }
+              onPress={() => selectOption(option)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {matches.length > MAX_VISIBLE_OPTIONS && (
+        <AppText variant="detail" isCentered>
+          {t('common.searchForMore')}
+        </AppText>
+      )}
+    </ModalSheet>
+  );
+}
+
+export function SelectField<Value>({
+  errorCode,
+  hint,
+  ...select
+}: SelectProps<Value> & { errorCode?: string; hint?: string }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = select.options.find((option) => option.value === select.value);
+  return (
+    <>
+      <ValueField
+        label={select.label}
+        text={selectedOption?.label}
+        icon="chevron-down"
+        errorCode={errorCode}
+        hint={hint}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <OptionSheet {...select} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+export function FormSelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...select
+}: FormFieldProps<Values, Output> & { label: string; hint?: string; options: Option<unknown>[] }): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <SelectField {...select} value={field.value} onChange={field.onChange} errorCode={fieldState.error?.message} />
+  );
+}

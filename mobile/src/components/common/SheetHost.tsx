@@ -1,0 +1,49 @@
+import { createContext, useCallback, useContext, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AccountContext } from '../../hooks/useAccount';
+
+type SetSheet = (id: string, sheet: ReactNode) => void;
+
+const SheetContext = createContext<SetSheet | null>(null);
+
+/**
+ * Draws sheets above the navigator and hides what is behind them from screen readers. React Native's Modal is not used,
+ * because iOS presents only one at a time and nothing can cover it when the truck starts moving.
+ */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const [sheetById, setSheetById] = useState<Record<string, ReactNode>>({});
+  const setSheet = useCallback<SetSheet>((id, sheet) => {
+    setSheetById((sheets) =>
+      Object.fromEntries(Object.entries({ ...sheets, [id]: sheet }).filter(([, node]) => node !== null)),
+    );
+  }, []);
+
+  const sheets = Object.entries(sheetById);
+  return (
+    <SheetContext value={setSheet}>
+      <View collapsable={false} aria-hidden={sheets.length > 0} style={styles.content}>
+        {children}
+      </View>
+      {sheets.map(([id, sheet], index) => (
+        <View key={id} collapsable={false} aria-hidden={index < sheets.length - 1} style={StyleSheet.absoluteFill}>
+          {sheet}
+        </View>
+      ))}
+    </SheetContext>
+  );
+}
+
+/** Renders `children` in the SheetHost. They keep the account, but are outside the screen's navigation context. */
+export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
+  const id = useId();
+  const setSheet = useContext(SheetContext);
+  const account = useContext(AccountContext);
+  useLayoutEffect(
+    () => setSheet?.(id, <AccountContext value={account}>{children}</AccountContext>),
+    [setSheet, id, account, children],
+  );
+  useLayoutEffect(() => () => setSheet?.(id, null), [setSheet, id]);
+  return null;
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

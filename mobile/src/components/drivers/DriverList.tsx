@@ -1,0 +1,58 @@
+import { driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
+import { router } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { ListRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
+import { ClockStrip } from '../hos/ClockStrip';
+import { DriverStatusBadge, useLastSyncText } from './DriverStatus';
+
+const MAX_DRIVERS_WITHOUT_SEARCH = 8;
+
+function DriverRow({ summary }: { summary: DriverSummary }): ReactNode {
+  const { driver, remainingMs } = summary;
+  return (
+    <ListRow
+      title={getFullName(driver)}
+      detail={useLastSyncText(summary)}
+      trailing={<DriverStatusBadge summary={summary} />}
+      onPress={() => router.push(`/manager/drivers/${driver.id}`)}
+    >
+      {driver.active && <ClockStrip remainingMs={remainingMs} />}
+    </ListRow>
+  );
+}
+
+export function DriverList({ onInvite }: { onInvite: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { drivers } = useAccount();
+  const [searchText, setSearchText] = useState('');
+  const search = useDeferredValue(searchText);
+  const query = usePagedServerQuery(
+    driverRoutes.list,
+    (offset) => ({ query: { offset, search } }),
+    (page) => page.drivers,
+  );
+  const emptyState: EmptyStateProps = search
+    ? { icon: 'search', title: t('common.noMatches') }
+    : {
+        icon: 'people-outline',
+        title: t('drivers.empty'),
+        text: t('drivers.emptyText'),
+        action: { label: t('drivers.invite'), onPress: onInvite },
+      };
+  return (
+    <>
+      {drivers.length > MAX_DRIVERS_WITHOUT_SEARCH && (
+        <SearchField label={t('drivers.search')} value={searchText} onChange={setSearchText} />
+      )}
+      <PagedRecordList
+        query={query}
+        getKey={({ driver }) => driver.id}
+        renderRow={(summary) => <DriverRow summary={summary} />}
+        emptyState={emptyState}
+      />
+    </>
+  );
+}

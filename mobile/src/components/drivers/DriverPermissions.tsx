@@ -1,0 +1,35 @@
+import { companyRoutes, type User, type UserSettings } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMutationSender } from '../../hooks/useServerQuery';
+import { ErrorNotice, ListCard, SwitchRow } from '../common';
+
+export const SPECIAL_STATUS_SETTINGS = ['allowsPersonalConveyance', 'allowsYardMoves'] as const;
+
+export function DriverPermissions({ driver }: { driver: User }): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useAccount();
+  const sendMutation = useMutationSender();
+  const update = useAsyncAction((body: Partial<UserSettings>) =>
+    sendMutation(companyRoutes.updateUser, { params: { id: driver.id }, body }),
+  );
+  return (
+    <>
+      <ListCard title={t('company.specialStatuses')}>
+        {SPECIAL_STATUS_SETTINGS.map((setting) => (
+          <SwitchRow
+            key={setting}
+            title={t(`company.${setting}.title`)}
+            detail={company[setting] ? undefined : t('drivers.offForCompany')}
+            value={company[setting] && driver[setting]}
+            disabled={!company[setting] || update.isRunning}
+            onChange={(value) => update.run({ [setting]: value })}
+          />
+        ))}
+      </ListCard>
+      <ErrorNotice error={update.error} />
+    </>
+  );
+}

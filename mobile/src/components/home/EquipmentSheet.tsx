@@ -1,0 +1,50 @@
+import { equipmentSchema } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CODE_INPUT } from '../../constants/inputProps';
+import { useAccount } from '../../hooks/useAccount';
+import { useEquipment } from '../../hooks/useDriverLog';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useVehicleOptions } from '../../hooks/useVehicles';
+import { FormSelectField, FormSheet, FormTextField } from '../common';
+
+export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { dutyTracker } = useServices();
+  const { user } = useAccount();
+  const vehicleOptions = useVehicleOptions();
+  const form = useSchemaForm({
+    schema: equipmentSchema,
+    defaultValues: useEquipment(),
+    async onSubmit(equipment) {
+      await dutyTracker.selectEquipment(user.id, equipment);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet title={t('equipment.title')} form={form} submitLabel={t('common.save')} onClose={onClose}>
+      <FormSelectField
+        control={form.control}
+        name="vehicleId"
+        label={t('equipment.truck')}
+        options={[...vehicleOptions, { value: null, label: t('equipment.noTruck') }]}
+        hint={vehicleOptions.length === 0 ? t('equipment.noVehicles') : undefined}
+      />
+      <FormTextField
+        control={form.control}
+        name="trailerNumbers"
+        label={t('equipment.trailers')}
+        hint={t('equipment.trailersHint')}
+        {...CODE_INPUT}
+      />
+      <FormTextField
+        control={form.control}
+        name="shippingDocument"
+        label={t('equipment.shippingDocument')}
+        hint={t('equipment.shippingDocumentHint')}
+        {...CODE_INPUT}
+      />
+    </FormSheet>
+  );
+}

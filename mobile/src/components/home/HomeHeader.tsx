@@ -1,0 +1,47 @@
+import { getFullName } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLOR, SPACING } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useEquipment } from '../../hooks/useDriverLog';
+import { useVehicle } from '../../hooks/useVehicles';
+import { joinDetails } from '../../utils/formatters';
+import { AppText, Icon, Row, Touchable } from '../common';
+import { SyncBadge } from '../sync/SyncBadge';
+import { EquipmentSheet } from './EquipmentSheet';
+
+export function HomeHeader(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { vehicleId, trailerNumbers, shippingDocument } = useEquipment();
+  const vehicle = useVehicle(vehicleId);
+  const [isEditingEquipment, setIsEditingEquipment] = useState(false);
+  const equipmentText = joinDetails(
+    vehicle ? t('vehicles.truck', { unitNumber: vehicle.unitNumber }) : t('equipment.chooseTruck'),
+    trailerNumbers && t('equipment.trailer', { trailerNumbers }),
+    shippingDocument,
+  );
+
+  return (
+    <Row wraps justify="space-between" style={styles.header}>
+      <Touchable
+        aria-label={t('equipment.change', { equipment: equipmentText })}
+        onPress={() => setIsEditingEquipment(true)}
+        style={styles.identity}
+      >
+        <AppText variant="title">{getFullName(user)}</AppText>
+        <Row gap="xs">
+          <AppText variant="detail" color={vehicle ? COLOR.secondaryText : COLOR.accent}>
+            {equipmentText}
+          </AppText>
+          <Icon name="chevron-down" size="small" />
+        </Row>
+      </Touchable>
+      <SyncBadge />
+      {isEditingEquipment && <EquipmentSheet onClose={() => setIsEditingEquipment(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: SPACING.sm, rowGap: 0 }, identity: { maxWidth: '100%' } });

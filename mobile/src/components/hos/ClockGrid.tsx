@@ -1,0 +1,52 @@
+import { CLOCK_NAMES, type ClockName, type HosResult } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLOR, SPACING } from '../../constants/theme';
+import { formatClock } from '../../utils/formatters';
+import { AppText, CARD_SURFACE, ProgressBar, Row, Touchable } from '../common';
+import { getClockColor } from './clockColor';
+import { ClockExplanationSheet } from './ClockExplanationSheet';
+
+/** The four countdowns. Tapping one explains it. */
+export function ClockGrid({ hos }: { hos: HosResult }): ReactNode {
+  const { t } = useTranslation();
+  const [explainedClock, setExplainedClock] = useState<ClockName | null>(null);
+  return (
+    <Row gap="md" align="stretch" wraps>
+      {CLOCK_NAMES.map((clock) => {
+        const remainingMs = hos.remainingMs[clock];
+        const texts = {
+          name: t(`hos.clocks.${clock}`),
+          remaining: formatClock(remainingMs),
+          limit: formatClock(hos.limitMs[clock]),
+        };
+        return (
+          <Touchable
+            key={clock}
+            aria-label={t('hos.clockLabel', texts)}
+            onPress={() => setExplainedClock(clock)}
+            style={[CARD_SURFACE, styles.clock]}
+          >
+            <AppText variant="overline">{texts.name}</AppText>
+            <Row align="baseline" wraps style={styles.values}>
+              <AppText variant="title" color={getClockColor(remainingMs, COLOR.text)}>
+                {texts.remaining}
+              </AppText>
+              <AppText variant="detail">{t('hos.ofLimit', { limit: texts.limit })}</AppText>
+            </Row>
+            <ProgressBar fraction={remainingMs / hos.limitMs[clock]} color={getClockColor(remainingMs)} />
+          </Touchable>
+        );
+      })}
+      {explainedClock && (
+        <ClockExplanationSheet clock={explainedClock} hos={hos} onClose={() => setExplainedClock(null)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { flexBasis: '45%', flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.md },
+  values: { columnGap: SPACING.xs, rowGap: 0 },
+});

@@ -1,0 +1,35 @@
+import { listPendingRests, MINUTE_MS, type DutyStatus, type HosResult } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATUS_COLOR } from '../../constants/theme';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { formatClock } from '../../utils/formatters';
+import { AppText, ListCard, ListRow, ProgressBar } from '../common';
+
+/** Rest times round up, so that a driver who leaves at the time shown has completed the rest. */
+function roundUpToMinute(valueMs: number): number {
+  return Math.ceil(valueMs / MINUTE_MS) * MINUTE_MS;
+}
+
+export function RestProgressCard({ hos, status }: { hos: HosResult; status: DutyStatus }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useNow();
+  const rests = listPendingRests(hos, status);
+  if (rests.length === 0) return null;
+  return (
+    <ListCard>
+      {rests.map(({ kind, requiredMs, remainingMs }) => (
+        <ListRow
+          key={kind}
+          title={t(`hos.rests.${kind}`)}
+          detail={t('hos.restCompletesAt', { time: formatter.formatDateTime(roundUpToMinute(nowMs + remainingMs)) })}
+          trailing={<AppText variant="heading">{formatClock(roundUpToMinute(remainingMs))}</AppText>}
+        >
+          <ProgressBar fraction={1 - remainingMs / requiredMs} color={STATUS_COLOR.SB} />
+        </ListRow>
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { formatPlate, useActiveVehicles } from '../../hooks/useVehicles';
+import { joinDetails } from '../../utils/formatters';
+import { ListRow, RecordList } from '../common';
+import { SnapshotAgeNotice } from '../sync/SnapshotAgeNotice';
+
+export function VehicleList(): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  return (
+    <>
+      <SnapshotAgeNotice />
+      <RecordList
+        items={useActiveVehicles()}
+        getKey={(vehicle) => vehicle.id}
+        renderRow={(vehicle) => (
+          <ListRow
+            icon="bus-outline"
+            title={t('vehicles.truck', { unitNumber: vehicle.unitNumber })}
+            detail={joinDetails(formatPlate(vehicle), vehicle.vin)}
+            onPress={() => router.push(`/manager/vehicles/${vehicle.id}`)}
+          />
+        )}
+        emptyState={{
+          icon: 'bus-outline',
+          title: t('vehicles.empty'),
+          text: t('vehicles.emptyText'),
+          action: { label: t('vehicles.add'), onPress: () => router.push('/manager/vehicles/new') },
+        }}
+        onRefresh={() => sync.pullNow()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { TextInputProps } from 'react-native';
+
+export const EMAIL_INPUT: TextInputProps = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+export const CURRENT_PASSWORD_INPUT: TextInputProps = {
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+export const NEW_PASSWORD_INPUT: TextInputProps = { ...CURRENT_PASSWORD_INPUT, autoComplete: 'new-password' };
+
+/** For invite codes, VINs, plates and licence numbers. */
+export const CODE_INPUT: TextInputProps = { autoCapitalize: 'characters', autoComplete: 'off', autoCorrect: false };

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+import { selectAppArea, type AppArea } from '../lib/navigation/appArea';
+import { useServices } from './useServices';
+
+export function useAppArea(): AppArea {
+  const { session } = useServices();
+  return useStore(session.store, ({ account, ownerMode }) => selectAppArea({ role: account?.user.role, ownerMode }));
+}

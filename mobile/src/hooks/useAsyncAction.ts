@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+
+export interface AsyncAction<Parameters extends unknown[] = []> {
+  /** Ignored while an earlier call is running. Never rejects. */
+  run: (...parameters: Parameters) => Promise<void>;
+  isRunning: boolean;
+  /** The failure of the last call, or null. */
+  error: unknown;
+}
+
+export function useAsyncAction<Parameters extends unknown[]>(
+  action: (...parameters: Parameters) => Promise<unknown>,
+): AsyncAction<Parameters> {
+  // A ref, because a second tap can arrive before the render that disables the control.
+  const isRunningRef = useRef(false);
+  const [state, setState] = useState<Omit<AsyncAction, 'run'>>({ isRunning: false, error: null });
+
+  const run = async (...parameters: Parameters): Promise<void> => {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setState({ isRunning: true, error: null });
+    try {
+      await action(...parameters);
+      setState({ isRunning: false, error: null });
+    } catch (error) {
+      setState({ isRunning: false, error });
+    }
+    isRunningRef.current = false;
+  };
+  return { ...state, run };
+}

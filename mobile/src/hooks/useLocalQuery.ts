@@ -1,0 +1,23 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { SqlReader } from '../lib/database/LocalDatabase';
+import type { StoredValue } from '../lib/database/storedValues';
+import { useServices } from './useServices';
+
+/** Reads the local database, and again after each change to one of `topics`. `key` must name every input of `read`. */
+export function useLocalQuery<Data>(
+  key: unknown[],
+  topics: string[],
+  read: (reader: SqlReader) => Promise<Data>,
+): UseQueryResult<Data> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['local', ...key],
+    queryFn: () => database.runTransaction(read),
+    meta: { topics },
+    gcTime: 0,
+  });
+}
+
+export function useStoredValue<Value>(storedValue: StoredValue<Value>): UseQueryResult<Value | null> {
+  return useLocalQuery([storedValue.key], [storedValue.key], (reader) => storedValue.read(reader));
+}

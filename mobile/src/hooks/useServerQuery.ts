@@ -1,0 +1,61 @@
+import { SECOND_MS, type RouteContract, type RouteInput, type RouteResponse } from '@dutyline/core';
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import type { RequestSender } from '../api/sendRequest';
+import { useAccount } from './useAccount';
+import { useServices } from './useServices';
+
+const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
+
+export function useRequestSender(): RequestSender {
+  return useServices().tokens.createSender(useAccount().user.id);
+}
+
+/** Returns a sender for requests that change data. It resolves after the snapshot and the visible queries have reloaded. */
+export function useMutationSender(): RequestSender {
+  const { queryClient, sync } = useServices();
+  const sendRequest = useRequestSender();
+  return async (route, input) => {
+    const response = await sendRequest(route, input);
+    await Promise.all([queryClient.invalidateQueries({ queryKey: ['server'] }), sync.pullNow()]);
+    return response;
+  };
+}
+
+/** A query polls only while its screen is visible, and reloads when the user returns to that screen. */
+function useQueryOptions(
+  route: RouteContract,
+  input: unknown,
+): { queryKey: unknown[]; refetchInterval: number; subscribed: boolean } {
+  return {
+    queryKey: ['server', useAccount().user.id, route.path, input],
+    refetchInterval: REFETCH_INTERVAL_MS,
+    subscribed: useIsFocused(),
+  };
+}
+
+export function useServerQuery<Route extends RouteContract>(
+  route: Route,
+  input: RouteInput<Route>,
+): UseQueryResult<RouteResponse<Route>> {
+  const sendRequest = useRequestSender();
+  return useQuery({ ...useQueryOptions(route, input), queryFn: () => sendRequest(route, input) });
+}
+
+type PagedRoute = RouteContract & { response: { _output: { nextOffset: number | null } } };
+
+/** Reads a route that takes `offset` and returns `nextOffset`. `data` holds the items of all loaded pages. */
+export function usePagedServerQuery<Route extends PagedRoute, Item>(
+  route: Route,
+  buildInput: (offset: number) => RouteInput<Route>,
+  selectItems: (page: RouteResponse<Route>) => Item[],
+): UseInfiniteQueryResult<Item[]> {
+  const sendRequest = useRequestSender();
+  return useInfiniteQuery({
+    ...useQueryOptions(route, { firstPage: buildInput(0) }),
+    queryFn: ({ pageParam }) => sendRequest(route, buildInput(pageParam)),
+    initialPageParam: 0,
+    getNextPageParam: (page) => (page as PagedRoute['response']['_output']).nextOffset,
+    select: ({ pages }) => pages.flatMap(selectItems),
+  });
+}

@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+import type { QueueName } from '../lib/sync/queuedRecords';
+import { countQueueRows, getQueueTopic, type QueueCounts } from '../lib/sync/queueRows';
+import { useAccount } from './useAccount';
+import { useLocalQuery } from './useLocalQuery';
+import { useServices } from './useServices';
+
+/** The queues of records that a user creates knowingly. */
+const USER_RECORD_QUEUES: QueueName[] = ['dutyLog', 'documents', 'media'];
+
+export function useIsOnline(): boolean {
+  return useStore(useServices().sync.store, (status) => status.isOnline);
+}
+
+export function useQueueCounts(queues: QueueName[] = USER_RECORD_QUEUES): QueueCounts {
+  const { user } = useAccount();
+  const { data } = useLocalQuery(['queueCounts', user.id, queues], queues.map(getQueueTopic), (reader) =>
+    countQueueRows(reader, user.id, queues),
+  );
+  return data ?? { localCount: 0, failedCount: 0 };
+}

@@ -1,0 +1,26 @@
+import type { Vehicle } from '@dutyline/core';
+import { useTranslation } from 'react-i18next';
+import type { Option } from '../components/common';
+import { useAccount } from './useAccount';
+
+/** Also finds a deleted vehicle, which old records still name. */
+export function useVehicle(vehicleId: string | null | undefined): Vehicle | undefined {
+  return useAccount().vehicles.find((vehicle) => vehicle.id === vehicleId);
+}
+
+export function useActiveVehicles(): Vehicle[] {
+  return useAccount().vehicles.filter((vehicle) => !vehicle.deleted);
+}
+
+export function formatPlate({ baseJurisdiction, plate }: Vehicle): string {
+  return `${baseJurisdiction} ${plate}`;
+}
+
+export function useVehicleOptions(): Option<string>[] {
+  const { t } = useTranslation();
+  return useActiveVehicles().map((vehicle) => ({
+    value: vehicle.id,
+    label: t('vehicles.truck', { unitNumber: vehicle.unitNumber }),
+    detail: formatPlate(vehicle),
+  }));
+}

@@ -1,0 +1,20 @@
+import type { SqlReader, Transaction } from './LocalDatabase';
+
+/** One JSON value in the `stored_values` table. Its key is also its change topic. */
+export class StoredValue<Value> {
+  constructor(readonly key: string) {}
+
+  async read(reader: SqlReader): Promise<Value | null> {
+    const [row] = await reader.selectRows<{ value: string }>('SELECT value FROM stored_values WHERE key = ?', [
+      this.key,
+    ]);
+    return row ? JSON.parse(row.value) : null;
+  }
+
+  write(transaction: Transaction, value: Value | null): Promise<void> {
+    return transaction.writeRows(this.key, 'INSERT OR REPLACE INTO stored_values VALUES (?, ?)', [
+      this.key,
+      JSON.stringify(value),
+    ]);
+  }
+}

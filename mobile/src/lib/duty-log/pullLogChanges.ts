@@ -1,0 +1,37 @@
+import { dutyLogRoutes } from '@dutyline/core';
+import type { RequestSender } from '../../api/sendRequest';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import { StoredValue } from '../database/storedValues';
+import { saveEvent } from './eventRows';
+
+interface LogCursor {
+  revision: number;
+  /** False until this phone has pulled the driver's whole history once. Clocks computed before that would be wrong. */
+  hasHistory: boolean;
+}
+
+export function getLogCursor(driverId: string): StoredValue<LogCursor> {
+  return new StoredValue(`logCursor.${driverId}`);
+}
+
+export async function pullLogChanges(
+  database: LocalDatabase,
+  sendRequest: RequestSender,
+  driverId: string,
+): Promise<void> {
+  const storedCursor = getLogCursor(driverId);
+  let hasMore = true;
+  while (hasMore) {
+    const cursor = (await storedCursor.read(database)) ?? { revision: 0, hasHistory: false };
+    const changes = await sendRequest(dutyLogRoutes.pullChanges, { query: { afterRevision: cursor.revision } });
+    if (cursor.hasHistory && changes.revision === cursor.revision) return;
+    hasMore = changes.hasMore;
+    await database.runTransaction(async (transaction) => {
+      for (const event of changes.events) await saveEvent(transaction, event);
+      await storedCursor.write(transaction, {
+        revision: changes.revision,
+        hasHistory: cursor.hasHistory || !changes.hasMore,
+      });
+    });
+  }
+}

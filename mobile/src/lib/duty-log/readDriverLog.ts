@@ -1,0 +1,24 @@
+import { HOS_LOOKBACK_MS, type DutyEvent, type Interval, type SyncState } from '@dutyline/core';
+import type { SqlReader } from '../database/LocalDatabase';
+import { getQueueTopic, listUnsyncedRows } from '../sync/queueRows';
+import { DUTY_EVENTS_TOPIC, listStoredEvents } from './eventRows';
+
+export const DRIVER_LOG_TOPICS = [DUTY_EVENTS_TOPIC, getQueueTopic('dutyLog')];
+
+export interface DriverLog {
+  events: DutyEvent[];
+  /** An event without an entry is synced. */
+  syncStateById: Partial<Record<string, SyncState>>;
+}
+
+export async function readDriverLog(reader: SqlReader, driverId: string, interval: Interval): Promise<DriverLog> {
+  const events = await listStoredEvents(reader, driverId, interval);
+  const unsyncedRows = await listUnsyncedRows(reader, driverId, 'event');
+  return { events, syncStateById: Object.fromEntries(unsyncedRows.map((row) => [row.recordId, row.state])) };
+}
+
+/** Reads the events that the clocks at `nowMs` depend on. */
+export async function readRecentEvents(reader: SqlReader, driverId: string, nowMs: number): Promise<DutyEvent[]> {
+  const { events } = await readDriverLog(reader, driverId, { startMs: nowMs - HOS_LOOKBACK_MS, endMs: nowMs });
+  return events;
+}

@@ -1,0 +1,22 @@
+import type { Role } from '@dutyline/core';
+import type { OwnerMode } from '../session/Session';
+
+/** The set of routes that is reachable. Every other route redirects to the area's home. */
+export type AppArea = 'auth' | 'driver' | 'manager';
+
+export const HOME_PATH_BY_AREA: Record<AppArea, string> = {
+  auth: '/sign-in',
+  driver: '/driver/home',
+  manager: '/manager/fleet',
+};
+
+interface NavigationState {
+  role: Role | undefined;
+  ownerMode: OwnerMode;
+}
+
+export function selectAppArea({ role, ownerMode }: NavigationState): AppArea {
+  if (role === undefined) return 'auth';
+  if (role === 'owner') return ownerMode === 'drive' ? 'driver' : 'manager';
+  return role;
+}

@@ -1,0 +1,143 @@
+import type { RefusedRecord } from '@dutyline/core';
+import type { SqlValue } from '../../adapters/types';
+import type { SqlReader, Transaction } from '../database/LocalDatabase';
+import {
+  QUEUE_BY_KIND,
+  QUEUE_NAMES,
+  type QueuedRecord,
+  type QueueName,
+  type QueueRow,
+  type RecordKind,
+} from './queuedRecords';
+
+const MAX_LISTED_FAILURES = 200;
+
+export interface QueueCounts {
+  localCount: number;
+  failedCount: number;
+}
+
+export function getQueueTopic(queue: QueueName): string {
+  return `sync_queue.${queue}`;
+}
+
+export const QUEUE_TOPICS = QUEUE_NAMES.map(getQueueTopic);
+
+function writeQueueRows(
+  transaction: Transaction,
+  kind: RecordKind,
+  statement: string,
+  parameters: SqlValue[],
+): Promise<void> {
+  return transaction.writeRows(getQueueTopic(QUEUE_BY_KIND[kind]), statement, parameters);
+}
+
+async function selectQueueRows<Kind extends RecordKind>(
+  reader: SqlReader,
+  condition: string,
+  parameters: SqlValue[],
+  limit = -1,
+): Promise<QueueRow<Kind>[]> {
+  const rows = await reader.selectRows<Omit<QueueRow<Kind>, 'payload'> & { payload: string }>(
+    `SELECT seq, kind, owner_id AS ownerId, record_id AS recordId, occurred_at AS occurredAt, payload, state,
+       error_code AS errorCode, error_message AS errorMessage
+     FROM sync_queue WHERE ${condition} ORDER BY seq LIMIT ?`,
+    [...parameters, limit],
+  );
+  return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) }));
+}
+
+export function enqueueRecord<Kind extends RecordKind>(
+  transaction: Transaction,
+  { kind, ownerId, recordId, occurredAt, payload }: QueuedRecord<Kind>,
+): Promise<void> {
+  return writeQueueRows(
+    transaction,
+    kind,
+    'INSERT INTO sync_queue (queue, kind, owner_id, record_id, occurred_at, payload) VALUES (?, ?, ?, ?, ?, ?)',
+    [QUEUE_BY_KIND[kind], kind, ownerId, recordId, occurredAt, JSON.stringify(payload)],
+  );
+}
+
+export function deleteQueueRow(transaction: Transaction, row: QueueRow): Promise<void> {
+  return writeQueueRows(transaction, row.kind, 'DELETE FROM sync_queue WHERE seq = ?', [row.seq]);
+}
+
+export function markRowFailed(
+  transaction: Transaction,
+  row: QueueRow,
+  { code, message }: RefusedRecord,
+): Promise<void> {
+  return writeQueueRows(
+    transaction,
+    row.kind,
+    "UPDATE sync_queue SET state = 'failed', error_code = ?, error_message = ? WHERE seq = ?",
+    [code, message, row.seq],
+  );
+}
+
+export function retryFailedRow(transaction: Transaction, row: QueueRow): Promise<void> {
+  return writeQueueRows(
+    transaction,
+    row.kind,
+    "UPDATE sync_queue SET state = 'local', error_code = NULL, error_message = NULL WHERE seq = ?",
+    [row.seq],
+  );
+}
+
+export async function listPendingOwnerIds(reader: SqlReader, queue: QueueName): Promise<string[]> {
+  const rows = await reader.selectRows<{ ownerId: string }>(
+    "SELECT DISTINCT owner_id AS ownerId FROM sync_queue WHERE queue = ? AND state = 'local'",
+    [queue],
+  );
+  return rows.map((row) => row.ownerId);
+}
+
+export function listPendingRows(
+  reader: SqlReader,
+  queue: QueueName,
+  ownerId: string,
+  limit: number,
+): Promise<QueueRow[]> {
+  return selectQueueRows(reader, "queue = ? AND state = 'local' AND owner_id = ?", [queue, ownerId], limit);
+}
+
+export function listFailedRows(reader: SqlReader, ownerId: string): Promise<QueueRow[]> {
+  return selectQueueRows(reader, "state = 'failed' AND owner_id = ?", [ownerId], MAX_LISTED_FAILURES);
+}
+
+/** Lists the owner's local and failed records of one kind. */
+export function listUnsyncedRows<Kind extends RecordKind>(
+  reader: SqlReader,
+  ownerId: string,
+  kind: Kind,
+): Promise<QueueRow<Kind>[]> {
+  return selectQueueRows(reader, 'queue = ? AND owner_id = ? AND kind = ?', [QUEUE_BY_KIND[kind], ownerId, kind]);
+}
+
+/** Returns the earliest time among the owner's local duty log rows after `afterSeq`, or null. */
+export async function findEarliestPendingTime(
+  reader: SqlReader,
+  ownerId: string,
+  afterSeq: number,
+): Promise<string | null> {
+  const [row] = await reader.selectRows<{ occurredAt: string | null }>(
+    `SELECT min(occurred_at) AS occurredAt FROM sync_queue
+     WHERE queue = 'dutyLog' AND state = 'local' AND owner_id = ? AND seq > ?`,
+    [ownerId, afterSeq],
+  );
+  return row?.occurredAt ?? null;
+}
+
+export async function countQueueRows(
+  reader: SqlReader,
+  ownerId: string,
+  queues: readonly QueueName[] = QUEUE_NAMES,
+): Promise<QueueCounts> {
+  const [counts] = await reader.selectRows<QueueCounts>(
+    `SELECT count(*) FILTER (WHERE state = 'local') AS localCount, count(*) FILTER (WHERE state = 'failed') AS failedCount
+     FROM sync_queue WHERE queue IN (SELECT value FROM json_each(?)) AND owner_id = ?`,
+    [JSON.stringify(queues), ownerId],
+  );
+  return counts ?? { localCount: 0, failedCount: 0 };
+}

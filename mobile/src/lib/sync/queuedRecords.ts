@@ -1,0 +1,30 @@
+import type { DutyEvent } from '@dutyline/core';
+
+export const QUEUE_NAMES = ['dutyLog', 'documents', 'telemetry', 'media'] as const;
+export type QueueName = (typeof QUEUE_NAMES)[number];
+
+/** The payload of each kind of record that the phone uploads. */
+export interface PayloadByKind {
+  event: DutyEvent;
+}
+
+export type RecordKind = keyof PayloadByKind;
+
+export const QUEUE_BY_KIND: Record<RecordKind, QueueName> = { event: 'dutyLog' };
+
+export interface QueuedRecord<Kind extends RecordKind = RecordKind> {
+  kind: Kind;
+  /** The user or device whose token uploads the record. */
+  ownerId: string;
+  recordId: string;
+  occurredAt: string;
+  payload: PayloadByKind[Kind];
+}
+
+/** A record is `synced` when it has no row. */
+export interface QueueRow<Kind extends RecordKind = RecordKind> extends QueuedRecord<Kind> {
+  seq: number;
+  state: 'local' | 'failed';
+  errorCode: string | null;
+  errorMessage: string | null;
+}

@@ -1,0 +1,103 @@
+import { DAY_MS, findNearestTown, HOUR_MS, MINUTE_MS, type Coordinates, type DutyEvent } from '@dutyline/core';
+import type { TFunction } from 'i18next';
+
+type Instant = number | string;
+
+// Memoized because creating an Intl formatter is slow on Hermes.
+const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
+const numberFormatCache = new Map<string, Intl.NumberFormat>();
+
+function getCachedFormat<Format>(cache: Map<string, Format>, keyParts: unknown[], createFormat: () => Format): Format {
+  const cacheKey = JSON.stringify(keyParts);
+  const format = cache.get(cacheKey) ?? createFormat();
+  cache.set(cacheKey, format);
+  return format;
+}
+
+/** Formats a duration as H:MM, rounded down so that a countdown never shows more time than is left. */
+export function formatClock(durationMs: number): string {
+  const minuteCount = Math.floor(durationMs / MINUTE_MS);
+  return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
+}
+
+/** Formats values in one language, with times in the company's time zone. */
+export class Formatter {
+  constructor(
+    private readonly t: TFunction,
+    private readonly timezone: string,
+  ) {}
+
+  formatNumber(value: number, options: Intl.NumberFormatOptions = { maximumFractionDigits: 0 }): string {
+    const locale = this.t('format.locale');
+    return getCachedFormat(numberFormatCache, [locale, options], () => new Intl.NumberFormat(locale, options)).format(
+      value,
+    );
+  }
+
+  formatMiles(miles: number): string {
+    return this.t('format.miles', { value: this.formatNumber(miles) });
+  }
+
+  formatTime(instant: Instant): string {
+    return this.formatInstant(instant, { hour: 'numeric', minute: '2-digit' });
+  }
+
+  formatDateTime(instant: Instant): string {
+    return this.formatInstant(instant, {
+      weekday: 'short',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+  }
+
+  /** `date` is YYYY-MM-DD. */
+  formatDate(
+    date: string,
+    options: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric' },
+  ): string {
+    return this.formatInstant(date, { ...options, timeZone: 'UTC' });
+  }
+
+  formatDuration(durationMs: number): string {
+    const hours = Math.floor(durationMs / HOUR_MS);
+    const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+    if (hours === 0) return this.t('format.minutes', { minutes });
+    return minutes === 0 ? this.t('format.hours', { hours }) : this.t('format.hoursAndMinutes', { hours, minutes });
+  }
+
+  formatAge(instant: Instant, nowMs: number): string {
+    const ageMs = nowMs - new Date(instant).getTime();
+    if (ageMs < MINUTE_MS) return this.t('format.justNow');
+    if (ageMs < DAY_MS) return this.t('format.ago', { duration: this.formatDuration(ageMs) });
+    return this.t('format.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
+  }
+
+  formatCoordinates(coordinates: Coordinates): string {
+    const { name, jurisdiction, distanceMiles, direction } = findNearestTown(coordinates);
+    const town = `${name}, ${jurisdiction}`;
+    return distanceMiles === 0
+      ? town
+      : this.t('format.nearTown', { miles: distanceMiles, direction: this.t(`format.compass.${direction}`), town });
+  }
+
+  formatEventLocation({ lat, lon, locationText }: DutyEvent): string {
+    return lat === null || lon === null ? locationText : this.formatCoordinates({ lat, lon });
+  }
+
+  private formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
+    const locale = this.t('format.locale');
+    const zonedOptions = { timeZone: this.timezone, ...options };
+    return getCachedFormat(
+      dateFormatCache,
+      [locale, zonedOptions],
+      () => new Intl.DateTimeFormat(locale, zonedOptions),
+    ).format(new Date(instant));
+  }
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
