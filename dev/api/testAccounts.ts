@@ -1,0 +1,103 @@
+import {
+  authRoutes,
+  hasValidCheckDigit,
+  inviteRoutes,
+  snapshotRoute,
+  vehicleRoutes,
+  type Company,
+  type NewUser,
+  type User,
+  type Vehicle,
+  type VehicleFields,
+} from '@dutyline/core';
+import { sendRequest, type RequestSender } from '@dutyline/mobile/src/api/sendRequest';
+import type { AxiosInstance } from 'axios';
+
+export const TEST_PASSWORD = 'dutyline-dev';
+
+/** A caller of the API, for seed data and tests. */
+export interface ApiCaller {
+  httpClient: AxiosInstance;
+  token: string;
+  send: RequestSender;
+}
+
+export interface TestAccount extends ApiCaller {
+  user: User;
+}
+
+export function createApiCaller(httpClient: AxiosInstance, token: string): ApiCaller {
+  return { httpClient, token, send: (route, input) => sendRequest(httpClient, route, input, token) };
+}
+
+export async function loadAccount(httpClient: AxiosInstance, token: string): Promise<TestAccount> {
+  const caller = createApiCaller(httpClient, token);
+  const { user } = await caller.send(snapshotRoute, {});
+  return { ...caller, user };
+}
+
+function generateDigits(digitCount: number): string {
+  return String(Math.floor(Math.random() * 10 ** digitCount)).padStart(digitCount, '0');
+}
+
+export function buildNewUser(fields: Partial<NewUser> = {}): NewUser & { licenseNumber: string; licenseState: string } {
+  return {
+    firstName: 'Maria',
+    lastName: 'Rivera',
+    email: `user${generateDigits(12)}@example.com`,
+    password: TEST_PASSWORD,
+    licenseNumber: `R${generateDigits(11)}`,
+    licenseState: 'IL',
+    ...fields,
+  };
+}
+
+/** Builds an invented VIN with a valid check digit. */
+export function buildVin(serialNumber: string): string {
+  const candidates = [...'0123456789X'].map((checkDigit) => `1XXEXAMP${checkDigit}LE${serialNumber.padStart(6, '0')}`);
+  return candidates.filter(hasValidCheckDigit).join('');
+}
+
+export async function registerCompany(
+  httpClient: AxiosInstance,
+  company: Partial<Company> = {},
+  { role = 'manager', ...user }: Partial<NewUser> & { role?: 'manager' | 'owner' } = {},
+): Promise<TestAccount> {
+  const { token } = await sendRequest(httpClient, authRoutes.register, {
+    body: {
+      company: {
+        name: 'Prairie Freight LLC',
+        dotNumber: '9999999',
+        timezone: 'America/Chicago',
+        cycleRule: 'US70_8',
+        ...company,
+      },
+      user: { ...buildNewUser({ firstName: 'Dana', lastName: 'Okafor', ...user }), role },
+    },
+  });
+  return loadAccount(httpClient, token);
+}
+
+export async function addDriver(manager: ApiCaller, fields: Partial<NewUser> = {}): Promise<TestAccount> {
+  const { code } = await manager.send(inviteRoutes.create, { body: { role: 'driver' } });
+  const { token } = await sendRequest(manager.httpClient, authRoutes.acceptInvite, {
+    body: { ...buildNewUser(fields), code },
+  });
+  return loadAccount(manager.httpClient, token);
+}
+
+export function addVehicle(
+  manager: ApiCaller,
+  { unitNumber = '204', ...fields }: Partial<VehicleFields> = {},
+): Promise<Vehicle> {
+  return manager.send(vehicleRoutes.create, {
+    body: {
+      id: crypto.randomUUID(),
+      unitNumber,
+      vin: buildVin(unitNumber),
+      plate: `P10${unitNumber}`,
+      baseJurisdiction: 'IL',
+      ...fields,
+    },
+  });
+}

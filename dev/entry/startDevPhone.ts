@@ -1,0 +1,71 @@
+import { sendRequest } from '@dutyline/mobile/src/api/sendRequest';
+import type { KeyValueStorage } from '@dutyline/mobile/src/adapters/types';
+import { createAppServices, type AppServices } from '@dutyline/mobile/src/lib/appServices';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios, { type AxiosInstance } from 'axios';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { CLOCK_OFFSET_HEADER, devRoutes } from '../devRoutes';
+import { createStandInAdapters } from '../stand-ins/createStandInAdapters';
+import { SimulatedClock } from '../stand-ins/SimulatedClock';
+import { Simulation } from '../stand-ins/Simulation';
+
+const DATABASE_NAME = 'dutyline-dev.db';
+
+export interface DevPhone {
+  simulation: Simulation;
+  services: AppServices;
+}
+
+function createHttpClient(clock: SimulatedClock): AxiosInstance {
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  const httpClient = axios.create({ baseURL: `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}` });
+  httpClient.interceptors.request.use((request) => {
+    request.headers.set(CLOCK_OFFSET_HEADER, clock.offsetMs);
+    return request;
+  });
+  httpClient.interceptors.response.use((response) => {
+    clock.offsetMs = Math.max(clock.offsetMs, Number(response.headers[CLOCK_OFFSET_HEADER] ?? 0));
+    return response;
+  });
+  return httpClient;
+}
+
+/** Clears this phone's storage after `npm run dev:reset`. */
+async function clearStorageOfOtherDatabase(httpClient: AxiosInstance): Promise<void> {
+  const state = await sendRequest(httpClient, devRoutes.getState, {}).catch(() => null);
+  const storedDatabaseId = await AsyncStorage.getItem('databaseId');
+  if (!state || state.databaseId === storedDatabaseId) return;
+  if (storedDatabaseId !== null) {
+    await AsyncStorage.clear();
+    await deleteDatabaseAsync(DATABASE_NAME);
+  }
+  await AsyncStorage.setItem('databaseId', state.databaseId);
+}
+
+/** Keeps the panel's settings across a reload, which stands for a process restart. */
+async function persistSettings({ store }: Simulation, storage: KeyValueStorage): Promise<void> {
+  store.setState(JSON.parse((await storage.getItem('simulation')) ?? '{}'));
+  store.subscribe((state) => storage.setItem('simulation', JSON.stringify(state)));
+}
+
+export async function startDevPhone(): Promise<DevPhone> {
+  const clock = new SimulatedClock(Date.now);
+  const httpClient = createHttpClient(clock);
+  await clearStorageOfOtherDatabase(httpClient);
+  const simulation = new Simulation(clock);
+  await persistSettings(simulation, AsyncStorage);
+
+  const services = await createAppServices(
+    createStandInAdapters(simulation, {
+      httpClient,
+      openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+      secureStorage: AsyncStorage,
+      settings: AsyncStorage,
+      createUuid: randomUUID,
+    }),
+  );
+  setInterval(() => clock.emitTick(), 1000);
+  return { simulation, services };
+}

@@ -1,0 +1,54 @@
+import { AppText } from '@dutyline/mobile/src/components/common';
+import { SPACING } from '@dutyline/mobile/src/constants/theme';
+import { use, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { DevPhone } from '../entry/startDevPhone';
+import { ClockControls } from './ClockControls';
+import { PhoneControls } from './PhoneControls';
+
+export function SimulatorDrawer({
+  phone,
+  isSideBySide,
+}: {
+  phone: Promise<DevPhone>;
+  isSideBySide: boolean;
+}): ReactNode {
+  const startedPhone = use(phone);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <I18nextProvider i18n={startedPhone.services.i18n}>
+      <SafeAreaView
+        edges={['bottom']}
+        role="complementary"
+        style={isSideBySide ? styles.sidePanel : isOpen && styles.openDrawer}
+      >
+        {!isSideBySide && (
+          <Pressable
+            role="button"
+            aria-label="Simulator"
+            aria-expanded={isOpen}
+            onPress={() => setIsOpen(!isOpen)}
+            style={styles.toggle}
+          >
+            <AppText variant="overline">{isOpen ? 'Hide simulator' : 'Simulator'}</AppText>
+          </Pressable>
+        )}
+        {(isOpen || isSideBySide) && (
+          <ScrollView contentContainerStyle={styles.content}>
+            <ClockControls {...startedPhone} />
+            <PhoneControls {...startedPhone} />
+          </ScrollView>
+        )}
+      </SafeAreaView>
+    </I18nextProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidePanel: { width: 460 },
+  openDrawer: { height: '42%' },
+  toggle: { height: 28, alignItems: 'center', justifyContent: 'center' },
+  content: { gap: SPACING.md, padding: SPACING.gutter },
+});

@@ -1,0 +1,58 @@
+import { HOUR_MS, toTimestamp, type EventDraft, type EventStatus } from '@dutyline/core';
+import { getLanePosition } from '../simulators/lanes';
+import type { DriverProfile } from './drivers';
+import { getMilesAt, type ScheduleEntry } from './schedule';
+import type { SeedLog } from './SeedLog';
+
+const LIFETIME_AVERAGE_MPH = 42;
+
+/** Records the events that an ELD would record for `schedule`. */
+export function recordSchedule(log: SeedLog, profile: DriverProfile, schedule: ScheduleEntry[]): void {
+  let drivingPeriodId: string | null = null;
+  let powerUpMiles = 0;
+  let shiftCount = 0;
+
+  const recordAt = (
+    entry: ScheduleEntry,
+    atMs: number,
+    status: EventStatus,
+    fields: Partial<EventDraft> = {},
+  ): void => {
+    const miles = getMilesAt(entry, atMs);
+    const odometer = profile.initialOdometer + miles;
+    log.recordEvent({
+      status,
+      origin: 'auto',
+      startAt: toTimestamp(atMs),
+      drivingPeriodId,
+      coordinates: getLanePosition(profile.lane, miles),
+      odometer,
+      engineHours: odometer / LIFETIME_AVERAGE_MPH,
+      accumulatedMiles: miles - powerUpMiles,
+      elapsedEngineHours: (miles - powerUpMiles) / LIFETIME_AVERAGE_MPH,
+      isVinFromEngine: true,
+      trailerNumbers: profile.trailerNumbers,
+      shippingDocument: `BOL ${7720 + shiftCount}`,
+      ...fields,
+    });
+  };
+
+  for (const entry of schedule) {
+    const { status, note, startMs, endMs } = entry;
+    if (note === 'Pre-trip') {
+      if (shiftCount === 0) recordAt(entry, startMs, 'LOGIN');
+      shiftCount += 1;
+      powerUpMiles = entry.startMiles;
+      recordAt(entry, startMs, 'POWER_UP');
+    }
+    if (status === 'D') {
+      drivingPeriodId = crypto.randomUUID();
+      recordAt(entry, startMs, 'D');
+      for (let atMs = startMs + HOUR_MS; atMs < endMs; atMs += HOUR_MS) recordAt(entry, atMs, 'INTERMEDIATE');
+    } else {
+      recordAt(entry, startMs, status, { origin: 'driver', note });
+      drivingPeriodId = null;
+    }
+    if (status === 'SB') recordAt(entry, startMs, 'SHUT_DOWN');
+  }
+}

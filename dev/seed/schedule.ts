@@ -1,0 +1,69 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, type StatusInterval } from '@dutyline/core';
+import type { DriverProfile } from './drivers';
+
+export const CRUISE_SPEED_MPH = 57;
+const HISTORY_DAY_COUNT = 14;
+const DAYS_OFF = [3, 4, 10, 11];
+
+type Activity = [status: StatusInterval['status'], minutes: number, note?: string];
+
+const REGULAR_SHIFT: Activity[] = [
+  ['ON', 30, 'Pre-trip'],
+  ['D', 245],
+  ['OFF', 40, 'Meal'],
+  ['D', 125],
+  ['ON', 70, 'Unloading'],
+  ['D', 130],
+  ['ON', 15, 'Post-trip'],
+  ['OFF', 75],
+  ['SB', 490],
+  ['OFF', 220],
+];
+
+const SPECIAL_STATUS_SHIFT: Activity[] = [
+  ['ON', 20, 'Pre-trip'],
+  ['YM', 25, 'Moving a trailer'],
+  ['ON', 45, 'Loading'],
+  ['D', 285],
+  ['ON', 20, 'Fuel'],
+  ['OFF', 30, 'Break'],
+  ['D', 190],
+  ['ON', 15, 'Post-trip'],
+  ['PC', 35, 'To safe parking'],
+  ['SB', 540],
+  ['OFF', 235],
+];
+
+export interface ScheduleEntry extends StatusInterval {
+  note: string;
+  /** Miles driven before this entry. */
+  startMiles: number;
+}
+
+export function getMilesAt(entry: ScheduleEntry, atMs: number): number {
+  return entry.startMiles + (entry.status === 'D' ? ((atMs - entry.startMs) / HOUR_MS) * CRUISE_SPEED_MPH : 0);
+}
+
+function selectShift(daysAgo: number): Activity[] {
+  if (DAYS_OFF.includes(daysAgo)) return [];
+  return daysAgo % 4 === 1 ? SPECIAL_STATUS_SHIFT : REGULAR_SHIFT;
+}
+
+/** Builds two weeks of shifts that end at `nowMs`. */
+export function buildSchedule(profile: DriverProfile, nowMs: number): ScheduleEntry[] {
+  const currentShiftStartMs =
+    Math.floor((nowMs - profile.shiftElapsedHours * HOUR_MS) / (5 * MINUTE_MS)) * 5 * MINUTE_MS;
+  const entries: ScheduleEntry[] = [];
+  let startMiles = 0;
+  for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
+    let startMs = currentShiftStartMs - daysAgo * DAY_MS;
+    for (const [status, minutes, note = ''] of selectShift(daysAgo)) {
+      if (startMs >= nowMs) break;
+      const entry = { status, note, startMiles, startMs, endMs: Math.min(nowMs, startMs + minutes * MINUTE_MS) };
+      entries.push(entry);
+      startMiles = getMilesAt(entry, entry.endMs);
+      startMs = entry.endMs;
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,4 @@
+import { exitWithError } from './exitWithError';
+import { startDevServer } from './startDevServer';
+
+startDevServer().catch(exitWithError);

@@ -1,0 +1,49 @@
+import { buildServer } from '@dutyline/server/src/app';
+import { connectDatabase } from '@dutyline/server/src/database/connection';
+import { migrateDatabase } from '@dutyline/server/src/database/migrate';
+import { registerRoute } from '@dutyline/server/src/http/registerRoute';
+import cors from '@fastify/cors';
+import accounts from '../accounts.json';
+import { createInjectHandler, createInProcessHttpClient } from '../api/inProcessHttpClient';
+import { CLOCK_OFFSET_HEADER, devRoutes } from '../devRoutes';
+import { seedDatabase } from '../seed/seedDatabase';
+import { SimulatedClock } from '../stand-ins/SimulatedClock';
+import { createDatabaseIfMissing, getDatabaseUrl } from './databaseAdmin';
+import { loadDevState, saveClockOffset } from './devState';
+
+function printLogins(port: number): void {
+  console.log(`\nAPI: http://localhost:${port}\n\nTest logins:`);
+  for (const { role, email, password } of accounts) console.log(`  ${role.padEnd(8)} ${email.padEnd(24)} ${password}`);
+  console.log();
+}
+
+/** Starts the real server with a simulated clock, on a migrated and seeded database. Returns its port. */
+export async function startDevServer(): Promise<number> {
+  const databaseUrl = getDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  const database = connectDatabase(databaseUrl);
+  await migrateDatabase(database);
+  const { databaseId, clockOffsetMs } = await loadDevState(database);
+  const clock = new SimulatedClock(Date.now);
+  clock.offsetMs = clockOffsetMs;
+
+  const app = await buildServer({ database, clock, jwtSecret: databaseId }, { logger: { level: 'warn' } });
+  await app.register(cors, { methods: '*', exposedHeaders: CLOCK_OFFSET_HEADER, maxAge: 7200 });
+  app.addHook('onRequest', async (request, reply) => {
+    const phoneOffsetMs = Number(request.headers[CLOCK_OFFSET_HEADER]);
+    if (phoneOffsetMs > clock.offsetMs) {
+      clock.offsetMs = phoneOffsetMs;
+      await saveClockOffset(database, phoneOffsetMs);
+    }
+    reply.header(CLOCK_OFFSET_HEADER, clock.offsetMs);
+  });
+  registerRoute(app, devRoutes.getState, async () => ({ databaseId }));
+
+  const firstCompany = await database.selectFrom('companies').select('id').limit(1).executeTakeFirst();
+  if (!firstCompany) await seedDatabase(createInProcessHttpClient(createInjectHandler(app)), clock.now());
+
+  const port = Number(process.env.PORT ?? 3000);
+  await app.listen({ host: process.env.HOST ?? 'localhost', port });
+  printLogins(port);
+  return port;
+}

@@ -1,0 +1,58 @@
+import type { AppAdapters, Connectivity, Permission, PermissionName } from '@dutyline/mobile/src/adapters/types';
+import type { Simulation } from './Simulation';
+
+/** The adapters that differ between the dev entry and the tests. */
+export type PlatformAdapters = Pick<
+  AppAdapters,
+  'httpClient' | 'openDatabase' | 'secureStorage' | 'settings' | 'createUuid'
+>;
+
+export type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker'>;
+
+function createPermission(simulation: Simulation, name: PermissionName): Permission {
+  const getStatus: Permission['getStatus'] = async () => simulation.store.getState().permissions[name];
+  return {
+    getStatus,
+    async request() {
+      if ((await getStatus()) === 'undetermined') simulation.setPermission(name, 'granted');
+      return getStatus();
+    },
+  };
+}
+
+function createConnectivity({ store }: Simulation): Connectivity {
+  return {
+    subscribe(listener) {
+      listener(!store.getState().isAirplaneMode);
+      return store.subscribe(({ isAirplaneMode }, previous) => {
+        if (isAirplaneMode !== previous.isAirplaneMode) listener(!isAirplaneMode);
+      });
+    },
+  };
+}
+
+/** Creates every stand-in that needs no React Native, so that the phone's services also run under Node. */
+export function createSimulatedAdapters(simulation: Simulation, platform: PlatformAdapters): HeadlessAdapters {
+  const { store, clock } = simulation;
+  platform.httpClient.interceptors.request.use((request) => {
+    if (store.getState().isAirplaneMode) throw new Error('airplane mode is on');
+    return request;
+  });
+
+  return {
+    ...platform,
+    clock,
+    connectivity: createConnectivity(simulation),
+    permissions: { location: createPermission(simulation, 'location') },
+    location: {
+      async getCurrentFix() {
+        const { position, hasGpsSignal, permissions } = store.getState();
+        return hasGpsSignal && permissions.location === 'granted' ? { ...position, speedMph: 0, heading: null } : null;
+      },
+    },
+    system: {
+      shareText: (text) => simulation.recordOutput(`Shared: ${text}`),
+      openSettings: () => simulation.recordOutput('Opened Settings'),
+    },
+  };
+}

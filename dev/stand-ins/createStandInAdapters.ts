@@ -1,0 +1,8 @@
+import type { AppAdapters } from '@dutyline/mobile/src/adapters/types';
+import { createSimulatedAdapters, type PlatformAdapters } from './createSimulatedAdapters';
+import { DateTimePickerStandIn } from './DateTimePickerStandIn';
+import type { Simulation } from './Simulation';
+
+export function createStandInAdapters(simulation: Simulation, platform: PlatformAdapters): AppAdapters {
+  return { ...createSimulatedAdapters(simulation, platform), DateTimePicker: DateTimePickerStandIn };
+}
