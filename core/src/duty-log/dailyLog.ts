@@ -6,8 +6,12 @@ import { buildTimeline, compareEvents, type StatusEvent } from './timeline';
 export const GRID_ROWS = ['OFF', 'SB', 'D', 'ON'] as const;
 export type GridRow = (typeof GRID_ROWS)[number];
 
+export interface StatusInterval extends Interval {
+  status: DutyStatus;
+}
+
 /** The part of one status that lies within a day. */
-export interface LogEntry extends Interval {
+export interface LogEntry extends StatusInterval {
   event: StatusEvent;
 }
 
@@ -26,13 +30,21 @@ export function getGridRow(status: DutyStatus): GridRow {
   return status === 'YM' ? 'ON' : status;
 }
 
+export function sumByGridRow(intervals: StatusInterval[]): Record<GridRow, number> {
+  const totalsMs = { OFF: 0, SB: 0, D: 0, ON: 0 };
+  for (const interval of intervals) totalsMs[getGridRow(interval.status)] += getDurationMs(interval);
+  return totalsMs;
+}
+
 function listEntries(timeline: StatusEvent[], day: Interval, nowMs: number): LogEntry[] {
   return timeline.flatMap((event, index) => {
     const nextEvent = timeline[index + 1];
     const startMs = Date.parse(event.startAt);
     const endMs = Math.min(nextEvent ? Date.parse(nextEvent.startAt) : Infinity, Math.max(nowMs, startMs));
     const overlapsDay = startMs < day.endMs && (endMs > day.startMs || startMs === day.startMs);
-    return overlapsDay ? [{ event, startMs: Math.max(startMs, day.startMs), endMs: Math.min(endMs, day.endMs) }] : [];
+    return overlapsDay
+      ? [{ event, status: event.status, startMs: Math.max(startMs, day.startMs), endMs: Math.min(endMs, day.endMs) }]
+      : [];
   });
 }
 
@@ -61,14 +73,18 @@ export function buildDailyLog(events: DutyEvent[], date: string, timezone: strin
   const timeline = buildTimeline(events);
   const entries = listEntries(timeline, day, nowMs);
 
-  const totalsMs = { OFF: 0, SB: 0, D: 0, ON: 0 };
-  let drivenMiles = 0;
-  for (const entry of entries) {
-    totalsMs[getGridRow(entry.event.status)] += getDurationMs(entry);
-    if (entry.event.status === 'D') drivenMiles += sumEntryMiles(entry, timeline, events);
-  }
+  const drivenMiles = entries
+    .filter(({ status }) => status === 'D')
+    .reduce((totalMiles, entry) => totalMiles + sumEntryMiles(entry, timeline, events), 0);
 
   const [dayStartAt, dayEndAt] = [toTimestamp(day.startMs), toTimestamp(day.endMs)];
   const dayEvents = events.filter(({ startAt }) => startAt >= dayStartAt && startAt < dayEndAt).sort(compareEvents);
-  return { date, ...day, entries, events: dayEvents, totalsMs, drivenMiles: Math.round(drivenMiles) };
+  return {
+    date,
+    ...day,
+    entries,
+    events: dayEvents,
+    totalsMs: sumByGridRow(entries),
+    drivenMiles: Math.round(drivenMiles),
+  };
 }

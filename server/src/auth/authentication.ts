@@ -28,7 +28,7 @@ async function loadUserCaller(database: Database, claims: TokenClaims, contract:
   const user = await findUser(database, claims.companyId, claims.sub);
   if (!user || user.tokenVersion !== claims.version) throw new RefusalError('unauthorized', 'the token is revoked');
   if (!user.active && !contract.allowsDeactivatedUser)
-    throw new RefusalError('unauthorized', 'the user is deactivated');
+    throw new RefusalError('account_deactivated', 'the user is deactivated');
   return { kind: user.role, companyId: user.companyId, user, tokenIssuedAtMs: claims.iat * SECOND_MS };
 }
 

@@ -1,0 +1,34 @@
+// Packages that are published without a CommonJS build, by name prefix.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  '@hookform',
+  'any-ascii',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+];
+
+// The phone is in another time zone than the test companies, which are in Chicago.
+process.env.TZ = 'America/Denver';
+
+function buildProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/mobile/src', '<rootDir>/tests/acceptance', '<rootDir>/tests/screens'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jestSetup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(buildProject) };

@@ -1,0 +1,75 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import axios from 'axios';
+import { addDriver, addVehicle, registerCompany, TEST_PASSWORD } from '../../dev/api/testAccounts';
+
+export const httpClient = axios.create({ baseURL: 'http://localhost:3190', proxy: false });
+
+/** One phone: the dev entry in a browser context of its own. */
+export class AppPage {
+  constructor(readonly page: Page) {}
+
+  findText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  findControl(name: string | RegExp, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  pressControl(name: string | RegExp, role = 'button') {
+    return this.findControl(name, role).click();
+  }
+
+  openTab(name: string) {
+    return this.pressControl(name, 'tab');
+  }
+
+  fillField(label: string, text: string) {
+    return this.findControl(label, 'textbox').fill(text);
+  }
+
+  async chooseOption(label: string, option: string | RegExp) {
+    await this.pressControl(new RegExp(`^${label}:`));
+    await this.pressControl(option);
+  }
+
+  /** Presses buttons of the simulator panel, each after the previous one has finished. */
+  async runSimulator(...labels: string[]) {
+    await this.pressControl('Simulator');
+    for (const label of labels) {
+      await this.page.getByRole('complementary').getByRole('button', { name: label, exact: true }).click();
+      await expect(this.findControl('Working…')).toHaveCount(0, { timeout: 120_000 });
+    }
+    await this.pressControl('Simulator');
+  }
+
+  async signIn(email: string) {
+    await this.fillField('E-mail', email);
+    await this.fillField('Password', TEST_PASSWORD);
+    await this.pressControl('Sign in');
+  }
+
+  async changeStatus(statusName: string, actionLabel: string) {
+    await this.pressControl(statusName);
+    await expect(this.page.getByRole('dialog').getByText(/, [A-Z]{2}/)).toBeVisible();
+    await this.pressControl(actionLabel);
+  }
+}
+
+export const test = base.extend({
+  openApp: async ({ browser }, provideFixture) => {
+    const pages = [];
+    await provideFixture(async () => {
+      const page = await browser.newPage();
+      pages.push(page);
+      await page.goto('/');
+      return new AppPage(page);
+    });
+    for (const page of pages) await page.close();
+  },
+});
+
+export async function createFleet() {
+  const manager = await registerCompany(httpClient);
+  return { manager, driver: await addDriver(manager), vehicle: await addVehicle(manager) };
+}

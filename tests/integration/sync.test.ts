@@ -1,0 +1,187 @@
+import { companyRoutes, DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp, vehicleRoutes } from '@dutyline/core';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { addDriver } from '../../dev/api/testAccounts';
+import { listFailedRows, retryFailedRow } from '../../mobile/src/lib/sync/queueRows';
+import { setUpTestServer } from '../support/setUpTestServer';
+
+const server = setUpTestServer();
+let manager, driver, vehicle, phone;
+
+beforeEach(async () => {
+  ({ manager, driver, vehicle } = await server.createFleet());
+  phone = await server.startPhone(driver);
+});
+
+const listSyncStates = async () => (await phone.readTimeline(driver.user.id)).map(({ syncState }) => syncState);
+const listServerStatuses = async (account = driver) =>
+  (await server.readTimeline(manager, account)).map(({ status }) => status);
+const restoreNetwork = () => (phone.handleRequest = (request) => server.handleRequest(request));
+
+async function recordThreeStatusesOffline() {
+  await phone.setAirplaneMode(true);
+  for (const status of ['ON', 'SB', 'OFF']) await phone.selectStatus(status, 1);
+}
+
+describe('upload', () => {
+  it('stores each event once when a response is lost and the batch is sent again', async () => {
+    await recordThreeStatusesOffline();
+    phone.handleRequest = (request) => server.handleRequest(request).then(() => Promise.reject(new Error('reset')));
+    await phone.setAirplaneMode(false);
+    expect(await listSyncStates()).toEqual(['local', 'local', 'local']);
+
+    restoreNetwork();
+    await server.clock.advanceBy(2 * MINUTE_MS);
+    await phone.waitUntilIdle();
+
+    expect(await listSyncStates()).toEqual(['synced', 'synced', 'synced']);
+    expect(await listServerStatuses()).toEqual(['ON', 'SB', 'OFF']);
+  });
+
+  it.each([200, 401, 403, 502])(
+    'keeps events local and the driver signed in when Wi-Fi answers %i with an HTML page',
+    async (status) => {
+      phone.handleRequest = async () => ({ status, body: '<html>Accept the terms to continue</html>' });
+
+      await phone.selectStatus('ON');
+
+      expect(await listSyncStates()).toEqual(['local']);
+      expect(phone.account).not.toBeNull();
+    },
+  );
+
+  describe('when the server refuses one record of a batch', () => {
+    beforeEach(async () => {
+      await recordThreeStatusesOffline();
+      phone.handleRequest = (request) =>
+        server.handleRequest({ ...request, body: request.body?.replace('"status":"SB"', '"status":"XX"') });
+      await phone.setAirplaneMode(false);
+    });
+
+    it('syncs the others', async () => {
+      expect(await listSyncStates()).toEqual(['synced', 'failed', 'synced']);
+    });
+
+    it('uploads it on a retry', async () => {
+      restoreNetwork();
+      const { database } = phone.services;
+      const [failedRow] = await listFailedRows(database, driver.user.id);
+
+      await database.runTransaction((transaction) => retryFailedRow(transaction, failedRow));
+      await phone.waitUntilIdle();
+
+      expect(await listServerStatuses()).toEqual(['ON', 'SB', 'OFF']);
+    });
+  });
+
+  it('accepts events of a vehicle that was deleted while the phone was offline', async () => {
+    await phone.services.dutyTracker.selectEquipment(driver.user.id, {
+      vehicleId: vehicle.id,
+      trailerNumbers: '',
+      shippingDocument: '',
+    });
+    await recordThreeStatusesOffline();
+    await manager.send(vehicleRoutes.delete, { params: { id: vehicle.id } });
+
+    await phone.setAirplaneMode(false);
+
+    expect(await listServerStatuses()).toEqual(['ON', 'SB', 'OFF']);
+  });
+});
+
+describe('session', () => {
+  it('keeps the events of a driver who got a 401 from the next driver, and uploads them at their next sign-in', async () => {
+    const otherDriver = await addDriver(manager);
+    await recordThreeStatusesOffline();
+    await server.database.updateTable('users').set({ tokenVersion: 1 }).where('id', '=', driver.user.id).execute();
+    await phone.setAirplaneMode(false);
+    expect(phone.account).toBeNull();
+
+    await phone.signIn(otherDriver);
+    expect(await phone.readTimeline()).toEqual([]);
+    await phone.services.session.signOut(otherDriver.user.id);
+    await phone.signIn(driver);
+
+    expect(await listServerStatuses(driver)).toEqual(['ON', 'SB', 'OFF']);
+    expect(await listServerStatuses(otherDriver)).toEqual([]);
+  });
+
+  it('signs nobody out when the token cannot be read on a locked phone', async () => {
+    vi.spyOn(phone.secureStorage, 'getItem').mockRejectedValue(new Error('User interaction is not allowed'));
+
+    await phone.restart();
+    await phone.syncNow();
+
+    expect(phone.account.user.id).toBe(driver.user.id);
+  });
+
+  it('uploads after a sign-out, then deletes the token', async () => {
+    await recordThreeStatusesOffline();
+    await phone.services.session.signOut(driver.user.id);
+
+    await phone.setAirplaneMode(false);
+    await phone.syncNow();
+
+    expect(await listServerStatuses()).toEqual(['ON', 'SB', 'OFF']);
+    expect(await phone.services.tokens.readToken(driver.user.id)).toBeNull();
+  });
+
+  it('uploads what a driver recorded before being deactivated, even when the pull answers first', async () => {
+    await recordThreeStatusesOffline();
+    await manager.send(companyRoutes.updateUser, { params: { id: driver.user.id }, body: { active: false } });
+    phone.handleRequest = (request) =>
+      request.method === 'GET' ? server.handleRequest(request) : Promise.reject(new Error('timeout'));
+    await phone.setAirplaneMode(false);
+    expect(phone.account).toBeNull();
+
+    restoreNetwork();
+    await phone.syncNow();
+
+    expect(await listServerStatuses()).toEqual(['ON', 'SB', 'OFF']);
+  });
+
+  it('stays signed in past 30 days by renewing the token', async () => {
+    for (let round = 0; round < 2; round += 1) {
+      server.clock.offsetMs += 20 * DAY_MS;
+      await phone.syncNow();
+    }
+
+    expect(phone.account).not.toBeNull();
+  });
+});
+
+describe('pull', () => {
+  it('gives a replacement phone the same clocks', async () => {
+    for (const [status, minutes] of [
+      ['D', 300],
+      ['SB', 480],
+      ['D', 90],
+      ['ON', 20],
+    ])
+      await phone.selectStatus(status, minutes);
+
+    const replacementPhone = await server.startPhone(driver);
+
+    expect(await replacementPhone.evaluateHos()).toEqual(await phone.evaluateHos());
+  });
+});
+
+describe('clock', () => {
+  it('keeps the order of events when the phone is set back 2 hours while offline', async () => {
+    await phone.setAirplaneMode(true);
+    await phone.selectStatus('ON', 5);
+
+    phone.simulation.clock.offsetMs = -2 * HOUR_MS;
+    await phone.selectStatus('OFF');
+
+    expect(await phone.readTimeline()).toMatchObject([{ status: 'ON' }, { status: 'OFF' }]);
+  });
+
+  it("dates events by the server's time when the phone's clock is wrong", async () => {
+    phone.simulation.clock.offsetMs = 3 * HOUR_MS;
+    await phone.syncNow();
+
+    await phone.selectStatus('ON');
+
+    expect(await phone.readTimeline()).toMatchObject([{ startAt: toTimestamp(server.clock.now()) }]);
+  });
+});

@@ -1,0 +1,122 @@
+import { authRoutes, buildTimeline, evaluateLog, MINUTE_MS, type DutyStatus } from '@dutyline/core';
+import { createInProcessHttpClient, type RequestHandler } from '../../dev/api/inProcessHttpClient';
+import { TEST_PASSWORD } from '../../dev/api/testAccounts';
+import { createSimulatedAdapters } from '../../dev/stand-ins/createSimulatedAdapters';
+import { SimulatedClock } from '../../dev/stand-ins/SimulatedClock';
+import { Simulation } from '../../dev/stand-ins/Simulation';
+import { sendRequest } from '../../mobile/src/api/sendRequest';
+import { createAppServices, type AppServices } from '../../mobile/src/lib/appServices';
+import { readDriverLog } from '../../mobile/src/lib/duty-log/readDriverLog';
+import { createMemoryStorage, openMemoryDatabase } from './phoneStorage';
+
+interface TestBackend {
+  clock: SimulatedClock;
+  handleRequest: RequestHandler;
+}
+
+/** The phone's real services on SQLite and stand-ins. Its storage outlives `restart`. */
+export class TestPhone {
+  services: AppServices;
+  simulation: Simulation;
+  /** Replace it to inject network faults. */
+  handleRequest: RequestHandler;
+  readonly connection = openMemoryDatabase();
+  readonly secureStorage = createMemoryStorage();
+  private readonly settings = createMemoryStorage();
+  private stopTicks = () => {};
+
+  constructor(
+    private readonly backend: TestBackend,
+    private readonly createAdapters = createSimulatedAdapters,
+  ) {
+    this.handleRequest = (request) => backend.handleRequest(request);
+  }
+
+  get account() {
+    return this.services.session.store.getState().account;
+  }
+
+  async start() {
+    const clock = new SimulatedClock(() => this.backend.clock.now());
+    const previousState = this.simulation?.store.getState() ?? {};
+    this.simulation = new Simulation(clock);
+    this.simulation.store.setState(previousState);
+    const adapters = this.createAdapters(this.simulation, {
+      httpClient: createInProcessHttpClient((request) => this.handleRequest(request)),
+      openDatabase: async () => this.connection,
+      secureStorage: this.secureStorage,
+      settings: this.settings,
+      createUuid: () => crypto.randomUUID(),
+    });
+    this.services = await createAppServices(adapters);
+    this.stopTicks = this.backend.clock.subscribeToTicks(() => clock.emitTick());
+    return this;
+  }
+
+  /** Ends the process: no further tick or sample reaches its services. */
+  async stop() {
+    this.stopTicks();
+    await this.waitUntilIdle();
+  }
+
+  async restart() {
+    await this.stop();
+    await this.start();
+  }
+
+  waitUntilIdle() {
+    return this.services.sync.runDueTasks();
+  }
+
+  async signIn({ user }) {
+    const { token } = await sendRequest(this.services.adapters.httpClient, authRoutes.login, {
+      body: { email: user.email, password: TEST_PASSWORD },
+    });
+    await this.services.session.signIn(token);
+    await this.syncNow();
+  }
+
+  /** Uploads, then pulls what the upload changed. */
+  async syncNow() {
+    await this.waitUntilIdle();
+    await this.services.sync.syncNow();
+    await this.services.sync.pullNow();
+    await this.waitUntilIdle();
+  }
+
+  async setAirplaneMode(isAirplaneMode: boolean) {
+    await this.waitUntilIdle();
+    this.simulation.store.setState({ isAirplaneMode });
+    await this.waitUntilIdle();
+  }
+
+  /** Selects `status` and stays in it for `minutes`. */
+  async selectStatus(status: DutyStatus, minutes = 0, note = '') {
+    await this.services.dutyTracker.selectStatus(this.account, {
+      status,
+      note,
+      coordinates: this.simulation.store.getState().position,
+      manualLocation: '',
+    });
+    await this.waitUntilIdle();
+    await this.backend.clock.advanceBy(minutes * MINUTE_MS);
+    await this.waitUntilIdle();
+  }
+
+  readLog(driverId = this.account.user.id) {
+    return readDriverLog(this.services.database, driverId, {
+      startMs: Date.parse('2020-01-01'),
+      endMs: Date.parse('2040-01-01'),
+    });
+  }
+
+  async readTimeline(driverId?: string) {
+    const { events, syncStateById } = await this.readLog(driverId);
+    return buildTimeline(events).map((event) => ({ ...event, syncState: syncStateById[event.id] ?? 'synced' }));
+  }
+
+  async evaluateHos() {
+    const { events } = await this.readLog();
+    return evaluateLog(events, this.account.company, this.services.clock.now());
+  }
+}

@@ -1,0 +1,8 @@
+import { SimulatedClock } from '../../dev/stand-ins/SimulatedClock';
+
+/** Friday 06:00 in Chicago. */
+export const TEST_START_AT = '2027-01-08T12:00:00.000Z';
+
+export function createTestClock(startAt = TEST_START_AT) {
+  return new SimulatedClock(() => Date.parse(startAt));
+}
