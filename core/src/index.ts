@@ -6,3 +6,5 @@ export * from './geo';
 export * from './hos';
 export * from './schemas';
 export * from './time';
+export * from './protocols';
+export * from './text';

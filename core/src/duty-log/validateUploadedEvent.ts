@@ -32,7 +32,8 @@ export function validateUploadedEvent(record: unknown, context: UploadContext): 
   if (event.recordState !== 'active' || (event.origin !== 'auto' && event.origin !== 'driver')) {
     throw new RefusalError('invalid_request', 'recordState must be active, and origin must be auto or driver');
   }
-  if (event.vehicleId !== null && !context.vehicleIds.has(event.vehicleId)) {
+  const isVehicleValid = event.vehicleId === null ? event.driverId !== null : context.vehicleIds.has(event.vehicleId);
+  if (!isVehicleValid) {
     throw new RefusalError('unknown_vehicle', `vehicleId ${event.vehicleId} is not available to the caller`);
   }
   if (Date.parse(event.startAt) > context.nowMs + MAX_CLOCK_LEAD_MS) {

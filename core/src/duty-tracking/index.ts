@@ -1,1 +1,4 @@
+export * from './reduceDutyState';
+export * from './state';
 export * from './statusChange';
+export * from './thresholds';

@@ -12,7 +12,7 @@ import {
   userSchema,
   userSettingsSchema,
 } from './accounts';
-import { emptyResponseSchema, idParamsSchema } from './fields';
+import { emptyObjectSchema, idParamsSchema } from './fields';
 import { defineRoute } from './routeContract';
 
 export const tokenResponseSchema = z.object({ token: z.string() });
@@ -80,7 +80,7 @@ export const inviteRoutes = {
     summary: 'Revoke an invite',
     access: MANAGING_ROLES,
     params: idParamsSchema,
-    response: emptyResponseSchema,
+    response: emptyObjectSchema,
   }),
 };
 

@@ -40,7 +40,7 @@ export const noteSchema = buildTextSchema(0, 60, 'note_length');
 export const annotationSchema = buildTextSchema(4, 60, 'annotation_length');
 export const manualLocationSchema = buildTextSchema(5, 60, 'location_length');
 
-const engineHoursSchema = z.number().min(0).max(99_999.9);
+export const engineHoursSchema = z.number().min(0).max(99_999.9);
 
 /** One line of the ELD output file. `checkValue` exists for event types 1 to 3. */
 const regulatoryRowSchema = z.object({

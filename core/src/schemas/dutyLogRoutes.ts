@@ -3,11 +3,20 @@ import { DAY_MS } from '../time';
 import { ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES, userSchema } from './accounts';
 import { batchResultSchema, unvalidatedRecordSchema } from './batch';
 import { DUTY_STATUSES, dutyEventSchema } from './dutyEvents';
-import { buildTextSchema, dateSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import {
+  buildTextSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  nextOffsetSchema,
+  offsetSchema,
+  timestampSchema,
+} from './fields';
 import { defineRoute } from './routeContract';
+import { violationSchema } from './violations';
 
 export const MAX_EVENT_BATCH_SIZE = 500;
-export const DRIVER_PAGE_SIZE = 50;
+
 const MAX_RANGE_DAY_COUNT = 190;
 
 /** An inclusive range of log dates, long enough for the six-month retention period. */
@@ -40,6 +49,7 @@ export const logChangesSchema = z.object({
   revision: z.int(),
   hasMore: z.boolean(),
   events: z.array(dutyEventSchema),
+  violations: z.array(violationSchema),
 });
 export type LogChanges = z.infer<typeof logChangesSchema>;
 
@@ -48,7 +58,7 @@ export const dutyLogRoutes = {
     method: 'POST',
     path: '/events/batch',
     summary: 'Upload duty events in seq order; idempotent by event id',
-    access: DRIVING_ROLES,
+    access: [...DRIVING_ROLES, 'device'],
     allowsDeactivatedUser: true,
     body: z.object({
       installationId: idSchema,
@@ -84,10 +94,10 @@ export const driverRoutes = {
     summary: 'List 50 drivers with their status and remaining hours',
     access: MANAGING_ROLES,
     query: z.object({
-      offset: z.coerce.number<number>().int().min(0).default(0),
+      offset: offsetSchema,
       search: buildTextSchema(0, 60).default(''),
     }),
-    response: z.object({ drivers: z.array(driverSummarySchema), nextOffset: z.int().nullable() }),
+    response: z.object({ items: z.array(driverSummarySchema), nextOffset: nextOffsetSchema }),
   }),
   get: defineRoute({
     method: 'GET',

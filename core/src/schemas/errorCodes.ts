@@ -13,6 +13,8 @@ export const ERROR_CODES = [
   'required',
   'invalid_characters',
   'text_too_long',
+  'invalid_number',
+  'number_out_of_range',
 
   // Accounts
   'invalid_credentials',
@@ -20,6 +22,7 @@ export const ERROR_CODES = [
   'email_in_use',
   'license_in_use',
   'invalid_invite',
+  'invalid_co_driver',
   'cannot_deactivate_self',
   'timezone_locked',
   'invalid_email',
@@ -36,6 +39,8 @@ export const ERROR_CODES = [
   'invalid_unit_number',
   'invalid_vin',
   'plate_length',
+  'serial_length',
+  'vehicle_moving',
 
   // Duty log
   'event_in_future',

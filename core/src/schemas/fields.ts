@@ -22,7 +22,7 @@ export function buildTextSchema(
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const emptyResponseSchema = z.object({});
+export const emptyObjectSchema = z.object({});
 
 /** An ISO 8601 instant, normalized to UTC with milliseconds. */
 export const timestampSchema = z.iso
@@ -34,3 +34,8 @@ export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_Y
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const odometerSchema = z.number().min(0).max(9_999_999);
+
+/** A paginated route takes `offset` and returns `items` with the offset of the next page, or null after the last. */
+export const PAGE_SIZE = 50;
+export const offsetSchema = z.coerce.number<number>().int().min(0).default(0);
+export const nextOffsetSchema = z.int().nullable();

@@ -9,3 +9,6 @@ export * from './fields';
 export * from './routeContract';
 export * from './snapshot';
 export * from './vehicles';
+export * from './devices';
+export * from './pushMessages';
+export * from './violations';

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { ALL_ROLES, companySchema, userSchema } from './accounts';
+import { deviceSchema } from './devices';
 import { timestampSchema } from './fields';
 import { defineRoute } from './routeContract';
 import { vehicleSchema } from './vehicles';
+import { violationSchema } from './violations';
 
 /** The company state that one user may see. The phone stores it for offline use, so a new field needs a default. */
 export const snapshotSchema = z.object({
@@ -12,6 +14,9 @@ export const snapshotSchema = z.object({
   vehicles: z.array(vehicleSchema),
   /** Every driver and owner for a manager; only the caller for a driver. */
   drivers: z.array(userSchema),
+  devices: z.array(deviceSchema).default([]),
+  /** For a manager: the newest page of open violations. */
+  violations: z.array(violationSchema).default([]),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 

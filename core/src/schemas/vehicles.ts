@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { jurisdictionSchema, MANAGING_ROLES } from './accounts';
-import { buildTextSchema, emptyResponseSchema, idParamsSchema, idSchema } from './fields';
+import { buildTextSchema, emptyObjectSchema, idParamsSchema, idSchema } from './fields';
 import { defineRoute } from './routeContract';
 
 /** Printable ASCII without a comma, because the unit number is part of each event's check value. */
@@ -52,6 +52,6 @@ export const vehicleRoutes = {
     summary: 'Soft-delete a vehicle; its records stay',
     access: MANAGING_ROLES,
     params: idParamsSchema,
-    response: emptyResponseSchema,
+    response: emptyObjectSchema,
   }),
 };

@@ -47,3 +47,7 @@ export function buildDutyEvent(
     },
   ).event;
 }
+
+export function buildStatusEvents(segments: LogSegment[], startAt = LOG_START_AT): DutyEvent[] {
+  return buildLog(segments, startAt).events.map((change, seq) => buildDutyEvent({ ...change, seq }));
+}

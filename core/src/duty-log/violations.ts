@@ -1,0 +1,38 @@
+import type { HosViolation } from '../hos';
+import type { Violation } from '../schemas';
+
+export function getViolationId(driverId: string, { rule, startedAt }: HosViolation): string {
+  return `${driverId}_${rule}_${Date.parse(startedAt)}`;
+}
+
+/**
+ * Compares the stored violations from `sinceAt` on with those that the log has now, and returns the changes:
+ * a new or returning violation as `open`, and one that no longer holds as `withdrawn`.
+ */
+export function diffViolations(
+  driverId: string,
+  stored: Violation[],
+  evaluated: HosViolation[],
+  sinceAt: string,
+): Violation[] {
+  const current = evaluated.map((violation): Violation => ({
+    ...violation,
+    id: getViolationId(driverId, violation),
+    driverId,
+    state: 'open',
+  }));
+  const standing = stored.filter(({ state }) => state !== 'withdrawn');
+  const currentIds = new Set(current.map(({ id }) => id));
+  const standingIds = new Set(standing.map(({ id }) => id));
+  return [
+    ...current.filter(({ id }) => !standingIds.has(id)),
+    ...standing
+      .filter(({ id }) => !currentIds.has(id))
+      .map((violation): Violation => ({ ...violation, state: 'withdrawn' })),
+  ].filter(({ startedAt }) => startedAt >= sinceAt);
+}
+
+/** Returns `records` with each element of `changes` added, or replacing the element with its id. */
+export function mergeById<Item extends { id: string }>(records: Item[], changes: Item[]): Item[] {
+  return [...new Map([...records, ...changes].map((record) => [record.id, record])).values()];
+}

@@ -1,0 +1,24 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+
+// 49 CFR 395 Appendix A 4.3.1.2: in motion from 5 mph, and stopped after 3 s at 0 mph.
+export const MOTION_THRESHOLD_MPH = 5;
+export const STOP_THRESHOLD_MS = 3 * SECOND_MS;
+
+// 4.4.1.2
+export const STOP_PROMPT_MS = 5 * MINUTE_MS;
+export const STOP_DEADLINE_MS = 6 * MINUTE_MS;
+
+// 4.5.1.2
+export const INTERMEDIATE_INTERVAL_MS = HOUR_MS;
+
+// 4.6.1.4: a position stays valid for 5 miles of driving.
+export const MAX_MILES_SINCE_FIX = 5;
+
+// 4.6.1.3
+export const MAX_CLOCK_ERROR_MS = 10 * MINUTE_MS;
+
+/** After this long without a speed, engine data counts as lost. */
+export const SAMPLE_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** A stopped vehicle whose unit reports no values for this long has its ignition off. */
+export const SILENT_BUS_MS = 15 * SECOND_MS;

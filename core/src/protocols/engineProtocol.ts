@@ -1,0 +1,49 @@
+import type { Coordinates } from '../geo';
+
+/** The engine's values at one instant. An absent value is unknown. */
+export interface EngineSample {
+  speedMph?: number;
+  engineRpm?: number;
+  /** Miles. */
+  odometer?: number;
+  engineHours?: number;
+  vin?: string;
+}
+
+/** A record that the unit made while no phone was connected. */
+export interface StoredEngineRecord extends EngineSample {
+  atMs: number;
+  coordinates?: Coordinates;
+}
+
+export interface ProtocolOutput {
+  samples: EngineSample[];
+  /** Bytes to write to the unit, in order. */
+  writes: Uint8Array[];
+  /** Present when a download is complete. Send `purgeWrites` only after the records are committed. */
+  download?: { records: StoredEngineRecord[]; purgeWrites: Uint8Array[] };
+}
+
+/** The host's side of one connection to an ELD unit. It does no I/O. */
+export interface EngineProtocol {
+  /** Called once, after notifications are enabled. */
+  openSession(nowMs: number): ProtocolOutput;
+  receiveBytes(bytes: Uint8Array, nowMs: number): ProtocolOutput;
+  checkTimeouts(nowMs: number): ProtocolOutput;
+}
+
+/** Returns the leading VIN of `text`, or undefined. */
+export function parseVin(text: string): string | undefined {
+  return /^[A-Z0-9]{17}/.exec(text)?.[0];
+}
+
+/** Combines `samples`; of two known values, the later one applies. */
+export function mergeSamples(samples: EngineSample[]): EngineSample {
+  return Object.fromEntries(
+    samples.flatMap((sample) => Object.entries(sample)).filter(([, value]) => value !== undefined),
+  );
+}
+
+export function scaleValue(rawValue: number | undefined, factor: number): number | undefined {
+  return rawValue === undefined ? undefined : rawValue * factor;
+}

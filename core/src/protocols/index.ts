@@ -1,0 +1,5 @@
+export * from './bytes';
+export * from './elm/ElmProtocol';
+export * from './engineProtocol';
+export * from './gattProfiles';
+export * from './whereqube/WhereQubeProtocol';

@@ -1,0 +1,57 @@
+import type { EngineProtocol, ProtocolOutput, StoredEngineRecord } from '../engineProtocol';
+import { decodeVersion0Message, decodeVersion1Message, type WhereQubeMessage } from './messages';
+
+export { WHEREQUBE_TAG } from './messages';
+
+const VERSION_1_MARKER = 0xcb;
+const VERSION_0_PACKET_COUNT = 7;
+const START_DOWNLOAD = Uint8Array.of(2, 1);
+const STOP_DOWNLOAD = Uint8Array.of(2, 0);
+const PURGE_RECORDS = Uint8Array.of(3, 1);
+
+/** Geometris whereQube. The unit pushes messages as numbered packets, one per notification. */
+export class WhereQubeProtocol implements EngineProtocol {
+  private packets: number[][] = [];
+  private download: { expectedCount: number; records: StoredEngineRecord[] } | null = null;
+  private hasDownloaded = false;
+
+  openSession(): ProtocolOutput {
+    return { samples: [], writes: [] };
+  }
+
+  checkTimeouts(): ProtocolOutput {
+    return { samples: [], writes: [] };
+  }
+
+  receiveBytes(bytes: Uint8Array): ProtocolOutput {
+    const message = this.assembleMessage([...bytes]);
+    return message ? { samples: [message.sample], ...this.continueDownload(message) } : { samples: [], writes: [] };
+  }
+
+  /** Returns a message when `packet` completes it. A message with a missing packet is dropped. */
+  private assembleMessage(packet: number[]): WhereQubeMessage | null {
+    if (packet[0] !== this.packets.length) this.packets = [];
+    if (packet[0] === this.packets.length) this.packets.push(packet);
+
+    const [, marker, , packetCount] = this.packets[0] ?? [];
+    const isVersion1 = marker === VERSION_1_MARKER;
+    if (this.packets.length !== (isVersion1 ? packetCount : VERSION_0_PACKET_COUNT)) return null;
+    const packets = this.packets.splice(0);
+    return isVersion1 ? decodeVersion1Message(packets) : decodeVersion0Message(packets);
+  }
+
+  /** Downloads the stored records once per connection; the unit stores none while a phone is connected. */
+  private continueDownload({ storedCount = 0, storedRecord }: WhereQubeMessage): Omit<ProtocolOutput, 'samples'> {
+    if (this.hasDownloaded) return { writes: [] };
+    if (!this.download) {
+      if (storedCount <= 0) return { writes: [] };
+      this.download = { expectedCount: storedCount, records: [] };
+      return { writes: [START_DOWNLOAD] };
+    }
+    const { records, expectedCount } = this.download;
+    if (storedRecord) records.push(storedRecord);
+    if (records.length < expectedCount) return { writes: [] };
+    this.hasDownloaded = true;
+    return { writes: [STOP_DOWNLOAD], download: { records, purgeWrites: [PURGE_RECORDS] } };
+  }
+}

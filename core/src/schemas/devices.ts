@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { ALL_ROLES, MANAGING_ROLES } from './accounts';
+import { buildTextSchema, emptyObjectSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import { defineRoute } from './routeContract';
+
+export const DEVICE_TYPES = ['eld', 'dashcam', 'sensor', 'tracker'] as const;
+export type DeviceType = (typeof DEVICE_TYPES)[number];
+
+export const pairingSchema = z.object({
+  id: idSchema,
+  vehicleId: idSchema,
+  type: z.enum(DEVICE_TYPES),
+  serial: buildTextSchema(1, 64, 'serial_length').toUpperCase(),
+  /** The id that the pairing phone's Bluetooth stack gave the device. */
+  bleId: buildTextSchema(1, 64).nullable().default(null),
+  name: buildTextSchema(0, 40).default(''),
+});
+export type Pairing = z.infer<typeof pairingSchema>;
+
+export const deviceSchema = pairingSchema.extend({ serial: z.string(), lastSeenAt: timestampSchema.nullable() });
+export type Device = z.infer<typeof deviceSchema>;
+
+export const deviceRoutes = {
+  pair: defineRoute({
+    method: 'POST',
+    path: '/devices',
+    summary:
+      'Pair a device and get its token. A driver can pair only an ELD unit. Pairing a serial again returns the existing device.',
+    access: ALL_ROLES,
+    body: pairingSchema,
+    response: z.object({ id: idSchema, token: z.string() }),
+  }),
+  unpair: defineRoute({
+    method: 'DELETE',
+    path: '/devices/:id',
+    summary: 'Unpair a device and revoke its tokens',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    response: emptyObjectSchema,
+  }),
+};
