@@ -5,14 +5,17 @@ import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCompanyRoutes } from './companies/routes';
 import type { ServerDependencies } from './dependencies';
+import { registerDeviceRoutes } from './devices/routes';
 import { registerDriverRoutes } from './drivers/routes';
 import { registerDutyLogRoutes } from './duty-log/routes';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerSystemRoutes } from './http/systemRoutes';
 import { registerInviteRoutes } from './invites/routes';
+import { registerNotificationRoutes } from './notifications/routes';
 import { registerSnapshotRoute } from './snapshot/routes';
 import { registerUserRoutes } from './users/routes';
 import { registerVehicleRoutes } from './vehicles/routes';
+import { registerViolationRoutes } from './violations/routes';
 
 const JSON_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 
@@ -26,6 +29,9 @@ const FEATURES = [
   registerSnapshotRoute,
   registerDutyLogRoutes,
   registerDriverRoutes,
+  registerDeviceRoutes,
+  registerViolationRoutes,
+  registerNotificationRoutes,
 ];
 
 export async function buildServer(

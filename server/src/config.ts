@@ -3,6 +3,8 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 10;
 
+const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -18,10 +20,17 @@ const environmentSchema = z
     TLS_KEY_FILE: z.string().optional(),
     /** Comma-separated addresses or CIDR ranges of the proxies that terminate TLS. */
     TLS_PROXY_ADDRESSES: z.string().optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
+    MAIL_FROM: z.email().optional(),
+    PUSH_RELAY_URL: httpsUrlSchema.optional(),
   })
   .refine((config) => (config.TLS_CERTIFICATE_FILE && config.TLS_KEY_FILE) || config.TLS_PROXY_ADDRESSES, {
     path: ['TLS_CERTIFICATE_FILE'],
     error: 'must be set together with TLS_KEY_FILE, unless TLS_PROXY_ADDRESSES is set',
+  })
+  .refine((config) => !config.SMTP_URL || config.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'must be set together with SMTP_URL',
   });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -1,13 +1,19 @@
 import type { Database } from './database/connection';
+import type { Mailer } from './mail/mailer';
+import type { PushRelay } from './notifications/pushRelay';
 
 export interface Clock {
   /** Returns epoch milliseconds. */
   now(): number;
 }
 
-/** Everything outside the process that the server uses. */
+/** Everything outside the process that the server uses. An absent service is one that the operator did not configure. */
 export interface ServerDependencies {
   database: Database;
+  /** For the connections that LISTEN, which cannot come from the pool. */
+  databaseUrl: string;
   clock: Clock;
   jwtSecret: string;
+  mailer?: Mailer;
+  pushRelay?: PushRelay;
 }

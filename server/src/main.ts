@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { buildServer } from './app';
 import { parseConfig, type Config } from './config';
-import { connectDatabase } from './database/connection';
+import { createDependencies } from './createDependencies';
 import { migrateDatabase } from './database/migrate';
+import { startWorker } from './jobs/worker';
 
 function readTlsOptions({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Config): { https?: { cert: Buffer; key: Buffer } } {
   if (!TLS_CERTIFICATE_FILE || !TLS_KEY_FILE) return {};
@@ -11,17 +12,20 @@ function readTlsOptions({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Config): { https
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
-  const database = connectDatabase(config.DATABASE_URL);
-  await migrateDatabase(database);
-  const app = await buildServer(
-    { database, clock: Date, jwtSecret: config.JWT_SECRET },
-    { logger: true, trustProxy: config.TLS_PROXY_ADDRESSES, ...readTlsOptions(config) },
-  );
+  const dependencies = createDependencies(config);
+  const { database } = dependencies;
+  await migrateDatabase(database, config.DATABASE_URL);
+  const app = await buildServer(dependencies, {
+    logger: true,
+    trustProxy: config.TLS_PROXY_ADDRESSES,
+    ...readTlsOptions(config),
+  });
+  const worker = await startWorker(dependencies);
   await app.listen({ host: config.HOST, port: config.PORT });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
-      await app.close();
+      await Promise.all([app.close(), worker.stop()]);
       await database.destroy();
     });
   }

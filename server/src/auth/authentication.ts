@@ -1,7 +1,16 @@
-import { RefusalError, SECOND_MS, type Role, type RouteContract } from '@dutyline/core';
-import type { FastifyInstance } from 'fastify';
+import {
+  MINUTE_MS,
+  RefusalError,
+  SECOND_MS,
+  toTimestamp,
+  type DeviceType,
+  type Role,
+  type RouteContract,
+} from '@dutyline/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Database } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
+import { findPairedDevice, markDeviceSeen, type DeviceRow } from '../devices/queries';
 import { findUser, type UserRow } from '../users/queries';
 import { createTokenVerifier, type TokenClaims } from './tokens';
 
@@ -12,7 +21,15 @@ export interface UserCaller {
   tokenIssuedAtMs: number;
 }
 
-export type Caller = UserCaller;
+export interface DeviceCaller {
+  kind: 'device';
+  companyId: string;
+  device: DeviceRow;
+}
+
+export type Caller = UserCaller | DeviceCaller;
+
+const LAST_SEEN_PRECISION_MS = 5 * MINUTE_MS;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -32,6 +49,30 @@ async function loadUserCaller(database: Database, claims: TokenClaims, contract:
   return { kind: user.role, companyId: user.companyId, user, tokenIssuedAtMs: claims.iat * SECOND_MS };
 }
 
+async function loadDeviceCaller({ database, clock }: ServerDependencies, claims: TokenClaims): Promise<DeviceCaller> {
+  const device = await findPairedDevice(database, claims.companyId, claims.sub);
+  if (!device) throw new RefusalError('unauthorized', 'the device is unpaired');
+  if (!device.lastSeenAt || clock.now() - Date.parse(device.lastSeenAt) >= LAST_SEEN_PRECISION_MS) {
+    await markDeviceSeen(database, device.id, toTimestamp(clock.now()));
+  }
+  return { kind: 'device', companyId: device.companyId, device };
+}
+
+/** Throws `forbidden` when the caller is a device of another type. */
+export function assertDeviceType(caller: Caller, allowedTypes: DeviceType[]): void {
+  if (caller.kind === 'device' && !allowedTypes.includes(caller.device.type)) {
+    throw new RefusalError(
+      'forbidden',
+      `the device type must be ${allowedTypes.join(' or ')}, received ${caller.device.type}`,
+    );
+  }
+}
+
+/** A browser's WebSocket cannot set headers, so there the token is the subprotocol after "bearer". */
+function readBearerToken({ headers }: FastifyRequest): string {
+  return (headers.authorization ?? headers['sec-websocket-protocol'] ?? '').replace(/^bearer[, ]+/i, '');
+}
+
 /** Enforces each route's `access` before its body is read. A route without a contract admits nobody. */
 export function registerAuthentication(app: FastifyInstance, dependencies: ServerDependencies): void {
   const verifyToken = createTokenVerifier(dependencies);
@@ -42,8 +83,11 @@ export function registerAuthentication(app: FastifyInstance, dependencies: Serve
     if (request.is404 || contract?.access === 'public') return;
     if (!contract) throw new RefusalError('forbidden', 'the route has no access contract');
 
-    const claims = verifyToken(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
-    const caller = await loadUserCaller(dependencies.database, claims, contract);
+    const claims = verifyToken(readBearerToken(request));
+    const caller =
+      claims.role === 'device'
+        ? await loadDeviceCaller(dependencies, claims)
+        : await loadUserCaller(dependencies.database, claims, contract);
     if (!contract.access.includes(caller.kind)) {
       throw new RefusalError(
         'forbidden',

@@ -1,6 +1,7 @@
 import { MINUTE_MS, RefusalError, toTimestamp } from '@dutyline/core';
 import { sql } from 'kysely';
 import type { ServerDependencies } from '../dependencies';
+import type { Job } from '../jobs/jobQueue';
 
 export interface RateLimitTable {
   key: string;
@@ -51,3 +52,11 @@ export async function limitFailures<Result>(
   }
   return result;
 }
+
+export const deleteExpiredRateLimitsJob: Job<unknown> = {
+  name: 'deleteExpiredRateLimits',
+  maxAttemptCount: 1,
+  async run({ database, clock }) {
+    await database.deleteFrom('rateLimits').where('expiresAt', '<', toTimestamp(clock.now())).execute();
+  },
+};

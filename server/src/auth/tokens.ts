@@ -1,6 +1,7 @@
 import { DAY_MS, RefusalError, SECOND_MS, type CallerKind } from '@dutyline/core';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { ServerDependencies } from '../dependencies';
+import type { DeviceRow } from '../devices/queries';
 import type { UserRow } from '../users/queries';
 
 const USER_TOKEN_LIFETIME_MS = 30 * DAY_MS;
@@ -9,8 +10,8 @@ export interface TokenClaims {
   sub: string;
   companyId: string;
   role: CallerKind;
-  /** Must equal the subject's `tokenVersion`; incrementing that column revokes every earlier token. */
-  version: number;
+  /** For a user. Must equal their `tokenVersion`; incrementing that column revokes every earlier token. */
+  version?: number;
   /** Epoch seconds. */
   iat: number;
   exp?: number;
@@ -26,6 +27,15 @@ export function signUserToken({ jwtSecret, clock }: TokenDependencies, user: Use
     expiresIn: USER_TOKEN_LIFETIME_MS,
   });
   return signClaims({ sub: user.id, companyId: user.companyId, role: user.role, version: user.tokenVersion });
+}
+
+/** A device token does not expire. Unpairing the device revokes it. */
+export function signDeviceToken({ jwtSecret }: TokenDependencies, device: DeviceRow): string {
+  return createSigner({ key: jwtSecret, algorithm: 'HS256' })({
+    sub: device.id,
+    companyId: device.companyId,
+    role: 'device',
+  });
 }
 
 /** Returns a function that gives the claims of a valid token and throws `unauthorized` for any other. */

@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Database } from './connection';
 
@@ -18,13 +19,15 @@ async function readMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-/** Applies the pending migrations in one transaction. Kysely's advisory lock serializes concurrent instances. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const migrator = new Migrator({
-    db: database,
-    provider: { getMigrations: readMigrations },
-    allowUnorderedMigrations: true,
+/** Applies the pending migrations of the job queue and of Dutyline. A lock serializes instances that start together. */
+export async function migrateDatabase(database: Database, databaseUrl: string): Promise<void> {
+  await database.transaction().execute(async (lockTransaction) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtext('dutyline migrations'))`.execute(lockTransaction);
+    await runMigrations({ connectionString: databaseUrl });
+    const { error } = await new Migrator({
+      db: database,
+      provider: { getMigrations: readMigrations },
+    }).migrateToLatest();
+    if (error) throw error;
   });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
 }

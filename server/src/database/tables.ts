@@ -1,9 +1,12 @@
 import type { RateLimitTable } from '../auth/rateLimit';
 import type { CompanyTable } from '../companies/queries';
+import type { DeviceTable } from '../devices/queries';
 import type { DutyEventTable, SyncWatermarkTable } from '../duty-log/tables';
 import type { InviteTable } from '../invites/queries';
+import type { NotificationTable, PushTokenTable } from '../notifications/tables';
 import type { UserTable } from '../users/queries';
 import type { VehicleTable } from '../vehicles/queries';
+import type { ViolationTable } from '../violations/queries';
 
 /** Names are camelCase here and snake_case in SQL. */
 export interface Tables {
@@ -14,4 +17,8 @@ export interface Tables {
   vehicles: VehicleTable;
   dutyEvents: DutyEventTable;
   syncWatermarks: SyncWatermarkTable;
+  devices: DeviceTable;
+  violations: ViolationTable;
+  notifications: NotificationTable;
+  pushTokens: PushTokenTable;
 }

@@ -1,7 +1,8 @@
-import { DRIVER_PAGE_SIZE, driverRoutes, DRIVING_ROLES } from '@dutyline/core';
+import { driverRoutes, DRIVING_ROLES } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { readPage, type Page } from '../database/pagination';
 import { requireRow } from '../database/refusals';
 import type { ServerDependencies } from '../dependencies';
 import { registerRoute } from '../http/registerRoute';
@@ -9,9 +10,8 @@ import type { UserRow } from '../users/queries';
 import { getAccessibleDriver } from './access';
 import { summarizeDrivers } from './summaries';
 
-/** Returns one row more than a page, which shows that another page follows. */
-function searchDrivers(database: Database, companyId: string, search: string, offset: number): Promise<UserRow[]> {
-  return database
+function searchDrivers(database: Database, companyId: string, search: string, offset: number): Promise<Page<UserRow>> {
+  const query = database
     .selectFrom('users')
     .selectAll()
     .where('companyId', '=', companyId)
@@ -20,21 +20,16 @@ function searchDrivers(database: Database, companyId: string, search: string, of
     .orderBy('active', 'desc')
     .orderBy('firstName')
     .orderBy('lastName')
-    .orderBy('id')
-    .offset(offset)
-    .limit(DRIVER_PAGE_SIZE + 1)
-    .execute();
+    .orderBy('id');
+  return readPage(query, offset);
 }
 
 export function registerDriverRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
   registerRoute(app, driverRoutes.list, async ({ caller, query: { search, offset } }) => {
-    const drivers = await searchDrivers(database, caller.companyId, search, offset);
-    return {
-      drivers: await summarizeDrivers(dependencies, caller.companyId, drivers.slice(0, DRIVER_PAGE_SIZE)),
-      nextOffset: drivers.length > DRIVER_PAGE_SIZE ? offset + DRIVER_PAGE_SIZE : null,
-    };
+    const { items, nextOffset } = await searchDrivers(database, caller.companyId, search, offset);
+    return { items: await summarizeDrivers(dependencies, caller.companyId, items), nextOffset };
   });
 
   registerRoute(app, driverRoutes.get, async ({ caller, params }) => {

@@ -24,5 +24,12 @@ export async function listLogChanges(database: Database, driver: UserRow, afterR
     .orderBy('startAt')
     .orderBy('seq')
     .execute();
-  return { revision, hasMore: revision < driver.logRevision, events: eventRows.map(convertRowToEvent) };
+  const violations = await database
+    .selectFrom('violations')
+    .selectAll()
+    .where('driverId', '=', driver.id)
+    .where('revision', '>', afterRevision)
+    .where('revision', '<=', revision)
+    .execute();
+  return { violations, revision, hasMore: revision < driver.logRevision, events: eventRows.map(convertRowToEvent) };
 }

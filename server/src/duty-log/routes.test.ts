@@ -72,7 +72,7 @@ it("computes a driver's remaining hours for the manager", async () => {
   await uploadEvents(driver, [buildDriverEvent(driver, { status: 'D' })]);
   server.clock.offsetMs += 2 * HOUR_MS;
 
-  const { drivers } = await manager.send(driverRoutes.list, { query: {} });
+  const { items: drivers } = await manager.send(driverRoutes.list, { query: {} });
 
   expect(drivers).toMatchObject([{ currentStatus: { status: 'D' }, remainingMs: { drive: 9 * HOUR_MS } }]);
 });

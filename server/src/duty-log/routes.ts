@@ -12,9 +12,7 @@ import { storeEventBatch } from './storeEventBatch';
 export function registerDutyLogRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
 
-  registerRoute(app, dutyLogRoutes.uploadEvents, ({ caller, body }) =>
-    storeEventBatch(dependencies, caller.user, body),
-  );
+  registerRoute(app, dutyLogRoutes.uploadEvents, ({ caller, body }) => storeEventBatch(dependencies, caller, body));
 
   registerRoute(app, dutyLogRoutes.pullChanges, async ({ caller, query }) => {
     const driver = await updateUser(database, caller.user.id, { lastSyncedAt: toTimestamp(clock.now()) });

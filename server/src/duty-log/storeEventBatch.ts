@@ -1,28 +1,32 @@
 import {
-  idSchema,
   partitionRecords,
   RefusalError,
   toTimestamp,
   validateUploadedEvent,
   type BatchResult,
+  type DutyEvent,
   type dutyLogRoutes,
   type RouteRequest,
 } from '@dutyline/core';
 import { sql } from 'kysely';
-import type { Database } from '../database/connection';
+import { assertDeviceType, type Caller } from '../auth/authentication';
 import type { ServerDependencies } from '../dependencies';
-import { updateUser, type UserRow } from '../users/queries';
-import { filterCompanyVehicleIds } from '../vehicles/queries';
-import { changeDriverLog } from './changeDriverLog';
+import { updateUser } from '../users/queries';
+import { filterWritableVehicleIds } from '../vehicles/access';
+import { MAX_WATERMARK_LEAD_MS, updateViolations } from '../violations/updateViolations';
+import { changeDriverLog, type LogTransaction } from './changeDriverLog';
 import { filterStoredEventIds, insertEvents } from './eventQueries';
-import type { SyncWatermarkTable } from './tables';
 
 type EventBatch = RouteRequest<typeof dutyLogRoutes.uploadEvents>['body'];
 
-async function advanceWatermark(database: Database, watermark: SyncWatermarkTable): Promise<void> {
-  await database
+async function advanceWatermark(
+  { transaction, driver, nowMs }: LogTransaction,
+  { installationId, syncWatermarkAt }: EventBatch,
+): Promise<void> {
+  const watermarkAt = toTimestamp(Math.min(Date.parse(syncWatermarkAt), nowMs + MAX_WATERMARK_LEAD_MS));
+  await transaction
     .insertInto('syncWatermarks')
-    .values(watermark)
+    .values({ driverId: driver.id, installationId, watermarkAt })
     .onConflict((conflict) =>
       conflict
         .columns(['driverId', 'installationId'])
@@ -31,34 +35,47 @@ async function advanceWatermark(database: Database, watermark: SyncWatermarkTabl
     .execute();
 }
 
+async function storeDriverEvents(log: LogTransaction, batch: EventBatch, events: DutyEvent[]): Promise<void> {
+  const { transaction, driver, revision, nowMs } = log;
+  const newEvents = await insertEvents(transaction, driver.companyId, revision, events);
+  await advanceWatermark(log, batch);
+  await updateUser(transaction, driver.id, { lastSyncedAt: toTimestamp(nowMs) });
+  await updateViolations(log, newEvents);
+}
+
+/** Stores a driver's events, or the unassigned events of an ELD unit. */
 export async function storeEventBatch(
   dependencies: ServerDependencies,
-  { id: driverId, companyId, deactivatedAt }: UserRow,
+  caller: Caller,
   batch: EventBatch,
 ): Promise<BatchResult> {
-  const nowMs = dependencies.clock.now();
-  const namedVehicleIds = batch.events.flatMap((record) => idSchema.safeParse(record.vehicleId).data ?? []);
-  const vehicleIds = await filterCompanyVehicleIds(dependencies.database, companyId, namedVehicleIds);
-  const validated = partitionRecords(batch.events, (record) =>
-    validateUploadedEvent(record, { driverId, deactivatedAt, vehicleIds, nowMs }),
+  const { database, clock } = dependencies;
+  assertDeviceType(caller, ['eld']);
+  const driver = caller.kind === 'device' ? null : caller.user;
+  const context = {
+    driverId: driver?.id ?? null,
+    deactivatedAt: driver?.deactivatedAt ?? null,
+    vehicleIds: await filterWritableVehicleIds(
+      database,
+      caller,
+      batch.events.map((record) => record.vehicleId),
+    ),
+    nowMs: clock.now(),
+  };
+  const { valid: events, refused } = partitionRecords(batch.events, (record) => validateUploadedEvent(record, context));
+
+  if (driver) await changeDriverLog(dependencies, driver.id, (log) => storeDriverEvents(log, batch, events));
+  else await insertEvents(database, caller.companyId, 0, events);
+
+  const storedIds = await filterStoredEventIds(
+    database,
+    caller.companyId,
+    context.driverId,
+    events.map((event) => event.id),
   );
-
-  const storedIds = await changeDriverLog(dependencies, driverId, async ({ transaction, revision }) => {
-    await insertEvents(transaction, companyId, revision, validated.valid);
-    const watermarkAt = toTimestamp(Math.min(Date.parse(batch.syncWatermarkAt), nowMs));
-    await advanceWatermark(transaction, { driverId, installationId: batch.installationId, watermarkAt });
-    await updateUser(transaction, driverId, { lastSyncedAt: toTimestamp(nowMs) });
-    return filterStoredEventIds(
-      transaction,
-      companyId,
-      driverId,
-      validated.valid.map((event) => event.id),
-    );
-  });
-
-  const stored = partitionRecords(validated.valid, ({ id }) => {
+  const stored = partitionRecords(events, ({ id }) => {
     if (!storedIds.has(id)) throw new RefusalError('id_in_use', `id ${id} belongs to an event of another log`);
     return id;
   });
-  return { acceptedIds: stored.valid, refused: [...validated.refused, ...stored.refused] };
+  return { acceptedIds: stored.valid, refused: [...refused, ...stored.refused] };
 }

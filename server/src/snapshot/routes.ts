@@ -3,9 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import { signUserToken } from '../auth/tokens';
 import { getCompany } from '../companies/queries';
 import type { ServerDependencies } from '../dependencies';
+import { listPairedDevices } from '../devices/queries';
 import { registerRoute } from '../http/registerRoute';
 import { listUsers } from '../users/queries';
 import { listVehicles } from '../vehicles/queries';
+import { listCompanyViolations } from '../violations/queries';
 
 const TOKEN_RENEWAL_AGE_MS = DAY_MS;
 
@@ -14,11 +16,14 @@ export function registerSnapshotRoute(app: FastifyInstance, dependencies: Server
 
   registerRoute(app, snapshotRoute, async ({ caller }) => {
     const { user, companyId, tokenIssuedAtMs } = caller;
+    const isManager = canManage(user.role);
     return {
       user,
       company: await getCompany(database, companyId),
       vehicles: await listVehicles(database, companyId),
-      drivers: canManage(user.role) ? await listUsers(database, companyId, DRIVING_ROLES) : [user],
+      drivers: isManager ? await listUsers(database, companyId, DRIVING_ROLES) : [user],
+      devices: await listPairedDevices(database, companyId),
+      violations: isManager ? (await listCompanyViolations(database, companyId, 'open', 0)).items : [],
       serverTime: toTimestamp(clock.now()),
       renewedToken:
         clock.now() - tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS ? signUserToken(dependencies, user) : undefined,

@@ -24,6 +24,7 @@ export interface UserTable {
   active: GeneratedAlways<boolean>;
   logRevision: Generated<number>;
   lastSyncedAt: string | null;
+  violationsEvaluatedAt: string | null;
 }
 
 /** A superset of `User`. Response schemas remove the other columns. */

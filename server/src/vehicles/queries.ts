@@ -24,22 +24,6 @@ export function listVehicles(database: Database, companyId: string): Promise<Veh
   return database.selectFrom('vehicles').selectAll().where('companyId', '=', companyId).orderBy('unitNumber').execute();
 }
 
-/** Returns those of `vehicleIds` that belong to the company, deleted vehicles included. */
-export async function filterCompanyVehicleIds(
-  database: Database,
-  companyId: string,
-  vehicleIds: string[],
-): Promise<Set<string>> {
-  if (vehicleIds.length === 0) return new Set();
-  const rows = await database
-    .selectFrom('vehicles')
-    .select('id')
-    .where('id', 'in', [...new Set(vehicleIds)])
-    .where('companyId', '=', companyId)
-    .execute();
-  return new Set(rows.map((row) => row.id));
-}
-
 export function insertVehicle(database: Database, vehicle: Vehicle): Promise<Vehicle> {
   return mapConstraintErrors(
     database.insertInto('vehicles').values(vehicle).returningAll().executeTakeFirstOrThrow(),

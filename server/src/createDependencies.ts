@@ -1,0 +1,17 @@
+import type { Config } from './config';
+import { connectDatabase } from './database/connection';
+import type { ServerDependencies } from './dependencies';
+import { createSmtpMailer } from './mail/mailer';
+import { createHttpPushRelay } from './notifications/pushRelay';
+
+export function createDependencies(config: Config): ServerDependencies {
+  const { DATABASE_URL, SMTP_URL, MAIL_FROM, PUSH_RELAY_URL } = config;
+  return {
+    database: connectDatabase(DATABASE_URL),
+    databaseUrl: DATABASE_URL,
+    clock: Date,
+    jwtSecret: config.JWT_SECRET,
+    mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
+    pushRelay: PUSH_RELAY_URL ? createHttpPushRelay(PUSH_RELAY_URL) : undefined,
+  };
+}

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import type { ServerDependencies } from '../dependencies';
+
+export interface Job<Payload> {
+  name: string;
+  /** A run that throws is retried with exponential backoff, up to this many attempts. */
+  maxAttemptCount: number;
+  run(dependencies: ServerDependencies, payload: Payload, isLastAttempt: boolean): Promise<void>;
+}
+
+interface EnqueueOptions {
+  delayMs?: number;
+  /** While a job with this key is waiting, no second one is added. */
+  key?: string;
+}
+
+/** Adds a job. Inside a transaction, the job exists only if that transaction commits. */
+export async function enqueueJob<Payload>(
+  database: Database,
+  job: Job<Payload>,
+  payload: Payload,
+  { delayMs = 0, key }: EnqueueOptions = {},
+): Promise<void> {
+  await sql`
+    SELECT FROM graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json,
+      run_at := now() + ${delayMs} * interval '1 millisecond',
+      max_attempts := ${job.maxAttemptCount},
+      job_key := ${key ? `${job.name}:${key}` : null},
+      job_key_mode := 'preserve_run_at'
+    )`.execute(database);
+}

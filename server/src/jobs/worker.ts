@@ -1,0 +1,34 @@
+import { Logger, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
+import { deleteExpiredRateLimitsJob } from '../auth/rateLimit';
+import type { ServerDependencies } from '../dependencies';
+import { emailNotificationJob, relayNotificationJob } from '../notifications/jobs';
+import type { Job } from './jobQueue';
+
+const JOBS: Job<unknown>[] = [deleteExpiredRateLimitsJob, emailNotificationJob, relayNotificationJob];
+
+const CRONTAB = [`0 * * * * ${deleteExpiredRateLimitsJob.name}`].join('\n');
+const CONCURRENCY = 4;
+
+const errorLogger = new Logger(() => (level, message) => {
+  if (level === 'error') console.error(`job worker: ${message}`);
+});
+
+export function buildWorkerOptions(dependencies: ServerDependencies): RunnerOptions {
+  const tasks = JOBS.map((job): [string, Task] => [
+    job.name,
+    (payload, helpers) => job.run(dependencies, payload, helpers.job.attempts >= job.maxAttemptCount),
+  ]);
+  return {
+    connectionString: dependencies.databaseUrl,
+    taskList: Object.fromEntries(tasks),
+    concurrency: CONCURRENCY,
+    maxPoolSize: CONCURRENCY + 1,
+    logger: errorLogger,
+    noHandleSignals: true,
+  };
+}
+
+/** Runs jobs until the runner is stopped. Any number of instances can share the queue. */
+export function startWorker(dependencies: ServerDependencies): Promise<Runner> {
+  return run({ ...buildWorkerOptions(dependencies), crontab: CRONTAB });
+}

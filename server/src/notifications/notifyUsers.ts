@@ -1,0 +1,46 @@
+import { canManage, MANAGING_ROLES, MINUTE_MS, SECOND_MS, type User } from '@dutyline/core';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { enqueueJob } from '../jobs/jobQueue';
+import { formatMessage, type MessageKey } from '../locales';
+import { listUsers } from '../users/queries';
+import { emailNotificationJob, relayNotificationJob } from './jobs';
+import { NOTIFICATION_CHANNEL } from './NotificationListener';
+
+/** An open app confirms receipt well within this time. */
+const RELAY_DELAY_MS = 3 * SECOND_MS;
+const EMAIL_DELAY_MS = 2 * MINUTE_MS;
+
+export interface Notice {
+  key: MessageKey;
+  values: Record<string, string>;
+  /** A user gets at most one notification with this key. */
+  deduplicationKey: string;
+  /** The app route that a tap opens. */
+  path: string;
+}
+
+/** Stores a notification. Delivery starts when `database`, normally a transaction, commits. */
+export async function notifyUser(
+  database: Database,
+  user: User,
+  { key, values, deduplicationKey, path }: Notice,
+): Promise<void> {
+  if (!user.active) return;
+  const notification = await database
+    .insertInto('notifications')
+    .values({ userId: user.id, deduplicationKey, path, ...formatMessage(user.language, key, values) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!notification) return;
+
+  await sql`SELECT pg_notify(${NOTIFICATION_CHANNEL}, ${user.id})`.execute(database);
+  await enqueueJob(database, relayNotificationJob, notification, { delayMs: RELAY_DELAY_MS });
+  if (canManage(user.role)) await enqueueJob(database, emailNotificationJob, notification, { delayMs: EMAIL_DELAY_MS });
+}
+
+export async function notifyManagers(database: Database, companyId: string, notice: Notice): Promise<void> {
+  for (const manager of await listUsers(database, companyId, MANAGING_ROLES))
+    await notifyUser(database, manager, notice);
+}

@@ -1,0 +1,21 @@
+import { idSchema } from '@dutyline/core';
+import type { Caller } from '../auth/authentication';
+import type { Database } from '../database/connection';
+
+/** Returns those of `candidateIds` that the caller may upload records for: its own for a device, the company's for a user. */
+export async function filterWritableVehicleIds(
+  database: Database,
+  caller: Caller,
+  candidateIds: unknown[],
+): Promise<Set<string>> {
+  if (caller.kind === 'device') return new Set([caller.device.vehicleId]);
+  const vehicleIds = [...new Set(candidateIds)].flatMap((candidateId) => idSchema.safeParse(candidateId).data ?? []);
+  if (vehicleIds.length === 0) return new Set();
+  const rows = await database
+    .selectFrom('vehicles')
+    .select('id')
+    .where('id', 'in', vehicleIds)
+    .where('companyId', '=', caller.companyId)
+    .execute();
+  return new Set(rows.map((row) => row.id));
+}
