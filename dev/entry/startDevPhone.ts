@@ -1,5 +1,5 @@
+import { WebSocketPushGateway } from '@dutyline/mobile/src/adapters/WebSocketPushGateway';
 import { sendRequest } from '@dutyline/mobile/src/api/sendRequest';
-import type { KeyValueStorage } from '@dutyline/mobile/src/adapters/types';
 import { createAppServices, type AppServices } from '@dutyline/mobile/src/lib/appServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios, { type AxiosInstance } from 'axios';
@@ -7,10 +7,13 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { CLOCK_OFFSET_HEADER, devRoutes } from '../devRoutes';
+import { createConnectivity } from '../stand-ins/createSimulatedAdapters';
 import { createStandInAdapters } from '../stand-ins/createStandInAdapters';
 import { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { Simulation } from '../stand-ins/Simulation';
 
+const API_HOST = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+const API_URL = `http://${API_HOST}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 const DATABASE_NAME = 'dutyline-dev.db';
 
 export interface DevPhone {
@@ -19,8 +22,7 @@ export interface DevPhone {
 }
 
 function createHttpClient(clock: SimulatedClock): AxiosInstance {
-  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  const httpClient = axios.create({ baseURL: `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}` });
+  const httpClient = axios.create({ baseURL: API_URL });
   httpClient.interceptors.request.use((request) => {
     request.headers.set(CLOCK_OFFSET_HEADER, clock.offsetMs);
     return request;
@@ -45,9 +47,12 @@ async function clearStorageOfOtherDatabase(httpClient: AxiosInstance): Promise<v
 }
 
 /** Keeps the panel's settings across a reload, which stands for a process restart. */
-async function persistSettings({ store }: Simulation, storage: KeyValueStorage): Promise<void> {
-  store.setState(JSON.parse((await storage.getItem('simulation')) ?? '{}'));
-  store.subscribe((state) => storage.setItem('simulation', JSON.stringify(state)));
+async function persistSettings(simulation: Simulation): Promise<void> {
+  for (const [index, store] of simulation.listSavedStores().entries()) {
+    const key = `simulation.${index}`;
+    store.setState(JSON.parse((await AsyncStorage.getItem(key)) ?? '{}'));
+    store.subscribe((state) => AsyncStorage.setItem(key, JSON.stringify(state)));
+  }
 }
 
 export async function startDevPhone(): Promise<DevPhone> {
@@ -55,7 +60,7 @@ export async function startDevPhone(): Promise<DevPhone> {
   const httpClient = createHttpClient(clock);
   await clearStorageOfOtherDatabase(httpClient);
   const simulation = new Simulation(clock);
-  await persistSettings(simulation, AsyncStorage);
+  await persistSettings(simulation);
 
   const services = await createAppServices(
     createStandInAdapters(simulation, {
@@ -64,6 +69,12 @@ export async function startDevPhone(): Promise<DevPhone> {
       secureStorage: AsyncStorage,
       settings: AsyncStorage,
       createUuid: randomUUID,
+      pushGateway: new WebSocketPushGateway({
+        apiUrl: API_URL,
+        clock,
+        connectivity: createConnectivity(simulation),
+        getPushToken: async () => null,
+      }),
     }),
   );
   setInterval(() => clock.emitTick(), 1000);

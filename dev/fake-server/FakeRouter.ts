@@ -5,9 +5,9 @@ import {
   type CallerKind,
   type RouteContract,
   type RouteRequest,
-  type RouteResponse,
 } from '@dutyline/core';
 import { jwtDecode } from 'jwt-decode';
+import type { z } from 'zod';
 import type { InProcessRequest, InProcessResponse } from '../api/inProcessHttpClient';
 
 export interface FakeClaims {
@@ -18,7 +18,7 @@ export interface FakeClaims {
 
 type FakeHandler<Route extends RouteContract> = (
   request: RouteRequest<Route> & { claims: FakeClaims },
-) => RouteResponse<Route>;
+) => z.input<Route['response']>;
 
 const ANONYMOUS_CLAIMS: FakeClaims = { sub: '', companyId: '', role: 'driver' };
 

@@ -1,4 +1,14 @@
-import { RefusalError, type Company, type DutyEvent, type Invite, type User, type Vehicle } from '@dutyline/core';
+import {
+  RefusalError,
+  type Company,
+  type Device,
+  type DutyEvent,
+  type Invite,
+  type User,
+  type Vehicle,
+  type Violation,
+} from '@dutyline/core';
+import type { FakePushGateway } from '../stand-ins/FakePushGateway';
 
 /** The rows of the fake server. */
 export class FakeStore {
@@ -7,13 +17,12 @@ export class FakeStore {
   readonly invitesByCode = new Map<string, Invite & { companyId: string }>();
   readonly vehicles = new Map<string, Vehicle>();
   readonly events = new Map<string, DutyEvent>();
+  readonly violations = new Map<string, Violation & { companyId: string }>();
+  readonly devices = new Map<string, Device & { companyId: string }>();
+  readonly pushGateways = new Set<FakePushGateway>();
   revision = 0;
 
   constructor(readonly clock: { now(): number }) {}
-
-  listDriverEvents(driverId: string): DutyEvent[] {
-    return [...this.events.values()].filter((event) => event.driverId === driverId);
-  }
 }
 
 export function getRow<Row>(rows: Map<string, Row>, id: string): Row {
@@ -24,4 +33,11 @@ export function getRow<Row>(rows: Map<string, Row>, id: string): Row {
 
 export function listCompanyRows<Row extends { companyId: string }>(rows: Map<string, Row>, companyId: string): Row[] {
   return [...rows.values()].filter((row) => row.companyId === companyId);
+}
+
+export function listDriverRows<Row extends { driverId: string | null }>(
+  rows: Map<string, Row>,
+  driverId: string,
+): Row[] {
+  return [...rows.values()].filter((row) => row.driverId === driverId);
 }

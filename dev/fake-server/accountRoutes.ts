@@ -4,6 +4,7 @@ import {
   canManage,
   createEldUsername,
   DAY_MS,
+  deviceRoutes,
   inviteRoutes,
   RefusalError,
   snapshotRoute,
@@ -98,6 +99,11 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
     return getRow(store.vehicles, body.id);
   });
 
+  router.addRoute(deviceRoutes.pair, ({ claims: { companyId }, body }) => {
+    store.devices.set(body.id, { ...body, companyId, lastSeenAt: null });
+    return { id: body.id, token: createUnsignedToken({ sub: body.id, companyId, role: 'device' }) };
+  });
+
   router.addRoute(snapshotRoute, ({ claims: { sub, companyId } }) => {
     const user = getRow(store.users, sub);
     return {
@@ -107,6 +113,10 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
       drivers: canManage(user.role)
         ? listCompanyRows(store.users, companyId).filter(({ role }) => canDrive(role))
         : [user],
+      devices: listCompanyRows(store.devices, companyId),
+      violations: listCompanyRows(store.violations, companyId).filter(
+        ({ state }) => state === 'open' && canManage(user.role),
+      ),
       serverTime: toTimestamp(store.clock.now()),
     };
   });

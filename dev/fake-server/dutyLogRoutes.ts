@@ -1,47 +1,82 @@
 import {
   canDrive,
+  canManage,
+  diffViolations,
   driverRoutes,
   dutyLogRoutes,
   evaluateLog,
+  getFullName,
   partitionRecords,
   validateUploadedEvent,
+  violationRoutes,
   type DriverSummary,
   type User,
 } from '@dutyline/core';
+import { formatMessage } from '@dutyline/server/src/locales';
 import type { FakeRouter } from './FakeRouter';
-import { getRow, listCompanyRows, type FakeStore } from './FakeStore';
+import { getRow, listCompanyRows, listDriverRows, type FakeStore } from './FakeStore';
 
 function summarizeDriver(store: FakeStore, driver: User): DriverSummary {
   const { currentEvent, remainingMs } = evaluateLog(
-    store.listDriverEvents(driver.id),
+    listDriverRows(store.events, driver.id),
     getRow(store.companies, driver.companyId),
     store.clock.now(),
   );
   return { driver, currentStatus: currentEvent ?? null, remainingMs, lastSyncedAt: null };
 }
 
+function updateViolations(store: FakeStore, driver: User, untilAt: string): void {
+  const { companyId } = driver;
+  const { violations } = evaluateLog(
+    listDriverRows(store.events, driver.id),
+    getRow(store.companies, companyId),
+    Date.parse(untilAt),
+  );
+  for (const violation of diffViolations(driver.id, listDriverRows(store.violations, driver.id), violations, '')) {
+    store.violations.set(violation.id, { ...violation, companyId });
+    if (violation.state !== 'open') continue;
+    for (const manager of listCompanyRows(store.users, companyId).filter(({ role }) => canManage(role))) {
+      const text = formatMessage(manager.language, violation.rule, { driverName: getFullName(driver) });
+      const message = { ...text, id: crypto.randomUUID(), deduplicationKey: violation.id, path: '/manager/violations' };
+      store.pushGateways.forEach((gateway) => gateway.emitMessage(manager.id, message));
+    }
+  }
+}
+
 export function addDutyLogRoutes(router: FakeRouter, store: FakeStore): void {
   router.addRoute(dutyLogRoutes.uploadEvents, ({ claims, body }) => {
     const vehicleIds = new Set(listCompanyRows(store.vehicles, claims.companyId).map((vehicle) => vehicle.id));
-    const context = { driverId: claims.sub, deactivatedAt: null, vehicleIds, nowMs: store.clock.now() };
+    const context = {
+      driverId: claims.role === 'device' ? null : claims.sub,
+      deactivatedAt: null,
+      vehicleIds,
+      nowMs: store.clock.now(),
+    };
     const { valid, refused } = partitionRecords(body.events, (record) => validateUploadedEvent(record, context));
     for (const event of valid) if (!store.events.has(event.id)) store.events.set(event.id, event);
     store.revision += 1;
+    if (context.driverId) updateViolations(store, getRow(store.users, context.driverId), body.syncWatermarkAt);
     return { acceptedIds: valid.map((event) => event.id), refused };
   });
 
   router.addRoute(dutyLogRoutes.pullChanges, ({ claims }) => ({
     revision: store.revision,
     hasMore: false,
-    events: store.listDriverEvents(claims.sub),
+    events: listDriverRows(store.events, claims.sub),
+    violations: listDriverRows(store.violations, claims.sub),
   }));
 
-  router.addRoute(dutyLogRoutes.listEvents, ({ params }) => ({ events: store.listDriverEvents(params.id) }));
+  router.addRoute(dutyLogRoutes.listEvents, ({ params }) => ({ events: listDriverRows(store.events, params.id) }));
+
+  router.addRoute(violationRoutes.list, ({ claims, query }) => ({
+    items: listCompanyRows(store.violations, claims.companyId).filter(({ state }) => state === query.state),
+    nextOffset: null,
+  }));
 
   router.addRoute(driverRoutes.get, ({ params }) => summarizeDriver(store, getRow(store.users, params.id)));
 
   router.addRoute(driverRoutes.list, ({ claims }) => ({
-    drivers: listCompanyRows(store.users, claims.companyId)
+    items: listCompanyRows(store.users, claims.companyId)
       .filter(({ role }) => canDrive(role))
       .map((driver) => summarizeDriver(store, driver)),
     nextOffset: null,

@@ -1,7 +1,10 @@
-import { MINUTE_MS } from '@dutyline/core';
+import { MINUTE_MS, SECOND_MS } from '@dutyline/core';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import type { DevPhone } from '../entry/startDevPhone';
 import { PanelButton, PanelSection } from './PanelSection';
+
+/** Below the engine sample timeout, with a margin for the real time that a step takes. */
+export const PANEL_STEP_MS = 20 * SECOND_MS;
 
 const MINUTES_BY_LABEL = { '+1 min': 1, '+5 min': 5, '+30 min': 30, '+1 h': 60, '+10 h': 600 };
 
@@ -16,7 +19,7 @@ export function ClockControls({ simulation: { clock }, services }: DevPhone): Re
       }),
   );
   const advanceClock = async (minutes: number): Promise<void> => {
-    await clock.advanceBy(minutes * MINUTE_MS);
+    await clock.advanceBy(minutes * MINUTE_MS, PANEL_STEP_MS);
     await services.sync.syncNow();
   };
   return (

@@ -2,7 +2,6 @@ import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adap
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { DevPhone } from '../entry/startDevPhone';
-import { TOWNS } from '../simulators/lanes';
 import { PanelButton, PanelSection } from './PanelSection';
 
 const NEXT_PERMISSION_STATUS: Record<PermissionStatus, PermissionStatus> = {
@@ -10,11 +9,11 @@ const NEXT_PERMISSION_STATUS: Record<PermissionStatus, PermissionStatus> = {
   denied: 'undetermined',
   undetermined: 'granted',
 };
-const LOCATION_PRESETS = ['Chicago', 'Effingham', 'Memphis', 'Dallas'] as const;
 
 export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
   const { store } = simulation;
-  const { isAirplaneMode, permissions, position, hasGpsSignal, outputs } = useStore(store);
+  const { isAirplaneMode, permissions, hasGpsSignal, outputs } = useStore(store);
+  const { delivered } = useStore(simulation.notifications.store);
   const cyclePermission = (name: PermissionName): Promise<void> => {
     simulation.setPermission(name, NEXT_PERMISSION_STATUS[permissions[name]]);
     // A phone reads permissions again when the user returns from Settings.
@@ -33,14 +32,6 @@ export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
           isOn={hasGpsSignal}
           onPress={() => store.setState({ hasGpsSignal: !hasGpsSignal })}
         />
-        {LOCATION_PRESETS.map((town) => (
-          <PanelButton
-            key={town}
-            label={town}
-            isOn={position.lat === TOWNS[town].lat}
-            onPress={() => store.setState({ position: TOWNS[town] })}
-          />
-        ))}
       </PanelSection>
       <PanelSection title="Permissions">
         {(Object.keys(permissions) as PermissionName[]).map((name) => (
@@ -52,10 +43,19 @@ export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
           />
         ))}
       </PanelSection>
-      <PanelSection
-        title="Notifications and share sheet"
-        status={outputs.slice(-6).reverse().join('\n') || 'Nothing yet'}
-      />
+      <PanelSection title="Notifications" status={delivered.length === 0 ? 'None yet' : undefined}>
+        {delivered
+          .slice(-8)
+          .reverse()
+          .map(({ id, title, path, isSilent }) => (
+            <PanelButton
+              key={id}
+              label={isSilent ? `${title} (silent)` : title}
+              onPress={() => simulation.notifications.tapNotification(path)}
+            />
+          ))}
+      </PanelSection>
+      <PanelSection title="Handed to the system" status={outputs.slice(-4).reverse().join('\n') || 'Nothing yet'} />
     </>
   );
 }

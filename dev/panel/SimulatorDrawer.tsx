@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { DevPhone } from '../entry/startDevPhone';
 import { ClockControls } from './ClockControls';
 import { PhoneControls } from './PhoneControls';
+import { TruckControls } from './TruckControls';
 
 export function SimulatorDrawer({
   phone,
@@ -38,6 +39,7 @@ export function SimulatorDrawer({
         {(isOpen || isSideBySide) && (
           <ScrollView contentContainerStyle={styles.content}>
             <ClockControls {...startedPhone} />
+            <TruckControls {...startedPhone} />
             <PhoneControls {...startedPhone} />
           </ScrollView>
         )}

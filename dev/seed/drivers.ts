@@ -12,6 +12,8 @@ export interface DriverProfile {
   shiftElapsedHours: number;
 }
 
+export const MANAGER_EMAIL = 'dana@prairie.example';
+
 export const CARRIER_DRIVERS: DriverProfile[] = [
   {
     user: { firstName: 'Maria', lastName: 'Rivera', email: 'maria@prairie.example' },

@@ -1,7 +1,7 @@
 import { companyRoutes } from '@dutyline/core';
 import type { AxiosInstance } from 'axios';
 import { addDriver, addVehicle, registerCompany, type TestAccount } from '../api/testAccounts';
-import { CARRIER_DRIVERS, OWNER_OPERATOR, type DriverProfile } from './drivers';
+import { CARRIER_DRIVERS, MANAGER_EMAIL, OWNER_OPERATOR, type DriverProfile } from './drivers';
 import { recordSchedule } from './recordSchedule';
 import { buildSchedule } from './schedule';
 import { SeedLog } from './SeedLog';
@@ -25,10 +25,12 @@ async function seedDriver(
 
 /** Creates a small carrier and an owner-operator through the API, so that the data obeys every rule. */
 export async function seedDatabase(httpClient: AxiosInstance, nowMs: number): Promise<void> {
-  const manager = await registerCompany(httpClient, {}, { email: 'dana@prairie.example' });
+  const manager = await registerCompany(httpClient, {}, { email: MANAGER_EMAIL });
   await manager.send(companyRoutes.update, SPECIAL_STATUSES_ON);
   for (const profile of CARRIER_DRIVERS)
     await seedDriver(manager, await addDriver(manager, profile.user), profile, nowMs);
+
+  await addVehicle(manager, { unitNumber: '045' });
 
   const owner = await registerCompany(
     httpClient,

@@ -2,12 +2,17 @@ import { buildServer } from '@dutyline/server/src/app';
 import { connectDatabase } from '@dutyline/server/src/database/connection';
 import { migrateDatabase } from '@dutyline/server/src/database/migrate';
 import { registerRoute } from '@dutyline/server/src/http/registerRoute';
+import { startWorker } from '@dutyline/server/src/jobs/worker';
+import { createSmtpMailer } from '@dutyline/server/src/mail/mailer';
 import cors from '@fastify/cors';
 import accounts from '../accounts.json';
 import { createInjectHandler, createInProcessHttpClient } from '../api/inProcessHttpClient';
 import { CLOCK_OFFSET_HEADER, devRoutes } from '../devRoutes';
+import { SmtpMock } from '../mocks/SmtpMock';
+import { createTestDriver } from '../seed/createTestDriver';
 import { seedDatabase } from '../seed/seedDatabase';
 import { SimulatedClock } from '../stand-ins/SimulatedClock';
+import { advanceJobs } from './advanceJobs';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databaseAdmin';
 import { loadDevState, saveClockOffset } from './devState';
 
@@ -22,25 +27,40 @@ export async function startDevServer(): Promise<number> {
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   const database = connectDatabase(databaseUrl);
-  await migrateDatabase(database);
+  await migrateDatabase(database, databaseUrl);
   const { databaseId, clockOffsetMs } = await loadDevState(database);
   const clock = new SimulatedClock(Date.now);
   clock.offsetMs = clockOffsetMs;
 
-  const app = await buildServer({ database, clock, jwtSecret: databaseId }, { logger: { level: 'warn' } });
+  const smtpUrl = await new SmtpMock(({ to, subject, text }) =>
+    console.log(`E-mail to ${to}: ${subject}\n${text ?? ''}`),
+  ).start();
+  const dependencies = {
+    database,
+    databaseUrl,
+    clock,
+    jwtSecret: databaseId,
+    mailer: createSmtpMailer(smtpUrl, 'dutyline@example.com'),
+  };
+  const app = await buildServer(dependencies, { logger: { level: 'warn' } });
   await app.register(cors, { methods: '*', exposedHeaders: CLOCK_OFFSET_HEADER, maxAge: 7200 });
   app.addHook('onRequest', async (request, reply) => {
     const phoneOffsetMs = Number(request.headers[CLOCK_OFFSET_HEADER]);
     if (phoneOffsetMs > clock.offsetMs) {
+      const advanceMs = phoneOffsetMs - clock.offsetMs;
       clock.offsetMs = phoneOffsetMs;
-      await saveClockOffset(database, phoneOffsetMs);
+      await Promise.all([saveClockOffset(database, phoneOffsetMs), advanceJobs(database, advanceMs)]);
     }
     reply.header(CLOCK_OFFSET_HEADER, clock.offsetMs);
   });
   registerRoute(app, devRoutes.getState, async () => ({ databaseId }));
 
+  const httpClient = createInProcessHttpClient(createInjectHandler(app));
+  registerRoute(app, devRoutes.createTestDriver, () => createTestDriver(httpClient, clock.now()));
+
   const firstCompany = await database.selectFrom('companies').select('id').limit(1).executeTakeFirst();
-  if (!firstCompany) await seedDatabase(createInProcessHttpClient(createInjectHandler(app)), clock.now());
+  if (!firstCompany) await seedDatabase(httpClient, clock.now());
+  await startWorker(dependencies);
 
   const port = Number(process.env.PORT ?? 3000);
   await app.listen({ host: process.env.HOST ?? 'localhost', port });

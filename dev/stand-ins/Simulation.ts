@@ -1,32 +1,57 @@
-import type { Coordinates } from '@dutyline/core';
+import type { Advertisement } from '@dutyline/core';
 import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adapters/types';
-import { createStore } from 'zustand/vanilla';
-import { TOWNS } from '../simulators/lanes';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { EldSimulator } from '../simulators/EldSimulator';
+import { TruckSimulator } from '../simulators/TruckSimulator';
 import type { SimulatedClock } from './SimulatedClock';
+import { SimulatedNotifications } from './SimulatedNotifications';
 
-export interface SimulationState {
+export interface PhoneState {
   isAirplaneMode: boolean;
   hasGpsSignal: boolean;
-  position: Coordinates;
   permissions: Record<PermissionName, PermissionStatus>;
-  /** What the phone's system would have shown, oldest first. */
+  /** What the app handed to the system, such as shared text, oldest first. */
   outputs: string[];
 }
 
+type SavedStore = Pick<StoreApi<object>, 'getState' | 'subscribe'> & { setState(state: object): void };
+
 /** The surroundings of one phone. The simulator panel and the tests change them; the stand-ins read them. */
 export class Simulation {
-  readonly store = createStore<SimulationState>(() => ({
+  readonly store = createStore<PhoneState>(() => ({
     isAirplaneMode: false,
     hasGpsSignal: true,
-    position: TOWNS.Effingham,
-    permissions: { location: 'granted' },
+    permissions: {
+      location: 'granted',
+      backgroundLocation: 'granted',
+      bluetooth: 'granted',
+      notifications: 'granted',
+      camera: 'granted',
+    },
     outputs: [],
   }));
+  readonly truck: TruckSimulator;
+  readonly eld: EldSimulator;
+  readonly notifications: SimulatedNotifications;
 
-  constructor(readonly clock: SimulatedClock) {}
+  constructor(readonly clock: SimulatedClock) {
+    this.notifications = new SimulatedNotifications(clock);
+    this.truck = new TruckSimulator(clock);
+    this.eld = new EldSimulator(clock, this.truck);
+  }
+
+  /** Lists the stores that outlive a restart of the app. */
+  listSavedStores(): SavedStore[] {
+    return [this.store, this.truck.store, this.eld.store];
+  }
+
+  listAdvertisements(): Advertisement[] {
+    return [this.eld.getAdvertisement() ?? []].flat();
+  }
 
   setPermission(name: PermissionName, status: PermissionStatus): void {
     this.store.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status } }));
+    if (name === 'bluetooth') this.eld.store.setState({ isInRange: status === 'granted' });
   }
 
   async recordOutput(text: string): Promise<void> {

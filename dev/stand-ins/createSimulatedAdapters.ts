@@ -1,10 +1,11 @@
 import type { AppAdapters, Connectivity, Permission, PermissionName } from '@dutyline/mobile/src/adapters/types';
+import { createSimulatedBluetooth, createSimulatedLocation } from './simulatedRadios';
 import type { Simulation } from './Simulation';
 
 /** The adapters that differ between the dev entry and the tests. */
 export type PlatformAdapters = Pick<
   AppAdapters,
-  'httpClient' | 'openDatabase' | 'secureStorage' | 'settings' | 'createUuid'
+  'httpClient' | 'openDatabase' | 'secureStorage' | 'settings' | 'createUuid' | 'pushGateway'
 >;
 
 export type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker'>;
@@ -20,7 +21,7 @@ function createPermission(simulation: Simulation, name: PermissionName): Permiss
   };
 }
 
-function createConnectivity({ store }: Simulation): Connectivity {
+export function createConnectivity({ store }: Simulation): Connectivity {
   return {
     subscribe(listener) {
       listener(!store.getState().isAirplaneMode);
@@ -43,13 +44,16 @@ export function createSimulatedAdapters(simulation: Simulation, platform: Platfo
     ...platform,
     clock,
     connectivity: createConnectivity(simulation),
-    permissions: { location: createPermission(simulation, 'location') },
-    location: {
-      async getCurrentFix() {
-        const { position, hasGpsSignal, permissions } = store.getState();
-        return hasGpsSignal && permissions.location === 'granted' ? { ...position, speedMph: 0, heading: null } : null;
-      },
+    permissions: {
+      location: createPermission(simulation, 'location'),
+      backgroundLocation: createPermission(simulation, 'backgroundLocation'),
+      bluetooth: createPermission(simulation, 'bluetooth'),
+      notifications: createPermission(simulation, 'notifications'),
+      camera: createPermission(simulation, 'camera'),
     },
+    location: createSimulatedLocation(simulation),
+    bluetooth: createSimulatedBluetooth(simulation),
+    notifications: simulation.notifications,
     system: {
       shareText: (text) => simulation.recordOutput(`Shared: ${text}`),
       openSettings: () => simulation.recordOutput('Opened Settings'),

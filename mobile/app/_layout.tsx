@@ -4,30 +4,35 @@ import type { ReactNode } from 'react';
 import { STACK_OPTIONS } from '../src/components/app/Navigators';
 import { ToastHost } from '../src/components/common';
 import { SheetHost } from '../src/components/common/SheetHost';
+import { DrivingLock } from '../src/components/driving/DrivingLock';
 import { useAppArea } from '../src/hooks/useAppArea';
+import { useNotificationTaps } from '../src/hooks/useNotificationTaps';
 
 export default function RootLayout(): ReactNode {
   const area = useAppArea();
+  useNotificationTaps(area);
   return (
     <ThemeProvider value={DarkTheme}>
       <StatusBar style="light" />
-      <SheetHost>
-        <Stack screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name="index" />
-          <Stack.Protected guard={area === 'auth'}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-          <Stack.Protected guard={area === 'driver'}>
-            <Stack.Screen name="driver" />
-          </Stack.Protected>
-          <Stack.Protected guard={area === 'manager'}>
-            <Stack.Screen name="manager" />
-          </Stack.Protected>
-          <Stack.Protected guard={area === 'driver' || area === 'manager'}>
-            <Stack.Screen name="(shared)" />
-          </Stack.Protected>
-        </Stack>
-      </SheetHost>
+      <DrivingLock>
+        <SheetHost>
+          <Stack screenOptions={STACK_OPTIONS}>
+            <Stack.Screen name="index" />
+            <Stack.Protected guard={area === 'auth'}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+            <Stack.Protected guard={area === 'driver'}>
+              <Stack.Screen name="driver" />
+            </Stack.Protected>
+            <Stack.Protected guard={area === 'manager'}>
+              <Stack.Screen name="manager" />
+            </Stack.Protected>
+            <Stack.Protected guard={area === 'driver' || area === 'manager'}>
+              <Stack.Screen name="(shared)" />
+            </Stack.Protected>
+          </Stack>
+        </SheetHost>
+      </DrivingLock>
       <ToastHost />
     </ThemeProvider>
   );

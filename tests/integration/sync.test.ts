@@ -1,6 +1,7 @@
 import { companyRoutes, DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp, vehicleRoutes } from '@dutyline/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { addDriver } from '../../dev/api/testAccounts';
+import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { listFailedRows, retryFailedRow } from '../../mobile/src/lib/sync/queueRows';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -74,11 +75,7 @@ describe('upload', () => {
   });
 
   it('accepts events of a vehicle that was deleted while the phone was offline', async () => {
-    await phone.services.dutyTracker.selectEquipment(driver.user.id, {
-      vehicleId: vehicle.id,
-      trailerNumbers: '',
-      shippingDocument: '',
-    });
+    await selectEquipment(phone.services, phone.account, { vehicleId: vehicle.id });
     await recordThreeStatusesOffline();
     await manager.send(vehicleRoutes.delete, { params: { id: vehicle.id } });
 

@@ -1,12 +1,15 @@
 import { authRoutes, buildTimeline, evaluateLog, MINUTE_MS, type DutyStatus } from '@dutyline/core';
 import { createInProcessHttpClient, type RequestHandler } from '../../dev/api/inProcessHttpClient';
 import { TEST_PASSWORD } from '../../dev/api/testAccounts';
+import { pairSimulatedUnit } from '../../dev/simulators/pairSimulatedUnit';
 import { createSimulatedAdapters } from '../../dev/stand-ins/createSimulatedAdapters';
+import { FakePushGateway } from '../../dev/stand-ins/FakePushGateway';
 import { SimulatedClock } from '../../dev/stand-ins/SimulatedClock';
 import { Simulation } from '../../dev/stand-ins/Simulation';
 import { sendRequest } from '../../mobile/src/api/sendRequest';
 import { createAppServices, type AppServices } from '../../mobile/src/lib/appServices';
 import { readDriverLog } from '../../mobile/src/lib/duty-log/readDriverLog';
+import { selectStatus } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { createMemoryStorage, openMemoryDatabase } from './phoneStorage';
 
 interface TestBackend {
@@ -22,6 +25,7 @@ export class TestPhone {
   handleRequest: RequestHandler;
   readonly connection = openMemoryDatabase();
   readonly secureStorage = createMemoryStorage();
+  readonly pushGateway = new FakePushGateway();
   private readonly settings = createMemoryStorage();
   private stopTicks = () => {};
 
@@ -36,16 +40,21 @@ export class TestPhone {
     return this.services.session.store.getState().account;
   }
 
+  get notifications() {
+    return this.simulation.notifications.store.getState().delivered;
+  }
+
   async start() {
     const clock = new SimulatedClock(() => this.backend.clock.now());
-    const previousState = this.simulation?.store.getState() ?? {};
+    const previousStores = this.simulation?.listSavedStores() ?? [];
     this.simulation = new Simulation(clock);
-    this.simulation.store.setState(previousState);
+    previousStores.forEach((store, index) => this.simulation.listSavedStores()[index].setState(store.getState()));
     const adapters = this.createAdapters(this.simulation, {
       httpClient: createInProcessHttpClient((request) => this.handleRequest(request)),
       openDatabase: async () => this.connection,
       secureStorage: this.secureStorage,
       settings: this.settings,
+      pushGateway: this.pushGateway,
       createUuid: () => crypto.randomUUID(),
     });
     this.services = await createAppServices(adapters);
@@ -64,8 +73,11 @@ export class TestPhone {
     await this.start();
   }
 
-  waitUntilIdle() {
-    return this.services.sync.runDueTasks();
+  async waitUntilIdle() {
+    const { dutyTracker, hosMonitor, sync } = this.services;
+    await dutyTracker.observeInput({ type: 'tick' });
+    await hosMonitor.task.runIfDue();
+    await sync.runDueTasks();
   }
 
   async signIn({ user }) {
@@ -92,15 +104,33 @@ export class TestPhone {
 
   /** Selects `status` and stays in it for `minutes`. */
   async selectStatus(status: DutyStatus, minutes = 0, note = '') {
-    await this.services.dutyTracker.selectStatus(this.account, {
+    await selectStatus(this.services, this.account, {
       status,
       note,
-      coordinates: this.simulation.store.getState().position,
+      coordinates: this.simulation.truck.getPosition(),
       manualLocation: '',
     });
+    await this.waitMinutes(minutes);
+  }
+
+  async waitMinutes(minutes: number) {
     await this.waitUntilIdle();
     await this.backend.clock.advanceBy(minutes * MINUTE_MS);
     await this.waitUntilIdle();
+  }
+
+  async pairUnit() {
+    await pairSimulatedUnit(this.services, this.simulation);
+    await this.syncNow();
+  }
+
+  setUnitInRange(isInRange: boolean) {
+    this.simulation.eld.store.setState({ isInRange });
+  }
+
+  async driveAt(speedMph: number, minutes: number) {
+    this.simulation.truck.setSpeed(speedMph);
+    await this.waitMinutes(minutes);
   }
 
   readLog(driverId = this.account.user.id) {

@@ -1,10 +1,15 @@
 import { addDays, buildTimeline, dutyLogRoutes, getLogDate } from '@dutyline/core';
+import { runOnce } from 'graphile-worker';
 import { createInjectHandler, createInProcessHttpClient } from '../../dev/api/inProcessHttpClient';
 import { addDriver, addVehicle, registerCompany } from '../../dev/api/testAccounts';
+import { SmtpMock } from '../../dev/mocks/SmtpMock';
+import { advanceJobs } from '../../dev/server/advanceJobs';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { buildServer } from '../../server/src/app';
 import { connectDatabase } from '../../server/src/database/connection';
 import { migrateDatabase } from '../../server/src/database/migrate';
+import { buildWorkerOptions } from '../../server/src/jobs/worker';
+import { createSmtpMailer } from '../../server/src/mail/mailer';
 import { createTestClock } from './testClock';
 import { TestPhone } from './TestPhone';
 
@@ -13,19 +18,46 @@ export class TestServer {
   readonly databaseUrl = getDatabaseUrl(`dutyline_test_${crypto.randomUUID().slice(0, 8)}`);
   readonly database = connectDatabase(this.databaseUrl);
   readonly clock = createTestClock();
-  readonly dependencies = { database: this.database, clock: this.clock, jwtSecret: crypto.randomUUID() };
+  readonly smtp = new SmtpMock();
+  readonly relayedPushes = [];
+  dependencies;
+  baseUrl: string;
   readonly httpClient = createInProcessHttpClient((request) => this.handleRequest(request));
   app;
   private phones: TestPhone[] = [];
 
   async start() {
     await createDatabaseIfMissing(this.databaseUrl);
-    await migrateDatabase(this.database);
+    await migrateDatabase(this.database, this.databaseUrl);
+    this.dependencies = {
+      database: this.database,
+      databaseUrl: this.databaseUrl,
+      clock: this.clock,
+      jwtSecret: crypto.randomUUID(),
+      mailer: createSmtpMailer(await this.smtp.start(), 'dutyline@example.com'),
+      pushRelay: { sendPush: async (pushToken, message) => this.relayedPushes.push({ ...pushToken, message }) },
+    };
     this.app = await buildServer(this.dependencies, { logger: { level: 'error' } });
+    this.baseUrl = await this.app.listen({ host: '127.0.0.1', port: 0 });
     return this;
   }
 
+  /** Runs the jobs that are due now or within `advanceMs`. */
+  async runJobs(advanceMs = 0) {
+    await advanceJobs(this.database, advanceMs);
+    await runOnce(buildWorkerOptions(this.dependencies));
+  }
+
+  listMail(address: string) {
+    return this.smtp.messages.filter(({ to }) => to.includes(address));
+  }
+
+  listNotifications({ user }) {
+    return this.database.selectFrom('notifications').selectAll().where('userId', '=', user.id).orderBy('seq').execute();
+  }
+
   async stop() {
+    this.smtp.stop();
     await this.app.close();
     await this.database.destroy();
     await dropDatabase(this.databaseUrl);

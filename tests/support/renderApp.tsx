@@ -21,6 +21,7 @@ export function createBackend(startAt?: string) {
 
 export async function startPhone(backend, account?) {
   const phone = await new TestPhone(backend, createStandInAdapters).start();
+  backend.store.pushGateways.add(phone.pushGateway);
   if (account) await phone.signIn(account);
   return phone;
 }

@@ -27,7 +27,7 @@ export default function RegisterScreen(): ReactNode {
     fieldByErrorCode: { email_in_use: 'user.email' },
     async onSubmit(body) {
       const { token } = await sendRequest(adapters.httpClient, authRoutes.register, { body });
-      await session.setOwnerMode('manage');
+      await session.setPreferences({ ownerMode: 'manage' });
       await session.signIn(token);
     },
   });

@@ -2,26 +2,34 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { createNativeBluetooth } from './bluetooth/createNativeBluetooth';
 import { createNativeConnectivity } from './connectivity';
-import { deviceClock } from './deviceClock';
-import { nativeLocation } from './location';
+import { createDeviceClock } from './deviceClock';
+import { createNativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createNativeNotifications, getNativePushToken } from './notifications';
 import { nativePermissions } from './permissions';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSystemActions } from './systemActions';
 import type { AppAdapters } from './types';
+import { WebSocketPushGateway } from './WebSocketPushGateway';
 
 export function createNativeAdapters(apiUrl: string): AppAdapters {
+  const clock = createDeviceClock();
+  const connectivity = createNativeConnectivity();
   return {
     openDatabase: () => openDatabaseAsync('dutyline.db'),
     secureStorage: nativeSecureStorage,
     settings: AsyncStorage,
     httpClient: axios.create({ baseURL: apiUrl }),
-    connectivity: createNativeConnectivity(),
-    clock: deviceClock,
+    connectivity,
+    clock,
     createUuid: randomUUID,
     permissions: nativePermissions,
-    location: nativeLocation,
+    location: createNativeLocation(clock),
+    bluetooth: createNativeBluetooth(clock),
+    notifications: createNativeNotifications(clock),
+    pushGateway: new WebSocketPushGateway({ apiUrl, clock, connectivity, getPushToken: getNativePushToken }),
     system: nativeSystemActions,
     DateTimePicker: NativeDateTimePicker,
   };

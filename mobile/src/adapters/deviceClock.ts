@@ -1,10 +1,30 @@
 import { SECOND_MS } from '@dutyline/core';
 import type { DeviceClock } from './types';
 
-export const deviceClock: DeviceClock = {
-  now: () => Date.now(),
-  subscribeToTicks(listener) {
-    const interval = setInterval(listener, SECOND_MS);
-    return () => clearInterval(interval);
-  },
-};
+const MIN_TICK_INTERVAL_MS = SECOND_MS / 2;
+
+export interface NativeClock extends DeviceClock {
+  /** Bluetooth and location callbacks call it, because they still run when the system has stopped the timers. */
+  emitTick(): void;
+}
+
+export function createDeviceClock(): NativeClock {
+  const listeners = new Set<() => unknown>();
+  let lastTickMs = 0;
+
+  const emitTick = (): void => {
+    if (Math.abs(Date.now() - lastTickMs) < MIN_TICK_INTERVAL_MS) return;
+    lastTickMs = Date.now();
+    listeners.forEach((listener) => listener());
+  };
+  setInterval(emitTick, SECOND_MS);
+
+  return {
+    now: () => Date.now(),
+    emitTick,
+    subscribeToTicks(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,4 +1,7 @@
+import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import { bluetoothPermission } from './bluetooth/bluetoothPermission';
 import type { Permission, PermissionName, PermissionStatus } from './types';
 
 interface ExpoPermissionResponse {
@@ -21,6 +24,16 @@ function wrapExpoPermission(
   };
 }
 
+/** Both platforms grant background location only after foreground location. */
+async function requestBackgroundLocation(): Promise<ExpoPermissionResponse> {
+  const foreground = await Location.requestForegroundPermissionsAsync();
+  return foreground.granted ? Location.requestBackgroundPermissionsAsync() : foreground;
+}
+
 export const nativePermissions: Record<PermissionName, Permission> = {
   location: wrapExpoPermission(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
+  backgroundLocation: wrapExpoPermission(Location.getBackgroundPermissionsAsync, requestBackgroundLocation),
+  bluetooth: bluetoothPermission,
+  notifications: wrapExpoPermission(Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync),
+  camera: wrapExpoPermission(ImagePicker.getCameraPermissionsAsync, ImagePicker.requestCameraPermissionsAsync),
 };

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@dutyline/core';
+import type { Advertisement, Coordinates, GattProfile, PushMessage } from '@dutyline/core';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
@@ -38,16 +38,70 @@ export interface Permission {
   request(): Promise<PermissionStatus>;
 }
 
-export type PermissionName = 'location';
+export type PermissionName = 'location' | 'backgroundLocation' | 'bluetooth' | 'notifications' | 'camera';
 
 export interface LocationFix extends Coordinates {
   speedMph: number | null;
   heading: number | null;
+  /** By the device clock. The system can deliver a fix minutes later. */
+  atMs: number;
 }
 
 export interface LocationSource {
   /** Resolves to null without permission or without a valid fix. */
   getCurrentFix(): Promise<LocationFix | null>;
+  subscribeToFixes(listener: (fix: LocationFix) => void): void;
+  /** Updates continue in the background. Android shows `notice` meanwhile. */
+  startUpdates(notice: { title: string; body: string }): Promise<void>;
+  stopUpdates(): Promise<void>;
+}
+
+export interface ScanListener {
+  onAdvertisement(advertisement: Advertisement): void;
+  /** The scan has ended, usually because Bluetooth is off. */
+  onFailure(): void;
+}
+
+export interface ConnectionListener {
+  onConnect(profile: GattProfile, writeBytes: (bytes: Uint8Array) => void): void;
+  onBytes(bytes: Uint8Array): void;
+  /** Called once, when the attempt fails or the link drops, and not after the caller has closed it. */
+  onDisconnect(): void;
+}
+
+export interface Bluetooth {
+  scan(listener: ScanListener): Unsubscribe;
+  /** Waits for the device, then uses the first of `profiles` that it supports. */
+  connect(bleId: string, profiles: GattProfile[], listener: ConnectionListener): Unsubscribe;
+}
+
+export interface LocalNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  title: string;
+  body: string;
+  /** The app route that a tap opens. */
+  path: string;
+  isSilent?: boolean;
+}
+
+export interface ScheduledNotification extends LocalNotification {
+  atMs: number;
+}
+
+export interface LocalNotifications {
+  createChannels(names: { alerts: string; silent: string }): Promise<void>;
+  present(notification: LocalNotification): Promise<void>;
+  /** Replaces every notification that is not yet due. `atMs` is by the device clock. */
+  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  dismissAll(): Promise<void>;
+  subscribeToTaps(listener: (path: string) => void): Unsubscribe;
+}
+
+export interface PushGateway {
+  /** Starts delivering the messages of the user whom the bearer `token` identifies. */
+  register(token: string): Unsubscribe;
+  onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }
 
 export interface SystemActions {
@@ -78,6 +132,9 @@ export interface AppAdapters {
   createUuid(): string;
   permissions: Record<PermissionName, Permission>;
   location: LocationSource;
+  bluetooth: Bluetooth;
+  notifications: LocalNotifications;
+  pushGateway: PushGateway;
   system: SystemActions;
   /** Shown while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -4,5 +4,5 @@ import { useServices } from './useServices';
 
 export function useAppArea(): AppArea {
   const { session } = useServices();
-  return useStore(session.store, ({ account, ownerMode }) => selectAppArea({ role: account?.user.role, ownerMode }));
+  return useStore(session.store, (state) => selectAppArea({ ...state, role: state.account?.user.role }));
 }

@@ -19,5 +19,5 @@ export function useLocalQuery<Data>(
 }
 
 export function useStoredValue<Value>(storedValue: StoredValue<Value>): UseQueryResult<Value | null> {
-  return useLocalQuery([storedValue.key], [storedValue.key], (reader) => storedValue.read(reader));
+  return useLocalQuery([storedValue.key], [storedValue.topic], (reader) => storedValue.read(reader));
 }

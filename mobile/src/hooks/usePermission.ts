@@ -9,11 +9,13 @@ interface PermissionState {
 }
 
 export function usePermission(name: PermissionName): PermissionState {
-  const { adapters, queryClient } = useServices();
+  const { adapters, locationTracker, queryClient } = useServices();
   const queryKey = ['permission', name];
   const { data: status } = useQuery({ queryKey, queryFn: () => adapters.permissions[name].getStatus(), gcTime: 0 });
   const requestPermission = async (): Promise<void> => {
     queryClient.setQueryData(queryKey, await adapters.permissions[name].request());
+    // One request can also grant a related permission.
+    await Promise.all([queryClient.invalidateQueries({ queryKey: ['permission'] }), locationTracker.retryNow()]);
   };
   return { status, requestPermission };
 }

@@ -1,6 +1,7 @@
 import { SECOND_MS, type RouteContract, type RouteInput, type RouteResponse } from '@dutyline/core';
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import type { z } from 'zod';
 import type { RequestSender } from '../api/sendRequest';
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
@@ -42,20 +43,19 @@ export function useServerQuery<Route extends RouteContract>(
   return useQuery({ ...useQueryOptions(route, input), queryFn: () => sendRequest(route, input) });
 }
 
-type PagedRoute = RouteContract & { response: { _output: { nextOffset: number | null } } };
+type PagedRoute = RouteContract & { response: z.ZodType<{ items: unknown[]; nextOffset: number | null }> };
 
-/** Reads a route that takes `offset` and returns `nextOffset`. `data` holds the items of all loaded pages. */
-export function usePagedServerQuery<Route extends PagedRoute, Item>(
+/** Reads a paginated route. `data` holds the items of all loaded pages. */
+export function usePagedServerQuery<Route extends PagedRoute>(
   route: Route,
   buildInput: (offset: number) => RouteInput<Route>,
-  selectItems: (page: RouteResponse<Route>) => Item[],
-): UseInfiniteQueryResult<Item[]> {
+): UseInfiniteQueryResult<RouteResponse<Route>['items']> {
   const sendRequest = useRequestSender();
   return useInfiniteQuery({
     ...useQueryOptions(route, { firstPage: buildInput(0) }),
     queryFn: ({ pageParam }) => sendRequest(route, buildInput(pageParam)),
     initialPageParam: 0,
-    getNextPageParam: (page) => (page as PagedRoute['response']['_output']).nextOffset,
-    select: ({ pages }) => pages.flatMap(selectItems),
+    getNextPageParam: (page) => page.nextOffset,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }

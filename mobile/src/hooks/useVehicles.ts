@@ -2,6 +2,7 @@ import type { Vehicle } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../components/common';
 import { useAccount } from './useAccount';
+import { useEquipment } from './useDutyView';
 
 /** Also finds a deleted vehicle, which old records still name. */
 export function useVehicle(vehicleId: string | null | undefined): Vehicle | undefined {
@@ -23,4 +24,10 @@ export function useVehicleOptions(): Option<string>[] {
     label: t('vehicles.truck', { unitNumber: vehicle.unitNumber }),
     detail: formatPlate(vehicle),
   }));
+}
+
+/** Returns the selected truck, or the company's only one. */
+export function useDefaultVehicleId(): string | undefined {
+  const vehicles = useActiveVehicles();
+  return useEquipment().vehicleId ?? (vehicles.length === 1 ? vehicles[0]?.id : undefined);
 }

@@ -17,6 +17,8 @@ const storedState = new StoredValue<ClockState>('clock');
 export class AppClock {
   private state: ClockState = { serverOffsetMs: 0, lastEventMs: 0 };
 
+  private readonly correctionListeners = new Set<(correctionMs: number) => Promise<void>>();
+
   constructor(
     private readonly deviceClock: DeviceClock,
     private readonly database: LocalDatabase,
@@ -35,6 +37,11 @@ export class AppClock {
     return storedState.write(transaction, this.state);
   }
 
+  /** Calls `listener` after each comparison with the server, with the change of the offset. */
+  subscribeToCorrections(listener: (correctionMs: number) => Promise<void>): void {
+    this.correctionListeners.add(listener);
+  }
+
   /** Runs `request` and updates the offset from the `serverTime` in its response. */
   async synchronizeWith<Response extends { serverTime: string }>(request: () => Promise<Response>): Promise<Response> {
     const sentAtMs = this.deviceClock.now();
@@ -46,10 +53,12 @@ export class AppClock {
 
     // The server refuses an event dated this far ahead, so it must not hold later events at its date.
     const isLastEventRefused = this.state.lastEventMs > serverMs + MAX_CLOCK_LEAD_MS;
-    if (isLastEventRefused || Math.abs(serverOffsetMs - this.state.serverOffsetMs) > MEASUREMENT_TOLERANCE_MS) {
+    const correctionMs = serverOffsetMs - this.state.serverOffsetMs;
+    if (isLastEventRefused || Math.abs(correctionMs) > MEASUREMENT_TOLERANCE_MS) {
       this.state = { serverOffsetMs, lastEventMs: isLastEventRefused ? serverMs : this.state.lastEventMs };
       await this.database.runTransaction((transaction) => storedState.write(transaction, this.state));
     }
+    for (const listener of this.correctionListeners) await listener(correctionMs);
     return response;
   }
 }

@@ -1,31 +1,44 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { AppAdapters } from '../adapters/types';
+import { connectNotifications } from './alerts/connectNotifications';
+import { HosMonitor } from './alerts/HosMonitor';
 import { AppClock } from './AppClock';
 import { LocalDatabase } from './database/LocalDatabase';
 import { initializeEventCounters } from './duty-log/eventCounters';
+import { connectDutyTracker } from './duty-tracking/connectDutyTracker';
 import { DutyTracker } from './duty-tracking/DutyTracker';
+import { EngineLink } from './engine-link/EngineLink';
 import { createI18n } from './i18n';
+import { LocationTracker } from './location/LocationTracker';
 import { createQueryClient } from './queryClient';
 import { Session } from './session/Session';
 import { TokenStore } from './session/TokenStore';
 import { SyncEngine } from './sync/SyncEngine';
 
-/** The parts of the app that run without a screen, for the life of the process. */
-export interface AppServices {
+export interface BaseServices {
   adapters: AppAdapters;
   database: LocalDatabase;
   clock: AppClock;
   tokens: TokenStore;
   session: Session;
   i18n: I18n;
-  queryClient: QueryClient;
-  sync: SyncEngine;
-  dutyTracker: DutyTracker;
 }
 
-/** Restores the stored state and starts the background work. It needs no network. */
-export async function createAppServices(adapters: AppAdapters): Promise<AppServices> {
+export interface RecordingServices extends BaseServices {
+  dutyTracker: DutyTracker;
+  engineLink: EngineLink;
+}
+
+/** The parts of the app that run without a screen, for the life of the process. */
+export interface AppServices extends RecordingServices {
+  locationTracker: LocationTracker;
+  hosMonitor: HosMonitor;
+  queryClient: QueryClient;
+  sync: SyncEngine;
+}
+
+async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> {
   const database = new LocalDatabase(await adapters.openDatabase());
   await database.migrateSchema();
   await initializeEventCounters(database, adapters.createUuid);
@@ -35,18 +48,31 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
   const tokens = new TokenStore(adapters);
   const session = new Session(database, tokens, clock);
   await session.restoreState();
+  return { adapters, database, clock, tokens, session, i18n: await createI18n() };
+}
 
-  const baseServices = {
-    adapters,
-    database,
-    clock,
-    tokens,
-    session,
-    i18n: await createI18n(),
-    queryClient: createQueryClient(database),
-  };
-  const sync = new SyncEngine(baseServices);
+async function startRecording(baseServices: BaseServices): Promise<RecordingServices> {
   const dutyTracker = new DutyTracker(baseServices);
-  sync.startSyncing();
-  return { ...baseServices, sync, dutyTracker };
+  const services = { ...baseServices, dutyTracker, engineLink: new EngineLink(baseServices, dutyTracker) };
+  await dutyTracker.restoreState();
+  await connectDutyTracker(services);
+  await services.engineLink.startLinking();
+  return services;
+}
+
+/** Restores the stored state and starts the background work. It needs no network. */
+export async function createAppServices(adapters: AppAdapters): Promise<AppServices> {
+  const recording = await startRecording(await createBaseServices(adapters));
+  const services = {
+    ...recording,
+    locationTracker: new LocationTracker(recording),
+    hosMonitor: new HosMonitor(recording),
+    queryClient: createQueryClient(recording.database),
+    sync: new SyncEngine(recording),
+  };
+  services.locationTracker.startTracking();
+  services.hosMonitor.startMonitoring();
+  services.sync.startSyncing();
+  connectNotifications(services);
+  return services;
 }

@@ -1,4 +1,12 @@
-import { DAY_MS, findNearestTown, HOUR_MS, MINUTE_MS, type Coordinates, type DutyEvent } from '@dutyline/core';
+import {
+  DAY_MS,
+  findNearestTown,
+  getLogDate,
+  HOUR_MS,
+  MINUTE_MS,
+  type Coordinates,
+  type DutyEvent,
+} from '@dutyline/core';
 import type { TFunction } from 'i18next';
 
 type Instant = number | string;
@@ -36,6 +44,10 @@ export class Formatter {
 
   formatMiles(miles: number): string {
     return this.t('format.miles', { value: this.formatNumber(miles) });
+  }
+
+  getLogDate(instant: Instant): string {
+    return getLogDate(new Date(instant).getTime(), this.timezone);
   }
 
   formatTime(instant: Instant): string {

@@ -9,6 +9,11 @@ export default function DriverMoreScreen(): ReactNode {
   return (
     <MoreLayout>
       <ListCard>
+        <ListRow
+          icon="warning-outline"
+          title={t('violations.title')}
+          onPress={() => router.push('/driver/violations')}
+        />
         <ListRow icon="sync-outline" title={t('sync.title')} onPress={() => router.push('/sync')} />
       </ListCard>
     </MoreLayout>

@@ -1,12 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabNavigator } from '../../../src/components/app/Navigators';
+import { useAlertCategories } from '../../../src/hooks/useAlertCategories';
 
 export default function ManagerTabs(): ReactNode {
   const { t } = useTranslation();
+  const badgeCount = useAlertCategories().reduce((total, { count }) => total + count, 0);
   return (
     <TabNavigator
       tabs={[
+        {
+          name: 'alerts',
+          label: t('tabs.alerts'),
+          icon: 'notifications-outline',
+          selectedIcon: 'notifications',
+          badgeCount,
+        },
         { name: 'fleet', label: t('tabs.fleet'), icon: 'people-outline', selectedIcon: 'people' },
         { name: 'more', label: t('tabs.more'), icon: 'menu-outline', selectedIcon: 'menu' },
       ]}

@@ -24,7 +24,7 @@ export function MoreLayout({ children }: { children: ReactNode }): ReactNode {
             { value: 'manage', label: t('account.manage') },
           ]}
           value={ownerMode}
-          onChange={(mode) => session.setOwnerMode(mode)}
+          onChange={(mode) => session.setPreferences({ ownerMode: mode })}
         />
       )}
       {children}

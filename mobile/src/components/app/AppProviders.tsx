@@ -10,7 +10,7 @@ export function AppProviders({ services, children }: { services: AppServices; ch
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
-      if (state === 'active') void services.sync.syncNow();
+      if (state === 'active') void Promise.all([services.sync.syncNow(), services.locationTracker.retryNow()]);
     });
     return () => subscription.remove();
   }, [services]);

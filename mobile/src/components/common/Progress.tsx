@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { COLOR, CORNER } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Row } from './Row';
 
 interface ProgressProps {
   /** From 0 to 1. */
@@ -43,6 +45,15 @@ export function ProgressRing({
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.ringContent, { padding: strokeWidth * 1.5 }]}>{children}</View>
     </View>
+  );
+}
+
+export function ProgressText({ text }: { text: string }): ReactNode {
+  return (
+    <Row justify="center">
+      <ActivityIndicator color={COLOR.accent} />
+      <AppText variant="detail">{text}</AppText>
+    </Row>
   );
 }
 

@@ -29,11 +29,7 @@ export function DriverList({ onInvite }: { onInvite: () => void }): ReactNode {
   const { drivers } = useAccount();
   const [searchText, setSearchText] = useState('');
   const search = useDeferredValue(searchText);
-  const query = usePagedServerQuery(
-    driverRoutes.list,
-    (offset) => ({ query: { offset, search } }),
-    (page) => page.drivers,
-  );
+  const query = usePagedServerQuery(driverRoutes.list, (offset) => ({ query: { offset, search } }));
   const emptyState: EmptyStateProps = search
     ? { icon: 'search', title: t('common.noMatches') }
     : {

@@ -3,22 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { useAccount } from '../../hooks/useAccount';
-import { useEquipment } from '../../hooks/useDriverLog';
+import { useEquipment } from '../../hooks/useDutyView';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useVehicleOptions } from '../../hooks/useVehicles';
+import { selectEquipment } from '../../lib/duty-tracking/driverActions';
 import { FormSelectField, FormSheet, FormTextField } from '../common';
 
 export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { dutyTracker } = useServices();
-  const { user } = useAccount();
+  const services = useServices();
+  const account = useAccount();
   const vehicleOptions = useVehicleOptions();
   const form = useSchemaForm({
     schema: equipmentSchema,
     defaultValues: useEquipment(),
     async onSubmit(equipment) {
-      await dutyTracker.selectEquipment(user.id, equipment);
+      await selectEquipment(services, account, equipment);
       onClose();
     },
   });

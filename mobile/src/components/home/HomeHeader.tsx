@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
-import { useEquipment } from '../../hooks/useDriverLog';
+import { useEquipment } from '../../hooks/useDutyView';
 import { useVehicle } from '../../hooks/useVehicles';
 import { joinDetails } from '../../utils/formatters';
 import { AppText, Icon, Row, Touchable } from '../common';
+import { EldIndicators } from '../eld/EldIndicators';
 import { SyncBadge } from '../sync/SyncBadge';
 import { EquipmentSheet } from './EquipmentSheet';
 
@@ -38,10 +39,17 @@ export function HomeHeader(): ReactNode {
           <Icon name="chevron-down" size="small" />
         </Row>
       </Touchable>
-      <SyncBadge />
+      <Row wraps style={styles.badges}>
+        <EldIndicators />
+        <SyncBadge />
+      </Row>
       {isEditingEquipment && <EquipmentSheet onClose={() => setIsEditingEquipment(false)} />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: SPACING.sm, rowGap: 0 }, identity: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.sm, rowGap: 0 },
+  badges: { maxWidth: '100%', rowGap: 0 },
+  identity: { maxWidth: '100%' },
+});

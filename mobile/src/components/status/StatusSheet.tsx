@@ -7,6 +7,7 @@ import { useCurrentFix } from '../../hooks/useCurrentFix';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
+import { selectStatus } from '../../lib/duty-tracking/driverActions';
 import { FormSheet, FormTextField, Notice, PermissionNotice, PresetChips, ValueField } from '../common';
 import { StatusPicker } from './StatusPicker';
 
@@ -21,7 +22,7 @@ const NOTE_PRESETS = {
 
 export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutyStatus; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { dutyTracker } = useServices();
+  const services = useServices();
   const account = useAccount();
   const formatter = useFormatter();
   const { data: fix = null, isPending: isLocating } = useCurrentFix();
@@ -29,7 +30,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
     schema: statusSelectionSchema,
     defaultValues: { status: initialStatus, coordinates: null, manualLocation: '', note: '' },
     async onSubmit(selection) {
-      await dutyTracker.selectStatus(account, selection);
+      await selectStatus(services, account, selection);
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       onClose();
     },
@@ -40,7 +41,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
 
   const [status, note, manualLocation] = watch(['status', 'note', 'manualLocation']);
   const needsNote = status === 'PC' || status === 'YM';
-  const selectStatus = (value: DutyStatus): void => {
+  const changeStatus = (value: DutyStatus): void => {
     setValue('status', value);
     form.clearErrors();
   };
@@ -52,7 +53,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
       submitLabel={t(`status.actions.${status}`)}
       onClose={onClose}
     >
-      <StatusPicker value={status} onChange={selectStatus} />
+      <StatusPicker value={status} onChange={changeStatus} />
       {!isStatusAllowed(status, account.company, account.user) && !form.submission.error && (
         <Notice tone="warning" text={t('errors.status_not_allowed')} />
       )}

@@ -55,6 +55,10 @@ export class LocalDatabase implements SqlReader {
     return () => this.listeners.delete(listener);
   }
 
+  subscribeToTopics(topics: string[], listener: () => void): Unsubscribe {
+    return this.subscribeToChanges((changedTopics) => topics.some((topic) => changedTopics.has(topic)) && listener());
+  }
+
   private async commitOrRollBack<Result>(task: () => Promise<Result>): Promise<Result> {
     await this.connection.execAsync('BEGIN IMMEDIATE');
     try {

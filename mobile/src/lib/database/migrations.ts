@@ -13,6 +13,15 @@ export const MIGRATIONS: readonly string[] = [
    );
    CREATE INDEX duty_events_by_driver ON duty_events (driver_id, start_at);
 
+   CREATE TABLE pulled_records (
+     kind TEXT NOT NULL,
+     owner_id TEXT NOT NULL,
+     id TEXT NOT NULL,
+     occurred_at TEXT NOT NULL,
+     payload TEXT NOT NULL,
+     PRIMARY KEY (kind, owner_id, id)
+   );
+
    CREATE TABLE sync_queue (
      seq INTEGER PRIMARY KEY AUTOINCREMENT,
      queue TEXT NOT NULL,

@@ -1,8 +1,11 @@
 import type { SqlReader, Transaction } from './LocalDatabase';
 
-/** One JSON value in the `stored_values` table. Its key is also its change topic. */
+/** One JSON value in the `stored_values` table. */
 export class StoredValue<Value> {
-  constructor(readonly key: string) {}
+  constructor(
+    readonly key: string,
+    readonly topic: string = key,
+  ) {}
 
   async read(reader: SqlReader): Promise<Value | null> {
     const [row] = await reader.selectRows<{ value: string }>('SELECT value FROM stored_values WHERE key = ?', [
@@ -12,7 +15,7 @@ export class StoredValue<Value> {
   }
 
   write(transaction: Transaction, value: Value | null): Promise<void> {
-    return transaction.writeRows(this.key, 'INSERT OR REPLACE INTO stored_values VALUES (?, ?)', [
+    return transaction.writeRows(this.topic, 'INSERT OR REPLACE INTO stored_values VALUES (?, ?)', [
       this.key,
       JSON.stringify(value),
     ]);

@@ -1,8 +1,9 @@
 import { dutyLogRoutes } from '@dutyline/core';
 import type { RequestSender } from '../../api/sendRequest';
+import { saveViolation } from '../alerts/violationRows';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
-import { saveEvent } from './eventRows';
+import { DUTY_EVENTS_TOPIC, saveEvent } from './eventRows';
 
 interface LogCursor {
   revision: number;
@@ -11,7 +12,7 @@ interface LogCursor {
 }
 
 export function getLogCursor(driverId: string): StoredValue<LogCursor> {
-  return new StoredValue(`logCursor.${driverId}`);
+  return new StoredValue(`logCursor.${driverId}`, DUTY_EVENTS_TOPIC);
 }
 
 export async function pullLogChanges(
@@ -28,6 +29,7 @@ export async function pullLogChanges(
     hasMore = changes.hasMore;
     await database.runTransaction(async (transaction) => {
       for (const event of changes.events) await saveEvent(transaction, event);
+      for (const violation of changes.violations) await saveViolation(transaction, violation);
       await storedCursor.write(transaction, {
         revision: changes.revision,
         hasHistory: cursor.hasHistory || !changes.hasMore,

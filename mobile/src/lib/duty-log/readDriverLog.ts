@@ -2,6 +2,7 @@ import { HOS_LOOKBACK_MS, type DutyEvent, type Interval, type SyncState } from '
 import type { SqlReader } from '../database/LocalDatabase';
 import { getQueueTopic, listUnsyncedRows } from '../sync/queueRows';
 import { DUTY_EVENTS_TOPIC, listStoredEvents } from './eventRows';
+import { getLogCursor } from './pullLogChanges';
 
 export const DRIVER_LOG_TOPICS = [DUTY_EVENTS_TOPIC, getQueueTopic('dutyLog')];
 
@@ -17,8 +18,15 @@ export async function readDriverLog(reader: SqlReader, driverId: string, interva
   return { events, syncStateById: Object.fromEntries(unsyncedRows.map((row) => [row.recordId, row.state])) };
 }
 
+export interface RecentLog {
+  events: DutyEvent[];
+  /** False on a new phone until its first pull completes. */
+  hasHistory: boolean;
+}
+
 /** Reads the events that the clocks at `nowMs` depend on. */
-export async function readRecentEvents(reader: SqlReader, driverId: string, nowMs: number): Promise<DutyEvent[]> {
+export async function readRecentLog(reader: SqlReader, driverId: string, nowMs: number): Promise<RecentLog> {
+  const cursor = await getLogCursor(driverId).read(reader);
   const { events } = await readDriverLog(reader, driverId, { startMs: nowMs - HOS_LOOKBACK_MS, endMs: nowMs });
-  return events;
+  return { events, hasHistory: cursor?.hasHistory ?? false };
 }

@@ -1,62 +1,106 @@
 import {
-  evaluateLog,
-  isStatusAllowed,
-  RefusalError,
-  toTimestamp,
-  type Equipment,
-  type Snapshot,
-  type StatusSelection,
+  createDutyState,
+  reduceDutyState,
+  SECOND_MS,
+  type DutyInput,
+  type DutyState,
+  type PendingEvent,
 } from '@dutyline/core';
-import type { AppAdapters } from '../../adapters/types';
-import type { AppClock } from '../AppClock';
-import type { LocalDatabase } from '../database/LocalDatabase';
-import { StoredValue } from '../database/storedValues';
-import { readRecentEvents } from '../duty-log/readDriverLog';
+import { createStore } from 'zustand/vanilla';
+import type { BaseServices } from '../appServices';
 import { recordEvent } from '../duty-log/recordEvent';
+import { SerialQueue } from '../serialQueue';
+import { buildDutyView, type DutyView } from './dutyView';
+import { storedTrackerState } from './storedDutyState';
 
-export const NO_EQUIPMENT: Equipment = { vehicleId: null, trailerNumbers: '', shippingDocument: '' };
+const CHECKPOINT_INTERVAL_MS = 10 * SECOND_MS;
 
-export function getStoredEquipment(driverId: string): StoredValue<Equipment> {
-  return new StoredValue(`equipment.${driverId}`);
+interface UnsavedChanges {
+  state: DutyState;
+  events: PendingEvent[];
 }
 
-/** Records duty events outside React. */
+/** Runs the duty reducer outside React, and stores its events and state in one transaction. */
 export class DutyTracker {
-  constructor(private readonly services: { adapters: AppAdapters; database: LocalDatabase; clock: AppClock }) {}
+  readonly store = createStore<DutyView>(() => buildDutyView(createDutyState()));
+  timezone = 'UTC';
+  private current: UnsavedChanges = { state: createDutyState(), events: [] };
+  private savedStateJson = '';
+  private lastWriteMs = 0;
+  private readonly queue = new SerialQueue();
 
-  selectEquipment(driverId: string, equipment: Equipment): Promise<void> {
-    return this.services.database.runTransaction((transaction) =>
-      getStoredEquipment(driverId).write(transaction, equipment),
+  constructor(private readonly services: BaseServices) {}
+
+  async restoreState(): Promise<void> {
+    const stored = await storedTrackerState.read(this.services.database);
+    if (stored) {
+      this.current.state = stored.duty;
+      this.timezone = stored.timezone;
+    }
+    await this.observeInput({ type: 'processStarted' });
+  }
+
+  getState(): DutyState {
+    return this.current.state;
+  }
+
+  /** Applies a user's action. It rejects, and has no effect, when a rule refuses it or it cannot be stored. */
+  performAction(input: DutyInput): Promise<void> {
+    return this.queue.runTask(() => this.saveChanges(this.applyInput(this.current, input)));
+  }
+
+  /** Applies something that happened. It never rejects: events that cannot be stored wait in memory for a retry. */
+  observeInput(input: DutyInput): Promise<void> {
+    const nowMs = this.services.clock.now();
+    return this.queue.runTask(async () => {
+      const changes = this.applyInput(this.current, input, nowMs);
+      this.publishChanges(changes);
+      // saveChanges has reported the failure as the recording malfunction.
+      if (this.isWriteDue(changes, nowMs)) await this.saveChanges(changes).catch(() => undefined);
+    });
+  }
+
+  private applyInput(
+    { state, events }: UnsavedChanges,
+    input: DutyInput,
+    nowMs: number = this.services.clock.now(),
+  ): UnsavedChanges {
+    const result = reduceDutyState(state, input, { nowMs, createId: this.services.adapters.createUuid });
+    return { state: result.state, events: [...events, ...result.events] };
+  }
+
+  private isWriteDue({ state, events }: UnsavedChanges, nowMs: number): boolean {
+    if (events.length > 0 && !state.activeFaults.includes('R')) return true;
+    return (
+      Math.abs(nowMs - this.lastWriteMs) >= CHECKPOINT_INTERVAL_MS && JSON.stringify(state) !== this.savedStateJson
     );
   }
 
-  async selectStatus({ user, company, vehicles }: Snapshot, selection: StatusSelection): Promise<void> {
-    const { adapters, database, clock } = this.services;
-    if (!isStatusAllowed(selection.status, company, user))
-      throw new RefusalError('status_not_allowed', `status ${selection.status} is turned off for this driver`);
-    await database.runTransaction(async (transaction) => {
-      const nowMs = clock.now();
-      const { vehicleId, ...load } = (await getStoredEquipment(user.id).read(transaction)) ?? NO_EQUIPMENT;
-      const { currentEvent } = evaluateLog(await readRecentEvents(transaction, user.id, nowMs), company, nowMs);
-      await recordEvent(
-        transaction,
-        clock,
-        {
-          ...selection,
-          ...load,
-          coordinates: selection.coordinates ?? undefined,
-          id: adapters.createUuid(),
-          origin: 'driver',
-          startAt: toTimestamp(nowMs),
-        },
-        {
-          ownerId: user.id,
-          driver: user,
-          vehicle: vehicles.find(({ id }) => id === vehicleId) ?? null,
-          timezone: company.timezone,
-          previousStatus: currentEvent?.status,
-        },
-      );
-    });
+  private async saveChanges(changes: UnsavedChanges): Promise<void> {
+    const { database, clock } = this.services;
+    const { timezone } = this;
+    const { state, events } = this.applyInput(changes, { type: 'faultChanged', code: 'R', isActive: false });
+    this.lastWriteMs = clock.now();
+    try {
+      await database.runTransaction(async (transaction) => {
+        for (const { draft, ...context } of events) {
+          // Unassigned events are uploaded with the token of the vehicle's ELD unit.
+          const ownerId = context.driver?.id ?? context.vehicle?.id;
+          if (ownerId) await recordEvent(transaction, clock, draft, { ...context, timezone, ownerId });
+        }
+        await storedTrackerState.write(transaction, { duty: state, timezone });
+      });
+    } catch (error) {
+      this.publishChanges(this.applyInput(this.current, { type: 'faultChanged', code: 'R', isActive: true }));
+      throw error;
+    }
+    this.savedStateJson = JSON.stringify(state);
+    this.publishChanges({ state, events: [] });
+  }
+
+  private publishChanges(changes: UnsavedChanges): void {
+    this.current = changes;
+    const view = buildDutyView(changes.state);
+    if (JSON.stringify(view) !== JSON.stringify(this.store.getState())) this.store.setState(view);
   }
 }

@@ -1,5 +1,5 @@
 import type { Role } from '@dutyline/core';
-import type { OwnerMode } from '../session/Session';
+import type { SessionPreferences } from '../session/sessionState';
 
 /** The set of routes that is reachable. Every other route redirects to the area's home. */
 export type AppArea = 'auth' | 'driver' | 'manager';
@@ -10,9 +10,8 @@ export const HOME_PATH_BY_AREA: Record<AppArea, string> = {
   manager: '/manager/fleet',
 };
 
-interface NavigationState {
+interface NavigationState extends Omit<SessionPreferences, 'operatorId'> {
   role: Role | undefined;
-  ownerMode: OwnerMode;
 }
 
 export function selectAppArea({ role, ownerMode }: NavigationState): AppArea {

@@ -2,9 +2,11 @@ import type { AppAdapters, Unsubscribe } from '../../adapters/types';
 import { ApiError } from '../../api/errors';
 import { sendRequest, type RequestSender } from '../../api/sendRequest';
 
-/** The bearer tokens in secure storage, by the id of their user or device. */
+/** The bearer tokens in secure storage, by the id of their user, or of the vehicle for an ELD unit. */
 export class TokenStore {
   private readonly rejectionListeners = new Set<(ownerId: string) => Promise<void>>();
+
+  private readonly newTokenListeners = new Set<() => void>();
 
   constructor(private readonly adapters: Pick<AppAdapters, 'secureStorage' | 'httpClient'>) {}
 
@@ -13,8 +15,13 @@ export class TokenStore {
     return this.adapters.secureStorage.getItem(`token.${ownerId}`);
   }
 
-  saveToken(ownerId: string, token: string): Promise<void> {
-    return this.adapters.secureStorage.setItem(`token.${ownerId}`, token);
+  async saveToken(ownerId: string, token: string): Promise<void> {
+    await this.adapters.secureStorage.setItem(`token.${ownerId}`, token);
+    this.newTokenListeners.forEach((listener) => listener());
+  }
+
+  subscribeToNewTokens(listener: () => void): void {
+    this.newTokenListeners.add(listener);
   }
 
   deleteToken(ownerId: string): Promise<void> {

@@ -1,14 +1,14 @@
 import { canDrive, MINUTE_MS } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
-import type { AppAdapters } from '../../adapters/types';
 import { ConnectionError } from '../../api/errors';
+import type { BaseServices } from '../appServices';
 import { pullLogChanges } from '../duty-log/pullLogChanges';
-import type { Session } from '../session/Session';
+import { listAccounts } from '../session/sessionState';
 import { QUEUE_NAMES, type QueueName } from './queuedRecords';
 import { getQueueTopic } from './queueRows';
 import { RetryingTask } from './RetryingTask';
 import { createUploaders } from './uploaders';
-import { uploadQueue, type UploadServices } from './uploadQueue';
+import { uploadQueue } from './uploadQueue';
 
 const PULL_INTERVAL_MS = MINUTE_MS;
 
@@ -18,18 +18,13 @@ export interface SyncStatus {
   lastPulledAtMs: number | null;
 }
 
-interface SyncServices extends UploadServices {
-  adapters: AppAdapters;
-  session: Session;
-}
-
 /** Schedules the four upload queues and the pull of the server's changes, each with its own backoff. */
 export class SyncEngine {
   readonly store = createStore<SyncStatus>(() => ({ isOnline: true, lastPulledAtMs: null }));
   private readonly uploadTasks = new Map<QueueName, RetryingTask>();
   private readonly pullTask: RetryingTask;
 
-  constructor(private readonly services: SyncServices) {
+  constructor(private readonly services: BaseServices) {
     const uploaders = createUploaders(services);
     for (const queue of QUEUE_NAMES)
       this.uploadTasks.set(
@@ -40,15 +35,16 @@ export class SyncEngine {
   }
 
   startSyncing(): void {
-    const { adapters, database, session } = this.services;
+    const { adapters, database, session, tokens } = this.services;
     adapters.clock.subscribeToTicks(() => void this.runDueTasks());
     adapters.connectivity.subscribe((isConnected) => {
       if (isConnected) void this.syncNow();
       else this.store.setState({ isOnline: false });
     });
-    database.subscribeToChanges((topics) => {
-      for (const [queue, task] of this.uploadTasks) if (topics.has(getQueueTopic(queue))) void task.requestRun();
-    });
+    for (const [queue, task] of this.uploadTasks) {
+      database.subscribeToTopics([getQueueTopic(queue)], () => task.requestRun());
+      tokens.subscribeToNewTokens(() => task.forceRun());
+    }
     session.store.subscribe((state, previousState) => {
       if (state.account?.user.id !== previousState.account?.user.id) void this.syncNow();
     });
@@ -82,8 +78,7 @@ export class SyncEngine {
 
   private async pullChanges(): Promise<void> {
     const { session, database, tokens, clock } = this.services;
-    const user = session.store.getState().account?.user;
-    if (user) {
+    for (const { user } of listAccounts(session.store.getState())) {
       await session.refreshSnapshot(user.id);
       if (canDrive(user.role)) await pullLogChanges(database, tokens.createSender(user.id), user.id);
       this.store.setState({ isOnline: true, lastPulledAtMs: clock.now() });

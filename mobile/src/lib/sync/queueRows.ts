@@ -115,7 +115,7 @@ export function listUnsyncedRows<Kind extends RecordKind>(
   return selectQueueRows(reader, 'queue = ? AND owner_id = ? AND kind = ?', [QUEUE_BY_KIND[kind], ownerId, kind]);
 }
 
-/** Returns the earliest time among the owner's local duty log rows after `afterSeq`, or null. */
+/** Returns the earliest time among the owner's local events and edits after `afterSeq`, or null. */
 export async function findEarliestPendingTime(
   reader: SqlReader,
   ownerId: string,
@@ -123,7 +123,7 @@ export async function findEarliestPendingTime(
 ): Promise<string | null> {
   const [row] = await reader.selectRows<{ occurredAt: string | null }>(
     `SELECT min(occurred_at) AS occurredAt FROM sync_queue
-     WHERE queue = 'dutyLog' AND state = 'local' AND owner_id = ? AND seq > ?`,
+     WHERE queue = 'dutyLog' AND state = 'local' AND owner_id = ? AND seq > ? AND kind IN ('event', 'logEdit')`,
     [ownerId, afterSeq],
   );
   return row?.occurredAt ?? null;

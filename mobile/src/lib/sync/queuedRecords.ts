@@ -1,4 +1,4 @@
-import type { DutyEvent } from '@dutyline/core';
+import type { DutyEvent, Pairing, Violation } from '@dutyline/core';
 
 export const QUEUE_NAMES = ['dutyLog', 'documents', 'telemetry', 'media'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
@@ -6,11 +6,20 @@ export type QueueName = (typeof QUEUE_NAMES)[number];
 /** The payload of each kind of record that the phone uploads. */
 export interface PayloadByKind {
   event: DutyEvent;
+  /** An empty event batch. */
+  watermark: null;
+  acknowledgement: Violation;
+  pairing: Pairing;
 }
 
 export type RecordKind = keyof PayloadByKind;
 
-export const QUEUE_BY_KIND: Record<RecordKind, QueueName> = { event: 'dutyLog' };
+export const QUEUE_BY_KIND: Record<RecordKind, QueueName> = {
+  event: 'dutyLog',
+  watermark: 'dutyLog',
+  acknowledgement: 'dutyLog',
+  pairing: 'documents',
+};
 
 export interface QueuedRecord<Kind extends RecordKind = RecordKind> {
   kind: Kind;

@@ -1,19 +1,12 @@
 import type { BatchResult } from '@dutyline/core';
 import { ConnectionError, isFinalRefusal } from '../../api/errors';
 import type { RequestSender } from '../../api/sendRequest';
-import type { AppClock } from '../AppClock';
+import type { BaseServices } from '../appServices';
 import type { LocalDatabase, Transaction } from '../database/LocalDatabase';
-import type { TokenStore } from '../session/TokenStore';
 import type { QueueName, QueueRow, RecordKind } from './queuedRecords';
 import { deleteQueueRow, listPendingOwnerIds, listPendingRows, markRowFailed } from './queueRows';
 
 const MAX_ROWS_PER_READ = 1000;
-
-export interface UploadServices {
-  database: LocalDatabase;
-  clock: AppClock;
-  tokens: TokenStore;
-}
 
 /** How one kind of record reaches the server. */
 export interface Uploader<Kind extends RecordKind = RecordKind> {
@@ -80,7 +73,7 @@ async function saveBatchResult(
 }
 
 async function uploadOwnerRows(
-  { database, tokens }: UploadServices,
+  { database, tokens }: BaseServices,
   uploaders: Uploaders,
   queue: QueueName,
   ownerId: string,
@@ -102,7 +95,7 @@ async function uploadOwnerRows(
 }
 
 /** Uploads every local row of `queue`. One owner's failure does not delay the others; it is thrown at the end. */
-export async function uploadQueue(services: UploadServices, uploaders: Uploaders, queue: QueueName): Promise<void> {
+export async function uploadQueue(services: BaseServices, uploaders: Uploaders, queue: QueueName): Promise<void> {
   const errors: unknown[] = [];
   for (const ownerId of await listPendingOwnerIds(services.database, queue)) {
     await uploadOwnerRows(services, uploaders, queue, ownerId).catch((error: unknown) => errors.push(error));

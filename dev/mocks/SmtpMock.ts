@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface ReceivedMail {
+  to: string[];
+  replyTo: string | undefined;
+  subject: string | undefined;
+  text: string | undefined;
+  raw: Buffer;
+}
+
+/** An SMTP server on loopback that keeps what it receives. */
+export class SmtpMock {
+  readonly messages: ReceivedMail[] = [];
+  private readonly smtpServer: SMTPServer;
+
+  constructor(onMail?: (mail: ReceivedMail) => void) {
+    this.smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onData: async (stream, { envelope }, acknowledge) => {
+        const raw = await buffer(stream);
+        const { subject, text, replyTo } = await simpleParser(raw);
+        const mail = { to: envelope.rcptTo.map(({ address }) => address), replyTo: replyTo?.text, subject, text, raw };
+        this.messages.push(mail);
+        onMail?.(mail);
+        acknowledge();
+      },
+    });
+  }
+
+  /** Returns the value for SMTP_URL. */
+  async start(): Promise<string> {
+    const server = this.smtpServer.listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    return `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  }
+
+  stop(): void {
+    this.smtpServer.close();
+  }
+}

@@ -1,0 +1,128 @@
+import {
+  decodeAscii,
+  encodeAscii,
+  MINUTE_MS,
+  OBDLINK_PROFILE,
+  WHEREQUBE_PROFILE,
+  type Advertisement,
+  type GattProfile,
+  type StoredEngineRecord,
+} from '@dutyline/core';
+import type { ConnectionListener, Unsubscribe } from '@dutyline/mobile/src/adapters/types';
+import { createStore } from 'zustand/vanilla';
+import type { SimulatedClock } from '../stand-ins/SimulatedClock';
+import { getElmReply } from './elmReplies';
+import type { TruckSimulator } from './TruckSimulator';
+import { encodeWhereQubePackets } from './whereQubeBytes';
+
+export const ELD_MODELS = ['whereQube', 'J1939', 'OBD-II'] as const;
+export const SIMULATED_BLE_ID = 'simulated-eld';
+
+const NOTIFICATION_BYTES = 20;
+const ELM_REPLIES_PER_TICK = 12;
+const STORED_RECORD_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface EldState {
+  model: (typeof ELD_MODELS)[number];
+  isInRange: boolean;
+}
+
+/** An ELD unit in the simulated truck. It emits protocol bytes, so the production decoders run. */
+export class EldSimulator {
+  readonly store = createStore<EldState>(() => ({ model: 'whereQube', isInRange: true }));
+  private listener: ConnectionListener | undefined;
+  private isConnected = false;
+  private pendingCommand: string | undefined;
+  private storedRecords: StoredEngineRecord[] = [];
+  private isDownloadRequested = false;
+
+  constructor(
+    private readonly clock: SimulatedClock,
+    private readonly truck: TruckSimulator,
+  ) {
+    truck.store.subscribe(() => this.runCycle());
+    this.store.subscribe(() => {
+      const { listener, isConnected } = this;
+      if (!isConnected) return this.runCycle();
+      this.dropConnection();
+      listener?.onDisconnect();
+    });
+  }
+
+  getAdvertisement(): Advertisement | undefined {
+    const { model, isInRange } = this.store.getState();
+    if (!isInRange) return undefined;
+    return {
+      bleId: SIMULATED_BLE_ID,
+      name: model === 'whereQube' ? 'WQ-87A4410' : 'OBDLink CX',
+      serviceUuids: [this.getProfile().serviceUuid],
+      serviceData: {},
+      manufacturerData: null,
+    };
+  }
+
+  /** The connection stays pending until the unit is in range. */
+  acceptConnection(listener: ConnectionListener): Unsubscribe {
+    const previousListener = this.listener;
+    this.dropConnection();
+    this.listener = listener;
+    void Promise.resolve().then(() => {
+      this.runCycle();
+      previousListener?.onDisconnect();
+    });
+    return () => this.listener === listener && this.dropConnection();
+  }
+
+  private getProfile(): GattProfile {
+    return this.store.getState().model === 'whereQube' ? WHEREQUBE_PROFILE : OBDLINK_PROFILE;
+  }
+
+  private dropConnection(): void {
+    this.listener = undefined;
+    this.isConnected = false;
+    this.pendingCommand = undefined;
+  }
+
+  private runCycle(): void {
+    const { model, isInRange } = this.store.getState();
+    if (!this.isConnected) this.storeRecord();
+    if (!isInRange || !this.listener) return;
+    if (!this.isConnected) {
+      this.isConnected = true;
+      this.listener.onConnect(this.getProfile(), (bytes) => this.receiveWrite(bytes));
+    }
+    if (model === 'whereQube') this.sendWhereQubeMessages();
+    else this.sendElmReplies(model);
+  }
+
+  private storeRecord(): void {
+    const record = { ...this.truck.readEngine(), atMs: this.clock.now(), coordinates: this.truck.getPosition() };
+    const { speedMph = 0, atMs = 0 } = this.storedRecords.at(-1) ?? {};
+    if (record.speedMph !== speedMph || (speedMph > 0 && record.atMs - atMs >= STORED_RECORD_INTERVAL_MS))
+      this.storedRecords.push(record);
+  }
+
+  private receiveWrite(bytes: Uint8Array): void {
+    if (this.store.getState().model !== 'whereQube') this.pendingCommand = decodeAscii(bytes).trim();
+    else if (bytes[0] === 2) this.isDownloadRequested = bytes[1] === 1;
+    else if (bytes[0] === 3) this.storedRecords = [];
+  }
+
+  private sendWhereQubeMessages(): void {
+    const { storedRecords } = this;
+    for (const record of this.isDownloadRequested ? storedRecords : [undefined]) {
+      for (const packet of encodeWhereQubePackets(this.truck.readEngine(), storedRecords.length, record))
+        this.listener?.onBytes(packet);
+    }
+  }
+
+  private sendElmReplies(bus: 'J1939' | 'OBD-II'): void {
+    for (let replyCount = 0; replyCount < ELM_REPLIES_PER_TICK && this.pendingCommand !== undefined; replyCount += 1) {
+      const lines = getElmReply(bus, this.pendingCommand, this.truck.readEngine());
+      this.pendingCommand = undefined;
+      const bytes = encodeAscii(lines ? `${lines.join('\r')}\r\r>` : '');
+      for (let offset = 0; offset < bytes.length; offset += NOTIFICATION_BYTES)
+        this.listener?.onBytes(bytes.slice(offset, offset + NOTIFICATION_BYTES));
+    }
+  }
+}

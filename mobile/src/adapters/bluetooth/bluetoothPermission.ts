@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { State } from 'react-native-ble-plx';
+import type { Permission, PermissionStatus } from '../types';
+import { getBleManager, waitForKnownState } from './bleManager';
+
+const ANDROID_12_API_LEVEL = 31;
+// Neither platform tells a first request from a final denial without prompting, so the app remembers it.
+const FINAL_ANSWER_KEY = 'hasFinalBluetoothAnswer';
+
+function createAndroidPermission(): Permission {
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
+    PermissionsAndroid.PERMISSIONS;
+  // Android returns no scan results without the location permission.
+  const names = [
+    ACCESS_COARSE_LOCATION,
+    ACCESS_FINE_LOCATION,
+    ...(Number(Platform.Version) >= ANDROID_12_API_LEVEL ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : []),
+  ];
+  const getStatus = async (): Promise<PermissionStatus> => {
+    if ((await Promise.all(names.map((name) => PermissionsAndroid.check(name)))).every(Boolean)) return 'granted';
+    return (await AsyncStorage.getItem(FINAL_ANSWER_KEY)) ? 'denied' : 'undetermined';
+  };
+  return {
+    getStatus,
+    async request() {
+      const results = Object.values(await PermissionsAndroid.requestMultiple(names));
+      if (results.includes(PermissionsAndroid.RESULTS.NEVER_ASK_AGAIN))
+        await AsyncStorage.setItem(FINAL_ANSWER_KEY, 'true');
+      return getStatus();
+    },
+  };
+}
+
+function createIosPermission(): Permission {
+  const request = async (): Promise<PermissionStatus> => {
+    const state = await waitForKnownState(getBleManager());
+    await AsyncStorage.setItem(FINAL_ANSWER_KEY, 'true');
+    return state === State.Unauthorized ? 'denied' : 'granted';
+  };
+  return {
+    request,
+    getStatus: async () => ((await AsyncStorage.getItem(FINAL_ANSWER_KEY)) ? request() : 'undetermined'),
+  };
+}
+
+export const bluetoothPermission = Platform.OS === 'android' ? createAndroidPermission() : createIosPermission();

@@ -1,0 +1,89 @@
+import { canDrive, deviceRoutes, type EngineSample } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useMutationSender } from '../../hooks/useServerQuery';
+import { useServices } from '../../hooks/useServices';
+import { selectEquipment } from '../../lib/duty-tracking/driverActions';
+import type { PairedUnit } from '../../lib/engine-link/EngineLink';
+import { typedEngineHoursSchema, typedOdometerSchema } from '../../utils/typedNumbers';
+import { AppText, FormSheet, FormTextField, ListCard, Notice, showToast, ValueRow } from '../common';
+import type { UnitPairingProps } from './UnitPairingSheet';
+
+const schema = z.object({ odometer: typedOdometerSchema, engineHours: typedEngineHoursSchema });
+
+export function UnitConfirmationSheet({
+  advertisement: { bleId, name },
+  vehicle,
+  sample,
+  onPaired,
+  onClose,
+}: UnitPairingProps & { sample: EngineSample }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const services = useServices();
+  const account = useAccount();
+  const sendMutation = useMutationSender();
+  const hasVinMismatch = sample.vin !== undefined && sample.vin !== vehicle.vin;
+  const form = useSchemaForm({
+    schema,
+    defaultValues: { odometer: sample.odometer?.toFixed(1) ?? '', engineHours: sample.engineHours?.toFixed(1) ?? '' },
+    async onSubmit(totals) {
+      const unit: PairedUnit = {
+        id: services.adapters.createUuid(),
+        vehicleId: vehicle.id,
+        type: 'eld',
+        serial: (name ?? bleId).trim().toUpperCase(),
+        bleId,
+        name: '',
+      };
+      if (canDrive(account.user.role)) {
+        await selectEquipment(services, account, { vehicleId: vehicle.id });
+        await services.dutyTracker.performAction({ type: 'odometerEntered', ...totals });
+        await services.engineLink.pairUnit(unit, account.user.id);
+      } else {
+        // A unit accepts one phone, so a manager's phone registers it and leaves it free for the driver's.
+        await sendMutation(deviceRoutes.pair, { body: unit });
+      }
+      showToast(t('pairing.paired'));
+      onPaired();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t('pairing.confirmTitle', { unitNumber: vehicle.unitNumber })}
+      form={form}
+      submitLabel={t(hasVinMismatch ? 'pairing.confirmMismatch' : 'pairing.confirm')}
+      onClose={onClose}
+    >
+      <ListCard>
+        <ValueRow label={t('vehicles.vin')} value={sample.vin ?? t('pairing.notReported')} />
+        <ValueRow
+          label={t('pairing.odometer')}
+          value={sample.odometer === undefined ? t('pairing.notReported') : formatter.formatMiles(sample.odometer)}
+        />
+      </ListCard>
+      {hasVinMismatch && (
+        <Notice tone="warning" text={t('eld.vinMismatch', { unitNumber: vehicle.unitNumber, vin: vehicle.vin })} />
+      )}
+      {sample.odometer === undefined ? (
+        <FormTextField control={form.control} name="odometer" label={t('pairing.dashOdometer')} inputMode="decimal" />
+      ) : (
+        <AppText variant="detail">{t('pairing.checkOdometer')}</AppText>
+      )}
+      {sample.engineHours === undefined && (
+        <FormTextField
+          control={form.control}
+          name="engineHours"
+          label={t('pairing.engineHours')}
+          hint={t('pairing.engineHoursHint')}
+          inputMode="decimal"
+        />
+      )}
+    </FormSheet>
+  );
+}

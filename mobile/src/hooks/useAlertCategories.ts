@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../components/common';
+import { joinDetails } from '../utils/formatters';
+import { useAccount } from './useAccount';
+import { useNames } from './useNames';
+
+export interface AlertCategory {
+  path: string;
+  icon: IconName;
+  title: string;
+  count: number;
+  latestText: string | undefined;
+}
+
+function summarizeItems<Item>(
+  items: Item[],
+  describeItem: (item: Item) => string[],
+): Pick<AlertCategory, 'count' | 'latestText'> {
+  return { count: items.length, latestText: (items[0] && joinDetails(...describeItem(items[0]))) || undefined };
+}
+
+/** What waits for a manager, by the last snapshot. */
+export function useAlertCategories(): AlertCategory[] {
+  const { t } = useTranslation();
+  const { getDriverName } = useNames();
+  const account = useAccount();
+  return [
+    {
+      path: '/manager/violations',
+      icon: 'warning-outline',
+      title: t('violations.title'),
+      ...summarizeItems(account.violations, ({ driverId, rule }) => [
+        getDriverName(driverId),
+        t(`violations.rules.${rule}`),
+      ]),
+    },
+  ];
+}

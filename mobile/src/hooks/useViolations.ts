@@ -1,0 +1,20 @@
+import type { Violation } from '@dutyline/core';
+import type { QueryState } from '../components/common';
+import { mergeViolations, readStoredViolations, VIOLATION_TOPICS } from '../lib/alerts/violationRows';
+import { useAccount } from './useAccount';
+import { useLogEvaluation, useRecentLog } from './useDriverLog';
+import { useLocalQuery } from './useLocalQuery';
+import { useNow } from './useNow';
+
+/** The signed-in driver's violations, newest first. */
+export function useViolations(): QueryState<Violation[]> {
+  const { user } = useAccount();
+  const nowMs = useNow();
+  const log = useRecentLog().data;
+  const { violations } = useLogEvaluation(log?.events ?? []);
+  const stored = useLocalQuery(['violations', user.id], VIOLATION_TOPICS, (reader) =>
+    readStoredViolations(reader, user.id),
+  );
+  if (!stored.data || !log?.hasHistory || user.exemptFlag) return stored;
+  return { ...stored, data: mergeViolations(user.id, stored.data, violations, nowMs) };
+}

@@ -1,0 +1,81 @@
+import { DAY_MS, evaluateLog, listUpcomingLimits, MINUTE_MS, toTimestamp, type Snapshot } from '@dutyline/core';
+import type { ScheduledNotification } from '../../adapters/types';
+import type { BaseServices } from '../appServices';
+import { runInBackground } from '../backgroundWork';
+import { StoredValue } from '../database/storedValues';
+import { DRIVER_LOG_TOPICS, readRecentLog } from '../duty-log/readDriverLog';
+import { listDriverAccounts } from '../session/sessionState';
+import { enqueueRecord } from '../sync/queueRows';
+import { RetryingTask } from '../sync/RetryingTask';
+import { buildHosWarnings } from './hosWarnings';
+
+/** Finds the changes that come from time alone, such as a completed split sleeper pair. */
+const REVIEW_INTERVAL_MS = 5 * MINUTE_MS;
+const REPORTED_HISTORY_MS = 2 * DAY_MS;
+
+/** Keeps the local warnings in step with the log, and tells the server as soon as the violations change. */
+export class HosMonitor {
+  readonly task: RetryingTask;
+  private nextLimitMs = Infinity;
+
+  constructor(private readonly services: BaseServices) {
+    this.task = new RetryingTask(services.adapters.clock, () => this.reviewLogs(), REVIEW_INTERVAL_MS);
+  }
+
+  startMonitoring(): void {
+    const { adapters, clock, database, session } = this.services;
+    adapters.clock.subscribeToTicks(() =>
+      clock.now() > this.nextLimitMs ? this.task.requestRun() : this.task.runIfDue(),
+    );
+    database.subscribeToTopics(DRIVER_LOG_TOPICS, () => this.task.requestRun());
+    session.store.subscribe(() => this.task.requestRun());
+  }
+
+  private async reviewLogs(): Promise<void> {
+    const { adapters, clock, session } = this.services;
+    const state = session.store.getState();
+    this.nextLimitMs = Infinity;
+    const warnings = (await Promise.all(listDriverAccounts(state).map((account) => this.reviewLog(account)))).flat();
+    const deviceOffsetMs = adapters.clock.now() - clock.now();
+    const futureWarnings = warnings
+      .filter(({ atMs }) => atMs > clock.now())
+      .map((warning) => ({ ...warning, atMs: warning.atMs + deviceOffsetMs }));
+    await adapters.notifications.replaceScheduled(state.isInspecting ? [] : futureWarnings);
+  }
+
+  private async reviewLog({ user, company }: Snapshot): Promise<ScheduledNotification[]> {
+    const { database, clock, i18n } = this.services;
+    const { events, hasHistory } = await readRecentLog(database, user.id, clock.now());
+    if (user.exemptFlag || !hasHistory) return [];
+
+    const nowMs = clock.now();
+    const { violations, currentEvent } = evaluateLog(events, company, nowMs);
+    // From 1 ms earlier, so that a limit reached at this instant still triggers the review that finds its violation.
+    const limits = listUpcomingLimits(events, company, nowMs - 1);
+    this.nextLimitMs = Math.min(this.nextLimitMs, ...limits.map(({ atMs }) => atMs));
+    await runInBackground(
+      this.reportViolations(
+        user.id,
+        JSON.stringify(violations.filter(({ startedAt }) => Date.parse(startedAt) > nowMs - REPORTED_HISTORY_MS)),
+      ),
+    );
+    return buildHosWarnings(i18n.t, user, currentEvent?.status, limits);
+  }
+
+  /** Queues an empty batch when the violations differ from those last reported. Its watermark lets the server see them. */
+  private reportViolations(driverId: string, violationsJson: string): Promise<void> {
+    const { adapters, database, clock } = this.services;
+    const reportedViolations = new StoredValue<string>(`reportedViolations.${driverId}`);
+    return database.runTransaction(async (transaction) => {
+      if (violationsJson === ((await reportedViolations.read(transaction)) ?? '[]')) return;
+      await reportedViolations.write(transaction, violationsJson);
+      await enqueueRecord(transaction, {
+        kind: 'watermark',
+        ownerId: driverId,
+        recordId: adapters.createUuid(),
+        occurredAt: toTimestamp(clock.now()),
+        payload: null,
+      });
+    });
+  }
+}

@@ -1,0 +1,17 @@
+import type { DutyState } from '@dutyline/core';
+import type { SqlReader } from '../database/LocalDatabase';
+import { StoredValue } from '../database/storedValues';
+
+export interface TrackerState {
+  duty: DutyState;
+  /** The company's time zone, which events still need after the last user signs out. */
+  timezone: string;
+}
+
+export const storedTrackerState = new StoredValue<TrackerState>('dutyState');
+
+/** Returns true until the user's logout event is recorded. */
+export async function isLoggedInToEld(reader: SqlReader, userId: string): Promise<boolean> {
+  const state = await storedTrackerState.read(reader);
+  return state?.duty.profiles.some(({ driver }) => driver?.id === userId) ?? false;
+}

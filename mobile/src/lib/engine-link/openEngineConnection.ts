@@ -1,0 +1,53 @@
+import {
+  ELD_GATT_PROFILES,
+  type EngineProtocol,
+  type EngineSample,
+  type ProtocolOutput,
+  type StoredEngineRecord,
+} from '@dutyline/core';
+import type { AppAdapters, Unsubscribe } from '../../adapters/types';
+import { runInBackground } from '../backgroundWork';
+
+export interface EngineConnectionListener {
+  onConnect?(): void;
+  onSample(sample: EngineSample): void;
+  /** The unit's records are purged only after this resolves. Without it they stay on the unit. */
+  saveStoredRecords?(records: StoredEngineRecord[]): Promise<void>;
+  onDisconnect(): void;
+}
+
+/** Connects to one ELD unit and runs its protocol until the link drops or the returned function is called. */
+export function openEngineConnection(
+  { bluetooth, clock }: AppAdapters,
+  bleId: string,
+  listener: EngineConnectionListener,
+): Unsubscribe {
+  let link: { protocol: EngineProtocol; writeBytes: (bytes: Uint8Array) => void } | undefined;
+
+  const writeAll = (writes: Uint8Array[]): void => writes.forEach((bytes) => link?.writeBytes(bytes));
+  const handleOutput = ({ samples, writes, download }: ProtocolOutput): void => {
+    samples.forEach((sample) => listener.onSample(sample));
+    writeAll(writes);
+    if (download && listener.saveStoredRecords)
+      runInBackground(listener.saveStoredRecords(download.records).then(() => writeAll(download.purgeWrites)));
+  };
+
+  const stopTicks = clock.subscribeToTicks(() => link && handleOutput(link.protocol.checkTimeouts(clock.now())));
+  const disconnect = bluetooth.connect(bleId, ELD_GATT_PROFILES, {
+    onConnect(profile, writeBytes) {
+      link = { protocol: profile.createProtocol(), writeBytes };
+      listener.onConnect?.();
+      handleOutput(link.protocol.openSession(clock.now()));
+    },
+    onBytes: (bytes) => link && handleOutput(link.protocol.receiveBytes(bytes, clock.now())),
+    onDisconnect() {
+      stopTicks();
+      listener.onDisconnect();
+    },
+  });
+
+  return () => {
+    stopTicks();
+    disconnect();
+  };
+}

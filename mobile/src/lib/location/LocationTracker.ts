@@ -1,0 +1,46 @@
+import { MINUTE_MS } from '@dutyline/core';
+import type { RecordingServices } from '../appServices';
+import { RetryingTask } from '../sync/RetryingTask';
+
+/** Runs location updates, which also keep the app alive in the background, only while the phone works for a truck. */
+export class LocationTracker {
+  private isTracking: boolean | undefined;
+
+  private readonly task: RetryingTask;
+
+  constructor(private readonly services: RecordingServices) {
+    // Starting fails without permission, and on Android while the app is in the background.
+    this.task = new RetryingTask(services.adapters.clock, () => this.updateTracking(), MINUTE_MS);
+  }
+
+  startTracking(): void {
+    const { adapters, dutyTracker, engineLink } = this.services;
+    adapters.location.subscribeToFixes((coordinates) => dutyTracker.observeInput({ type: 'locationFix', coordinates }));
+    adapters.clock.subscribeToTicks(() => void this.task.runIfDue());
+    dutyTracker.store.subscribe(() => this.retryNow());
+    engineLink.store.subscribe(() => this.retryNow());
+    void this.retryNow();
+  }
+
+  /** Call it when a permission may have changed. */
+  retryNow(): Promise<void> {
+    return this.task.forceRun();
+  }
+
+  private async updateTracking(): Promise<void> {
+    const { adapters, dutyTracker, engineLink, i18n } = this.services;
+    const { operatorStatus } = dutyTracker.store.getState();
+    const { unit, isConnected } = engineLink.store.getState();
+    // On duty with a paired unit, the process must stay alive to reconnect when the driver returns to the cab.
+    const shouldTrack =
+      isConnected ||
+      operatorStatus === 'D' ||
+      operatorStatus === 'YM' ||
+      (operatorStatus === 'ON' && unit !== undefined);
+    if (shouldTrack === this.isTracking) return;
+    if (shouldTrack)
+      await adapters.location.startUpdates({ title: i18n.t('eld.service.title'), body: i18n.t('eld.service.body') });
+    else await adapters.location.stopUpdates();
+    this.isTracking = shouldTrack;
+  }
+}
