@@ -8,3 +8,5 @@ export * from './schemas';
 export * from './time';
 export * from './protocols';
 export * from './text';
+export * from './collections';
+export * from './log-edits';

@@ -1,5 +1,5 @@
 import anyAscii from 'any-ascii';
-import type { DutyStatus, Role, SpecialStatusSettings, User } from '../schemas';
+import { RefusalError, type DutyStatus, type Role, type SpecialStatusSettings, type User } from '../schemas';
 
 /** The reserved ELD username of driving with nobody logged in. */
 export const UNIDENTIFIED_USERNAME = 'unidentified';
@@ -8,6 +8,11 @@ type PersonName = Pick<User, 'firstName' | 'lastName'>;
 
 export function getFullName({ firstName, lastName }: PersonName): string {
   return `${firstName} ${lastName}`;
+}
+
+/** Names a driver as the daily header of 49 CFR 395 Appendix A 4.8.1.3 does. */
+export function formatRecordName({ firstName, lastName, eldUsername }: PersonName & Pick<User, 'eldUsername'>): string {
+  return `${lastName}, ${firstName} (${eldUsername})`;
 }
 
 export function canDrive(role: Role): boolean {
@@ -27,6 +32,15 @@ export function isStatusAllowed(
   if (status === 'PC') return company.allowsPersonalConveyance && driver.allowsPersonalConveyance;
   if (status === 'YM') return company.allowsYardMoves && driver.allowsYardMoves;
   return true;
+}
+
+export function assertStatusAllowed(
+  status: DutyStatus,
+  company: SpecialStatusSettings,
+  driver: SpecialStatusSettings,
+): void {
+  if (!isStatusAllowed(status, company, driver))
+    throw new RefusalError('status_not_allowed', `status ${status} is turned off for this driver`);
 }
 
 /** Derives an ASCII username of 4 to 60 characters (Appendix A 7.18) that is not in `existingUsernames`. */

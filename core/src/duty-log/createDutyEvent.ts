@@ -17,6 +17,7 @@ type LocationFields = Pick<DutyEvent, 'lat' | 'lon' | 'locationSource' | 'locati
 const OPTIONAL_FIELD_DEFAULTS = {
   recordState: 'active',
   coDriverId: null,
+  coDriverName: '',
   drivingPeriodId: null,
   milesSinceFix: 0,
   odometer: null,
@@ -31,6 +32,8 @@ const OPTIONAL_FIELD_DEFAULTS = {
   hasDiagnostic: false,
   faultCode: null,
   certification: null,
+  priorDuty: null,
+  edit: null,
 } satisfies Partial<DutyEvent>;
 
 const BLANK_ENGINE_VALUES = { odometer: null, engineHours: null, accumulatedMiles: null, elapsedEngineHours: null };

@@ -1,14 +1,11 @@
+import type { StatusInterval } from '../hos';
 import type { DutyEvent, DutyStatus } from '../schemas';
-import { getDayInterval, getDurationMs, toTimestamp, type Interval } from '../time';
-import { buildTimeline, compareEvents, type StatusEvent } from './timeline';
+import { getDayInterval, getDurationMs, type Interval } from '../time';
+import { buildTimeline, compareEvents, selectEventsWithin, type StatusEvent } from './timeline';
 
 /** The rows of the 24-hour grid, from the top. */
 export const GRID_ROWS = ['OFF', 'SB', 'D', 'ON'] as const;
 export type GridRow = (typeof GRID_ROWS)[number];
-
-export interface StatusInterval extends Interval {
-  status: DutyStatus;
-}
 
 /** The part of one status that lies within a day. */
 export interface LogEntry extends StatusInterval {
@@ -77,13 +74,11 @@ export function buildDailyLog(events: DutyEvent[], date: string, timezone: strin
     .filter(({ status }) => status === 'D')
     .reduce((totalMiles, entry) => totalMiles + sumEntryMiles(entry, timeline, events), 0);
 
-  const [dayStartAt, dayEndAt] = [toTimestamp(day.startMs), toTimestamp(day.endMs)];
-  const dayEvents = events.filter(({ startAt }) => startAt >= dayStartAt && startAt < dayEndAt).sort(compareEvents);
   return {
     date,
     ...day,
     entries,
-    events: dayEvents,
+    events: selectEventsWithin(events, day).sort(compareEvents),
     totalsMs: sumByGridRow(entries),
     drivenMiles: Math.round(drivenMiles),
   };

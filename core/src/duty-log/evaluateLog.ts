@@ -1,6 +1,8 @@
-import { evaluateHos, type HosResult, type HosSettings } from '../hos';
-import { DAY_MS, toTimestamp } from '../time';
-import { buildTimeline, findStatusAt, type StatusEvent, type TimelineEvent } from './timeline';
+import { evaluateHos, type HosInput, type HosResult, type HosSettings } from '../hos';
+import { isHosException, type DriverSummary } from '../schemas';
+import { DAY_MS, getLogDate, toTimestamp } from '../time';
+import { listWaitingDates } from './certification';
+import { buildTimeline, compareEvents, findStatusAt, type StatusEvent, type TimelineEvent } from './timeline';
 
 /** The history that the clocks depend on: the 8 days of a cycle, and a restart that ends within them. */
 export const HOS_LOOKBACK_MS = 10 * DAY_MS;
@@ -10,16 +12,47 @@ export interface LogEvaluation<Event extends TimelineEvent> extends HosResult {
   currentEvent: StatusEvent<Event> | undefined;
 }
 
-/** Evaluates the hours of service at `atMs` from stored events of any status and record state. */
+/** Converts stored events of any status and record state to the input of `evaluateHos`. */
+export function buildHosInput<Event extends TimelineEvent>(
+  events: Event[],
+  settings: HosSettings,
+  atMs: number,
+): Omit<HosInput, 'events'> & { events: StatusEvent<Event>[] } {
+  return {
+    ...settings,
+    events: buildTimeline(events),
+    evaluatedAt: toTimestamp(atMs),
+    exceptionClaims: events.flatMap(({ status, startAt }) =>
+      isHosException(status) ? [{ exception: status, claimedAt: startAt }] : [],
+    ),
+    priorDuty:
+      events
+        .filter(({ priorDuty }) => priorDuty)
+        .sort(compareEvents)
+        .at(-1)?.priorDuty ?? [],
+  };
+}
+
 export function evaluateLog<Event extends TimelineEvent>(
   events: Event[],
   settings: HosSettings,
   atMs: number,
 ): LogEvaluation<Event> {
-  const timeline = buildTimeline(events);
-  const evaluatedAt = toTimestamp(atMs);
+  const input = buildHosInput(events, settings, atMs);
+  return { ...evaluateHos(input), currentEvent: findStatusAt(input.events, input.evaluatedAt) };
+}
+
+/** `events` must cover `getReminderRange` and the time since. */
+export function summarizeLog(
+  events: TimelineEvent[],
+  settings: HosSettings,
+  nowMs: number,
+): Omit<DriverSummary, 'driver' | 'lastSyncedAt'> {
+  const { currentEvent, remainingMs, usage } = evaluateLog(events, settings, nowMs);
   return {
-    ...evaluateHos({ ...settings, events: timeline, evaluatedAt }),
-    currentEvent: findStatusAt(timeline, evaluatedAt),
+    currentStatus: currentEvent ?? null,
+    remainingMs,
+    exceptions: usage.exceptions,
+    uncertifiedDates: listWaitingDates(events, getLogDate(nowMs, settings.timezone), settings.timezone),
   };
 }

@@ -5,3 +5,5 @@ export * from './timeline';
 export * from './validateUploadedEvent';
 export * from './upcomingLimits';
 export * from './violations';
+export * from './certification';
+export * from './exceptionEligibility';

@@ -1,5 +1,12 @@
 import { computeEventCheckValue } from '../eld-output-file/checkValues';
-import { isDutyStatus, type DutyEvent, type DutyStatus, type EventStatus, type RegulatoryRow } from '../schemas';
+import {
+  isDutyStatus,
+  isSpecialStatus,
+  type DutyEvent,
+  type DutyStatus,
+  type EventStatus,
+  type RegulatoryRow,
+} from '../schemas';
 import { getGridRow, GRID_ROWS } from './dailyLog';
 
 type TypeAndCode = [eventType: number, eventCode: number];
@@ -23,7 +30,7 @@ function listStatusCodes(status: DutyStatus, previousStatus: DutyStatus | undefi
   const statusRow: TypeAndCode = [1, GRID_ROWS.indexOf(getGridRow(status)) + 1];
   if (status === 'PC') return [statusRow, [3, 1]];
   if (status === 'YM') return [statusRow, [3, 2]];
-  return previousStatus === 'PC' || previousStatus === 'YM' ? [[3, 0], statusRow] : [statusRow];
+  return isSpecialStatus(previousStatus) ? [[3, 0], statusRow] : [statusRow];
 }
 
 function listCodes({ status, certification }: EventFields, previousStatus: DutyStatus | undefined): TypeAndCode[] {

@@ -1,8 +1,12 @@
+import { compareText } from '../collections';
 import { isDutyStatus, type DutyEvent, type DutyStatus } from '../schemas';
-import { DAY_MS } from '../time';
+import { DAY_MS, toTimeRange, type Interval, type TimeRange } from '../time';
 
-/** The fields of an event that decide its effect on the timeline. */
-export type TimelineEvent = Pick<DutyEvent, 'id' | 'seq' | 'status' | 'startAt' | 'recordState' | 'drivingPeriodId'>;
+/** The fields of an event that decide its effect on the timeline, the clocks and certification. */
+export type TimelineEvent = Pick<
+  DutyEvent,
+  'id' | 'seq' | 'status' | 'startAt' | 'recordState' | 'drivingPeriodId' | 'certification' | 'priorDuty'
+>;
 
 export type StatusEvent<Event extends TimelineEvent = DutyEvent> = Event & { status: DutyStatus };
 
@@ -15,10 +19,6 @@ export interface DrivingPeriod {
 
 /** A query for a time range reads this much further on each side, so that it cuts no driving period in two. */
 export const TIMELINE_MARGIN_MS = DAY_MS;
-
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
 
 /** Orders by `startAt`, then `seq`. The id breaks a tie between installations, so upload order never matters. */
 export function compareEvents(left: TimelineEvent, right: TimelineEvent): number {
@@ -68,4 +68,19 @@ export function findStatusAt<Event extends { startAt: string }>(
   timestamp: string,
 ): Event | undefined {
   return timeline.findLast((event) => event.startAt <= timestamp);
+}
+
+/** Returns the elements of `timeline` that are in effect at any instant from `startAt` to `endAt`, both included. */
+export function selectStatusesInRange<Event extends { startAt: string }>(
+  timeline: Event[],
+  { startAt, endAt }: TimeRange,
+): Event[] {
+  const openingAt = findStatusAt(timeline, startAt)?.startAt ?? startAt;
+  return timeline.filter((event) => event.startAt >= openingAt && event.startAt <= endAt);
+}
+
+/** Returns the events that are dated within `interval`. */
+export function selectEventsWithin<Event extends { startAt: string }>(events: Event[], interval: Interval): Event[] {
+  const { startAt, endAt } = toTimeRange(interval);
+  return events.filter((event) => event.startAt >= startAt && event.startAt < endAt);
 }

@@ -13,6 +13,11 @@ export interface UploadContext {
   nowMs: number;
 }
 
+export function assertNotInFuture(timestamp: string, nowMs: number): void {
+  if (Date.parse(timestamp) > nowMs + MAX_CLOCK_LEAD_MS)
+    throw new RefusalError('event_in_future', `time ${timestamp} is more than 24 hours after the server time`);
+}
+
 /** Throws unless `recordedAt` precedes the caller's deactivation. */
 export function assertRecordedWhileActive(recordedAt: string, deactivatedAt: string | null): void {
   if (deactivatedAt !== null && recordedAt > deactivatedAt) {
@@ -29,16 +34,17 @@ export function validateUploadedEvent(record: unknown, context: UploadContext): 
   if (event.driverId !== context.driverId || event.authorId !== context.driverId) {
     throw new RefusalError('forbidden', `driverId and authorId must be ${context.driverId}`);
   }
-  if (event.recordState !== 'active' || (event.origin !== 'auto' && event.origin !== 'driver')) {
-    throw new RefusalError('invalid_request', 'recordState must be active, and origin must be auto or driver');
+  if (event.recordState !== 'active' || event.edit !== null || (event.origin !== 'auto' && event.origin !== 'driver')) {
+    throw new RefusalError(
+      'invalid_request',
+      'recordState must be active, edit must be null, and origin must be auto or driver',
+    );
   }
   const isVehicleValid = event.vehicleId === null ? event.driverId !== null : context.vehicleIds.has(event.vehicleId);
   if (!isVehicleValid) {
     throw new RefusalError('unknown_vehicle', `vehicleId ${event.vehicleId} is not available to the caller`);
   }
-  if (Date.parse(event.startAt) > context.nowMs + MAX_CLOCK_LEAD_MS) {
-    throw new RefusalError('event_in_future', `startAt ${event.startAt} is more than 24 hours after the server time`);
-  }
+  assertNotInFuture(event.startAt, context.nowMs);
   assertRecordedWhileActive(event.recordedAt, context.deactivatedAt);
   assertRecordedWhileActive(event.startAt, context.deactivatedAt);
   return event;

@@ -31,8 +31,3 @@ export function diffViolations(
       .map((violation): Violation => ({ ...violation, state: 'withdrawn' })),
   ].filter(({ startedAt }) => startedAt >= sinceAt);
 }
-
-/** Returns `records` with each element of `changes` added, or replacing the element with its id. */
-export function mergeById<Item extends { id: string }>(records: Item[], changes: Item[]): Item[] {
-  return [...new Map([...records, ...changes].map((record) => [record.id, record])).values()];
-}

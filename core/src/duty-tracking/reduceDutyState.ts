@@ -94,12 +94,14 @@ function applyInput(transition: Transition, input: DutyInput): void {
     case 'personalConveyanceConfirmed':
       operator.needsPcConfirmation = false;
       return;
-    case 'eventEntered':
-      return emitEvent(transition, getProfile(state, input.driverId), input.fields.status, nowMs, {
-        origin: 'driver',
-        drivingPeriodId: null,
-        ...input.fields,
-      });
+    case 'eventsEntered':
+      return input.drafts.forEach((draft) =>
+        emitEvent(transition, getProfile(state, input.driverId), draft.status, nowMs, {
+          origin: 'driver',
+          drivingPeriodId: null,
+          ...draft,
+        }),
+      );
   }
 }
 

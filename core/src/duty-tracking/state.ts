@@ -13,7 +13,7 @@ export function isMalfunction(code: FaultCode): boolean {
   return (MALFUNCTION_CODES as readonly string[]).includes(code);
 }
 
-export type TrackedDriver = Pick<User, 'id' | 'eldUsername' | 'exemptFlag'>;
+export type TrackedDriver = Pick<User, 'id' | 'firstName' | 'lastName' | 'eldUsername' | 'exemptFlag'>;
 
 /** The duty state of one driver, or of the unidentified driver profile when `driver` is null. */
 export interface DutyProfile {
@@ -90,8 +90,8 @@ export type DutyInput =
   | { type: 'statusSelected'; driverId: string; selection: StatusSelection }
   | { type: 'drivingConfirmed' }
   | { type: 'personalConveyanceConfirmed' }
-  /** An event that changes no duty state, such as a certification. */
-  | { type: 'eventEntered'; driverId: string; fields: Pick<EventDraft, 'status'> & Partial<EventDraft> };
+  /** Events that change no duty state, such as certifications. */
+  | { type: 'eventsEntered'; driverId: string; drafts: (Pick<EventDraft, 'status'> & Partial<EventDraft>)[] };
 
 /** An event to record. The caller adds the time zone and the record numbers. */
 export interface PendingEvent extends Pick<EventContext, 'driver' | 'vehicle' | 'previousStatus'> {

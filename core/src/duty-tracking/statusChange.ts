@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   annotationSchema,
   DUTY_STATUSES,
+  isSpecialStatus,
   latitudeSchema,
   longitudeSchema,
   manualLocationSchema,
@@ -20,7 +21,7 @@ export const statusSelectionSchema = z
     ({ coordinates, manualLocation }) => coordinates !== null || manualLocationSchema.safeParse(manualLocation).success,
     { path: ['manualLocation'], error: 'location_length' },
   )
-  .refine(({ status, note }) => (status !== 'PC' && status !== 'YM') || annotationSchema.safeParse(note).success, {
+  .refine(({ status, note }) => !isSpecialStatus(status) || annotationSchema.safeParse(note).success, {
     path: ['note'],
     error: 'annotation_length',
   });

@@ -1,3 +1,4 @@
+import { formatRecordName } from '../accounts';
 import type { EventDraft } from '../duty-log';
 import type { Coordinates } from '../geo';
 import type { EventStatus } from '../schemas';
@@ -7,6 +8,8 @@ import { MAX_MILES_SINCE_FIX } from './thresholds';
 
 // 49 CFR 395 Appendix A 7.9
 const MAX_RECORDED_MILES_SINCE_FIX = 6;
+// 7.43
+const MAX_VALUE_SINCE_POWER_UP = 9999;
 
 /** One run of the reducer. The rules change `state`, which is a private copy, and append to `events`. */
 export interface Transition {
@@ -21,7 +24,9 @@ export function getValidFix({ lastFix, milesSinceFix }: DutyState): Coordinates 
 }
 
 export function subtractReadings(total: number | null, totalAtPowerUp: number | null): number | null {
-  return total === null || totalAtPowerUp === null ? null : Math.max(0, total - totalAtPowerUp);
+  return total === null || totalAtPowerUp === null
+    ? null
+    : Math.min(MAX_VALUE_SINCE_POWER_UP, Math.max(0, total - totalAtPowerUp));
 }
 
 /** Appends an event for `profile` with the present location, engine values and indicators. */
@@ -55,6 +60,7 @@ export function emitEvent(
       startAt: toTimestamp(atMs),
       recordedAt: toTimestamp(nowMs),
       coDriverId: coDriver?.id ?? null,
+      coDriverName: coDriver ? formatRecordName(coDriver) : '',
       drivingPeriodId: profile.drivingPeriodId,
       coordinates: getValidFix(state),
       milesSinceFix: Math.min(MAX_RECORDED_MILES_SINCE_FIX, Math.floor(state.milesSinceFix)),

@@ -22,3 +22,7 @@ export function getBearingDegrees(from: Coordinates, to: Coordinates): number {
 export function roundCoordinates({ lat, lon }: Coordinates, decimalCount: number): Coordinates {
   return { lat: Number(lat.toFixed(decimalCount)), lon: Number(lon.toFixed(decimalCount)) };
 }
+
+export function getCoordinates({ lat, lon }: { lat: number | null; lon: number | null }): Coordinates | undefined {
+  return lat === null || lon === null ? undefined : { lat, lon };
+}

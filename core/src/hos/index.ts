@@ -2,3 +2,5 @@ export * from './evaluateHos';
 export * from './limits';
 export * from './restProgress';
 export type * from './types';
+export * from './planTrip';
+export * from './splitGuidance';

@@ -14,6 +14,9 @@ export const RESTART_MS = 34 * HOUR_MS;
 export const SHORT_SPLIT_MS = 2 * HOUR_MS;
 export const LONG_SPLIT_MS = 7 * HOUR_MS;
 
+// 49 CFR 395.1(b)(1) and 395.1(o)
+export const EXCEPTION_EXTENSION_MS = 2 * HOUR_MS;
+
 export const CYCLE_LIMITS: Record<CycleRule, { limitMs: number; dayCount: number }> = {
   US70_8: { limitMs: 70 * HOUR_MS, dayCount: 8 },
   US60_7: { limitMs: 60 * HOUR_MS, dayCount: 7 },

@@ -1,4 +1,4 @@
-import type { CycleRule, DutyStatus, PreviousCycleRule } from '../schemas';
+import type { CycleRule, DutyStatus, HosException, PreviousCycleRule, PriorDutyDay } from '../schemas';
 import type { Interval } from '../time';
 
 export type ClockName = 'drive' | 'window' | 'break' | 'cycle';
@@ -8,6 +8,10 @@ export type HosRule = 'drive11' | 'window14' | 'break30' | 'cycle';
 export interface StatusChange {
   status: DutyStatus;
   startAt: string;
+}
+
+export interface StatusInterval extends Interval {
+  status: DutyStatus;
 }
 
 /** The company settings that the clocks depend on. */
@@ -21,6 +25,8 @@ export interface HosInput extends HosSettings {
   /** In any order. Of two events with equal `startAt`, the later element applies. */
   events: StatusChange[];
   evaluatedAt: string;
+  exceptionClaims?: { exception: HosException; claimedAt: string }[];
+  priorDuty?: PriorDutyDay[];
 }
 
 export interface HosViolation {
@@ -63,6 +69,8 @@ export interface HosUsage {
   shift: ShiftUsage;
   break: BreakUsage;
   cycle: CycleUsage;
+  /** The exceptions that are claimed for this shift. */
+  exceptions: HosException[];
 }
 
 export interface HosResult {

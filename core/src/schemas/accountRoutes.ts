@@ -103,7 +103,7 @@ export const companyRoutes = {
   updateUser: defineRoute({
     method: 'PATCH',
     path: '/users/:id',
-    summary: 'Deactivate or reactivate a user, or change their PC and YM permissions',
+    summary: 'Deactivate or reactivate a user, or change their PC, YM and exempt settings',
     access: MANAGING_ROLES,
     params: idParamsSchema,
     body: userSettingsSchema.partial(),

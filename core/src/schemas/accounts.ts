@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { JURISDICTION_NAMES } from '../geo/jurisdictionNames';
+import { annotationSchema } from './dutyEvents';
 import { buildTextSchema, idSchema, timestampSchema } from './fields';
 
 export const ALL_ROLES = ['driver', 'owner', 'manager'] as const;
@@ -81,7 +82,12 @@ export const companySchema = companySettingsSchema.extend({
 export type Company = z.infer<typeof companySchema>;
 
 /** The fields of a user that a manager sets. */
-export const userSettingsSchema = specialStatusSettingsSchema.extend({ active: z.boolean() });
+export const userSettingsSchema = specialStatusSettingsSchema.extend({
+  active: z.boolean(),
+  exemptFlag: z.boolean(),
+  /** Required while `exemptFlag` is set. */
+  exemptReason: annotationSchema.nullable(),
+});
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
 export const userSchema = userSettingsSchema.extend({
@@ -97,8 +103,6 @@ export const userSchema = userSettingsSchema.extend({
   licenseNumber: z.string().nullable(),
   licenseState: z.string().nullable(),
   language: z.enum(LANGUAGES),
-  exemptFlag: z.boolean(),
-  exemptReason: z.string().nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from '../time';
 import {
   buildTextSchema,
   dateSchema,
@@ -12,8 +13,14 @@ import {
 export const DUTY_STATUSES = ['OFF', 'SB', 'D', 'ON', 'PC', 'YM'] as const;
 export type DutyStatus = (typeof DUTY_STATUSES)[number];
 
+/** 49 CFR 395.1(b)(1) and 395.1(o). An event with one of these statuses is the driver's claim. */
+export const HOS_EXCEPTIONS = ['ADVERSE_CONDITIONS', 'SIXTEEN_HOUR'] as const;
+export type HosException = (typeof HOS_EXCEPTIONS)[number];
+
 export const EVENT_STATUSES = [
   ...DUTY_STATUSES,
+  ...HOS_EXCEPTIONS,
+  'PRIOR_DUTY',
   'INTERMEDIATE',
   'LOGIN',
   'LOGOUT',
@@ -31,6 +38,14 @@ export type EventStatus = (typeof EVENT_STATUSES)[number];
 
 export function isDutyStatus(status: string): status is DutyStatus {
   return (DUTY_STATUSES as readonly string[]).includes(status);
+}
+
+export function isSpecialStatus(status: string | undefined): boolean {
+  return status === 'PC' || status === 'YM';
+}
+
+export function isHosException(status: string): status is HosException {
+  return (HOS_EXCEPTIONS as readonly string[]).includes(status);
 }
 
 export type SyncState = 'local' | 'synced' | 'failed';
@@ -54,6 +69,19 @@ const regulatoryRowSchema = z.object({
 });
 export type RegulatoryRow = z.infer<typeof regulatoryRowSchema>;
 
+/** A day as the driver agreed to it: the status at its start, and its status events. */
+const certificationSchema = z.object({
+  date: dateSchema,
+  count: z.int().min(1),
+  openingStatus: z.enum(DUTY_STATUSES).nullable(),
+  eventIds: z.array(idSchema).max(1000),
+});
+export type Certification = z.infer<typeof certificationSchema>;
+
+/** On-duty time of a day before the driver's log began. */
+const priorDutyDaySchema = z.object({ date: dateSchema, onDutyMs: z.int().min(0).max(DAY_MS) });
+export type PriorDutyDay = z.infer<typeof priorDutyDaySchema>;
+
 /** Every field except `recordState` is immutable. Names and numbers are copies taken at recording time. */
 export const dutyEventSchema = z.object({
   id: idSchema,
@@ -65,6 +93,8 @@ export const dutyEventSchema = z.object({
   /** The user who entered or proposed the record. */
   authorId: idSchema.nullable(),
   coDriverId: idSchema.nullable(),
+  /** As the daily header shows it. */
+  coDriverName: buildTextSchema(0, 130),
   vehicleId: idSchema.nullable(),
   status: z.enum(EVENT_STATUSES),
   origin: z.enum(['auto', 'driver', 'edit', 'unassigned']),
@@ -101,9 +131,18 @@ export const dutyEventSchema = z.object({
     .string()
     .regex(/^[PETLRSO1-6]$/)
     .nullable(),
-  /** On CERTIFICATION events: the day, and the status events that it had when the driver agreed. */
-  certification: z
-    .object({ date: dateSchema, count: z.int().min(1), eventIds: z.array(idSchema).max(1000) })
+  certification: certificationSchema.nullable(),
+  /** On PRIOR_DUTY events. The latest such event applies. */
+  priorDuty: z.array(priorDutyDaySchema).max(7).nullable(),
+  /** On the events that an edit, a proposal or a claim adds. */
+  edit: z
+    .object({
+      id: idSchema,
+      annotation: annotationSchema,
+      authorName: buildTextSchema(1, 61),
+      authorUsername: buildTextSchema(4, 60),
+      replacedEventIds: z.array(idSchema).max(500),
+    })
     .nullable(),
   regulatoryRows: z.array(regulatoryRowSchema).max(2),
 });

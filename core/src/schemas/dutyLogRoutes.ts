@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { DAY_MS } from '../time';
 import { ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES, userSchema } from './accounts';
 import { batchResultSchema, unvalidatedRecordSchema } from './batch';
-import { DUTY_STATUSES, dutyEventSchema } from './dutyEvents';
+import { DUTY_STATUSES, dutyEventSchema, HOS_EXCEPTIONS } from './dutyEvents';
 import {
   buildTextSchema,
   dateSchema,
@@ -12,6 +12,7 @@ import {
   offsetSchema,
   timestampSchema,
 } from './fields';
+import { editRequestSchema } from './logEdits';
 import { defineRoute } from './routeContract';
 import { violationSchema } from './violations';
 
@@ -40,6 +41,9 @@ export const driverSummarySchema = z.object({
   driver: userSchema,
   currentStatus: z.object({ status: z.enum(DUTY_STATUSES), startAt: timestampSchema }).nullable(),
   remainingMs: remainingMsSchema,
+  exceptions: z.array(z.enum(HOS_EXCEPTIONS)),
+  /** Among the last 14 completed days. */
+  uncertifiedDates: z.array(dateSchema),
   lastSyncedAt: timestampSchema.nullable(),
 });
 export type DriverSummary = z.infer<typeof driverSummarySchema>;
@@ -50,6 +54,7 @@ export const logChangesSchema = z.object({
   hasMore: z.boolean(),
   events: z.array(dutyEventSchema),
   violations: z.array(violationSchema),
+  editRequests: z.array(editRequestSchema),
 });
 export type LogChanges = z.infer<typeof logChangesSchema>;
 

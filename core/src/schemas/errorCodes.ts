@@ -51,6 +51,18 @@ export const ERROR_CODES = [
   'note_length',
   'invalid_trailer_numbers',
   'shipping_document_length',
+  // Edits and exceptions
+  'driving_protected',
+  'edit_outdated',
+  'edit_in_future',
+  'end_before_start',
+  'day_not_certified',
+  'drive_already_claimed',
+  'not_team_driving',
+  'shift_not_started',
+  'exception_already_claimed',
+  'exception_used_this_week',
+  'not_released_at_terminal',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

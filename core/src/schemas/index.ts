@@ -12,3 +12,5 @@ export * from './vehicles';
 export * from './devices';
 export * from './pushMessages';
 export * from './violations';
+export * from './logEdits';
+export * from './unassignedDriving';

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { ALL_ROLES, companySchema, userSchema } from './accounts';
 import { deviceSchema } from './devices';
-import { timestampSchema } from './fields';
+import { idSchema, timestampSchema } from './fields';
+import { editRequestSchema } from './logEdits';
 import { defineRoute } from './routeContract';
+import { driveSchema } from './unassignedDriving';
 import { vehicleSchema } from './vehicles';
 import { violationSchema } from './violations';
 
@@ -17,6 +19,14 @@ export const snapshotSchema = z.object({
   devices: z.array(deviceSchema).default([]),
   /** For a manager: the newest page of open violations. */
   violations: z.array(violationSchema).default([]),
+  /** For a manager: the requests that wait for a driver. A driver pulls their own with the log. */
+  editRequests: z.array(editRequestSchema.omit({ proposed: true })).default([]),
+  /** For a manager: the newest page. */
+  openUnassignedDrives: z.array(driveSchema).default([]),
+  /** For a driver: the unclaimed driving of the last 8 days. */
+  recentUnassignedDrives: z.array(driveSchema).default([]),
+  /** Lets the phone that recorded a drive learn that it was claimed. */
+  claimedDriveIds: z.array(idSchema).default([]),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 

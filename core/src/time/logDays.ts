@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, MINUTE_MS, toTimestamp, type Interval } from './durations';
 
 // Memoized because each offset lookup calls Intl, which is slow on Hermes.
-const dayStartCache = new Map<string, number>();
+const dayCache = new Map<string, Interval>();
 
 /** Returns the offset of `timezone` from UTC at `epochMs`; negative in the Americas. */
 export function getUtcOffsetMinutes(epochMs: number, timezone: string): number {
@@ -20,27 +20,30 @@ export function addDays(date: string, dayCount: number): string {
   return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
 }
 
-/** Returns the instant of midnight at the start of `date` in `timezone`. */
+function findMidnightMs(date: string, timezone: string): number {
+  const utcMidnightMs = Date.parse(date);
+  const estimateMs = utcMidnightMs - getUtcOffsetMinutes(utcMidnightMs, timezone) * MINUTE_MS;
+  return utcMidnightMs - getUtcOffsetMinutes(estimateMs, timezone) * MINUTE_MS;
+}
+
 export function getDayStartMs(date: string, timezone: string): number {
-  const cacheKey = `${timezone} ${date}`;
-  let startMs = dayStartCache.get(cacheKey);
-  if (startMs === undefined) {
-    const utcMidnightMs = Date.parse(date);
-    const estimateMs = utcMidnightMs - getUtcOffsetMinutes(utcMidnightMs, timezone) * MINUTE_MS;
-    startMs = utcMidnightMs - getUtcOffsetMinutes(estimateMs, timezone) * MINUTE_MS;
-    dayStartCache.set(cacheKey, startMs);
-  }
-  return startMs;
+  return getDayInterval(date, timezone).startMs;
 }
 
 /** Returns the interval from the start of `firstDate` to the end of `lastDate`. */
 export function getDateRangeInterval(firstDate: string, lastDate: string, timezone: string): Interval {
-  return { startMs: getDayStartMs(firstDate, timezone), endMs: getDayStartMs(addDays(lastDate, 1), timezone) };
+  return { startMs: getDayStartMs(firstDate, timezone), endMs: getDayInterval(lastDate, timezone).endMs };
 }
 
 /** Returns the log day of `date`. It lasts 23 or 25 hours when daylight saving starts or ends. */
-export function getDayInterval(date: string, timezone: string): Interval {
-  return getDateRangeInterval(date, date, timezone);
+export function getDayInterval(date: string, timezone: string): Readonly<Interval> {
+  const cacheKey = `${timezone} ${date}`;
+  const day = dayCache.get(cacheKey) ?? {
+    startMs: findMidnightMs(date, timezone),
+    endMs: findMidnightMs(addDays(date, 1), timezone),
+  };
+  dayCache.set(cacheKey, day);
+  return day;
 }
 
 /** Lists the dates from `firstDate` to `lastDate`, inclusive. */

@@ -1,0 +1,25 @@
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** `Map.groupBy`, which neither Hermes nor Node 20 has. */
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/** Returns `records` with each element of `changes` added, or replacing the element with its id. */
+export function mergeById<Item extends { id: string }>(records: Item[], changes: Item[]): Item[] {
+  return [...new Map([...records, ...changes].map((record) => [record.id, record])).values()];
+}
+
+/** Compares by code unit, which orders ISO dates and timestamps by time. */
+export function compareText(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}

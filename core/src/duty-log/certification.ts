@@ -1,0 +1,57 @@
+import type { Certification, DateRange } from '../schemas';
+import { addDays, getDayInterval, listDates, toTimestamp } from '../time';
+import { buildTimeline, findStatusAt, selectEventsWithin, type StatusEvent, type TimelineEvent } from './timeline';
+
+/** 49 CFR 395.8(a)(2)(ii) gives a driver 13 days to submit a log, so the app reminds for two weeks. */
+const REMINDER_DAY_COUNT = 14;
+
+type DayContent = Pick<Certification, 'openingStatus' | 'eventIds'>;
+
+export function getDayContent(timeline: StatusEvent<TimelineEvent>[], date: string, timezone: string): DayContent {
+  const day = getDayInterval(date, timezone);
+  return {
+    openingStatus: findStatusAt(timeline, toTimestamp(day.startMs))?.status ?? null,
+    eventIds: selectEventsWithin(timeline, day).map(({ id }) => id),
+  };
+}
+
+export function isSameDayContent(left: DayContent, right: DayContent): boolean {
+  return left.openingStatus === right.openingStatus && left.eventIds.join() === right.eventIds.join();
+}
+
+export function listCertifications(events: TimelineEvent[], date: string): Certification[] {
+  return events.flatMap(({ certification }) => (certification?.date === date ? certification : []));
+}
+
+export function buildCertification(events: TimelineEvent[], date: string, timezone: string): Certification {
+  return {
+    date,
+    count: listCertifications(events, date).length + 1,
+    ...getDayContent(buildTimeline(events), date, timezone),
+  };
+}
+
+/** A certification holds while the day still has the content that the driver agreed to. */
+export function selectUncertifiedDates(events: TimelineEvent[], dates: string[], timezone: string): string[] {
+  const timeline = buildTimeline(events);
+  const certificationEvents = events.filter(({ certification }) => certification);
+  return dates.filter((date) => {
+    const content = getDayContent(timeline, date, timezone);
+    const hasLog = content.openingStatus !== null || content.eventIds.length > 0;
+    return (
+      hasLog &&
+      !listCertifications(certificationEvents, date).some((certification) => isSameDayContent(certification, content))
+    );
+  });
+}
+
+/** Returns the completed days for which a missing certification is reported. */
+export function getReminderRange(today: string): DateRange {
+  return { firstDate: addDays(today, -REMINDER_DAY_COUNT), lastDate: addDays(today, -1) };
+}
+
+/** `events` must cover `getReminderRange`. */
+export function listWaitingDates(events: TimelineEvent[], today: string, timezone: string): string[] {
+  const { firstDate, lastDate } = getReminderRange(today);
+  return selectUncertifiedDates(events, listDates(firstDate, lastDate), timezone);
+}

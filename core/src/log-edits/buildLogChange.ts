@@ -1,0 +1,102 @@
+import { getFullName } from '../accounts';
+import {
+  buildTimeline,
+  createDutyEvent,
+  findStatusAt,
+  isAutomaticDriving,
+  selectStatusesInRange,
+  type EventContext,
+  type EventCounters,
+  type EventDraft,
+} from '../duty-log';
+import { getCoordinates } from '../geo';
+import { isDutyStatus, type DutyEvent, type DutyStatus, type LogChange, type User } from '../schemas';
+
+export interface PlannedEvent extends Omit<EventDraft, 'id' | 'origin'> {
+  vehicle: EventContext['vehicle'];
+}
+
+/** A change before its events have ids, record numbers and an author. */
+export interface ChangePlan {
+  annotation: string;
+  endAt: string;
+  replacedEvents: DutyEvent[];
+  /** In time order. */
+  plannedEvents: PlannedEvent[];
+}
+
+export interface ChangeContext
+  extends
+    Pick<EventContext, 'driver' | 'timezone' | 'counters'>,
+    Pick<DutyEvent, 'origin' | 'recordState' | 'recordedAt'> {
+  editId: string;
+  author: Pick<User, 'id' | 'firstName' | 'lastName' | 'eldUsername'>;
+  createId: () => string;
+}
+
+/** Plans `status` at `startAt` with the vehicle and location of `source`. Engine values hold only at their own time. */
+export function copyEvent(source: DutyEvent, status: DutyStatus, startAt: string): PlannedEvent {
+  const {
+    vehicleId,
+    unitNumber,
+    vin,
+    isVinFromEngine,
+    coDriverId,
+    coDriverName,
+    trailerNumbers,
+    shippingDocument,
+    note,
+  } = source;
+  const { odometer, engineHours, accumulatedMiles, elapsedEngineHours } = source;
+  const drivingPeriodId = status === 'D' && isAutomaticDriving(source) ? source.drivingPeriodId : null;
+  return {
+    status,
+    startAt,
+    note,
+    coDriverId,
+    coDriverName,
+    trailerNumbers,
+    shippingDocument,
+    isVinFromEngine,
+    vehicle: vehicleId === null ? null : { id: vehicleId, unitNumber, vin },
+    coordinates: getCoordinates(source),
+    manualLocation: source.locationText,
+    ...(startAt === source.startAt && { drivingPeriodId, odometer, engineHours, accumulatedMiles, elapsedEngineHours }),
+  };
+}
+
+/** Builds the records of `plan` against the log `events`, and the counters for the next record. */
+export function buildLogChange(
+  events: DutyEvent[],
+  { annotation, endAt, replacedEvents, plannedEvents }: ChangePlan,
+  context: ChangeContext,
+): { change: LogChange; counters: EventCounters } {
+  const { editId, author, origin, recordState, recordedAt, createId } = context;
+  const replacedEventIds = replacedEvents.map(({ id }) => id);
+  const edit = {
+    id: editId,
+    annotation,
+    authorName: getFullName(author),
+    authorUsername: author.eldUsername,
+    replacedEventIds,
+  };
+  const timeline = buildTimeline(events);
+  const keptEvents = timeline.filter(({ id }) => !replacedEventIds.includes(id));
+  let previousStatus = findStatusAt(keptEvents, plannedEvents[0]?.startAt ?? endAt)?.status;
+  let { counters } = context;
+
+  const newEvents = plannedEvents.map(({ vehicle, ...fields }) => {
+    const created = createDutyEvent(
+      { ...fields, id: createId(), authorId: author.id, origin, recordState, recordedAt, edit },
+      { ...context, vehicle, previousStatus, counters },
+    );
+    counters = created.counters;
+    if (isDutyStatus(fields.status)) previousStatus = fields.status;
+    return created.event;
+  });
+
+  const times = [endAt, ...[...newEvents, ...replacedEvents].map(({ startAt }) => startAt)].sort();
+  const range = { startAt: times[0] ?? endAt, endAt: times.at(-1) ?? endAt };
+  const expectedEventIds = selectStatusesInRange(timeline, range).map(({ id }) => id);
+  return { change: { ...range, expectedEventIds, replacedEventIds, events: newEvents }, counters };
+}

@@ -1,0 +1,229 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { buildCertification, buildTimeline, selectStatusesInRange, selectUncertifiedDates } from '../duty-log';
+import { DUTY_STATUSES, RefusalError } from '../schemas';
+import {
+  buildDutyEvent,
+  getMinuteTimestamp,
+  LOG_START_AT,
+  TEST_DRIVER,
+  TEST_INSTALLATION_ID,
+} from '../testing/logBuilders';
+import { getDayInterval, MINUTE_MS } from '../time';
+import { buildLogChange } from './buildLogChange';
+import { applyChange } from './changeEffects';
+import { listEditHistory } from './editHistory';
+import { planDriveAddition } from './planDriveTransfer';
+import { planEdit } from './planEdit';
+import { assertChangeValid } from './validateChange';
+
+const NOW_AT = getMinuteTimestamp(3000);
+const TIMEZONE = 'America/Chicago';
+const drivingPeriodId = crypto.randomUUID();
+
+/** ON, automatic D from minute 60 to 180, ON, and OFF from minute 240. Minute 1080 is midnight. */
+function buildShift() {
+  return [
+    { status: 'ON', startAt: getMinuteTimestamp(0) },
+    { status: 'D', startAt: getMinuteTimestamp(60), origin: 'auto', drivingPeriodId },
+    { status: 'ON', startAt: getMinuteTimestamp(180), origin: 'auto', drivingPeriodId },
+    { status: 'OFF', startAt: getMinuteTimestamp(240) },
+  ].map((draft, seq) => buildDutyEvent({ ...draft, seq }));
+}
+
+function applyPlan(events, plan, addedPeriod?) {
+  const { change } = buildLogChange(events, plan, {
+    editId: crypto.randomUUID(),
+    driver: TEST_DRIVER,
+    author: { ...TEST_DRIVER, firstName: 'Maria', lastName: 'Rivera' },
+    timezone: TIMEZONE,
+    origin: 'driver',
+    recordState: 'active',
+    recordedAt: NOW_AT,
+    counters: { installationId: TEST_INSTALLATION_ID, seq: events.length, sequenceId: events.length },
+    createId: () => crypto.randomUUID(),
+  });
+  assertChangeValid(events, change, NOW_AT, addedPeriod);
+  return applyChange(events, change);
+}
+
+function applyEdit(events, target, status, startMinute, endMinute) {
+  const intent = {
+    eventId: target?.id ?? null,
+    status,
+    startAt: getMinuteTimestamp(startMinute),
+    endAt: endMinute === null ? null : getMinuteTimestamp(endMinute),
+    manualLocation: 'Marion, IL',
+    note: '',
+    annotation: 'Correction',
+  };
+  return applyPlan(events, planEdit(events, intent, NOW_AT));
+}
+
+const formatTimeline = (events) =>
+  buildTimeline(events)
+    .map(({ status, startAt }) => `${status}@${(Date.parse(startAt) - Date.parse(LOG_START_AT)) / MINUTE_MS}`)
+    .join(' ');
+const addCertification = (events, date) => [
+  ...events,
+  buildDutyEvent({
+    status: 'CERTIFICATION',
+    startAt: NOW_AT,
+    certification: buildCertification(events, date, TIMEZONE),
+  }),
+];
+
+describe('an edit', () => {
+  const events = buildShift();
+
+  it('inserts a period and resumes the earlier status', () => {
+    expect(formatTimeline(applyEdit(events, null, 'SB', 300, 400))).toBe('ON@0 D@60 ON@180 OFF@240 SB@300 OFF@400');
+  });
+
+  it('moves the next status when an event ends sooner', () => {
+    expect(formatTimeline(applyEdit(events, events[2], 'ON', 180, 200))).toBe('ON@0 D@60 ON@180 OFF@200');
+  });
+
+  it('keeps the original as inactive_changed', () => {
+    expect(applyEdit(events, events[3], 'SB', 240, null)[3]).toEqual({ ...events[3], recordState: 'inactive_changed' });
+  });
+
+  it('records the row that ends PC when an event becomes PC', () => {
+    const nextEvent = buildTimeline(applyEdit(events, events[2], 'PC', 180, 240)).at(-1);
+
+    expect(nextEvent.regulatoryRows[0]).toMatchObject({ eventType: 3, eventCode: 0 });
+  });
+
+  it('appears in the history with its author and reason', () => {
+    const history = listEditHistory(
+      applyEdit(events, events[3], 'SB', 240, null),
+      getDayInterval('2027-01-04', TIMEZONE),
+    );
+
+    expect(history).toMatchObject([
+      {
+        authorName: 'Maria Rivera',
+        annotation: 'Correction',
+        replacedEvents: [{ status: 'OFF' }],
+        addedEvents: [{ status: 'SB' }],
+      },
+    ]);
+  });
+
+  it('cannot end in the future', () => {
+    expect(() => applyEdit(events, null, 'ON', 2990, 3010)).toThrow(
+      expect.objectContaining({ code: 'edit_in_future' }),
+    );
+  });
+});
+
+describe('automatic driving', () => {
+  const events = buildShift();
+  const protectedError = expect.objectContaining({ code: 'driving_protected' });
+
+  it.each([
+    ['relabelled', events[1], 'ON', 60, 180],
+    ['started later', events[1], 'D', 61, 180],
+    ['ended sooner', events[1], 'D', 60, 179],
+    ['shortened by the event before it', events[0], 'ON', 0, 61],
+    ['shortened by the event after it', events[2], 'ON', 179, 240],
+    ['interrupted by an inserted period', null, 'OFF', 100, 130],
+    ['covered by an inserted period', null, 'OFF', 30, 200],
+  ])('cannot be %s', (_name, target, status, startMinute, endMinute) => {
+    expect(() => applyEdit(events, target, status, startMinute, endMinute)).toThrow(protectedError);
+  });
+
+  it('cannot be interrupted while it is in progress', () => {
+    expect(() => applyEdit(events.slice(0, 2), null, 'OFF', 100, 130)).toThrow(protectedError);
+  });
+
+  it('stays protected after an edit of its note', () => {
+    expect(() => applyEdit(applyEdit(events, events[1], 'D', 60, 180), null, 'OFF', 100, 130)).toThrow(protectedError);
+  });
+
+  it('can be extended, and the extension can be edited again', () => {
+    const extended = applyEdit(events, events[1], 'D', 40, 200);
+
+    expect(formatTimeline(applyEdit(extended, null, 'ON', 180, 200))).toBe('ON@0 D@40 D@60 ON@180 ON@200 OFF@240');
+  });
+
+  it('cannot be overlapped by a claimed drive', () => {
+    const points = [150, 200].map((minute) => ({ startAt: getMinuteTimestamp(minute), lat: null, lon: null }));
+    const drive = { id: crypto.randomUUID(), startAt: points[0].startAt, endAt: points[1].startAt, points };
+
+    expect(() => applyPlan(events, planDriveAddition(events, drive, null, 'Mine'), drive)).toThrow(protectedError);
+  });
+});
+
+describe('random edits', () => {
+  const editsArbitrary = fc.array(
+    fc.tuple(
+      fc.option(fc.nat()),
+      fc.constantFrom(...DUTY_STATUSES),
+      fc.integer({ min: -3, max: 30 }),
+      fc.option(fc.integer({ min: 1, max: 15 })),
+    ),
+    { minLength: 1, maxLength: 25, size: 'max' },
+  );
+
+  /** Calls `check` with the log before and after each edit that is not refused. */
+  function checkRandomEdits(check) {
+    fc.assert(
+      fc.property(editsArbitrary, (edits) => {
+        let events = buildShift();
+        for (const [targetIndex, status, startStep, stepCount] of edits) {
+          const timeline = buildTimeline(events);
+          const before = events;
+          try {
+            events = applyEdit(
+              events,
+              targetIndex === null ? null : timeline[targetIndex % timeline.length],
+              status,
+              startStep * 10,
+              stepCount && (startStep + stepCount) * 10,
+            );
+          } catch (error) {
+            if (!(error instanceof RefusalError)) throw error;
+          }
+          check(before, events);
+        }
+      }),
+      { seed: 395, numRuns: 300 },
+    );
+  }
+
+  it('never decrease automatic driving time', () => {
+    checkRandomEdits((_before, after) => {
+      const statuses = selectStatusesInRange(buildTimeline(after), {
+        startAt: getMinuteTimestamp(60),
+        endAt: getMinuteTimestamp(179.9),
+      });
+      expect(statuses).toMatchObject([{ status: 'D', drivingPeriodId }]);
+    });
+  });
+
+  it('never remove an event', () => {
+    checkRandomEdits((before, after) =>
+      expect(after.slice(0, before.length).map(({ id }) => id)).toEqual(before.map(({ id }) => id)),
+    );
+  });
+});
+
+describe('certification', () => {
+  const dates = ['2027-01-04', '2027-01-05'];
+  const events = dates.reduce(addCertification, buildShift());
+
+  it('holds while the day is unchanged', () => {
+    expect(selectUncertifiedDates(events, dates, TIMEZONE)).toEqual([]);
+  });
+
+  it('is required again for both days after an edit across midnight', () => {
+    expect(selectUncertifiedDates(applyEdit(events, null, 'SB', 1000, 1200), dates, TIMEZONE)).toEqual(dates);
+  });
+
+  it('still holds for a later day that an edit leaves as it was', () => {
+    expect(selectUncertifiedDates(applyEdit(events, events[3], 'OFF', 250, null), dates, TIMEZONE)).toEqual([
+      '2027-01-04',
+    ]);
+  });
+});

@@ -1,0 +1,68 @@
+import {
+  buildTimeline,
+  evaluateLog,
+  getDayContent,
+  HOS_LOOKBACK_MS,
+  isSameDayContent,
+  selectUncertifiedDates,
+} from '../duty-log';
+import type { ClockValues, HosSettings, HosViolation } from '../hos';
+import type { DutyEvent, LogChange } from '../schemas';
+import { getLogDate, listDates, parseTimeRange, type Interval } from '../time';
+import { applyChange } from './changeEffects';
+
+export interface ChangePreview {
+  eventsAfter: DutyEvent[];
+  changedDates: string[];
+  /** The changed days that are certified now. */
+  recertifyDates: string[];
+  remainingBeforeMs: ClockValues;
+  remainingAfterMs: ClockValues;
+  addedViolations: HosViolation[];
+  removedViolations: HosViolation[];
+}
+
+/** Lists the parts of a log that a preview needs: the surroundings of `changed`, and the history of the present clocks. */
+export function listPreviewIntervals(changed: Interval, nowMs: number): Interval[] {
+  const surroundings = { startMs: changed.startMs - HOS_LOOKBACK_MS, endMs: changed.endMs + HOS_LOOKBACK_MS };
+  const recent = { startMs: nowMs - HOS_LOOKBACK_MS, endMs: nowMs };
+  return surroundings.endMs < recent.startMs ? [surroundings, recent] : [{ ...surroundings, endMs: nowMs }];
+}
+
+export function listChangedDates(events: DutyEvent[], change: LogChange, timezone: string): string[] {
+  const { startMs, endMs } = parseTimeRange(change);
+  const before = buildTimeline(events);
+  const after = buildTimeline(applyChange(events, change));
+  return listDates(getLogDate(startMs, timezone), getLogDate(endMs, timezone)).filter(
+    (date) => !isSameDayContent(getDayContent(before, date, timezone), getDayContent(after, date, timezone)),
+  );
+}
+
+function subtractViolations(violations: HosViolation[], others: HosViolation[]): HosViolation[] {
+  return violations.filter(
+    ({ rule, startedAt }) => !others.some((other) => other.rule === rule && other.startedAt === startedAt),
+  );
+}
+
+/** `events` must cover `listPreviewIntervals`. */
+export function previewChange(
+  events: DutyEvent[],
+  change: LogChange,
+  settings: HosSettings,
+  nowMs: number,
+): ChangePreview {
+  const eventsAfter = applyChange(events, change);
+  const before = evaluateLog(events, settings, nowMs);
+  const after = evaluateLog(eventsAfter, settings, nowMs);
+  const changedDates = listChangedDates(events, change, settings.timezone);
+  const uncertifiedDates = selectUncertifiedDates(events, changedDates, settings.timezone);
+  return {
+    eventsAfter,
+    changedDates,
+    recertifyDates: changedDates.filter((date) => !uncertifiedDates.includes(date)),
+    remainingBeforeMs: before.remainingMs,
+    remainingAfterMs: after.remainingMs,
+    addedViolations: subtractViolations(after.violations, before.violations),
+    removedViolations: subtractViolations(before.violations, after.violations),
+  };
+}

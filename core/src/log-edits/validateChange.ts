@@ -1,0 +1,119 @@
+import { assertStatusAllowed } from '../accounts';
+import {
+  assertNotInFuture,
+  buildTimeline,
+  listDrivingPeriods,
+  selectStatusesInRange,
+  type DrivingPeriod,
+  type TimelineEvent,
+} from '../duty-log';
+import {
+  isDutyStatus,
+  RefusalError,
+  type DutyEvent,
+  type LogChange,
+  type LogEdit,
+  type SpecialStatusSettings,
+} from '../schemas';
+import { applyChange } from './changeEffects';
+import { findClosingEvent } from './drives';
+
+export function isChangeOutdated(events: TimelineEvent[], change: LogChange): boolean {
+  return (
+    selectStatusesInRange(buildTimeline(events), change)
+      .map(({ id }) => id)
+      .join() !== change.expectedEventIds.join()
+  );
+}
+
+/** Lists automatic driving, with a period that is still in progress extended to `nowAt`. */
+export function listProtectedPeriods(events: DutyEvent[], nowAt: string): DrivingPeriod[] {
+  const latestStatus = buildTimeline(events).at(-1);
+  return listDrivingPeriods(events).map((period) =>
+    period.id === latestStatus?.drivingPeriodId && !findClosingEvent(events, period)
+      ? { ...period, endAt: nowAt }
+      : period,
+  );
+}
+
+function assertDrivingPreserved(
+  events: DutyEvent[],
+  change: LogChange,
+  nowAt: string,
+  addedPeriod?: DrivingPeriod,
+): void {
+  const serializePeriods = (periods: DrivingPeriod[]): string =>
+    periods
+      .map(({ id, startAt, endAt }) => `${startAt} ${endAt} ${id}`)
+      .sort()
+      .join();
+  const expectedPeriods = [...listDrivingPeriods(events), ...(addedPeriod ? [addedPeriod] : [])];
+  const hasSamePeriods =
+    serializePeriods(listDrivingPeriods(applyChange(events, change))) === serializePeriods(expectedPeriods);
+
+  const isInterrupted = ({ id, startAt, endAt }: DrivingPeriod): boolean =>
+    change.events.some(
+      (event) =>
+        event.startAt >= startAt && event.startAt < endAt && !(event.status === 'D' && event.drivingPeriodId === id),
+    ) ||
+    (addedPeriod !== undefined && addedPeriod.startAt < endAt && startAt < addedPeriod.endAt);
+
+  if (!hasSamePeriods || listProtectedPeriods(events, nowAt).some(isInterrupted)) {
+    throw new RefusalError(
+      'driving_protected',
+      `the change from ${change.startAt} to ${change.endAt} alters automatic driving`,
+    );
+  }
+}
+
+/** Throws unless `change` fits the log `events` and leaves its automatic driving as it is, apart from `addedPeriod`. */
+export function assertChangeValid(
+  events: DutyEvent[],
+  change: LogChange,
+  nowAt: string,
+  addedPeriod?: DrivingPeriod,
+): void {
+  if (isChangeOutdated(events, change))
+    throw new RefusalError('edit_outdated', `the log from ${change.startAt} to ${change.endAt} has changed`);
+  if (!change.replacedEventIds.every((id) => change.expectedEventIds.includes(id)))
+    throw new RefusalError('invalid_request', 'replacedEventIds must be among expectedEventIds');
+  assertDrivingPreserved(events, change, nowAt, addedPeriod);
+}
+
+/** Throws when `change` introduces PC or YM for a driver who may not use it. */
+export function assertStatusesAllowed(
+  events: DutyEvent[],
+  change: LogChange,
+  company: SpecialStatusSettings,
+  driver: SpecialStatusSettings,
+): void {
+  const existingStatuses = selectStatusesInRange(buildTimeline(events), change).map(({ status }) => status);
+  for (const { status } of change.events) {
+    if (isDutyStatus(status) && !existingStatuses.includes(status)) assertStatusAllowed(status, company, driver);
+  }
+}
+
+/** Throws unless an uploaded change consists of annotated events that name `driverId` as their author. */
+export function assertDriverAuthored(
+  { id, kind, change }: LogEdit & { change: LogChange },
+  driverId: string,
+  nowMs: number,
+): void {
+  const origin = kind === 'claim' ? 'unassigned' : 'driver';
+  for (const event of change.events) {
+    if (event.driverId !== driverId || event.authorId !== driverId)
+      throw new RefusalError('forbidden', `driverId and authorId must be ${driverId}`);
+
+    const isDrivePoint = kind === 'claim' && (event.status === 'INTERMEDIATE' || event.status === 'ENGINE_DATA_GAP');
+    const isInRange = event.startAt >= change.startAt && event.startAt <= change.endAt;
+    const hasEditRecord =
+      event.edit?.id === id && event.edit.replacedEventIds.join() === change.replacedEventIds.join();
+    if (event.origin !== origin || !hasEditRecord || !isInRange || !(isDutyStatus(event.status) || isDrivePoint)) {
+      throw new RefusalError(
+        'invalid_request',
+        `event ${event.id} must be a duty status within the range of the change, with origin ${origin} and the edit record of ${id}`,
+      );
+    }
+  }
+  assertNotInFuture(change.endAt, nowMs);
+}
