@@ -3,6 +3,7 @@ import {
   type Company,
   type Device,
   type DutyEvent,
+  type EditRequest,
   type Invite,
   type User,
   type Vehicle,
@@ -19,6 +20,7 @@ export class FakeStore {
   readonly events = new Map<string, DutyEvent>();
   readonly violations = new Map<string, Violation & { companyId: string }>();
   readonly devices = new Map<string, Device & { companyId: string }>();
+  readonly editRequests = new Map<string, EditRequest>();
   readonly pushGateways = new Set<FakePushGateway>();
   revision = 0;
 

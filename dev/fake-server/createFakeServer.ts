@@ -3,6 +3,7 @@ import { addAccountRoutes } from './accountRoutes';
 import { addDutyLogRoutes } from './dutyLogRoutes';
 import { FakeRouter } from './FakeRouter';
 import { FakeStore } from './FakeStore';
+import { addLogEditRoutes } from './logEditRoutes';
 
 export interface FakeServer {
   store: FakeStore;
@@ -13,6 +14,6 @@ export interface FakeServer {
 export function createFakeServer(clock: FakeStore['clock']): FakeServer {
   const router = new FakeRouter();
   const store = new FakeStore(clock);
-  for (const addRoutes of [addAccountRoutes, addDutyLogRoutes]) addRoutes(router, store);
+  for (const addRoutes of [addAccountRoutes, addDutyLogRoutes, addLogEditRoutes]) addRoutes(router, store);
   return { store, handleRequest: (request) => router.handleRequest(request) };
 }

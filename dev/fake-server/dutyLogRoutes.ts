@@ -7,6 +7,7 @@ import {
   evaluateLog,
   getFullName,
   partitionRecords,
+  summarizeLog,
   validateUploadedEvent,
   violationRoutes,
   type DriverSummary,
@@ -17,12 +18,15 @@ import type { FakeRouter } from './FakeRouter';
 import { getRow, listCompanyRows, listDriverRows, type FakeStore } from './FakeStore';
 
 function summarizeDriver(store: FakeStore, driver: User): DriverSummary {
-  const { currentEvent, remainingMs } = evaluateLog(
-    listDriverRows(store.events, driver.id),
-    getRow(store.companies, driver.companyId),
-    store.clock.now(),
-  );
-  return { driver, currentStatus: currentEvent ?? null, remainingMs, lastSyncedAt: null };
+  return {
+    driver,
+    lastSyncedAt: null,
+    ...summarizeLog(
+      listDriverRows(store.events, driver.id),
+      getRow(store.companies, driver.companyId),
+      store.clock.now(),
+    ),
+  };
 }
 
 function updateViolations(store: FakeStore, driver: User, untilAt: string): void {
@@ -64,6 +68,7 @@ export function addDutyLogRoutes(router: FakeRouter, store: FakeStore): void {
     hasMore: false,
     events: listDriverRows(store.events, claims.sub),
     violations: listDriverRows(store.violations, claims.sub),
+    editRequests: listDriverRows(store.editRequests, claims.sub),
   }));
 
   router.addRoute(dutyLogRoutes.listEvents, ({ params }) => ({ events: listDriverRows(store.events, params.id) }));

@@ -2,8 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type StatusInterval } from '@dutyline/core'
 import type { DriverProfile } from './drivers';
 
 export const CRUISE_SPEED_MPH = 57;
-const HISTORY_DAY_COUNT = 14;
-const DAYS_OFF = [3, 4, 10, 11];
+const DAYS_OFF = [3, 4];
 
 type Activity = [status: StatusInterval['status'], minutes: number, note?: string];
 
@@ -45,17 +44,17 @@ export function getMilesAt(entry: ScheduleEntry, atMs: number): number {
 }
 
 function selectShift(daysAgo: number): Activity[] {
-  if (DAYS_OFF.includes(daysAgo)) return [];
+  if (DAYS_OFF.includes(daysAgo % 7)) return [];
   return daysAgo % 4 === 1 ? SPECIAL_STATUS_SHIFT : REGULAR_SHIFT;
 }
 
-/** Builds two weeks of shifts that end at `nowMs`. */
-export function buildSchedule(profile: DriverProfile, nowMs: number): ScheduleEntry[] {
+/** Builds `dayCount` days of shifts that end at `nowMs`. */
+export function buildSchedule(profile: DriverProfile, nowMs: number, dayCount = 14): ScheduleEntry[] {
   const currentShiftStartMs =
     Math.floor((nowMs - profile.shiftElapsedHours * HOUR_MS) / (5 * MINUTE_MS)) * 5 * MINUTE_MS;
   const entries: ScheduleEntry[] = [];
   let startMiles = 0;
-  for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
+  for (let daysAgo = dayCount; daysAgo >= 0; daysAgo -= 1) {
     let startMs = currentShiftStartMs - daysAgo * DAY_MS;
     for (const [status, minutes, note = ''] of selectShift(daysAgo)) {
       if (startMs >= nowMs) break;

@@ -11,8 +11,10 @@ import { registerDutyLogRoutes } from './duty-log/routes';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerSystemRoutes } from './http/systemRoutes';
 import { registerInviteRoutes } from './invites/routes';
+import { registerLogEditRoutes } from './log-edits/routes';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerSnapshotRoute } from './snapshot/routes';
+import { registerUnassignedDriveRoutes } from './unassigned-drives/routes';
 import { registerUserRoutes } from './users/routes';
 import { registerVehicleRoutes } from './vehicles/routes';
 import { registerViolationRoutes } from './violations/routes';
@@ -32,6 +34,8 @@ const FEATURES = [
   registerDeviceRoutes,
   registerViolationRoutes,
   registerNotificationRoutes,
+  registerLogEditRoutes,
+  registerUnassignedDriveRoutes,
 ];
 
 export async function buildServer(

@@ -20,6 +20,10 @@ export class AppPage {
     return this.findControl(name, role).click();
   }
 
+  async pressControls(...names: (string | RegExp)[]) {
+    for (const name of names) await this.pressControl(name);
+  }
+
   openTab(name: string) {
     return this.pressControl(name, 'tab');
   }

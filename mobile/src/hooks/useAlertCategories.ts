@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../components/common';
 import { joinDetails } from '../utils/formatters';
 import { useAccount } from './useAccount';
+import { useFormatter } from './useFormatter';
 import { useNames } from './useNames';
 
 export interface AlertCategory {
@@ -22,7 +23,8 @@ function summarizeItems<Item>(
 /** What waits for a manager, by the last snapshot. */
 export function useAlertCategories(): AlertCategory[] {
   const { t } = useTranslation();
-  const { getDriverName } = useNames();
+  const formatter = useFormatter();
+  const { getDriverName, getTruckName } = useNames();
   const account = useAccount();
   return [
     {
@@ -32,6 +34,15 @@ export function useAlertCategories(): AlertCategory[] {
       ...summarizeItems(account.violations, ({ driverId, rule }) => [
         getDriverName(driverId),
         t(`violations.rules.${rule}`),
+      ]),
+    },
+    {
+      path: '/manager/unassigned',
+      icon: 'help-circle-outline',
+      title: t('unassigned.title'),
+      ...summarizeItems(account.openUnassignedDrives, ({ vehicleId, startAt }) => [
+        getTruckName(vehicleId),
+        formatter.formatDateTime(startAt),
       ]),
     },
   ];

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { SqlReader } from '../lib/database/LocalDatabase';
-import type { StoredValue } from '../lib/database/storedValues';
 import { useServices } from './useServices';
 
 /** Reads the local database, and again after each change to one of `topics`. `key` must name every input of `read`. */
@@ -16,8 +15,4 @@ export function useLocalQuery<Data>(
     meta: { topics },
     gcTime: 0,
   });
-}
-
-export function useStoredValue<Value>(storedValue: StoredValue<Value>): UseQueryResult<Value | null> {
-  return useLocalQuery([storedValue.key], [storedValue.topic], (reader) => storedValue.read(reader));
 }

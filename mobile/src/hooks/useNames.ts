@@ -1,5 +1,6 @@
 import { getFullName } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
+import type { Option } from '../components/common';
 import { useAccount } from './useAccount';
 
 interface Names {
@@ -19,4 +20,8 @@ export function useNames(): Names {
     getTruckName: (vehicleId) =>
       t('vehicles.truck', { unitNumber: vehicles.find(({ id }) => id === vehicleId)?.unitNumber ?? '' }),
   };
+}
+
+export function useDriverOptions(): Option<string>[] {
+  return useAccount().drivers.map((driver) => ({ value: driver.id, label: getFullName(driver) }));
 }

@@ -3,7 +3,9 @@ import type { CompanyTable } from '../companies/queries';
 import type { DeviceTable } from '../devices/queries';
 import type { DutyEventTable, SyncWatermarkTable } from '../duty-log/tables';
 import type { InviteTable } from '../invites/queries';
+import type { EditRequestTable, LogEditTable } from '../log-edits/tables';
 import type { NotificationTable, PushTokenTable } from '../notifications/tables';
+import type { UnassignedDriveTable } from '../unassigned-drives/queries';
 import type { UserTable } from '../users/queries';
 import type { VehicleTable } from '../vehicles/queries';
 import type { ViolationTable } from '../violations/queries';
@@ -21,4 +23,7 @@ export interface Tables {
   violations: ViolationTable;
   notifications: NotificationTable;
   pushTokens: PushTokenTable;
+  logEdits: LogEditTable;
+  editRequests: EditRequestTable;
+  unassignedDrives: UnassignedDriveTable;
 }

@@ -5,7 +5,7 @@ import { signDeviceToken } from '../auth/tokens';
 import { mapConstraintErrors, requireRow } from '../database/refusals';
 import type { ServerDependencies } from '../dependencies';
 import { registerRoute } from '../http/registerRoute';
-import { findVehicle } from '../vehicles/queries';
+import { getVehicle } from '../vehicles/queries';
 
 export function registerDeviceRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -13,7 +13,8 @@ export function registerDeviceRoutes(app: FastifyInstance, dependencies: ServerD
   registerRoute(app, deviceRoutes.pair, async ({ caller: { companyId, user }, body }) => {
     if (body.type !== 'eld' && !canManage(user.role))
       throw new RefusalError('forbidden', `a driver can pair only type eld, received ${body.type}`);
-    requireRow(await findVehicle(database, companyId, body.vehicleId), `vehicle ${body.vehicleId}`);
+    await getVehicle(database, companyId, body.vehicleId);
+
     const device = await mapConstraintErrors(
       database
         .insertInto('devices')

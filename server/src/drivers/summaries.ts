@@ -1,4 +1,4 @@
-import { evaluateLog, HOS_LOOKBACK_MS, type DriverSummary } from '@dutyline/core';
+import { getDayStartMs, getLogDate, getReminderRange, summarizeLog, type DriverSummary } from '@dutyline/core';
 import { getCompany } from '../companies/queries';
 import type { ServerDependencies } from '../dependencies';
 import { listTimelineEvents } from '../duty-log/eventQueries';
@@ -13,12 +13,12 @@ export async function summarizeDrivers(
   const nowMs = clock.now();
   const company = await getCompany(database, companyId);
   const driverIds = drivers.map((driver) => driver.id);
-  const eventsByDriverId = await listTimelineEvents(database, driverIds, {
-    startMs: nowMs - HOS_LOOKBACK_MS,
-    endMs: nowMs,
-  });
-  return drivers.map((driver) => {
-    const { currentEvent, remainingMs } = evaluateLog(eventsByDriverId.get(driver.id) ?? [], company, nowMs);
-    return { driver, currentStatus: currentEvent ?? null, remainingMs, lastSyncedAt: driver.lastSyncedAt };
-  });
+  const startMs = getDayStartMs(getReminderRange(getLogDate(nowMs, company.timezone)).firstDate, company.timezone);
+  const eventsByDriverId = await listTimelineEvents(database, driverIds, { startMs, endMs: nowMs });
+
+  return drivers.map((driver) => ({
+    driver,
+    lastSyncedAt: driver.lastSyncedAt,
+    ...summarizeLog(eventsByDriverId.get(driver.id) ?? [], company, nowMs),
+  }));
 }

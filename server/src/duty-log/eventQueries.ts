@@ -1,4 +1,5 @@
 import {
+  compareEvents,
   DUTY_STATUSES,
   TIMELINE_MARGIN_MS,
   toTimestamp,
@@ -37,6 +38,8 @@ export async function insertEvents(
       drivingPeriodId,
       recordState,
       revision,
+      certification: event.certification && JSON.stringify(event.certification),
+      priorDuty: event.priorDuty && JSON.stringify(event.priorDuty),
       recorded: JSON.stringify(event),
     };
   });
@@ -68,13 +71,17 @@ export async function filterStoredEventIds(
   return new Set(rows.map((row) => row.id));
 }
 
-/** Selects `columns` of each driver's events from the status in effect at the start of `interval` to its end. */
+/**
+ * Selects `columns` of each driver's events from the status in effect at the start of `interval` to its end,
+ * and the later certifications of those days.
+ */
 function selectEventsAround<Row>(
   columns: RawBuilder<unknown>,
   driverIds: string[],
   interval: Interval,
 ): RawBuilder<Row> {
   const startAt = toTimestamp(interval.startMs);
+  const endAt = toTimestamp(interval.endMs + TIMELINE_MARGIN_MS);
   return sql<Row>`
     SELECT events.*
     FROM unnest(${driverIds}::uuid[]) AS drivers (id)
@@ -88,8 +95,11 @@ function selectEventsAround<Row>(
       SELECT ${columns} FROM duty_events
       WHERE driver_id = drivers.id
         AND start_at >= coalesce(opening.start_at, ${startAt}) - ${TIMELINE_MARGIN_MS} * interval '1 millisecond'
-        AND start_at < ${toTimestamp(interval.endMs + TIMELINE_MARGIN_MS)}
-      ORDER BY start_at, seq
+        AND start_at < ${endAt}
+      UNION ALL
+      SELECT ${columns} FROM duty_events
+      WHERE driver_id = drivers.id AND start_at >= ${endAt} AND certification IS NOT NULL
+        AND certification ->> 'date' BETWEEN ${startAt.slice(0, 10)} AND ${endAt.slice(0, 10)}
     ) AS events`;
 }
 
@@ -98,7 +108,7 @@ export async function listDriverEvents(database: Database, driverId: string, int
   const { rows } = await selectEventsAround<EventRow>(sql`recorded, record_state`, [driverId], interval).execute(
     database,
   );
-  return rows.map(convertRowToEvent);
+  return rows.map(convertRowToEvent).sort(compareEvents);
 }
 
 /** Like `listDriverEvents`, for several drivers and with only the fields that the clocks need. */
@@ -107,7 +117,7 @@ export async function listTimelineEvents(
   driverIds: string[],
   interval: Interval,
 ): Promise<Map<string, TimelineEvent[]>> {
-  const columns = sql`driver_id, id, seq, status, start_at, record_state, driving_period_id`;
+  const columns = sql`driver_id, id, seq, status, start_at, record_state, driving_period_id, certification, prior_duty`;
   const { rows } = await selectEventsAround<TimelineEvent & { driverId: string }>(columns, driverIds, interval).execute(
     database,
   );

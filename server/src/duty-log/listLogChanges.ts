@@ -1,4 +1,5 @@
 import type { LogChanges } from '@dutyline/core';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { UserRow } from '../users/queries';
 import { convertRowToEvent } from './eventQueries';
@@ -24,12 +25,15 @@ export async function listLogChanges(database: Database, driver: UserRow, afterR
     .orderBy('startAt')
     .orderBy('seq')
     .execute();
-  const violations = await database
-    .selectFrom('violations')
-    .selectAll()
-    .where('driverId', '=', driver.id)
-    .where('revision', '>', afterRevision)
-    .where('revision', '<=', revision)
-    .execute();
-  return { violations, revision, hasMore: revision < driver.logRevision, events: eventRows.map(convertRowToEvent) };
+  const isOnPage = sql<boolean>`driver_id = ${driver.id} AND revision > ${afterRevision} AND revision <= ${revision}`;
+  const violations = await database.selectFrom('violations').selectAll().where(isOnPage).execute();
+  const editRequests = await database.selectFrom('editRequests').selectAll().where(isOnPage).execute();
+
+  return {
+    violations,
+    editRequests,
+    revision,
+    hasMore: revision < driver.logRevision,
+    events: eventRows.map(convertRowToEvent),
+  };
 }

@@ -11,11 +11,13 @@ import {
 import { sql } from 'kysely';
 import { assertDeviceType, type Caller } from '../auth/authentication';
 import type { ServerDependencies } from '../dependencies';
+import { storeUnassignedEvents } from '../unassigned-drives/queries';
 import { updateUser } from '../users/queries';
 import { filterWritableVehicleIds } from '../vehicles/access';
-import { MAX_WATERMARK_LEAD_MS, updateViolations } from '../violations/updateViolations';
+import { MAX_WATERMARK_LEAD_MS } from '../violations/updateViolations';
 import { changeDriverLog, type LogTransaction } from './changeDriverLog';
 import { filterStoredEventIds, insertEvents } from './eventQueries';
+import { updateDerivedRecords } from './updateDerivedRecords';
 
 type EventBatch = RouteRequest<typeof dutyLogRoutes.uploadEvents>['body'];
 
@@ -40,7 +42,7 @@ async function storeDriverEvents(log: LogTransaction, batch: EventBatch, events:
   const newEvents = await insertEvents(transaction, driver.companyId, revision, events);
   await advanceWatermark(log, batch);
   await updateUser(transaction, driver.id, { lastSyncedAt: toTimestamp(nowMs) });
-  await updateViolations(log, newEvents);
+  await updateDerivedRecords(log, newEvents);
 }
 
 /** Stores a driver's events, or the unassigned events of an ELD unit. */
@@ -65,7 +67,8 @@ export async function storeEventBatch(
   const { valid: events, refused } = partitionRecords(batch.events, (record) => validateUploadedEvent(record, context));
 
   if (driver) await changeDriverLog(dependencies, driver.id, (log) => storeDriverEvents(log, batch, events));
-  else await insertEvents(database, caller.companyId, 0, events);
+  else
+    await database.transaction().execute((transaction) => storeUnassignedEvents(transaction, caller.companyId, events));
 
   const storedIds = await filterStoredEventIds(
     database,

@@ -1,32 +1,57 @@
-import { canManage, DAY_MS, DRIVING_ROLES, snapshotRoute, toTimestamp } from '@dutyline/core';
+import {
+  canDrive,
+  canManage,
+  DAY_MS,
+  DRIVING_ROLES,
+  snapshotRoute,
+  snapshotSchema,
+  toTimestamp,
+  type Snapshot,
+} from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import { signUserToken } from '../auth/tokens';
 import { getCompany } from '../companies/queries';
 import type { ServerDependencies } from '../dependencies';
 import { listPairedDevices } from '../devices/queries';
 import { registerRoute } from '../http/registerRoute';
+import { listPendingRequests } from '../log-edits/editRequests';
+import { listRecentUnassignedDrives, listUnassignedDrives } from '../unassigned-drives/queries';
 import { listUsers } from '../users/queries';
 import { listVehicles } from '../vehicles/queries';
 import { listCompanyViolations } from '../violations/queries';
 
 const TOKEN_RENEWAL_AGE_MS = DAY_MS;
 
+async function readDriverFields(
+  { database, clock }: ServerDependencies,
+  companyId: string,
+): Promise<Partial<Snapshot>> {
+  const drives = await listRecentUnassignedDrives(database, companyId, clock.now());
+  return {
+    recentUnassignedDrives: drives.filter(({ state }) => state !== 'claimed'),
+    claimedDriveIds: drives.filter(({ state }) => state === 'claimed').map(({ id }) => id),
+  };
+}
+
+async function readManagerFields({ database }: ServerDependencies, companyId: string): Promise<Partial<Snapshot>> {
+  return {
+    drivers: await listUsers(database, companyId, DRIVING_ROLES),
+    violations: (await listCompanyViolations(database, companyId, 'open', 0)).items,
+    editRequests: await listPendingRequests(database, { companyId }),
+    openUnassignedDrives: (await listUnassignedDrives(database, companyId, 'open', 0)).items,
+  };
+}
+
 export function registerSnapshotRoute(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
 
-  registerRoute(app, snapshotRoute, async ({ caller }) => {
-    const { user, companyId, tokenIssuedAtMs } = caller;
-    const isManager = canManage(user.role);
-    return {
-      user,
-      company: await getCompany(database, companyId),
-      vehicles: await listVehicles(database, companyId),
-      drivers: isManager ? await listUsers(database, companyId, DRIVING_ROLES) : [user],
-      devices: await listPairedDevices(database, companyId),
-      violations: isManager ? (await listCompanyViolations(database, companyId, 'open', 0)).items : [],
-      serverTime: toTimestamp(clock.now()),
-      renewedToken:
-        clock.now() - tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS ? signUserToken(dependencies, user) : undefined,
-    };
-  });
+  registerRoute(app, snapshotRoute, async ({ caller: { user, companyId, tokenIssuedAtMs } }) => ({
+    ...snapshotSchema.parse({ user, company: await getCompany(database, companyId), vehicles: [], drivers: [user] }),
+    vehicles: await listVehicles(database, companyId),
+    devices: await listPairedDevices(database, companyId),
+    ...(canDrive(user.role) && (await readDriverFields(dependencies, companyId))),
+    ...(canManage(user.role) && (await readManagerFields(dependencies, companyId))),
+    serverTime: toTimestamp(clock.now()),
+    renewedToken: clock.now() - tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS ? signUserToken(dependencies, user) : undefined,
+  }));
 }

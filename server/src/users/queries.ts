@@ -23,6 +23,7 @@ export interface UserTable {
   deactivatedAt: string | null;
   active: GeneratedAlways<boolean>;
   logRevision: Generated<number>;
+  backOfficeSequenceId: Generated<number>;
   lastSyncedAt: string | null;
   violationsEvaluatedAt: string | null;
 }

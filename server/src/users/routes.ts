@@ -16,6 +16,8 @@ export function registerUserRoutes(app: FastifyInstance, { database, clock }: Se
     if (!active && user.id === caller.user.id)
       throw new RefusalError('cannot_deactivate_self', 'id must not be the id of the caller');
     if (!active && user.role === 'owner') throw new RefusalError('forbidden', 'an owner cannot be deactivated');
+    if (body.exemptFlag && !body.exemptReason)
+      throw new RefusalError('annotation_length', 'exemptReason is required with exemptFlag');
     const deactivatedAt = active ? null : (user.deactivatedAt ?? toTimestamp(clock.now()));
     return updateUser(database, user.id, { ...settings, deactivatedAt });
   });

@@ -1,4 +1,4 @@
-import { idSchema } from '@dutyline/core';
+import { idSchema, RefusalError } from '@dutyline/core';
 import type { Caller } from '../auth/authentication';
 import type { Database } from '../database/connection';
 
@@ -18,4 +18,10 @@ export async function filterWritableVehicleIds(
     .where('companyId', '=', caller.companyId)
     .execute();
   return new Set(rows.map((row) => row.id));
+}
+
+export async function assertVehiclesWritable(database: Database, caller: Caller, vehicleIds: string[]): Promise<void> {
+  const writableIds = await filterWritableVehicleIds(database, caller, vehicleIds);
+  const otherId = vehicleIds.find((id) => !writableIds.has(id));
+  if (otherId) throw new RefusalError('unknown_vehicle', `vehicleId ${otherId} is not available to the caller`);
 }

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@dutyline/core';
 import type { Database } from '../database/connection';
-import { mapConstraintErrors } from '../database/refusals';
+import { mapConstraintErrors, requireRow } from '../database/refusals';
 
 export type VehicleTable = Vehicle;
 
@@ -17,6 +17,10 @@ export function findVehicle(database: Database, companyId: string, vehicleId: st
     .where('id', '=', vehicleId)
     .where('companyId', '=', companyId)
     .executeTakeFirst();
+}
+
+export async function getVehicle(database: Database, companyId: string, vehicleId: string): Promise<Vehicle> {
+  return requireRow(await findVehicle(database, companyId, vehicleId), `vehicle ${vehicleId}`);
 }
 
 /** Includes deleted vehicles. */

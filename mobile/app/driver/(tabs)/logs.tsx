@@ -1,8 +1,9 @@
 import { getDayInterval } from '@dutyline/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenLayout, type EmptyStateProps } from '../../../src/components/common';
+import { CertifySheet } from '../../../src/components/log-edits/CertifySheet';
 import { DailyLogView } from '../../../src/components/logs/DailyLogView';
 import { useAccount } from '../../../src/hooks/useAccount';
 import { useDriverLog, useRecentLog } from '../../../src/hooks/useDriverLog';
@@ -27,6 +28,7 @@ export default function DriverLogsScreen(): ReactNode {
   const { sync } = useServices();
   const { company } = useAccount();
   const [date, setDate] = useLogDate();
+  const [isCertifying, setIsCertifying] = useState(false);
   const query = useDriverLog(getDayInterval(date, company.timezone));
   return (
     <ScreenLayout isTab scrolls={false}>
@@ -35,8 +37,11 @@ export default function DriverLogsScreen(): ReactNode {
         query={query}
         emptyState={useEmptyState(date)}
         onChangeDate={setDate}
+        onEdit={(target) => router.push({ pathname: '/driver/edit-log', params: { ...target, date } })}
+        onCertify={() => setIsCertifying(true)}
         onRefresh={() => sync.syncNow()}
       />
+      {isCertifying && <CertifySheet dates={[date]} onClose={() => setIsCertifying(false)} />}
     </ScreenLayout>
   );
 }

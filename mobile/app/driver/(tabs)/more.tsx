@@ -1,20 +1,30 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoreLayout } from '../../../src/components/account/MoreLayout';
-import { ListCard, ListRow } from '../../../src/components/common';
+import { LinkRow, ListCard } from '../../../src/components/common';
+import { useAccount } from '../../../src/hooks/useAccount';
+import { useRecentLog } from '../../../src/hooks/useDriverLog';
+import { useToday } from '../../../src/hooks/useLogDate';
+import { listPriorDates } from '../../../src/lib/duty-log/priorDates';
 
 export default function DriverMoreScreen(): ReactNode {
   const { t } = useTranslation();
+  const events = useRecentLog().data?.events;
+  const priorDates = listPriorDates(events ?? [], useToday(), useAccount().company.timezone);
+
   return (
     <MoreLayout>
-      <ListCard>
-        <ListRow
-          icon="warning-outline"
-          title={t('violations.title')}
-          onPress={() => router.push('/driver/violations')}
-        />
-        <ListRow icon="sync-outline" title={t('sync.title')} onPress={() => router.push('/sync')} />
+      <ListCard title={t('more.hours')}>
+        <LinkRow icon="map-outline" title={t('planner.title')} href="/driver/planner" />
+        <LinkRow icon="rainy-outline" title={t('exceptions.title')} href="/driver/exceptions" />
+        <LinkRow icon="warning-outline" title={t('violations.title')} href="/driver/violations" />
+        <LinkRow icon="swap-horizontal-outline" title={t('editRequests.title')} href="/driver/edit-requests" />
+        {events && priorDates.length > 0 && (
+          <LinkRow icon="calendar-outline" title={t('priorDuty.title')} href="/driver/prior-duty" />
+        )}
+      </ListCard>
+      <ListCard title={t('more.records')}>
+        <LinkRow icon="sync-outline" title={t('sync.title')} href="/sync" />
       </ListCard>
     </MoreLayout>
   );

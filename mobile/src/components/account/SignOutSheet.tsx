@@ -2,6 +2,7 @@ import { canDrive } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { useWaitingDates } from '../../hooks/useLogEdits';
 import { useServices } from '../../hooks/useServices';
 import { useQueueCounts } from '../../hooks/useSyncStatus';
 import { ConfirmSheet, Notice } from '../common';
@@ -10,6 +11,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { session } = useServices();
   const { user } = useAccount();
+  const waitingDayCount = useWaitingDates().length;
   const { localCount, failedCount } = useQueueCounts();
   return (
     <ConfirmSheet
@@ -20,6 +22,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
       onConfirm={() => session.signOut(user.id)}
       onClose={onClose}
     >
+      {waitingDayCount > 0 && (
+        <Notice icon="create-outline" text={t('certification.uncertifiedCount', { count: waitingDayCount })} />
+      )}
       {localCount > 0 && <Notice tone="warning" text={t('account.signOutUnsent', { count: localCount })} />}
       {failedCount > 0 && <Notice tone="warning" text={t('account.signOutFailed', { count: failedCount })} />}
     </ConfirmSheet>

@@ -22,3 +22,7 @@ export * from './SwitchRow';
 export * from './TextField';
 export * from './Toasts';
 export * from './Touchable';
+export * from './DateTimeFields';
+export * from './LinkRow';
+export * from './NoteSheet';
+export * from './QueryScreen';

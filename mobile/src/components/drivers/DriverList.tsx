@@ -4,22 +4,29 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { joinDetails } from '../../utils/formatters';
 import { ListRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
+import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { DriverStatusBadge, useLastSyncText } from './DriverStatus';
 
 const MAX_DRIVERS_WITHOUT_SEARCH = 8;
 
 function DriverRow({ summary }: { summary: DriverSummary }): ReactNode {
-  const { driver, remainingMs } = summary;
+  const { t } = useTranslation();
+  const { driver, remainingMs, uncertifiedDates, exceptions } = summary;
   return (
     <ListRow
       title={getFullName(driver)}
-      detail={useLastSyncText(summary)}
+      detail={joinDetails(
+        useLastSyncText(summary),
+        uncertifiedDates.length > 0 && t('certification.uncertifiedCount', { count: uncertifiedDates.length }),
+      )}
       trailing={<DriverStatusBadge summary={summary} />}
       onPress={() => router.push(`/manager/drivers/${driver.id}`)}
     >
       {driver.active && <ClockStrip remainingMs={remainingMs} />}
+      <ExceptionBadges exceptions={exceptions} />
     </ListRow>
   );
 }

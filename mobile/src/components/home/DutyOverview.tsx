@@ -1,30 +1,45 @@
 import type { DutyStatus } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation } from '../../hooks/useDriverLog';
 import type { RecentLog } from '../../lib/duty-log/readDriverLog';
 import { Notice } from '../common';
 import { ClockGrid } from '../hos/ClockGrid';
+import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { RestProgressCard } from '../hos/RestProgressCard';
+import { SplitGuidance } from '../hos/SplitGuidance';
 import { StatusButtons } from '../status/StatusButtons';
 import { StatusSheet } from '../status/StatusSheet';
+import { UnassignedDrivePrompt } from '../unassigned/UnassignedDrivePrompt';
 import { CurrentStatusCard } from './CurrentStatusCard';
 import { PermissionPrompt } from './PermissionPrompt';
+import { PriorDutyPrompt } from './PriorDutyPrompt';
+import { TaskList } from './TaskList';
 
 export function DutyOverview({ log }: { log: RecentLog }): ReactNode {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const hos = useLogEvaluation(log.events);
   const [requestedStatus, setRequestedStatus] = useState<DutyStatus | null>(null);
   return (
     <>
+      {user.exemptFlag && (
+        <Notice title={t('exempt.title')} text={t('exempt.driverText', { reason: user.exemptReason })} />
+      )}
       {log.hasHistory ? (
         <CurrentStatusCard hos={hos} />
       ) : (
         <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
       )}
       <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
+      <UnassignedDrivePrompt />
       {log.hasHistory && <ClockGrid hos={hos} />}
+      <ExceptionBadges exceptions={hos.usage.exceptions} />
+      {log.hasHistory && <TaskList />}
+      <SplitGuidance events={log.events} />
       {log.hasHistory && hos.currentEvent && <RestProgressCard hos={hos} status={hos.currentEvent.status} />}
+      {log.hasHistory && <PriorDutyPrompt events={log.events} />}
       <PermissionPrompt hasLog={hos.currentEvent !== undefined} />
       {requestedStatus && <StatusSheet initialStatus={requestedStatus} onClose={() => setRequestedStatus(null)} />}
     </>

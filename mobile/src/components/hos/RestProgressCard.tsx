@@ -1,4 +1,4 @@
-import { listPendingRests, MINUTE_MS, type DutyStatus, type HosResult } from '@dutyline/core';
+import { listPendingRests, roundUpToMinute, type DutyStatus, type HosResult } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_COLOR } from '../../constants/theme';
@@ -8,10 +8,6 @@ import { formatClock } from '../../utils/formatters';
 import { AppText, ListCard, ListRow, ProgressBar } from '../common';
 
 /** Rest times round up, so that a driver who leaves at the time shown has completed the rest. */
-function roundUpToMinute(valueMs: number): number {
-  return Math.ceil(valueMs / MINUTE_MS) * MINUTE_MS;
-}
-
 export function RestProgressCard({ hos, status }: { hos: HosResult; status: DutyStatus }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();

@@ -1,14 +1,37 @@
-import { buildDailyLog, type DailyLog } from '@dutyline/core';
+import {
+  buildDailyLog,
+  isAutomaticDriving,
+  listCertifications,
+  selectUncertifiedDates,
+  type DailyLog,
+  type DutyEvent,
+} from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { COLOR, SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
-import { Card, QueryView, RecordList, type EmptyStateProps, type QueryState } from '../common';
+import {
+  Badge,
+  BadgeButton,
+  Button,
+  QueryView,
+  RecordList,
+  Row,
+  type EmptyStateProps,
+  type QueryState,
+} from '../common';
+import { AutomaticDrivingSheet } from '../log-edits/AutomaticDrivingSheet';
+import { EditHistoryButton } from '../log-edits/EditHistoryButton';
+import { RefusedEditNotice } from '../log-edits/RefusedEditNotice';
 import { DayNavigator } from './DayNavigator';
-import { DutyGrid } from './DutyGrid';
+import { GridCard } from './GridCard';
 import { LogEntryRow } from './LogEntryRow';
+
+/** The route parameters of the edit form: an event to change, or the start of a period to insert. */
+export type EditTarget = { eventId?: string; startAt?: string };
 
 interface DailyLogViewProps {
   date: string;
@@ -16,47 +39,105 @@ interface DailyLogViewProps {
   query: QueryState<Pick<DriverLog, 'events'> & Partial<DriverLog>>;
   emptyState: EmptyStateProps;
   onChangeDate: (date: string) => void;
+  onEdit: (target: EditTarget) => void;
+  /** Only the driver can certify. */
+  onCertify?: () => void;
   onRefresh: () => Promise<unknown>;
 }
 
-/** One day of a log: date, grid and events. Drivers and managers see the same view. */
-export function DailyLogView({ date, query, emptyState, onChangeDate, onRefresh }: DailyLogViewProps): ReactNode {
-  const { company } = useAccount();
+function DayView({
+  date,
+  events,
+  syncStateById,
+  emptyState,
+  onEdit,
+  onCertify,
+  onRefresh,
+  log,
+}: DailyLogViewProps & Pick<DriverLog, 'events'> & Partial<DriverLog> & { log: DailyLog }): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useAccount().company;
   const [selectedEventId, setSelectedEventId] = useState<string>();
-  const log: DailyLog = buildDailyLog(query.data?.events ?? [], date, company.timezone, useNow());
+  const [drivingEvent, setDrivingEvent] = useState<DutyEvent | null>(null);
   const selectedEntry = log.entries.find(({ event }) => event.id === selectedEventId);
-  const selectEntryAt = (atMs: number): void =>
-    setSelectedEventId(log.entries.findLast(({ startMs }) => startMs <= atMs)?.event.id);
+  const isCertified = selectUncertifiedDates(events, [date], timezone).length === 0;
+
+  const header = (
+    <>
+      {onCertify && <RefusedEditNotice />}
+      <GridCard
+        day={log}
+        entries={log.entries}
+        highlight={selectedEntry}
+        onSelectTime={(atMs) => setSelectedEventId(log.entries.findLast(({ startMs }) => startMs <= atMs)?.event.id)}
+      />
+      <Row wraps style={styles.actions}>
+        {log.entries.length > 0 && (isCertified || !onCertify) && (
+          <Badge
+            icon={isCertified ? 'checkmark' : undefined}
+            color={isCertified ? COLOR.success : COLOR.warning}
+            label={t(isCertified ? 'certification.certified' : 'certification.uncertified')}
+          />
+        )}
+        <EditHistoryButton events={events} day={log} />
+        <BadgeButton icon="add" color={COLOR.accent} label={t('edits.insertTitle')} onPress={() => onEdit({})} />
+      </Row>
+    </>
+  );
 
   return (
     <>
-      <DayNavigator date={date} drivenMiles={log.drivenMiles} onChange={onChangeDate} />
-      <QueryView query={query}>
-        {({ syncStateById }) => (
-          <>
-            <Card style={styles.gridCard}>
-              <DutyGrid day={log} entries={log.entries} highlight={selectedEntry} onSelectTime={selectEntryAt} />
-            </Card>
-            <RecordList
-              key={date}
-              items={log.entries}
-              getKey={({ event }) => event.id}
-              renderRow={(entry) => (
-                <LogEntryRow
-                  entry={entry}
-                  syncState={syncStateById?.[entry.event.id] ?? 'synced'}
-                  isSelected={entry === selectedEntry}
-                  onPress={() => setSelectedEventId(entry.event.id)}
-                />
-              )}
-              emptyState={emptyState}
-              onRefresh={onRefresh}
-            />
-          </>
+      <RecordList
+        key={date}
+        header={header}
+        items={log.entries}
+        getKey={({ event }) => event.id}
+        renderRow={(entry) => (
+          <LogEntryRow
+            entry={entry}
+            syncState={syncStateById?.[entry.event.id] ?? 'synced'}
+            isSelected={entry === selectedEntry}
+            onPress={() =>
+              isAutomaticDriving(entry.event) ? setDrivingEvent(entry.event) : onEdit({ eventId: entry.event.id })
+            }
+          />
         )}
-      </QueryView>
+        emptyState={emptyState}
+        onRefresh={onRefresh}
+      />
+      {onCertify && !isCertified && (
+        <View style={styles.certify}>
+          <Button
+            label={t(listCertifications(events, date).length > 0 ? 'certification.again' : 'certification.thisDay')}
+            onPress={onCertify}
+          />
+        </View>
+      )}
+      {drivingEvent && (
+        <AutomaticDrivingSheet
+          event={drivingEvent}
+          events={events}
+          onEdit={onEdit}
+          onClose={() => setDrivingEvent(null)}
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ gridCard: { padding: SPACING.md } });
+/** One day of a log: date, grid and events. Drivers and managers see the same view. */
+export function DailyLogView(props: DailyLogViewProps): ReactNode {
+  const { date, query, onChangeDate } = props;
+  const log = buildDailyLog(query.data?.events ?? [], date, useAccount().company.timezone, useNow());
+  return (
+    <>
+      <DayNavigator date={date} drivenMiles={log.drivenMiles} onChange={onChangeDate} />
+      <QueryView query={query}>{(data) => <DayView {...props} {...data} log={log} />}</QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { rowGap: 0, marginVertical: -SPACING.sm },
+  certify: { paddingBottom: SPACING.md },
+});

@@ -25,7 +25,7 @@ const LABEL_WIDTH = 24;
 const HOURS_PER_LABEL = 3;
 const HIGHLIGHT_ANIMATION = { duration: 100 };
 
-interface DutyGridProps {
+export interface DutyGridProps {
   day: Interval;
   entries: StatusInterval[];
   highlight?: Interval;

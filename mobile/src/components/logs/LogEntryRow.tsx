@@ -22,7 +22,7 @@ export function LogEntryRow({ entry, syncState, isSelected, onPress }: LogEntryR
       detail={joinDetails(formatter.formatEventLocation(entry.event), entry.event.note)}
       trailing={
         <Row>
-          {isAutomaticDriving(entry.event) && <Icon name="lock-closed-outline" size="small" />}
+          <Icon name={isAutomaticDriving(entry.event) ? 'lock-closed-outline' : 'create-outline'} size="small" />
           <SyncStateIcon state={syncState} />
         </Row>
       }

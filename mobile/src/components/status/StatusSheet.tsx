@@ -1,4 +1,10 @@
-import { isStatusAllowed, roundEventCoordinates, statusSelectionSchema, type DutyStatus } from '@dutyline/core';
+import {
+  isSpecialStatus,
+  isStatusAllowed,
+  roundEventCoordinates,
+  statusSelectionSchema,
+  type DutyStatus,
+} from '@dutyline/core';
 import * as Haptics from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +46,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
   useEffect(() => setValue('coordinates', fix), [setValue, fix]);
 
   const [status, note, manualLocation] = watch(['status', 'note', 'manualLocation']);
-  const needsNote = status === 'PC' || status === 'YM';
+  const needsNote = isSpecialStatus(status);
   const changeStatus = (value: DutyStatus): void => {
     setValue('status', value);
     form.clearErrors();

@@ -45,7 +45,9 @@ export class HosMonitor {
 
   private async reviewLog({ user, company }: Snapshot): Promise<ScheduledNotification[]> {
     const { database, clock, i18n } = this.services;
-    const { events, hasHistory } = await readRecentLog(database, user.id, clock.now());
+    const { events, hasHistory } = await database.runTransaction((reader) =>
+      readRecentLog(reader, user.id, clock.now()),
+    );
     if (user.exemptFlag || !hasHistory) return [];
 
     const nowMs = clock.now();

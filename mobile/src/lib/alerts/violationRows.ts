@@ -1,7 +1,7 @@
 import { DAY_MS, diffViolations, mergeById, toTimestamp, type HosViolation, type Violation } from '@dutyline/core';
 import type { SqlReader, Transaction } from '../database/LocalDatabase';
 import { listPulledRecords, savePulledRecord } from '../database/pulledRecords';
-import { getQueueTopic, listUnsyncedRows } from '../sync/queueRows';
+import { getQueueTopic, listLocalPayloads } from '../sync/queueRows';
 
 /** Older violations depend on events from before the recent log, so only the server's copy of them is shown. */
 const LOCALLY_EVALUATED_MS = 5 * DAY_MS;
@@ -14,10 +14,9 @@ export function saveViolation(transaction: Transaction, violation: Violation): P
 
 /** Reads the violations pulled from the server, with this phone's unsent acknowledgements applied. */
 export async function readStoredViolations(reader: SqlReader, driverId: string): Promise<Violation[]> {
-  const acknowledgements = await listUnsyncedRows(reader, driverId, 'acknowledgement');
   return mergeById(
     await listPulledRecords(reader, 'violation', driverId),
-    acknowledgements.filter(({ state }) => state === 'local').map((row) => row.payload),
+    await listLocalPayloads(reader, driverId, 'acknowledgement'),
   );
 }
 

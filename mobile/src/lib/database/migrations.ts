@@ -9,9 +9,11 @@ export const MIGRATIONS: readonly string[] = [
      status TEXT NOT NULL,
      start_at TEXT NOT NULL,
      record_state TEXT NOT NULL,
+     certified_date TEXT,
      recorded TEXT NOT NULL
    );
    CREATE INDEX duty_events_by_driver ON duty_events (driver_id, start_at);
+   CREATE INDEX duty_events_by_certified_date ON duty_events (driver_id, certified_date);
 
    CREATE TABLE pulled_records (
      kind TEXT NOT NULL,

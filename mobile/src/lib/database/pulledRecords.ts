@@ -1,4 +1,4 @@
-import type { Violation } from '@dutyline/core';
+import type { EditRequest, Violation } from '@dutyline/core';
 import type { SqlReader, Transaction } from './LocalDatabase';
 
 const MAX_LISTED_RECORDS = 500;
@@ -6,6 +6,7 @@ const MAX_LISTED_RECORDS = 500;
 /** The phone's copies of records that the server has, kept for offline screens. The kind is the change topic. */
 export interface PulledRecordByKind {
   violation: Violation;
+  editRequest: EditRequest;
 }
 
 export type PulledKind = keyof PulledRecordByKind;

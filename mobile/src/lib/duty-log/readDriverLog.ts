@@ -1,6 +1,6 @@
-import { HOS_LOOKBACK_MS, type DutyEvent, type Interval, type SyncState } from '@dutyline/core';
+import { HOS_LOOKBACK_MS, mergeById, type DutyEvent, type Interval, type SyncState } from '@dutyline/core';
 import type { SqlReader } from '../database/LocalDatabase';
-import { getQueueTopic, listUnsyncedRows } from '../sync/queueRows';
+import { getQueueTopic, listLocalPayloads, listUnsyncedStates } from '../sync/queueRows';
 import { DUTY_EVENTS_TOPIC, listStoredEvents } from './eventRows';
 import { getLogCursor } from './pullLogChanges';
 
@@ -12,10 +12,19 @@ export interface DriverLog {
   syncStateById: Partial<Record<string, SyncState>>;
 }
 
+/** Unsent edits are applied here, not in the table, so one that the server refuses leaves no trace in the log. */
 export async function readDriverLog(reader: SqlReader, driverId: string, interval: Interval): Promise<DriverLog> {
-  const events = await listStoredEvents(reader, driverId, interval);
-  const unsyncedRows = await listUnsyncedRows(reader, driverId, 'event');
-  return { events, syncStateById: Object.fromEntries(unsyncedRows.map((row) => [row.recordId, row.state])) };
+  const editedEvents = (await listLocalPayloads(reader, driverId, 'logEdit')).flatMap(({ effects }) => effects);
+  const editedIds = editedEvents.map(({ id }) => id);
+  const storedEvents = await listStoredEvents(reader, driverId, interval, editedIds);
+  const unsyncedRows = await listUnsyncedStates(reader, driverId, 'event');
+  return {
+    events: mergeById(storedEvents, editedEvents),
+    syncStateById: Object.fromEntries([
+      ...editedIds.map((id) => [id, 'local']),
+      ...unsyncedRows.map((row) => [row.recordId, row.state]),
+    ]),
+  };
 }
 
 export interface RecentLog {

@@ -1,14 +1,17 @@
-import { evaluateLog, MAX_CLOCK_ERROR_MS, NO_EQUIPMENT, type Snapshot } from '@dutyline/core';
+import { evaluateLog, hasUnassignedDiagnostic, MAX_CLOCK_ERROR_MS, NO_EQUIPMENT, type Snapshot } from '@dutyline/core';
 import type { RecordingServices } from '../appServices';
 import { runInBackground } from '../backgroundWork';
 import { DRIVER_LOG_TOPICS, readDriverLog } from '../duty-log/readDriverLog';
+import { readUnclaimedDrives } from '../log-edits/unassignedDrives';
 import { listDriverAccounts } from '../session/sessionState';
 
 /** Tells the tracker who is signed in, and refreshes its copies of the time zone and the vehicle. */
 async function applySession({ session, dutyTracker }: RecordingServices): Promise<void> {
   const state = session.store.getState();
-  const drivers = listDriverAccounts(state).map(({ user: { id, eldUsername, exemptFlag } }) => ({
+  const drivers = listDriverAccounts(state).map(({ user: { id, firstName, lastName, eldUsername, exemptFlag } }) => ({
     id,
+    firstName,
+    lastName,
     eldUsername,
     exemptFlag,
   }));
@@ -31,7 +34,9 @@ async function applyLog(
   { database, clock, dutyTracker }: RecordingServices,
   { user, company, vehicles }: Snapshot,
 ): Promise<void> {
-  const { events } = await readDriverLog(database, user.id, { startMs: clock.now(), endMs: clock.now() });
+  const { events } = await database.runTransaction((reader) =>
+    readDriverLog(reader, user.id, { startMs: clock.now(), endMs: clock.now() }),
+  );
   const { currentEvent } = evaluateLog(events, company, clock.now());
   if (!currentEvent) return;
   const { status, startAt, vehicleId, trailerNumbers, shippingDocument } = currentEvent;
@@ -45,11 +50,27 @@ async function applyLog(
   });
 }
 
+async function applyUnassignedDiagnostic({ database, clock, dutyTracker, session }: RecordingServices): Promise<void> {
+  const accounts = listDriverAccounts(session.store.getState());
+  if (accounts.length === 0) return;
+
+  const vehicleId = dutyTracker.getState().equipment.vehicle?.id ?? null;
+  const drivesByDriver = await database.runTransaction((reader) =>
+    Promise.all(accounts.map((account) => readUnclaimedDrives(reader, account, vehicleId, clock.now()))),
+  );
+  await dutyTracker.observeInput({
+    type: 'faultChanged',
+    code: '5',
+    isActive: drivesByDriver.every(hasUnassignedDiagnostic),
+  });
+}
+
 /** Feeds the tracker from the clock, the session and the stored log. */
 export async function connectDutyTracker(services: RecordingServices): Promise<void> {
   const { adapters, clock, database, session, dutyTracker } = services;
   const applyLogs = (): void => {
     for (const account of listDriverAccounts(session.store.getState())) runInBackground(applyLog(services, account));
+    runInBackground(applyUnassignedDiagnostic(services));
   };
 
   adapters.clock.subscribeToTicks(() => dutyTracker.observeInput({ type: 'tick' }));

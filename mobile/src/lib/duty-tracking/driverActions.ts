@@ -1,13 +1,23 @@
-import { isStatusAllowed, RefusalError, type Equipment, type Snapshot, type StatusSelection } from '@dutyline/core';
+import {
+  assertStatusAllowed,
+  buildCertification,
+  findExceptionRefusal,
+  getDayInterval,
+  RefusalError,
+  type Equipment,
+  type HosException,
+  type Snapshot,
+  type StatusSelection,
+} from '@dutyline/core';
 import type { RecordingServices } from '../appServices';
+import { readDriverLog, readRecentLog } from '../duty-log/readDriverLog';
 
 export async function selectStatus(
   { dutyTracker }: RecordingServices,
   { user, company }: Snapshot,
   selection: StatusSelection,
 ): Promise<void> {
-  if (!isStatusAllowed(selection.status, company, user))
-    throw new RefusalError('status_not_allowed', `status ${selection.status} is turned off for this driver`);
+  assertStatusAllowed(selection.status, company, user);
   await dutyTracker.performAction({ type: 'statusSelected', driverId: user.id, selection });
 }
 
@@ -22,4 +32,32 @@ export function selectEquipment(
     type: 'equipmentSelected',
     equipment: { ...dutyTracker.getState().equipment, ...load, vehicle },
   });
+}
+
+export async function certifyDates(
+  { database, dutyTracker }: RecordingServices,
+  { user, company }: Snapshot,
+  dates: string[],
+): Promise<void> {
+  const drafts = await database.runTransaction((reader) =>
+    Promise.all(
+      dates.map(async (date) => {
+        const { events } = await readDriverLog(reader, user.id, getDayInterval(date, company.timezone));
+        return { status: 'CERTIFICATION' as const, certification: buildCertification(events, date, company.timezone) };
+      }),
+    ),
+  );
+  await dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts });
+}
+
+export async function claimException(
+  { database, dutyTracker, clock }: RecordingServices,
+  { user, company }: Snapshot,
+  exception: HosException,
+  note: string,
+): Promise<void> {
+  const { events } = await database.runTransaction((reader) => readRecentLog(reader, user.id, clock.now()));
+  const refusal = findExceptionRefusal(events, exception, company, clock.now());
+  if (refusal) throw new RefusalError(refusal, `the log rules out ${exception}`);
+  await dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [{ status: exception, note }] });
 }

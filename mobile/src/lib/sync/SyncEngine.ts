@@ -5,7 +5,7 @@ import type { BaseServices } from '../appServices';
 import { pullLogChanges } from '../duty-log/pullLogChanges';
 import { listAccounts } from '../session/sessionState';
 import { QUEUE_NAMES, type QueueName } from './queuedRecords';
-import { getQueueTopic } from './queueRows';
+import { FAILED_ROWS_TOPIC, getQueueTopic } from './queueRows';
 import { RetryingTask } from './RetryingTask';
 import { createUploaders } from './uploaders';
 import { uploadQueue } from './uploadQueue';
@@ -45,6 +45,8 @@ export class SyncEngine {
       database.subscribeToTopics([getQueueTopic(queue)], () => task.requestRun());
       tokens.subscribeToNewTokens(() => task.forceRun());
     }
+    // An edit that the server refuses usually means that another phone changed the log.
+    database.subscribeToTopics([FAILED_ROWS_TOPIC], () => this.pullTask.requestRun());
     session.store.subscribe((state, previousState) => {
       if (state.account?.user.id !== previousState.account?.user.id) void this.syncNow();
     });

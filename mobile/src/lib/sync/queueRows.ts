@@ -4,6 +4,7 @@ import type { SqlReader, Transaction } from '../database/LocalDatabase';
 import {
   QUEUE_BY_KIND,
   QUEUE_NAMES,
+  type PayloadByKind,
   type QueuedRecord,
   type QueueName,
   type QueueRow,
@@ -21,6 +22,7 @@ export function getQueueTopic(queue: QueueName): string {
   return `sync_queue.${queue}`;
 }
 
+export const FAILED_ROWS_TOPIC = 'sync_queue.failed';
 export const QUEUE_TOPICS = QUEUE_NAMES.map(getQueueTopic);
 
 function writeQueueRows(
@@ -63,15 +65,15 @@ export function deleteQueueRow(transaction: Transaction, row: QueueRow): Promise
   return writeQueueRows(transaction, row.kind, 'DELETE FROM sync_queue WHERE seq = ?', [row.seq]);
 }
 
-export function markRowFailed(
+export async function markRowFailed(
   transaction: Transaction,
   row: QueueRow,
   { code, message }: RefusedRecord,
 ): Promise<void> {
-  return writeQueueRows(
-    transaction,
-    row.kind,
-    "UPDATE sync_queue SET state = 'failed', error_code = ?, error_message = ? WHERE seq = ?",
+  await writeQueueRows(transaction, row.kind, "UPDATE sync_queue SET state = 'failed' WHERE seq = ?", [row.seq]);
+  await transaction.writeRows(
+    FAILED_ROWS_TOPIC,
+    'UPDATE sync_queue SET error_code = ?, error_message = ? WHERE seq = ?',
     [code, message, row.seq],
   );
 }
@@ -85,9 +87,10 @@ export function retryFailedRow(transaction: Transaction, row: QueueRow): Promise
   );
 }
 
+/** Owners with edits come last, because a claim depends on the unassigned events in the ELD unit's queue. */
 export async function listPendingOwnerIds(reader: SqlReader, queue: QueueName): Promise<string[]> {
   const rows = await reader.selectRows<{ ownerId: string }>(
-    "SELECT DISTINCT owner_id AS ownerId FROM sync_queue WHERE queue = ? AND state = 'local'",
+    "SELECT owner_id AS ownerId FROM sync_queue WHERE queue = ? AND state = 'local' GROUP BY owner_id ORDER BY max(kind = 'logEdit')",
     [queue],
   );
   return rows.map((row) => row.ownerId);
@@ -113,6 +116,28 @@ export function listUnsyncedRows<Kind extends RecordKind>(
   kind: Kind,
 ): Promise<QueueRow<Kind>[]> {
   return selectQueueRows(reader, 'queue = ? AND owner_id = ? AND kind = ?', [QUEUE_BY_KIND[kind], ownerId, kind]);
+}
+
+export function listUnsyncedStates(
+  reader: SqlReader,
+  ownerId: string,
+  kind: RecordKind,
+): Promise<Pick<QueueRow, 'recordId' | 'state'>[]> {
+  return reader.selectRows(
+    'SELECT record_id AS recordId, state FROM sync_queue WHERE queue = ? AND owner_id = ? AND kind = ?',
+    [QUEUE_BY_KIND[kind], ownerId, kind],
+  );
+}
+
+/** Lists the owner's records of one kind that wait for upload. */
+export async function listLocalPayloads<Kind extends RecordKind>(
+  reader: SqlReader,
+  ownerId: string,
+  kind: Kind,
+): Promise<PayloadByKind[Kind][]> {
+  return (await listUnsyncedRows(reader, ownerId, kind))
+    .filter(({ state }) => state === 'local')
+    .map(({ payload }) => payload);
 }
 
 /** Returns the earliest time among the owner's local events and edits after `afterSeq`, or null. */

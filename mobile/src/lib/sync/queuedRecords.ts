@@ -1,4 +1,4 @@
-import type { DutyEvent, Pairing, Violation } from '@dutyline/core';
+import type { DutyEvent, LogEdit, Pairing, Violation } from '@dutyline/core';
 
 export const QUEUE_NAMES = ['dutyLog', 'documents', 'telemetry', 'media'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
@@ -9,6 +9,8 @@ export interface PayloadByKind {
   /** An empty event batch. */
   watermark: null;
   acknowledgement: Violation;
+  /** `effects` are the events that the edit adds or changes. */
+  logEdit: { edit: LogEdit; effects: DutyEvent[] };
   pairing: Pairing;
 }
 
@@ -18,6 +20,7 @@ export const QUEUE_BY_KIND: Record<RecordKind, QueueName> = {
   event: 'dutyLog',
   watermark: 'dutyLog',
   acknowledgement: 'dutyLog',
+  logEdit: 'dutyLog',
   pairing: 'documents',
 };
 

@@ -1,9 +1,12 @@
-import { deviceRoutes, violationRoutes } from '@dutyline/core';
+import { deviceRoutes, logEditRoutes, violationRoutes, type LogEdit } from '@dutyline/core';
 import type { RequestSender } from '../../api/sendRequest';
+import { getErrorCode } from '../../utils/errorText';
 import { saveViolation } from '../alerts/violationRows';
 import type { BaseServices } from '../appServices';
+import { saveEvent } from '../duty-log/eventRows';
 import { createEventUploader, sendEventBatch } from '../duty-log/eventUploader';
 import type { QueueRow, RecordKind } from './queuedRecords';
+import { countQueueRows } from './queueRows';
 import type { Uploader, Uploaders } from './uploadQueue';
 
 /** Builds the uploader of a kind that is sent one record per request. A response with status 200 accepts the record. */
@@ -19,6 +22,25 @@ function uploadSingly<Kind extends RecordKind>(
   };
 }
 
+async function uploadLogEdit(
+  { database, tokens }: BaseServices,
+  sendRequest: RequestSender,
+  edit: LogEdit,
+): Promise<void> {
+  try {
+    await sendRequest(logEditRoutes.upload, { body: edit });
+  } catch (error) {
+    const vehicleId = edit.kind === 'claim' && getErrorCode(error) === 'not_found' && edit.change.events[0]?.vehicleId;
+    const isDriveUnsent =
+      vehicleId &&
+      (await countQueueRows(database, vehicleId, ['dutyLog'])).localCount > 0 &&
+      (await tokens.readToken(vehicleId)) !== null;
+    throw isDriveUnsent
+      ? new Error(`claim ${edit.id} must wait for the unassigned events of vehicle ${vehicleId}`)
+      : error;
+  }
+}
+
 export function createUploaders(services: BaseServices): Uploaders {
   return {
     event: createEventUploader(services),
@@ -28,6 +50,12 @@ export function createUploaders(services: BaseServices): Uploaders {
         sendRequest(violationRoutes.acknowledge, { params: { id: recordId }, body: {} }),
       ),
       saveAcceptedRow: (transaction, { payload }) => saveViolation(transaction, payload),
+    },
+    logEdit: {
+      ...uploadSingly(({ payload }, sendRequest) => uploadLogEdit(services, sendRequest, payload.edit)),
+      async saveAcceptedRow(transaction, { payload }) {
+        for (const event of payload.effects) await saveEvent(transaction, event);
+      },
     },
     pairing: uploadSingly(async ({ payload }, sendRequest) => {
       const { token } = await sendRequest(deviceRoutes.pair, { body: payload });

@@ -1,8 +1,10 @@
 import accounts from './accounts.json';
 import common from './common.json';
+import edits from './edits.json';
 import errors from './errors.json';
 import fleet from './fleet.json';
 import logbook from './logbook.json';
+import planning from './planning.json';
 import truck from './truck.json';
 
-export const en = { ...accounts, ...common, ...errors, ...fleet, ...logbook, ...truck };
+export const en = { ...accounts, ...common, ...edits, ...errors, ...planning, ...fleet, ...logbook, ...truck };

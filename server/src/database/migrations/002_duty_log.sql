@@ -8,6 +8,8 @@ CREATE TABLE duty_events (
   status text NOT NULL,
   start_at timestamptz NOT NULL,
   driving_period_id uuid,
+  certification json,
+  prior_duty json,
   recorded json NOT NULL,
   record_state text NOT NULL,
   revision bigint NOT NULL
@@ -15,10 +17,12 @@ CREATE TABLE duty_events (
 CREATE INDEX ON duty_events (driver_id, start_at);
 CREATE INDEX ON duty_events (driver_id, revision);
 CREATE INDEX ON duty_events (vehicle_id, start_at);
+CREATE INDEX ON duty_events (driver_id, (certification ->> 'date')) WHERE certification IS NOT NULL;
 
 CREATE TRIGGER duty_events_immutable
   BEFORE DELETE OR TRUNCATE
-    OR UPDATE OF id, company_id, driver_id, vehicle_id, seq, status, start_at, driving_period_id, recorded
+    OR UPDATE OF id, company_id, driver_id, vehicle_id, seq, status, start_at, driving_period_id,
+    certification, prior_duty, recorded
   ON duty_events EXECUTE FUNCTION reject_record_change();
 
 CREATE TABLE sync_watermarks (

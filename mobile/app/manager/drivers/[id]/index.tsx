@@ -1,12 +1,12 @@
 import { driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Card,
+  LinkRow,
   ListCard,
-  ListRow,
   QueryView,
   Row,
   ScreenLayout,
@@ -15,13 +15,21 @@ import {
 import { ActivationButton } from '../../../../src/components/drivers/ActivationButton';
 import { DriverPermissions } from '../../../../src/components/drivers/DriverPermissions';
 import { DriverStatusBadge, useLastSyncText } from '../../../../src/components/drivers/DriverStatus';
+import { ExemptSetting } from '../../../../src/components/drivers/ExemptSetting';
 import { ClockStrip } from '../../../../src/components/hos/ClockStrip';
+import { ExceptionBadges } from '../../../../src/components/hos/ExceptionBadges';
+import { COLOR } from '../../../../src/constants/theme';
+import { useAccount } from '../../../../src/hooks/useAccount';
+import { useFormatter } from '../../../../src/hooks/useFormatter';
 import { useServerQuery } from '../../../../src/hooks/useServerQuery';
+import { joinDetails } from '../../../../src/utils/formatters';
 
 function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
   const { t } = useTranslation();
   const lastSyncText = useLastSyncText(summary);
-  const { driver, remainingMs } = summary;
+  const formatter = useFormatter();
+  const { driver, remainingMs, uncertifiedDates } = summary;
+  const requestCount = useAccount().editRequests.filter(({ driverId }) => driverId === driver.id).length;
   return (
     <>
       <Card>
@@ -30,13 +38,24 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
           <AppText variant="detail">{lastSyncText}</AppText>
         </Row>
         <ClockStrip remainingMs={remainingMs} />
+        <ExceptionBadges exceptions={summary.exceptions} />
       </Card>
       <ListCard>
-        <ListRow
+        <LinkRow
           icon="reader-outline"
           title={t('drivers.viewLogs')}
-          onPress={() => router.push(`/manager/drivers/${driver.id}/logs`)}
+          detail={requestCount > 0 ? t('editRequests.count', { count: requestCount }) : undefined}
+          href={`/manager/drivers/${driver.id}/logs`}
         />
+        {uncertifiedDates[0] && (
+          <LinkRow
+            icon="create-outline"
+            iconColor={COLOR.warning}
+            title={t('certification.uncertifiedCount', { count: uncertifiedDates.length })}
+            detail={joinDetails(...uncertifiedDates.map((date) => formatter.formatDate(date)))}
+            href={`/manager/drivers/${driver.id}/logs?date=${uncertifiedDates[0]}`}
+          />
+        )}
       </ListCard>
       <ListCard>
         <ValueRow label={t('auth.email')} value={driver.email} />
@@ -44,6 +63,7 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
         <ValueRow label={t('drivers.eldUsername')} value={driver.eldUsername} />
       </ListCard>
       <DriverPermissions driver={driver} />
+      <ExemptSetting driver={driver} />
       <ActivationButton user={driver} lastSyncText={lastSyncText} />
     </>
   );

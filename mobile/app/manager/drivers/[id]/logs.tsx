@@ -1,5 +1,5 @@
 import { driverRoutes, dutyLogRoutes, getFullName } from '@dutyline/core';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '../../../../src/components/common';
@@ -23,6 +23,7 @@ export default function ManagerLogsScreen(): ReactNode {
         query={query}
         emptyState={{ icon: 'reader-outline', title: t('logs.emptyDay'), text: t('logs.emptyDayManagerText') }}
         onChangeDate={setDate}
+        onEdit={(target) => router.push({ pathname: `/manager/drivers/${id}/propose`, params: { ...target, date } })}
         onRefresh={query.refetch}
       />
     </ScreenLayout>

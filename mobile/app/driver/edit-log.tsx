@@ -1,0 +1,38 @@
+import { getDayInterval } from '@dutyline/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../src/components/common';
+import { LogEditForm } from '../../src/components/log-edits/LogEditForm';
+import type { EditTarget } from '../../src/components/logs/DailyLogView';
+import { useAccount } from '../../src/hooks/useAccount';
+import { useLogDate } from '../../src/hooks/useLogDate';
+import { usePreviewEvents } from '../../src/hooks/useLogEdits';
+import { useServices } from '../../src/hooks/useServices';
+import { editLog } from '../../src/lib/log-edits/recordLogEdit';
+
+export default function EditLogScreen(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const account = useAccount();
+  const [date] = useLogDate();
+  const target = useLocalSearchParams<EditTarget>();
+
+  return (
+    <QueryScreen
+      title={t('edits.changeTitle')}
+      query={usePreviewEvents(getDayInterval(date, account.company.timezone))}
+    >
+      {(events) => (
+        <LogEditForm
+          mode="edit"
+          driver={account.user}
+          events={events}
+          date={date}
+          target={target}
+          onSave={(intent) => editLog(services, account, intent)}
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  annotationSchema,
+  findExceptionRefusal,
+  HOS_EXCEPTIONS,
+  type DutyEvent,
+  type HosException,
+} from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Card, NoteSheet, Notice, QueryView, ScreenLayout } from '../../src/components/common';
+import { useAccount } from '../../src/hooks/useAccount';
+import { useRecentLog } from '../../src/hooks/useDriverLog';
+import { useNow } from '../../src/hooks/useNow';
+import { useServices } from '../../src/hooks/useServices';
+import { claimException } from '../../src/lib/duty-tracking/driverActions';
+
+const PRESETS = { ADVERSE_CONDITIONS: ['snow', 'fog', 'closure'], SIXTEEN_HOUR: ['delay'] } as const;
+
+function ExceptionCard({ exception, events }: { exception: HosException; events: DutyEvent[] }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const account = useAccount();
+  const [isClaiming, setIsClaiming] = useState(false);
+  const refusal = findExceptionRefusal(events, exception, account.company, useNow());
+  const title = t(`exceptions.${exception}.title`);
+
+  return (
+    <Card>
+      <AppText variant="heading" role="heading">
+        {title}
+      </AppText>
+      <AppText>{t(`exceptions.${exception}.effect`)}</AppText>
+      <AppText variant="detail">{t(`exceptions.${exception}.conditions`)}</AppText>
+      {refusal ? (
+        <Notice tone={refusal === 'exception_already_claimed' ? 'success' : 'info'} text={t(`errors.${refusal}`)} />
+      ) : (
+        <Button variant="secondary" label={t(`exceptions.${exception}.claim`)} onPress={() => setIsClaiming(true)} />
+      )}
+      {isClaiming && (
+        <NoteSheet
+          title={title}
+          label={t('exceptions.annotation')}
+          submitLabel={t('exceptions.confirm')}
+          noteSchema={annotationSchema}
+          presets={PRESETS[exception].map((preset) => t(`exceptions.presets.${preset}`))}
+          onSubmit={(note) => claimException(services, account, exception, note)}
+          onClose={() => setIsClaiming(false)}
+        >
+          <AppText>{t('exceptions.consequence')}</AppText>
+        </NoteSheet>
+      )}
+    </Card>
+  );
+}
+
+export default function ExceptionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout title={t('exceptions.title')}>
+      <QueryView query={useRecentLog()}>
+        {({ events }) =>
+          HOS_EXCEPTIONS.map((exception) => <ExceptionCard key={exception} exception={exception} events={events} />)
+        }
+      </QueryView>
+    </ScreenLayout>
+  );
+}

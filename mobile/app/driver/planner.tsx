@@ -1,0 +1,135 @@
+import {
+  buildHosInput,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  planTrip,
+  roundUpToMinute,
+  type TripPlan,
+  type TripRequest,
+} from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  Column,
+  DateTimeField,
+  FormFooter,
+  FormTextField,
+  ListCard,
+  ModalSheet,
+  Row,
+  ScreenLayout,
+  SegmentedControl,
+  SwitchRow,
+} from '../../src/components/common';
+import { TripPlanList } from '../../src/components/planner/TripPlanList';
+import { useAccount } from '../../src/hooks/useAccount';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useServices } from '../../src/hooks/useServices';
+import { readRecentLog } from '../../src/lib/duty-log/readDriverLog';
+import { buildTypedDurationSchema, buildTypedNumberSchema } from '../../src/utils/typedNumbers';
+
+const MAX_DRIVING_MS = 200 * HOUR_MS;
+const sharedFields = {
+  hours: z.string(),
+  miles: z.string(),
+  speedMph: z.string(),
+  stopsMs: buildTypedDurationSchema(0, DAY_MS),
+};
+
+const schema = z
+  .discriminatedUnion('basis', [
+    z.object({
+      ...sharedFields,
+      basis: z.literal('hours'),
+      hours: buildTypedDurationSchema(MINUTE_MS, MAX_DRIVING_MS),
+    }),
+    z.object({
+      ...sharedFields,
+      basis: z.literal('miles'),
+      miles: buildTypedNumberSchema(z.number().min(1).max(5000)),
+      speedMph: buildTypedNumberSchema(z.number().min(25).max(85)),
+    }),
+  ])
+  .transform((fields): TripRequest => ({
+    stopsMs: fields.stopsMs,
+    drivingMs: fields.basis === 'hours' ? fields.hours : roundUpToMinute((fields.miles / fields.speedMph) * HOUR_MS),
+  }));
+
+export default function PlannerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { clock, database } = useServices();
+  const { user, company } = useAccount();
+  const [deadlineMs, setDeadlineMs] = useState<number | null>(null);
+  const [plans, setPlans] = useState<TripPlan[] | null>(null);
+  const form = useSchemaForm({
+    schema,
+    defaultValues: { basis: 'miles', hours: '', miles: '', speedMph: '55', stopsMs: '' },
+    async onSubmit(request) {
+      const { events } = await readRecentLog(database, user.id, clock.now());
+      setPlans(planTrip(buildHosInput(events, company, roundUpToMinute(clock.now())), request));
+    },
+  });
+  const { control } = form;
+  const basis = form.watch('basis');
+
+  return (
+    <ScreenLayout
+      title={t('planner.title')}
+      subtitle={t('planner.subtitle')}
+      footer={<FormFooter form={form} submitLabel={t('planner.plan')} />}
+    >
+      <SegmentedControl
+        options={[
+          { value: 'miles', label: t('planner.byMiles') },
+          { value: 'hours', label: t('planner.byHours') },
+        ]}
+        value={basis}
+        onChange={(value) => form.reset({ ...form.getValues(), basis: value })}
+      />
+      {basis === 'hours' ? (
+        <FormTextField control={control} name="hours" label={t('planner.hours')} inputMode="decimal" />
+      ) : (
+        <Row gap="md" align="flex-start">
+          <Column grows>
+            <FormTextField control={control} name="miles" label={t('planner.miles')} inputMode="decimal" />
+          </Column>
+          <Column grows>
+            <FormTextField control={control} name="speedMph" label={t('planner.speed')} inputMode="decimal" />
+          </Column>
+        </Row>
+      )}
+      <FormTextField
+        control={control}
+        name="stopsMs"
+        label={t('planner.stops')}
+        hint={t('planner.stopsHint')}
+        placeholder="0"
+        inputMode="decimal"
+      />
+      <ListCard>
+        <SwitchRow
+          title={t('planner.hasDeadline')}
+          value={deadlineMs !== null}
+          onChange={(hasDeadline) =>
+            setDeadlineMs(hasDeadline ? Math.ceil(clock.now() / HOUR_MS) * HOUR_MS + DAY_MS : null)
+          }
+        />
+      </ListCard>
+      {deadlineMs !== null && (
+        <DateTimeField
+          label={t('planner.deadline')}
+          dateLabel={t('planner.deadlineDate')}
+          valueMs={deadlineMs}
+          onSelect={setDeadlineMs}
+        />
+      )}
+      {plans && (
+        <ModalSheet title={t('planner.result')} onClose={() => setPlans(null)}>
+          <TripPlanList plans={plans} deadlineMs={deadlineMs} />
+        </ModalSheet>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,66 @@
+import { buildHosInput, DAY_MS, type DutyEvent } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { AppText, FormScreen, FormTextField, navigateBack, QueryScreen } from '../../src/components/common';
+import { useAccount } from '../../src/hooks/useAccount';
+import { useRecentLog } from '../../src/hooks/useDriverLog';
+import { useFormatter } from '../../src/hooks/useFormatter';
+import { useToday } from '../../src/hooks/useLogDate';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useServices } from '../../src/hooks/useServices';
+import { listPriorDates } from '../../src/lib/duty-log/priorDates';
+import { formatClock } from '../../src/utils/formatters';
+import { buildTypedDurationSchema } from '../../src/utils/typedNumbers';
+
+const schema = z.object({
+  days: z.array(z.object({ date: z.string(), onDutyMs: buildTypedDurationSchema(0, DAY_MS) })),
+});
+
+function PriorDutyForm({ events }: { events: DutyEvent[] }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { dutyTracker, clock } = useServices();
+  const { user, company } = useAccount();
+  const dates = listPriorDates(events, useToday(), company.timezone);
+  const { priorDuty = [] } = buildHosInput(events, company, clock.now());
+  const textByDate = Object.fromEntries(priorDuty.map(({ date, onDutyMs }) => [date, formatClock(onDutyMs)]));
+
+  const form = useSchemaForm({
+    schema,
+    defaultValues: { days: dates.map((date) => ({ date, onDutyMs: textByDate[date] ?? '' })) },
+    async onSubmit({ days }) {
+      await dutyTracker.performAction({
+        type: 'eventsEntered',
+        driverId: user.id,
+        drafts: [{ status: 'PRIOR_DUTY', priorDuty: days }],
+      });
+      navigateBack();
+    },
+  });
+
+  return (
+    <FormScreen title={t('priorDuty.title')} form={form} submitLabel={t('common.save')}>
+      <AppText variant="detail">{t('priorDuty.instructions')}</AppText>
+      {dates.map((date, index) => (
+        <FormTextField
+          key={date}
+          control={form.control}
+          name={`days.${index}.onDutyMs`}
+          label={formatter.formatDate(date)}
+          placeholder="0"
+          inputMode="decimal"
+        />
+      ))}
+    </FormScreen>
+  );
+}
+
+export default function PriorDutyScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('priorDuty.title')} query={useRecentLog()}>
+      {({ events }) => <PriorDutyForm events={events} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { UNASSIGNED_STATES, unassignedRoutes, type Drive, type UnassignedDrive } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow, ListRow, PagedRecordList, ScreenLayout } from '../../src/components/common';
+import { describeDrive } from '../../src/components/unassigned/describeDrive';
+import { ResolveDriveSheet } from '../../src/components/unassigned/ResolveDriveSheet';
+import { useFormatter } from '../../src/hooks/useFormatter';
+import { useNames } from '../../src/hooks/useNames';
+import { usePagedServerQuery } from '../../src/hooks/useServerQuery';
+import { joinDetails } from '../../src/utils/formatters';
+
+export default function UnassignedDrivingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { getDriverName, getTruckName } = useNames();
+  const [state, setState] = useState<UnassignedDrive['state']>('open');
+  const [selectedDrive, setSelectedDrive] = useState<Drive | null>(null);
+  const query = usePagedServerQuery(unassignedRoutes.list, (offset) => ({ query: { state, offset } }));
+
+  return (
+    <ScreenLayout scrolls={false} title={t('unassigned.title')}>
+      <ChipRow
+        options={UNASSIGNED_STATES.map((value) => ({ value, label: t(`unassigned.states.${value}`) }))}
+        value={state}
+        onSelect={setState}
+      />
+      <PagedRecordList
+        query={query}
+        getKey={({ id }) => id}
+        renderRow={(drive) => (
+          <ListRow
+            icon="help-circle-outline"
+            title={joinDetails(
+              getTruckName(drive.vehicleId),
+              drive.driverId && getDriverName(drive.driverId),
+              drive.annotation,
+            )}
+            detail={describeDrive(formatter, drive)}
+            onPress={drive.driverId ? undefined : () => setSelectedDrive(drive)}
+          />
+        )}
+        emptyState={{ icon: 'checkmark-done-outline', title: t('alerts.allClear'), text: t('unassigned.emptyText') }}
+      />
+      {selectedDrive && <ResolveDriveSheet drive={selectedDrive} onClose={() => setSelectedDrive(null)} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,81 @@
+import { getDayStartMs, getLogDate, MINUTE_MS } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import type { DateTimePickerProps } from '../../adapters/types';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { Column, Row } from './Row';
+import { ValueField } from './TextField';
+
+interface PickerFieldProps extends Pick<DateTimePickerProps, 'mode' | 'valueMs' | 'maximumMs' | 'onSelect'> {
+  label: string;
+  errorCode?: string;
+}
+
+function PickerField({ label, errorCode, ...picker }: PickerFieldProps): ReactNode {
+  const formatter = useFormatter();
+  const { DateTimePicker } = useServices().adapters;
+  const { timezone } = useAccount().company;
+  const [isOpen, setIsOpen] = useState(false);
+  const isDate = picker.mode === 'date';
+  const text = isDate
+    ? formatter.formatDate(formatter.getLogDate(picker.valueMs))
+    : formatter.formatTime(picker.valueMs);
+
+  return (
+    <>
+      <ValueField
+        label={label}
+        text={text}
+        icon={isDate ? 'calendar-outline' : 'time-outline'}
+        errorCode={errorCode}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <DateTimePicker {...picker} title={label} timezone={timezone} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** Picks a date up to today. */
+export function DateField({
+  date,
+  onChange,
+  ...field
+}: {
+  label: string;
+  errorCode?: string;
+  date: string;
+  onChange: (date: string) => void;
+}): ReactNode {
+  const { timezone } = useAccount().company;
+  return (
+    <PickerField
+      {...field}
+      mode="date"
+      valueMs={getDayStartMs(date, timezone)}
+      maximumMs={useNow(MINUTE_MS)}
+      onSelect={(valueMs) => onChange(getLogDate(valueMs, timezone))}
+    />
+  );
+}
+
+/** Picks an instant in the company's time zone. */
+export function DateTimeField({
+  label,
+  dateLabel,
+  errorCode,
+  maximumMs,
+  ...picker
+}: Omit<PickerFieldProps, 'mode'> & { dateLabel: string }): ReactNode {
+  return (
+    <Row gap="md" align="flex-start">
+      <Column grows>
+        <PickerField {...picker} mode="time" label={label} errorCode={errorCode} />
+      </Column>
+      <Column grows>
+        <PickerField {...picker} mode="date" label={dateLabel} maximumMs={maximumMs} />
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ListRow, type ListRowProps } from './ListRow';
+
+/** A ListRow that opens another screen. */
+export function LinkRow({ href, ...row }: Omit<ListRowProps, 'onPress'> & { href: string }): ReactNode {
+  return <ListRow {...row} onPress={() => router.push(href)} />;
+}

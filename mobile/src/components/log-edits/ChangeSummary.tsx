@@ -1,0 +1,42 @@
+import { isDutyStatus, type DutyEvent, type EditHistoryEntry } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { COLOR } from '../../constants/theme';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinDetails } from '../../utils/formatters';
+import { AppText, Column, Row } from '../common';
+
+/** The replaced and the added statuses of one change, as text. */
+export function ChangeSummary({
+  replacedEvents,
+  addedEvents,
+}: Pick<EditHistoryEntry, 'replacedEvents' | 'addedEvents'>): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const describeEvents = (events: DutyEvent[]): string =>
+    events
+      .filter(({ status }) => isDutyStatus(status))
+      .map((event) =>
+        joinDetails(
+          `${event.status} ${formatter.formatTime(event.startAt)}`,
+          formatter.formatEventLocation(event),
+          event.note,
+        ),
+      )
+      .join('\n') || t('edits.noEntry');
+
+  return (
+    <Row gap="md" align="flex-start">
+      <Column grows>
+        <AppText variant="overline">{t('edits.before')}</AppText>
+        <AppText variant="detail">{describeEvents(replacedEvents)}</AppText>
+      </Column>
+      <Column grows>
+        <AppText variant="overline">{t('edits.after')}</AppText>
+        <AppText variant="detail" color={COLOR.text}>
+          {describeEvents(addedEvents)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,144 @@
+import {
+  applyChange,
+  buildDailyLog,
+  buildTimeline,
+  editIntentSchema,
+  getDayInterval,
+  getFullName,
+  HOUR_MS,
+  MINUTE_MS,
+  planEdit,
+  timestampSchema,
+  toTimeRange,
+  type DutyEvent,
+  type EditIntent,
+  type LogChange,
+  type User,
+} from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { buildValidChange } from '../../lib/log-edits/recordLogEdit';
+import { catchRefusal } from '../../utils/catchRefusal';
+import { ConfirmSheet, FormScreen, FormTextField, navigateBack, PresetChips } from '../common';
+import type { EditTarget } from '../logs/DailyLogView';
+import { StatusPicker } from '../status/StatusPicker';
+import { ChangePreviewView } from './ChangePreviewView';
+import { PeriodFields } from './PeriodFields';
+
+const ANNOTATION_PRESETS = ['forgot', 'wrongStatus', 'wrongTime', 'phoneDied'] as const;
+
+export interface LogEditFormProps {
+  /** `edit` for the driver's own log, `propose` for a manager. */
+  mode: 'edit' | 'propose';
+  driver: User;
+  events: DutyEvent[];
+  date: string;
+  target: EditTarget;
+  onSave: (intent: EditIntent) => Promise<unknown>;
+}
+
+function buildDefaultIntent({ events, date, target }: LogEditFormProps, timezone: string, nowMs: number): EditIntent {
+  const timeline = buildTimeline(events);
+  const event = timeline.find(({ id }) => id === target.eventId);
+  const texts = { manualLocation: '', note: event?.note ?? '', annotation: '' };
+  const startAt = event?.startAt ?? timestampSchema.safeParse(target.startAt).data;
+  if (startAt) {
+    const endAt = timeline.find((next) => next.startAt > startAt)?.startAt ?? null;
+    return { ...texts, eventId: event?.id ?? null, status: event?.status ?? 'OFF', startAt, endAt };
+  }
+
+  const day = getDayInterval(date, timezone);
+  const endMs = Math.min(day.startMs + 13 * HOUR_MS, Math.floor(nowMs / MINUTE_MS) * MINUTE_MS);
+  return {
+    ...texts,
+    eventId: null,
+    status: 'ON',
+    ...toTimeRange({ startMs: Math.max(day.startMs, endMs - HOUR_MS), endMs }),
+  };
+}
+
+export function LogEditForm(props: LogEditFormProps): ReactNode {
+  const { mode, driver, events, date, onSave } = props;
+  const { t } = useTranslation();
+  const services = useServices();
+  const { company } = useAccount();
+  const nowMs = useNow();
+  const [defaultValues] = useState(() => buildDefaultIntent(props, company.timezone, nowMs));
+  const [review, setReview] = useState<{ intent: EditIntent; change: LogChange } | null>(null);
+
+  const buildChange = (intent: EditIntent): LogChange =>
+    buildValidChange(services, { user: driver, company }, events, {
+      planChange: (log, nowAt) => planEdit(log, intent, nowAt),
+    }).change;
+  const form = useSchemaForm({
+    schema: editIntentSchema,
+    defaultValues,
+    onSubmit: async (intent) => setReview({ intent, change: buildChange(intent) }),
+  });
+  const saveEdit = async (intent: EditIntent): Promise<void> => {
+    await onSave(intent);
+    form.reset(intent);
+    navigateBack();
+  };
+
+  const draft = form.watch();
+  const hasValidPeriod = draft.endAt === null || draft.startAt < draft.endAt;
+  const { result: change, refusal } = catchRefusal(() => (hasValidPeriod ? buildChange(draft) : undefined));
+
+  return (
+    <FormScreen
+      title={t(draft.eventId === null ? 'edits.insertTitle' : 'edits.changeTitle')}
+      subtitle={mode === 'propose' ? getFullName(driver) : undefined}
+      form={{
+        ...form,
+        hasUnsavedInput: form.formState.isDirty && !review,
+        submission: { ...form.submission, error: form.formState.isDirty || form.submission.error ? refusal : null },
+      }}
+      submitLabel={t('edits.review')}
+    >
+      <PeriodFields
+        form={form}
+        events={events}
+        log={buildDailyLog(change ? applyChange(events, change) : events, date, company.timezone, nowMs)}
+      />
+      <StatusPicker
+        value={draft.status}
+        onChange={(status) => form.setValue('status', status, { shouldDirty: true })}
+      />
+      <FormTextField control={form.control} name="annotation" label={t('edits.annotation')} />
+      <PresetChips
+        presets={ANNOTATION_PRESETS.map((preset) => t(`edits.presets.${preset}`))}
+        onSelect={(preset) => form.setValue('annotation', preset, { shouldValidate: true })}
+      />
+      <FormTextField
+        control={form.control}
+        name="manualLocation"
+        label={t('status.location')}
+        placeholder={t(draft.eventId === null ? 'status.locationPlaceholder' : 'edits.keepLocation')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('status.note')}
+        placeholder={t('status.optionalNote')}
+      />
+      {review && (
+        <ConfirmSheet
+          title={t('edits.review')}
+          text={t(`edits.${mode}.text`)}
+          confirmLabel={t(`edits.${mode}.confirm`)}
+          cancelLabel={t('common.discard.cancel')}
+          onConfirm={() => saveEdit(review.intent)}
+          onClose={() => setReview(null)}
+        >
+          <ChangePreviewView events={events} change={review.change} />
+        </ConfirmSheet>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { annotationSchema, unassignedRoutes, type Drive } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useDriverOptions, useNames } from '../../hooks/useNames';
+import { useMutationSender } from '../../hooks/useServerQuery';
+import { AppText, NoteSheet, SelectField } from '../common';
+import { describeDrive } from './describeDrive';
+
+const NOTE_PRESETS = ['mechanic', 'yard'] as const;
+
+export function ResolveDriveSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const sendMutation = useMutationSender();
+  const driverOptions = useDriverOptions();
+  const [driverId, setDriverId] = useState<string | null>(null);
+
+  return (
+    <NoteSheet
+      title={useNames().getTruckName(drive.vehicleId)}
+      label={t('status.note')}
+      submitLabel={t(driverId ? 'unassigned.assign' : 'unassigned.saveNote')}
+      noteSchema={annotationSchema}
+      presets={
+        driverId ? [t('unassigned.presets.forgot')] : NOTE_PRESETS.map((preset) => t(`unassigned.presets.${preset}`))
+      }
+      onSubmit={(annotation) =>
+        sendMutation(unassignedRoutes.resolve, { params: { id: drive.id }, body: { driverId, annotation } })
+      }
+      onClose={onClose}
+    >
+      <AppText variant="detail">{describeDrive(formatter, drive)}</AppText>
+      <SelectField
+        label={t('unassigned.whoDrove')}
+        options={[{ value: null, label: t('unassigned.nobody') }, ...driverOptions]}
+        value={driverId}
+        onChange={setDriverId}
+      />
+    </NoteSheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { parseTimeRange, type Drive, type DutyEvent } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePreviewEvents, useUnclaimedDrives } from '../../hooks/useLogEdits';
+import { useServices } from '../../hooks/useServices';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { buildValidChange, claimDrive, planClaim } from '../../lib/log-edits/recordLogEdit';
+import { getDeclinedDriveIds } from '../../lib/log-edits/unassignedDrives';
+import { catchRefusal } from '../../utils/catchRefusal';
+import { Button, ConfirmSheet, ErrorNotice, Notice, QueryView, Row } from '../common';
+import { ChangePreviewView } from '../log-edits/ChangePreviewView';
+import { describeDrive } from './describeDrive';
+
+function ClaimSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const account = useAccount();
+  const annotation = t('unassigned.claimAnnotation');
+
+  const renderPreview = (events: DutyEvent[]): ReactNode => {
+    const { result, refusal } = catchRefusal(() =>
+      buildValidChange(services, account, events, {
+        planChange: planClaim(account, drive, annotation),
+        claimedDrive: drive,
+      }),
+    );
+    return result ? <ChangePreviewView events={events} change={result.change} /> : <ErrorNotice error={refusal} />;
+  };
+
+  return (
+    <ConfirmSheet
+      title={t('unassigned.claimTitle')}
+      text={t('unassigned.claimText')}
+      confirmLabel={t('unassigned.confirmClaim')}
+      onConfirm={() => claimDrive(services, account, drive, annotation)}
+      onClose={onClose}
+    >
+      <QueryView query={usePreviewEvents(parseTimeRange(drive))}>{renderPreview}</QueryView>
+    </ConfirmSheet>
+  );
+}
+
+/** Asks whether `drive` is the signed-in driver's. */
+export function DriveQuestion({ drive, onDecline }: { drive: Drive; onDecline?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [isClaiming, setIsClaiming] = useState(false);
+  return (
+    <Notice
+      tone="warning"
+      icon="help-circle-outline"
+      title={t('unassigned.question')}
+      text={describeDrive(formatter, drive)}
+    >
+      <Row>
+        {onDecline && <Button grows variant="secondary" label={t('unassigned.notMine')} onPress={onDecline} />}
+        <Button grows variant="secondary" label={t('unassigned.mine')} onPress={() => setIsClaiming(true)} />
+      </Row>
+      {isClaiming && <ClaimSheet drive={drive} onClose={() => setIsClaiming(false)} />}
+    </Notice>
+  );
+}
+
+/** Asks about the selected vehicle's unassigned driving, one period at a time. */
+export function UnassignedDrivePrompt(): ReactNode {
+  const [declinedIds, saveDeclinedIds] = useStoredValue(getDeclinedDriveIds(useAccount().user.id));
+  const drive = useUnclaimedDrives().find(({ id }) => !declinedIds?.includes(id));
+  if (!drive || declinedIds === undefined) return null;
+  return (
+    <DriveQuestion key={drive.id} drive={drive} onDecline={() => saveDeclinedIds([...(declinedIds ?? []), drive.id])} />
+  );
+}

@@ -1,0 +1,14 @@
+import { getCoordinates, getDriveMiles, getDurationMs, parseTimeRange, type Drive } from '@dutyline/core';
+import { joinDetails, type Formatter } from '../../utils/formatters';
+
+export function describeDrive(formatter: Formatter, drive: Drive): string {
+  const locations = [drive.points[0], drive.points.at(-1)]
+    .flatMap((point) => (point && getCoordinates(point)) ?? [])
+    .map((coordinates) => formatter.formatCoordinates(coordinates));
+  const summary = joinDetails(
+    formatter.formatDateTime(drive.startAt),
+    formatter.formatDuration(getDurationMs(parseTimeRange(drive))),
+    formatter.formatMiles(getDriveMiles(drive)),
+  );
+  return `${summary}\n${[...new Set(locations)].join(' → ')}`.trim();
+}

@@ -1,0 +1,61 @@
+import {
+  getDateRangeInterval,
+  getReminderRange,
+  listWaitingDates,
+  type Drive,
+  type DutyEvent,
+  type EditRequest,
+  type Interval,
+} from '@dutyline/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { DRIVER_LOG_TOPICS, readDriverLog } from '../lib/duty-log/readDriverLog';
+import { EDIT_REQUEST_TOPICS, readEditRequests } from '../lib/log-edits/readEditRequests';
+import { readPreviewEvents } from '../lib/log-edits/recordLogEdit';
+import { readUnclaimedDrives } from '../lib/log-edits/unassignedDrives';
+import { useAccount } from './useAccount';
+import { useDriverLog } from './useDriverLog';
+import { useEquipment } from './useDutyView';
+import { useLocalQuery } from './useLocalQuery';
+import { useToday } from './useLogDate';
+import { useServices } from './useServices';
+
+export function useEditRequests(): UseQueryResult<EditRequest[]> {
+  const { user } = useAccount();
+  return useLocalQuery(['editRequests', user.id], EDIT_REQUEST_TOPICS, (reader) => readEditRequests(reader, user.id));
+}
+
+/** The signed-in driver's events that a change within `range` and its preview depend on. */
+export function usePreviewEvents(range: Interval): UseQueryResult<DutyEvent[]> {
+  const { user } = useAccount();
+  const { clock } = useServices();
+  return useLocalQuery(['previewEvents', user.id, range], DRIVER_LOG_TOPICS, (reader) =>
+    readPreviewEvents(range, clock.now(), (interval) => readDriverLog(reader, user.id, interval)),
+  );
+}
+
+export function useWaitingDates(): string[] {
+  const { timezone } = useAccount().company;
+  const today = useToday();
+  const { firstDate, lastDate } = getReminderRange(today);
+  const events = useDriverLog(getDateRangeInterval(firstDate, lastDate, timezone)).data?.events;
+  return useMemo(() => listWaitingDates(events ?? [], today, timezone), [events, today, timezone]);
+}
+
+/** The selected vehicle's unclaimed driving of the last 8 days. */
+export function useUnclaimedDrives(): Drive[] {
+  const account = useAccount();
+  const { clock } = useServices();
+  const { vehicleId } = useEquipment();
+  const key = [
+    'unclaimedDrives',
+    account.user.id,
+    vehicleId,
+    account.recentUnassignedDrives.map(({ id }) => id),
+    account.claimedDriveIds,
+  ];
+  return (
+    useLocalQuery(key, DRIVER_LOG_TOPICS, (reader) => readUnclaimedDrives(reader, account, vehicleId, clock.now()))
+      .data ?? []
+  );
+}

@@ -1,0 +1,14 @@
+import { isDutyStatus, type DutyEvent } from '@dutyline/core';
+import { updateCompany } from '../companies/queries';
+import { markOutdatedRequests } from '../log-edits/editRequests';
+import { updateViolations } from '../violations/updateViolations';
+import type { LogTransaction } from './changeDriverLog';
+
+/** Brings everything that depends on a driver's events up to date after `changedEvents` were stored. */
+export async function updateDerivedRecords(log: LogTransaction, changedEvents: DutyEvent[]): Promise<void> {
+  const { transaction, company } = log;
+  await updateViolations(log, changedEvents);
+  if (changedEvents.some(({ status }) => isDutyStatus(status))) await markOutdatedRequests(log);
+  if (!company.isTimezoneLocked && changedEvents.some(({ certification }) => certification))
+    await updateCompany(transaction, company.id, { isTimezoneLocked: true });
+}
