@@ -10,3 +10,4 @@ export * from './protocols';
 export * from './text';
 export * from './collections';
 export * from './log-edits';
+export * from './dvir';

@@ -11,6 +11,7 @@ import { createConnectivity } from '../stand-ins/createSimulatedAdapters';
 import { createStandInAdapters } from '../stand-ins/createStandInAdapters';
 import { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { Simulation } from '../stand-ins/Simulation';
+import { createPlatformFiles } from './platformFiles';
 
 const API_HOST = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const API_URL = `http://${API_HOST}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
@@ -62,8 +63,8 @@ export async function startDevPhone(): Promise<DevPhone> {
   const simulation = new Simulation(clock);
   await persistSettings(simulation);
 
-  const services = await createAppServices(
-    createStandInAdapters(simulation, {
+  const services = await createAppServices({
+    ...createStandInAdapters(simulation, {
       httpClient,
       openDatabase: () => openDatabaseAsync(DATABASE_NAME),
       secureStorage: AsyncStorage,
@@ -76,7 +77,8 @@ export async function startDevPhone(): Promise<DevPhone> {
         getPushToken: async () => null,
       }),
     }),
-  );
+    ...createPlatformFiles(),
+  });
   setInterval(() => clock.emitTick(), 1000);
   return { simulation, services };
 }

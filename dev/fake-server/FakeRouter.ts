@@ -66,7 +66,8 @@ export class FakeRouter {
         claims: authorizeRequest(route, request),
         params: route.params && parseOrRefuse(route.params, { ...pattern.exec(pathname)?.groups }),
         query: route.query && parseOrRefuse(route.query, Object.fromEntries(searchParams)),
-        body: route.body && parseOrRefuse(route.body, JSON.parse(String(request.body))),
+        body:
+          route.body && parseOrRefuse(route.body, route.isMultipart ? request.body : JSON.parse(String(request.body))),
       }),
     );
   }

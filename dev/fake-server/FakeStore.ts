@@ -1,8 +1,10 @@
 import {
   RefusalError,
   type Company,
+  type Defect,
   type Device,
   type DutyEvent,
+  type Dvir,
   type EditRequest,
   type Invite,
   type User,
@@ -21,6 +23,8 @@ export class FakeStore {
   readonly violations = new Map<string, Violation & { companyId: string }>();
   readonly devices = new Map<string, Device & { companyId: string }>();
   readonly editRequests = new Map<string, EditRequest>();
+  readonly dvirs = new Map<string, Dvir>();
+  readonly defects = new Map<string, Defect & { companyId: string }>();
   readonly pushGateways = new Set<FakePushGateway>();
   revision = 0;
 

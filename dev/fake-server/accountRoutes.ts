@@ -114,6 +114,7 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
         ? listCompanyRows(store.users, companyId).filter(({ role }) => canDrive(role))
         : [user],
       devices: listCompanyRows(store.devices, companyId),
+      defects: listCompanyRows(store.defects, companyId).filter(({ review }) => review === null),
       violations: listCompanyRows(store.violations, companyId).filter(
         ({ state }) => state === 'open' && canManage(user.role),
       ),

@@ -1,5 +1,6 @@
 import type { RequestHandler } from '../api/inProcessHttpClient';
 import { addAccountRoutes } from './accountRoutes';
+import { addDocumentRoutes } from './documentRoutes';
 import { addDutyLogRoutes } from './dutyLogRoutes';
 import { FakeRouter } from './FakeRouter';
 import { FakeStore } from './FakeStore';
@@ -14,6 +15,7 @@ export interface FakeServer {
 export function createFakeServer(clock: FakeStore['clock']): FakeServer {
   const router = new FakeRouter();
   const store = new FakeStore(clock);
-  for (const addRoutes of [addAccountRoutes, addDutyLogRoutes, addLogEditRoutes]) addRoutes(router, store);
+  for (const addRoutes of [addAccountRoutes, addDutyLogRoutes, addLogEditRoutes, addDocumentRoutes])
+    addRoutes(router, store);
   return { store, handleRequest: (request) => router.handleRequest(request) };
 }

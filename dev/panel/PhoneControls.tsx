@@ -12,7 +12,7 @@ const NEXT_PERMISSION_STATUS: Record<PermissionStatus, PermissionStatus> = {
 
 export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
   const { store } = simulation;
-  const { isAirplaneMode, permissions, hasGpsSignal, outputs } = useStore(store);
+  const { isAirplaneMode, permissions, hasGpsSignal, takesOversizedPhotos, outputs } = useStore(store);
   const { delivered } = useStore(simulation.notifications.store);
   const cyclePermission = (name: PermissionName): Promise<void> => {
     simulation.setPermission(name, NEXT_PERMISSION_STATUS[permissions[name]]);
@@ -31,6 +31,11 @@ export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
           label="GPS signal"
           isOn={hasGpsSignal}
           onPress={() => store.setState({ hasGpsSignal: !hasGpsSignal })}
+        />
+        <PanelButton
+          label="Oversized photos"
+          isOn={takesOversizedPhotos}
+          onPress={() => store.setState({ takesOversizedPhotos: !takesOversizedPhotos })}
         />
       </PanelSection>
       <PanelSection title="Permissions">

@@ -1,9 +1,11 @@
+import path from 'node:path';
 import { buildServer } from '@dutyline/server/src/app';
 import { connectDatabase } from '@dutyline/server/src/database/connection';
 import { migrateDatabase } from '@dutyline/server/src/database/migrate';
 import { registerRoute } from '@dutyline/server/src/http/registerRoute';
 import { startWorker } from '@dutyline/server/src/jobs/worker';
 import { createSmtpMailer } from '@dutyline/server/src/mail/mailer';
+import { MediaStore } from '@dutyline/server/src/media/MediaStore';
 import cors from '@fastify/cors';
 import accounts from '../accounts.json';
 import { createInjectHandler, createInProcessHttpClient } from '../api/inProcessHttpClient';
@@ -40,6 +42,7 @@ export async function startDevServer(): Promise<number> {
     databaseUrl,
     clock,
     jwtSecret: databaseId,
+    mediaStore: new MediaStore(process.env.MEDIA_DIRECTORY ?? path.join(__dirname, '../.data/media')),
     mailer: createSmtpMailer(smtpUrl, 'dutyline@example.com'),
   };
   const app = await buildServer(dependencies, { logger: { level: 'warn' } });

@@ -9,6 +9,9 @@ import { SimulatedNotifications } from './SimulatedNotifications';
 export interface PhoneState {
   isAirplaneMode: boolean;
   hasGpsSignal: boolean;
+  takesOversizedPhotos: boolean;
+  /** The photos in the phone's storage. */
+  photoKeys: string[];
   permissions: Record<PermissionName, PermissionStatus>;
   /** What the app handed to the system, such as shared text, oldest first. */
   outputs: string[];
@@ -21,6 +24,8 @@ export class Simulation {
   readonly store = createStore<PhoneState>(() => ({
     isAirplaneMode: false,
     hasGpsSignal: true,
+    takesOversizedPhotos: false,
+    photoKeys: [],
     permissions: {
       location: 'granted',
       backgroundLocation: 'granted',
@@ -30,6 +35,9 @@ export class Simulation {
     },
     outputs: [],
   }));
+  readonly sharedFiles: { name: string; text: string }[] = [];
+  /** What the file picker returns. */
+  pickedFileText: string | null = null;
   readonly truck: TruckSimulator;
   readonly eld: EldSimulator;
   readonly notifications: SimulatedNotifications;

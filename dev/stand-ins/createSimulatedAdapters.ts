@@ -1,4 +1,5 @@
 import type { AppAdapters, Connectivity, Permission, PermissionName } from '@dutyline/mobile/src/adapters/types';
+import { createSimulatedCamera, createSimulatedDocuments, createSimulatedPhotoFiles } from './simulatedFiles';
 import { createSimulatedBluetooth, createSimulatedLocation } from './simulatedRadios';
 import type { Simulation } from './Simulation';
 
@@ -54,6 +55,9 @@ export function createSimulatedAdapters(simulation: Simulation, platform: Platfo
     location: createSimulatedLocation(simulation),
     bluetooth: createSimulatedBluetooth(simulation),
     notifications: simulation.notifications,
+    camera: createSimulatedCamera(simulation),
+    photoFiles: createSimulatedPhotoFiles(simulation, platform.httpClient),
+    documents: createSimulatedDocuments(simulation),
     system: {
       shareText: (text) => simulation.recordOutput(`Shared: ${text}`),
       openSettings: () => simulation.recordOutput('Opened Settings'),

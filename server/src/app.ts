@@ -8,10 +8,12 @@ import type { ServerDependencies } from './dependencies';
 import { registerDeviceRoutes } from './devices/routes';
 import { registerDriverRoutes } from './drivers/routes';
 import { registerDutyLogRoutes } from './duty-log/routes';
+import { registerDvirRoutes } from './dvirs/routes';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerSystemRoutes } from './http/systemRoutes';
 import { registerInviteRoutes } from './invites/routes';
 import { registerLogEditRoutes } from './log-edits/routes';
+import { registerMediaRoutes } from './media/routes';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerSnapshotRoute } from './snapshot/routes';
 import { registerUnassignedDriveRoutes } from './unassigned-drives/routes';
@@ -36,6 +38,8 @@ const FEATURES = [
   registerNotificationRoutes,
   registerLogEditRoutes,
   registerUnassignedDriveRoutes,
+  registerDvirRoutes,
+  registerMediaRoutes,
 ];
 
 export async function buildServer(

@@ -14,6 +14,7 @@ const environmentSchema = z
         (secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
         `must be at least ${MIN_SECRET_LENGTH} random characters, for example from "openssl rand -hex 32"`,
       ),
+    MEDIA_DIRECTORY: z.string('must be set').min(1, 'must be set'),
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
     TLS_CERTIFICATE_FILE: z.string().optional(),

@@ -2,6 +2,7 @@ import type { Config } from './config';
 import { connectDatabase } from './database/connection';
 import type { ServerDependencies } from './dependencies';
 import { createSmtpMailer } from './mail/mailer';
+import { MediaStore } from './media/MediaStore';
 import { createHttpPushRelay } from './notifications/pushRelay';
 
 export function createDependencies(config: Config): ServerDependencies {
@@ -11,6 +12,7 @@ export function createDependencies(config: Config): ServerDependencies {
     databaseUrl: DATABASE_URL,
     clock: Date,
     jwtSecret: config.JWT_SECRET,
+    mediaStore: new MediaStore(config.MEDIA_DIRECTORY),
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
     pushRelay: PUSH_RELAY_URL ? createHttpPushRelay(PUSH_RELAY_URL) : undefined,
   };

@@ -1,5 +1,6 @@
 import type { Database } from './database/connection';
 import type { Mailer } from './mail/mailer';
+import type { MediaStore } from './media/MediaStore';
 import type { PushRelay } from './notifications/pushRelay';
 
 export interface Clock {
@@ -14,6 +15,7 @@ export interface ServerDependencies {
   databaseUrl: string;
   clock: Clock;
   jwtSecret: string;
+  mediaStore: MediaStore;
   mailer?: Mailer;
   pushRelay?: PushRelay;
 }

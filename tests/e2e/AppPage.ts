@@ -53,6 +53,11 @@ export class AppPage {
     await this.pressControl('Sign in');
   }
 
+  async drawSignature(label = 'Signature') {
+    const pad = this.page.getByLabel(label, { exact: true });
+    await pad.dragTo(pad, { sourcePosition: { x: 30, y: 90 }, targetPosition: { x: 200, y: 40 } });
+  }
+
   async changeStatus(statusName: string, actionLabel: string) {
     await this.pressControl(statusName);
     await expect(this.page.getByRole('dialog').getByText(/, [A-Z]{2}/)).toBeVisible();

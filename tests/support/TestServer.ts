@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { addDays, buildTimeline, dutyLogRoutes, getLogDate } from '@dutyline/core';
 import { runOnce } from 'graphile-worker';
 import { createInjectHandler, createInProcessHttpClient } from '../../dev/api/inProcessHttpClient';
@@ -10,6 +13,7 @@ import { connectDatabase } from '../../server/src/database/connection';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { buildWorkerOptions } from '../../server/src/jobs/worker';
 import { createSmtpMailer } from '../../server/src/mail/mailer';
+import { MediaStore } from '../../server/src/media/MediaStore';
 import { createTestClock } from './testClock';
 import { TestPhone } from './TestPhone';
 
@@ -18,6 +22,7 @@ export class TestServer {
   readonly databaseUrl = getDatabaseUrl(`dutyline_test_${crypto.randomUUID().slice(0, 8)}`);
   readonly database = connectDatabase(this.databaseUrl);
   readonly clock = createTestClock();
+  readonly mediaStore = new MediaStore(mkdtempSync(path.join(tmpdir(), 'dutyline-media-')));
   readonly smtp = new SmtpMock();
   readonly relayedPushes = [];
   dependencies;
@@ -34,6 +39,7 @@ export class TestServer {
       databaseUrl: this.databaseUrl,
       clock: this.clock,
       jwtSecret: crypto.randomUUID(),
+      mediaStore: this.mediaStore,
       mailer: createSmtpMailer(await this.smtp.start(), 'dutyline@example.com'),
       pushRelay: { sendPush: async (pushToken, message) => this.relayedPushes.push({ ...pushToken, message }) },
     };
@@ -61,6 +67,7 @@ export class TestServer {
     await this.app.close();
     await this.database.destroy();
     await dropDatabase(this.databaseUrl);
+    rmSync(this.mediaStore.directory, { recursive: true });
   }
 
   handleRequest(request) {

@@ -66,6 +66,23 @@ export async function chooseOption(label: string, option: string | RegExp) {
   await pressControl(option);
 }
 
+export async function toggleSwitch(label: string) {
+  const control = await screen.findByRole('switch', { name: label });
+  await runAndSettle(() => void fireEvent(control, 'valueChange', !control.props.value));
+}
+
+export async function signReport() {
+  await pressControl('Sign and save');
+  for (const [name, locationX] of [
+    ['responderGrant', 10],
+    ['responderMove', 90],
+  ])
+    await runAndSettle(() =>
+      fireEvent(screen.getByLabelText('Signature'), name, { nativeEvent: { locationX, locationY: 40 } }),
+    );
+  await pressControl('Save report');
+}
+
 export function advanceMinutes(backend, minutes: number) {
   return runAndSettle(() => backend.clock.advanceBy(minutes * MINUTE_MS));
 }

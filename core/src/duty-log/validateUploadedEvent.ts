@@ -21,7 +21,10 @@ export function assertNotInFuture(timestamp: string, nowMs: number): void {
 /** Throws unless `recordedAt` precedes the caller's deactivation. */
 export function assertRecordedWhileActive(recordedAt: string, deactivatedAt: string | null): void {
   if (deactivatedAt !== null && recordedAt > deactivatedAt) {
-    throw new RefusalError('account_deactivated', `record time ${recordedAt} is after deactivatedAt ${deactivatedAt}`);
+    throw new RefusalError(
+      'recorded_after_deactivation',
+      `record time ${recordedAt} is after deactivatedAt ${deactivatedAt}`,
+    );
   }
 }
 

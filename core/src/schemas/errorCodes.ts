@@ -19,6 +19,7 @@ export const ERROR_CODES = [
   // Accounts
   'invalid_credentials',
   'account_deactivated',
+  'recorded_after_deactivation',
   'email_in_use',
   'license_in_use',
   'invalid_invite',
@@ -63,6 +64,13 @@ export const ERROR_CODES = [
   'exception_already_claimed',
   'exception_used_this_week',
   'not_released_at_terminal',
+  // Inspections and media
+  'unsafe_defect',
+  'defect_unanswered',
+  'defect_note_length',
+  'signature_required',
+  'photo_too_large',
+  'unsupported_media',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

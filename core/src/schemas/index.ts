@@ -14,3 +14,5 @@ export * from './pushMessages';
 export * from './violations';
 export * from './logEdits';
 export * from './unassignedDriving';
+export * from './dvirs';
+export * from './media';

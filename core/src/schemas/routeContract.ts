@@ -13,6 +13,8 @@ export interface RouteContract {
   access: 'public' | readonly CallerKind[];
   /** True for uploads, which a deactivated user needs for records made before the deactivation. */
   allowsDeactivatedUser?: boolean;
+  /** True when `body` is a FormData, which the handler reads as a stream. */
+  isMultipart?: boolean;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

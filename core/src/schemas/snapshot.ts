@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ALL_ROLES, companySchema, userSchema } from './accounts';
 import { deviceSchema } from './devices';
+import { defectSchema } from './dvirs';
 import { idSchema, timestampSchema } from './fields';
 import { editRequestSchema } from './logEdits';
 import { defineRoute } from './routeContract';
@@ -17,6 +18,8 @@ export const snapshotSchema = z.object({
   /** Every driver and owner for a manager; only the caller for a driver. */
   drivers: z.array(userSchema),
   devices: z.array(deviceSchema).default([]),
+  /** Those that are open, or that wait for the next driver's review. */
+  defects: z.array(defectSchema).default([]),
   /** For a manager: the newest page of open violations. */
   violations: z.array(violationSchema).default([]),
   /** For a manager: the requests that wait for a driver. A driver pulls their own with the log. */

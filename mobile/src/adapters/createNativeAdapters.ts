@@ -3,12 +3,15 @@ import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createNativeBluetooth } from './bluetooth/createNativeBluetooth';
+import { nativeCamera } from './camera';
 import { createNativeConnectivity } from './connectivity';
 import { createDeviceClock } from './deviceClock';
+import { nativeDocuments } from './documents';
 import { createNativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNativeNotifications, getNativePushToken } from './notifications';
 import { nativePermissions } from './permissions';
+import { nativePhotoFiles } from './photoFiles';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSystemActions } from './systemActions';
 import type { AppAdapters } from './types';
@@ -30,6 +33,9 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     bluetooth: createNativeBluetooth(clock),
     notifications: createNativeNotifications(clock),
     pushGateway: new WebSocketPushGateway({ apiUrl, clock, connectivity, getPushToken: getNativePushToken }),
+    camera: nativeCamera,
+    photoFiles: nativePhotoFiles,
+    documents: nativeDocuments,
     system: nativeSystemActions,
     DateTimePicker: NativeDateTimePicker,
   };

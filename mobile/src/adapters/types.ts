@@ -104,6 +104,35 @@ export interface PushGateway {
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+export interface Camera {
+  /** Resolves to null when the user cancels. */
+  capturePhoto(source: PhotoSource): Promise<{ uri: string; sizeBytes: number } | null>;
+}
+
+export interface MediaSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+/** The photos that wait for upload, by media key. */
+export interface PhotoFiles {
+  importPhoto(uri: string, key: string): Promise<void>;
+  findPhotoUri(key: string): string | null;
+  deletePhoto(key: string): void;
+  buildUploadForm(key: string): FormData;
+  /** Returns a source for the server's copy that the platform's image and video views can load. */
+  resolveRemoteSource(source: MediaSource): Promise<MediaSource>;
+}
+
+export interface Documents {
+  shareCsv(fileName: string, text: string): Promise<void>;
+  sharePdf(fileName: string, html: string): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<{ sizeBytes: number; readBytes(): Promise<Uint8Array> } | null>;
+}
+
 export interface SystemActions {
   shareText(text: string): Promise<void>;
   openSettings(): Promise<void>;
@@ -135,6 +164,9 @@ export interface AppAdapters {
   bluetooth: Bluetooth;
   notifications: LocalNotifications;
   pushGateway: PushGateway;
+  camera: Camera;
+  photoFiles: PhotoFiles;
+  documents: Documents;
   system: SystemActions;
   /** Shown while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -1,6 +1,7 @@
 import {
   buildHttpRequest,
   errorResponseSchema,
+  MINUTE_MS,
   SECOND_MS,
   type RouteContract,
   type RouteInput,
@@ -10,6 +11,7 @@ import type { AxiosInstance } from 'axios';
 import { ApiError, ConnectionError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** Calls the API on behalf of one user or device. */
 export type RequestSender = <Route extends RouteContract>(
@@ -30,8 +32,11 @@ export async function sendRequest<Route extends RouteContract>(
       method,
       url,
       data: body,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
-      timeout: REQUEST_TIMEOUT_MS,
+      headers: {
+        Authorization: token && `Bearer ${token}`,
+        ...(route.isMultipart && { 'Content-Type': 'multipart/form-data' }),
+      },
+      timeout: route.isMultipart ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       validateStatus: () => true,
     })
     .catch((error: Error) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../components/common';
+import { describeDefect } from '../lib/dvir/defects';
 import { joinDetails } from '../utils/formatters';
 import { useAccount } from './useAccount';
 import { useFormatter } from './useFormatter';
@@ -35,6 +36,15 @@ export function useAlertCategories(): AlertCategory[] {
         getDriverName(driverId),
         t(`violations.rules.${rule}`),
       ]),
+    },
+    {
+      path: '/manager/defects',
+      icon: 'construct-outline',
+      title: t('dvir.defects'),
+      ...summarizeItems(
+        account.defects.filter(({ state }) => state === 'open'),
+        (defect) => [getTruckName(defect.vehicleId), describeDefect(t, defect)],
+      ),
     },
     {
       path: '/manager/unassigned',

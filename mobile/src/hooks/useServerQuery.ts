@@ -24,12 +24,12 @@ export function useMutationSender(): RequestSender {
 }
 
 /** A query polls only while its screen is visible, and reloads when the user returns to that screen. */
-function useQueryOptions(
-  route: RouteContract,
+export function useServerQueryOptions(
+  name: string,
   input: unknown,
 ): { queryKey: unknown[]; refetchInterval: number; subscribed: boolean } {
   return {
-    queryKey: ['server', useAccount().user.id, route.path, input],
+    queryKey: ['server', useAccount().user.id, name, input],
     refetchInterval: REFETCH_INTERVAL_MS,
     subscribed: useIsFocused(),
   };
@@ -40,7 +40,7 @@ export function useServerQuery<Route extends RouteContract>(
   input: RouteInput<Route>,
 ): UseQueryResult<RouteResponse<Route>> {
   const sendRequest = useRequestSender();
-  return useQuery({ ...useQueryOptions(route, input), queryFn: () => sendRequest(route, input) });
+  return useQuery({ ...useServerQueryOptions(route.path, input), queryFn: () => sendRequest(route, input) });
 }
 
 type PagedRoute = RouteContract & { response: z.ZodType<{ items: unknown[]; nextOffset: number | null }> };
@@ -52,7 +52,7 @@ export function usePagedServerQuery<Route extends PagedRoute>(
 ): UseInfiniteQueryResult<RouteResponse<Route>['items']> {
   const sendRequest = useRequestSender();
   return useInfiniteQuery({
-    ...useQueryOptions(route, { firstPage: buildInput(0) }),
+    ...useServerQueryOptions(route.path, { firstPage: buildInput(0) }),
     queryFn: ({ pageParam }) => sendRequest(route, buildInput(pageParam)),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,

@@ -64,6 +64,16 @@ export class Formatter {
     });
   }
 
+  formatFullDateTime(instant: Instant): string {
+    return this.formatInstant(instant, {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+  }
+
   /** `date` is YYYY-MM-DD. */
   formatDate(
     date: string,

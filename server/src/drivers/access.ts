@@ -10,3 +10,8 @@ export async function getAccessibleDriver(database: Database, caller: UserCaller
   const user = hasAccess ? await findUser(database, caller.companyId, driverId) : undefined;
   return requireRow(user && canDrive(user.role) ? user : undefined, `driver ${driverId}`);
 }
+
+/** Returns the column values that limit a query to the records that the caller may read. */
+export function getOwnershipFilter({ companyId, user }: UserCaller): { companyId: string; driverId?: string } {
+  return canManage(user.role) ? { companyId } : { companyId, driverId: user.id };
+}

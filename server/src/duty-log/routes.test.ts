@@ -41,7 +41,7 @@ it('refuses a status recorded after a deactivation', async () => {
 
   const result = await uploadEvents(driver, [buildDriverEvent(driver, { startAt: '2027-01-08T12:01:00.000Z' })]);
 
-  expect(result).toMatchObject({ refused: [{ code: 'account_deactivated' }] });
+  expect(result).toMatchObject({ refused: [{ code: 'recorded_after_deactivation' }] });
 });
 
 it.each(['DELETE FROM duty_events', "UPDATE duty_events SET status = 'OFF'"])(

@@ -11,6 +11,7 @@ import {
 import { sql } from 'kysely';
 import { assertDeviceType, type Caller } from '../auth/authentication';
 import type { ServerDependencies } from '../dependencies';
+import { announceUnsafeDriving } from '../dvirs/announceUnsafeDriving';
 import { storeUnassignedEvents } from '../unassigned-drives/queries';
 import { updateUser } from '../users/queries';
 import { filterWritableVehicleIds } from '../vehicles/access';
@@ -43,6 +44,11 @@ async function storeDriverEvents(log: LogTransaction, batch: EventBatch, events:
   await advanceWatermark(log, batch);
   await updateUser(transaction, driver.id, { lastSyncedAt: toTimestamp(nowMs) });
   await updateDerivedRecords(log, newEvents);
+  await announceUnsafeDriving(
+    transaction,
+    driver.companyId,
+    newEvents.filter(({ status }) => status === 'D'),
+  );
 }
 
 /** Stores a driver's events, or the unassigned events of an ELD unit. */

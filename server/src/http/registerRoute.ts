@@ -24,7 +24,7 @@ export function buildRouteOptions(route: RouteContract): Pick<RouteOptions, 'met
       ...(access !== 'public' && { security: [{ bearer: [...access] }] }),
       ...(params && { params }),
       ...(query && { querystring: query }),
-      ...(body && { body }),
+      ...(body && (route.isMultipart ? { consumes: ['multipart/form-data'] } : { body })),
       response: { 200: response, '4xx': errorResponseSchema },
     },
   };

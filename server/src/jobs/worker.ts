@@ -1,12 +1,13 @@
 import { Logger, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
 import { deleteExpiredRateLimitsJob } from '../auth/rateLimit';
 import type { ServerDependencies } from '../dependencies';
+import { deleteAbandonedUploadsJob } from '../media/routes';
 import { emailNotificationJob, relayNotificationJob } from '../notifications/jobs';
 import type { Job } from './jobQueue';
 
-const JOBS: Job<unknown>[] = [deleteExpiredRateLimitsJob, emailNotificationJob, relayNotificationJob];
-
-const CRONTAB = [`0 * * * * ${deleteExpiredRateLimitsJob.name}`].join('\n');
+const HOURLY_JOBS = [deleteExpiredRateLimitsJob, deleteAbandonedUploadsJob];
+const JOBS: Job<unknown>[] = [...HOURLY_JOBS, emailNotificationJob, relayNotificationJob];
+const CRONTAB = HOURLY_JOBS.map(({ name }) => `0 * * * * ${name} ?max=1`).join('\n');
 const CONCURRENCY = 4;
 
 const errorLogger = new Logger(() => (level, message) => {

@@ -12,10 +12,9 @@ import {
   type User,
 } from '@dutyline/core';
 import type { Database } from '../database/connection';
-import { mapConstraintErrors, requireRow } from '../database/refusals';
+import { mapConstraintErrors } from '../database/refusals';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
-import { notifyUser } from '../notifications/notifyUsers';
-import { findUser } from '../users/queries';
+import { notifyUser, notifyUserById } from '../notifications/notifyUsers';
 import { insertChangeEvents, numberRecords, readEventsAround, saveRecordStates } from './changedEvents';
 
 const MAX_LISTED_REQUESTS = 200;
@@ -92,12 +91,8 @@ export async function closeEditRequest(
       .execute();
   }
 
-  const proposer = requireRow(
-    await findUser(transaction, company.id, request.proposedBy),
-    `user ${request.proposedBy}`,
-  );
   const logPath = request.kind === 'reassignment' ? '/driver/logs' : `/manager/drivers/${driver.id}/logs`;
-  await notifyUser(transaction, proposer, {
+  await notifyUserById(transaction, company.id, request.proposedBy, {
     key: `${state}Edit`,
     values: { driverName: getFullName(driver) },
     deduplicationKey: `${request.id}_${state}`,

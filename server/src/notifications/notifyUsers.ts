@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { enqueueJob } from '../jobs/jobQueue';
 import { formatMessage, type MessageKey } from '../locales';
-import { listUsers } from '../users/queries';
+import { findUser, listUsers } from '../users/queries';
 import { emailNotificationJob, relayNotificationJob } from './jobs';
 import { NOTIFICATION_CHANNEL } from './NotificationListener';
 
@@ -38,6 +38,16 @@ export async function notifyUser(
   await sql`SELECT pg_notify(${NOTIFICATION_CHANNEL}, ${user.id})`.execute(database);
   await enqueueJob(database, relayNotificationJob, notification, { delayMs: RELAY_DELAY_MS });
   if (canManage(user.role)) await enqueueJob(database, emailNotificationJob, notification, { delayMs: EMAIL_DELAY_MS });
+}
+
+export async function notifyUserById(
+  database: Database,
+  companyId: string,
+  userId: string | null,
+  notice: Notice,
+): Promise<void> {
+  const user = userId && (await findUser(database, companyId, userId));
+  if (user) await notifyUser(database, user, notice);
 }
 
 export async function notifyManagers(database: Database, companyId: string, notice: Notice): Promise<void> {

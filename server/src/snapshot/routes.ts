@@ -13,6 +13,7 @@ import { signUserToken } from '../auth/tokens';
 import { getCompany } from '../companies/queries';
 import type { ServerDependencies } from '../dependencies';
 import { listPairedDevices } from '../devices/queries';
+import { listUnreviewedDefects } from '../dvirs/queries';
 import { registerRoute } from '../http/registerRoute';
 import { listPendingRequests } from '../log-edits/editRequests';
 import { listRecentUnassignedDrives, listUnassignedDrives } from '../unassigned-drives/queries';
@@ -49,6 +50,7 @@ export function registerSnapshotRoute(app: FastifyInstance, dependencies: Server
     ...snapshotSchema.parse({ user, company: await getCompany(database, companyId), vehicles: [], drivers: [user] }),
     vehicles: await listVehicles(database, companyId),
     devices: await listPairedDevices(database, companyId),
+    defects: await listUnreviewedDefects(database, companyId),
     ...(canDrive(user.role) && (await readDriverFields(dependencies, companyId))),
     ...(canManage(user.role) && (await readManagerFields(dependencies, companyId))),
     serverTime: toTimestamp(clock.now()),

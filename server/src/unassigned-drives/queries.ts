@@ -1,4 +1,5 @@
 import {
+  isAutomaticDriving,
   listDrives,
   toTimestamp,
   UNASSIGNED_HISTORY_MS,
@@ -11,6 +12,7 @@ import type { Database } from '../database/connection';
 import { readPage, type Page } from '../database/pagination';
 import { requireRow } from '../database/refusals';
 import { convertRowToEvent, insertEvents } from '../duty-log/eventQueries';
+import { announceUnsafeDriving } from '../dvirs/announceUnsafeDriving';
 
 const MAX_RECENT_DRIVES = 500;
 
@@ -25,7 +27,9 @@ export async function storeUnassignedEvents(
   companyId: string,
   events: DutyEvent[],
 ): Promise<void> {
-  await insertEvents(transaction, companyId, 0, events);
+  const newEvents = await insertEvents(transaction, companyId, 0, events);
+  await announceUnsafeDriving(transaction, companyId, newEvents.filter(isAutomaticDriving));
+
   const periodIds = events.flatMap(({ drivingPeriodId }) => drivingPeriodId ?? []);
   if (periodIds.length === 0) return;
 

@@ -8,6 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { formatClock } from '../../utils/formatters';
 import { AppText, Badge, Column, ProgressRing, Row } from '../common';
+import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
 import { useEldBadges } from '../eld/EldIndicators';
 import { getClockColor } from '../hos/clockColor';
 import { ClockStrip } from '../hos/ClockStrip';
@@ -58,6 +59,7 @@ export function DrivingCountdown(): ReactNode {
     <>
       <Column align="center">{operatorStatus && <StatusBadge status={operatorStatus} />}</Column>
       {log?.hasHistory && !user.exemptFlag && <RemainingTime events={log.events} />}
+      <UnsafeDefectNotice />
       <Row justify="center" wraps>
         {badges.map((badge) => (
           <Badge key={badge.label} {...badge} />

@@ -5,6 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation } from '../../hooks/useDriverLog';
 import type { RecentLog } from '../../lib/duty-log/readDriverLog';
 import { Notice } from '../common';
+import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
 import { ClockGrid } from '../hos/ClockGrid';
 import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { RestProgressCard } from '../hos/RestProgressCard';
@@ -33,6 +34,7 @@ export function DutyOverview({ log }: { log: RecentLog }): ReactNode {
         <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
       )}
       <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
+      <UnsafeDefectNotice />
       <UnassignedDrivePrompt />
       {log.hasHistory && <ClockGrid hos={hos} />}
       <ExceptionBadges exceptions={hos.usage.exceptions} />

@@ -15,6 +15,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { selectStatus } from '../../lib/duty-tracking/driverActions';
 import { FormSheet, FormTextField, Notice, PermissionNotice, PresetChips, ValueField } from '../common';
+import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
 import { StatusPicker } from './StatusPicker';
 
 const NOTE_PRESETS = {
@@ -63,6 +64,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
       {!isStatusAllowed(status, account.company, account.user) && !form.submission.error && (
         <Notice tone="warning" text={t('errors.status_not_allowed')} />
       )}
+      {status === 'D' && <UnsafeDefectNotice />}
       {fix ? (
         <ValueField
           label={t('status.location')}

@@ -1,7 +1,8 @@
-import { HOUR_MS } from '@dutyline/core';
+import { blocksDriving, getLogDate, getUnsafeDrivingKey, HOUR_MS } from '@dutyline/core';
 import type { LocalNotification, Unsubscribe } from '../../adapters/types';
 import type { AppServices } from '../appServices';
 import { runInBackground } from '../backgroundWork';
+import { describeDefect, readVehicleDefects } from '../dvir/defects';
 import { listAccounts } from '../session/sessionState';
 import { RetryingTask } from '../sync/RetryingTask';
 
@@ -62,6 +63,19 @@ function announceDutyPrompts(
   });
 }
 
+async function announceUnsafeDefects(
+  { clock, database, dutyTracker, i18n: { t }, session }: AppServices,
+  presentNotification: PresentNotification,
+): Promise<void> {
+  const { account } = session.store.getState();
+  const { operatorId, equipment } = dutyTracker.store.getState();
+  if (!account) return;
+  for (const defect of (await readVehicleDefects(database, account, equipment.vehicle?.id)).filter(blocksDriving)) {
+    const id = getUnsafeDrivingKey(defect.id, operatorId, getLogDate(clock.now(), account.company.timezone));
+    presentNotification({ id, title: t('dvir.unsafeTruck'), body: describeDefect(t, defect), path: '/driver/dvir' });
+  }
+}
+
 export function connectNotifications(services: AppServices): void {
   const { adapters, i18n, queryClient, sync } = services;
   runInBackground(
@@ -78,4 +92,7 @@ export function connectNotifications(services: AppServices): void {
   });
   registerPushUsers(services);
   announceDutyPrompts(services, presentNotification);
+  services.dutyTracker.store.subscribe((view, previous) => {
+    if (view.isMoving && !previous.isMoving) runInBackground(announceUnsafeDefects(services, presentNotification));
+  });
 }

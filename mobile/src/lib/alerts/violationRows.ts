@@ -1,16 +1,12 @@
 import { DAY_MS, diffViolations, mergeById, toTimestamp, type HosViolation, type Violation } from '@dutyline/core';
-import type { SqlReader, Transaction } from '../database/LocalDatabase';
-import { listPulledRecords, savePulledRecord } from '../database/pulledRecords';
+import type { SqlReader } from '../database/LocalDatabase';
+import { listPulledRecords } from '../database/pulledRecords';
 import { getQueueTopic, listLocalPayloads } from '../sync/queueRows';
 
 /** Older violations depend on events from before the recent log, so only the server's copy of them is shown. */
 const LOCALLY_EVALUATED_MS = 5 * DAY_MS;
 
 export const VIOLATION_TOPICS = ['violation', getQueueTopic('dutyLog')];
-
-export function saveViolation(transaction: Transaction, violation: Violation): Promise<void> {
-  return savePulledRecord(transaction, 'violation', violation.driverId, violation.startedAt, violation);
-}
 
 /** Reads the violations pulled from the server, with this phone's unsent acknowledgements applied. */
 export async function readStoredViolations(reader: SqlReader, driverId: string): Promise<Violation[]> {

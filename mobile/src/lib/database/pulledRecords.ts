@@ -1,4 +1,4 @@
-import type { EditRequest, Violation } from '@dutyline/core';
+import type { DvirWithDefects, EditRequest, Violation } from '@dutyline/core';
 import type { SqlReader, Transaction } from './LocalDatabase';
 
 const MAX_LISTED_RECORDS = 500;
@@ -7,24 +7,31 @@ const MAX_LISTED_RECORDS = 500;
 export interface PulledRecordByKind {
   violation: Violation;
   editRequest: EditRequest;
+  dvir: DvirWithDefects;
 }
-
 export type PulledKind = keyof PulledRecordByKind;
 
-export function savePulledRecord<Kind extends PulledKind>(
+const SORT_KEY_GETTERS: { [Kind in PulledKind]: (record: PulledRecordByKind[Kind]) => string } = {
+  violation: ({ startedAt }) => startedAt,
+  editRequest: ({ proposedAt }) => proposedAt,
+  dvir: ({ signedAt }) => signedAt,
+};
+
+export async function savePulledRecords<Kind extends PulledKind>(
   transaction: Transaction,
   kind: Kind,
   ownerId: string,
-  occurredAt: string,
-  record: PulledRecordByKind[Kind],
+  records: PulledRecordByKind[Kind][],
 ): Promise<void> {
-  return transaction.writeRows(kind, 'INSERT OR REPLACE INTO pulled_records VALUES (?, ?, ?, ?, ?)', [
-    kind,
-    ownerId,
-    record.id,
-    occurredAt,
-    JSON.stringify(record),
-  ]);
+  for (const record of records) {
+    await transaction.writeRows(kind, 'INSERT OR REPLACE INTO pulled_records VALUES (?, ?, ?, ?, ?)', [
+      kind,
+      ownerId,
+      record.id,
+      SORT_KEY_GETTERS[kind](record),
+      JSON.stringify(record),
+    ]);
+  }
 }
 
 /** Newest first. */

@@ -1,8 +1,7 @@
 import { dutyLogRoutes } from '@dutyline/core';
 import type { RequestSender } from '../../api/sendRequest';
-import { saveViolation } from '../alerts/violationRows';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { savePulledRecord } from '../database/pulledRecords';
+import { savePulledRecords } from '../database/pulledRecords';
 import { StoredValue } from '../database/storedValues';
 import { DUTY_EVENTS_TOPIC, saveEvent } from './eventRows';
 
@@ -30,9 +29,8 @@ export async function pullLogChanges(
     hasMore = changes.hasMore;
     await database.runTransaction(async (transaction) => {
       for (const event of changes.events) await saveEvent(transaction, event);
-      for (const violation of changes.violations) await saveViolation(transaction, violation);
-      for (const request of changes.editRequests)
-        await savePulledRecord(transaction, 'editRequest', driverId, request.proposedAt, request);
+      await savePulledRecords(transaction, 'violation', driverId, changes.violations);
+      await savePulledRecords(transaction, 'editRequest', driverId, changes.editRequests);
       await storedCursor.write(transaction, {
         revision: changes.revision,
         hasHistory: cursor.hasHistory || !changes.hasMore,

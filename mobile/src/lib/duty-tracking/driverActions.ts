@@ -1,5 +1,6 @@
 import {
   assertStatusAllowed,
+  blocksDriving,
   buildCertification,
   findExceptionRefusal,
   getDayInterval,
@@ -11,13 +12,21 @@ import {
 } from '@dutyline/core';
 import type { RecordingServices } from '../appServices';
 import { readDriverLog, readRecentLog } from '../duty-log/readDriverLog';
+import { readVehicleDefects } from '../dvir/defects';
 
 export async function selectStatus(
-  { dutyTracker }: RecordingServices,
-  { user, company }: Snapshot,
+  { database, dutyTracker }: RecordingServices,
+  account: Snapshot,
   selection: StatusSelection,
 ): Promise<void> {
+  const { user, company } = account;
   assertStatusAllowed(selection.status, company, user);
+  if (selection.status === 'D') {
+    const defect = (await readVehicleDefects(database, account, dutyTracker.getState().equipment.vehicle?.id)).find(
+      blocksDriving,
+    );
+    if (defect) throw new RefusalError('unsafe_defect', `defect ${defect.id} is unsafe and open`);
+  }
   await dutyTracker.performAction({ type: 'statusSelected', driverId: user.id, selection });
 }
 

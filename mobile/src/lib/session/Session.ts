@@ -23,6 +23,7 @@ const storedSession = new StoredValue<SessionState>('session');
 export class Session {
   readonly store = createStore<SessionState>(() => INITIAL_SESSION);
   private readonly updateQueue = new SerialQueue();
+  private readonly refreshQueue = new SerialQueue();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -79,9 +80,12 @@ export class Session {
     return this.updateState(() => changes);
   }
 
-  async refreshSnapshot(userId: string): Promise<void> {
-    const snapshot = await this.fetchSnapshot(userId);
-    await this.updateState((state) => replaceAccount(state, snapshot));
+  /** Refreshes run in turn, so that a slow response cannot replace a newer snapshot. */
+  refreshSnapshot(userId: string): Promise<void> {
+    return this.refreshQueue.runTask(async () => {
+      const snapshot = await this.fetchSnapshot(userId);
+      await this.updateState((state) => replaceAccount(state, snapshot));
+    });
   }
 
   /** Deletes the token of each signed-out user who has nothing left to upload. */

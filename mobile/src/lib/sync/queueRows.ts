@@ -129,15 +129,18 @@ export function listUnsyncedStates(
   );
 }
 
-/** Lists the owner's records of one kind that wait for upload. */
+/** Lists the records of one kind that wait for upload: one owner's, or with a null `ownerId` everyone's. */
 export async function listLocalPayloads<Kind extends RecordKind>(
   reader: SqlReader,
-  ownerId: string,
+  ownerId: string | null,
   kind: Kind,
 ): Promise<PayloadByKind[Kind][]> {
-  return (await listUnsyncedRows(reader, ownerId, kind))
-    .filter(({ state }) => state === 'local')
-    .map(({ payload }) => payload);
+  const rows = await selectQueueRows<Kind>(
+    reader,
+    "queue = ? AND state = 'local' AND owner_id = coalesce(?, owner_id) AND kind = ?",
+    [QUEUE_BY_KIND[kind], ownerId, kind],
+  );
+  return rows.map(({ payload }) => payload);
 }
 
 /** Returns the earliest time among the owner's local events and edits after `afterSeq`, or null. */

@@ -1,4 +1,4 @@
-import type { DutyEvent, LogEdit, Pairing, Violation } from '@dutyline/core';
+import type { DutyEvent, DvirWithDefects, LogEdit, Pairing, Violation } from '@dutyline/core';
 
 export const QUEUE_NAMES = ['dutyLog', 'documents', 'telemetry', 'media'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
@@ -12,6 +12,9 @@ export interface PayloadByKind {
   /** `effects` are the events that the edit adds or changes. */
   logEdit: { edit: LogEdit; effects: DutyEvent[] };
   pairing: Pairing;
+  dvir: DvirWithDefects;
+  /** The record id is the media key. */
+  photo: null;
 }
 
 export type RecordKind = keyof PayloadByKind;
@@ -22,6 +25,8 @@ export const QUEUE_BY_KIND: Record<RecordKind, QueueName> = {
   acknowledgement: 'dutyLog',
   logEdit: 'dutyLog',
   pairing: 'documents',
+  dvir: 'documents',
+  photo: 'media',
 };
 
 export interface QueuedRecord<Kind extends RecordKind = RecordKind> {

@@ -1,10 +1,11 @@
-import { deviceRoutes, logEditRoutes, violationRoutes, type LogEdit } from '@dutyline/core';
+import { deviceRoutes, dvirRoutes, logEditRoutes, mediaRoutes, violationRoutes, type LogEdit } from '@dutyline/core';
 import type { RequestSender } from '../../api/sendRequest';
 import { getErrorCode } from '../../utils/errorText';
-import { saveViolation } from '../alerts/violationRows';
 import type { BaseServices } from '../appServices';
+import { savePulledRecords, type PulledKind, type PulledRecordByKind } from '../database/pulledRecords';
 import { saveEvent } from '../duty-log/eventRows';
 import { createEventUploader, sendEventBatch } from '../duty-log/eventUploader';
+import { listAccounts } from '../session/sessionState';
 import type { QueueRow, RecordKind } from './queuedRecords';
 import { countQueueRows } from './queueRows';
 import type { Uploader, Uploaders } from './uploadQueue';
@@ -42,6 +43,13 @@ async function uploadLogEdit(
 }
 
 export function createUploaders(services: BaseServices): Uploaders {
+  const { adapters, database, session } = services;
+  const saveResponse = <Kind extends PulledKind>(
+    kind: Kind,
+    ownerId: string,
+    record: PulledRecordByKind[Kind],
+  ): Promise<void> => database.runTransaction((transaction) => savePulledRecords(transaction, kind, ownerId, [record]));
+
   return {
     event: createEventUploader(services),
     watermark: uploadSingly(({ ownerId, seq }, sendRequest) => sendEventBatch(services, sendRequest, ownerId, seq, [])),
@@ -49,7 +57,8 @@ export function createUploaders(services: BaseServices): Uploaders {
       ...uploadSingly(({ recordId }, sendRequest) =>
         sendRequest(violationRoutes.acknowledge, { params: { id: recordId }, body: {} }),
       ),
-      saveAcceptedRow: (transaction, { payload }) => saveViolation(transaction, payload),
+      saveAcceptedRow: (transaction, { payload }) =>
+        savePulledRecords(transaction, 'violation', payload.driverId, [payload]),
     },
     logEdit: {
       ...uploadSingly(({ payload }, sendRequest) => uploadLogEdit(services, sendRequest, payload.edit)),
@@ -57,6 +66,17 @@ export function createUploaders(services: BaseServices): Uploaders {
         for (const event of payload.effects) await saveEvent(transaction, event);
       },
     },
+    dvir: uploadSingly(async ({ ownerId, payload }, sendRequest) => {
+      await saveResponse('dvir', ownerId, await sendRequest(dvirRoutes.create, { body: payload }));
+      // The queue row keeps the report's defects in effect until the snapshots have them.
+      for (const { user } of listAccounts(session.store.getState())) await session.refreshSnapshot(user.id);
+    }),
+    photo: uploadSingly(async ({ recordId: key }, sendRequest) => {
+      // The file is absent only when the process ended after an earlier upload of it.
+      if (adapters.photoFiles.findPhotoUri(key) === null) return;
+      await sendRequest(mediaRoutes.upload, { query: { key }, body: adapters.photoFiles.buildUploadForm(key) });
+      adapters.photoFiles.deletePhoto(key);
+    }),
     pairing: uploadSingly(async ({ payload }, sendRequest) => {
       const { token } = await sendRequest(deviceRoutes.pair, { body: payload });
       await services.tokens.saveToken(payload.vehicleId, token);

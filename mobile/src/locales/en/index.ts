@@ -3,8 +3,19 @@ import common from './common.json';
 import edits from './edits.json';
 import errors from './errors.json';
 import fleet from './fleet.json';
+import inspections from './inspections.json';
 import logbook from './logbook.json';
 import planning from './planning.json';
 import truck from './truck.json';
 
-export const en = { ...accounts, ...common, ...edits, ...errors, ...planning, ...fleet, ...logbook, ...truck };
+export const en = {
+  ...accounts,
+  ...common,
+  ...edits,
+  ...errors,
+  ...inspections,
+  ...planning,
+  ...fleet,
+  ...logbook,
+  ...truck,
+};

@@ -6,6 +6,7 @@ import {
   BadgeButton,
   Button,
   ConfirmSheet,
+  LinkRow,
   ListCard,
   navigateBack,
   ScreenLayout,
@@ -49,6 +50,9 @@ export default function VehicleScreen(): ReactNode {
           label={t('vehicles.baseJurisdiction')}
           value={JURISDICTION_NAMES[baseJurisdiction] ?? baseJurisdiction}
         />
+      </ListCard>
+      <ListCard>
+        <LinkRow icon="clipboard-outline" title={t('dvir.title')} href={`/manager/vehicles/${id}/dvirs`} />
       </ListCard>
       <Button variant="destructive" label={t('vehicles.delete')} onPress={() => setIsDeleting(true)} />
       {isDeleting && (

@@ -1,0 +1,153 @@
+import { z } from 'zod';
+import { ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES } from './accounts';
+import { equipmentSchema } from './dutyEvents';
+import {
+  buildTextSchema,
+  emptyObjectSchema,
+  idParamsSchema,
+  idSchema,
+  nextOffsetSchema,
+  odometerSchema,
+  offsetSchema,
+  timestampSchema,
+} from './fields';
+import { defineRoute } from './routeContract';
+
+/** The first 11 are those of 49 CFR 396.11(a)(1). */
+export const DVIR_PARTS = [
+  'serviceBrakes',
+  'parkingBrake',
+  'steering',
+  'lights',
+  'tires',
+  'horn',
+  'wipers',
+  'mirrors',
+  'coupling',
+  'wheels',
+  'emergencyEquipment',
+  'airLines',
+  'engine',
+  'fluids',
+  'fuelSystem',
+  'exhaust',
+  'suspension',
+  'frame',
+  'windshield',
+  'trailerBody',
+] as const;
+export type DvirPart = (typeof DVIR_PARTS)[number];
+
+export const MAX_DVIR_PHOTOS = 5;
+export const MAX_SIGNATURE_LENGTH = 20_000;
+/** The coordinate space of a signature's path. */
+export const SIGNATURE_SIZE = { width: 600, height: 240 };
+
+export const defectNoteSchema = buildTextSchema(1, 300, 'defect_note_length');
+
+const dvirItemSchema = z
+  .object({
+    part: z.enum(DVIR_PARTS),
+    ok: z.boolean(),
+    note: buildTextSchema(0, 300, 'defect_note_length').default(''),
+    isUnsafe: z.boolean().default(false),
+  })
+  .refine(({ ok, note }) => ok || note !== '', { path: ['note'], error: 'defect_note_length' });
+
+/** `reviewed` answers a defect that already has a repair certification. */
+const defectAnswerSchema = z.object({
+  defectId: z.string().regex(/^[\w-]{1,80}$/),
+  answer: z.enum(['repaired', 'not_needed', 'still_there', 'reviewed']),
+});
+export type DefectAnswer = z.infer<typeof defectAnswerSchema>['answer'];
+
+export const dvirReportSchema = z.object({
+  id: idSchema,
+  vehicleId: idSchema,
+  trailerNumbers: equipmentSchema.shape.trailerNumbers.default(''),
+  type: z.enum(['pre', 'post']),
+  odometer: odometerSchema.nullable(),
+  items: z
+    .array(dvirItemSchema)
+    .min(1)
+    .refine((items) => new Set(items.map(({ part }) => part)).size === items.length, 'each part must occur once'),
+  photoKeys: z.array(idSchema).max(MAX_DVIR_PHOTOS).default([]),
+  defectAnswers: z.array(defectAnswerSchema).max(1000).default([]),
+  /** An SVG path. */
+  signature: z
+    .string()
+    .max(MAX_SIGNATURE_LENGTH)
+    .regex(/^M[ML\d ]+$/, 'signature_required'),
+  signedAt: timestampSchema,
+});
+export type DvirReport = z.infer<typeof dvirReportSchema>;
+
+export const dvirSchema = dvirReportSchema.extend({ driverId: idSchema, driverName: z.string() });
+export type Dvir = z.infer<typeof dvirSchema>;
+
+const signatureSchema = z.object({
+  signerId: idSchema,
+  signerName: z.string(),
+  signedAt: timestampSchema,
+  note: z.string(),
+});
+export type DefectSignature = z.infer<typeof signatureSchema>;
+
+export const defectSchema = z.object({
+  id: z.string(),
+  dvirId: idSchema,
+  vehicleId: idSchema,
+  part: z.enum(DVIR_PARTS),
+  note: z.string(),
+  isUnsafe: z.boolean(),
+  reportedAt: timestampSchema,
+  state: z.enum(['open', 'repaired', 'not_needed']),
+  /** 49 CFR 396.11(a)(3): the defect is repaired, or needs no repair. */
+  certification: signatureSchema.nullable(),
+  /** 49 CFR 396.13(c): the next driver has seen the certification. */
+  review: signatureSchema.nullable(),
+});
+export type Defect = z.infer<typeof defectSchema>;
+
+const dvirWithDefectsSchema = dvirSchema.extend({
+  defects: z.array(defectSchema),
+  defectState: z.enum(['none', 'open', 'repaired', 'not_needed']),
+});
+export type DvirWithDefects = z.infer<typeof dvirWithDefectsSchema>;
+
+export const dvirRoutes = {
+  create: defineRoute({
+    method: 'POST',
+    path: '/dvirs',
+    summary: 'Upload an inspection report; idempotent by id',
+    access: DRIVING_ROLES,
+    allowsDeactivatedUser: true,
+    body: dvirReportSchema,
+    response: dvirWithDefectsSchema,
+  }),
+  list: defineRoute({
+    method: 'GET',
+    path: '/dvirs',
+    summary: 'List 50 reports, newest first; a driver gets only their own',
+    access: ALL_ROLES,
+    query: z.object({ vehicleId: idSchema.optional(), driverId: idSchema.optional(), offset: offsetSchema }),
+    response: z.object({ items: z.array(dvirWithDefectsSchema), nextOffset: nextOffsetSchema }),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/dvirs/:id',
+    summary: 'Read one report',
+    access: ALL_ROLES,
+    params: idParamsSchema,
+    response: dvirWithDefectsSchema,
+  }),
+  signOff: defineRoute({
+    method: 'POST',
+    path: '/defects/:id/sign-off',
+    summary: 'Certify that an open defect is repaired or needs no repair',
+    access: MANAGING_ROLES,
+    params: z.object({ id: defectAnswerSchema.shape.defectId }),
+    body: z.object({ state: z.enum(['repaired', 'not_needed']), note: defectNoteSchema }),
+    response: emptyObjectSchema,
+  }),
+};

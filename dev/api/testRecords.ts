@@ -1,0 +1,30 @@
+import { DVIR_PARTS, type Defect, type DvirReport } from '@dutyline/core';
+
+const SAMPLE_SIGNATURE =
+  'M60 170L90 70L120 160L150 80L175 170L215 130L240 165L280 120L300 168L350 135L390 160L470 125L540 140';
+
+/** Builds a report in which every part is OK, apart from `defects`. */
+export function buildDvirReport(
+  vehicleId: string,
+  signedAt: string,
+  defects: Pick<Defect, 'part' | 'note' | 'isUnsafe'>[] = [],
+  fields: Partial<DvirReport> = {},
+): DvirReport {
+  const items = DVIR_PARTS.map((part) => {
+    const defect = defects.find((candidate) => candidate.part === part);
+    return { part, note: '', isUnsafe: false, ok: !defect, ...defect };
+  });
+  return {
+    id: crypto.randomUUID(),
+    vehicleId,
+    signedAt,
+    items,
+    type: 'pre',
+    odometer: null,
+    trailerNumbers: '',
+    photoKeys: [],
+    defectAnswers: [],
+    signature: SAMPLE_SIGNATURE,
+    ...fields,
+  };
+}

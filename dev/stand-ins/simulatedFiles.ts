@@ -1,0 +1,55 @@
+import { MAX_PHOTO_BYTES } from '@dutyline/core';
+import { decodeBase64 } from '@dutyline/mobile/src/adapters/bluetooth/base64';
+import type { Camera, Documents, PhotoFiles } from '@dutyline/mobile/src/adapters/types';
+import type { AxiosInstance } from 'axios';
+import samplePhoto from '../samples/photo.json';
+import type { Simulation } from './Simulation';
+
+const SAMPLE_PHOTO_URI = `data:image/jpeg;base64,${samplePhoto.base64}`;
+
+export function buildFileForm(bytes: Uint8Array, type: string): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([bytes as BlobPart], { type }), 'sample');
+  return form;
+}
+
+export function buildSamplePhotoForm(): FormData {
+  return buildFileForm(decodeBase64(samplePhoto.base64), 'image/jpeg');
+}
+
+/** Every photo is the same drawing of a cut tire. */
+export function createSimulatedCamera({ store }: Simulation): Camera {
+  return {
+    capturePhoto: async () => ({
+      uri: SAMPLE_PHOTO_URI,
+      sizeBytes: store.getState().takesOversizedPhotos ? MAX_PHOTO_BYTES + 1 : samplePhoto.base64.length,
+    }),
+  };
+}
+
+export function createSimulatedPhotoFiles({ store }: Simulation, httpClient: AxiosInstance): PhotoFiles {
+  return {
+    importPhoto: async (_uri, key) => store.setState(({ photoKeys }) => ({ photoKeys: [...photoKeys, key] })),
+    findPhotoUri: (key) => (store.getState().photoKeys.includes(key) ? SAMPLE_PHOTO_URI : null),
+    deletePhoto: (key) =>
+      store.setState(({ photoKeys }) => ({ photoKeys: photoKeys.filter((otherKey) => otherKey !== key) })),
+    buildUploadForm: buildSamplePhotoForm,
+    // A browser's image and video elements cannot send the Authorization header.
+    resolveRemoteSource: async ({ uri, headers }) => ({
+      uri: URL.createObjectURL((await httpClient.get(uri, { headers, responseType: 'blob' })).data),
+    }),
+  };
+}
+
+export function createSimulatedDocuments(simulation: Simulation): Documents {
+  const shareFile = async (name: string, text: string): Promise<void> =>
+    void simulation.sharedFiles.push({ name, text });
+  return {
+    shareCsv: shareFile,
+    sharePdf: shareFile,
+    async pickFile() {
+      const text = simulation.pickedFileText;
+      return text === null ? null : { sizeBytes: text.length, readBytes: async () => new TextEncoder().encode(text) };
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, DiscardSheet, QueryView, RecordList, Row, ScreenLayout } from '../../../src/components/common';
+import { DvirRow } from '../../../src/components/dvir/DvirRow';
+import { UnsafeDefectNotice } from '../../../src/components/dvir/UnsafeDefectNotice';
+import { useAccount } from '../../../src/hooks/useAccount';
+import { useOwnDvirs } from '../../../src/hooks/useDvirs';
+import { useServices } from '../../../src/hooks/useServices';
+import { useStoredValue } from '../../../src/hooks/useStoredValue';
+import { getStoredDraft } from '../../../src/lib/dvir/dvirDraft';
+
+function StartButtons(): ReactNode {
+  const { t } = useTranslation();
+  const { photoFiles } = useServices().adapters;
+  const [draft, saveDraft] = useStoredValue(getStoredDraft(useAccount().user.id));
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  if (!draft) {
+    return (
+      <Row>
+        <Button
+          grows
+          icon="add"
+          label={t('dvir.types.pre')}
+          onPress={() => router.push('/driver/dvir-form?type=pre')}
+        />
+        <Button
+          grows
+          icon="add"
+          variant="secondary"
+          label={t('dvir.types.post')}
+          onPress={() => router.push('/driver/dvir-form?type=post')}
+        />
+      </Row>
+    );
+  }
+
+  const discardDraft = (): Promise<void> =>
+    saveDraft(null).then(() => draft.photoKeys.forEach((key) => photoFiles.deletePhoto(key)));
+  return (
+    <Row>
+      <Button grows label={t('dvir.continueDraft')} onPress={() => router.push('/driver/dvir-form')} />
+      <Button variant="secondary" label={t('common.discard.confirm')} onPress={() => setIsDiscarding(true)} />
+      {isDiscarding && <DiscardSheet onDiscard={discardDraft} onClose={() => setIsDiscarding(false)} />}
+    </Row>
+  );
+}
+
+export default function DvirListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useOwnDvirs();
+  return (
+    <ScreenLayout isTab scrolls={false} title={t('dvir.title')} footer={<StartButtons />}>
+      <UnsafeDefectNotice />
+      <QueryView query={query}>
+        {(dvirs) => (
+          <RecordList
+            items={dvirs}
+            getKey={({ id }) => id}
+            renderRow={(dvir) => <DvirRow dvir={dvir} syncState={dvir.syncState} />}
+            emptyState={{ icon: 'clipboard-outline', title: t('dvir.empty'), text: t('dvir.emptyText') }}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

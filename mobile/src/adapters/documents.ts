@@ -1,0 +1,28 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { Documents } from './types';
+
+/** Half an inch, in points. Android takes its margins from the CSS. */
+const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+export const nativeDocuments: Documents = {
+  async shareCsv(fileName, text) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  async sharePdf(fileName, html) {
+    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS });
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async pickFile() {
+    const { result: file } = await File.pickFileAsync({});
+    return file && { sizeBytes: file.size, readBytes: () => file.bytes() };
+  },
+};

@@ -1,0 +1,30 @@
+import { blocksDriving, type DvirWithDefects, type SyncState } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePendingPhotoKeys } from '../../hooks/useMedia';
+import { useNames } from '../../hooks/useNames';
+import { joinDetails } from '../../utils/formatters';
+import { LinkRow } from '../common';
+import { DefectBadge } from './DefectBadge';
+
+export function DvirRow({ dvir, syncState }: { dvir: DvirWithDefects; syncState?: SyncState }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const hasPendingPhoto = usePendingPhotoKeys().some((key) => dvir.photoKeys.includes(key));
+  const isOwnReport = dvir.driverId === useAccount().user.id;
+  return (
+    <LinkRow
+      title={joinDetails(t(`dvir.types.${dvir.type}`), useNames().getTruckName(dvir.vehicleId))}
+      detail={joinDetails(
+        formatter.formatDateTime(dvir.signedAt),
+        !isOwnReport && dvir.driverName,
+        syncState && syncState !== 'synced' && t(`sync.states.${syncState}`),
+        hasPendingPhoto && t('photos.pending'),
+      )}
+      trailing={<DefectBadge state={dvir.defectState} isUnsafe={dvir.defects.some(blocksDriving)} />}
+      href={`/dvirs/${dvir.id}`}
+    />
+  );
+}

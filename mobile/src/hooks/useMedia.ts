@@ -1,0 +1,37 @@
+import { buildHttpRequest, mediaRoutes } from '@dutyline/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { MediaSource } from '../adapters/types';
+import { getQueueTopic, listUnsyncedStates } from '../lib/sync/queueRows';
+import { useAccount } from './useAccount';
+import { useLocalQuery } from './useLocalQuery';
+import { useServices } from './useServices';
+
+/** Resolves a media key to this phone's copy, or else to the server's. */
+export function useMediaSource(key: string): UseQueryResult<MediaSource> {
+  const {
+    adapters: { photoFiles, httpClient },
+    tokens,
+  } = useServices();
+  const { user } = useAccount();
+  return useQuery({
+    queryKey: ['media', user.id, key],
+    gcTime: 0,
+    async queryFn() {
+      const localUri = photoFiles.findPhotoUri(key);
+      if (localUri) return { uri: localUri };
+      const uri = httpClient.getUri({ url: buildHttpRequest(mediaRoutes.download, { params: { key } }).url });
+      return photoFiles.resolveRemoteSource({
+        uri,
+        headers: { Authorization: `Bearer ${await tokens.readToken(user.id)}` },
+      });
+    },
+  });
+}
+
+export function usePendingPhotoKeys(): string[] {
+  const { user } = useAccount();
+  const rows = useLocalQuery(['pendingPhotos', user.id], [getQueueTopic('media')], (reader) =>
+    listUnsyncedStates(reader, user.id, 'photo'),
+  ).data;
+  return rows?.map(({ recordId }) => recordId) ?? [];
+}

@@ -1,0 +1,57 @@
+import type { Snapshot } from '@dutyline/core';
+import { escape } from 'html-escaper';
+import type { TFunction } from 'i18next';
+import { PAPER_COLOR } from '../../constants/theme';
+import type { Formatter } from '../../utils/formatters';
+
+/** Markup whose text is already escaped. */
+export interface Markup {
+  readonly source: string;
+}
+
+type Content = string | number | Markup | Content[];
+
+export interface DocumentContext {
+  t: TFunction;
+  formatter: Formatter;
+  account: Snapshot;
+}
+
+export type Fact = [label: string, value: string];
+
+const STYLE = `
+  @page { margin: 0.5in }
+  body { font: 10pt sans-serif; color: ${PAPER_COLOR.text}; background: ${PAPER_COLOR.background} }
+  h1 { font-size: 16pt; margin: 0 0 8pt }
+  section + section { break-before: page }
+  table { width: 100%; border-collapse: collapse; margin: 10pt 0; font-size: 8.5pt }
+  th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; border-bottom: 1px solid ${PAPER_COLOR.border} }
+  tr { break-inside: avoid }
+  dl { display: grid; grid-template-columns: repeat(4, 1fr); gap: 5pt 8pt }
+  dt, th { color: ${PAPER_COLOR.secondaryText}; font-size: 7.5pt; font-weight: normal }
+  dd { margin: 0; font-size: 9pt; font-weight: 600 }
+`;
+
+function renderContent(content: Content): string {
+  if (Array.isArray(content)) return content.map(renderContent).join('');
+  return typeof content === 'object' ? content.source : escape(String(content));
+}
+
+/** A template tag that escapes every interpolated string. */
+export function markup(literals: TemplateStringsArray, ...contents: Content[]): Markup {
+  return { source: literals.map((literal, index) => literal + renderContent(contents[index] ?? '')).join('') };
+}
+
+export function renderFacts(facts: Fact[]): Markup {
+  return markup`<dl>${facts.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
+}
+
+export function renderTable(headers: string[], rows: string[][]): Markup {
+  const headerRow = markup`<tr>${headers.map((header) => markup`<th>${header}</th>`)}</tr>`;
+  const bodyRows = rows.map((cells) => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`);
+  return markup`<table><thead>${headerRow}</thead><tbody>${bodyRows}</tbody></table>`;
+}
+
+export function renderDocument(body: Content): string {
+  return `<!DOCTYPE html><html><head><meta charset="utf-8"><style>${STYLE}</style></head><body>${renderContent(body)}</body></html>`;
+}
