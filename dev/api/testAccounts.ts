@@ -11,9 +11,12 @@ import {
   type VehicleFields,
 } from '@dutyline/core';
 import { sendRequest, type RequestSender } from '@dutyline/mobile/src/api/sendRequest';
+import { hashPin } from '@dutyline/mobile/src/lib/pin/pinHash';
 import type { AxiosInstance } from 'axios';
 
 export const TEST_PASSWORD = 'dutyline-dev';
+export const TEST_PIN = '2468';
+const TEST_PIN_HASH = hashPin(TEST_PIN, 'test-salt');
 
 /** A caller of the API, for seed data and tests. */
 export interface ApiCaller {
@@ -48,6 +51,7 @@ export function buildNewUser(fields: Partial<NewUser> = {}): NewUser & { license
     password: TEST_PASSWORD,
     licenseNumber: `R${generateDigits(11)}`,
     licenseState: 'IL',
+    inspectionPin: TEST_PIN_HASH,
     ...fields,
   };
 }

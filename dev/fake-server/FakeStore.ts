@@ -7,6 +7,8 @@ import {
   type Dvir,
   type EditRequest,
   type Invite,
+  type NewUser,
+  type Transfer,
   type User,
   type Vehicle,
   type Violation,
@@ -16,7 +18,7 @@ import type { FakePushGateway } from '../stand-ins/FakePushGateway';
 /** The rows of the fake server. */
 export class FakeStore {
   readonly companies = new Map<string, Company>();
-  readonly users = new Map<string, User & { password: string }>();
+  readonly users = new Map<string, User & Pick<NewUser, 'password' | 'inspectionPin'>>();
   readonly invitesByCode = new Map<string, Invite & { companyId: string }>();
   readonly vehicles = new Map<string, Vehicle>();
   readonly events = new Map<string, DutyEvent>();
@@ -25,6 +27,7 @@ export class FakeStore {
   readonly editRequests = new Map<string, EditRequest>();
   readonly dvirs = new Map<string, Dvir>();
   readonly defects = new Map<string, Defect & { companyId: string }>();
+  readonly transfers = new Map<string, Transfer>();
   readonly pushGateways = new Set<FakePushGateway>();
   revision = 0;
 

@@ -6,6 +6,7 @@ import {
   DAY_MS,
   deviceRoutes,
   inviteRoutes,
+  profileRoutes,
   RefusalError,
   snapshotRoute,
   toTimestamp,
@@ -64,6 +65,8 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
     return { token: createUnsignedToken({ sub: user.id, companyId: user.companyId, role: user.role }) };
   });
 
+  router.addRoute(profileRoutes.update, ({ claims, body }) => Object.assign(getRow(store.users, claims.sub), body));
+
   router.addRoute(inviteRoutes.create, ({ claims, body }) => {
     const id = crypto.randomUUID();
     const invite = {
@@ -118,6 +121,7 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
       violations: listCompanyRows(store.violations, companyId).filter(
         ({ state }) => state === 'open' && canManage(user.role),
       ),
+      inspectionPin: user.inspectionPin,
       serverTime: toTimestamp(store.clock.now()),
     };
   });

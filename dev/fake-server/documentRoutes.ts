@@ -1,4 +1,14 @@
-import { attachDefects, dvirRoutes, getFullName, listDefectChanges, mediaRoutes } from '@dutyline/core';
+import {
+  attachDefects,
+  dvirRoutes,
+  getFullName,
+  getLogDate,
+  listDefectChanges,
+  mediaRoutes,
+  resolveDateRange,
+  toTimestamp,
+  transferRoutes,
+} from '@dutyline/core';
 import type { FakeRouter } from './FakeRouter';
 import { getRow, listDriverRows, type FakeStore } from './FakeStore';
 
@@ -15,6 +25,28 @@ export function addDocumentRoutes(router: FakeRouter, store: FakeStore): void {
 
   router.addRoute(dvirRoutes.list, ({ claims }) => ({
     items: listDriverRows(store.dvirs, claims.sub).map((dvir) => attachDefects(dvir, [...store.defects.values()])),
+    nextOffset: null,
+  }));
+
+  router.addRoute(transferRoutes.create, ({ claims, body: { id = crypto.randomUUID(), ...body } }) => {
+    const range = resolveDateRange(
+      body,
+      getLogDate(store.clock.now(), getRow(store.companies, claims.companyId).timezone),
+    );
+    store.transfers.set(id, {
+      requestedAt: toTimestamp(store.clock.now()),
+      ...body,
+      ...range,
+      id,
+      state: 'sent',
+      response: 'FMCSA status: Valid',
+      submissionId: id,
+    });
+    return getRow(store.transfers, id);
+  });
+
+  router.addRoute(transferRoutes.list, ({ claims }) => ({
+    items: listDriverRows(store.transfers, claims.sub),
     nextOffset: null,
   }));
 

@@ -9,7 +9,9 @@ import { MediaStore } from '@dutyline/server/src/media/MediaStore';
 import cors from '@fastify/cors';
 import accounts from '../accounts.json';
 import { createInjectHandler, createInProcessHttpClient } from '../api/inProcessHttpClient';
+import { TEST_PIN } from '../api/testAccounts';
 import { CLOCK_OFFSET_HEADER, devRoutes } from '../devRoutes';
+import { RegulatorMock } from '../mocks/RegulatorMock';
 import { SmtpMock } from '../mocks/SmtpMock';
 import { createTestDriver } from '../seed/createTestDriver';
 import { seedDatabase } from '../seed/seedDatabase';
@@ -21,7 +23,7 @@ import { loadDevState, saveClockOffset } from './devState';
 function printLogins(port: number): void {
   console.log(`\nAPI: http://localhost:${port}\n\nTest logins:`);
   for (const { role, email, password } of accounts) console.log(`  ${role.padEnd(8)} ${email.padEnd(24)} ${password}`);
-  console.log();
+  console.log(`\nEvery driver's inspection PIN is ${TEST_PIN}.\n`);
 }
 
 /** Starts the real server with a simulated clock, on a migrated and seeded database. Returns its port. */
@@ -42,6 +44,7 @@ export async function startDevServer(): Promise<number> {
     databaseUrl,
     clock,
     jwtSecret: databaseId,
+    regulator: await new RegulatorMock().start(),
     mediaStore: new MediaStore(process.env.MEDIA_DIRECTORY ?? path.join(__dirname, '../.data/media')),
     mailer: createSmtpMailer(smtpUrl, 'dutyline@example.com'),
   };

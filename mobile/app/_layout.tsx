@@ -27,6 +27,12 @@ export default function RootLayout(): ReactNode {
             <Stack.Protected guard={area === 'manager'}>
               <Stack.Screen name="manager" />
             </Stack.Protected>
+            <Stack.Protected guard={area === 'inspection'}>
+              <Stack.Screen name="inspection" options={{ gestureEnabled: false }} />
+            </Stack.Protected>
+            <Stack.Protected guard={area === 'locked'}>
+              <Stack.Screen name="locked" />
+            </Stack.Protected>
             <Stack.Protected guard={area === 'driver' || area === 'manager'}>
               <Stack.Screen name="(shared)" />
             </Stack.Protected>

@@ -16,6 +16,7 @@ import { registerLogEditRoutes } from './log-edits/routes';
 import { registerMediaRoutes } from './media/routes';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerSnapshotRoute } from './snapshot/routes';
+import { registerTransferRoutes } from './transfers/routes';
 import { registerUnassignedDriveRoutes } from './unassigned-drives/routes';
 import { registerUserRoutes } from './users/routes';
 import { registerVehicleRoutes } from './vehicles/routes';
@@ -40,6 +41,7 @@ const FEATURES = [
   registerUnassignedDriveRoutes,
   registerDvirRoutes,
   registerMediaRoutes,
+  registerTransferRoutes,
 ];
 
 export async function buildServer(

@@ -1,3 +1,5 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -5,20 +7,50 @@ const MIN_DISTINCT_SECRET_CHARACTERS = 10;
 
 const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
 
+/** A path whose value is the text of a PEM file that `parsePem` accepts. */
+function buildPemFileSchema(description: string, parsePem: (text: string) => unknown): z.ZodType<string, string> {
+  return z.string().transform((filePath, context) => {
+    try {
+      const text = readFileSync(filePath, 'utf8');
+      parsePem(text);
+      return text;
+    } catch {
+      context.addIssue(`must be the path of a readable ${description} in PEM format, received "${filePath}"`);
+      return z.NEVER;
+    }
+  });
+}
+
+const certificateFileSchema = buildPemFileSchema('certificate', (text) => new X509Certificate(text));
+const keyFileSchema = buildPemFileSchema('private key', createPrivateKey);
+
+/** Set all of these or none. The addresses have no default, so that no test can reach FMCSA. */
+const regulatorSchema = z.object({
+  ELD_REGISTRATION_ID: z.string().regex(/^[A-Z0-9]{4}$/, 'must be 4 capital letters or digits'),
+  ELD_IDENTIFIER: z.string().regex(/^[A-Z0-9]{6}$/, 'must be 6 capital letters or digits'),
+  ELD_PROVIDER_NAME: z.string().min(4).max(120),
+  ELD_CERTIFICATE_FILE: certificateFileSchema,
+  ELD_KEY_FILE: keyFileSchema,
+  FMCSA_SERVICE_URL: httpsUrlSchema,
+  FMCSA_EMAIL: z.email(),
+  FMCSA_CERTIFICATE_FILE: certificateFileSchema,
+  FMCSA_TEST_MODE: z.stringbool(),
+});
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
     JWT_SECRET: z
-      .string('must be set')
+      .string()
       .refine(
         (secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
         `must be at least ${MIN_SECRET_LENGTH} random characters, for example from "openssl rand -hex 32"`,
       ),
-    MEDIA_DIRECTORY: z.string('must be set').min(1, 'must be set'),
+    MEDIA_DIRECTORY: z.string(),
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
-    TLS_CERTIFICATE_FILE: z.string().optional(),
-    TLS_KEY_FILE: z.string().optional(),
+    TLS_CERTIFICATE_FILE: certificateFileSchema.optional(),
+    TLS_KEY_FILE: keyFileSchema.optional(),
     /** Comma-separated addresses or CIDR ranges of the proxies that terminate TLS. */
     TLS_PROXY_ADDRESSES: z.string().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
@@ -34,11 +66,18 @@ const environmentSchema = z
     error: 'must be set together with SMTP_URL',
   });
 
-export type Config = z.infer<typeof environmentSchema>;
+/** The value of each `_FILE` variable is the file's text. */
+export type Config = z.infer<typeof environmentSchema> & { regulator?: z.infer<typeof regulatorSchema> };
 
-/** Validates `environment`, or throws an error with one line per invalid variable. */
+/** Validates `environment`, or throws an error with one line per invalid variable. An empty variable is unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = environmentSchema.safeParse(environment);
-  if (result.success) return result.data;
-  throw new Error(result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const hasRegulator = Object.keys(regulatorSchema.shape).some((name) => name in variables);
+  const { data, error } = z
+    .tuple([environmentSchema, regulatorSchema.optional()])
+    .safeParse([variables, hasRegulator ? variables : undefined], {
+      error: ({ input }) => (input === undefined ? 'must be set' : undefined),
+    });
+  if (error) throw new Error(error.issues.map((issue) => `${String(issue.path[1])}: ${issue.message}`).join('\n'));
+  return { ...data[0], regulator: data[1] };
 }

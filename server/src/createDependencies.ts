@@ -6,7 +6,7 @@ import { MediaStore } from './media/MediaStore';
 import { createHttpPushRelay } from './notifications/pushRelay';
 
 export function createDependencies(config: Config): ServerDependencies {
-  const { DATABASE_URL, SMTP_URL, MAIL_FROM, PUSH_RELAY_URL } = config;
+  const { DATABASE_URL, SMTP_URL, MAIL_FROM, PUSH_RELAY_URL, regulator } = config;
   return {
     database: connectDatabase(DATABASE_URL),
     databaseUrl: DATABASE_URL,
@@ -15,5 +15,18 @@ export function createDependencies(config: Config): ServerDependencies {
     mediaStore: new MediaStore(config.MEDIA_DIRECTORY),
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
     pushRelay: PUSH_RELAY_URL ? createHttpPushRelay(PUSH_RELAY_URL) : undefined,
+    regulator: regulator && {
+      registration: {
+        registrationId: regulator.ELD_REGISTRATION_ID,
+        identifier: regulator.ELD_IDENTIFIER,
+        providerName: regulator.ELD_PROVIDER_NAME,
+      },
+      certificate: regulator.ELD_CERTIFICATE_FILE,
+      privateKey: regulator.ELD_KEY_FILE,
+      serviceUrl: regulator.FMCSA_SERVICE_URL,
+      emailAddress: regulator.FMCSA_EMAIL,
+      emailCertificate: regulator.FMCSA_CERTIFICATE_FILE,
+      isTest: regulator.FMCSA_TEST_MODE,
+    },
   };
 }

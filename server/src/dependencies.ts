@@ -2,6 +2,7 @@ import type { Database } from './database/connection';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/MediaStore';
 import type { PushRelay } from './notifications/pushRelay';
+import type { Regulator } from './regulator/regulator';
 
 export interface Clock {
   /** Returns epoch milliseconds. */
@@ -18,4 +19,5 @@ export interface ServerDependencies {
   mediaStore: MediaStore;
   mailer?: Mailer;
   pushRelay?: PushRelay;
+  regulator?: Regulator;
 }

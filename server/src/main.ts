@@ -1,13 +1,12 @@
-import { readFileSync } from 'node:fs';
 import { buildServer } from './app';
 import { parseConfig, type Config } from './config';
 import { createDependencies } from './createDependencies';
 import { migrateDatabase } from './database/migrate';
 import { startWorker } from './jobs/worker';
 
-function readTlsOptions({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Config): { https?: { cert: Buffer; key: Buffer } } {
+function readTlsOptions({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Config): { https?: { cert: string; key: string } } {
   if (!TLS_CERTIFICATE_FILE || !TLS_KEY_FILE) return {};
-  return { https: { cert: readFileSync(TLS_CERTIFICATE_FILE), key: readFileSync(TLS_KEY_FILE) } };
+  return { https: { cert: TLS_CERTIFICATE_FILE, key: TLS_KEY_FILE } };
 }
 
 async function startServer(): Promise<void> {

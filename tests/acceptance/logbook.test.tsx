@@ -52,6 +52,7 @@ describe('check 1: empty company', () => {
     await fillNewUser('Maria', 'Rivera');
     await fillField('Driver’s license number', 'R162-5487');
     await chooseOption('Issued in', 'Illinois (IL)');
+    await fillField('Inspection PIN', '1357');
     await pressControl('Create account');
 
     expect(await screen.findByText('No logs yet — choose a status to begin')).toBeOnTheScreen();

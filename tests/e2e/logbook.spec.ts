@@ -39,6 +39,7 @@ test('check 1: a new company adds a vehicle and a driver, who starts with full c
   await fillNewUser(driver, 'Maria', 'Rivera');
   await driver.fillField('Driver’s license number', 'R162-5487');
   await driver.chooseOption('Issued in', 'Illinois (IL)');
+  await driver.fillField('Inspection PIN', '1357');
   await driver.pressControl('Create account');
 
   await expect(driver.findText(/^No logs yet/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { authRoutes, buildTimeline, evaluateLog, MINUTE_MS, type DutyStatus } from '@dutyline/core';
+import Sqlite from 'better-sqlite3';
 import { createInProcessHttpClient, type RequestHandler } from '../../dev/api/inProcessHttpClient';
 import { TEST_PASSWORD } from '../../dev/api/testAccounts';
 import { pairSimulatedUnit } from '../../dev/simulators/pairSimulatedUnit';
@@ -10,7 +11,7 @@ import { sendRequest } from '../../mobile/src/api/sendRequest';
 import { createAppServices, type AppServices } from '../../mobile/src/lib/appServices';
 import { readDriverLog } from '../../mobile/src/lib/duty-log/readDriverLog';
 import { selectStatus } from '../../mobile/src/lib/duty-tracking/driverActions';
-import { createMemoryStorage, openMemoryDatabase } from './phoneStorage';
+import { bindToProcess, connectSqlite, createMemoryStorage } from './phoneStorage';
 
 interface TestBackend {
   clock: SimulatedClock;
@@ -23,11 +24,12 @@ export class TestPhone {
   simulation: Simulation;
   /** Replace it to inject network faults. */
   handleRequest: RequestHandler;
-  readonly connection = openMemoryDatabase();
+  readonly sqlite = new Sqlite(':memory:');
+  readonly connection = connectSqlite(this.sqlite);
   readonly secureStorage = createMemoryStorage();
   readonly pushGateway = new FakePushGateway();
   private readonly settings = createMemoryStorage();
-  private stopTicks = () => {};
+  private process = new AbortController();
 
   constructor(
     private readonly backend: TestBackend,
@@ -49,23 +51,34 @@ export class TestPhone {
     const previousStores = this.simulation?.listSavedStores() ?? [];
     this.simulation = new Simulation(clock);
     previousStores.forEach((store, index) => this.simulation.listSavedStores()[index].setState(store.getState()));
+    this.process = new AbortController();
+    const { signal } = this.process;
+    const network = bindToProcess({ handleRequest: async (request) => this.handleRequest(request) }, signal);
     const adapters = this.createAdapters(this.simulation, {
-      httpClient: createInProcessHttpClient((request) => this.handleRequest(request)),
-      openDatabase: async () => this.connection,
-      secureStorage: this.secureStorage,
+      httpClient: createInProcessHttpClient(network.handleRequest),
+      openDatabase: async () => bindToProcess(this.connection, signal),
+      secureStorage: bindToProcess(this.secureStorage, signal),
       settings: this.settings,
       pushGateway: this.pushGateway,
       createUuid: () => crypto.randomUUID(),
     });
     this.services = await createAppServices(adapters);
-    this.stopTicks = this.backend.clock.subscribeToTicks(() => clock.emitTick());
+    signal.addEventListener(
+      'abort',
+      this.backend.clock.subscribeToTicks(() => clock.emitTick()),
+    );
     return this;
   }
 
-  /** Ends the process: no further tick or sample reaches its services. */
+  /** Ends the process at once, in the middle of whatever it is doing. */
+  kill() {
+    this.process.abort();
+    if (this.sqlite.inTransaction) this.sqlite.exec('ROLLBACK');
+  }
+
   async stop() {
-    this.stopTicks();
-    await this.waitUntilIdle();
+    if (!this.process.signal.aborted) await this.waitUntilIdle();
+    this.kill();
   }
 
   async restart() {

@@ -5,6 +5,7 @@ import { addDays, buildTimeline, dutyLogRoutes, getLogDate } from '@dutyline/cor
 import { runOnce } from 'graphile-worker';
 import { createInjectHandler, createInProcessHttpClient } from '../../dev/api/inProcessHttpClient';
 import { addDriver, addVehicle, registerCompany } from '../../dev/api/testAccounts';
+import { RegulatorMock } from '../../dev/mocks/RegulatorMock';
 import { SmtpMock } from '../../dev/mocks/SmtpMock';
 import { advanceJobs } from '../../dev/server/advanceJobs';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/server/databaseAdmin';
@@ -23,6 +24,7 @@ export class TestServer {
   readonly database = connectDatabase(this.databaseUrl);
   readonly clock = createTestClock();
   readonly mediaStore = new MediaStore(mkdtempSync(path.join(tmpdir(), 'dutyline-media-')));
+  readonly regulator = new RegulatorMock();
   readonly smtp = new SmtpMock();
   readonly relayedPushes = [];
   dependencies;
@@ -39,6 +41,7 @@ export class TestServer {
       databaseUrl: this.databaseUrl,
       clock: this.clock,
       jwtSecret: crypto.randomUUID(),
+      regulator: await this.regulator.start(),
       mediaStore: this.mediaStore,
       mailer: createSmtpMailer(await this.smtp.start(), 'dutyline@example.com'),
       pushRelay: { sendPush: async (pushToken, message) => this.relayedPushes.push({ ...pushToken, message }) },
@@ -64,6 +67,7 @@ export class TestServer {
 
   async stop() {
     this.smtp.stop();
+    this.regulator.stop();
     await this.app.close();
     await this.database.destroy();
     await dropDatabase(this.databaseUrl);

@@ -1,5 +1,3 @@
-import Sqlite from 'better-sqlite3';
-
 export function createMemoryStorage() {
   const values = new Map<string, string>();
   return {
@@ -9,11 +7,21 @@ export function createMemoryStorage() {
   };
 }
 
-export function openMemoryDatabase() {
-  const sqlite = new Sqlite(':memory:');
+export function connectSqlite(sqlite) {
   return {
     execAsync: async (statements) => void sqlite.exec(statements),
     runAsync: async (statement, parameters) => sqlite.prepare(statement).run(parameters),
     getAllAsync: async (statement, parameters) => sqlite.prepare(statement).all(parameters),
   };
+}
+
+/** Returns `methods` as one process sees them: once `signal` has ended that process, no call starts or returns. */
+export function bindToProcess(methods, signal: AbortSignal) {
+  const runIfAlive = (operation) => (signal.aborted ? new Promise(() => {}) : operation());
+  return Object.fromEntries(
+    Object.keys(methods).map((name) => [
+      name,
+      (...parameters) => runIfAlive(() => methods[name](...parameters).finally(() => runIfAlive(() => {}))),
+    ]),
+  );
 }

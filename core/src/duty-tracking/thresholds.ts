@@ -17,6 +17,9 @@ export const MAX_MILES_SINCE_FIX = 5;
 // 4.6.1.3
 export const MAX_CLOCK_ERROR_MS = 10 * MINUTE_MS;
 
+// 4.6.1.7: the first failed self-test is a diagnostic, and three more make it a malfunction.
+export const TRANSFER_MALFUNCTION_FAILURE_COUNT = 4;
+
 /** After this long without a speed, engine data counts as lost. */
 export const SAMPLE_TIMEOUT_MS = 30 * SECOND_MS;
 

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { DutyEvent } from '../schemas';
 import { formatFileCoordinates, formatFileDateTime, formatFileEngineHours, formatFileMiles } from './eventFields';
 
@@ -36,4 +37,15 @@ export function computeEventCheckValue(
     event.eldUsername,
   ];
   return formatHexByte(rotateByteLeft3(sumCharacters(fields.join(''))) ^ 0xc3);
+}
+
+/** Appendix A 4.4.5.2 */
+export function computeLineCheckValue(line: string): string {
+  return formatHexByte(rotateByteLeft3(sumCharacters(line)) ^ 0x96);
+}
+
+/** Appendix A 4.4.5.3. The two bytes of the sum rotate separately. */
+export function computeFileCheckValue(lineCheckValues: string[]): string {
+  const sum = sumBy(lineCheckValues, (value) => parseInt(value, 16));
+  return formatHexByte(rotateByteLeft3(sum >> 8) ^ 0x96) + formatHexByte(rotateByteLeft3(sum) ^ 0x9c);
 }

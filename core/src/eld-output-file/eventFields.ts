@@ -1,4 +1,5 @@
-import type { DutyEvent } from '../schemas';
+import anyAscii from 'any-ascii';
+import type { DutyEvent, RegulatoryRow, User } from '../schemas';
 import { MINUTE_MS, toTimestamp } from '../time';
 
 // 49 CFR 395 Appendix A 4.6.1.4
@@ -35,4 +36,42 @@ export function formatFileCoordinates(
 ): [latitude: string, longitude: string] {
   if (locationSource !== 'gps') return [COORDINATE_CODES[locationSource], COORDINATE_CODES[locationSource]];
   return [lat?.toFixed(decimalCount) ?? COORDINATE_CODES.none, lon?.toFixed(decimalCount) ?? COORDINATE_CODES.none];
+}
+
+// 7.23 and 7.22
+export const RECORD_STATUS_CODES = { active: 1, inactive_changed: 2, pending_edit: 3, rejected: 4 };
+export const RECORD_ORIGIN_CODES = { auto: 1, driver: 2, edit: 3, unassigned: 4 };
+
+/** 7.24 */
+export function formatSequenceId({ sequenceId }: RegulatoryRow): string {
+  return sequenceId.toString(16).toUpperCase();
+}
+
+/** 4.8.2.1(b): the file has no quoting, so a comma or a character outside printable ASCII becomes a semicolon. */
+export function replaceDelimiters(text: string): string {
+  return text.replace(/,|[^ -~]/g, ';');
+}
+
+/** Transliterates free text to ASCII and fits it to a field's length. The padding adds nothing to a check value. */
+export function formatFileText(text: string, maxLength: number, minLength = 0): string {
+  return replaceDelimiters(anyAscii(text)).trim().slice(0, maxLength).trimEnd().padEnd(minLength, '-');
+}
+
+/** 7.30, 7.28 */
+export function formatFileNames({ lastName, firstName }: Pick<User, 'firstName' | 'lastName'>): string[] {
+  return [lastName, firstName].map((name) => formatFileText(name, 30, 2));
+}
+
+/** 7.4, 7.5. An event without a vehicle gets a hyphen, which like its empty unit number is 0 in a check value. */
+export function formatFileVehicle(event: DutyEvent | undefined): [unitNumber: string, vin: string] {
+  return event?.unitNumber ? [event.unitNumber, event.isVinFromEngine ? event.vin : `-${event.vin}`] : ['-', ''];
+}
+
+/** 7.42 */
+export function formatFileTrailers(trailerNumbers: string): string {
+  return trailerNumbers
+    .split(' ')
+    .map((trailer) => formatFileText(trailer, 10).replaceAll(' ', ''))
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,2 +1,4 @@
+export * from './buildOutputFile';
 export * from './checkValues';
 export * from './eventFields';
+export * from './roadsideRange';

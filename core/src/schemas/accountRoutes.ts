@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  ALL_ROLES,
   companyProfileSchema,
   companySchema,
   companySettingsSchema,
@@ -9,6 +10,7 @@ import {
   MANAGING_ROLES,
   newDriverSchema,
   newUserSchema,
+  profileSchema,
   userSchema,
   userSettingsSchema,
 } from './accounts';
@@ -55,6 +57,17 @@ export const authRoutes = {
     access: 'public',
     body: newUserSchema.extend({ code: inviteCodeSchema }),
     response: tokenResponseSchema,
+  }),
+};
+
+export const profileRoutes = {
+  update: defineRoute({
+    method: 'PATCH',
+    path: '/profile',
+    summary: "Change the caller's name, licence, language or PIN",
+    access: ALL_ROLES,
+    body: profileSchema,
+    response: userSchema,
   }),
 };
 

@@ -106,6 +106,9 @@ export const userSchema = userSettingsSchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** The app hashes the PIN, because it checks it offline: `<iteration count>:<salt>:<PBKDF2-SHA256 digest>`. */
+export const pinHashSchema = z.string().regex(/^[1-9]\d{3,4}:[\w-]{8,64}:[0-9a-f]{64}$/);
+
 export const newUserSchema = z.object({
   firstName: personNameSchema,
   lastName: personNameSchema,
@@ -114,8 +117,13 @@ export const newUserSchema = z.object({
   licenseNumber: licenseNumberSchema.optional(),
   licenseState: jurisdictionSchema.optional(),
   language: z.enum(LANGUAGES).optional(),
+  inspectionPin: pinHashSchema.optional(),
 });
 export type NewUser = z.infer<typeof newUserSchema>;
+
+/** The fields that users change themselves. */
+export const profileSchema = newUserSchema.omit({ email: true, password: true }).partial();
+export type Profile = z.infer<typeof profileSchema>;
 
 export const newDriverSchema = newUserSchema.required({ licenseNumber: true, licenseState: true });
 

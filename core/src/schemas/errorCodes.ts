@@ -71,6 +71,11 @@ export const ERROR_CODES = [
   'signature_required',
   'photo_too_large',
   'unsupported_media',
+  // Roadside inspection
+  'invalid_pin',
+  'wrong_pin',
+  'pin_locked',
+  'no_logs_in_range',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

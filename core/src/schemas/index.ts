@@ -16,3 +16,4 @@ export * from './logEdits';
 export * from './unassignedDriving';
 export * from './dvirs';
 export * from './media';
+export * from './transfers';

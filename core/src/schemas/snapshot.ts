@@ -5,6 +5,7 @@ import { defectSchema } from './dvirs';
 import { idSchema, timestampSchema } from './fields';
 import { editRequestSchema } from './logEdits';
 import { defineRoute } from './routeContract';
+import { eldRegistrationSchema } from './transfers';
 import { driveSchema } from './unassignedDriving';
 import { vehicleSchema } from './vehicles';
 import { violationSchema } from './violations';
@@ -18,6 +19,10 @@ export const snapshotSchema = z.object({
   /** Every driver and owner for a manager; only the caller for a driver. */
   drivers: z.array(userSchema),
   devices: z.array(deviceSchema).default([]),
+  /** Null until the operator has registered with FMCSA. */
+  eldRegistration: eldRegistrationSchema.nullable().default(null),
+  /** Consecutive failures of the server's transfer self-test. */
+  transferFailureCount: z.int().default(0),
   /** Those that are open, or that wait for the next driver's review. */
   defects: z.array(defectSchema).default([]),
   /** For a manager: the newest page of open violations. */
@@ -40,6 +45,8 @@ export const snapshotRoute = defineRoute({
   access: ALL_ROLES,
   response: snapshotSchema.extend({
     serverTime: timestampSchema,
+    /** The caller's own. */
+    inspectionPin: z.string().nullable().default(null),
     /** Present when the caller's token is more than a day old. */
     renewedToken: z.string().optional(),
   }),

@@ -3,18 +3,30 @@ import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { sendRequest } from '../../src/api/sendRequest';
-import { EMPTY_NEW_USER, NewUserFields } from '../../src/components/auth/NewUserFields';
+import {
+  buildNewUserBody,
+  EMPTY_NEW_USER,
+  newDriverFormSchema,
+  NewUserFields,
+} from '../../src/components/auth/NewUserFields';
 import { AppText, FormScreen, SegmentedControl } from '../../src/components/common';
 import { CompanyFields } from '../../src/components/company/CompanyFields';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
 
+const [managerSchema, ownerSchema] = authRoutes.register.body.shape.user.options;
+const schema = authRoutes.register.body.extend({
+  user: z.discriminatedUnion('role', [managerSchema, ownerSchema.extend(newDriverFormSchema.shape)]),
+});
+
 export default function RegisterScreen(): ReactNode {
   const { t } = useTranslation();
-  const { adapters, session } = useServices();
+  const services = useServices();
+  const { adapters, session } = services;
   const form = useSchemaForm({
-    schema: authRoutes.register.body,
+    schema,
     defaultValues: {
       company: {
         name: '',
@@ -25,7 +37,8 @@ export default function RegisterScreen(): ReactNode {
       user: { ...EMPTY_NEW_USER, role: 'manager' },
     },
     fieldByErrorCode: { email_in_use: 'user.email' },
-    async onSubmit(body) {
+    async onSubmit({ company, user }) {
+      const body = { company, user: buildNewUserBody(services, user) };
       const { token } = await sendRequest(adapters.httpClient, authRoutes.register, { body });
       await session.setPreferences({ ownerMode: 'manage' });
       await session.signIn(token);

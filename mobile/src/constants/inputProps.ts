@@ -16,3 +16,10 @@ export const NEW_PASSWORD_INPUT: TextInputProps = { ...CURRENT_PASSWORD_INPUT, a
 
 /** For invite codes, VINs, plates and licence numbers. */
 export const CODE_INPUT: TextInputProps = { autoCapitalize: 'characters', autoComplete: 'off', autoCorrect: false };
+
+export const PIN_INPUT: TextInputProps = {
+  secureTextEntry: true,
+  inputMode: 'numeric',
+  autoComplete: 'off',
+  maxLength: 8,
+};

@@ -11,6 +11,7 @@ import { DutyTracker } from './duty-tracking/DutyTracker';
 import { EngineLink } from './engine-link/EngineLink';
 import { createI18n } from './i18n';
 import { LocationTracker } from './location/LocationTracker';
+import { PinStore } from './pin/PinStore';
 import { createQueryClient } from './queryClient';
 import { Session } from './session/Session';
 import { TokenStore } from './session/TokenStore';
@@ -21,6 +22,7 @@ export interface BaseServices {
   database: LocalDatabase;
   clock: AppClock;
   tokens: TokenStore;
+  pins: PinStore;
   session: Session;
   i18n: I18n;
 }
@@ -46,9 +48,10 @@ async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> 
   const clock = new AppClock(adapters.clock, database);
   await clock.restoreState();
   const tokens = new TokenStore(adapters);
-  const session = new Session(database, tokens, clock);
+  const pins = new PinStore(adapters, database, clock);
+  const session = new Session(database, tokens, pins, clock);
   await session.restoreState();
-  return { adapters, database, clock, tokens, session, i18n: await createI18n() };
+  return { adapters, database, clock, tokens, pins, session, i18n: await createI18n() };
 }
 
 async function startRecording(baseServices: BaseServices): Promise<RecordingServices> {

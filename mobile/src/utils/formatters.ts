@@ -11,6 +11,8 @@ import type { TFunction } from 'i18next';
 
 type Instant = number | string;
 
+export const FULL_DATE: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric' };
+
 // Memoized because creating an Intl formatter is slow on Hermes.
 const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
 const numberFormatCache = new Map<string, Intl.NumberFormat>();
@@ -65,13 +67,7 @@ export class Formatter {
   }
 
   formatFullDateTime(instant: Instant): string {
-    return this.formatInstant(instant, {
-      year: 'numeric',
-      month: 'short',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-    });
+    return this.formatInstant(instant, { ...FULL_DATE, hour: 'numeric', minute: '2-digit' });
   }
 
   /** `date` is YYYY-MM-DD. */

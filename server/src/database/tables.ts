@@ -7,6 +7,8 @@ import type { InviteTable } from '../invites/queries';
 import type { EditRequestTable, LogEditTable } from '../log-edits/tables';
 import type { MediaTable } from '../media/routes';
 import type { NotificationTable, PushTokenTable } from '../notifications/tables';
+import type { TransferSelfTestTable } from '../regulator/selfTest';
+import type { TransferTable } from '../transfers/submitTransfer';
 import type { UnassignedDriveTable } from '../unassigned-drives/queries';
 import type { UserTable } from '../users/queries';
 import type { VehicleTable } from '../vehicles/queries';
@@ -25,6 +27,8 @@ export interface Tables {
   violations: ViolationTable;
   notifications: NotificationTable;
   pushTokens: PushTokenTable;
+  transfers: TransferTable;
+  transferSelfTest: TransferSelfTestTable;
   dvirs: DvirTable;
   defects: DefectTable;
   media: MediaTable;

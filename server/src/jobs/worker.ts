@@ -3,10 +3,12 @@ import { deleteExpiredRateLimitsJob } from '../auth/rateLimit';
 import type { ServerDependencies } from '../dependencies';
 import { deleteAbandonedUploadsJob } from '../media/routes';
 import { emailNotificationJob, relayNotificationJob } from '../notifications/jobs';
+import { transferSelfTestJob } from '../regulator/selfTest';
+import { retryTransferJob } from '../transfers/submitTransfer';
 import type { Job } from './jobQueue';
 
-const HOURLY_JOBS = [deleteExpiredRateLimitsJob, deleteAbandonedUploadsJob];
-const JOBS: Job<unknown>[] = [...HOURLY_JOBS, emailNotificationJob, relayNotificationJob];
+const HOURLY_JOBS = [deleteExpiredRateLimitsJob, deleteAbandonedUploadsJob, transferSelfTestJob];
+const JOBS: Job<unknown>[] = [...HOURLY_JOBS, emailNotificationJob, relayNotificationJob, retryTransferJob];
 const CRONTAB = HOURLY_JOBS.map(({ name }) => `0 * * * * ${name} ?max=1`).join('\n');
 const CONCURRENCY = 4;
 

@@ -5,6 +5,8 @@ const SMTP_TIMEOUT_MS = 30 * SECOND_MS;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 export interface Mailer {
+  from: string;
+
   /** Resolves when the SMTP server has accepted the message. */
   sendMail(message: SendMailOptions): Promise<unknown>;
 }
@@ -15,5 +17,6 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   url.searchParams.set('requireTLS', String(!LOOPBACK_HOSTS.includes(url.hostname)));
   url.searchParams.set('connectionTimeout', String(SMTP_TIMEOUT_MS));
   url.searchParams.set('socketTimeout', String(SMTP_TIMEOUT_MS));
-  return createTransport(url.href, { from });
+  const transport = createTransport(url.href, { from });
+  return { from, sendMail: (message) => transport.sendMail(message) };
 }

@@ -16,6 +16,7 @@ import { listPairedDevices } from '../devices/queries';
 import { listUnreviewedDefects } from '../dvirs/queries';
 import { registerRoute } from '../http/registerRoute';
 import { listPendingRequests } from '../log-edits/editRequests';
+import { getSelfTestState } from '../regulator/selfTest';
 import { listRecentUnassignedDrives, listUnassignedDrives } from '../unassigned-drives/queries';
 import { listUsers } from '../users/queries';
 import { listVehicles } from '../vehicles/queries';
@@ -29,6 +30,7 @@ async function readDriverFields(
 ): Promise<Partial<Snapshot>> {
   const drives = await listRecentUnassignedDrives(database, companyId, clock.now());
   return {
+    transferFailureCount: (await getSelfTestState(database)).failureCount,
     recentUnassignedDrives: drives.filter(({ state }) => state !== 'claimed'),
     claimedDriveIds: drives.filter(({ state }) => state === 'claimed').map(({ id }) => id),
   };
@@ -53,6 +55,8 @@ export function registerSnapshotRoute(app: FastifyInstance, dependencies: Server
     defects: await listUnreviewedDefects(database, companyId),
     ...(canDrive(user.role) && (await readDriverFields(dependencies, companyId))),
     ...(canManage(user.role) && (await readManagerFields(dependencies, companyId))),
+    eldRegistration: dependencies.regulator?.registration ?? null,
+    inspectionPin: user.inspectionPin,
     serverTime: toTimestamp(clock.now()),
     renewedToken: clock.now() - tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS ? signUserToken(dependencies, user) : undefined,
   }));

@@ -35,7 +35,7 @@ export async function createUser(
   role: Role,
   newUser: NewUser,
 ): Promise<UserRow> {
-  const { firstName, lastName, email, password, licenseNumber, licenseState, language } = canDrive(role)
+  const { firstName, lastName, email, password, licenseNumber, licenseState, language, inspectionPin } = canDrive(role)
     ? parseOrRefuse(newDriverSchema, newUser)
     : newUser;
   const passwordHash = await hashPassword(password);
@@ -53,6 +53,7 @@ export async function createUser(
         licenseNumber,
         licenseState,
         language,
+        inspectionPin,
         ...usernames,
       })
       .returningAll()

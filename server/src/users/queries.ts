@@ -8,6 +8,7 @@ export interface UserTable {
   role: Role;
   email: string;
   passwordHash: string;
+  inspectionPin: string | null;
   tokenVersion: Generated<number>;
   firstName: string;
   lastName: string;

@@ -1,11 +1,17 @@
-import { companyRoutes, MANAGING_ROLES, RefusalError, toTimestamp } from '@dutyline/core';
+import { companyRoutes, MANAGING_ROLES, profileRoutes, RefusalError, toTimestamp } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
-import { requireRow } from '../database/refusals';
+import { mapConstraintErrors, requireRow } from '../database/refusals';
 import type { ServerDependencies } from '../dependencies';
 import { registerRoute } from '../http/registerRoute';
 import { findUser, listUsers, updateUser } from './queries';
 
 export function registerUserRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
+  registerRoute(app, profileRoutes.update, ({ caller: { user }, body }) =>
+    mapConstraintErrors(updateUser(database, user.id, { language: user.language, ...body }), {
+      users_license: 'license_in_use',
+    }),
+  );
+
   registerRoute(app, companyRoutes.listManagers, async ({ caller }) => ({
     managers: await listUsers(database, caller.companyId, MANAGING_ROLES),
   }));

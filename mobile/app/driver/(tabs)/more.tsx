@@ -5,10 +5,12 @@ import { LinkRow, ListCard } from '../../../src/components/common';
 import { useAccount } from '../../../src/hooks/useAccount';
 import { useRecentLog } from '../../../src/hooks/useDriverLog';
 import { useToday } from '../../../src/hooks/useLogDate';
+import { useSessionState } from '../../../src/hooks/useSessionState';
 import { listPriorDates } from '../../../src/lib/duty-log/priorDates';
 
 export default function DriverMoreScreen(): ReactNode {
   const { t } = useTranslation();
+  const { coDriverAccount } = useSessionState();
   const events = useRecentLog().data?.events;
   const priorDates = listPriorDates(events ?? [], useToday(), useAccount().company.timezone);
 
@@ -19,11 +21,14 @@ export default function DriverMoreScreen(): ReactNode {
         <LinkRow icon="rainy-outline" title={t('exceptions.title')} href="/driver/exceptions" />
         <LinkRow icon="warning-outline" title={t('violations.title')} href="/driver/violations" />
         <LinkRow icon="swap-horizontal-outline" title={t('editRequests.title')} href="/driver/edit-requests" />
+        {!coDriverAccount && <LinkRow icon="people-outline" title={t('team.add')} href="/driver/co-driver" />}
         {events && priorDates.length > 0 && (
           <LinkRow icon="calendar-outline" title={t('priorDuty.title')} href="/driver/prior-duty" />
         )}
       </ListCard>
       <ListCard title={t('more.records')}>
+        <LinkRow icon="shield-checkmark-outline" title={t('inspection.readiness')} href="/driver/readiness" />
+        <LinkRow icon="share-outline" title={t('exports.driverTitle')} href="/driver/export" />
         <LinkRow icon="sync-outline" title={t('sync.title')} href="/sync" />
       </ListCard>
     </MoreLayout>

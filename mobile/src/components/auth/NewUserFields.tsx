@@ -1,11 +1,27 @@
-import { canDrive, type Role } from '@dutyline/core';
+import { canDrive, newDriverSchema, type NewUser, type Role } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from '../../constants/inputProps';
+import { CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT, PIN_INPUT } from '../../constants/inputProps';
+import type { BaseServices } from '../../lib/appServices';
+import { hashPin, pinSchema } from '../../lib/pin/pinHash';
 import { Column, FormSelectField, FormTextField, JURISDICTION_OPTIONS, Row } from '../common';
 
-export const EMPTY_NEW_USER = { firstName: '', lastName: '', email: '', password: '' };
+export const EMPTY_NEW_USER = { firstName: '', lastName: '', email: '', password: '', pin: '' };
+export const newDriverFormSchema = newDriverSchema.extend({ pin: pinSchema });
+
+/** Converts the form's user to the request's: the PIN as a hash, and the app's language. */
+export function buildNewUserBody<Fields extends NewUser>(
+  { adapters, i18n }: BaseServices,
+  fields: Fields & { pin?: string },
+): Fields {
+  return {
+    ...fields,
+    pin: undefined,
+    inspectionPin: fields.pin && hashPin(fields.pin, adapters.createUuid()),
+    language: i18n.language,
+  };
+}
 
 interface UserFieldsProps {
   role: Role;
@@ -70,6 +86,15 @@ export function NewUserFields({ role, namePrefix = '' }: UserFieldsProps): React
         hint={t('auth.passwordHint')}
         {...NEW_PASSWORD_INPUT}
       />
+      {canDrive(role) && (
+        <FormTextField
+          control={control}
+          name={`${namePrefix}pin`}
+          label={t('pin.label')}
+          hint={t('pin.hint')}
+          {...PIN_INPUT}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { I18nContext, I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccountContext } from '../../hooks/useAccount';
 
@@ -33,14 +34,21 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Renders `children` in the SheetHost. They keep the account, but are outside the screen's navigation context. */
+/** Renders `children` in the SheetHost. They keep the account and the language, but are outside the screen's navigation context. */
 export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
   const id = useId();
   const setSheet = useContext(SheetContext);
   const account = useContext(AccountContext);
+  const { i18n } = useContext(I18nContext);
   useLayoutEffect(
-    () => setSheet?.(id, <AccountContext value={account}>{children}</AccountContext>),
-    [setSheet, id, account, children],
+    () =>
+      setSheet?.(
+        id,
+        <I18nextProvider i18n={i18n}>
+          <AccountContext value={account}>{children}</AccountContext>
+        </I18nextProvider>,
+      ),
+    [setSheet, id, account, i18n, children],
   );
   useLayoutEffect(() => () => setSheet?.(id, null), [setSheet, id]);
   return null;

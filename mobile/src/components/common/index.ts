@@ -26,3 +26,4 @@ export * from './DateTimeFields';
 export * from './LinkRow';
 export * from './NoteSheet';
 export * from './QueryScreen';
+export * from './DateRangeFields';

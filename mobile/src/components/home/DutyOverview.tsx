@@ -10,8 +10,10 @@ import { ClockGrid } from '../hos/ClockGrid';
 import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { RestProgressCard } from '../hos/RestProgressCard';
 import { SplitGuidance } from '../hos/SplitGuidance';
+import { InspectionButton } from '../inspection/InspectionButton';
 import { StatusButtons } from '../status/StatusButtons';
 import { StatusSheet } from '../status/StatusSheet';
+import { TeamCard } from '../team/TeamCard';
 import { UnassignedDrivePrompt } from '../unassigned/UnassignedDrivePrompt';
 import { CurrentStatusCard } from './CurrentStatusCard';
 import { PermissionPrompt } from './PermissionPrompt';
@@ -34,11 +36,13 @@ export function DutyOverview({ log }: { log: RecentLog }): ReactNode {
         <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
       )}
       <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
+      <TeamCard />
       <UnsafeDefectNotice />
       <UnassignedDrivePrompt />
       {log.hasHistory && <ClockGrid hos={hos} />}
       <ExceptionBadges exceptions={hos.usage.exceptions} />
       {log.hasHistory && <TaskList />}
+      <InspectionButton />
       <SplitGuidance events={log.events} />
       {log.hasHistory && hos.currentEvent && <RestProgressCard hos={hos} status={hos.currentEvent.status} />}
       {log.hasHistory && <PriorDutyPrompt events={log.events} />}

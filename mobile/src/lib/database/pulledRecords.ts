@@ -1,4 +1,4 @@
-import type { DvirWithDefects, EditRequest, Violation } from '@dutyline/core';
+import type { DvirWithDefects, EditRequest, Transfer, Violation } from '@dutyline/core';
 import type { SqlReader, Transaction } from './LocalDatabase';
 
 const MAX_LISTED_RECORDS = 500;
@@ -8,6 +8,7 @@ export interface PulledRecordByKind {
   violation: Violation;
   editRequest: EditRequest;
   dvir: DvirWithDefects;
+  transfer: Transfer;
 }
 export type PulledKind = keyof PulledRecordByKind;
 
@@ -15,6 +16,7 @@ const SORT_KEY_GETTERS: { [Kind in PulledKind]: (record: PulledRecordByKind[Kind
   violation: ({ startedAt }) => startedAt,
   editRequest: ({ proposedAt }) => proposedAt,
   dvir: ({ signedAt }) => signedAt,
+  transfer: ({ requestedAt }) => requestedAt,
 };
 
 export async function savePulledRecords<Kind extends PulledKind>(

@@ -1,11 +1,18 @@
-import { evaluateLog, hasUnassignedDiagnostic, MAX_CLOCK_ERROR_MS, NO_EQUIPMENT, type Snapshot } from '@dutyline/core';
+import {
+  evaluateLog,
+  hasUnassignedDiagnostic,
+  MAX_CLOCK_ERROR_MS,
+  NO_EQUIPMENT,
+  TRANSFER_MALFUNCTION_FAILURE_COUNT,
+  type Snapshot,
+} from '@dutyline/core';
 import type { RecordingServices } from '../appServices';
 import { runInBackground } from '../backgroundWork';
 import { DRIVER_LOG_TOPICS, readDriverLog } from '../duty-log/readDriverLog';
 import { readUnclaimedDrives } from '../log-edits/unassignedDrives';
 import { listDriverAccounts } from '../session/sessionState';
 
-/** Tells the tracker who is signed in, and refreshes its copies of the time zone and the vehicle. */
+/** Tells the tracker who is signed in, and passes on the time zone, the vehicle and the transfer self-test. */
 async function applySession({ session, dutyTracker }: RecordingServices): Promise<void> {
   const state = session.store.getState();
   const drivers = listDriverAccounts(state).map(({ user: { id, firstName, lastName, eldUsername, exemptFlag } }) => ({
@@ -27,6 +34,15 @@ async function applySession({ session, dutyTracker }: RecordingServices): Promis
       });
   }
   await dutyTracker.observeInput({ type: 'driversChanged', drivers });
+
+  if (!state.account || drivers.length === 0) return;
+  const { transferFailureCount } = state.account;
+  await dutyTracker.observeInput({ type: 'faultChanged', code: '4', isActive: transferFailureCount > 0 });
+  await dutyTracker.observeInput({
+    type: 'faultChanged',
+    code: 'S',
+    isActive: transferFailureCount >= TRANSFER_MALFUNCTION_FAILURE_COUNT,
+  });
 }
 
 /** Tells the tracker the status by the log. A phone that has never had a truck selected takes the log's last one. */

@@ -70,3 +70,10 @@ export async function claimException(
   if (refusal) throw new RefusalError(refusal, `the log rules out ${exception}`);
   await dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [{ status: exception, note }] });
 }
+
+/** Hands the wheel to one of the two signed-in drivers (49 CFR 395 Appendix A 4.1.4(b)). */
+export async function selectOperator({ dutyTracker, session }: RecordingServices, operatorId: string): Promise<void> {
+  if (dutyTracker.getState().engine.isMoving)
+    throw new RefusalError('vehicle_moving', 'drivers cannot swap while the vehicle is in motion');
+  await session.setPreferences({ operatorId });
+}

@@ -2,10 +2,12 @@ import type { Role } from '@dutyline/core';
 import type { SessionPreferences } from '../session/sessionState';
 
 /** The set of routes that is reachable. Every other route redirects to the area's home. */
-export type AppArea = 'auth' | 'driver' | 'manager';
+export type AppArea = 'auth' | 'driver' | 'manager' | 'inspection' | 'locked';
 
 export const HOME_PATH_BY_AREA: Record<AppArea, string> = {
   auth: '/sign-in',
+  inspection: '/inspection',
+  locked: '/locked',
   driver: '/driver/home',
   manager: '/manager/fleet',
 };
@@ -14,8 +16,10 @@ interface NavigationState extends Omit<SessionPreferences, 'operatorId'> {
   role: Role | undefined;
 }
 
-export function selectAppArea({ role, ownerMode }: NavigationState): AppArea {
+export function selectAppArea({ role, ownerMode, isInspecting, isLocked }: NavigationState): AppArea {
   if (role === undefined) return 'auth';
+  if (isLocked) return 'locked';
+  if (isInspecting) return 'inspection';
   if (role === 'owner') return ownerMode === 'drive' ? 'driver' : 'manager';
   return role;
 }

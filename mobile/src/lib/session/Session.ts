@@ -5,6 +5,7 @@ import type { AppClock } from '../AppClock';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
 import { isLoggedInToEld } from '../duty-tracking/storedDutyState';
+import type { PinStore } from '../pin/PinStore';
 import { SerialQueue } from '../serialQueue';
 import { countQueueRows } from '../sync/queueRows';
 import {
@@ -28,6 +29,7 @@ export class Session {
   constructor(
     private readonly database: LocalDatabase,
     private readonly tokens: TokenStore,
+    private readonly pins: PinStore,
     private readonly clock: AppClock,
   ) {
     tokens.subscribeToRejections((ownerId) =>
@@ -116,8 +118,9 @@ export class Session {
     const {
       renewedToken,
       serverTime: _serverTime,
+      inspectionPin: _inspectionPin,
       ...snapshot
-    } = await this.clock.synchronizeWith(() => sendRequest(snapshotRoute, {}));
+    } = await this.pins.synchronizeWith(userId, () => this.clock.synchronizeWith(() => sendRequest(snapshotRoute, {})));
     if (renewedToken) await this.tokens.saveToken(userId, renewedToken);
     return snapshot;
   }

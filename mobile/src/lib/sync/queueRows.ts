@@ -87,10 +87,10 @@ export function retryFailedRow(transaction: Transaction, row: QueueRow): Promise
   );
 }
 
-/** Owners with edits come last, because a claim depends on the unassigned events in the ELD unit's queue. */
+/** Owners of claims and transfers come last, because those depend on the unassigned events in the ELD unit's queue. */
 export async function listPendingOwnerIds(reader: SqlReader, queue: QueueName): Promise<string[]> {
   const rows = await reader.selectRows<{ ownerId: string }>(
-    "SELECT owner_id AS ownerId FROM sync_queue WHERE queue = ? AND state = 'local' GROUP BY owner_id ORDER BY max(kind = 'logEdit')",
+    "SELECT owner_id AS ownerId FROM sync_queue WHERE queue = ? AND state = 'local' GROUP BY owner_id ORDER BY max(kind IN ('logEdit', 'transfer'))",
     [queue],
   );
   return rows.map((row) => row.ownerId);

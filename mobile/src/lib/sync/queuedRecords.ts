@@ -1,4 +1,4 @@
-import type { DutyEvent, DvirWithDefects, LogEdit, Pairing, Violation } from '@dutyline/core';
+import type { DutyEvent, DvirWithDefects, LogEdit, Pairing, Profile, Transfer, Violation } from '@dutyline/core';
 
 export const QUEUE_NAMES = ['dutyLog', 'documents', 'telemetry', 'media'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
@@ -11,6 +11,8 @@ export interface PayloadByKind {
   acknowledgement: Violation;
   /** `effects` are the events that the edit adds or changes. */
   logEdit: { edit: LogEdit; effects: DutyEvent[] };
+  transfer: Transfer;
+  profile: Profile;
   pairing: Pairing;
   dvir: DvirWithDefects;
   /** The record id is the media key. */
@@ -24,6 +26,8 @@ export const QUEUE_BY_KIND: Record<RecordKind, QueueName> = {
   watermark: 'dutyLog',
   acknowledgement: 'dutyLog',
   logEdit: 'dutyLog',
+  transfer: 'dutyLog',
+  profile: 'documents',
   pairing: 'documents',
   dvir: 'documents',
   photo: 'media',

@@ -1,4 +1,13 @@
-import { deviceRoutes, dvirRoutes, logEditRoutes, mediaRoutes, violationRoutes, type LogEdit } from '@dutyline/core';
+import {
+  deviceRoutes,
+  dvirRoutes,
+  logEditRoutes,
+  mediaRoutes,
+  profileRoutes,
+  transferRoutes,
+  violationRoutes,
+  type LogEdit,
+} from '@dutyline/core';
 import type { RequestSender } from '../../api/sendRequest';
 import { getErrorCode } from '../../utils/errorText';
 import type { BaseServices } from '../appServices';
@@ -77,6 +86,10 @@ export function createUploaders(services: BaseServices): Uploaders {
       await sendRequest(mediaRoutes.upload, { query: { key }, body: adapters.photoFiles.buildUploadForm(key) });
       adapters.photoFiles.deletePhoto(key);
     }),
+    transfer: uploadSingly(async ({ ownerId, payload }, sendRequest) =>
+      saveResponse('transfer', ownerId, await sendRequest(transferRoutes.create, { body: payload })),
+    ),
+    profile: uploadSingly(({ payload }, sendRequest) => sendRequest(profileRoutes.update, { body: payload })),
     pairing: uploadSingly(async ({ payload }, sendRequest) => {
       const { token } = await sendRequest(deviceRoutes.pair, { body: payload });
       await services.tokens.saveToken(payload.vehicleId, token);

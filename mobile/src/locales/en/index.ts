@@ -5,6 +5,7 @@ import errors from './errors.json';
 import fleet from './fleet.json';
 import inspections from './inspections.json';
 import logbook from './logbook.json';
+import officer from './officer.json';
 import planning from './planning.json';
 import truck from './truck.json';
 
@@ -13,6 +14,7 @@ export const en = {
   ...common,
   ...edits,
   ...errors,
+  ...officer,
   ...inspections,
   ...planning,
   ...fleet,

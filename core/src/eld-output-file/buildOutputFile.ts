@@ -1,0 +1,48 @@
+import { sumBy } from '../collections';
+import { getLogDate } from '../time';
+import { computeFileCheckValue, computeLineCheckValue } from './checkValues';
+import { formatFileDate, formatFileText, replaceDelimiters } from './eventFields';
+import { selectFileRecords, type OutputFileInput } from './fileRecords';
+import { buildHeaderLines } from './headerSegment';
+import { buildRecordSegments, type FileLine, type FileSegment } from './recordSegments';
+
+export interface OutputFile {
+  /** 25 characters, without an extension. */
+  fileName: string;
+  text: string;
+}
+
+/** 49 CFR 395 Appendix A 4.8.2.2 */
+function buildFileName({ driver, company, nowMs }: OutputFileInput): string {
+  const letters = formatFileText(driver.lastName, 30)
+    .replace(/[^A-Za-z]/g, '')
+    .slice(0, 5)
+    .padEnd(5, '_');
+  const digits = (driver.licenseNumber ?? '').replace(/\D/g, '');
+  const digitSum = String(sumBy([...digits], Number) % 100).padStart(2, '0');
+  return `${letters}${digits.slice(-2).padStart(2, '0')}${digitSum}${formatFileDate(getLogDate(nowMs, company.timezone))}-000000000`;
+}
+
+function renderSegments(segments: FileSegment[]): { text: string; checkValues: string[] } {
+  const checkValues: string[] = [];
+  const renderLine = (fields: FileLine): string => {
+    const line = fields.map((field) => replaceDelimiters(String(field))).join(',');
+    const checkValue = computeLineCheckValue(line);
+    checkValues.push(checkValue);
+    return `${line},${checkValue}\r`;
+  };
+  return {
+    text: segments.map(([title, lines]) => `${title}\r${lines.map(renderLine).join('')}`).join(''),
+    checkValues,
+  };
+}
+
+export function buildOutputFile(input: OutputFileInput): OutputFile {
+  const records = selectFileRecords(input);
+  const body = renderSegments(buildRecordSegments(records));
+  const header = renderSegments([
+    ['ELD File Header Segment:', buildHeaderLines(input, records, input.signRecords(body.text))],
+  ]);
+  const fileCheckValue = computeFileCheckValue([...header.checkValues, ...body.checkValues]);
+  return { fileName: buildFileName(input), text: `${header.text}${body.text}End of File:\r${fileCheckValue}\r` };
+}

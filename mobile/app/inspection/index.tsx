@@ -1,0 +1,68 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { BadgeButton, Column, QueryView, Row, ScreenLayout } from '../../src/components/common';
+import { DayTabs } from '../../src/components/inspection/DayTabs';
+import { OfficerDayView } from '../../src/components/inspection/OfficerDayView';
+import { PaperText } from '../../src/components/inspection/PaperText';
+import { PinSheet } from '../../src/components/pin/PinSheet';
+import { RoadsideTransferButton } from '../../src/components/transfers/RoadsideTransferButton';
+import { PAPER_COLOR } from '../../src/constants/theme';
+import { useAccount } from '../../src/hooks/useAccount';
+import { useExitAttempts } from '../../src/hooks/useExitAttempts';
+import { useRoadsideLog } from '../../src/hooks/useInspection';
+import { useToday } from '../../src/hooks/useLogDate';
+import { useServices } from '../../src/hooks/useServices';
+
+const SWIPE_EDGE_WIDTH = 32;
+
+export default function InspectionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { session, i18n } = useServices();
+  const { user } = useAccount();
+  const { dates, query } = useRoadsideLog();
+  const [date, setDate] = useState(useToday());
+  const [isAskingPin, setIsAskingPin] = useState(false);
+  const askForPin = (): void => setIsAskingPin(true);
+  const backSwipe = Gesture.Pan()
+    .runOnJS(true)
+    .hitSlop({ left: 0, width: SWIPE_EDGE_WIDTH })
+    .activeOffsetX(SWIPE_EDGE_WIDTH)
+    .onStart(askForPin);
+  useExitAttempts(askForPin);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <GestureDetector gesture={backSwipe} touchAction="pan-y">
+      <Column grows collapsable={false}>
+        <StatusBar style="dark" />
+        <ScreenLayout scrolls={false} backgroundColor={PAPER_COLOR.background} footer={<RoadsideTransferButton />}>
+          <Row>
+            <Column grows>
+              <PaperText variant="heading" role="heading">
+                {t('inspection.title')}
+              </PaperText>
+              <PaperText variant="axis" isSecondary>
+                {t('officer.subtitle')}
+              </PaperText>
+            </Column>
+            <BadgeButton icon="lock-closed" color={PAPER_COLOR.text} label={t('common.back')} onPress={askForPin} />
+          </Row>
+          <DayTabs dates={[...dates].reverse()} value={date} onChange={setDate} />
+          <QueryView query={query}>{({ events }) => <OfficerDayView events={events} date={date} />}</QueryView>
+        </ScreenLayout>
+        {isAskingPin && (
+          <I18nextProvider i18n={i18n}>
+            <PinSheet
+              user={user}
+              onVerified={() => session.setPreferences({ isInspecting: false })}
+              onClose={() => setIsAskingPin(false)}
+            />
+          </I18nextProvider>
+        )}
+      </Column>
+    </GestureDetector>
+  );
+}

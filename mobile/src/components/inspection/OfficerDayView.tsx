@@ -1,0 +1,48 @@
+import { buildDailyLog, type DutyEvent } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CORNER, PAPER_COLOR, SPACING } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useEnglishContext } from '../../hooks/useInspection';
+import { useUnclaimedDrives } from '../../hooks/useLogEdits';
+import { useNow } from '../../hooks/useNow';
+import { listEventLines, listHeaderFacts, listUnidentifiedLines } from '../../lib/inspection/officerReport';
+import { Row } from '../common';
+import { DutyGrid } from '../logs/DutyGrid';
+import { EventTable } from './EventTable';
+import { PaperText } from './PaperText';
+
+export function OfficerDayView({ events, date }: { events: DutyEvent[]; date: string }): ReactNode {
+  const account = useAccount();
+  const context = { ...useEnglishContext(), driver: account.user, events, nowMs: useNow() };
+  const day = buildDailyLog(events, date, account.company.timezone, context.nowMs);
+
+  return (
+    <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+      <Row wraps align="flex-start">
+        {listHeaderFacts(day, context).map(([label, value]) => (
+          <View key={label} accessible style={styles.fact}>
+            <PaperText variant="axis" isSecondary>
+              {label}
+            </PaperText>
+            <PaperText variant="badge">{value}</PaperText>
+          </View>
+        ))}
+      </Row>
+      <View style={styles.grid}>
+        <DutyGrid isPaper day={day} entries={day.entries} />
+      </View>
+      <EventTable lines={listEventLines(day, context)} />
+      <PaperText variant="heading" role="heading">
+        {context.t('officer.unidentifiedTitle')}
+      </PaperText>
+      <EventTable lines={listUnidentifiedLines(useUnclaimedDrives(), context)} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingBottom: SPACING.md },
+  fact: { flexBasis: '30%', flexGrow: 1 },
+  grid: { padding: SPACING.sm, borderWidth: 1, borderColor: PAPER_COLOR.border, borderRadius: CORNER.control },
+});

@@ -1,0 +1,36 @@
+import { DAY_MS, HOUR_MS, toTimestamp } from '@dutyline/core';
+import type { Database } from '../database/connection';
+import type { Job } from '../jobs/jobQueue';
+import { pingWebService } from './soapClient';
+
+// 49 CFR 395 Appendix A 4.6.1.7: at least every 7 days, and every 24 hours after a failure. The job runs hourly.
+const INTERVAL_MS = 7 * DAY_MS - HOUR_MS;
+const INTERVAL_AFTER_FAILURE_MS = DAY_MS - HOUR_MS;
+
+export interface TransferSelfTestTable {
+  dueAt: string;
+  /** Consecutive failures. */
+  failureCount: number;
+}
+
+export function getSelfTestState(database: Database): Promise<TransferSelfTestTable> {
+  return database.selectFrom('transferSelfTest').selectAll().executeTakeFirstOrThrow();
+}
+
+export const transferSelfTestJob: Job<unknown> = {
+  name: 'runTransferSelfTest',
+  maxAttemptCount: 1,
+  async run({ database, clock, regulator }) {
+    const { dueAt, failureCount } = await getSelfTestState(database);
+    if (!regulator || clock.now() < Date.parse(dueAt)) return;
+
+    const hasPassed = await pingWebService(regulator).catch(() => false);
+    await database
+      .updateTable('transferSelfTest')
+      .set({
+        failureCount: hasPassed ? 0 : failureCount + 1,
+        dueAt: toTimestamp(clock.now() + (hasPassed ? INTERVAL_MS : INTERVAL_AFTER_FAILURE_MS)),
+      })
+      .execute();
+  },
+};
