@@ -11,3 +11,5 @@ export * from './text';
 export * from './collections';
 export * from './log-edits';
 export * from './dvir';
+export * from './ifta';
+export * from './safety';

@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerAuthentication } from './auth/authentication';
+import { registerPasswordRoutes } from './auth/passwordRoutes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCompanyRoutes } from './companies/routes';
 import type { ServerDependencies } from './dependencies';
@@ -9,13 +10,19 @@ import { registerDeviceRoutes } from './devices/routes';
 import { registerDriverRoutes } from './drivers/routes';
 import { registerDutyLogRoutes } from './duty-log/routes';
 import { registerDvirRoutes } from './dvirs/routes';
+import { registerFuelReceiptRoutes } from './fuel-receipts/routes';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerSystemRoutes } from './http/systemRoutes';
+import { registerIftaRoutes } from './ifta/routes';
 import { registerInviteRoutes } from './invites/routes';
 import { registerLogEditRoutes } from './log-edits/routes';
 import { registerMediaRoutes } from './media/routes';
 import { registerNotificationRoutes } from './notifications/routes';
+import { registerPositionRoutes } from './positions/routes';
+import { registerSafetyEventRoutes } from './safety-events/routes';
+import { registerSensorRoutes } from './sensors/routes';
 import { registerSnapshotRoute } from './snapshot/routes';
+import { registerSupportRoutes } from './support/routes';
 import { registerTransferRoutes } from './transfers/routes';
 import { registerUnassignedDriveRoutes } from './unassigned-drives/routes';
 import { registerUserRoutes } from './users/routes';
@@ -42,6 +49,13 @@ const FEATURES = [
   registerDvirRoutes,
   registerMediaRoutes,
   registerTransferRoutes,
+  registerPositionRoutes,
+  registerFuelReceiptRoutes,
+  registerIftaRoutes,
+  registerSafetyEventRoutes,
+  registerSensorRoutes,
+  registerPasswordRoutes,
+  registerSupportRoutes,
 ];
 
 export async function buildServer(

@@ -1,5 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { LANGUAGES } from '@dutyline/core';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -37,6 +38,18 @@ const regulatorSchema = z.object({
   FMCSA_TEST_MODE: z.stringbool(),
 });
 
+const PHONE_NUMBERS_MESSAGE = `must look like "en=+1 555 0100,es=+1 555 0101", with languages from ${LANGUAGES.join(', ')}`;
+const phoneNumbersSchema = z
+  .string()
+  .transform((text) => Object.fromEntries(text.split(',').map((pair) => pair.split('=').map((part) => part.trim()))))
+  .pipe(
+    z.partialRecord(
+      z.enum(LANGUAGES),
+      z.string(PHONE_NUMBERS_MESSAGE).regex(/^\+?[\d ()-]{7,20}$/),
+      PHONE_NUMBERS_MESSAGE,
+    ),
+  );
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -56,6 +69,8 @@ const environmentSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
     MAIL_FROM: z.email().optional(),
     PUSH_RELAY_URL: httpsUrlSchema.optional(),
+    SUPPORT_EMAIL: z.email().optional(),
+    SUPPORT_PHONE_NUMBERS: phoneNumbersSchema.default({}),
   })
   .refine((config) => (config.TLS_CERTIFICATE_FILE && config.TLS_KEY_FILE) || config.TLS_PROXY_ADDRESSES, {
     path: ['TLS_CERTIFICATE_FILE'],

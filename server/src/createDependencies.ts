@@ -15,6 +15,7 @@ export function createDependencies(config: Config): ServerDependencies {
     mediaStore: new MediaStore(config.MEDIA_DIRECTORY),
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
     pushRelay: PUSH_RELAY_URL ? createHttpPushRelay(PUSH_RELAY_URL) : undefined,
+    support: { emailAddress: config.SUPPORT_EMAIL, phoneNumbers: config.SUPPORT_PHONE_NUMBERS },
     regulator: regulator && {
       registration: {
         registrationId: regulator.ELD_REGISTRATION_ID,

@@ -3,6 +3,7 @@ import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/MediaStore';
 import type { PushRelay } from './notifications/pushRelay';
 import type { Regulator } from './regulator/regulator';
+import type { SupportContacts } from './support/routes';
 
 export interface Clock {
   /** Returns epoch milliseconds. */
@@ -20,4 +21,5 @@ export interface ServerDependencies {
   mailer?: Mailer;
   pushRelay?: PushRelay;
   regulator?: Regulator;
+  support?: SupportContacts;
 }

@@ -23,3 +23,9 @@ export function mergeById<Item extends { id: string }>(records: Item[], changes:
 export function compareText(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
+
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

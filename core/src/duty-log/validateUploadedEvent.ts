@@ -13,9 +13,9 @@ export interface UploadContext {
   nowMs: number;
 }
 
-export function assertNotInFuture(timestamp: string, nowMs: number): void {
-  if (Date.parse(timestamp) > nowMs + MAX_CLOCK_LEAD_MS)
-    throw new RefusalError('event_in_future', `time ${timestamp} is more than 24 hours after the server time`);
+export function assertNotInFuture(timestamp: string, nowMs: number, maxLeadMs = MAX_CLOCK_LEAD_MS): void {
+  if (Date.parse(timestamp) > nowMs + maxLeadMs)
+    throw new RefusalError('event_in_future', `time ${timestamp} is more than ${maxLeadMs} ms after the server time`);
 }
 
 /** Throws unless `recordedAt` precedes the caller's deactivation. */

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import {
   annotationSchema,
+  coordinatesSchema,
   DUTY_STATUSES,
   isSpecialStatus,
-  latitudeSchema,
-  longitudeSchema,
   manualLocationSchema,
   noteSchema,
 } from '../schemas';
@@ -13,7 +12,7 @@ import {
 export const statusSelectionSchema = z
   .object({
     status: z.enum(DUTY_STATUSES),
-    coordinates: z.object({ lat: latitudeSchema, lon: longitudeSchema }).nullable(),
+    coordinates: coordinatesSchema.nullable(),
     manualLocation: z.string().trim(),
     note: noteSchema,
   })

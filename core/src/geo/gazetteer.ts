@@ -61,3 +61,9 @@ export function formatGeoLocation(point: Coordinates): string {
   const { name, jurisdiction, distanceMiles, direction } = findNearestTown(point);
   return distanceMiles === 0 ? `${jurisdiction} ${name}` : `${distanceMiles}mi ${direction} ${jurisdiction} ${name}`;
 }
+
+/** Names the nearest town, for example "Effingham, IL". */
+export function formatTown(point: Coordinates): string {
+  const { name, jurisdiction } = findNearestTown(point);
+  return `${name}, ${jurisdiction}`;
+}

@@ -21,3 +21,22 @@ export function readUnsigned(
   if (field.length < byteCount) return undefined;
   return (order === 'big' ? field : field.reverse()).reduce((value, byte) => value * 256 + byte, 0);
 }
+
+/** Reads a two's complement integer. */
+export function readSigned(
+  bytes: number[],
+  offset: number,
+  byteCount: number,
+  order: 'big' | 'little',
+): number | undefined {
+  const value = readUnsigned(bytes, offset, byteCount, order);
+  const valueCount = 256 ** byteCount;
+  return value !== undefined && value >= valueCount / 2 ? value - valueCount : value;
+}
+
+export function formatHexBytes(bytes: number[]): string {
+  return bytes
+    .map((byte) => byte.toString(16).padStart(2, '0'))
+    .join('')
+    .toUpperCase();
+}

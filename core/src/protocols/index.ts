@@ -3,3 +3,5 @@ export * from './elm/ElmProtocol';
 export * from './engineProtocol';
 export * from './gattProfiles';
 export * from './whereqube/WhereQubeProtocol';
+export * from './sensors/btHome';
+export * from './sensors/decodeSensor';

@@ -9,8 +9,10 @@ import {
   inviteSchema,
   MANAGING_ROLES,
   newDriverSchema,
+  newPasswordSchema,
   newUserSchema,
   profileSchema,
+  resetCodeSchema,
   userSchema,
   userSettingsSchema,
 } from './accounts';
@@ -18,6 +20,8 @@ import { emptyObjectSchema, idParamsSchema } from './fields';
 import { defineRoute } from './routeContract';
 
 export const tokenResponseSchema = z.object({ token: z.string() });
+
+const currentPasswordSchema = z.string().min(1, 'required').max(128, 'password_length');
 
 export const authRoutes = {
   register: defineRoute({
@@ -39,7 +43,23 @@ export const authRoutes = {
     path: '/auth/login',
     summary: 'Sign in',
     access: 'public',
-    body: z.object({ email: emailSchema, password: z.string().min(1, 'required').max(128, 'password_length') }),
+    body: z.object({ email: emailSchema, password: currentPasswordSchema }),
+    response: tokenResponseSchema,
+  }),
+  requestPasswordReset: defineRoute({
+    method: 'POST',
+    path: '/auth/password-reset',
+    summary: 'E-mail a single-use code. The response is the same for an unknown address.',
+    access: 'public',
+    body: z.object({ email: emailSchema }),
+    response: emptyObjectSchema,
+  }),
+  resetPassword: defineRoute({
+    method: 'POST',
+    path: '/auth/password-reset/confirm',
+    summary: 'Set a new password with the e-mailed code, and revoke earlier tokens',
+    access: 'public',
+    body: z.object({ email: emailSchema, code: resetCodeSchema, newPassword: newPasswordSchema }),
     response: tokenResponseSchema,
   }),
   previewInvite: defineRoute({
@@ -61,6 +81,14 @@ export const authRoutes = {
 };
 
 export const profileRoutes = {
+  changePassword: defineRoute({
+    method: 'PUT',
+    path: '/profile/password',
+    summary: "Change the caller's password, and revoke earlier tokens",
+    access: ALL_ROLES,
+    body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
+    response: tokenResponseSchema,
+  }),
   update: defineRoute({
     method: 'PATCH',
     path: '/profile',

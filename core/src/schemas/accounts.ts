@@ -47,11 +47,10 @@ export const licenseNumberSchema = z
   .overwrite((text) => text.replace(/[\s.*-]/g, '').toUpperCase())
   .regex(/^[A-Z0-9]{1,20}$/, 'invalid_license_number');
 
-export const INVITE_CODE_LENGTH = 8;
-export const inviteCodeSchema = z
-  .string()
-  .overwrite((text) => text.replace(/[^a-z0-9]/gi, '').toUpperCase())
-  .length(INVITE_CODE_LENGTH, 'invalid_invite');
+export const ONE_TIME_CODE_LENGTH = 8;
+const oneTimeCodeSchema = z.string().overwrite((text) => text.replace(/[^a-z0-9]/gi, '').toUpperCase());
+export const inviteCodeSchema = oneTimeCodeSchema.length(ONE_TIME_CODE_LENGTH, 'invalid_invite');
+export const resetCodeSchema = oneTimeCodeSchema.length(ONE_TIME_CODE_LENGTH, 'invalid_reset_code');
 
 export const companyProfileSchema = z.object({
   name: buildTextSchema(4, 120, 'company_name_length'),

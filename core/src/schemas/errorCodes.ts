@@ -23,6 +23,11 @@ export const ERROR_CODES = [
   'email_in_use',
   'license_in_use',
   'invalid_invite',
+  'wrong_password',
+  'invalid_reset_code',
+  'email_not_configured',
+  'chat_not_configured',
+  'message_length',
   'invalid_co_driver',
   'cannot_deactivate_self',
   'timezone_locked',
@@ -41,6 +46,7 @@ export const ERROR_CODES = [
   'invalid_vin',
   'plate_length',
   'serial_length',
+  'maximum_below_minimum',
   'vehicle_moving',
 
   // Duty log
@@ -76,6 +82,16 @@ export const ERROR_CODES = [
   'wrong_pin',
   'pin_locked',
   'no_logs_in_range',
+  // IFTA
+  'quarter_filed',
+  'quarter_not_ended',
+  'return_incomplete',
+  'malformed_csv',
+  'not_utf8_csv',
+  'unknown_fuel_file',
+  'invalid_rate_matrix',
+  'import_too_large',
+  'date_outside_quarter',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

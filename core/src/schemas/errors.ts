@@ -19,6 +19,7 @@ const HTTP_STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   account_deactivated: 401,
   forbidden: 403,
   not_found: 404,
+  unknown_vehicle: 404,
   route_not_found: 404,
   payload_too_large: 413,
   rate_limited: 429,

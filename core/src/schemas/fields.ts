@@ -39,3 +39,13 @@ export const odometerSchema = z.number().min(0).max(9_999_999);
 export const PAGE_SIZE = 50;
 export const offsetSchema = z.coerce.number<number>().int().min(0).default(0);
 export const nextOffsetSchema = z.int().nullable();
+
+export const quarterQuerySchema = z.object({
+  quarter: z
+    .string()
+    .toUpperCase()
+    .regex(/^20\d\d-Q[1-4]$/, 'quarter must match YYYY-Qn'),
+});
+
+/** A captive portal's HTML page is not a CSV download. */
+export const csvTextSchema = z.string().regex(/^\w/);

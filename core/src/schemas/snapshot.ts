@@ -5,6 +5,9 @@ import { defectSchema } from './dvirs';
 import { idSchema, timestampSchema } from './fields';
 import { editRequestSchema } from './logEdits';
 import { defineRoute } from './routeContract';
+import { safetyEventSchema } from './safetyEvents';
+import { sensorStateSchema } from './sensors';
+import { supportChannelsSchema } from './support';
 import { eldRegistrationSchema } from './transfers';
 import { driveSchema } from './unassignedDriving';
 import { vehicleSchema } from './vehicles';
@@ -19,6 +22,10 @@ export const snapshotSchema = z.object({
   /** Every driver and owner for a manager; only the caller for a driver. */
   drivers: z.array(userSchema),
   devices: z.array(deviceSchema).default([]),
+  support: supportChannelsSchema.optional(),
+  sensorReadings: z.array(sensorStateSchema).default([]),
+  /** For a manager: the newest page of those that wait for review. */
+  safetyEvents: z.array(safetyEventSchema).default([]),
   /** Null until the operator has registered with FMCSA. */
   eldRegistration: eldRegistrationSchema.nullable().default(null),
   /** Consecutive failures of the server's transfer self-test. */

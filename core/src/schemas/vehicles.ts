@@ -6,6 +6,9 @@ import { defineRoute } from './routeContract';
 /** Printable ASCII without a comma, because the unit number is part of each event's check value. */
 const UNIT_NUMBER_PATTERN = /^[ -+\--~]{1,10}$/;
 
+export const FUEL_TYPES = ['diesel', 'gasoline', 'propane', 'lng', 'cng'] as const;
+export type FuelType = (typeof FUEL_TYPES)[number];
+
 export const vehicleFieldsSchema = z.object({
   unitNumber: z.string().trim().regex(UNIT_NUMBER_PATTERN, 'invalid_unit_number'),
   vin: z
@@ -14,6 +17,9 @@ export const vehicleFieldsSchema = z.object({
     .regex(/^[A-HJ-NPR-Z0-9]{17}$/, 'invalid_vin'),
   plate: buildTextSchema(1, 12, 'plate_length').toUpperCase(),
   baseJurisdiction: jurisdictionSchema,
+  fuelType: z.enum(FUEL_TYPES).default('diesel'),
+  /** Over 26,000 lb, or with three or more axles. Only such a vehicle's miles and fuel are on the return. */
+  isIftaQualified: z.boolean().default(true),
 });
 export type VehicleFields = z.infer<typeof vehicleFieldsSchema>;
 
@@ -24,6 +30,8 @@ export const vehicleSchema = z.object({
   vin: z.string(),
   plate: z.string(),
   baseJurisdiction: z.string(),
+  fuelType: z.enum(FUEL_TYPES),
+  isIftaQualified: z.boolean(),
   deleted: z.boolean(),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;

@@ -1,2 +1,3 @@
 export * from './durations';
 export * from './logDays';
+export * from './quarters';

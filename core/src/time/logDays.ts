@@ -52,3 +52,9 @@ export function listDates(firstDate: string, lastDate: string): string[] {
   for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) dates.push(date);
   return dates;
 }
+
+/** Returns the Monday and the Sunday of the week of `date`. */
+export function getWeekRange(date: string): { firstDate: string; lastDate: string } {
+  const firstDate = addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  return { firstDate, lastDate: addDays(firstDate, 6) };
+}

@@ -8,10 +8,11 @@ import {
   type RouteContract,
 } from '@dutyline/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Database } from '../database/connection';
+import { createRowLoader } from '../database/batching';
+import { matchAny } from '../database/expressions';
 import type { ServerDependencies } from '../dependencies';
-import { findPairedDevice, markDeviceSeen, type DeviceRow } from '../devices/queries';
-import { findUser, type UserRow } from '../users/queries';
+import { markDeviceSeen, type DeviceRow } from '../devices/queries';
+import type { UserRow } from '../users/queries';
 import { createTokenVerifier, type TokenClaims } from './tokens';
 
 export interface UserCaller {
@@ -41,21 +42,26 @@ declare module 'fastify' {
   }
 }
 
-async function loadUserCaller(database: Database, claims: TokenClaims, contract: RouteContract): Promise<UserCaller> {
-  const user = await findUser(database, claims.companyId, claims.sub);
+function authenticateUser(user: UserRow | undefined, claims: TokenClaims, contract: RouteContract): UserCaller {
   if (!user || user.tokenVersion !== claims.version) throw new RefusalError('unauthorized', 'the token is revoked');
   if (!user.active && !contract.allowsDeactivatedUser)
     throw new RefusalError('account_deactivated', 'the user is deactivated');
   return { kind: user.role, companyId: user.companyId, user, tokenIssuedAtMs: claims.iat * SECOND_MS };
 }
 
-async function loadDeviceCaller({ database, clock }: ServerDependencies, claims: TokenClaims): Promise<DeviceCaller> {
-  const device = await findPairedDevice(database, claims.companyId, claims.sub);
-  if (!device) throw new RefusalError('unauthorized', 'the device is unpaired');
+async function authenticateDevice(
+  { database, clock }: ServerDependencies,
+  device: DeviceRow | undefined,
+): Promise<DeviceCaller> {
+  if (!device?.isPaired) throw new RefusalError('unauthorized', 'the device is unpaired');
   if (!device.lastSeenAt || clock.now() - Date.parse(device.lastSeenAt) >= LAST_SEEN_PRECISION_MS) {
     await markDeviceSeen(database, device.id, toTimestamp(clock.now()));
   }
   return { kind: 'device', companyId: device.companyId, device };
+}
+
+export function getDeactivatedAt(caller: Caller): string | null {
+  return caller.kind === 'device' ? null : caller.user.deactivatedAt;
 }
 
 /** Throws `forbidden` when the caller is a device of another type. */
@@ -76,6 +82,13 @@ function readBearerToken({ headers }: FastifyRequest): string {
 /** Enforces each route's `access` before its body is read. A route without a contract admits nobody. */
 export function registerAuthentication(app: FastifyInstance, dependencies: ServerDependencies): void {
   const verifyToken = createTokenVerifier(dependencies);
+  const { database } = dependencies;
+  const loadUser = createRowLoader((ids) =>
+    database.selectFrom('users').selectAll().where('id', '=', matchAny(ids)).execute(),
+  );
+  const loadDevice = createRowLoader((ids) =>
+    database.selectFrom('devices').selectAll().where('id', '=', matchAny(ids)).execute(),
+  );
   app.decorateRequest('caller', null);
 
   app.addHook('preParsing', async (request) => {
@@ -86,8 +99,8 @@ export function registerAuthentication(app: FastifyInstance, dependencies: Serve
     const claims = verifyToken(readBearerToken(request));
     const caller =
       claims.role === 'device'
-        ? await loadDeviceCaller(dependencies, claims)
-        : await loadUserCaller(dependencies.database, claims, contract);
+        ? await authenticateDevice(dependencies, await loadDevice(claims.sub))
+        : authenticateUser(await loadUser(claims.sub), claims, contract);
     if (!contract.access.includes(caller.kind)) {
       throw new RefusalError(
         'forbidden',

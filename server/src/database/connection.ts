@@ -7,13 +7,14 @@ export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 16;
 
-/** Rows carry the value types of `core`: ISO timestamps, YYYY-MM-DD dates, and numbers for counters. */
+/** Rows carry the value types of `core`: ISO timestamps, YYYY-MM-DD dates, and numbers. */
 function buildTypeParsers(): pg.CustomTypesConfig {
-  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
   parsers.setTypeParser(DATE, String);
   parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
   return parsers;
 }
 

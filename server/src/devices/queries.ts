@@ -9,24 +9,15 @@ export interface DeviceTable extends Device {
 
 export type DeviceRow = Selectable<DeviceTable>;
 
-export function findPairedDevice(
-  database: Database,
-  companyId: string,
-  deviceId: string,
-): Promise<DeviceRow | undefined> {
-  return database
-    .selectFrom('devices')
-    .selectAll()
-    .where('id', '=', deviceId)
-    .where('companyId', '=', companyId)
-    .where('isPaired', '=', true)
-    .executeTakeFirst();
-}
+/** An ELD unit has no connection of its own, so it was last seen when a phone last reported its odometer. */
+const LAST_SEEN_AT = sql<string | null>`greatest(last_seen_at, (
+  SELECT (state -> 'baseline' ->> 'at')::timestamptz FROM track_checkpoints
+  WHERE devices.type = 'eld' AND vehicle_id = devices.vehicle_id ORDER BY date DESC LIMIT 1))`;
 
-export function listPairedDevices(database: Database, companyId: string): Promise<DeviceRow[]> {
+export function listPairedDevices(database: Database, companyId: string): Promise<Device[]> {
   return database
     .selectFrom('devices')
-    .selectAll()
+    .select(['id', 'vehicleId', 'type', 'serial', 'bleId', 'name', LAST_SEEN_AT.as('lastSeenAt')])
     .where('companyId', '=', companyId)
     .where('isPaired', '=', true)
     .orderBy('id')

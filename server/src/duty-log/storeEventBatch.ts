@@ -9,7 +9,7 @@ import {
   type RouteRequest,
 } from '@dutyline/core';
 import { sql } from 'kysely';
-import { assertDeviceType, type Caller } from '../auth/authentication';
+import { assertDeviceType, getDeactivatedAt, type Caller } from '../auth/authentication';
 import type { ServerDependencies } from '../dependencies';
 import { announceUnsafeDriving } from '../dvirs/announceUnsafeDriving';
 import { storeUnassignedEvents } from '../unassigned-drives/queries';
@@ -62,7 +62,7 @@ export async function storeEventBatch(
   const driver = caller.kind === 'device' ? null : caller.user;
   const context = {
     driverId: driver?.id ?? null,
-    deactivatedAt: driver?.deactivatedAt ?? null,
+    deactivatedAt: getDeactivatedAt(caller),
     vehicleIds: await filterWritableVehicleIds(
       database,
       caller,

@@ -1,6 +1,7 @@
-import { isDutyStatus, type DutyEvent } from '@dutyline/core';
+import { compareEvents, isDutyStatus, type DutyEvent } from '@dutyline/core';
 import { updateCompany } from '../companies/queries';
 import { markOutdatedRequests } from '../log-edits/editRequests';
+import { attributeSafetyEvents } from '../safety-events/queries';
 import { updateViolations } from '../violations/updateViolations';
 import type { LogTransaction } from './changeDriverLog';
 
@@ -8,7 +9,15 @@ import type { LogTransaction } from './changeDriverLog';
 export async function updateDerivedRecords(log: LogTransaction, changedEvents: DutyEvent[]): Promise<void> {
   const { transaction, company } = log;
   await updateViolations(log, changedEvents);
-  if (changedEvents.some(({ status }) => isDutyStatus(status))) await markOutdatedRequests(log);
+  const statusEvents = changedEvents.filter(({ status }) => isDutyStatus(status)).sort(compareEvents);
+  if (statusEvents[0]) {
+    await markOutdatedRequests(log);
+    await attributeSafetyEvents(
+      transaction,
+      statusEvents.flatMap(({ vehicleId }) => vehicleId ?? []),
+      statusEvents[0].startAt,
+    );
+  }
   if (!company.isTimezoneLocked && changedEvents.some(({ certification }) => certification))
     await updateCompany(transaction, company.id, { isTimezoneLocked: true });
 }

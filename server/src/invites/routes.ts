@@ -1,6 +1,6 @@
-import { randomInt } from 'node:crypto';
-import { authRoutes, DAY_MS, INVITE_CODE_LENGTH, inviteRoutes, toTimestamp } from '@dutyline/core';
+import { authRoutes, DAY_MS, inviteRoutes, toTimestamp } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
+import { generateCode } from '../auth/generateCode';
 import { limitFailures } from '../auth/rateLimit';
 import { signUserToken } from '../auth/tokens';
 import { getCompany } from '../companies/queries';
@@ -12,12 +12,6 @@ import { deleteInvite, getPendingInvite, insertInvite, listPendingInvites } from
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 const MAX_FAILURES_PER_ADDRESS = 20;
-// Omits 0, 1, I, L and O, which are easily misread.
-const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-
-function generateInviteCode(): string {
-  return Array.from({ length: INVITE_CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
-}
 
 export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
@@ -30,7 +24,7 @@ export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerD
     insertInvite(database, {
       ...body,
       companyId: caller.companyId,
-      code: generateInviteCode(),
+      code: generateCode(),
       expiresAt: toTimestamp(clock.now() + INVITE_LIFETIME_MS),
     }),
   );

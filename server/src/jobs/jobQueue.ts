@@ -9,25 +9,17 @@ export interface Job<Payload> {
   run(dependencies: ServerDependencies, payload: Payload, isLastAttempt: boolean): Promise<void>;
 }
 
-interface EnqueueOptions {
-  delayMs?: number;
-  /** While a job with this key is waiting, no second one is added. */
-  key?: string;
-}
-
 /** Adds a job. Inside a transaction, the job exists only if that transaction commits. */
 export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0, key }: EnqueueOptions = {},
+  { delayMs = 0 } = {},
 ): Promise<void> {
   await sql`
     SELECT FROM graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
       run_at := now() + ${delayMs} * interval '1 millisecond',
-      max_attempts := ${job.maxAttemptCount},
-      job_key := ${key ? `${job.name}:${key}` : null},
-      job_key_mode := 'preserve_run_at'
+      max_attempts := ${job.maxAttemptCount}
     )`.execute(database);
 }

@@ -1,14 +1,24 @@
 import { Logger, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
+import { sendResetCodeJob } from '../auth/passwordRoutes';
 import { deleteExpiredRateLimitsJob } from '../auth/rateLimit';
 import type { ServerDependencies } from '../dependencies';
 import { deleteAbandonedUploadsJob } from '../media/routes';
+import { updateMileageJob } from '../mileage/updateMileage';
 import { emailNotificationJob, relayNotificationJob } from '../notifications/jobs';
 import { transferSelfTestJob } from '../regulator/selfTest';
+import { forwardSupportRequestJob } from '../support/routes';
 import { retryTransferJob } from '../transfers/submitTransfer';
 import type { Job } from './jobQueue';
 
-const HOURLY_JOBS = [deleteExpiredRateLimitsJob, deleteAbandonedUploadsJob, transferSelfTestJob];
-const JOBS: Job<unknown>[] = [...HOURLY_JOBS, emailNotificationJob, relayNotificationJob, retryTransferJob];
+const HOURLY_JOBS = [deleteExpiredRateLimitsJob, deleteAbandonedUploadsJob, transferSelfTestJob, updateMileageJob];
+const JOBS: Job<unknown>[] = [
+  ...HOURLY_JOBS,
+  emailNotificationJob,
+  relayNotificationJob,
+  retryTransferJob,
+  sendResetCodeJob,
+  forwardSupportRequestJob,
+];
 const CRONTAB = HOURLY_JOBS.map(({ name }) => `0 * * * * ${name} ?max=1`).join('\n');
 const CONCURRENCY = 4;
 

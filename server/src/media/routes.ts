@@ -2,6 +2,7 @@ import { canManage, MAX_CLIP_BYTES, mediaRoutes, RefusalError } from '@dutyline/
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import { assertDeviceType, type Caller, type UserCaller } from '../auth/authentication';
 import type { Database } from '../database/connection';
 import { requireRow } from '../database/refusals';
@@ -54,7 +55,11 @@ function findReadableMedia(
     .selectAll()
     .where('companyId', '=', companyId)
     .where('key', '=', key)
-    .$if(!canManage(user.role), (query) => query.where('uploaderId', '=', user.id))
+    .$if(!canManage(user.role), (query) =>
+      query.where(
+        sql<boolean>`(uploader_id = ${user.id} OR key IN (SELECT clip_key FROM safety_events WHERE driver_id = ${user.id}))`,
+      ),
+    )
     .executeTakeFirst();
 }
 

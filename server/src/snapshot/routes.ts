@@ -17,6 +17,9 @@ import { listUnreviewedDefects } from '../dvirs/queries';
 import { registerRoute } from '../http/registerRoute';
 import { listPendingRequests } from '../log-edits/editRequests';
 import { getSelfTestState } from '../regulator/selfTest';
+import { listSafetyEvents } from '../safety-events/queries';
+import { listSensorStates } from '../sensors/queries';
+import { getSupportChannels } from '../support/routes';
 import { listRecentUnassignedDrives, listUnassignedDrives } from '../unassigned-drives/queries';
 import { listUsers } from '../users/queries';
 import { listVehicles } from '../vehicles/queries';
@@ -41,6 +44,7 @@ async function readManagerFields({ database }: ServerDependencies, companyId: st
     drivers: await listUsers(database, companyId, DRIVING_ROLES),
     violations: (await listCompanyViolations(database, companyId, 'open', 0)).items,
     editRequests: await listPendingRequests(database, { companyId }),
+    safetyEvents: (await listSafetyEvents(database, { companyId, state: 'new' })).items,
     openUnassignedDrives: (await listUnassignedDrives(database, companyId, 'open', 0)).items,
   };
 }
@@ -52,11 +56,13 @@ export function registerSnapshotRoute(app: FastifyInstance, dependencies: Server
     ...snapshotSchema.parse({ user, company: await getCompany(database, companyId), vehicles: [], drivers: [user] }),
     vehicles: await listVehicles(database, companyId),
     devices: await listPairedDevices(database, companyId),
+    sensorReadings: await listSensorStates(database, companyId),
     defects: await listUnreviewedDefects(database, companyId),
     ...(canDrive(user.role) && (await readDriverFields(dependencies, companyId))),
     ...(canManage(user.role) && (await readManagerFields(dependencies, companyId))),
     eldRegistration: dependencies.regulator?.registration ?? null,
     inspectionPin: user.inspectionPin,
+    support: getSupportChannels(dependencies),
     serverTime: toTimestamp(clock.now()),
     renewedToken: clock.now() - tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS ? signUserToken(dependencies, user) : undefined,
   }));

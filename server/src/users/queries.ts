@@ -8,6 +8,8 @@ export interface UserTable {
   role: Role;
   email: string;
   passwordHash: string;
+  resetCodeHash: string | null;
+  resetCodeExpiresAt: string | null;
   inspectionPin: string | null;
   tokenVersion: Generated<number>;
   firstName: string;

@@ -1,0 +1,111 @@
+import { Decimal } from 'decimal.js';
+import { compareText, groupBy, sumBy } from '../collections';
+import type { FuelType, IftaLine, IftaRate, IftaReturn } from '../schemas';
+
+export const LITRES_PER_GALLON = 3.785411784;
+const NON_MEMBER_CODES = ['AK', 'DC', 'HI', 'MX', 'NT', 'NU', 'PR', 'YT'];
+
+/** Miles or fuel of one day. A null jurisdiction holds miles without GPS, which count only toward the MPG. */
+export interface IftaActivity {
+  fuelType: FuelType;
+  jurisdiction: string | null;
+  date: string;
+  miles?: number;
+  exemptMiles?: number;
+  gallons?: number;
+}
+
+/** Rounds ties away from zero. Adding 0 turns a negative zero into zero. */
+function roundDecimal(value: Decimal, decimalCount = 0): number {
+  return value.toDecimalPlaces(decimalCount, Decimal.ROUND_HALF_UP).toNumber() + 0;
+}
+
+function sumRounded(activities: IftaActivity[], field: 'miles' | 'exemptMiles' | 'gallons'): number {
+  return roundDecimal(activities.reduce((total, activity) => total.plus(activity[field] ?? 0), new Decimal(0)));
+}
+
+export function sumDollars(amounts: number[]): number {
+  return roundDecimal(Decimal.sum(0, ...amounts), 2);
+}
+
+function findRate(rates: IftaRate[], date: string): IftaRate | null {
+  return rates.findLast(({ effectiveFrom }) => effectiveFrom <= date) ?? null;
+}
+
+type LineQuantities = Pick<
+  IftaLine,
+  'code' | 'fuelType' | 'rate' | 'isMember' | 'miles' | 'taxableMiles' | 'purchasedGallons'
+>;
+
+/** A jurisdiction whose rate changes within the quarter gets one line per rate. */
+function listLineQuantities(fuelType: FuelType, activities: IftaActivity[], allRates: IftaRate[]): LineQuantities[] {
+  return [...groupBy(activities, ({ jurisdiction }) => jurisdiction)].flatMap(([code, codeActivities]) => {
+    if (code === null) return [];
+    const isMember = !NON_MEMBER_CODES.includes(code);
+    const rates = allRates
+      .filter((rate) => rate.jurisdiction === code && rate.fuelType === fuelType)
+      .sort((left, right) => compareText(left.effectiveFrom, right.effectiveFrom));
+
+    return [...groupBy(codeActivities, ({ date }) => findRate(rates, date))].map(([rate, period]) => {
+      const miles = sumRounded(period, 'miles');
+      const taxableMiles = isMember ? Math.max(0, miles - sumRounded(period, 'exemptMiles')) : 0;
+      return { code, fuelType, rate, isMember, miles, taxableMiles, purchasedGallons: sumRounded(period, 'gallons') };
+    });
+  });
+}
+
+function computeLine(quantities: LineQuantities, mpg: number | null): IftaLine {
+  const { isMember, taxableMiles, purchasedGallons, rate } = quantities;
+  if (!isMember) return { ...quantities, taxableGallons: 0, netGallons: 0, surchargeDue: 0, taxDue: 0 };
+  if (mpg === null) return { ...quantities, taxableGallons: null, netGallons: null, surchargeDue: null, taxDue: null };
+
+  const taxableGallons = roundDecimal(Decimal.div(taxableMiles, mpg));
+  const netGallons = taxableGallons - purchasedGallons;
+  if (!rate) return { ...quantities, taxableGallons, netGallons, surchargeDue: null, taxDue: null };
+
+  // Purchases never offset a surcharge.
+  const surchargeDue = roundDecimal(Decimal.mul(taxableGallons, rate.surchargePerGallon), 2);
+  return {
+    ...quantities,
+    taxableGallons,
+    netGallons,
+    surchargeDue,
+    taxDue: sumDollars([roundDecimal(Decimal.mul(netGallons, rate.ratePerGallon), 2), surchargeDue]),
+  };
+}
+
+/** Computes a quarterly return with IFTA's rounding: whole miles and gallons, and the MPG to two decimals before it divides. */
+export function computeIftaReturn(activities: IftaActivity[], rates: IftaRate[]): IftaReturn {
+  const schedules = [...groupBy(activities, ({ fuelType }) => fuelType)]
+    .map(([fuelType, fuelActivities]) => {
+      const quantities = listLineQuantities(fuelType, fuelActivities, rates).filter(
+        ({ miles, purchasedGallons }) => miles > 0 || purchasedGallons > 0,
+      );
+      const totalMiles =
+        sumBy(quantities, ({ miles }) => miles) +
+        sumRounded(
+          fuelActivities.filter(({ jurisdiction }) => jurisdiction === null),
+          'miles',
+        );
+      const totalGallons = sumRounded(fuelActivities, 'gallons');
+      const mpg = (totalGallons > 0 && roundDecimal(Decimal.div(totalMiles, totalGallons), 2)) || null;
+      const getSortKey = ({ code, rate }: IftaLine): string => `${code} ${rate?.effectiveFrom ?? ''}`;
+      const lines = quantities
+        .map((line) => computeLine(line, mpg))
+        .sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
+      return { fuelType, totalMiles, totalGallons, mpg, lines };
+    })
+    .filter(({ totalMiles, totalGallons }) => totalMiles > 0 || totalGallons > 0)
+    .sort((left, right) => right.totalMiles - left.totalMiles);
+
+  const jurisdictions = schedules.flatMap(({ lines }) => lines);
+  const taxes = jurisdictions.map(({ taxDue }) => taxDue);
+  return {
+    mpg: schedules[0]?.mpg ?? null,
+    totalMiles: sumBy(schedules, ({ totalMiles }) => totalMiles),
+    totalGallons: sumBy(schedules, ({ totalGallons }) => totalGallons),
+    totalTax: taxes.every((tax) => tax !== null) ? sumDollars(taxes) : null,
+    fuelTypes: schedules.map(({ lines: _lines, ...totals }) => totals),
+    jurisdictions,
+  };
+}

@@ -1,0 +1,2 @@
+export * from './computeReturn';
+export * from './returnChecks';

@@ -1,0 +1,2 @@
+export * from './HarshBrakeDetector';
+export * from './excursions';

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { ALL_ROLES, jurisdictionSchema, MANAGING_ROLES } from './accounts';
+import {
+  buildTextSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  nextOffsetSchema,
+  offsetSchema,
+  quarterQuerySchema,
+  timestampSchema,
+} from './fields';
+import { defineRoute } from './routeContract';
+import { FUEL_TYPES } from './vehicles';
+
+export const MAX_IMPORT_LENGTH = 1_500_000;
+export const gallonsSchema = z.number().min(0.001).max(2000);
+export const amountSchema = z.number().min(0).max(100_000);
+
+export const receiptFieldsSchema = z.object({
+  vehicleId: idSchema,
+  date: dateSchema,
+  jurisdiction: jurisdictionSchema,
+  gallons: gallonsSchema,
+  amount: amountSchema,
+  fuelType: z.enum(FUEL_TYPES),
+  /** Name and address. */
+  seller: buildTextSchema(0, 120).default(''),
+  photoKey: idSchema.nullable().default(null),
+});
+export type ReceiptFields = z.infer<typeof receiptFieldsSchema>;
+
+export const fuelReceiptSchema = receiptFieldsSchema.extend({
+  id: idSchema,
+  /** The user who entered it. */
+  purchaserId: idSchema,
+  /** Of two versions, the later one applies. */
+  updatedAt: timestampSchema,
+  /** True once it is part of a filed return. */
+  isLocked: z.boolean(),
+  deleted: z.boolean(),
+});
+export type FuelReceipt = z.infer<typeof fuelReceiptSchema>;
+
+const SKIP_REASONS = [
+  'not_fuel',
+  'cancelled',
+  'already_imported',
+  'missing_unit',
+  'unknown_unit',
+  'invalid_date',
+  'ambiguous_date',
+  'unknown_jurisdiction',
+  'invalid_quantity',
+  'invalid_amount',
+  'unknown_product',
+  'column_count',
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+const importOptionsSchema = z.object({
+  /** For rows that name no unit. */
+  defaultVehicleId: idSchema.optional(),
+  /** For a file in which every date fits both orders. */
+  dateOrder: z.enum(['monthFirst', 'dayFirst']).optional(),
+});
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
+const importResultSchema = z.object({
+  receipts: z.array(receiptFieldsSchema),
+  skippedRows: z.array(z.object({ lineNumber: z.int(), reason: z.enum(SKIP_REASONS) })),
+});
+export type ImportResult = z.infer<typeof importResultSchema>;
+
+export const receiptRoutes = {
+  save: defineRoute({
+    method: 'POST',
+    path: '/fuel-receipts',
+    summary: "Add a receipt, or edit the one with this id. The fuel type defaults to the vehicle's.",
+    access: ALL_ROLES,
+    allowsDeactivatedUser: true,
+    body: receiptFieldsSchema
+      .partial({ fuelType: true })
+      .extend({ id: idSchema, updatedAt: timestampSchema.optional() }),
+    response: fuelReceiptSchema,
+  }),
+  delete: defineRoute({
+    method: 'DELETE',
+    path: '/fuel-receipts/:id',
+    summary: 'Delete a receipt that is not part of a filed return',
+    access: ALL_ROLES,
+    params: idParamsSchema,
+    response: fuelReceiptSchema,
+  }),
+  listQuarter: defineRoute({
+    method: 'GET',
+    path: '/fuel-receipts',
+    summary: "List 50 of a quarter's receipts, newest first",
+    access: MANAGING_ROLES,
+    query: quarterQuerySchema.extend({ offset: offsetSchema }),
+    response: z.object({ items: z.array(fuelReceiptSchema), nextOffset: nextOffsetSchema }),
+  }),
+  listOwn: defineRoute({
+    method: 'GET',
+    path: '/profile/fuel-receipts',
+    summary: "List 50 of the caller's own receipts, deleted ones included, last changed first",
+    access: ALL_ROLES,
+    query: z.object({ offset: offsetSchema }),
+    response: z.object({ items: z.array(fuelReceiptSchema), nextOffset: nextOffsetSchema }),
+  }),
+  import: defineRoute({
+    method: 'POST',
+    path: '/fuel-receipts/import',
+    summary: 'Preview or import a fuel card CSV file',
+    access: MANAGING_ROLES,
+    body: importOptionsSchema.extend({ text: z.string().max(MAX_IMPORT_LENGTH), isPreview: z.boolean() }),
+    response: importResultSchema,
+  }),
+};

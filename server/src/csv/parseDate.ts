@@ -1,0 +1,37 @@
+import { dateSchema, type ImportOptions } from '@dutyline/core';
+
+export type DateOrder = NonNullable<ImportOptions['dateOrder']>;
+
+const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const UNAMBIGUOUS_PATTERNS = [
+  /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?!\d)/,
+  /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
+  /^(?<month>[a-z]{3})[a-z.]* (?<day>\d\d?),? (?<year>\d{4})\b/,
+  /^(?<day>\d\d?)[- ](?<month>[a-z]{3})[a-z.]*[- ](?<year>\d{4}|\d\d)\b/,
+];
+const PATTERN_BY_ORDER: Record<DateOrder, RegExp> = {
+  monthFirst: /^(?<month>\d\d?)[-/](?<day>\d\d?)[-/](?<year>\d{4}|\d\d)\b/,
+  dayFirst: /^(?<day>\d\d?)[-/.](?<month>\d\d?)[-/.](?<year>\d{4}|\d\d)\b/,
+};
+
+/** Returns YYYY-MM-DD. A time after the date is ignored. Without `order`, a date such as 1/9/2027 is not parsed. */
+export function parseDate(text: string, order: DateOrder | undefined): string | undefined {
+  const patterns = order ? [...UNAMBIGUOUS_PATTERNS, PATTERN_BY_ORDER[order]] : UNAMBIGUOUS_PATTERNS;
+  const {
+    year = '',
+    month = '',
+    day = '',
+  } = patterns.map((pattern) => pattern.exec(text.toLowerCase())).find(Boolean)?.groups ?? {};
+  const monthDigits = String(MONTH_NAMES.indexOf(month) + 1 || month);
+  return dateSchema.safeParse(`${year.padStart(4, '20')}-${monthDigits.padStart(2, '0')}-${day.padStart(2, '0')}`).data;
+}
+
+/** Returns the order that fits more of `texts`, or undefined when both fit equally but give different dates. */
+export function detectDateOrder(texts: string[]): DateOrder | undefined {
+  const parseAll = (order: DateOrder): string[] => [...new Set(texts)].flatMap((text) => parseDate(text, order) ?? []);
+  const [monthFirstDates, dayFirstDates] = [parseAll('monthFirst'), parseAll('dayFirst')];
+  if (dayFirstDates.length > monthFirstDates.length) return 'dayFirst';
+  return monthFirstDates.length > dayFirstDates.length || monthFirstDates.join() === dayFirstDates.join()
+    ? 'monthFirst'
+    : undefined;
+}
