@@ -12,6 +12,9 @@ const TRANSFORMED_PACKAGES = [
   'kdbush',
   'geokdbush',
   'tinyqueue',
+  'flatbush',
+  'flatqueue',
+  'supercluster',
 ];
 
 // The phone is in another time zone than the test companies, which are in Chicago.

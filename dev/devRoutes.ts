@@ -1,4 +1,11 @@
-import { defineRoute, emptyObjectSchema, tokenResponseSchema } from '@dutyline/core';
+import {
+  defineRoute,
+  emptyObjectSchema,
+  idParamsSchema,
+  positionRoutes,
+  safetyRoutes,
+  tokenResponseSchema,
+} from '@dutyline/core';
 import { z } from 'zod';
 
 /** Phones and the dev server exchange their clock offset on every request, and each adopts the larger one. */
@@ -12,6 +19,21 @@ export const devRoutes = {
     access: 'public',
     body: emptyObjectSchema,
     response: tokenResponseSchema,
+  }),
+  getOutlines: defineRoute({
+    method: 'GET',
+    path: '/dev/outlines',
+    summary: 'Read the state borders for the map stand-in',
+    access: 'public',
+    response: positionRoutes.getRoute.response,
+  }),
+  postCameraEvent: defineRoute({
+    method: 'POST',
+    path: '/dev/camera-events',
+    summary: 'Make a simulated dashcam post an event with a clip',
+    access: 'public',
+    body: safetyRoutes.report.body.pick({ vehicleId: true, type: true, lat: true, lon: true }),
+    response: idParamsSchema,
   }),
   getState: defineRoute({
     method: 'GET',

@@ -1,8 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { ios as usageTexts } from './src/locales/en/native.json';
 
+const LANGUAGE_CODES = ['en', 'es', 'fr', 'pa', 'ru'];
 const BACKGROUND_COLOR = '#0E1114';
-const LOCATION_USAGE =
-  'Dutyline adds your location to each duty status change and shows your truck to your carrier while you drive.';
+const androidGoogleMapsApiKey = process.env.ANDROID_MAP_KEY;
 
 const config: ExpoConfig = {
   name: 'Dutyline',
@@ -13,7 +14,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'com.dutyline.app', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'com.dutyline.app',
+    supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: 'com.dutyline.app',
     adaptiveIcon: { foregroundImage: './assets/duty-line.png', backgroundColor: BACKGROUND_COLOR },
@@ -30,17 +35,20 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  locales: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, `./src/locales/${code}/native.json`])),
+  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
     'expo-router',
     'expo-sqlite',
     'expo-localization',
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/duty-line.png', imageWidth: 220, backgroundColor: BACKGROUND_COLOR }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: LOCATION_USAGE,
-        locationAlwaysAndWhenInUsePermission: LOCATION_USAGE,
+        locationWhenInUsePermission: usageTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: usageTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
@@ -52,15 +60,14 @@ const config: ExpoConfig = {
       {
         isBackgroundEnabled: true,
         modes: ['central'],
-        bluetoothAlwaysPermission:
-          "Dutyline connects to your truck's ELD unit and sensors to record driving automatically.",
+        bluetoothAlwaysPermission: usageTexts.NSBluetoothAlwaysUsageDescription,
       },
     ],
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Dutyline uses the camera for photos of defects and fuel receipts.',
-        photosPermission: 'Dutyline attaches the photos that you choose to inspections and fuel receipts.',
+        cameraPermission: usageTexts.NSCameraUsageDescription,
+        photosPermission: usageTexts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],

@@ -1,11 +1,14 @@
 import {
   authRoutes,
+  deviceRoutes,
   hasValidCheckDigit,
   inviteRoutes,
+  LANGUAGES,
   snapshotRoute,
   vehicleRoutes,
   type Company,
   type NewUser,
+  type Pairing,
   type User,
   type Vehicle,
   type VehicleFields,
@@ -105,3 +108,21 @@ export function addVehicle(
     },
   });
 }
+
+/** Returns a caller with the new device's token. */
+export async function pairDevice(
+  manager: ApiCaller,
+  vehicleId: string,
+  fields: Pick<Pairing, 'type' | 'serial'> & Partial<Pairing>,
+): Promise<ApiCaller & { id: string }> {
+  const { id, token } = await manager.send(deviceRoutes.pair, {
+    body: { id: crypto.randomUUID(), vehicleId, ...fields },
+  });
+  return { ...createApiCaller(manager.httpClient, token), id };
+}
+
+/** The numbers are in the range that is reserved for fiction. */
+export const TEST_SUPPORT_CONTACTS = {
+  emailAddress: 'support@example.com',
+  phoneNumbers: Object.fromEntries(LANGUAGES.map((language, index) => [language, `+1 312 555 010${index}`])),
+};

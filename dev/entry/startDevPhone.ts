@@ -1,3 +1,4 @@
+import { NativeVideoPlayer } from '@dutyline/mobile/src/adapters/NativeVideoPlayer';
 import { WebSocketPushGateway } from '@dutyline/mobile/src/adapters/WebSocketPushGateway';
 import { sendRequest } from '@dutyline/mobile/src/api/sendRequest';
 import { createAppServices, type AppServices } from '@dutyline/mobile/src/lib/appServices';
@@ -78,6 +79,7 @@ export async function startDevPhone(): Promise<DevPhone> {
       }),
     }),
     ...createPlatformFiles(),
+    VideoPlayer: NativeVideoPlayer,
   });
   setInterval(() => clock.emitTick(), 1000);
   return { simulation, services };

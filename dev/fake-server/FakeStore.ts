@@ -6,8 +6,10 @@ import {
   type DutyEvent,
   type Dvir,
   type EditRequest,
+  type FuelReceipt,
   type Invite,
   type NewUser,
+  type Position,
   type Transfer,
   type User,
   type Vehicle,
@@ -28,6 +30,8 @@ export class FakeStore {
   readonly dvirs = new Map<string, Dvir>();
   readonly defects = new Map<string, Defect & { companyId: string }>();
   readonly transfers = new Map<string, Transfer>();
+  readonly positions: Position[] = [];
+  readonly receipts = new Map<string, FuelReceipt & { companyId: string }>();
   readonly pushGateways = new Set<FakePushGateway>();
   revision = 0;
 

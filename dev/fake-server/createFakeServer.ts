@@ -4,6 +4,7 @@ import { addDocumentRoutes } from './documentRoutes';
 import { addDutyLogRoutes } from './dutyLogRoutes';
 import { FakeRouter } from './FakeRouter';
 import { FakeStore } from './FakeStore';
+import { addIftaRoutes } from './iftaRoutes';
 import { addLogEditRoutes } from './logEditRoutes';
 
 export interface FakeServer {
@@ -15,7 +16,7 @@ export interface FakeServer {
 export function createFakeServer(clock: FakeStore['clock']): FakeServer {
   const router = new FakeRouter();
   const store = new FakeStore(clock);
-  for (const addRoutes of [addAccountRoutes, addDutyLogRoutes, addLogEditRoutes, addDocumentRoutes])
+  for (const addRoutes of [addAccountRoutes, addDutyLogRoutes, addLogEditRoutes, addDocumentRoutes, addIftaRoutes])
     addRoutes(router, store);
   return { store, handleRequest: (request) => router.handleRequest(request) };
 }

@@ -6,7 +6,9 @@ import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { DevPhone } from '../entry/startDevPhone';
 import { ClockControls } from './ClockControls';
+import { DistanceControls } from './DistanceControls';
 import { PhoneControls } from './PhoneControls';
+import { SafetyControls } from './SafetyControls';
 import { TruckControls } from './TruckControls';
 
 export function SimulatorDrawer({
@@ -41,6 +43,8 @@ export function SimulatorDrawer({
             <ClockControls {...startedPhone} />
             <TruckControls {...startedPhone} />
             <PhoneControls {...startedPhone} />
+            <SafetyControls {...startedPhone} />
+            <DistanceControls {...startedPhone} />
           </ScrollView>
         )}
       </SafeAreaView>

@@ -1,7 +1,7 @@
 import { HOUR_MS, toTimestamp, type EventDraft, type EventStatus } from '@dutyline/core';
 import { getLanePosition } from '../simulators/lanes';
 import type { DriverProfile } from './drivers';
-import { getMilesAt, type ScheduleEntry } from './schedule';
+import { getOdometerAt, type ScheduleEntry } from './schedule';
 import type { SeedLog } from './SeedLog';
 
 const LIFETIME_AVERAGE_MPH = 42;
@@ -9,7 +9,7 @@ const LIFETIME_AVERAGE_MPH = 42;
 /** Records the events that an ELD would record for `schedule`. */
 export function recordSchedule(log: SeedLog, profile: DriverProfile, schedule: ScheduleEntry[]): void {
   let drivingPeriodId: string | null = null;
-  let powerUpMiles = 0;
+  let powerUpOdometer = 0;
   let shiftCount = 0;
 
   const recordAt = (
@@ -18,18 +18,17 @@ export function recordSchedule(log: SeedLog, profile: DriverProfile, schedule: S
     status: EventStatus,
     fields: Partial<EventDraft> = {},
   ): void => {
-    const miles = getMilesAt(entry, atMs);
-    const odometer = profile.initialOdometer + miles;
+    const odometer = getOdometerAt(entry, atMs);
     log.recordEvent({
       status,
       origin: 'auto',
       startAt: toTimestamp(atMs),
       drivingPeriodId,
-      coordinates: getLanePosition(profile.lane, miles),
+      coordinates: getLanePosition(profile.lane, odometer),
       odometer,
       engineHours: odometer / LIFETIME_AVERAGE_MPH,
-      accumulatedMiles: miles - powerUpMiles,
-      elapsedEngineHours: (miles - powerUpMiles) / LIFETIME_AVERAGE_MPH,
+      accumulatedMiles: odometer - powerUpOdometer,
+      elapsedEngineHours: (odometer - powerUpOdometer) / LIFETIME_AVERAGE_MPH,
       isVinFromEngine: true,
       trailerNumbers: profile.trailerNumbers,
       shippingDocument: `BOL ${7720 + shiftCount}`,
@@ -42,7 +41,7 @@ export function recordSchedule(log: SeedLog, profile: DriverProfile, schedule: S
     if (note === 'Pre-trip') {
       if (shiftCount === 0) recordAt(entry, startMs, 'LOGIN');
       shiftCount += 1;
-      powerUpMiles = entry.startMiles;
+      powerUpOdometer = entry.startOdometer;
       recordAt(entry, startMs, 'POWER_UP');
     }
     if (status === 'D') {

@@ -35,12 +35,11 @@ const SPECIAL_STATUS_SHIFT: Activity[] = [
 
 export interface ScheduleEntry extends StatusInterval {
   note: string;
-  /** Miles driven before this entry. */
-  startMiles: number;
+  startOdometer: number;
 }
 
-export function getMilesAt(entry: ScheduleEntry, atMs: number): number {
-  return entry.startMiles + (entry.status === 'D' ? ((atMs - entry.startMs) / HOUR_MS) * CRUISE_SPEED_MPH : 0);
+export function getOdometerAt(entry: ScheduleEntry, atMs: number): number {
+  return entry.startOdometer + (entry.status === 'D' ? ((atMs - entry.startMs) / HOUR_MS) * CRUISE_SPEED_MPH : 0);
 }
 
 function selectShift(daysAgo: number): Activity[] {
@@ -48,21 +47,21 @@ function selectShift(daysAgo: number): Activity[] {
   return daysAgo % 4 === 1 ? SPECIAL_STATUS_SHIFT : REGULAR_SHIFT;
 }
 
-/** Builds `dayCount` days of shifts that end at `nowMs`. */
+/** Builds `dayCount` days of shifts that end at `nowMs` with the profile's odometer. */
 export function buildSchedule(profile: DriverProfile, nowMs: number, dayCount = 14): ScheduleEntry[] {
   const currentShiftStartMs =
     Math.floor((nowMs - profile.shiftElapsedHours * HOUR_MS) / (5 * MINUTE_MS)) * 5 * MINUTE_MS;
   const entries: ScheduleEntry[] = [];
-  let startMiles = 0;
+  let startOdometer = 0;
   for (let daysAgo = dayCount; daysAgo >= 0; daysAgo -= 1) {
     let startMs = currentShiftStartMs - daysAgo * DAY_MS;
     for (const [status, minutes, note = ''] of selectShift(daysAgo)) {
       if (startMs >= nowMs) break;
-      const entry = { status, note, startMiles, startMs, endMs: Math.min(nowMs, startMs + minutes * MINUTE_MS) };
+      const entry = { status, note, startOdometer, startMs, endMs: Math.min(nowMs, startMs + minutes * MINUTE_MS) };
       entries.push(entry);
-      startMiles = getMilesAt(entry, entry.endMs);
+      startOdometer = getOdometerAt(entry, entry.endMs);
       startMs = entry.endMs;
     }
   }
-  return entries;
+  return entries.map((entry) => ({ ...entry, startOdometer: entry.startOdometer + profile.odometer - startOdometer }));
 }

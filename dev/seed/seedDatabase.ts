@@ -1,42 +1,107 @@
-import { companyRoutes } from '@dutyline/core';
+import { companyRoutes, DAY_MS, HOUR_MS, type Vehicle } from '@dutyline/core';
 import type { AxiosInstance } from 'axios';
 import { addDriver, addVehicle, registerCompany, type TestAccount } from '../api/testAccounts';
-import { CARRIER_DRIVERS, MANAGER_EMAIL, OWNER_OPERATOR, type DriverProfile } from './drivers';
+import { HARJIT, LUC, MANAGER_EMAIL, MARIA, OWNER_OPERATOR, PAVEL, TASHA, type DriverProfile } from './drivers';
 import { recordSchedule } from './recordSchedule';
-import { buildSchedule } from './schedule';
+import { buildSchedule, type ScheduleEntry } from './schedule';
+import { seedDefect, seedInspections, seedSafetyEvents, seedSensors } from './seedEquipment';
 import { SeedLog } from './SeedLog';
+import {
+  recordSpareTruckMove,
+  seedCertifications,
+  seedDriverEdit,
+  seedMalfunction,
+  seedProposal,
+  seedUnassignedDrive,
+  seedViolation,
+} from './seedLogHistory';
+import { countMileageDays, seedMileage } from './seedMileage';
 
 const SPECIAL_STATUSES_ON = { body: { allowsPersonalConveyance: true, allowsYardMoves: true } };
+const LOG_DAY_COUNT = 14;
+
+/** One seeded driver. Every record goes through the API, so the data obeys every rule. */
+export interface SeededDriver {
+  manager: TestAccount;
+  driver: TestAccount;
+  vehicle: Vehicle;
+  profile: DriverProfile;
+  log: SeedLog;
+  /** Reaches further back than the log, to fill the IFTA quarters. */
+  schedule: ScheduleEntry[];
+  nowMs: number;
+}
 
 async function seedDriver(
   manager: TestAccount,
   driver: TestAccount,
   profile: DriverProfile,
   nowMs: number,
-): Promise<void> {
+  spareVehicle?: Vehicle,
+): Promise<SeededDriver> {
   const vehicle = await addVehicle(manager, {
     unitNumber: profile.unitNumber,
     baseJurisdiction: manager.user.licenseState ?? 'IL',
   });
-  const log = new SeedLog(driver.user, vehicle);
-  recordSchedule(log, profile, buildSchedule(profile, nowMs));
-  await log.uploadEvents(driver, nowMs);
+  const schedule = buildSchedule(profile, nowMs, countMileageDays(nowMs));
+  const logStartMs = nowMs - profile.shiftElapsedHours * HOUR_MS - LOG_DAY_COUNT * DAY_MS - HOUR_MS;
+  const seeded = { manager, driver, vehicle, profile, schedule, nowMs, log: new SeedLog(driver.user, vehicle) };
+
+  recordSchedule(
+    seeded.log,
+    profile,
+    schedule.filter(({ startMs }) => startMs >= logStartMs),
+  );
+  if (spareVehicle) recordSpareTruckMove(seeded, spareVehicle);
+  await seeded.log.uploadEvents(driver, nowMs);
+  await seedMileage(seeded);
+  return seeded;
 }
 
-/** Creates a small carrier and an owner-operator through the API, so that the data obeys every rule. */
-export async function seedDatabase(httpClient: AxiosInstance, nowMs: number): Promise<void> {
+async function seedCarrier(httpClient: AxiosInstance, nowMs: number): Promise<SeededDriver[]> {
   const manager = await registerCompany(httpClient, {}, { email: MANAGER_EMAIL });
   await manager.send(companyRoutes.update, SPECIAL_STATUSES_ON);
-  for (const profile of CARRIER_DRIVERS)
-    await seedDriver(manager, await addDriver(manager, profile.user), profile, nowMs);
+  const spareVehicle = await addVehicle(manager, { unitNumber: '045' });
+  const addSeededDriver = async (profile: DriverProfile, secondVehicle?: Vehicle): Promise<SeededDriver> =>
+    seedDriver(manager, await addDriver(manager, profile.user), profile, nowMs, secondVehicle);
+  const [maria, harjit, pavel, luc, tasha] = await Promise.all([
+    addSeededDriver(MARIA),
+    addSeededDriver(HARJIT),
+    addSeededDriver(PAVEL),
+    addSeededDriver(LUC, spareVehicle),
+    addSeededDriver(TASHA),
+  ]);
 
-  await addVehicle(manager, { unitNumber: '045' });
+  await seedProposal(maria, 'pending');
+  await seedProposal(harjit, 'rejected');
+  await seedDriverEdit(pavel);
+  await seedMalfunction(tasha);
+  await seedViolation(tasha);
+  await seedUnassignedDrive(luc);
+  await seedSensors(maria);
+  await seedDefect(harjit, { part: 'lights', note: 'Left rear marker light is out', isUnsafe: false });
+  await seedDefect(
+    { ...luc, vehicle: spareVehicle },
+    { part: 'tires', note: 'Left steer tire has a sidewall cut', isUnsafe: true },
+  );
+  await seedSafetyEvents(maria, ['harsh_brake']);
+  await seedSafetyEvents(harjit, ['phone', 'distraction']);
+  await seedSafetyEvents(pavel, ['drowsy']);
+  return [maria, harjit, pavel, luc, tasha];
+}
 
+/** Creates a small carrier and an owner-operator. */
+export async function seedDatabase(httpClient: AxiosInstance, nowMs: number): Promise<void> {
+  const carrierDrivers = await seedCarrier(httpClient, nowMs);
   const owner = await registerCompany(
     httpClient,
     { name: 'Whitaker Hauling', dotNumber: '9999998' },
     { ...OWNER_OPERATOR.user, role: 'owner' },
   );
   await owner.send(companyRoutes.update, SPECIAL_STATUSES_ON);
-  await seedDriver(owner, owner, OWNER_OPERATOR, nowMs);
+
+  for (const seeded of [...carrierDrivers, await seedDriver(owner, owner, OWNER_OPERATOR, nowMs)]) {
+    await seedCertifications(seeded);
+    await seedInspections(seeded);
+  }
 }

@@ -2,23 +2,23 @@ import path from 'node:path';
 import { buildServer } from '@dutyline/server/src/app';
 import { connectDatabase } from '@dutyline/server/src/database/connection';
 import { migrateDatabase } from '@dutyline/server/src/database/migrate';
-import { registerRoute } from '@dutyline/server/src/http/registerRoute';
 import { startWorker } from '@dutyline/server/src/jobs/worker';
 import { createSmtpMailer } from '@dutyline/server/src/mail/mailer';
 import { MediaStore } from '@dutyline/server/src/media/MediaStore';
+import { updateMileage } from '@dutyline/server/src/mileage/updateMileage';
 import cors from '@fastify/cors';
 import accounts from '../accounts.json';
 import { createInjectHandler, createInProcessHttpClient } from '../api/inProcessHttpClient';
-import { TEST_PIN } from '../api/testAccounts';
-import { CLOCK_OFFSET_HEADER, devRoutes } from '../devRoutes';
+import { TEST_PIN, TEST_SUPPORT_CONTACTS } from '../api/testAccounts';
+import { CLOCK_OFFSET_HEADER } from '../devRoutes';
 import { RegulatorMock } from '../mocks/RegulatorMock';
 import { SmtpMock } from '../mocks/SmtpMock';
-import { createTestDriver } from '../seed/createTestDriver';
 import { seedDatabase } from '../seed/seedDatabase';
 import { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { advanceJobs } from './advanceJobs';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databaseAdmin';
 import { loadDevState, saveClockOffset } from './devState';
+import { registerDevRoutes } from './registerDevRoutes';
 
 function printLogins(port: number): void {
   console.log(`\nAPI: http://localhost:${port}\n\nTest logins:`);
@@ -44,6 +44,7 @@ export async function startDevServer(): Promise<number> {
     databaseUrl,
     clock,
     jwtSecret: databaseId,
+    support: TEST_SUPPORT_CONTACTS,
     regulator: await new RegulatorMock().start(),
     mediaStore: new MediaStore(process.env.MEDIA_DIRECTORY ?? path.join(__dirname, '../.data/media')),
     mailer: createSmtpMailer(smtpUrl, 'dutyline@example.com'),
@@ -59,13 +60,12 @@ export async function startDevServer(): Promise<number> {
     }
     reply.header(CLOCK_OFFSET_HEADER, clock.offsetMs);
   });
-  registerRoute(app, devRoutes.getState, async () => ({ databaseId }));
-
   const httpClient = createInProcessHttpClient(createInjectHandler(app));
-  registerRoute(app, devRoutes.createTestDriver, () => createTestDriver(httpClient, clock.now()));
+  registerDevRoutes(app, dependencies, httpClient, databaseId);
 
   const firstCompany = await database.selectFrom('companies').select('id').limit(1).executeTakeFirst();
   if (!firstCompany) await seedDatabase(httpClient, clock.now());
+  await updateMileage(database);
   await startWorker(dependencies);
 
   const port = Number(process.env.PORT ?? 3000);

@@ -54,7 +54,7 @@ export class EldSimulator {
     if (!isInRange) return undefined;
     return {
       bleId: SIMULATED_BLE_ID,
-      name: model === 'whereQube' ? 'WQ-87A4410' : 'OBDLink CX',
+      name: model === 'whereQube' ? 'WQ-87A4204' : 'OBDLink CX',
       serviceUuids: [this.getProfile().serviceUuid],
       serviceData: {},
       manufacturerData: null,

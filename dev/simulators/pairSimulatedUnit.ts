@@ -15,7 +15,7 @@ export async function pairSimulatedUnit(services: AppServices, { truck }: Simula
       id: services.adapters.createUuid(),
       vehicleId: vehicle.id,
       type: 'eld',
-      serial: 'WQ-87A4410',
+      serial: 'WQ-87A4204',
       bleId: SIMULATED_BLE_ID,
       name: '',
     },

@@ -2,6 +2,7 @@ import type { Advertisement } from '@dutyline/core';
 import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adapters/types';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EldSimulator } from '../simulators/EldSimulator';
+import { SensorSimulator } from '../simulators/SensorSimulator';
 import { TruckSimulator } from '../simulators/TruckSimulator';
 import type { SimulatedClock } from './SimulatedClock';
 import { SimulatedNotifications } from './SimulatedNotifications';
@@ -38,6 +39,7 @@ export class Simulation {
   readonly sharedFiles: { name: string; text: string }[] = [];
   /** What the file picker returns. */
   pickedFileText: string | null = null;
+  readonly sensors = new SensorSimulator();
   readonly truck: TruckSimulator;
   readonly eld: EldSimulator;
   readonly notifications: SimulatedNotifications;
@@ -50,11 +52,11 @@ export class Simulation {
 
   /** Lists the stores that outlive a restart of the app. */
   listSavedStores(): SavedStore[] {
-    return [this.store, this.truck.store, this.eld.store];
+    return [this.store, this.truck.store, this.eld.store, this.sensors.store];
   }
 
   listAdvertisements(): Advertisement[] {
-    return [this.eld.getAdvertisement() ?? []].flat();
+    return [this.eld.getAdvertisement() ?? [], this.sensors.listAdvertisements()].flat();
   }
 
   setPermission(name: PermissionName, status: PermissionStatus): void {

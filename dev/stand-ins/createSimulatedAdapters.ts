@@ -9,7 +9,7 @@ export type PlatformAdapters = Pick<
   'httpClient' | 'openDatabase' | 'secureStorage' | 'settings' | 'createUuid' | 'pushGateway'
 >;
 
-export type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker'>;
+export type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker' | 'Map' | 'VideoPlayer'>;
 
 function createPermission(simulation: Simulation, name: PermissionName): Permission {
   const getStatus: Permission['getStatus'] = async () => simulation.store.getState().permissions[name];
@@ -61,6 +61,8 @@ export function createSimulatedAdapters(simulation: Simulation, platform: Platfo
     system: {
       shareText: (text) => simulation.recordOutput(`Shared: ${text}`),
       openSettings: () => simulation.recordOutput('Opened Settings'),
+      dialNumber: (phoneNumber) => simulation.recordOutput(`Dialled ${phoneNumber}`),
+      listLanguageCodes: () => [new Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2)],
     },
   };
 }

@@ -8,6 +8,8 @@ import { DrivingLock } from '../src/components/driving/DrivingLock';
 import { useAppArea } from '../src/hooks/useAppArea';
 import { useNotificationTaps } from '../src/hooks/useNotificationTaps';
 
+export { RecoveryScreen as ErrorBoundary } from '../src/components/app/RecoveryScreen';
+
 export default function RootLayout(): ReactNode {
   const area = useAppArea();
   useNotificationTaps(area);
@@ -32,6 +34,9 @@ export default function RootLayout(): ReactNode {
             </Stack.Protected>
             <Stack.Protected guard={area === 'locked'}>
               <Stack.Screen name="locked" />
+            </Stack.Protected>
+            <Stack.Protected guard={area !== 'inspection' && area !== 'locked'}>
+              <Stack.Screen name="help" />
             </Stack.Protected>
             <Stack.Protected guard={area === 'driver' || area === 'manager'}>
               <Stack.Screen name="(shared)" />

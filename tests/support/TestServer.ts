@@ -4,7 +4,7 @@ import path from 'node:path';
 import { addDays, buildTimeline, dutyLogRoutes, getLogDate } from '@dutyline/core';
 import { runOnce } from 'graphile-worker';
 import { createInjectHandler, createInProcessHttpClient } from '../../dev/api/inProcessHttpClient';
-import { addDriver, addVehicle, registerCompany } from '../../dev/api/testAccounts';
+import { addDriver, addVehicle, registerCompany, TEST_SUPPORT_CONTACTS } from '../../dev/api/testAccounts';
 import { RegulatorMock } from '../../dev/mocks/RegulatorMock';
 import { SmtpMock } from '../../dev/mocks/SmtpMock';
 import { advanceJobs } from '../../dev/server/advanceJobs';
@@ -41,6 +41,7 @@ export class TestServer {
       databaseUrl: this.databaseUrl,
       clock: this.clock,
       jwtSecret: crypto.randomUUID(),
+      support: TEST_SUPPORT_CONTACTS,
       regulator: await this.regulator.start(),
       mediaStore: this.mediaStore,
       mailer: createSmtpMailer(await this.smtp.start(), 'dutyline@example.com'),

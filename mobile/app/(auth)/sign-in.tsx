@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { sendRequest } from '../../src/api/sendRequest';
+import { LanguageButton } from '../../src/components/account/LanguageButton';
 import { BrandHeader } from '../../src/components/auth/BrandHeader';
+import { BadgeButton, Button, FormFooter, FormTextField, Notice, Row, ScreenLayout } from '../../src/components/common';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../src/constants/inputProps';
-import { Button, FormFooter, FormTextField, Notice, ScreenLayout } from '../../src/components/common';
+import { COLOR } from '../../src/constants/theme';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
 
@@ -25,6 +27,15 @@ export default function SignInScreen(): ReactNode {
 
   return (
     <ScreenLayout>
+      <Row justify="space-between">
+        <LanguageButton />
+        <BadgeButton
+          icon="help-circle-outline"
+          color={COLOR.accent}
+          label={t('help.title')}
+          onPress={() => router.push('/help')}
+        />
+      </Row>
       <BrandHeader />
       {isExpired && <Notice tone="warning" text={t('auth.sessionExpired')} />}
       <FormTextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
@@ -37,6 +48,11 @@ export default function SignInScreen(): ReactNode {
         onSubmitEditing={() => form.submission.run()}
       />
       <FormFooter form={form} submitLabel={t('auth.signIn')} />
+      <Button
+        variant="link"
+        label={t('password.forgot')}
+        onPress={() => router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } })}
+      />
       <Button
         variant="secondary"
         icon="ticket-outline"

@@ -1,10 +1,11 @@
 import { ELD_GATT_PROFILES, type Advertisement } from '@dutyline/core';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { navigateBack, Notice, ScreenLayout, SelectField } from '../../src/components/common';
+import { Button, navigateBack, Notice, ScreenLayout, SelectField } from '../../src/components/common';
 import { DeviceScanList } from '../../src/components/devices/DeviceScanList';
 import { UnitPairingSheet } from '../../src/components/devices/UnitPairingSheet';
+import { useAppArea } from '../../src/hooks/useAppArea';
 import { useDefaultVehicleId, useVehicle, useVehicleOptions } from '../../src/hooks/useVehicles';
 
 function isEldUnit({ serviceUuids, name }: Advertisement): boolean {
@@ -22,6 +23,7 @@ export default function PairUnitScreen(): ReactNode {
   const [vehicleId, setVehicleId] = useState(params.vehicleId ?? defaultVehicleId);
   const [advertisement, setAdvertisement] = useState<Advertisement | null>(null);
   const vehicle = useVehicle(vehicleId);
+  const isManaging = useAppArea() === 'manager';
   const vehicleOptions = useVehicleOptions();
   return (
     <ScreenLayout title={t('pairing.title')}>
@@ -40,6 +42,13 @@ export default function PairUnitScreen(): ReactNode {
           vehicle={vehicle}
           onPaired={navigateBack}
           onClose={() => setAdvertisement(null)}
+        />
+      )}
+      {vehicle && isManaging && (
+        <Button
+          variant="link"
+          label={t('devices.bySerial')}
+          onPress={() => router.replace(`/manager/vehicles/${vehicle.id}/pair?type=eld`)}
         />
       )}
     </ScreenLayout>

@@ -12,13 +12,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
-  Column,
   DateTimeField,
+  FieldPair,
   FormFooter,
   FormTextField,
   ListCard,
   ModalSheet,
-  Row,
   ScreenLayout,
   SegmentedControl,
   SwitchRow,
@@ -91,14 +90,10 @@ export default function PlannerScreen(): ReactNode {
       {basis === 'hours' ? (
         <FormTextField control={control} name="hours" label={t('planner.hours')} inputMode="decimal" />
       ) : (
-        <Row gap="md" align="flex-start">
-          <Column grows>
-            <FormTextField control={control} name="miles" label={t('planner.miles')} inputMode="decimal" />
-          </Column>
-          <Column grows>
-            <FormTextField control={control} name="speedMph" label={t('planner.speed')} inputMode="decimal" />
-          </Column>
-        </Row>
+        <FieldPair>
+          <FormTextField control={control} name="miles" label={t('planner.miles')} inputMode="decimal" />
+          <FormTextField control={control} name="speedMph" label={t('planner.speed')} inputMode="decimal" />
+        </FieldPair>
       )}
       <FormTextField
         control={control}

@@ -9,6 +9,8 @@ import { createDeviceClock } from './deviceClock';
 import { nativeDocuments } from './documents';
 import { createNativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeMap } from './NativeMap';
+import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { createNativeNotifications, getNativePushToken } from './notifications';
 import { nativePermissions } from './permissions';
 import { nativePhotoFiles } from './photoFiles';
@@ -38,5 +40,7 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     documents: nativeDocuments,
     system: nativeSystemActions,
     DateTimePicker: NativeDateTimePicker,
+    Map: NativeMap,
+    VideoPlayer: NativeVideoPlayer,
   };
 }

@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { Linking, Share } from 'react-native';
 import type { SystemActions } from './types';
 
@@ -6,4 +7,6 @@ export const nativeSystemActions: SystemActions = {
     await Share.share({ message });
   },
   openSettings: () => Linking.openSettings(),
+  dialNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^+\d]/g, '')}`),
+  listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
 };

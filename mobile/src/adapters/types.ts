@@ -136,6 +136,9 @@ export interface Documents {
 export interface SystemActions {
   shareText(text: string): Promise<void>;
   openSettings(): Promise<void>;
+  dialNumber(phoneNumber: string): Promise<void>;
+  /** The phone's languages in order of preference, such as `pa`. */
+  listLanguageCodes(): (string | null)[];
 }
 
 export interface DateTimePickerProps {
@@ -148,6 +151,30 @@ export interface DateTimePickerProps {
   onSelect: (valueMs: number) => void;
   /** Called after a selection too. */
   onClose: () => void;
+}
+
+export interface MapRegion {
+  latitude: number;
+  longitude: number;
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+export interface MapPin extends Coordinates {
+  id: string;
+  label: string;
+  /** For screen readers. */
+  description: string;
+  color: string;
+  onPress?: () => void;
+}
+
+export interface MapProps {
+  /** The map moves there whenever it changes. */
+  focusRegion: MapRegion;
+  pins: MapPin[];
+  lines?: Coordinates[][];
+  onRegionChange?: (region: MapRegion) => void;
 }
 
 /** Everything outside JavaScript that the app uses. */
@@ -170,4 +197,7 @@ export interface AppAdapters {
   system: SystemActions;
   /** Shown while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** It fills its parent. Null in an Android build without a map key. */
+  Map: ComponentType<MapProps> | null;
+  VideoPlayer: ComponentType<{ source: MediaSource }>;
 }

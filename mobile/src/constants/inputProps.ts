@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 export const EMAIL_INPUT: TextInputProps = {
   inputMode: 'email',
@@ -22,4 +22,9 @@ export const PIN_INPUT: TextInputProps = {
   inputMode: 'numeric',
   autoComplete: 'off',
   maxLength: 8,
+};
+
+/** The decimal pad of iOS has no minus sign. */
+export const SIGNED_NUMBER_INPUT: TextInputProps = {
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
 };

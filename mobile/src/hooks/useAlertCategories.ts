@@ -27,6 +27,7 @@ export function useAlertCategories(): AlertCategory[] {
   const formatter = useFormatter();
   const { getDriverName, getTruckName } = useNames();
   const account = useAccount();
+  const [latestEvent] = account.safetyEvents;
   return [
     {
       path: '/manager/violations',
@@ -54,6 +55,27 @@ export function useAlertCategories(): AlertCategory[] {
         getTruckName(vehicleId),
         formatter.formatDateTime(startAt),
       ]),
+    },
+    {
+      path: `/manager/safety?date=${latestEvent ? formatter.getLogDate(latestEvent.at) : ''}`,
+      icon: 'videocam-outline',
+      title: t('safety.title'),
+      ...summarizeItems(account.safetyEvents, ({ driverId, type }) => [
+        getDriverName(driverId),
+        t(`safety.types.${type}`),
+      ]),
+    },
+    {
+      path: '/manager/fleet?section=sensors',
+      icon: 'thermometer-outline',
+      title: t('sensors.title'),
+      ...summarizeItems(
+        account.sensorReadings.filter(({ isInExcursion }) => isInExcursion),
+        ({ deviceId, kind, value }) => [
+          account.devices.find(({ id }) => id === deviceId)?.name ?? '',
+          formatter.formatSensorValue(kind, value),
+        ],
+      ),
     },
   ];
 }

@@ -5,20 +5,31 @@ import { useAccount } from './useAccount';
 
 interface Names {
   getDriverName(driverId: string | null): string;
+  getUnitNumber(vehicleId: string): string;
   getTruckName(vehicleId: string): string;
+}
+
+// One index per snapshot list, shared by every row of every screen.
+const indexByList = new WeakMap<object, Map<string, number>>();
+
+function findById<Item extends { id: string }>(items: Item[], id: string | null): Item | undefined {
+  const indexById = indexByList.get(items) ?? new Map(items.map((item, index) => [item.id, index]));
+  indexByList.set(items, indexById);
+  return items[indexById.get(id ?? '') ?? -1];
 }
 
 /** Looks up display names in the snapshot. */
 export function useNames(): Names {
   const { t } = useTranslation();
   const { drivers, vehicles } = useAccount();
+  const getUnitNumber = (vehicleId: string): string => findById(vehicles, vehicleId)?.unitNumber ?? '';
   return {
     getDriverName(driverId) {
-      const driver = drivers.find(({ id }) => id === driverId);
+      const driver = findById(drivers, driverId);
       return driver ? getFullName(driver) : t('drivers.unknown');
     },
-    getTruckName: (vehicleId) =>
-      t('vehicles.truck', { unitNumber: vehicles.find(({ id }) => id === vehicleId)?.unitNumber ?? '' }),
+    getUnitNumber,
+    getTruckName: (vehicleId) => t('vehicles.truck', { unitNumber: getUnitNumber(vehicleId) }),
   };
 }
 

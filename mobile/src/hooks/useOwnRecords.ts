@@ -45,10 +45,10 @@ export function useOwnRecords<Kind extends OwnRecordKind>(
     [kind, getQueueTopic(QUEUE_BY_KIND[kind])],
     async (reader) => {
       const unsyncedRows = await listUnsyncedRows(reader, ownerId, kind);
-      const unsynced = mergeById(
+      const unsynced = mergeById<{ id: string }>(
         [],
-        unsyncedRows.map(({ payload, state }) => ({ ...payload, syncState: state }) as OwnRecord<Kind>),
-      ).reverse();
+        unsyncedRows.map(({ payload, state }) => ({ ...payload, syncState: state })),
+      ).reverse() as OwnRecord<Kind>[];
       const synced = (await listPulledRecords(reader, kind, ownerId)).filter(
         (record) => !unsynced.some(({ id }) => id === record.id),
       );

@@ -10,9 +10,13 @@ import { connectDutyTracker } from './duty-tracking/connectDutyTracker';
 import { DutyTracker } from './duty-tracking/DutyTracker';
 import { EngineLink } from './engine-link/EngineLink';
 import { createI18n } from './i18n';
+import { LanguageSetting } from './LanguageSetting';
 import { LocationTracker } from './location/LocationTracker';
+import { PositionRecorder } from './location/PositionRecorder';
 import { PinStore } from './pin/PinStore';
 import { createQueryClient } from './queryClient';
+import { reportHarshBraking } from './safety/reportHarshBraking';
+import { SensorRecorder } from './safety/SensorRecorder';
 import { Session } from './session/Session';
 import { TokenStore } from './session/TokenStore';
 import { SyncEngine } from './sync/SyncEngine';
@@ -36,6 +40,7 @@ export interface RecordingServices extends BaseServices {
 export interface AppServices extends RecordingServices {
   locationTracker: LocationTracker;
   hosMonitor: HosMonitor;
+  languageSetting: LanguageSetting;
   queryClient: QueryClient;
   sync: SyncEngine;
 }
@@ -48,10 +53,10 @@ async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> 
   const clock = new AppClock(adapters.clock, database);
   await clock.restoreState();
   const tokens = new TokenStore(adapters);
-  const pins = new PinStore(adapters, database, clock);
+  const pins = new PinStore({ adapters, database, clock });
   const session = new Session(database, tokens, pins, clock);
   await session.restoreState();
-  return { adapters, database, clock, tokens, pins, session, i18n: await createI18n() };
+  return { adapters, database, clock, tokens, pins, session, i18n: await createI18n(adapters) };
 }
 
 async function startRecording(baseServices: BaseServices): Promise<RecordingServices> {
@@ -70,10 +75,14 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
     ...recording,
     locationTracker: new LocationTracker(recording),
     hosMonitor: new HosMonitor(recording),
+    languageSetting: new LanguageSetting(recording),
     queryClient: createQueryClient(recording.database),
     sync: new SyncEngine(recording),
   };
   services.locationTracker.startTracking();
+  new PositionRecorder(recording).startRecording();
+  new SensorRecorder(recording).startRecording();
+  reportHarshBraking(recording);
   services.hosMonitor.startMonitoring();
   services.sync.startSyncing();
   connectNotifications(services);

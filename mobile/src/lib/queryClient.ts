@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dutyline/core';
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { LocalDatabase } from './database/LocalDatabase';
+import { getQueueTopic } from './sync/queueRows';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -20,5 +21,9 @@ export function createQueryClient(database: LocalDatabase): QueryClient {
     await queryClient.cancelQueries({ predicate });
     await queryClient.invalidateQueries({ predicate });
   });
+  // An uploaded receipt changes the server's lists and the IFTA report.
+  database.subscribeToTopics([getQueueTopic('documents')], () =>
+    queryClient.invalidateQueries({ queryKey: ['server'] }),
+  );
   return queryClient;
 }

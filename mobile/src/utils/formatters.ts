@@ -4,8 +4,11 @@ import {
   getLogDate,
   HOUR_MS,
   MINUTE_MS,
+  SENSOR_UNITS,
   type Coordinates,
+  type DecimalSeparator,
   type DutyEvent,
+  type SensorKind,
 } from '@dutyline/core';
 import type { TFunction } from 'i18next';
 
@@ -42,6 +45,34 @@ export class Formatter {
     return getCachedFormat(numberFormatCache, [locale, options], () => new Intl.NumberFormat(locale, options)).format(
       value,
     );
+  }
+
+  getDecimalSeparator(): DecimalSeparator {
+    return this.formatNumber(0.5, {}).includes(',') ? ',' : '.';
+  }
+
+  /** Hermes on iOS does not implement the `signDisplay` option. */
+  formatSigned(value: number): string {
+    return ['−', '', '+'][Math.sign(value) + 1] + this.formatNumber(Math.abs(value));
+  }
+
+  formatDollars(amount: number, maximumFractionDigits = 2): string {
+    const value = this.formatNumber(Math.abs(amount), { minimumFractionDigits: 2, maximumFractionDigits });
+    return (amount < 0 ? '−' : '') + this.t('format.dollars', { value });
+  }
+
+  formatGallons(gallons: number): string {
+    return this.t('format.gallons', { value: this.formatNumber(gallons, { maximumFractionDigits: 2 }) });
+  }
+
+  formatSensorValue(kind: SensorKind, value: number): string {
+    if (kind === 'door') return this.t(value === 0 ? 'sensors.closed' : 'sensors.open');
+    const rounded = Math.round(value * 10) / 10;
+    return `${rounded < 0 ? '−' : ''}${this.formatNumber(Math.abs(rounded), { maximumFractionDigits: 1 })}\u00a0${SENSOR_UNITS[kind]}`;
+  }
+
+  formatQuarter(quarter: string): string {
+    return this.t('format.quarter', { year: quarter.slice(0, 4), number: quarter.slice(-1) });
   }
 
   formatMiles(miles: number): string {

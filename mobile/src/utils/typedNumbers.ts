@@ -34,3 +34,12 @@ export function buildTypedDurationSchema(minMs: number, maxMs: number): z.ZodTyp
 
 export const typedOdometerSchema = buildTypedNumberSchema(odometerSchema);
 export const typedEngineHoursSchema = buildTypedNumberSchema(engineHoursSchema);
+
+/** Makes a typed number optional: empty text is null. */
+export function allowEmptyText(schema: z.ZodType<number, string>): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .trim()
+    .transform((text) => text || null)
+    .pipe(schema.nullable());
+}

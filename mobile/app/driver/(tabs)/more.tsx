@@ -29,7 +29,9 @@ export default function DriverMoreScreen(): ReactNode {
       <ListCard title={t('more.records')}>
         <LinkRow icon="shield-checkmark-outline" title={t('inspection.readiness')} href="/driver/readiness" />
         <LinkRow icon="share-outline" title={t('exports.driverTitle')} href="/driver/export" />
-        <LinkRow icon="sync-outline" title={t('sync.title')} href="/sync" />
+        <LinkRow icon="receipt-outline" title={t('fuel.title')} href="/driver/fuel-receipts" />
+        <LinkRow icon="videocam-outline" title={t('safety.title')} href="/driver/safety" />
+        <LinkRow icon="thermometer-outline" title={t('sensors.title')} href="/driver/sensors" />
       </ListCard>
     </MoreLayout>
   );

@@ -9,6 +9,7 @@ export default function ManagerTabs(): ReactNode {
   return (
     <TabNavigator
       tabs={[
+        { name: 'map', label: t('tabs.map'), icon: 'map-outline', selectedIcon: 'map' },
         {
           name: 'alerts',
           label: t('tabs.alerts'),
@@ -17,6 +18,7 @@ export default function ManagerTabs(): ReactNode {
           badgeCount,
         },
         { name: 'fleet', label: t('tabs.fleet'), icon: 'people-outline', selectedIcon: 'people' },
+        { name: 'ifta', label: t('tabs.ifta'), icon: 'receipt-outline', selectedIcon: 'receipt' },
         { name: 'more', label: t('tabs.more'), icon: 'menu-outline', selectedIcon: 'menu' },
       ]}
     />

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { BadgeButton, ScreenLayout, SegmentedControl } from '../../../src/components/common';
 import { DriverList } from '../../../src/components/drivers/DriverList';
 import { NewInviteSheet } from '../../../src/components/invites/NewInviteSheet';
+import { SensorList } from '../../../src/components/sensors/SensorList';
 import { VehicleList } from '../../../src/components/vehicles/VehicleList';
 import { COLOR } from '../../../src/constants/theme';
 
-const SECTIONS = ['drivers', 'vehicles'] as const;
+const SECTIONS = ['drivers', 'vehicles', 'sensors'] as const;
 
 export default function FleetScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export default function FleetScreen(): ReactNode {
       />
       {section === 'drivers' && <DriverList onInvite={() => setIsInviting(true)} />}
       {section === 'vehicles' && <VehicleList />}
+      {section === 'sensors' && <SensorList />}
       {isInviting && <NewInviteSheet initialRole="driver" onClose={() => setIsInviting(false)} />}
     </ScreenLayout>
   );

@@ -12,7 +12,6 @@ export default function ManagerMoreScreen(): ReactNode {
         <LinkRow icon="id-card-outline" title={t('company.managers')} href="/manager/managers" />
         <LinkRow icon="ticket-outline" title={t('invites.title')} href="/manager/invites" />
         <LinkRow icon="share-outline" title={t('exports.auditTitle')} href="/manager/audit" />
-        <LinkRow icon="sync-outline" title={t('sync.title')} href="/sync" />
       </ListCard>
     </MoreLayout>
   );

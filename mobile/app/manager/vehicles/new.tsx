@@ -15,7 +15,14 @@ export default function NewVehicleScreen(): ReactNode {
   return (
     <VehicleForm
       title={t('vehicles.add')}
-      defaultValues={{ unitNumber: '', vin: '', plate: '', baseJurisdiction }}
+      defaultValues={{
+        unitNumber: '',
+        vin: '',
+        plate: '',
+        baseJurisdiction,
+        fuelType: 'diesel',
+        isIftaQualified: true,
+      }}
       onSave={(fields) => sendMutation(vehicleRoutes.create, { body: { ...fields, id } })}
     />
   );

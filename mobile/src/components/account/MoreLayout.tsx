@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { joinDetails } from '../../utils/formatters';
-import { Button, ScreenLayout, SegmentedControl } from '../common';
+import { Button, LinkRow, ListCard, ScreenLayout, SegmentedControl } from '../common';
 import { SignOutSheet } from './SignOutSheet';
 
 /** The More tab of every role. `children` are the role's own entries. */
@@ -28,6 +28,11 @@ export function MoreLayout({ children }: { children: ReactNode }): ReactNode {
         />
       )}
       {children}
+      <ListCard>
+        <LinkRow icon="sync-outline" title={t('sync.title')} href="/sync" />
+        <LinkRow icon="settings-outline" title={t('settings.title')} href="/settings" />
+        <LinkRow icon="help-circle-outline" title={t('help.title')} href="/help" />
+      </ListCard>
       <Button
         variant="secondary"
         icon="log-out-outline"

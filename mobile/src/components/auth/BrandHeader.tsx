@@ -25,4 +25,4 @@ export function BrandHeader(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: SPACING.lg, paddingBottom: SPACING.gutter } });
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT, PIN_INPUT } from '../../constants/inputProps';
 import type { BaseServices } from '../../lib/appServices';
 import { hashPin, pinSchema } from '../../lib/pin/pinHash';
-import { Column, FormSelectField, FormTextField, JURISDICTION_OPTIONS, Row } from '../common';
+import { FieldPair, FormSelectField, FormTextField, JURISDICTION_OPTIONS } from '../common';
 
 export const EMPTY_NEW_USER = { firstName: '', lastName: '', email: '', password: '', pin: '' };
 export const newDriverFormSchema = newDriverSchema.extend({ pin: pinSchema });
@@ -34,24 +34,20 @@ export function IdentityFields({ role, namePrefix = '' }: UserFieldsProps): Reac
   const { control } = useFormContext();
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <Column grows>
-          <FormTextField
-            control={control}
-            name={`${namePrefix}firstName`}
-            label={t('auth.firstName')}
-            autoComplete="given-name"
-          />
-        </Column>
-        <Column grows>
-          <FormTextField
-            control={control}
-            name={`${namePrefix}lastName`}
-            label={t('auth.lastName')}
-            autoComplete="family-name"
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name={`${namePrefix}firstName`}
+          label={t('auth.firstName')}
+          autoComplete="given-name"
+        />
+        <FormTextField
+          control={control}
+          name={`${namePrefix}lastName`}
+          label={t('auth.lastName')}
+          autoComplete="family-name"
+        />
+      </FieldPair>
       {canDrive(role) && (
         <>
           <FormTextField

@@ -2,7 +2,7 @@ import { dateRangeSchema, type DateRange } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from './DateTimeFields';
-import { Column, Row } from './Row';
+import { FieldPair } from './Row';
 
 export function DateRangeFields({
   range,
@@ -13,22 +13,18 @@ export function DateRangeFields({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row gap="md" align="flex-start">
-      <Column grows>
-        <DateField
-          label={t('exports.from')}
-          date={range.firstDate}
-          onChange={(firstDate) => onChange({ ...range, firstDate })}
-        />
-      </Column>
-      <Column grows>
-        <DateField
-          label={t('exports.to')}
-          date={range.lastDate}
-          errorCode={dateRangeSchema.safeParse(range).error?.issues[0]?.message}
-          onChange={(lastDate) => onChange({ ...range, lastDate })}
-        />
-      </Column>
-    </Row>
+    <FieldPair>
+      <DateField
+        label={t('exports.from')}
+        date={range.firstDate}
+        onChange={(firstDate) => onChange({ ...range, firstDate })}
+      />
+      <DateField
+        label={t('exports.to')}
+        date={range.lastDate}
+        errorCode={dateRangeSchema.safeParse(range).error?.issues[0]?.message}
+        onChange={(lastDate) => onChange({ ...range, lastDate })}
+      />
+    </FieldPair>
   );
 }

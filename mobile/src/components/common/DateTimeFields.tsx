@@ -1,12 +1,13 @@
 import { getDayStartMs, getLogDate, MINUTE_MS } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
 import type { DateTimePickerProps } from '../../adapters/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { Column, Row } from './Row';
-import { ValueField } from './TextField';
+import { FieldPair } from './Row';
+import { ValueField, type FormFieldProps } from './TextField';
 
 interface PickerFieldProps extends Pick<DateTimePickerProps, 'mode' | 'valueMs' | 'maximumMs' | 'onSelect'> {
   label: string;
@@ -69,13 +70,18 @@ export function DateTimeField({
   ...picker
 }: Omit<PickerFieldProps, 'mode'> & { dateLabel: string }): ReactNode {
   return (
-    <Row gap="md" align="flex-start">
-      <Column grows>
-        <PickerField {...picker} mode="time" label={label} errorCode={errorCode} />
-      </Column>
-      <Column grows>
-        <PickerField {...picker} mode="date" label={dateLabel} maximumMs={maximumMs} />
-      </Column>
-    </Row>
+    <FieldPair>
+      <PickerField {...picker} mode="time" label={label} errorCode={errorCode} />
+      <PickerField {...picker} mode="date" label={dateLabel} maximumMs={maximumMs} />
+    </FieldPair>
   );
+}
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FormFieldProps<Values, Output> & { label: string }): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return <DateField label={label} date={field.value} errorCode={fieldState.error?.message} onChange={field.onChange} />;
 }

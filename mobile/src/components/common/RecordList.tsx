@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOR, CORNER, SPACING } from '../../constants/theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { QueryView } from './QueryView';
+import { QueryView, type QueryState } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 
 interface RecordListProps<Item> {
@@ -53,7 +53,7 @@ export function RecordList<Item>({
 }
 
 interface PagedRecordListProps<Item> extends Omit<RecordListProps<Item>, 'items' | 'onRefresh' | 'onEndReached'> {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: QueryState<Item[]> & Pick<UseInfiniteQueryResult<unknown>, 'hasNextPage' | 'isFetching' | 'fetchNextPage'>;
 }
 
 export function PagedRecordList<Item>({ query, ...list }: PagedRecordListProps<Item>): ReactNode {

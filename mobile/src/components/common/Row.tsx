@@ -20,6 +20,16 @@ export function Row({ gap = 'sm', align = 'center', style, ...props }: FlexProps
   return <Column gap={gap} align={align} style={[styles.row, style]} {...props} />;
 }
 
+/** Two form fields of equal width on one line. */
+export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
+  return (
+    <Row gap="md" align="flex-start">
+      <Column grows>{first}</Column>
+      <Column grows>{second}</Column>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   growing: { flex: 1 },

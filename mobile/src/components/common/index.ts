@@ -27,3 +27,4 @@ export * from './LinkRow';
 export * from './NoteSheet';
 export * from './QueryScreen';
 export * from './DateRangeFields';
+export * from './PeriodNavigator';

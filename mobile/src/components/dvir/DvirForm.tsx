@@ -12,13 +12,12 @@ import { runInBackground } from '../../lib/backgroundWork';
 import { dvirFormSchema, saveDvir, type DvirDraft, type DvirFields } from '../../lib/dvir/dvirDraft';
 import {
   Badge,
-  Column,
+  FieldPair,
   FormFooter,
   FormSelectField,
   FormTextField,
   ListCard,
   navigateBack,
-  Row,
   ScreenLayout,
   SegmentedControl,
   showToast,
@@ -86,14 +85,10 @@ export function DvirForm({
         onChange={(value) => form.setValue('type', value)}
       />
       <FormSelectField control={control} name="vehicleId" label={t('equipment.truck')} options={vehicleOptions} />
-      <Row gap="md" align="flex-start">
-        <Column grows>
-          <FormTextField control={control} name="trailerNumbers" label={t('equipment.trailers')} {...CODE_INPUT} />
-        </Column>
-        <Column grows>
-          <FormTextField control={control} name="odometer" label={t('pairing.odometer')} inputMode="decimal" />
-        </Column>
-      </Row>
+      <FieldPair>
+        <FormTextField control={control} name="trailerNumbers" label={t('equipment.trailers')} {...CODE_INPUT} />
+        <FormTextField control={control} name="odometer" label={t('pairing.odometer')} inputMode="decimal" />
+      </FieldPair>
       <ListCard title={t('dvir.checklist')}>
         {items.map(({ part }, index) => (
           <ChecklistRow key={part} form={form} index={index} />

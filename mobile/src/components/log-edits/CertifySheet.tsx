@@ -22,7 +22,7 @@ interface CertifySheetProps {
 
 /** The statement and the two answers of 49 CFR 395 Appendix A 4.3.2.3. */
 export function CertifySheet({ dates, reason, onClose, onCertified = onClose }: CertifySheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const formatter = useFormatter();
   const services = useServices();
   const account = useAccount();
@@ -34,6 +34,7 @@ export function CertifySheet({ dates, reason, onClose, onCertified = onClose }: 
     <>
       <ErrorNotice error={certification.error} />
       <AppText variant="emphasis">{t('certification.statement')}</AppText>
+      {i18n.language !== 'en' && <AppText variant="axis">{t('certification.statement', { lng: 'en' })}</AppText>}
       <Row>
         <Button grows variant="secondary" label={t('certification.notReady')} onPress={onClose} />
         <Button grows label={t('certification.agree')} isBusy={certification.isRunning} onPress={certification.run} />

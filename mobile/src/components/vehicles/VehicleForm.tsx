@@ -1,4 +1,4 @@
-import { hasValidCheckDigit, vehicleFieldsSchema, type VehicleFields } from '@dutyline/core';
+import { FUEL_TYPES, hasValidCheckDigit, vehicleFieldsSchema, type VehicleFields } from '@dutyline/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
@@ -9,8 +9,10 @@ import {
   FormSelectField,
   FormTextField,
   JURISDICTION_OPTIONS,
+  ListCard,
   navigateBack,
   showToast,
+  SwitchRow,
 } from '../common';
 
 interface VehicleFormProps {
@@ -63,6 +65,20 @@ export function VehicleForm({ title, defaultValues, onSave }: VehicleFormProps):
         label={t('vehicles.baseJurisdiction')}
         options={JURISDICTION_OPTIONS}
       />
+      <FormSelectField
+        control={form.control}
+        name="fuelType"
+        label={t('fuel.type')}
+        options={FUEL_TYPES.map((value) => ({ value, label: t(`fuel.types.${value}`) }))}
+      />
+      <ListCard>
+        <SwitchRow
+          title={t('vehicles.iftaQualified')}
+          detail={t('vehicles.iftaQualifiedText')}
+          value={form.watch('isIftaQualified') ?? true}
+          onChange={(value) => form.setValue('isIftaQualified', value, { shouldDirty: true })}
+        />
+      </ListCard>
       {unconfirmedVin !== null && (
         <ConfirmSheet
           title={t('vehicles.checkVin.title')}

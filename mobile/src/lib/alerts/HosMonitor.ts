@@ -29,6 +29,7 @@ export class HosMonitor {
     );
     database.subscribeToTopics(DRIVER_LOG_TOPICS, () => this.task.requestRun());
     session.store.subscribe(() => this.task.requestRun());
+    this.services.i18n.on('languageChanged', () => this.task.requestRun());
   }
 
   private async reviewLogs(): Promise<void> {

@@ -78,12 +78,16 @@ async function announceUnsafeDefects(
 
 export function connectNotifications(services: AppServices): void {
   const { adapters, i18n, queryClient, sync } = services;
-  runInBackground(
-    adapters.notifications.createChannels({
-      alerts: i18n.t('warnings.channel'),
-      silent: i18n.t('warnings.silentChannel'),
-    }),
-  );
+  const nameChannels = (): void =>
+    void runInBackground(
+      adapters.notifications.createChannels({
+        alerts: i18n.t('warnings.channel'),
+        silent: i18n.t('warnings.silentChannel'),
+      }),
+    );
+  nameChannels();
+  i18n.on('languageChanged', nameChannels);
+
   const presentNotification = createPresenter(services);
   adapters.pushGateway.onMessage(({ deduplicationKey, title, body, path }) => {
     presentNotification({ id: deduplicationKey, title, body, path });

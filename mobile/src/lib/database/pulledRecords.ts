@@ -1,4 +1,12 @@
-import type { DvirWithDefects, EditRequest, Transfer, Violation } from '@dutyline/core';
+import type {
+  DvirWithDefects,
+  EditRequest,
+  FuelReceipt,
+  SafetyEvent,
+  SupportRequest,
+  Transfer,
+  Violation,
+} from '@dutyline/core';
 import type { SqlReader, Transaction } from './LocalDatabase';
 
 const MAX_LISTED_RECORDS = 500;
@@ -8,6 +16,9 @@ export interface PulledRecordByKind {
   violation: Violation;
   editRequest: EditRequest;
   dvir: DvirWithDefects;
+  supportRequest: SupportRequest;
+  safetyEvent: SafetyEvent;
+  fuelReceipt: FuelReceipt;
   transfer: Transfer;
 }
 export type PulledKind = keyof PulledRecordByKind;
@@ -16,6 +27,9 @@ const SORT_KEY_GETTERS: { [Kind in PulledKind]: (record: PulledRecordByKind[Kind
   violation: ({ startedAt }) => startedAt,
   editRequest: ({ proposedAt }) => proposedAt,
   dvir: ({ signedAt }) => signedAt,
+  supportRequest: ({ requestedAt }) => requestedAt,
+  safetyEvent: ({ at }) => at,
+  fuelReceipt: ({ date }) => date,
   transfer: ({ requestedAt }) => requestedAt,
 };
 

@@ -11,7 +11,7 @@ import {
   type Snapshot,
 } from '@dutyline/core';
 import { z } from 'zod';
-import { typedOdometerSchema } from '../../utils/typedNumbers';
+import { allowEmptyText, typedOdometerSchema } from '../../utils/typedNumbers';
 import type { RecordingServices } from '../appServices';
 import { StoredValue } from '../database/storedValues';
 import { selectEquipment } from '../duty-tracking/driverActions';
@@ -24,11 +24,7 @@ export const dvirFormSchema = z.object({
   vehicleId: shape.vehicleId,
   trailerNumbers: shape.trailerNumbers.unwrap(),
   type: shape.type,
-  odometer: z
-    .string()
-    .trim()
-    .transform((text) => text || null)
-    .pipe(typedOdometerSchema.nullable()),
+  odometer: allowEmptyText(typedOdometerSchema),
   items: shape.items,
   photoKeys: shape.photoKeys.unwrap(),
   answerByDefectId: z.record(z.string(), shape.defectAnswers.unwrap().element.shape.answer),

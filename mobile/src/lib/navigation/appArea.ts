@@ -9,7 +9,7 @@ export const HOME_PATH_BY_AREA: Record<AppArea, string> = {
   inspection: '/inspection',
   locked: '/locked',
   driver: '/driver/home',
-  manager: '/manager/fleet',
+  manager: '/manager/map',
 };
 
 interface NavigationState extends Omit<SessionPreferences, 'operatorId'> {

@@ -1,8 +1,7 @@
-import { MINUTE_MS, RefusalError, SECOND_MS, toTimestamp } from '@dutyline/core';
-import type { AppAdapters } from '../../adapters/types';
-import type { AppClock } from '../AppClock';
-import type { LocalDatabase } from '../database/LocalDatabase';
-import { enqueueRecord, listLocalPayloads } from '../sync/queueRows';
+import { MINUTE_MS, RefusalError, SECOND_MS } from '@dutyline/core';
+import type { BaseServices } from '../appServices';
+import { enqueueProfileChange } from '../session/enqueueProfileChange';
+import { listLocalPayloads } from '../sync/queueRows';
 import { hashPin, isPinCorrect } from './pinHash';
 
 const FREE_ATTEMPT_COUNT = 5;
@@ -17,11 +16,7 @@ interface StoredPin {
 
 /** Each driver's inspection PIN, which is checked without a network. */
 export class PinStore {
-  constructor(
-    private readonly adapters: AppAdapters,
-    private readonly database: LocalDatabase,
-    private readonly clock: AppClock,
-  ) {}
+  constructor(private readonly services: Pick<BaseServices, 'adapters' | 'clock' | 'database'>) {}
 
   async hasPin(userId: string): Promise<boolean> {
     return (await this.readPin(userId)) !== null;
@@ -29,17 +24,8 @@ export class PinStore {
 
   /** Takes effect at once on this phone, and on the driver's other phones after the upload. */
   async changePin(userId: string, pin: string): Promise<void> {
-    const { createUuid } = this.adapters;
-    const hash = hashPin(pin, createUuid());
-    await this.database.runTransaction((transaction) =>
-      enqueueRecord(transaction, {
-        kind: 'profile',
-        ownerId: userId,
-        recordId: createUuid(),
-        occurredAt: toTimestamp(this.clock.now()),
-        payload: { inspectionPin: hash },
-      }),
-    );
+    const hash = hashPin(pin, this.services.adapters.createUuid());
+    await enqueueProfileChange(this.services, userId, { inspectionPin: hash });
     await this.writePin(userId, { hash, failureCount: 0, lockedUntilMs: 0 });
   }
 
@@ -49,7 +35,7 @@ export class PinStore {
     fetchProfile: () => Promise<Response>,
   ): Promise<Response> {
     const previousHash = (await this.readPin(userId))?.hash;
-    const hasUnsentPin = (await listLocalPayloads(this.database, userId, 'profile')).some(
+    const hasUnsentPin = (await listLocalPayloads(this.services.database, userId, 'profile')).some(
       ({ inspectionPin }) => inspectionPin,
     );
     const response = await fetchProfile();
@@ -63,7 +49,7 @@ export class PinStore {
   async verifyPin(userId: string, pin: string): Promise<void> {
     const stored = await this.readPin(userId);
     if (!stored) throw new RefusalError('wrong_pin', `user ${userId} has no PIN`);
-    const remainingDelayMs = stored.lockedUntilMs - this.clock.now();
+    const remainingDelayMs = stored.lockedUntilMs - this.services.clock.now();
     if (remainingDelayMs > 0 && remainingDelayMs <= MAX_DELAY_MS)
       throw new RefusalError('pin_locked', `the next attempt is allowed in ${remainingDelayMs} ms`);
 
@@ -73,16 +59,16 @@ export class PinStore {
       await this.writePin(userId, {
         ...stored,
         failureCount,
-        lockedUntilMs: failureCount < FREE_ATTEMPT_COUNT ? 0 : this.clock.now() + delayMs,
+        lockedUntilMs: failureCount < FREE_ATTEMPT_COUNT ? 0 : this.services.clock.now() + delayMs,
       });
     if (failureCount > 0) throw new RefusalError('wrong_pin', 'the PIN is incorrect');
   }
 
   private async readPin(userId: string): Promise<StoredPin | null> {
-    return JSON.parse((await this.adapters.secureStorage.getItem(`pin.${userId}`)) ?? 'null');
+    return JSON.parse((await this.services.adapters.secureStorage.getItem(`pin.${userId}`)) ?? 'null');
   }
 
   private writePin(userId: string, stored: StoredPin): Promise<void> {
-    return this.adapters.secureStorage.setItem(`pin.${userId}`, JSON.stringify(stored));
+    return this.services.adapters.secureStorage.setItem(`pin.${userId}`, JSON.stringify(stored));
   }
 }

@@ -96,13 +96,30 @@ export async function listPendingOwnerIds(reader: SqlReader, queue: QueueName): 
   return rows.map((row) => row.ownerId);
 }
 
-export function listPendingRows(
+const PENDING_CONDITION = "queue = ? AND state = 'local' AND owner_id = ?";
+
+export async function findNextKind(
   reader: SqlReader,
   queue: QueueName,
   ownerId: string,
+): Promise<RecordKind | undefined> {
+  return (await selectQueueRows(reader, PENDING_CONDITION, [queue, ownerId], 1))[0]?.kind;
+}
+
+/** Lists the next batch. It stops at a row of another kind, except for telemetry, whose kinds are independent. */
+export async function listNextRows(
+  reader: SqlReader,
+  ownerId: string,
+  kind: RecordKind,
   limit: number,
 ): Promise<QueueRow[]> {
-  return selectQueueRows(reader, "queue = ? AND state = 'local' AND owner_id = ?", [queue, ownerId], limit);
+  const queue = QUEUE_BY_KIND[kind];
+  if (queue === 'telemetry')
+    return selectQueueRows(reader, `${PENDING_CONDITION} AND kind = ?`, [queue, ownerId, kind], limit);
+
+  const rows = await selectQueueRows(reader, PENDING_CONDITION, [queue, ownerId], limit);
+  const otherKindIndex = rows.findIndex((row) => row.kind !== kind);
+  return otherKindIndex === -1 ? rows : rows.slice(0, otherKindIndex);
 }
 
 export function listFailedRows(reader: SqlReader, ownerId: string): Promise<QueueRow[]> {

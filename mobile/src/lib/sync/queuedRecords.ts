@@ -1,4 +1,18 @@
-import type { DutyEvent, DvirWithDefects, LogEdit, Pairing, Profile, Transfer, Violation } from '@dutyline/core';
+import type {
+  DutyEvent,
+  DvirWithDefects,
+  FuelReceipt,
+  LogEdit,
+  Pairing,
+  Position,
+  Profile,
+  SafetyEvent,
+  SafetyReport,
+  SensorReading,
+  SupportRequest,
+  Transfer,
+  Violation,
+} from '@dutyline/core';
 
 export const QUEUE_NAMES = ['dutyLog', 'documents', 'telemetry', 'media'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
@@ -13,6 +27,13 @@ export interface PayloadByKind {
   logEdit: { edit: LogEdit; effects: DutyEvent[] };
   transfer: Transfer;
   profile: Profile;
+  fuelReceipt: FuelReceipt;
+  position: Position;
+  safetyReport: SafetyReport;
+  /** An event with the driver's new comment. */
+  safetyEvent: SafetyEvent;
+  sensorReading: SensorReading;
+  supportRequest: SupportRequest;
   pairing: Pairing;
   dvir: DvirWithDefects;
   /** The record id is the media key. */
@@ -28,10 +49,19 @@ export const QUEUE_BY_KIND: Record<RecordKind, QueueName> = {
   logEdit: 'dutyLog',
   transfer: 'dutyLog',
   profile: 'documents',
+  fuelReceipt: 'documents',
+  position: 'telemetry',
+  safetyReport: 'telemetry',
+  safetyEvent: 'documents',
+  sensorReading: 'telemetry',
+  supportRequest: 'documents',
   pairing: 'documents',
   dvir: 'documents',
   photo: 'media',
 };
+
+/** Owns the records made from the sign-in screen. They are uploaded without a token. */
+export const ANONYMOUS_OWNER_ID = 'anonymous';
 
 export interface QueuedRecord<Kind extends RecordKind = RecordKind> {
   kind: Kind;

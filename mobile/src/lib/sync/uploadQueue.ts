@@ -1,12 +1,10 @@
-import type { BatchResult } from '@dutyline/core';
+import { splitIntoChunks, type BatchResult } from '@dutyline/core';
 import { ConnectionError, isFinalRefusal } from '../../api/errors';
 import type { RequestSender } from '../../api/sendRequest';
 import type { BaseServices } from '../appServices';
 import type { LocalDatabase, Transaction } from '../database/LocalDatabase';
-import type { QueueName, QueueRow, RecordKind } from './queuedRecords';
-import { deleteQueueRow, listPendingOwnerIds, listPendingRows, markRowFailed } from './queueRows';
-
-const MAX_ROWS_PER_READ = 1000;
+import { ANONYMOUS_OWNER_ID, type QueueName, type QueueRow, type RecordKind } from './queuedRecords';
+import { deleteQueueRow, findNextKind, listNextRows, listPendingOwnerIds, markRowFailed } from './queueRows';
 
 /** How one kind of record reaches the server. */
 export interface Uploader<Kind extends RecordKind = RecordKind> {
@@ -18,13 +16,7 @@ export interface Uploader<Kind extends RecordKind = RecordKind> {
 
 export type Uploaders = { [Kind in RecordKind]: Uploader<Kind> };
 
-/** Returns the leading rows of one kind, so that records arrive in `seq` order. */
-function selectBatch(rows: QueueRow[], kind: RecordKind, maxBatchSize: number): QueueRow[] {
-  const otherKindIndex = rows.findIndex((row) => row.kind !== kind);
-  return rows.slice(0, Math.min(maxBatchSize, otherKindIndex === -1 ? rows.length : otherKindIndex));
-}
-
-/** When the API refuses a whole request, each row is sent alone, so that only the invalid ones fail. */
+/** When the API refuses a whole request, its halves are sent apart, so that only the invalid rows fail. */
 async function sendBatch(
   uploader: Uploader,
   rows: QueueRow[],
@@ -41,7 +33,8 @@ async function sendBatch(
         refused: rows.map((row) => ({ id: row.recordId, code: error.code, message: error.message })),
       };
     const results: BatchResult[] = [];
-    for (const row of rows) results.push(await sendBatch(uploader, [row], sendRequest, ownerId));
+    for (const half of splitIntoChunks(rows, Math.ceil(rows.length / 2)))
+      results.push(await sendBatch(uploader, half, sendRequest, ownerId));
     return {
       acceptedIds: results.flatMap((result) => result.acceptedIds),
       refused: results.flatMap((result) => result.refused),
@@ -79,12 +72,12 @@ async function uploadOwnerRows(
   ownerId: string,
 ): Promise<void> {
   // Without a token, the rows wait for the owner's next sign-in.
-  while ((await tokens.readToken(ownerId)) !== null) {
-    const pendingRows = await listPendingRows(database, queue, ownerId, MAX_ROWS_PER_READ);
-    const kind = pendingRows[0]?.kind;
+  while (ownerId === ANONYMOUS_OWNER_ID || (await tokens.readToken(ownerId)) !== null) {
+    const kind = await findNextKind(database, queue, ownerId);
     if (!kind) return;
+
     const uploader: Uploader = uploaders[kind];
-    const rows = selectBatch(pendingRows, kind, uploader.maxBatchSize);
+    const rows = await listNextRows(database, ownerId, kind, uploader.maxBatchSize);
     await saveBatchResult(
       database,
       uploader,

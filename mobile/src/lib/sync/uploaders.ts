@@ -2,8 +2,14 @@ import {
   deviceRoutes,
   dvirRoutes,
   logEditRoutes,
+  MAX_TELEMETRY_BATCH_SIZE,
   mediaRoutes,
+  positionRoutes,
   profileRoutes,
+  receiptRoutes,
+  safetyRoutes,
+  sensorRoutes,
+  supportRoutes,
   transferRoutes,
   violationRoutes,
   type LogEdit,
@@ -19,17 +25,26 @@ import type { QueueRow, RecordKind } from './queuedRecords';
 import { countQueueRows } from './queueRows';
 import type { Uploader, Uploaders } from './uploadQueue';
 
-/** Builds the uploader of a kind that is sent one record per request. A response with status 200 accepts the record. */
-function uploadSingly<Kind extends RecordKind>(
-  uploadRow: (row: QueueRow<Kind>, sendRequest: RequestSender) => Promise<unknown>,
+const MAX_DVIRS_PER_SNAPSHOT = 50;
+
+/** Builds an uploader for which the success of `upload` accepts every row. */
+function uploadTogether<Kind extends RecordKind>(
+  maxBatchSize: number,
+  upload: (rows: QueueRow<Kind>[], sendRequest: RequestSender) => Promise<unknown>,
 ): Uploader<Kind> {
   return {
-    maxBatchSize: 1,
+    maxBatchSize,
     async uploadRows(rows, sendRequest) {
-      for (const row of rows) await uploadRow(row, sendRequest);
+      await upload(rows, sendRequest);
       return { acceptedIds: rows.map((row) => row.recordId), refused: [] };
     },
   };
+}
+
+function uploadSingly<Kind extends RecordKind>(
+  uploadRow: (row: QueueRow<Kind>, sendRequest: RequestSender) => Promise<unknown>,
+): Uploader<Kind> {
+  return uploadTogether(1, (rows, sendRequest) => Promise.all(rows.map((row) => uploadRow(row, sendRequest))));
 }
 
 async function uploadLogEdit(
@@ -75,9 +90,10 @@ export function createUploaders(services: BaseServices): Uploaders {
         for (const event of payload.effects) await saveEvent(transaction, event);
       },
     },
-    dvir: uploadSingly(async ({ ownerId, payload }, sendRequest) => {
-      await saveResponse('dvir', ownerId, await sendRequest(dvirRoutes.create, { body: payload }));
-      // The queue row keeps the report's defects in effect until the snapshots have them.
+    dvir: uploadTogether(MAX_DVIRS_PER_SNAPSHOT, async (rows, sendRequest) => {
+      for (const { ownerId, payload } of rows)
+        await saveResponse('dvir', ownerId, await sendRequest(dvirRoutes.create, { body: payload }));
+      // The queue rows keep the reports' defects in effect until the snapshots have them.
       for (const { user } of listAccounts(session.store.getState())) await session.refreshSnapshot(user.id);
     }),
     photo: uploadSingly(async ({ recordId: key }, sendRequest) => {
@@ -90,6 +106,28 @@ export function createUploaders(services: BaseServices): Uploaders {
       saveResponse('transfer', ownerId, await sendRequest(transferRoutes.create, { body: payload })),
     ),
     profile: uploadSingly(({ payload }, sendRequest) => sendRequest(profileRoutes.update, { body: payload })),
+    fuelReceipt: uploadSingly(async ({ ownerId, payload }, sendRequest) => {
+      const request = payload.deleted
+        ? sendRequest(receiptRoutes.delete, { params: payload })
+        : sendRequest(receiptRoutes.save, { body: payload });
+      await saveResponse('fuelReceipt', ownerId, await request);
+    }),
+    position: uploadTogether(MAX_TELEMETRY_BATCH_SIZE, (rows, sendRequest) =>
+      sendRequest(positionRoutes.upload, { body: { positions: rows.map(({ payload }) => payload) } }),
+    ),
+    safetyReport: uploadSingly(({ payload }, sendRequest) => sendRequest(safetyRoutes.report, { body: payload })),
+    safetyEvent: uploadSingly(async ({ ownerId, payload }, sendRequest) =>
+      saveResponse('safetyEvent', ownerId, await sendRequest(safetyRoutes.comment, { params: payload, body: payload })),
+    ),
+    sensorReading: uploadTogether(MAX_TELEMETRY_BATCH_SIZE, (rows, sendRequest) =>
+      sendRequest(sensorRoutes.upload, { body: { readings: rows.map(({ payload }) => payload) } }),
+    ),
+    supportRequest: uploadSingly(async ({ ownerId, payload }, sendRequest) =>
+      saveResponse('supportRequest', ownerId, {
+        ...payload,
+        ...(await sendRequest(supportRoutes.create, { body: payload })),
+      }),
+    ),
     pairing: uploadSingly(async ({ payload }, sendRequest) => {
       const { token } = await sendRequest(deviceRoutes.pair, { body: payload });
       await services.tokens.saveToken(payload.vehicleId, token);

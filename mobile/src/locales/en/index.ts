@@ -1,19 +1,25 @@
 import accounts from './accounts.json';
+import articles from './articles.json';
 import common from './common.json';
 import edits from './edits.json';
 import errors from './errors.json';
 import fleet from './fleet.json';
+import ifta from './ifta.json';
 import inspections from './inspections.json';
 import logbook from './logbook.json';
 import officer from './officer.json';
 import planning from './planning.json';
+import safety from './safety.json';
 import truck from './truck.json';
 
 export const en = {
   ...accounts,
+  ...articles,
   ...common,
   ...edits,
   ...errors,
+  ...safety,
+  ...ifta,
   ...officer,
   ...inspections,
   ...planning,

@@ -12,6 +12,7 @@ import {
   ScreenLayout,
   ValueRow,
 } from '../../../../src/components/common';
+import { VehicleDevices } from '../../../../src/components/devices/VehicleDevices';
 import { SnapshotAgeNotice } from '../../../../src/components/sync/SnapshotAgeNotice';
 import { COLOR } from '../../../../src/constants/theme';
 import { useMutationSender } from '../../../../src/hooks/useServerQuery';
@@ -54,6 +55,7 @@ export default function VehicleScreen(): ReactNode {
       <ListCard>
         <LinkRow icon="clipboard-outline" title={t('dvir.title')} href={`/manager/vehicles/${id}/dvirs`} />
       </ListCard>
+      <VehicleDevices vehicleId={id} />
       <Button variant="destructive" label={t('vehicles.delete')} onPress={() => setIsDeleting(true)} />
       {isDeleting && (
         <ConfirmSheet

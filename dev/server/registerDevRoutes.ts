@@ -1,0 +1,42 @@
+import { MANAGING_ROLES, toTimestamp } from '@dutyline/core';
+import { signUserToken } from '@dutyline/server/src/auth/tokens';
+import { requireRow } from '@dutyline/server/src/database/refusals';
+import type { ServerDependencies } from '@dutyline/server/src/dependencies';
+import { registerRoute } from '@dutyline/server/src/http/registerRoute';
+import type { AxiosInstance } from 'axios';
+import type { FastifyInstance } from 'fastify';
+import { createApiCaller } from '../api/testAccounts';
+import { devRoutes } from '../devRoutes';
+import { createTestDriver } from '../seed/createTestDriver';
+import { CRUISE_SPEED_MPH } from '../seed/schedule';
+import { simulateDashcam } from '../simulators/simulateDashcam';
+import { buildStateOutlines } from './stateOutlines';
+
+/** Serves what the simulator panel and the stand-ins need. `httpClient` calls this same server. */
+export function registerDevRoutes(
+  app: FastifyInstance,
+  dependencies: ServerDependencies,
+  httpClient: AxiosInstance,
+  databaseId: string,
+): void {
+  const { database, clock } = dependencies;
+  registerRoute(app, devRoutes.getState, async () => ({ databaseId }));
+  registerRoute(app, devRoutes.getOutlines, async () => ({ lines: buildStateOutlines() }));
+  registerRoute(app, devRoutes.createTestDriver, () => createTestDriver(httpClient, clock.now()));
+
+  registerRoute(app, devRoutes.postCameraEvent, async ({ body }) => {
+    const manager = await database
+      .selectFrom('users')
+      .innerJoin('vehicles', 'vehicles.companyId', 'users.companyId')
+      .selectAll('users')
+      .where('vehicles.id', '=', body.vehicleId)
+      .where('role', 'in', MANAGING_ROLES)
+      .executeTakeFirst();
+    const token = signUserToken(dependencies, requireRow(manager, `vehicle ${body.vehicleId}`));
+    return simulateDashcam(createApiCaller(httpClient, token), {
+      ...body,
+      at: toTimestamp(clock.now()),
+      speedMph: CRUISE_SPEED_MPH,
+    });
+  });
+}

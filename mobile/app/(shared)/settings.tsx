@@ -1,0 +1,48 @@
+import { canDrive, getFullName } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LanguageButton } from '../../src/components/account/LanguageButton';
+import { PasswordSheet } from '../../src/components/account/PasswordSheet';
+import { ProfileSheet } from '../../src/components/account/ProfileSheet';
+import { LinkRow, ListCard, ListRow, ScreenLayout, showToast } from '../../src/components/common';
+import { NewPinSheet } from '../../src/components/pin/NewPinSheet';
+import { ARTICLE_IDS } from '../../src/constants/articles';
+import { useAccount } from '../../src/hooks/useAccount';
+import { joinDetails } from '../../src/utils/formatters';
+
+export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const [sheet, setSheet] = useState<'profile' | 'password' | 'pin' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const confirmNewPin = (): void => {
+    showToast(t('common.saved'));
+    closeSheet();
+  };
+
+  return (
+    <ScreenLayout title={t('settings.title')} subtitle={user.email}>
+      <ListCard>
+        <ListRow icon="globe-outline" title={t('settings.language')} trailing={<LanguageButton />} />
+        <ListRow
+          icon="person-outline"
+          title={t('settings.profile')}
+          detail={joinDetails(getFullName(user), canDrive(user.role) && `${user.licenseState} ${user.licenseNumber}`)}
+          onPress={() => setSheet('profile')}
+        />
+        <ListRow icon="key-outline" title={t('password.change')} onPress={() => setSheet('password')} />
+        {canDrive(user.role) && (
+          <ListRow icon="keypad-outline" title={t('settings.changePin')} onPress={() => setSheet('pin')} />
+        )}
+      </ListCard>
+      <ListCard title={t('help.sections.about')}>
+        {ARTICLE_IDS.about.map((id) => (
+          <LinkRow key={id} title={t(`articles.${id}.title`)} href={`/help/${id}`} />
+        ))}
+      </ListCard>
+      {sheet === 'profile' && <ProfileSheet onClose={closeSheet} />}
+      {sheet === 'password' && <PasswordSheet onClose={closeSheet} />}
+      {sheet === 'pin' && <NewPinSheet user={user} needsPassword onSaved={confirmNewPin} onClose={closeSheet} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, ErrorNotice, ScreenLayout } from '../../src/components/common';
+import { ARTICLE_IDS } from '../../src/constants/articles';
+import { useAsyncAction } from '../../src/hooks/useAsyncAction';
+import { useServices } from '../../src/hooks/useServices';
+import { markup, renderDocument } from '../../src/lib/pdf/html';
+import { joinDetails } from '../../src/utils/formatters';
+
+export default function ArticleScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { documents } = useServices().adapters;
+  const params = useLocalSearchParams();
+  const id =
+    Object.values(ARTICLE_IDS)
+      .flat()
+      .find((candidate) => candidate === params.id) ?? 'manual';
+  const title = t(`articles.${id}.title`);
+  const paragraphs = t(`articles.${id}.body`).split('\n');
+  const sharing = useAsyncAction(() =>
+    documents.sharePdf(
+      `Dutyline-${id}.pdf`,
+      renderDocument([
+        markup`<h1>${joinDetails(t('common.appName'), title)}</h1>`,
+        paragraphs.map((text) => markup`<p>${text}</p>`),
+      ]),
+    ),
+  );
+
+  return (
+    <ScreenLayout title={title}>
+      {paragraphs.map((text) => (
+        <AppText key={text} selectable>
+          {text}
+        </AppText>
+      ))}
+      <ErrorNotice error={sharing.error} />
+      {ARTICLE_IDS.cab.some((cabId) => cabId === id) && (
+        <Button variant="secondary" icon="share-outline" label={t('common.sharePdf')} onPress={sharing.run} />
+      )}
+    </ScreenLayout>
+  );
+}

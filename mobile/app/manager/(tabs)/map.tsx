@@ -1,0 +1,25 @@
+import { positionRoutes } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView, ScreenLayout } from '../../../src/components/common';
+import { SetupChecklist, useSetupSteps } from '../../../src/components/company/SetupChecklist';
+import { FleetMap } from '../../../src/components/map/FleetMap';
+import { useServerQuery } from '../../../src/hooks/useServerQuery';
+
+export default function FleetMapScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useServerQuery(positionRoutes.listLatest, {});
+  const setupSteps = useSetupSteps();
+  const isSettingUp =
+    setupSteps.some(({ isDone }) => !isDone) && query.data?.vehicles.every(({ position }) => !position);
+
+  return (
+    <ScreenLayout isTab scrolls={isSettingUp === true} title={t('map.title')}>
+      {isSettingUp ? (
+        <SetupChecklist steps={setupSteps} />
+      ) : (
+        <QueryView query={query}>{({ vehicles }) => <FleetMap locations={vehicles} />}</QueryView>
+      )}
+    </ScreenLayout>
+  );
+}

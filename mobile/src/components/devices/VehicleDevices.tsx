@@ -1,0 +1,74 @@
+import { DEVICE_TYPES, deviceRoutes, type Device, type DeviceType } from '@dutyline/core';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { useMutationSender } from '../../hooks/useServerQuery';
+import { joinDetails } from '../../utils/formatters';
+import { ConfirmSheet, IconButton, ListCard, ListRow, OptionSheet } from '../common';
+
+const ICON_BY_TYPE = {
+  eld: 'hardware-chip-outline',
+  dashcam: 'videocam-outline',
+  sensor: 'thermometer-outline',
+  tracker: 'locate-outline',
+} as const;
+
+export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const sendMutation = useMutationSender();
+  const nowMs = useNow();
+  const devices = useAccount()
+    .devices.filter((device) => device.vehicleId === vehicleId)
+    .sort((left, right) => DEVICE_TYPES.indexOf(left.type) - DEVICE_TYPES.indexOf(right.type));
+  const [isChoosingType, setIsChoosingType] = useState(false);
+  const [unpairedDevice, setUnpairedDevice] = useState<Device | null>(null);
+  const openPairing = (type: DeviceType): void =>
+    router.push(
+      type === 'eld' ? `/pair-unit?vehicleId=${vehicleId}` : `/manager/vehicles/${vehicleId}/pair?type=${type}`,
+    );
+
+  return (
+    <ListCard title={t('devices.title')}>
+      {devices.map((device) => (
+        <ListRow
+          key={device.id}
+          icon={ICON_BY_TYPE[device.type]}
+          title={device.name || t(`devices.types.${device.type}`)}
+          detail={joinDetails(
+            device.serial,
+            device.lastSeenAt
+              ? t('devices.lastSeen', { age: formatter.formatAge(device.lastSeenAt, nowMs) })
+              : t('devices.neverSeen'),
+          )}
+          trailing={
+            <IconButton icon="unlink-outline" label={t('devices.unpair')} onPress={() => setUnpairedDevice(device)} />
+          }
+        />
+      ))}
+      <ListRow icon="add" title={t('devices.pair')} onPress={() => setIsChoosingType(true)} />
+      {isChoosingType && (
+        <OptionSheet
+          label={t('devices.pair')}
+          options={DEVICE_TYPES.map((value) => ({ value, label: t(`devices.types.${value}`) }))}
+          value={undefined}
+          onChange={openPairing}
+          onClose={() => setIsChoosingType(false)}
+        />
+      )}
+      {unpairedDevice && (
+        <ConfirmSheet
+          isDestructive
+          title={t('devices.unpairTitle', { name: unpairedDevice.name || unpairedDevice.serial })}
+          text={t('devices.unpairText')}
+          confirmLabel={t('devices.unpair')}
+          onConfirm={() => sendMutation(deviceRoutes.unpair, { params: unpairedDevice })}
+          onClose={() => setUnpairedDevice(null)}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,59 @@
+import { mergeById, receiptRoutes, type FuelReceipt } from '@dutyline/core';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLOR, SPACING } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { getQueueTopic, listLocalPayloads } from '../../lib/sync/queueRows';
+import { BadgeButton, PagedRecordList, Row } from '../common';
+import { ReceiptRow } from './ReceiptRow';
+import { ReceiptSheet } from './ReceiptSheet';
+
+export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const [sheet, setSheet] = useState<{ receipt?: FuelReceipt } | null>(null);
+  const query = usePagedServerQuery(receiptRoutes.listQuarter, (offset) => ({ query: { quarter, offset } }));
+  const unsent = mergeById(
+    [],
+    useLocalQuery(['unsentReceipts', user.id], [getQueueTopic('documents')], (reader) =>
+      listLocalPayloads(reader, user.id, 'fuelReceipt'),
+    ).data ?? [],
+  );
+  const receipts = [
+    ...unsent,
+    ...(query.data ?? []).filter((stored) => !unsent.some(({ id }) => id === stored.id)),
+  ].filter(({ deleted }) => !deleted);
+
+  return (
+    <>
+      <Row wraps style={styles.actions}>
+        <BadgeButton icon="add" color={COLOR.accent} label={t('fuel.add')} onPress={() => setSheet({})} />
+        <BadgeButton
+          icon="download-outline"
+          color={COLOR.accent}
+          label={t('fuel.import.title')}
+          onPress={() => router.push('/manager/fuel-import')}
+        />
+      </Row>
+      <PagedRecordList
+        query={{ ...query, data: query.data || receipts.length > 0 ? receipts : undefined }}
+        getKey={({ id }) => id}
+        renderRow={(receipt) => (
+          <ReceiptRow
+            receipt={receipt}
+            syncState={unsent.includes(receipt) ? 'local' : 'synced'}
+            onPress={() => setSheet({ receipt })}
+          />
+        )}
+        emptyState={{ icon: 'receipt-outline', title: t('fuel.empty'), text: t('fuel.emptyText') }}
+      />
+      {sheet && <ReceiptSheet receipt={sheet.receipt} onClose={() => setSheet(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { rowGap: 0, marginVertical: -SPACING.sm } });

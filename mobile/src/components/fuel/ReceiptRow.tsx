@@ -1,0 +1,34 @@
+import { JURISDICTION_NAMES, type ReceiptFields, type SyncState } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNames } from '../../hooks/useNames';
+import { FULL_DATE, joinDetails } from '../../utils/formatters';
+import { AppText, ListRow } from '../common';
+
+export function ReceiptRow({
+  receipt,
+  syncState = 'synced',
+  onPress,
+}: {
+  receipt: ReceiptFields;
+  syncState?: SyncState;
+  onPress?: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { gallons, jurisdiction, date, vehicleId, seller, amount } = receipt;
+  return (
+    <ListRow
+      title={joinDetails(formatter.formatGallons(gallons), JURISDICTION_NAMES[jurisdiction])}
+      detail={joinDetails(
+        formatter.formatDate(date, FULL_DATE),
+        useNames().getTruckName(vehicleId),
+        seller,
+        syncState !== 'synced' && t(`sync.states.${syncState}`),
+      )}
+      trailing={<AppText variant="emphasis">{formatter.formatDollars(amount)}</AppText>}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { positionRoutes, type Coordinates, type TimeRange } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLOR, CORNER } from '../../constants/theme';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { Notice, QueryView } from '../common';
+import { MapFrame } from './MapFrame';
+import { getRegionAround } from './mapRegions';
+
+export function RouteMap({ vehicleId, range }: { vehicleId: string; range: TimeRange }): ReactNode {
+  const { t } = useTranslation();
+  const query = useServerQuery(positionRoutes.getRoute, {
+    params: { id: vehicleId },
+    query: { startAt: range.startAt, endAt: range.endAt },
+  });
+
+  const renderRoute = ({ lines }: { lines: Coordinates[][] }): ReactNode => {
+    const points = lines.flat();
+    const [start, end] = [points[0], points.at(-1)];
+    if (!start || !end) return <Notice text={t('map.noRoute')} />;
+    const pins = [
+      { ...start, id: 'start', label: t('edits.start'), description: t('edits.start'), color: COLOR.text },
+      { ...end, id: 'end', label: t('edits.end'), description: t('edits.end'), color: COLOR.accent },
+    ];
+    return <MapFrame focusRegion={getRegionAround(points)} pins={pins} lines={lines} style={styles.map} />;
+  };
+  return <QueryView query={query}>{renderRoute}</QueryView>;
+}
+
+const styles = StyleSheet.create({
+  map: { height: 320, borderRadius: CORNER.card, backgroundColor: COLOR.background },
+});

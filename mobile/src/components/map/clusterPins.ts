@@ -1,0 +1,34 @@
+import Supercluster from 'supercluster';
+import type { MapPin, MapRegion } from '../../adapters/types';
+
+const MAX_UNCLUSTERED_PINS = 40;
+/** In pixels of a 512-pixel tile, which here is about the width of the screen. */
+const CLUSTER_RADIUS = 70;
+
+/** Groups the pins in and near `region`, so that a large fleet needs only a few dozen markers. */
+export function clusterPins(
+  pins: MapPin[],
+  { latitude, longitude, latitudeDelta, longitudeDelta }: MapRegion,
+): MapPin[][] {
+  if (pins.length <= MAX_UNCLUSTERED_PINS) return pins.map((pin) => [pin]);
+
+  const zoom = Math.max(0, Math.round(Math.log2(360 / longitudeDelta)));
+  const index = new Supercluster<{ pin: MapPin }, object>({ radius: CLUSTER_RADIUS, minZoom: zoom, maxZoom: zoom });
+  index.load(
+    pins.map((pin) => ({
+      type: 'Feature',
+      properties: { pin },
+      geometry: { type: 'Point', coordinates: [pin.lon, pin.lat] },
+    })),
+  );
+  return index
+    .getClusters(
+      [longitude - longitudeDelta, latitude - latitudeDelta, longitude + longitudeDelta, latitude + latitudeDelta],
+      zoom,
+    )
+    .map(({ properties }) =>
+      'pin' in properties
+        ? [properties.pin]
+        : index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.pin),
+    );
+}

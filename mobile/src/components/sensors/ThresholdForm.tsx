@@ -1,0 +1,59 @@
+import { SENSOR_UNITS, sensorRoutes, sensorValueSchema, thresholdsSchema, type SensorState } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { SIGNED_NUMBER_INPUT } from '../../constants/inputProps';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useMutationSender } from '../../hooks/useServerQuery';
+import { allowEmptyText, buildTypedNumberSchema } from '../../utils/typedNumbers';
+import { AppText, FieldPair, FormFooter, FormTextField, ListCard, showToast, SwitchRow } from '../common';
+
+const typedLimitSchema = allowEmptyText(buildTypedNumberSchema(sensorValueSchema, ','));
+const schema = z.object({ minimum: typedLimitSchema, maximum: typedLimitSchema }).pipe(thresholdsSchema);
+
+export function ThresholdForm({ state: { deviceId, kind, minimum, maximum } }: { state: SensorState }): ReactNode {
+  const { t } = useTranslation();
+  const sendMutation = useMutationSender();
+  const form = useSchemaForm({
+    schema,
+    defaultValues: { minimum: String(minimum ?? ''), maximum: String(maximum ?? '') },
+    onSubmit: (body) =>
+      sendMutation(sensorRoutes.setThresholds, { params: { id: deviceId, kind }, body }).then(() =>
+        showToast(t('common.saved')),
+      ),
+  });
+  const unit = SENSOR_UNITS[kind];
+
+  return (
+    <>
+      {kind === 'door' ? (
+        <ListCard>
+          <SwitchRow
+            title={t('sensors.alertWhenOpen')}
+            value={form.watch('maximum') === '0'}
+            onChange={(isOn) => form.setValue('maximum', isOn ? '0' : '')}
+          />
+        </ListCard>
+      ) : (
+        <FieldPair>
+          <FormTextField
+            control={form.control}
+            name="minimum"
+            label={`${t('sensors.minimum')} ${unit}`}
+            placeholder={t('sensors.noLimit')}
+            {...SIGNED_NUMBER_INPUT}
+          />
+          <FormTextField
+            control={form.control}
+            name="maximum"
+            label={`${t('sensors.maximum')} ${unit}`}
+            placeholder={t('sensors.noLimit')}
+            {...SIGNED_NUMBER_INPUT}
+          />
+        </FieldPair>
+      )}
+      <AppText variant="detail">{t('sensors.alertText')}</AppText>
+      <FormFooter form={form} submitLabel={t('common.save')} />
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  getFullName,
+  mergeById,
+  SECOND_MS,
+  supportRoutes,
+  toTimestamp,
+  type SupportChannels,
+  type SupportMessage,
+  type SupportRequest,
+} from '@dutyline/core';
+import { useQuery } from '@tanstack/react-query';
+import { sendRequest } from '../api/sendRequest';
+import { listPulledRecords, savePulledRecords } from '../lib/database/pulledRecords';
+import { StoredValue } from '../lib/database/storedValues';
+import { getLanguage } from '../lib/i18n';
+import { ANONYMOUS_OWNER_ID, type QueueRow } from '../lib/sync/queuedRecords';
+import { enqueueRecord, getQueueTopic, listUnsyncedRows } from '../lib/sync/queueRows';
+import { useLocalQuery } from './useLocalQuery';
+import { useServices } from './useServices';
+import { useSessionState } from './useSessionState';
+import { useStoredValue } from './useStoredValue';
+
+const storedChannels = new StoredValue<SupportChannels>('supportChannels');
+const STATE_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+type SupportRequestView = Omit<SupportRequest, 'state'> & { state: SupportRequest['state'] | QueueRow['state'] };
+
+/** Undefined on a phone that has never reached the server. It works without an account. */
+export function useSupportChannels(): SupportChannels | undefined {
+  const { httpClient } = useServices().adapters;
+  const { account } = useSessionState();
+  const [channels, saveChannels] = useStoredValue(storedChannels);
+  useQuery({
+    queryKey: ['supportChannels'],
+    queryFn: () =>
+      sendRequest(httpClient, supportRoutes.getChannels, {})
+        .then(saveChannels)
+        .then(() => null),
+  });
+  return channels ?? account?.support;
+}
+
+/** The chat requests made on this phone by the signed-in user, or by whoever was signed out. */
+export function useSupportRequests(): {
+  requests: SupportRequestView[];
+  requestChat: (message: SupportMessage) => Promise<void>;
+} {
+  const { adapters, clock, database, i18n } = useServices();
+  const { account } = useSessionState();
+  const ownerId = account?.user.id ?? ANONYMOUS_OWNER_ID;
+
+  const { data: requests = [] } = useLocalQuery(
+    ['supportRequests', ownerId],
+    ['supportRequest', getQueueTopic('documents')],
+    async (reader): Promise<SupportRequestView[]> => {
+      const unsyncedRows = await listUnsyncedRows(reader, ownerId, 'supportRequest');
+      return mergeById<SupportRequestView>(
+        unsyncedRows.map(({ payload, state }) => ({ ...payload, state })).reverse(),
+        await listPulledRecords(reader, 'supportRequest', ownerId),
+      );
+    },
+  );
+
+  const receivedRequests = requests.filter(({ state }) => state === 'received');
+  useQuery({
+    queryKey: ['supportStates', receivedRequests.map(({ id }) => id)],
+    enabled: receivedRequests.length > 0,
+    refetchInterval: STATE_POLL_INTERVAL_MS,
+    async queryFn() {
+      const updated = await Promise.all(
+        receivedRequests.map(async (request) => ({
+          ...request,
+          ...(await sendRequest(adapters.httpClient, supportRoutes.getState, { params: request })),
+        })),
+      );
+      await database.runTransaction((transaction) =>
+        savePulledRecords(transaction, 'supportRequest', ownerId, updated),
+      );
+      return null;
+    },
+  });
+
+  const requestChat = (message: SupportMessage): Promise<void> => {
+    const sender = account ? `${getFullName(account.user)}, ${account.user.role}, ${account.company.name}` : '';
+    const payload: SupportRequest = {
+      ...message,
+      id: adapters.createUuid(),
+      language: getLanguage(i18n),
+      sender,
+      requestedAt: toTimestamp(clock.now()),
+      state: 'received',
+    };
+    return database.runTransaction((transaction) =>
+      enqueueRecord(transaction, {
+        kind: 'supportRequest',
+        ownerId,
+        recordId: payload.id,
+        occurredAt: payload.requestedAt,
+        payload,
+      }),
+    );
+  };
+  return { requests, requestChat };
+}
