@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 import { ios as usageTexts } from './src/locales/en/native.json';
 
 const LANGUAGE_CODES = ['en', 'es', 'fr', 'pa', 'ru'];
@@ -18,6 +19,7 @@ const config: ExpoConfig = {
     bundleIdentifier: 'com.dutyline.app',
     supportsTablet: true,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: 'com.dutyline.app',
@@ -28,12 +30,11 @@ const config: ExpoConfig = {
       'android.permission.CAMERA',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      // expo-task-manager schedules persisted jobs, which need it, and does not declare it.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    // WRITE_EXTERNAL_STORAGE is not blocked: expo-image-picker needs it to open the camera on Android 7 to 9.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_EXTERNAL_STORAGE'],
   },
   locales: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, `./src/locales/${code}/native.json`])),
   extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
@@ -42,6 +43,8 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-localization',
     ['react-native-maps', { androidGoogleMapsApiKey }],
+    // Android draws only the alpha channel of a notification icon, so the opaque app icon would be a blank shape.
+    ['expo-notifications', { icon: './assets/duty-line.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/duty-line.png', imageWidth: 220, backgroundColor: BACKGROUND_COLOR }],
     [
@@ -74,4 +77,18 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * RxAndroidBle, a dependency of react-native-ble-plx, merges `neverForLocation` into the manifest. With that flag,
+ * Android omits sensors that advertise as iBeacon or Eddystone from scan results.
+ */
+function withBeaconScanning(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (manifestConfig) => {
+    for (const { $: attributes } of manifestConfig.modResults.manifest['uses-permission'] ?? []) {
+      if (attributes['android:name'] === 'android.permission.BLUETOOTH_SCAN')
+        Object.assign(attributes, { 'tools:remove': 'android:usesPermissionFlags' });
+    }
+    return manifestConfig;
+  });
+}
+
+export default withBeaconScanning(config);

@@ -15,8 +15,12 @@ const ANDROID_PERMISSIONS = [
   'BLUETOOTH_SCAN',
   'BLUETOOTH_CONNECT',
   'CAMERA',
+  'WRITE_EXTERNAL_STORAGE',
   'POST_NOTIFICATIONS',
+  'SCHEDULE_EXACT_ALARM',
+  'RECEIVE_BOOT_COMPLETED',
 ];
+const TIME_SENSITIVE_ENTITLEMENT = 'com.apple.developer.usernotifications.time-sensitive';
 const IOS_BACKGROUND_MODES = ['location', 'bluetooth-central'];
 const IOS_USAGE_KEYS = [
   'NSLocationWhenInUseUsageDescription',
@@ -25,7 +29,7 @@ const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
 ];
 
-function runExpo(...expoArguments) {
+function runExpo(...expoArguments: string[]) {
   const env = {
     ...process.env,
     EXPO_OFFLINE: '1',
@@ -35,7 +39,7 @@ function runExpo(...expoArguments) {
   return execFileSync('npx', ['expo', ...expoArguments], { cwd: MOBILE_DIRECTORY, env, encoding: 'utf8' });
 }
 
-function readJson(filePath) {
+function readJson(filePath: string) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
@@ -48,7 +52,7 @@ function checkBundles() {
     const { size } = statSync(bundlePath);
     assert(sources.includes('/mobile/index.tsx'), `the ${platform} source map must list /mobile/index.tsx`);
     assert.deepEqual(
-      sources.filter((source) => /^\/(dev|server|tests)\/|\/testing\/|react-native-web/.test(source)),
+      sources.filter((source: string) => /^\/(dev|server|tests)\/|\/testing\/|react-native-web/.test(source)),
       [],
     );
     assert(size < MAX_BUNDLE_BYTES, `the ${platform} bundle must be under ${MAX_BUNDLE_BYTES} bytes, received ${size}`);
@@ -58,11 +62,19 @@ function checkBundles() {
 
 function checkNativeConfiguration() {
   const { android, ios } = JSON.parse(runExpo('config', '--type', 'introspect', '--json'))._internal.modResults;
-  const declaredPermissions = android.manifest.manifest['uses-permission']
+  const permissionElements: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission'];
+  const declaredPermissions = permissionElements
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']);
   for (const name of ANDROID_PERMISSIONS)
     assert(declaredPermissions.includes(`android.permission.${name}`), `the Android manifest lacks ${name}`);
+  const scanPermission = permissionElements.find(({ $ }) => $['android:name'] === 'android.permission.BLUETOOTH_SCAN');
+  assert.equal(
+    scanPermission?.$['tools:remove'],
+    'android:usesPermissionFlags',
+    'BLUETOOTH_SCAN must remove neverForLocation',
+  );
+  assert(ios.entitlements[TIME_SENSITIVE_ENTITLEMENT], `the iOS entitlements lack ${TIME_SENSITIVE_ENTITLEMENT}`);
   for (const mode of IOS_BACKGROUND_MODES)
     assert(ios.infoPlist.UIBackgroundModes.includes(mode), `UIBackgroundModes lacks ${mode}`);
   for (const key of IOS_USAGE_KEYS) assert.match(ios.infoPlist[key] ?? '', /Dutyline/, `Info.plist lacks ${key}`);

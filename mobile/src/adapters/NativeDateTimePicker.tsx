@@ -14,6 +14,7 @@ function AndroidDialog({ mode, valueMs, maximumMs, timezone, onSelect, onClose }
       maximumDate={maximumMs === undefined ? undefined : new Date(maximumMs)}
       timeZoneName={timezone}
       onDismiss={onClose}
+      onError={onClose}
       onValueChange={(_event, date) => {
         onClose();
         onSelect(date.getTime());

@@ -18,6 +18,14 @@ interface GatewayOptions {
   getPushToken(): Promise<PushToken | null>;
 }
 
+function discardSocket(socket: WebSocket): void {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // React Native on Android ignores `close` while the socket is connecting.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /** Receives messages over the server's own WebSocket, which replays those that the app missed. */
 export class WebSocketPushGateway implements PushGateway {
   private readonly handlers = new Set<(message: PushMessage) => void>();
@@ -39,8 +47,7 @@ export class WebSocketPushGateway implements PushGateway {
       if (socket?.readyState === WebSocket.OPEN) socket.send(JSON.stringify(command));
     };
     const closeSocket = (): void => {
-      if (socket) socket.onclose = null;
-      socket?.close();
+      if (socket) discardSocket(socket);
       reconnectAtMs = Infinity;
     };
     const openSocket = (): void => {
@@ -54,7 +61,9 @@ export class WebSocketPushGateway implements PushGateway {
         if (pushToken) sendCommand({ type: 'addPushToken', ...pushToken });
       };
       socket.onmessage = ({ data }) => {
-        const message = pushMessageSchema.parse(JSON.parse(data));
+        // An exception in an event handler ends a release build, and a newer server can send another format.
+        const { data: message } = pushMessageSchema.safeParse(JSON.parse(data));
+        if (!message) return;
         this.handlers.forEach((handler) => handler(message));
         sendCommand({ type: 'confirmReceipt', id: message.id });
       };

@@ -4,7 +4,7 @@ import type { Camera } from './types';
 
 const OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
-  // Re-encodes as JPEG, which keeps a phone photo far below the size limit.
+  // Recompresses a JPEG, which keeps a phone photo far below the size limit.
   quality: 0.6,
   preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@dutyline/core';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState, Platform } from 'react-native';
 import type { NativeClock } from './deviceClock';
 import type { LocationFix, LocationSource } from './types';
 
@@ -41,30 +42,43 @@ async function getCurrentFix(): Promise<LocationFix | null> {
   }
 }
 
+async function startUpdates({ title, body }: { title: string; body: string }): Promise<void> {
+  // Android would report success, and deliver no updates even after location services are turned on.
+  if (!(await Location.hasServicesEnabledAsync())) throw new Error('location services must be enabled');
+  await Location.startLocationUpdatesAsync(TASK_NAME, {
+    accuracy: Location.Accuracy.High,
+    activityType: Location.ActivityType.AutomotiveNavigation,
+    timeInterval: UPDATE_INTERVAL_MS,
+    distanceInterval: 0,
+    // The iOS default is true, although the library documents false.
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
+  });
+}
+
 /** Call it while the bundle loads: the system can start the task with no screen. */
 export function createNativeLocation(clock: NativeClock): LocationSource {
   const listeners = new Set<(fix: LocationFix) => void>();
-  TaskManager.defineTask<{ locations: Location.LocationObject[] } | undefined>(TASK_NAME, async ({ data }) => {
-    for (const fix of data?.locations.map(convertLocation) ?? []) {
+  let executionCount = 0;
+  TaskManager.defineTask<{ locations?: Location.LocationObject[] }>(TASK_NAME, async ({ data }) => {
+    // iOS reports an error, such as a lost signal, with an empty `data`.
+    for (const fix of data.locations?.map(convertLocation) ?? []) {
       if (fix) listeners.forEach((listener) => listener(fix));
     }
     clock.emitTick();
+
+    // After a launch with no screen, Android destroys the JavaScript runtime, and with it the ELD connection, 2 s after
+    // the last execution ends. One pending execution prevents that; the library still ends its job after 15 s.
+    executionCount += 1;
+    const isHeadlessLaunch = executionCount === 1 && AppState.currentState === 'background';
+    if (Platform.OS === 'android' && isHeadlessLaunch) await new Promise(() => undefined);
   });
 
   return {
     getCurrentFix,
     subscribeToFixes: (listener) => void listeners.add(listener),
-    startUpdates: ({ title, body }) =>
-      Location.startLocationUpdatesAsync(TASK_NAME, {
-        accuracy: Location.Accuracy.High,
-        activityType: Location.ActivityType.AutomotiveNavigation,
-        timeInterval: UPDATE_INTERVAL_MS,
-        distanceInterval: 0,
-        // The iOS default is true, although the library documents false.
-        pausesUpdatesAutomatically: false,
-        showsBackgroundLocationIndicator: true,
-        foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
-      }),
+    startUpdates,
     async stopUpdates() {
       if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
     },

@@ -9,7 +9,14 @@ async function postNotification({ id, title, body, path, isSilent }: LocalNotifi
   const channelId = isSilent ? 'silent' : 'alerts';
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: !isSilent, data: { path, isSilent: Boolean(isSilent), atMs: atMs ?? 0 } },
+    content: {
+      title,
+      body,
+      sound: !isSilent,
+      // At the default level, iOS withholds a notification during a Focus and for the scheduled summary.
+      interruptionLevel: isSilent ? 'passive' : 'timeSensitive',
+      data: { path, isSilent: Boolean(isSilent), atMs: atMs ?? 0 },
+    },
     trigger:
       atMs === undefined
         ? { channelId }

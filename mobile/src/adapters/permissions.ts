@@ -24,6 +24,12 @@ function wrapExpoPermission(
   };
 }
 
+/** Approximate location is off by a mile or more, so it yields no valid fix. Settings can make it precise. */
+function requirePreciseLocation(response: Location.LocationPermissionResponse): ExpoPermissionResponse {
+  const isApproximate = response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';
+  return response.granted && isApproximate ? { granted: false, canAskAgain: false } : response;
+}
+
 /** Both platforms grant background location only after foreground location. */
 async function requestBackgroundLocation(): Promise<ExpoPermissionResponse> {
   const foreground = await Location.requestForegroundPermissionsAsync();
@@ -31,7 +37,10 @@ async function requestBackgroundLocation(): Promise<ExpoPermissionResponse> {
 }
 
 export const nativePermissions: Record<PermissionName, Permission> = {
-  location: wrapExpoPermission(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
+  location: wrapExpoPermission(
+    () => Location.getForegroundPermissionsAsync().then(requirePreciseLocation),
+    () => Location.requestForegroundPermissionsAsync().then(requirePreciseLocation),
+  ),
   backgroundLocation: wrapExpoPermission(Location.getBackgroundPermissionsAsync, requestBackgroundLocation),
   bluetooth: bluetoothPermission,
   notifications: wrapExpoPermission(Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync),

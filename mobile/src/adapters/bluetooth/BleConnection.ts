@@ -3,7 +3,7 @@ import type { Characteristic, Subscription } from 'react-native-ble-plx';
 import { SerialQueue } from '../../lib/serialQueue';
 import type { ConnectionListener } from '../types';
 import { decodeBase64, encodeBase64 } from './base64';
-import { getBleManager, waitForKnownState } from './bleManager';
+import { getBleManager, waitForPowerOn } from './bleManager';
 
 function writeCharacteristic(characteristic: Characteristic, bytes: Uint8Array): Promise<unknown> {
   const value = encodeBase64(bytes);
@@ -12,7 +12,7 @@ function writeCharacteristic(characteristic: Characteristic, bytes: Uint8Array):
     : characteristic.writeWithoutResponse(value);
 }
 
-/** One connection attempt. It has no timeout, so it completes whenever the unit comes into range. */
+/** One connection attempt. It has no timeout, so it completes whenever Bluetooth is on and the unit is in range. */
 export class BleConnection {
   private readonly subscriptions: Subscription[] = [];
   private readonly writeQueue = new SerialQueue();
@@ -28,8 +28,14 @@ export class BleConnection {
   }
 
   async close(): Promise<void> {
+    // The library cancels by device id, so a second cancellation could end a newer connection.
+    if (this.isClosed) return;
     this.isClosed = true;
     this.subscriptions.splice(0).forEach((subscription) => subscription.remove());
+    await this.cancelConnection();
+  }
+
+  private async cancelConnection(): Promise<void> {
     // It rejects when the device is already disconnected.
     await getBleManager()
       .cancelDeviceConnection(this.bleId)
@@ -38,10 +44,12 @@ export class BleConnection {
 
   private async subscribeToUnit(profiles: GattProfile[]): Promise<void> {
     const { bleId, listener } = this;
-    const manager = getBleManager();
-    await waitForKnownState(manager);
+    // A failed attempt is repeated at a later tick, which a suspended app does not get.
+    await waitForPowerOn();
     if (this.isClosed) return;
-    const device = await manager.connectToDevice(bleId, { autoConnect: true });
+    const device = await getBleManager().connectToDevice(bleId, { autoConnect: true });
+    // On Android the library connects after an asynchronous check, and ignores a cancellation during that check.
+    if (this.isClosed) return this.cancelConnection();
     await device.discoverAllServicesAndCharacteristics();
     const serviceUuids = (await device.services()).map((service) => service.uuid);
     const profile = profiles.find(({ serviceUuid }) => serviceUuids.includes(serviceUuid));

@@ -1,9 +1,14 @@
-import type { Advertisement } from '@dutyline/core';
-import type { Device } from 'react-native-ble-plx';
+import { MINUTE_MS, type Advertisement } from '@dutyline/core';
+import { ScanMode, type Device, type ScanOptions } from 'react-native-ble-plx';
 import { SerialQueue } from '../../lib/serialQueue';
-import type { ScanListener, Unsubscribe } from '../types';
+import type { DeviceClock, ScanListener, Unsubscribe } from '../types';
 import { decodeBase64 } from './base64';
 import { getBleManager, waitForKnownState } from './bleManager';
+
+// Android's default mode listens for a tenth of the time, and so misses sensors that advertise seldom.
+const SCAN_OPTIONS: ScanOptions = { allowDuplicates: true, scanMode: ScanMode.Balanced };
+// Android silently makes a long scan passive, after 30 minutes or less.
+const MAX_SCAN_DURATION_MS = 4 * MINUTE_MS;
 
 function convertDevice({ id, localName, name, serviceUUIDs, serviceData, manufacturerData }: Device): Advertisement {
   return {
@@ -22,6 +27,13 @@ export class BleScanner {
   private readonly listeners = new Set<ScanListener>();
   private readonly queue = new SerialQueue();
   private isScanning = false;
+  private startedAtMs = 0;
+
+  constructor(private readonly clock: DeviceClock) {
+    clock.subscribeToTicks(() => {
+      if (this.isRestartDue()) this.updateScan();
+    });
+  }
 
   addListener(listener: ScanListener): Unsubscribe {
     this.listeners.add(listener);
@@ -32,15 +44,23 @@ export class BleScanner {
     };
   }
 
+  private isRestartDue(): boolean {
+    return this.isScanning && Math.abs(this.clock.now() - this.startedAtMs) > MAX_SCAN_DURATION_MS;
+  }
+
   private updateScan(): void {
     this.queue
       .runTask(async () => {
         const manager = getBleManager();
-        await waitForKnownState(manager);
-        if (this.isScanning === this.listeners.size > 0) return;
-        this.isScanning = !this.isScanning;
-        if (!this.isScanning) return manager.stopDeviceScan();
-        await manager.startDeviceScan(null, { allowDuplicates: true }, (error, device) => {
+        await waitForKnownState();
+        const shouldScan = this.listeners.size > 0;
+        if (shouldScan === this.isScanning && !this.isRestartDue()) return;
+        this.isScanning = shouldScan;
+        this.startedAtMs = this.clock.now();
+        // Also before a start: the library keeps the listener of a failed scan until this call.
+        await manager.stopDeviceScan();
+        if (!shouldScan) return;
+        await manager.startDeviceScan(null, SCAN_OPTIONS, (error, device) => {
           if (error) this.reportFailure();
           else if (device) this.listeners.forEach((listener) => listener.onAdvertisement(convertDevice(device)));
         });

@@ -8,13 +8,21 @@ export function getBleManager(): BleManager {
   return new BleManager({ restoreStateIdentifier: 'dutyline', restoreStateFunction: () => undefined });
 }
 
-/** Resolves when the adapter's state is known. iOS refuses every call until then. */
-export function waitForKnownState(manager: BleManager): Promise<State> {
+function waitForState(isExpected: (state: State) => boolean): Promise<State> {
   return new Promise((resolve) => {
-    const subscription = manager.onStateChange((state) => {
-      if (state === State.Unknown || state === State.Resetting) return;
+    const subscription = getBleManager().onStateChange((state) => {
+      if (!isExpected(state)) return;
       subscription.remove();
       resolve(state);
     }, true);
   });
+}
+
+/** Resolves when the adapter's state is known. iOS refuses every call until then. */
+export function waitForKnownState(): Promise<State> {
+  return waitForState((state) => state !== State.Unknown && state !== State.Resetting);
+}
+
+export function waitForPowerOn(): Promise<State> {
+  return waitForState((state) => state === State.PoweredOn);
 }

@@ -1,30 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission as AndroidPermission } from 'react-native';
 import { State } from 'react-native-ble-plx';
 import type { Permission, PermissionStatus } from '../types';
-import { getBleManager, waitForKnownState } from './bleManager';
+import { waitForKnownState } from './bleManager';
 
 const ANDROID_12_API_LEVEL = 31;
 // Neither platform tells a first request from a final denial without prompting, so the app remembers it.
 const FINAL_ANSWER_KEY = 'hasFinalBluetoothAnswer';
 
-function createAndroidPermission(): Permission {
+function listAndroidPermissions(): AndroidPermission[] {
   const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
     PermissionsAndroid.PERMISSIONS;
   // Android returns no scan results without the location permission.
-  const names = [
+  return [
     ACCESS_COARSE_LOCATION,
     ACCESS_FINE_LOCATION,
     ...(Number(Platform.Version) >= ANDROID_12_API_LEVEL ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : []),
   ];
+}
+
+function createAndroidPermission(): Permission {
   const getStatus = async (): Promise<PermissionStatus> => {
-    if ((await Promise.all(names.map((name) => PermissionsAndroid.check(name)))).every(Boolean)) return 'granted';
+    const grants = await Promise.all(listAndroidPermissions().map((name) => PermissionsAndroid.check(name)));
+    if (grants.every(Boolean)) return 'granted';
     return (await AsyncStorage.getItem(FINAL_ANSWER_KEY)) ? 'denied' : 'undetermined';
   };
   return {
     getStatus,
     async request() {
-      const results = Object.values(await PermissionsAndroid.requestMultiple(names));
+      const results = Object.values(await PermissionsAndroid.requestMultiple(listAndroidPermissions()));
       if (results.includes(PermissionsAndroid.RESULTS.NEVER_ASK_AGAIN))
         await AsyncStorage.setItem(FINAL_ANSWER_KEY, 'true');
       return getStatus();
@@ -34,7 +38,7 @@ function createAndroidPermission(): Permission {
 
 function createIosPermission(): Permission {
   const request = async (): Promise<PermissionStatus> => {
-    const state = await waitForKnownState(getBleManager());
+    const state = await waitForKnownState();
     await AsyncStorage.setItem(FINAL_ANSWER_KEY, 'true');
     return state === State.Unauthorized ? 'denied' : 'granted';
   };

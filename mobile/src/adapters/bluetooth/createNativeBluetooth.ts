@@ -4,7 +4,7 @@ import { BleConnection } from './BleConnection';
 import { BleScanner } from './BleScanner';
 
 export function createNativeBluetooth(clock: NativeClock): Bluetooth {
-  const scanner = new BleScanner();
+  const scanner = new BleScanner(clock);
   // A connection opens after the previous one has closed; otherwise that cancellation would end the new one.
   let lastClose = Promise.resolve();
 

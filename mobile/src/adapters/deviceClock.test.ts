@@ -1,0 +1,36 @@
+import { HOUR_MS, SECOND_MS } from '@dutyline/core';
+import { createDeviceClock, type NativeClock } from './deviceClock';
+
+let clock: NativeClock;
+let listener: jest.Mock;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  clock = createDeviceClock();
+  listener = jest.fn();
+  clock.subscribeToTicks(listener);
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('ticks once a second', () => {
+  jest.advanceTimersByTime(3 * SECOND_MS);
+
+  expect(listener).toHaveBeenCalledTimes(3);
+});
+
+it('merges a burst of native callbacks into one tick', () => {
+  clock.emitTick();
+  clock.emitTick();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('keeps ticking after the device time is set back', () => {
+  clock.emitTick();
+
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  clock.emitTick();
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
