@@ -1,0 +1,27 @@
+import accounts from './accounts.json';
+import articles from './articles.json';
+import common from './common.json';
+import edits from './edits.json';
+import errors from './errors.json';
+import fleet from './fleet.json';
+import ifta from './ifta.json';
+import inspections from './inspections.json';
+import logbook from './logbook.json';
+import planning from './planning.json';
+import safety from './safety.json';
+import truck from './truck.json';
+
+export const pa = {
+  ...accounts,
+  ...articles,
+  ...common,
+  ...edits,
+  ...errors,
+  ...fleet,
+  ...ifta,
+  ...inspections,
+  ...logbook,
+  ...planning,
+  ...safety,
+  ...truck,
+};
