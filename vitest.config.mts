@@ -7,7 +7,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['server/src/**/*.test.ts', 'tests/{contract,integration}/**/*.test.ts'],
+          include: ['server/src/**/*.test.ts', 'tests/{api,contract,integration,simulation}/**/*.test.ts'],
           isolate: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,

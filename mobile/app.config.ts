@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'com.dutyline.app',
@@ -44,7 +45,7 @@ const config: ExpoConfig = {
     'expo-localization',
     ['react-native-maps', { androidGoogleMapsApiKey }],
     // Android draws only the alpha channel of a notification icon, so the opaque app icon would be a blank shape.
-    ['expo-notifications', { icon: './assets/duty-line.png' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/duty-line.png', imageWidth: 220, backgroundColor: BACKGROUND_COLOR }],
     [

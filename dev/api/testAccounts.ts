@@ -7,6 +7,7 @@ import {
   snapshotRoute,
   vehicleRoutes,
   type Company,
+  type Invite,
   type NewUser,
   type Pairing,
   type User,
@@ -85,12 +86,20 @@ export async function registerCompany(
   return loadAccount(httpClient, token);
 }
 
-export async function addDriver(manager: ApiCaller, fields: Partial<NewUser> = {}): Promise<TestAccount> {
-  const { code } = await manager.send(inviteRoutes.create, { body: { role: 'driver' } });
+export async function addUser(
+  manager: ApiCaller,
+  role: Invite['role'],
+  fields: Partial<NewUser> = {},
+): Promise<TestAccount> {
+  const { code } = await manager.send(inviteRoutes.create, { body: { role } });
   const { token } = await sendRequest(manager.httpClient, authRoutes.acceptInvite, {
     body: { ...buildNewUser(fields), code },
   });
   return loadAccount(manager.httpClient, token);
+}
+
+export function addDriver(manager: ApiCaller, fields?: Partial<NewUser>): Promise<TestAccount> {
+  return addUser(manager, 'driver', fields);
 }
 
 export function addVehicle(

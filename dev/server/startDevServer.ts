@@ -2,7 +2,7 @@ import path from 'node:path';
 import { buildServer } from '@dutyline/server/src/app';
 import { connectDatabase } from '@dutyline/server/src/database/connection';
 import { migrateDatabase } from '@dutyline/server/src/database/migrate';
-import { startWorker } from '@dutyline/server/src/jobs/worker';
+import { runWorker } from '@dutyline/server/src/jobs/worker';
 import { createSmtpMailer } from '@dutyline/server/src/mail/mailer';
 import { MediaStore } from '@dutyline/server/src/media/MediaStore';
 import { updateMileage } from '@dutyline/server/src/mileage/updateMileage';
@@ -66,7 +66,7 @@ export async function startDevServer(): Promise<number> {
   const firstCompany = await database.selectFrom('companies').select('id').limit(1).executeTakeFirst();
   if (!firstCompany) await seedDatabase(httpClient, clock.now());
   await updateMileage(database);
-  await startWorker(dependencies);
+  void runWorker(dependencies, new AbortController().signal);
 
   const port = Number(process.env.PORT ?? 3000);
   await app.listen({ host: process.env.HOST ?? 'localhost', port });

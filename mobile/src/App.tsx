@@ -2,8 +2,9 @@ import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { Suspense, use, useEffect, type ReactNode } from 'react';
+import { Suspense, use, useEffect, useState, type ReactNode } from 'react';
 import { AppProviders } from './components/app/AppProviders';
+import { StartupFailureScreen } from './components/app/StartupFailureScreen';
 import { DISPLAY_FONT } from './constants/theme';
 import type { AppServices } from './lib/appServices';
 
@@ -15,11 +16,18 @@ interface AppProps {
   onReady?: () => void;
 }
 
-function LoadedApp({ services, onReady }: AppProps): ReactNode {
+function logStartupFailure(error: unknown): null {
+  console.error('the services failed to start', error);
+  return null;
+}
+
+function LoadedApp({ services, onReady }: { services: Promise<AppServices | null>; onReady?: () => void }): ReactNode {
   const loadedServices = use(services);
   useEffect(() => {
     onReady?.();
   }, [onReady]);
+
+  if (!loadedServices) return <StartupFailureScreen />;
   return (
     <AppProviders services={loadedServices}>
       <ExpoRoot context={routeContext} />
@@ -27,7 +35,10 @@ function LoadedApp({ services, onReady }: AppProps): ReactNode {
   );
 }
 
-export function App(props: AppProps): ReactNode {
+export function App({ services, onReady }: AppProps): ReactNode {
+  const [settledServices] = useState(() => services.catch(logStartupFailure));
   const [areFontsLoaded, fontError] = useFonts({ [DISPLAY_FONT]: Fraunces_600SemiBold, ...Ionicons.font });
-  return <Suspense>{(areFontsLoaded || fontError) && <LoadedApp {...props} />}</Suspense>;
+  return (
+    <Suspense>{(areFontsLoaded || fontError) && <LoadedApp services={settledServices} onReady={onReady} />}</Suspense>
+  );
 }

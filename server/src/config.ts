@@ -50,6 +50,15 @@ const phoneNumbersSchema = z
     ),
   );
 
+const proxyAddressesSchema = z
+  .string()
+  .transform((text) => text.split(',').map((address) => address.trim()))
+  .pipe(
+    z.array(
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list the IP addresses or CIDR ranges of the proxies'),
+    ),
+  );
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -64,8 +73,7 @@ const environmentSchema = z
     PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
     TLS_CERTIFICATE_FILE: certificateFileSchema.optional(),
     TLS_KEY_FILE: keyFileSchema.optional(),
-    /** Comma-separated addresses or CIDR ranges of the proxies that terminate TLS. */
-    TLS_PROXY_ADDRESSES: z.string().optional(),
+    TLS_PROXY_ADDRESSES: proxyAddressesSchema.optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
     MAIL_FROM: z.email().optional(),
     PUSH_RELAY_URL: httpsUrlSchema.optional(),

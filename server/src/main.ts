@@ -2,7 +2,7 @@ import { buildServer } from './app';
 import { parseConfig, type Config } from './config';
 import { createDependencies } from './createDependencies';
 import { migrateDatabase } from './database/migrate';
-import { startWorker } from './jobs/worker';
+import { runWorker } from './jobs/worker';
 
 function readTlsOptions({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Config): { https?: { cert: string; key: string } } {
   if (!TLS_CERTIFICATE_FILE || !TLS_KEY_FILE) return {};
@@ -19,12 +19,15 @@ async function startServer(): Promise<void> {
     trustProxy: config.TLS_PROXY_ADDRESSES,
     ...readTlsOptions(config),
   });
-  const worker = await startWorker(dependencies);
+  const shutdown = new AbortController();
+  const worker = runWorker(dependencies, shutdown.signal);
   await app.listen({ host: config.HOST, port: config.PORT });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
-      await Promise.all([app.close(), worker.stop()]);
+      app.log.info(`shutting down on ${signal}`);
+      shutdown.abort();
+      await Promise.all([app.close(), worker]);
       await database.destroy();
     });
   }

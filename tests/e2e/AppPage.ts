@@ -68,8 +68,8 @@ export class AppPage {
 export const test = base.extend({
   openApp: async ({ browser }, provideFixture) => {
     const pages = [];
-    await provideFixture(async () => {
-      const page = await browser.newPage();
+    await provideFixture(async (options?) => {
+      const page = await browser.newPage(options);
       pages.push(page);
       await page.goto('/');
       return new AppPage(page);

@@ -24,6 +24,8 @@ export class TestPhone {
   simulation: Simulation;
   /** Replace it to inject network faults. */
   handleRequest: RequestHandler;
+  /** Resolves when the present process is killed. */
+  exit: Promise<unknown>;
   readonly sqlite = new Sqlite(':memory:');
   readonly connection = connectSqlite(this.sqlite);
   readonly secureStorage = createMemoryStorage();
@@ -36,6 +38,10 @@ export class TestPhone {
     private readonly createAdapters = createSimulatedAdapters,
   ) {
     this.handleRequest = (request) => backend.handleRequest(request);
+  }
+
+  get isRunning() {
+    return !this.process.signal.aborted;
   }
 
   get account() {
@@ -53,6 +59,7 @@ export class TestPhone {
     previousStores.forEach((store, index) => this.simulation.listSavedStores()[index].setState(store.getState()));
     this.process = new AbortController();
     const { signal } = this.process;
+    this.exit = new Promise((resolve) => signal.addEventListener('abort', resolve));
     const network = bindToProcess({ handleRequest: async (request) => this.handleRequest(request) }, signal);
     const adapters = this.createAdapters(this.simulation, {
       httpClient: createInProcessHttpClient(network.handleRequest),
@@ -77,7 +84,7 @@ export class TestPhone {
   }
 
   async stop() {
-    if (!this.process.signal.aborted) await this.waitUntilIdle();
+    if (this.isRunning) await this.waitUntilIdle();
     this.kill();
   }
 

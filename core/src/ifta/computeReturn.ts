@@ -1,5 +1,6 @@
 import { Decimal } from 'decimal.js';
 import { compareText, groupBy, sumBy } from '../collections';
+import { JURISDICTION_NAMES } from '../geo';
 import type { FuelType, IftaLine, IftaRate, IftaReturn } from '../schemas';
 
 export const LITRES_PER_GALLON = 3.785411784;
@@ -89,7 +90,8 @@ export function computeIftaReturn(activities: IftaActivity[], rates: IftaRate[])
         );
       const totalGallons = sumRounded(fuelActivities, 'gallons');
       const mpg = (totalGallons > 0 && roundDecimal(Decimal.div(totalMiles, totalGallons), 2)) || null;
-      const getSortKey = ({ code, rate }: IftaLine): string => `${code} ${rate?.effectiveFrom ?? ''}`;
+      const getSortKey = ({ code, rate }: IftaLine): string =>
+        `${JURISDICTION_NAMES[code]} ${rate?.effectiveFrom ?? ''}`;
       const lines = quantities
         .map((line) => computeLine(line, mpg))
         .sort((left, right) => compareText(getSortKey(left), getSortKey(right)));

@@ -9,7 +9,7 @@ import { initializeEventCounters } from './duty-log/eventCounters';
 import { connectDutyTracker } from './duty-tracking/connectDutyTracker';
 import { DutyTracker } from './duty-tracking/DutyTracker';
 import { EngineLink } from './engine-link/EngineLink';
-import { createI18n } from './i18n';
+import { createI18n, LANGUAGE_SETTING } from './i18n';
 import { LanguageSetting } from './LanguageSetting';
 import { LocationTracker } from './location/LocationTracker';
 import { PositionRecorder } from './location/PositionRecorder';
@@ -56,7 +56,8 @@ async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> 
   const pins = new PinStore({ adapters, database, clock });
   const session = new Session(database, tokens, pins, clock);
   await session.restoreState();
-  return { adapters, database, clock, tokens, pins, session, i18n: await createI18n(adapters) };
+  const i18n = createI18n([await adapters.settings.getItem(LANGUAGE_SETTING), ...adapters.system.listLanguageCodes()]);
+  return { adapters, database, clock, tokens, pins, session, i18n };
 }
 
 async function startRecording(baseServices: BaseServices): Promise<RecordingServices> {

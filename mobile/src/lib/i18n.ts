@@ -2,7 +2,6 @@
 import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@dutyline/core';
 import { createInstance, type i18n as I18n } from 'i18next';
-import type { AppAdapters } from '../adapters/types';
 import { TRANSLATIONS } from '../locales';
 import type { en } from '../locales/en';
 
@@ -22,12 +21,12 @@ export function getLanguage(i18n: I18n): Language {
   return findLanguage(i18n.language) ?? 'en';
 }
 
-/** Starts in the stored language, or else in the first supported one of the phone's. */
-export async function createI18n({ settings, system }: AppAdapters): Promise<I18n> {
+/** Starts in the first supported language of `languageCodes`, or else in English. */
+export function createI18n(languageCodes: (string | null)[]): I18n {
   const i18n = createInstance();
-  await i18n.init({
-    lng:
-      [await settings.getItem(LANGUAGE_SETTING), ...system.listLanguageCodes()].map(findLanguage).find(Boolean) ?? 'en',
+  // With bundled resources, initialization is synchronous.
+  void i18n.init({
+    lng: languageCodes.map(findLanguage).find(Boolean) ?? 'en',
     fallbackLng: 'en',
     resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: TRANSLATIONS[language] }])),
     interpolation: { escapeValue: false },

@@ -1,5 +1,9 @@
 import type { Language } from '@dutyline/core';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { pa } from './pa';
+import { ru } from './ru';
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -10,4 +14,11 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ru: 'Русский',
 };
 
-export const TRANSLATIONS: Record<Language, object> = { en, es: en, fr: en, pa: en, ru: en };
+export const TRANSLATIONS: Record<Language, object> = { en, es, fr, pa, ru };
+
+/** Lists every text of `translations` with its dotted key. */
+export function listTexts(translations: object, keyPrefix = ''): [key: string, text: string][] {
+  return Object.entries(translations).flatMap(([name, value]): [string, string][] =>
+    typeof value === 'string' ? [[keyPrefix + name, value]] : listTexts(value, `${keyPrefix}${name}.`),
+  );
+}

@@ -41,7 +41,7 @@ export class Formatter {
   ) {}
 
   formatNumber(value: number, options: Intl.NumberFormatOptions = { maximumFractionDigits: 0 }): string {
-    const locale = this.t('format.locale');
+    const locale = this.t('format.numberLocale');
     return getCachedFormat(numberFormatCache, [locale, options], () => new Intl.NumberFormat(locale, options)).format(
       value,
     );
@@ -81,6 +81,10 @@ export class Formatter {
 
   getLogDate(instant: Instant): string {
     return getLogDate(new Date(instant).getTime(), this.timezone);
+  }
+
+  hasTwelveHourClock(): boolean {
+    return !this.formatInstant(13 * HOUR_MS, { hour: 'numeric', timeZone: 'UTC' }).includes('13');
   }
 
   formatTime(instant: Instant): string {

@@ -20,7 +20,8 @@ function buildTypeParsers(): pg.CustomTypesConfig {
 
 export function connectDatabase(connectionString: string): Database {
   const pool = new pg.Pool({ connectionString, max: POOL_SIZE, types: buildTypeParsers() });
-  // Without a listener, the loss of an idle connection ends the process. The pool reconnects on the next query.
+  // Without these listeners, a lost connection ends the process. Its queries reject, and the pool reconnects.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => console.error(`idle PostgreSQL connection failed: ${error.message}`));
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),

@@ -1,4 +1,8 @@
-import { Logger, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { SECOND_MS } from '@dutyline/core';
+import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { sql } from 'kysely';
 import { sendResetCodeJob } from '../auth/passwordRoutes';
 import { deleteExpiredRateLimitsJob } from '../auth/rateLimit';
 import type { ServerDependencies } from '../dependencies';
@@ -10,17 +14,35 @@ import { forwardSupportRequestJob } from '../support/routes';
 import { retryTransferJob } from '../transfers/submitTransfer';
 import type { Job } from './jobQueue';
 
-const HOURLY_JOBS = [deleteExpiredRateLimitsJob, deleteAbandonedUploadsJob, transferSelfTestJob, updateMileageJob];
+/** Without it, the queue waits 4 hours for a job whose instance was killed or lost the database. */
+const releaseAbandonedJobsJob: Job<unknown> = {
+  name: 'releaseAbandonedJobs',
+  maxAttemptCount: 1,
+  async run({ database }) {
+    await sql`
+      SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
+      FROM graphile_worker.jobs WHERE locked_at < now() - interval '10 minutes'`.execute(database);
+  },
+};
+
+const PERIODIC_JOBS = [
+  releaseAbandonedJobsJob,
+  deleteExpiredRateLimitsJob,
+  deleteAbandonedUploadsJob,
+  transferSelfTestJob,
+  updateMileageJob,
+];
 const JOBS: Job<unknown>[] = [
-  ...HOURLY_JOBS,
+  ...PERIODIC_JOBS,
   emailNotificationJob,
   relayNotificationJob,
   retryTransferJob,
   sendResetCodeJob,
   forwardSupportRequestJob,
 ];
-const CRONTAB = HOURLY_JOBS.map(({ name }) => `0 * * * * ${name} ?max=1`).join('\n');
+const CRONTAB = PERIODIC_JOBS.map(({ name }) => `*/5 * * * * ${name} ?max=1`).join('\n');
 const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 2 * SECOND_MS;
 
 const errorLogger = new Logger(() => (level, message) => {
   if (level === 'error') console.error(`job worker: ${message}`);
@@ -41,7 +63,23 @@ export function buildWorkerOptions(dependencies: ServerDependencies): RunnerOpti
   };
 }
 
-/** Runs jobs until the runner is stopped. Any number of instances can share the queue. */
-export function startWorker(dependencies: ServerDependencies): Promise<Runner> {
-  return run({ ...buildWorkerOptions(dependencies), crontab: CRONTAB });
+async function runUntilStopped(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
+  const runner = await run({
+    ...buildWorkerOptions(dependencies),
+    crontab: CRONTAB,
+    // With batching, a failure to store a job's result stops the runner. Without it, that failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+  const subscription = addAbortListener(signal, () => void runner.stop());
+  await runner.promise.finally(() => subscription[Symbol.dispose]());
+}
+
+/** Runs jobs until `signal` aborts, and starts again after a database outage. Any number of instances can share the queue. */
+export async function runWorker(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    await runUntilStopped(dependencies, signal).catch((error: Error) =>
+      console.error(`job worker stopped: ${error.message}`),
+    );
+    if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
+  }
 }

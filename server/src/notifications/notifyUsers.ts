@@ -2,7 +2,7 @@ import { canManage, MANAGING_ROLES, MINUTE_MS, SECOND_MS, type User } from '@dut
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { enqueueJob } from '../jobs/jobQueue';
-import { formatMessage, type MessageKey } from '../locales';
+import { formatMessage, type MessageKey, type MessageValues } from '../locales';
 import { findUser, listUsers } from '../users/queries';
 import { emailNotificationJob, relayNotificationJob } from './jobs';
 import { NOTIFICATION_CHANNEL } from './NotificationListener';
@@ -13,7 +13,7 @@ const EMAIL_DELAY_MS = 2 * MINUTE_MS;
 
 export interface Notice {
   key: MessageKey;
-  values: Record<string, string>;
+  values: MessageValues;
   /** A user gets at most one notification with this key. */
   deduplicationKey: string;
   /** The app route that a tap opens. */

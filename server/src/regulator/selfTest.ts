@@ -3,7 +3,7 @@ import type { Database } from '../database/connection';
 import type { Job } from '../jobs/jobQueue';
 import { pingWebService } from './soapClient';
 
-// 49 CFR 395 Appendix A 4.6.1.7: at least every 7 days, and every 24 hours after a failure. The job runs hourly.
+// 49 CFR 395 Appendix A 4.6.1.7: at least every 7 days, and every 24 hours after a failure, each with a margin.
 const INTERVAL_MS = 7 * DAY_MS - HOUR_MS;
 const INTERVAL_AFTER_FAILURE_MS = DAY_MS - HOUR_MS;
 

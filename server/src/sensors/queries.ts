@@ -40,7 +40,7 @@ async function announceExcursion(
     kind === 'door' ? (['doorClosed', 'doorOpened'] as const) : (['excursionEnded', 'excursionStarted'] as const);
   const notice = {
     key: isInExcursion ? keys[1] : keys[0],
-    values: { unitNumber, sensorName: name || serial, value: `${value.toFixed(1)} ${SENSOR_UNITS[kind]}` },
+    values: { unitNumber, sensorName: name || serial, value: Number(value.toFixed(1)), unit: SENSOR_UNITS[kind] },
     deduplicationKey: `${deviceId}_${kind}_${at}`,
   };
   const { rows } = await selectVehicleDriver(sql`${vehicleId}::uuid`).execute(transaction);

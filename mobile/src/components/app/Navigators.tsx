@@ -65,6 +65,6 @@ export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: SPACING.xs, backgroundColor: COLOR.background, borderTopColor: COLOR.border },
-  tabLabel: { ...TYPOGRAPHY.overline, letterSpacing: 0.3 },
+  tabLabel: { ...TYPOGRAPHY.overline, letterSpacing: 0 },
   tabBadge: { ...TYPOGRAPHY.axis, lineHeight: 17, backgroundColor: COLOR.error, color: COLOR.inverseText },
 });

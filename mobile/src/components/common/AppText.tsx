@@ -25,6 +25,7 @@ export function AppText({ variant = 'body', color, isCentered, style, ...props }
         needsSystemFont ? [styles.systemDisplay, { fontSize, lineHeight }] : TYPOGRAPHY[variant],
         { color: color ?? (isSecondary ? COLOR.secondaryText : COLOR.text) },
         styles.text,
+        i18n.language === 'pa' && styles.gurmukhi,
         isCentered && styles.centered,
         style,
       ]}
@@ -36,5 +37,7 @@ export function AppText({ variant = 'body', color, isCentered, style, ...props }
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
+  // Spacing would break the line that joins the letters.
+  gurmukhi: { letterSpacing: 0 },
   systemDisplay: { fontWeight: TYPOGRAPHY.emphasis.fontWeight },
 });

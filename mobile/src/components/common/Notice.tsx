@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLOR, CORNER, getTintStyle, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translateError } from '../../utils/errorText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -24,6 +25,7 @@ interface NoticeProps {
 
 export function Notice({ text, title, tone = 'info', icon = TONES[tone].icon, children }: NoticeProps): ReactNode {
   const { color } = TONES[tone];
+  useAnnouncement(tone === 'error' ? text : undefined);
   return (
     <Column gap="sm" style={[styles.notice, getTintStyle(color)]}>
       <Row accessible role={tone === 'error' ? 'alert' : undefined} gap="md" align="flex-start">

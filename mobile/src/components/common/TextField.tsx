@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { COLOR, CORNER, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translateErrorCode } from '../../utils/errorText';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -29,6 +30,8 @@ export function LabelledField({
   children,
 }: LabelledFieldProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const errorText = errorCode === undefined ? undefined : translateErrorCode(t, errorCode, t('errors.required'));
+  useAnnouncement(errorText);
   return (
     <Column gap="xs">
       <AppText variant="overline" aria-hidden>
@@ -37,7 +40,7 @@ export function LabelledField({
       {children}
       {errorCode !== undefined && (
         <AppText role="alert" variant="detail" color={COLOR.error}>
-          {translateErrorCode(t, errorCode, t('errors.required'))}
+          {errorText}
         </AppText>
       )}
       {errorCode === undefined && hint !== undefined && <AppText variant="detail">{hint}</AppText>}

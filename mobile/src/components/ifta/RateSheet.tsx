@@ -53,7 +53,7 @@ export function RateSheet({
     <FormSheet title={describeLineName(t, line)} form={form} submitLabel={t('common.save')} onClose={onClose}>
       <FormTextField control={form.control} name="ratePerGallon" label={t('ifta.rate')} inputMode="decimal" />
       <FormTextField control={form.control} name="surchargePerGallon" label={t('ifta.surcharge')} inputMode="decimal" />
-      <FormDateField control={form.control} name="effectiveFrom" label={t('exports.from')} />
+      <FormDateField control={form.control} name="effectiveFrom" label={t('ifta.effectiveFrom')} />
     </FormSheet>
   );
 }

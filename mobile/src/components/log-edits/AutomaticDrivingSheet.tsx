@@ -44,7 +44,7 @@ export function AutomaticDrivingSheet({ event, events, onEdit, onClose }: Automa
         label={t('edits.annotation')}
         submitLabel={t('team.confirmReassign')}
         noteSchema={annotationSchema}
-        presets={[t('team.reassignPreset')]}
+        presets={[t('team.presets.forgot')]}
         onSubmit={offerDrive}
         onClose={onClose}
       >

@@ -15,6 +15,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import Svg, { Line, Path } from 'react-native-svg';
 import { COLOR, getTintStyle, PAPER_COLOR, SPACING, STATUS_COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
 import { formatClock } from '../../utils/formatters';
 import { AppText, Column, Row } from '../common';
 import { buildGridGeometry, getGridTimeMs, getGridX, type GridGeometry } from './gridGeometry';
@@ -89,6 +90,7 @@ export function DutyGrid({
 }: DutyGridProps): ReactNode {
   const { t } = useTranslation();
   const { company } = useAccount();
+  const formatter = useFormatter();
   const [width, setWidth] = useState(0);
   const geometry = buildGridGeometry(day, entries, company.timezone, width, GRID_HEIGHT);
   const axisText = {
@@ -99,6 +101,7 @@ export function DutyGrid({
 
   const totalsMs = sumByGridRow(entries);
   const formatHour = (hour: number): string => {
+    if (!formatter.hasTwelveHourClock()) return String(hour);
     if (hour % 12 !== 0) return String(hour % 12);
     return t(hour === 0 ? 'logs.midnightLabel' : 'logs.noonLabel');
   };

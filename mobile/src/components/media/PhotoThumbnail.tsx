@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, useWindowDimensions } from 'react-native';
+import { Image, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { COLOR, CORNER } from '../../constants/theme';
 import { useMediaSource } from '../../hooks/useMedia';
 import { Badge, Button, ModalSheet, Touchable } from '../common';
@@ -10,7 +10,9 @@ export const THUMBNAIL_SIZE = 72;
 /** A photo that opens in a viewer. */
 export function PhotoThumbnail({ photoKey, onRemove }: { photoKey: string; onRemove?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { data: source, isError } = useMediaSource(photoKey);
+  const { data, isError } = useMediaSource(photoKey);
+  // Android sends the Authorization header only for a source in an array.
+  const source = data && Platform.OS === 'android' ? [data] : data;
   const { height } = useWindowDimensions();
   const [hasFailed, setHasFailed] = useState(false);
   const [isOpen, setIsOpen] = useState(false);

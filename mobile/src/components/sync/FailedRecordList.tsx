@@ -49,7 +49,11 @@ export function FailedRecordList({ rows }: { rows: QueueRow[] }): ReactNode {
             </AppText>
             <Button variant="secondary" label={t('common.retry')} onPress={() => update.run(row, retryFailedRow)} />
             {isDismissible(row) && (
-              <Button variant="link" label={t('common.dismiss')} onPress={() => update.run(row, deleteQueueRow)} />
+              <Button
+                variant="link"
+                label={t('common.discard.confirm')}
+                onPress={() => update.run(row, deleteQueueRow)}
+              />
             )}
           </ListRow>
         ))}

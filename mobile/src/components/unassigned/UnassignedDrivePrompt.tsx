@@ -17,7 +17,7 @@ function ClaimSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): 
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
-  const annotation = t('unassigned.claimAnnotation');
+  const annotation = t('unassigned.presets.claim');
 
   const renderPreview = (events: DutyEvent[]): ReactNode => {
     const { result, refusal } = catchRefusal(() =>

@@ -50,12 +50,16 @@ function registerPushUsers({ adapters, session, tokens }: AppServices): void {
 
 /** Prompts the driver also when the app is not on the screen. */
 function announceDutyPrompts(
-  { dutyTracker, i18n: { t } }: AppServices,
+  { dutyTracker, locationTracker, i18n: { t } }: AppServices,
   presentNotification: PresentNotification,
 ): void {
+  const announcePrompt = (id: 'stopped' | 'personal' | 'unidentified' | 'suspended'): void =>
+    presentNotification({ id, title: t(`driving.${id}.title`), body: t(`driving.${id}.text`), path: '/' });
+
+  locationTracker.store.subscribe(({ hasStartFailed }, previous) => {
+    if (hasStartFailed && !previous.hasStartFailed) announcePrompt('suspended');
+  });
   dutyTracker.store.subscribe((view, previous) => {
-    const announcePrompt = (id: 'stopped' | 'personal' | 'unidentified'): void =>
-      presentNotification({ id, title: t(`driving.${id}.title`), body: t(`driving.${id}.text`), path: '/' });
     if (view.operatorId === null && view.isMoving && !previous.isMoving) announcePrompt('unidentified');
     if (view.operatorId !== null && view.stopDeadlineMs !== null && previous.stopDeadlineMs === null)
       announcePrompt('stopped');

@@ -17,6 +17,7 @@ type ChangeListener = (topics: ReadonlySet<string>) => void;
 export class LocalDatabase implements SqlReader {
   private readonly queue = new SerialQueue();
   private readonly listeners = new Set<ChangeListener>();
+  private readonly failureListeners = new Set<() => void>();
 
   constructor(private readonly connection: SqlConnection) {}
 
@@ -41,7 +42,7 @@ export class LocalDatabase implements SqlReader {
     const transaction: Transaction = {
       selectRows: (statement, parameters = []) => this.connection.getAllAsync(statement, parameters),
       writeRows: async (topic, statement, parameters = []) => {
-        await this.connection.runAsync(statement, parameters);
+        await this.reportFailure(this.connection.runAsync(statement, parameters));
         changedTopics.add(topic);
       },
     };
@@ -59,11 +60,25 @@ export class LocalDatabase implements SqlReader {
     return this.subscribeToChanges((changedTopics) => topics.some((topic) => changedTopics.has(topic)) && listener());
   }
 
+  /** Calls `listener` when any write fails, usually because the disk is full. */
+  subscribeToWriteFailures(listener: () => void): void {
+    this.failureListeners.add(listener);
+  }
+
+  private async reportFailure(write: Promise<unknown>): Promise<void> {
+    try {
+      await write;
+    } catch (error) {
+      this.failureListeners.forEach((listener) => listener());
+      throw error;
+    }
+  }
+
   private async commitOrRollBack<Result>(task: () => Promise<Result>): Promise<Result> {
     await this.connection.execAsync('BEGIN IMMEDIATE');
     try {
       const result = await task();
-      await this.connection.execAsync('COMMIT');
+      await this.reportFailure(this.connection.execAsync('COMMIT'));
       return result;
     } catch (error) {
       // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.

@@ -29,7 +29,13 @@ export class DutyTracker {
   private lastWriteMs = 0;
   private readonly queue = new SerialQueue();
 
-  constructor(private readonly services: BaseServices) {}
+  constructor(private readonly services: BaseServices) {
+    services.database.subscribeToWriteFailures(() => {
+      // The next checkpoint tries again, and clears the malfunction if it succeeds.
+      this.lastWriteMs = services.clock.now();
+      void this.observeInput({ type: 'faultChanged', code: 'R', isActive: true });
+    });
+  }
 
   async restoreState(): Promise<void> {
     const stored = await storedTrackerState.read(this.services.database);
@@ -55,7 +61,7 @@ export class DutyTracker {
     return this.queue.runTask(async () => {
       const changes = this.applyInput(this.current, input, nowMs);
       this.publishChanges(changes);
-      // saveChanges has reported the failure as the recording malfunction.
+      // A failure raises the recording malfunction; see the constructor.
       if (this.isWriteDue(changes, nowMs)) await this.saveChanges(changes).catch(() => undefined);
     });
   }
@@ -81,19 +87,14 @@ export class DutyTracker {
     const { timezone } = this;
     const { state, events } = this.applyInput(changes, { type: 'faultChanged', code: 'R', isActive: false });
     this.lastWriteMs = clock.now();
-    try {
-      await database.runTransaction(async (transaction) => {
-        for (const { draft, ...context } of events) {
-          // Unassigned events are uploaded with the token of the vehicle's ELD unit.
-          const ownerId = context.driver?.id ?? context.vehicle?.id;
-          if (ownerId) await recordEvent(transaction, clock, draft, { ...context, timezone, ownerId });
-        }
-        await storedTrackerState.write(transaction, { duty: state, timezone });
-      });
-    } catch (error) {
-      this.publishChanges(this.applyInput(this.current, { type: 'faultChanged', code: 'R', isActive: true }));
-      throw error;
-    }
+    await database.runTransaction(async (transaction) => {
+      for (const { draft, ...context } of events) {
+        // Unassigned events are uploaded with the token of the vehicle's ELD unit.
+        const ownerId = context.driver?.id ?? context.vehicle?.id;
+        if (ownerId) await recordEvent(transaction, clock, draft, { ...context, timezone, ownerId });
+      }
+      await storedTrackerState.write(transaction, { duty: state, timezone });
+    });
     this.savedStateJson = JSON.stringify(state);
     this.publishChanges({ state, events: [] });
   }

@@ -102,6 +102,8 @@ export class EngineLink {
     this.closeConnection = openEngineConnection(this.services.adapters, unit.bleId, {
       onConnect: () => this.store.setState({ isConnected: true }),
       onSample: (sample) => {
+        // A link that has worked reconnects without a delay.
+        this.lastAttemptMs = 0;
         void this.dutyTracker.observeInput({ type: 'engineSample', sample });
         this.sampleListeners.forEach((listener) => listener(sample));
       },

@@ -19,6 +19,7 @@ import {
 } from '@dutyline/core';
 import { formatClock, FULL_DATE, joinDetails } from '../../utils/formatters';
 import type { DocumentContext, Fact } from '../pdf/html';
+import { translatePresetNote } from './presetNotes';
 
 /** What the officer's view and the log PDF show. `t` and `formatter` are English. */
 export interface ReportContext extends DocumentContext {
@@ -139,8 +140,8 @@ export function listEventLines(day: DailyLog, { t }: ReportContext): EventLine[]
           t(`officer.recordStates.${recordState}`),
           certification?.date,
           faultCode && t(`faults.${faultCode as FaultCode}.title`),
-          note,
-          edit?.annotation,
+          translatePresetNote(note),
+          edit && translatePresetNote(edit.annotation),
         ),
       };
     });

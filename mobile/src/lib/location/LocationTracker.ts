@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@dutyline/core';
+import { createStore } from 'zustand/vanilla';
 import type { RecordingServices } from '../appServices';
 import { RetryingTask } from '../sync/RetryingTask';
 
 /** Runs location updates, which also keep the app alive in the background, only while the phone works for a truck. */
 export class LocationTracker {
+  readonly store = createStore(() => ({ hasStartFailed: false }));
   private isTracking: boolean | undefined;
 
   private readonly task: RetryingTask;
@@ -28,7 +30,7 @@ export class LocationTracker {
   }
 
   private async updateTracking(): Promise<void> {
-    const { adapters, dutyTracker, engineLink, i18n } = this.services;
+    const { adapters, dutyTracker, engineLink } = this.services;
     const { operatorStatus } = dutyTracker.store.getState();
     const { unit, isConnected } = engineLink.store.getState();
     // On duty with a paired unit, the process must stay alive to reconnect when the driver returns to the cab.
@@ -38,9 +40,19 @@ export class LocationTracker {
       operatorStatus === 'YM' ||
       (operatorStatus === 'ON' && unit !== undefined);
     if (shouldTrack === this.isTracking) return;
-    if (shouldTrack)
-      await adapters.location.startUpdates({ title: i18n.t('eld.service.title'), body: i18n.t('eld.service.body') });
+    if (shouldTrack) await this.startUpdates();
     else await adapters.location.stopUpdates();
     this.isTracking = shouldTrack;
+  }
+
+  private async startUpdates(): Promise<void> {
+    const { adapters, i18n } = this.services;
+    try {
+      await adapters.location.startUpdates({ title: i18n.t('eld.service.title'), body: i18n.t('eld.service.body') });
+      this.store.setState({ hasStartFailed: false });
+    } catch (error) {
+      this.store.setState({ hasStartFailed: true });
+      throw error;
+    }
   }
 }

@@ -1,0 +1,274 @@
+import { iftaRoutes, inviteRoutes, supportRoutes } from '@dutyline/core';
+import { buildDutyEvent } from '../../core/src/testing/logBuilders';
+import { addVehicle, buildNewUser, buildVin, pairDevice, TEST_PASSWORD } from '../../dev/api/testAccounts';
+import { buildDvirReport } from '../../dev/api/testRecords';
+import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
+import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
+import { buildIntent, proposeEdit } from '../support/logEdits';
+import { buildDrive, ILLINOIS, postReceipt } from '../support/positions';
+import { getTestTime, TEST_START_AT } from '../support/testClock';
+
+const DRIVERS = ['driver', 'owner'];
+const MANAGERS = ['manager', 'owner'];
+const USERS = ['driver', 'manager', 'owner'];
+const DEVICES = ['eld', 'dashcam'];
+
+const QUARTER = { quarter: '2027-Q1' };
+const DATES = { firstDate: '2027-01-01', lastDate: '2027-01-08' };
+export const FUEL_FILE_TEXT = 'Date,Unit,State,Gallons,Amount\n2027-01-05,,IL,100,380\n';
+export const RATE_MATRIX_TEXT = [
+  '1st Quarter 2027',
+  'State / Province,,Gasoline,Special Diesel,Propane,LNG,CNG',
+  'ILLINOIS,U.S.,$0.6,$0.7,$0.7,$0.7,$0.5',
+].join('\n');
+
+const createId = () => crypto.randomUUID();
+const getReceiptFields = (vehicleId) => ({
+  vehicleId,
+  date: '2027-01-05',
+  jurisdiction: 'IL',
+  gallons: 100,
+  amount: 380,
+  seller: 'Fuel stop',
+});
+const addReceipt = ({ driver, vehicleId }) => postReceipt(driver, vehicleId, getReceiptFields(vehicleId));
+const addInvite = ({ manager }) => manager.send(inviteRoutes.create, { body: { role: 'driver' } });
+
+function buildVehicleFields() {
+  const unitNumber = String(Math.floor(100_000 + Math.random() * 900_000));
+  return { unitNumber, vin: buildVin(unitNumber), plate: 'P1', baseJurisdiction: 'IL' };
+}
+
+async function addUnassignedDrive({ eld, vehicle }) {
+  const drivingPeriodId = createId();
+  const events = [
+    ['D', -3000],
+    ['ON', -2990],
+  ].map(([status, minutes]) =>
+    buildDutyEvent(
+      { status, origin: 'auto', drivingPeriodId, startAt: getTestTime(minutes) },
+      { driver: null, vehicle },
+    ),
+  );
+  await uploadEvents(eld, events);
+  return { id: drivingPeriodId };
+}
+
+function buildSupportRequest() {
+  return {
+    id: createId(),
+    language: 'en',
+    sender: '',
+    replyAddress: 'driver@example.com',
+    message: 'Help',
+    requestedAt: TEST_START_AT,
+  };
+}
+
+/**
+ * `callers` may use the route. `scope` says whose ids the request names: a company's, one driver's, or nobody's.
+ * `buildInput` returns a valid request for the records of `createCompanyRecords`.
+ */
+function describeRoute(callers, scope, buildInput = () => ({}), successStatus = 200) {
+  return { callers, scope, buildInput, successStatus };
+}
+
+export const ROUTE_TABLE = {
+  'GET /health': describeRoute('public', 'none'),
+  'GET /openapi.json': describeRoute('public', 'none'),
+  'POST /auth/register': describeRoute('public', 'none', () => ({
+    body: {
+      company: { name: 'Lakeshore Lines', dotNumber: '1', timezone: 'America/Chicago', cycleRule: 'US70_8' },
+      user: { ...buildNewUser(), role: 'owner' },
+    },
+  })),
+  'POST /auth/login': describeRoute('public', 'none', ({ driver }) => ({
+    body: { email: driver.user.email, password: TEST_PASSWORD },
+  })),
+  'POST /auth/password-reset': describeRoute('public', 'none', () => ({ body: { email: buildNewUser().email } })),
+  'POST /auth/password-reset/confirm': describeRoute(
+    'public',
+    'none',
+    ({ driver }) => ({ body: { email: driver.user.email, code: 'AAAAAAAA', newPassword: TEST_PASSWORD } }),
+    422,
+  ),
+  'POST /auth/invite/preview': describeRoute('public', 'none', async (records) => ({ body: await addInvite(records) })),
+  'POST /auth/invite/accept': describeRoute('public', 'none', async (records) => ({
+    body: { ...buildNewUser(), code: (await addInvite(records)).code },
+  })),
+  'GET /support': describeRoute('public', 'none'),
+  'POST /support-requests': describeRoute('public', 'none', () => ({ body: buildSupportRequest() })),
+  'GET /support-requests/:id': describeRoute('public', 'none', async ({ driver }) => ({
+    params: await driver.send(supportRoutes.create, { body: buildSupportRequest() }),
+  })),
+
+  'GET /company/snapshot': describeRoute(USERS, 'none'),
+  'GET /notifications/socket': describeRoute(USERS, 'none', undefined, 400),
+  'PATCH /profile': describeRoute(USERS, 'none', () => ({
+    body: { firstName: 'Alex', language: 'en', licenseState: 'IL' },
+  })),
+  'PUT /profile/password': describeRoute(USERS, 'none', () => ({
+    body: { currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD },
+  })),
+  'PATCH /company': describeRoute(MANAGERS, 'none', () => ({
+    body: { name: 'Prairie Freight', allowsYardMoves: true },
+  })),
+  'GET /managers': describeRoute(MANAGERS, 'none'),
+  'PATCH /users/:id': describeRoute(MANAGERS, 'company', ({ driver }) => ({
+    params: driver.user,
+    body: { allowsYardMoves: true, exemptReason: null },
+  })),
+  'POST /invites': describeRoute(MANAGERS, 'none', () => ({ body: { role: 'driver', inviteeName: 'Alex' } })),
+  'GET /invites': describeRoute(MANAGERS, 'none'),
+  'DELETE /invites/:id': describeRoute(MANAGERS, 'company', async (records) => ({ params: await addInvite(records) })),
+
+  'POST /vehicles': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({ body: vehicle })),
+  'PUT /vehicles/:id': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({ params: vehicle, body: vehicle })),
+  'DELETE /vehicles/:id': describeRoute(MANAGERS, 'company', async ({ manager }) => ({
+    params: await addVehicle(manager, buildVehicleFields()),
+  })),
+  'POST /devices': describeRoute(USERS, 'company', ({ vehicleId }) => ({
+    body: { id: createId(), vehicleId, type: 'eld', serial: 'eld' },
+  })),
+  'DELETE /devices/:id': describeRoute(MANAGERS, 'company', async ({ manager, vehicleId }) => ({
+    params: await pairDevice(manager, vehicleId, { type: 'tracker', serial: 'tracker' }),
+  })),
+
+  'POST /events/batch': describeRoute([...DRIVERS, 'eld'], 'driver', ({ driver, vehicle }) => ({
+    body: {
+      installationId: createId(),
+      syncWatermarkAt: TEST_START_AT,
+      events: [buildDriverEvent(driver, { status: 'LOGIN' }, { vehicle })],
+    },
+  })),
+  'GET /log/changes': describeRoute(DRIVERS, 'none', () => ({ query: { afterRevision: 0 } })),
+  'POST /log/edits': describeRoute(DRIVERS, 'driver', async ({ manager, lastEvent }) => {
+    const { id: requestId } = await proposeEdit(manager, lastEvent, { status: 'SB' });
+    return { body: { kind: 'answer', id: createId(), recordedAt: TEST_START_AT, requestId, isAccepted: false } };
+  }),
+  'POST /edit-requests': describeRoute(MANAGERS, 'company', ({ driverId, lastEvent }) => ({
+    body: { id: createId(), driverId, intent: buildIntent(lastEvent, { status: 'SB' }) },
+  })),
+  'GET /drivers': describeRoute(MANAGERS, 'none', () => ({ query: { search: '', offset: 0 } })),
+  'GET /drivers/:id': describeRoute(MANAGERS, 'company', ({ driver }) => ({ params: driver.user })),
+  'GET /drivers/:id/events': describeRoute(USERS, 'driver', ({ driver }) => ({ params: driver.user, query: DATES })),
+  'GET /drivers/:id/output-file': describeRoute(USERS, 'driver', ({ driver }) => ({
+    params: driver.user,
+    query: DATES,
+  })),
+  'POST /transfers': describeRoute(USERS, 'driver', ({ driverId }) => ({
+    body: { ...DATES, driverId, method: 'web', commentKey: 'A1' },
+  })),
+  'GET /transfers': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { driverId, offset: 0 } })),
+  'GET /violations': describeRoute(MANAGERS, 'none', () => ({ query: { state: 'open', offset: 0 } })),
+  'POST /violations/:id/acknowledgement': describeRoute(USERS, 'driver', ({ violationId }) => ({
+    params: { id: violationId },
+    body: {},
+  })),
+  'GET /unassigned-drives': describeRoute(MANAGERS, 'none', (records) =>
+    addUnassignedDrive(records).then(() => ({ query: { state: 'open' } })),
+  ),
+  'POST /unassigned-drives/:id/resolution': describeRoute(MANAGERS, 'company', async (records) => ({
+    params: await addUnassignedDrive(records),
+    body: { driverId: null, annotation: 'Mechanic' },
+  })),
+
+  'POST /dvirs': describeRoute(DRIVERS, 'company', ({ vehicleId }) => ({
+    body: buildDvirReport(vehicleId, TEST_START_AT),
+  })),
+  'GET /dvirs': describeRoute(USERS, 'none', ({ driverId, vehicleId }) => ({ query: { driverId, vehicleId } })),
+  'GET /dvirs/:id': describeRoute(USERS, 'driver', ({ dvirId }) => ({ params: { id: dvirId } })),
+  'POST /defects/:id/sign-off': describeRoute(MANAGERS, 'company', ({ dvirId }) => ({
+    params: { id: `${dvirId}_horn` },
+    body: { state: 'repaired', note: 'New horn' },
+  })),
+  'POST /media': describeRoute([...USERS, 'dashcam'], 'none', () => ({
+    query: { key: createId() },
+    body: buildSamplePhotoForm(),
+  })),
+  'GET /media/:key': describeRoute(USERS, 'driver', ({ mediaKey }) => ({ params: { key: mediaKey } })),
+
+  'POST /positions': describeRoute([...USERS, ...DEVICES], 'company', ({ vehicleId }) => ({
+    body: { positions: buildDrive(vehicleId, ILLINOIS, 1, { startAt: getTestTime(-10) }) },
+  })),
+  'GET /positions/latest': describeRoute(MANAGERS, 'none'),
+  'GET /vehicles/:id/route': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({
+    params: vehicle,
+    query: { startAt: getTestTime(-600), endAt: TEST_START_AT },
+  })),
+  'GET /vehicles/:id/positions.csv': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({
+    params: vehicle,
+    query: QUARTER,
+  })),
+  'GET /trips': describeRoute(MANAGERS, 'none', ({ vehicleId }) => ({ query: { ...QUARTER, vehicleId } })),
+  'GET /trips.csv': describeRoute(MANAGERS, 'none', () => ({ query: QUARTER })),
+
+  'POST /fuel-receipts': describeRoute(USERS, 'driver', async (records) => ({
+    body: { ...getReceiptFields(records.vehicleId), id: (await addReceipt(records)).id },
+  })),
+  'DELETE /fuel-receipts/:id': describeRoute(USERS, 'driver', async (records) => ({
+    params: await addReceipt(records),
+  })),
+  'GET /fuel-receipts': describeRoute(MANAGERS, 'none', () => ({ query: QUARTER })),
+  'GET /profile/fuel-receipts': describeRoute(USERS, 'none', () => ({ query: { offset: 0 } })),
+  'POST /fuel-receipts/import': describeRoute(MANAGERS, 'company', ({ vehicleId }) => ({
+    body: { text: FUEL_FILE_TEXT, defaultVehicleId: vehicleId, isPreview: false },
+  })),
+  'GET /ifta': describeRoute(MANAGERS, 'none', () => ({ query: { ...QUARTER, format: 'json' } })),
+  'POST /ifta/filings': describeRoute(MANAGERS, 'none', () => ({ body: { quarter: '2026-Q1' } })),
+  'PUT /ifta/rates': describeRoute(MANAGERS, 'none', () => ({
+    body: {
+      jurisdiction: 'IL',
+      fuelType: 'diesel',
+      effectiveFrom: '2027-01-01',
+      ratePerGallon: 0.7,
+      surchargePerGallon: 0,
+    },
+  })),
+  'POST /ifta/rates/import': describeRoute(MANAGERS, 'none', () => ({ body: { text: RATE_MATRIX_TEXT } })),
+  'POST /ifta/adjustments': describeRoute(MANAGERS, 'company', ({ vehicleId }) => ({
+    body: buildAdjustment(vehicleId),
+  })),
+  'DELETE /ifta/adjustments/:id': describeRoute(MANAGERS, 'company', async ({ manager, vehicleId }) => {
+    const body = buildAdjustment(vehicleId);
+    await manager.send(iftaRoutes.addAdjustment, { body });
+    return { params: body };
+  }),
+
+  'POST /safety-events': describeRoute([...DRIVERS, ...DEVICES], 'company', ({ vehicleId }) => ({
+    body: { id: createId(), vehicleId, type: 'collision', at: TEST_START_AT, ...ILLINOIS, speedMph: 30 },
+  })),
+  'GET /safety-events': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { ...DATES, driverId } })),
+  'GET /safety-rates': describeRoute(MANAGERS, 'none', () => ({ query: DATES })),
+  'GET /safety-events/:id': describeRoute(USERS, 'driver', ({ safetyEventId }) => ({ params: { id: safetyEventId } })),
+  'PUT /safety-events/:id/review': describeRoute(MANAGERS, 'company', ({ safetyEventId }) => ({
+    params: { id: safetyEventId },
+    body: { state: 'coached', coachingNote: 'Discussed' },
+  })),
+  'PUT /safety-events/:id/comment': describeRoute(DRIVERS, 'driver', ({ safetyEventId }) => ({
+    params: { id: safetyEventId },
+    body: { driverComment: 'Hands-free' },
+  })),
+  'POST /sensor-readings': describeRoute([...DRIVERS, ...DEVICES], 'company', ({ sensorId }) => ({
+    body: { readings: [{ deviceId: sensorId, kind: 'temp', at: TEST_START_AT, value: 1 }] },
+  })),
+  'GET /sensors/:id/:kind/readings': describeRoute(MANAGERS, 'company', ({ sensorId }) => ({
+    params: { id: sensorId, kind: 'temp' },
+  })),
+  'PUT /sensors/:id/:kind/thresholds': describeRoute(MANAGERS, 'company', ({ sensorId }) => ({
+    params: { id: sensorId, kind: 'temp' },
+    body: { minimum: -10, maximum: 10 },
+  })),
+};
+
+function buildAdjustment(vehicleId) {
+  return {
+    id: createId(),
+    kind: 'addition',
+    vehicleId,
+    date: '2027-01-05',
+    jurisdiction: 'IL',
+    miles: 10,
+    reason: 'Before setup',
+  };
+}
