@@ -92,5 +92,5 @@ export function sendToRoute(server, routeName, input, token?) {
 
 /** Undoes the revocation of tokens that a successful password change causes. */
 export function restoreTokens(server) {
-  return server.database.updateTable('users').set({ tokenVersion: 0 }).execute();
+  return server.database.updateTable('users').set({ tokenVersion: 0 }).where('tokenVersion', '>', 0).execute();
 }
