@@ -8,20 +8,31 @@ import {
   resolveDateRange,
   toTimestamp,
   transferRoutes,
+  type DvirReport,
+  type DvirWithDefects,
 } from '@dutyline/core';
 import type { FakeRouter } from './FakeRouter';
 import { getRow, listDriverRows, type FakeStore } from './FakeStore';
 
 export function addDocumentRoutes(router: FakeRouter, store: FakeStore): void {
-  router.addRoute(dvirRoutes.create, ({ claims: { sub, companyId }, body }) => {
-    const dvir = { ...body, driverId: sub, driverName: getFullName(getRow(store.users, sub)) };
+  const acceptReport = (
+    { sub, companyId }: { sub: string; companyId: string },
+    report: DvirReport,
+  ): DvirWithDefects => {
+    const dvir = { ...report, driverId: sub, driverName: getFullName(getRow(store.users, sub)) };
     if (!store.dvirs.has(dvir.id)) {
       store.dvirs.set(dvir.id, dvir);
       for (const defect of listDefectChanges([...store.defects.values()], dvir))
         store.defects.set(defect.id, { ...defect, companyId });
     }
     return attachDefects(dvir, [...store.defects.values()]);
-  });
+  };
+
+  router.addRoute(dvirRoutes.create, ({ claims, body }) => acceptReport(claims, body));
+
+  router.addRoute(dvirRoutes.createMany, ({ claims, body }) => ({
+    dvirs: body.reports.map((report) => acceptReport(claims, report)),
+  }));
 
   router.addRoute(dvirRoutes.list, ({ claims }) => ({
     items: listDriverRows(store.dvirs, claims.sub).map((dvir) => attachDefects(dvir, [...store.defects.values()])),

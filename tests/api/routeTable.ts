@@ -176,6 +176,9 @@ export const ROUTE_TABLE = {
   'POST /dvirs': describeRoute(DRIVERS, 'company', ({ vehicleId }) => ({
     body: buildDvirReport(vehicleId, TEST_START_AT),
   })),
+  'POST /dvirs/batch': describeRoute(DRIVERS, 'company', ({ vehicleId }) => ({
+    body: { reports: [buildDvirReport(vehicleId, TEST_START_AT)] },
+  })),
   'GET /dvirs': describeRoute(USERS, 'none', ({ driverId, vehicleId }) => ({ query: { driverId, vehicleId } })),
   'GET /dvirs/:id': describeRoute(USERS, 'driver', ({ dvirId }) => ({ params: { id: dvirId } })),
   'POST /defects/:id/sign-off': describeRoute(MANAGERS, 'company', ({ dvirId }) => ({

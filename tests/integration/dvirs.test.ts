@@ -80,3 +80,13 @@ describe('an unsafe defect', () => {
     expect((await server.listNotifications(manager)).at(-1).title).toBe('Truck 204 moved with an unsafe defect');
   });
 });
+
+it('applies the reports of a batch in order', async () => {
+  const firstReport = buildDvirReport(vehicle.id, getTestTime(1), [{ part: 'horn', note: 'No sound' }]);
+  const defectAnswers = [{ defectId: `${firstReport.id}_horn`, answer: 'repaired' }];
+  const secondReport = buildDvirReport(vehicle.id, getTestTime(2), [], { defectAnswers });
+
+  await driver.send(dvirRoutes.createMany, { body: { reports: [firstReport, secondReport] } });
+
+  expect(await manager.send(dvirRoutes.get, { params: firstReport })).toMatchObject({ defectState: 'repaired' });
+});

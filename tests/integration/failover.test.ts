@@ -6,7 +6,7 @@ import { addDriver, addVehicle, createApiCaller, registerCompany } from '../../d
 import { getDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { connectDatabase } from '../../server/src/database/connection';
 import { enqueueJob } from '../../server/src/jobs/jobQueue';
-import { updateMileageJob } from '../../server/src/mileage/updateMileage';
+import { updateMileageJob } from '../../server/src/mileage/jobs';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { openNotificationSocket } from '../support/notificationSocket';
 import { buildDrive, ILLINOIS, postPositions } from '../support/positions';

@@ -48,9 +48,10 @@ export function summarizeLog(
   settings: HosSettings,
   nowMs: number,
 ): Omit<DriverSummary, 'driver' | 'lastSyncedAt'> {
-  const { currentEvent, remainingMs, usage } = evaluateLog(events, settings, nowMs);
+  const input = buildHosInput(events, settings, nowMs);
+  const { remainingMs, usage } = evaluateHos(input, { skipsViolations: true });
   return {
-    currentStatus: currentEvent ?? null,
+    currentStatus: findStatusAt(input.events, input.evaluatedAt) ?? null,
     remainingMs,
     exceptions: usage.exceptions,
     uncertifiedDates: listWaitingDates(events, getLogDate(nowMs, settings.timezone), settings.timezone),

@@ -39,6 +39,7 @@ export const DVIR_PARTS = [
 export type DvirPart = (typeof DVIR_PARTS)[number];
 
 export const MAX_DVIR_PHOTOS = 5;
+export const MAX_DVIR_BATCH_SIZE = 50;
 export const MAX_SIGNATURE_LENGTH = 20_000;
 /** The coordinate space of a signature's path. */
 export const SIGNATURE_SIZE = { width: 600, height: 240 };
@@ -124,6 +125,15 @@ export const dvirRoutes = {
     allowsDeactivatedUser: true,
     body: dvirReportSchema,
     response: dvirWithDefectsSchema,
+  }),
+  createMany: defineRoute({
+    method: 'POST',
+    path: '/dvirs/batch',
+    summary: 'Upload up to 50 inspection reports in order, stopping at a refused one; idempotent by id',
+    access: DRIVING_ROLES,
+    allowsDeactivatedUser: true,
+    body: z.object({ reports: z.array(dvirReportSchema).max(MAX_DVIR_BATCH_SIZE) }),
+    response: z.object({ dvirs: z.array(dvirWithDefectsSchema) }),
   }),
   list: defineRoute({
     method: 'GET',

@@ -3,6 +3,7 @@ import type { ErrorCode } from './errorCodes';
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const STORABLE_TEXT_PATTERN = /^[^\0\ud800-\udfff]*$/u;
+const NORMALIZED_TIME_PATTERN = /\.\d{3}Z$/;
 const SUPPORTED_YEAR_PATTERN = /^(19[7-9]\d|2\d{3})-/;
 const SUPPORTED_YEAR_MESSAGE = 'year must be from 1970 to 2999';
 
@@ -27,7 +28,7 @@ export const emptyObjectSchema = z.object({});
 /** An ISO 8601 instant, normalized to UTC with milliseconds. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .overwrite((timestamp) => (NORMALIZED_TIME_PATTERN.test(timestamp) ? timestamp : new Date(timestamp).toISOString()))
   .regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);
 
 export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);

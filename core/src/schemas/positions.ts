@@ -64,6 +64,7 @@ export const positionRoutes = {
     summary: 'Upload up to 2,000 positions in any order; idempotent by vehicle and time',
     access: [...ALL_ROLES, 'device'],
     allowsDeactivatedUser: true,
+    isTelemetry: true,
     body: z.object({ positions: z.array(positionSchema).max(MAX_TELEMETRY_BATCH_SIZE) }),
     response: z.object({ acceptedCount: z.int() }),
   }),

@@ -15,6 +15,8 @@ export interface RouteContract {
   allowsDeactivatedUser?: boolean;
   /** True when `body` is a FormData, which the handler reads as a stream. */
   isMultipart?: boolean;
+  /** Every truck calls it all day, so the server logs only its errors. */
+  isTelemetry?: boolean;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -41,6 +41,7 @@ export const sensorRoutes = {
     summary: 'Upload up to 2,000 readings in any order; idempotent by device, kind and time',
     access: [...DRIVING_ROLES, 'device'],
     allowsDeactivatedUser: true,
+    isTelemetry: true,
     body: z.object({ readings: z.array(sensorReadingSchema).min(1).max(MAX_TELEMETRY_BATCH_SIZE) }),
     response: emptyObjectSchema,
   }),

@@ -13,7 +13,10 @@ export function getUtcOffsetMinutes(epochMs: number, timezone: string): number {
 
 /** Returns the calendar date (YYYY-MM-DD) of `epochMs` in `timezone`. */
 export function getLogDate(epochMs: number, timezone: string): string {
-  return toTimestamp(epochMs + getUtcOffsetMinutes(epochMs, timezone) * MINUTE_MS).slice(0, 10);
+  const utcDate = toTimestamp(epochMs).slice(0, 10);
+  const { startMs, endMs } = getDayInterval(utcDate, timezone);
+  if (epochMs < startMs) return addDays(utcDate, -1);
+  return epochMs < endMs ? utcDate : addDays(utcDate, 1);
 }
 
 export function addDays(date: string, dayCount: number): string {

@@ -5,6 +5,7 @@ import type { DeviceRow } from '../devices/queries';
 import type { UserRow } from '../users/queries';
 
 const USER_TOKEN_LIFETIME_MS = 30 * DAY_MS;
+const MAX_CACHED_TOKENS = 10_000;
 
 export interface TokenClaims {
   sub: string;
@@ -41,7 +42,13 @@ export function signDeviceToken({ jwtSecret }: TokenDependencies, device: Device
 /** Returns a function that gives the claims of a valid token and throws `unauthorized` for any other. */
 export function createTokenVerifier({ jwtSecret, clock }: TokenDependencies): (token: string) => TokenClaims {
   // Expiry is checked below, against `clock`.
-  const verifySignature = createVerifier({ key: jwtSecret, algorithms: ['HS256'], ignoreExpiration: true });
+  const verifySignature = createVerifier({
+    key: jwtSecret,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    cache: MAX_CACHED_TOKENS,
+    cacheKeyBuilder: (token) => token,
+  });
   return (token) => {
     let claims: TokenClaims;
     try {

@@ -117,7 +117,9 @@ export async function listTimelineEvents(
   driverIds: string[],
   interval: Interval,
 ): Promise<Map<string, TimelineEvent[]>> {
-  const columns = sql`driver_id, id, seq, status, start_at, record_state, driving_period_id, certification, prior_duty`;
+  // PostgreSQL formats the time, which is faster than parsing it into a Date for each of some 10,000 rows.
+  const startAt = sql`to_char(start_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS start_at`;
+  const columns = sql`driver_id, id, seq, status, ${startAt}, record_state, driving_period_id, certification, prior_duty`;
   const { rows } = await selectEventsAround<TimelineEvent & { driverId: string }>(columns, driverIds, interval).execute(
     database,
   );

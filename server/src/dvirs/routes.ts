@@ -5,8 +5,11 @@ import {
   getFullName,
   RefusalError,
   toTimestamp,
+  type DvirReport,
+  type DvirWithDefects,
 } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
+import type { UserCaller } from '../auth/authentication';
 import { requireRow } from '../database/refusals';
 import type { ServerDependencies } from '../dependencies';
 import { registerRoute } from '../http/registerRoute';
@@ -15,21 +18,35 @@ import { assertVehiclesWritable } from '../vehicles/access';
 import { listDvirs } from './queries';
 import { storeDvir } from './storeDvir';
 
-export function registerDvirRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
-  registerRoute(app, dvirRoutes.create, async ({ caller, body }) => {
-    const { user, companyId } = caller;
-    assertNotInFuture(body.signedAt, clock.now());
-    assertRecordedWhileActive(body.signedAt, user.deactivatedAt);
-    await assertVehiclesWritable(database, caller, [body.vehicleId]);
-    await database
-      .transaction()
-      .execute((transaction) =>
-        storeDvir(transaction, companyId, { ...body, driverId: user.id, driverName: getFullName(user) }),
-      );
+async function acceptReport(
+  { database, clock }: ServerDependencies,
+  caller: UserCaller,
+  report: DvirReport,
+): Promise<DvirWithDefects> {
+  const { user, companyId } = caller;
+  assertNotInFuture(report.signedAt, clock.now());
+  assertRecordedWhileActive(report.signedAt, user.deactivatedAt);
+  await assertVehiclesWritable(database, caller, [report.vehicleId]);
+  await database
+    .transaction()
+    .execute((transaction) =>
+      storeDvir(transaction, companyId, { ...report, driverId: user.id, driverName: getFullName(user) }),
+    );
 
-    const [dvir] = (await listDvirs(database, caller, { id: body.id, driverId: user.id })).items;
-    if (!dvir) throw new RefusalError('id_in_use', `id ${body.id} belongs to another driver's report`);
-    return dvir;
+  const [dvir] = (await listDvirs(database, caller, { id: report.id, driverId: user.id })).items;
+  if (!dvir) throw new RefusalError('id_in_use', `id ${report.id} belongs to another driver's report`);
+  return dvir;
+}
+
+export function registerDvirRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+  const { database, clock } = dependencies;
+
+  registerRoute(app, dvirRoutes.create, ({ caller, body }) => acceptReport(dependencies, caller, body));
+
+  registerRoute(app, dvirRoutes.createMany, async ({ caller, body }) => {
+    const dvirs: DvirWithDefects[] = [];
+    for (const report of body.reports) dvirs.push(await acceptReport(dependencies, caller, report));
+    return { dvirs };
   });
 
   registerRoute(app, dvirRoutes.list, ({ caller, query: { offset, ...filter } }) =>

@@ -1,5 +1,6 @@
 import { errorResponseSchema, type RouteContract, type RouteRequest, type RouteResponse } from '@dutyline/core';
 import type { FastifyInstance, FastifyReply, RouteOptions } from 'fastify';
+import { z } from 'zod';
 import type { Caller } from '../auth/authentication';
 
 /** The callers that `access` admits. */
@@ -13,18 +14,21 @@ export type HandlerRequest<Route extends RouteContract> = RouteRequest<Route> & 
 };
 
 /** Converts a contract to Fastify's options. Use it directly only for a route that streams or returns a file. */
-export function buildRouteOptions(route: RouteContract): Pick<RouteOptions, 'method' | 'url' | 'config' | 'schema'> {
+export function buildRouteOptions(
+  route: RouteContract,
+): Pick<RouteOptions, 'method' | 'url' | 'config' | 'logLevel' | 'schema'> {
   const { method, path, summary, access, params, query, body, response } = route;
   return {
     method,
     url: path,
     config: { contract: route },
+    logLevel: route.isTelemetry ? 'error' : undefined,
     schema: {
       summary,
       ...(access !== 'public' && { security: [{ bearer: [...access] }] }),
       ...(params && { params }),
       ...(query && { querystring: query }),
-      ...(body && (route.isMultipart ? { consumes: ['multipart/form-data'] } : { body })),
+      ...(body && (route.isMultipart ? { consumes: ['multipart/form-data'] } : { body: z.compile(body) })),
       response: { 200: response, '4xx': errorResponseSchema },
     },
   };

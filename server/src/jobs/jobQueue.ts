@@ -6,6 +6,8 @@ export interface Job<Payload> {
   name: string;
   /** A run that throws is retried with exponential backoff, up to this many attempts. */
   maxAttemptCount: number;
+  /** Adding a unique job while one is waiting has no effect. */
+  isUnique?: boolean;
   run(dependencies: ServerDependencies, payload: Payload, isLastAttempt: boolean): Promise<void>;
 }
 
@@ -20,6 +22,7 @@ export async function enqueueJob<Payload>(
     SELECT FROM graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
       run_at := now() + ${delayMs} * interval '1 millisecond',
-      max_attempts := ${job.maxAttemptCount}
+      max_attempts := ${job.maxAttemptCount},
+      job_key := ${job.isUnique ? job.name : null}, job_key_mode := 'preserve_run_at'
     )`.execute(database);
 }

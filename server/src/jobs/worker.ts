@@ -7,7 +7,7 @@ import { sendResetCodeJob } from '../auth/passwordRoutes';
 import { deleteExpiredRateLimitsJob } from '../auth/rateLimit';
 import type { ServerDependencies } from '../dependencies';
 import { deleteAbandonedUploadsJob } from '../media/routes';
-import { updateMileageJob } from '../mileage/updateMileage';
+import { updateMileageJob } from '../mileage/jobs';
 import { emailNotificationJob, relayNotificationJob } from '../notifications/jobs';
 import { transferSelfTestJob } from '../regulator/selfTest';
 import { forwardSupportRequestJob } from '../support/routes';

@@ -1,7 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { compareText, getLogDate, groupBy, mergeById, splitIntoChunks } from '@dutyline/core';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
-import type { Job } from '../jobs/jobQueue';
 import type { StoredPosition } from '../positions/tables';
 import { advanceTrack } from './advanceTrack';
 import { mergeEntries, type MileageEntry } from './splitLeg';
@@ -83,7 +83,11 @@ async function updateVehicles(transaction: Database, vehicleIds: string[]): Prom
     const limit = Math.ceil(POSITIONS_PER_PASS / tracks.length);
     const positionsById = groupBy(await readNextPositions(transaction, tracks, limit), ({ vehicleId }) => vehicleId);
     const changes: TrackChanges = { checkpoints: [], mileage: [], trips: [], implausiblePositions: [] };
-    for (const track of tracks) foldPositions(track, positionsById.get(track.vehicleId) ?? [], changes);
+    for (const track of tracks) {
+      foldPositions(track, positionsById.get(track.vehicleId) ?? [], changes);
+      // Requests that are waiting run first.
+      await setImmediate();
+    }
     await saveTrackChanges(transaction, changes);
     tracks = tracks.filter(({ vehicleId }) => positionsById.get(vehicleId)?.length === limit);
   }
@@ -104,9 +108,3 @@ export async function updateMileage(database: Database, companyId?: string): Pro
     await database.transaction().execute((transaction) => updateVehicles(transaction, vehicleIds));
   }
 }
-
-export const updateMileageJob: Job<unknown> = {
-  name: 'updateMileage',
-  maxAttemptCount: 3,
-  run: ({ database }) => updateMileage(database),
-};

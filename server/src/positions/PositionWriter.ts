@@ -3,25 +3,23 @@ import {
   groupBy,
   MAX_TELEMETRY_BATCH_SIZE,
   MINUTE_MS,
-  SECOND_MS,
   splitIntoChunks,
   toTimeRange,
   type Position,
 } from '@dutyline/core';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
-import { BATCHING_OPTIONS } from '../database/batching';
+import { createBatchedFunction } from '../database/batching';
 import type { Database } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
 import { enqueueJob } from '../jobs/jobQueue';
-import { updateMileageJob } from '../mileage/updateMileage';
+import { MILEAGE_JOB_DELAY_MS, updateMileageJob } from '../mileage/jobs';
 import type { StoredPosition } from './tables';
 
 /** IFTA records are kept for four years after filing, so an import of history can reach this far back. */
 const MAX_POSITION_AGE_MS = 6 * 365 * DAY_MS;
 const MAX_POSITION_LEAD_MS = 10 * MINUTE_MS;
+const MAX_SMALL_UPLOAD_SIZE = 30;
 const MAX_REQUESTS_PER_INSERT = 64;
-const MILEAGE_JOB_DELAY_MS = 2 * SECOND_MS;
 
 export type UploadedPosition = StoredPosition & { companyId: string };
 
@@ -39,11 +37,11 @@ async function insertPositions(database: Database, positions: UploadedPosition[]
     INSERT INTO pending_mileage SELECT "companyId", "vehicleId", min(at) FROM uploaded GROUP BY 1, 2`.execute(database);
 }
 
-/** Stores positions. Requests that arrive in the same turn of the event loop share one INSERT and one commit. */
+/** Stores positions. Concurrent small uploads share one INSERT and one commit. */
 export class PositionWriter {
-  private readonly loader = new DataLoader(
+  private readonly storeWithOthers = createBatchedFunction(
     (uploads: readonly UploadedPosition[][]) => this.storePositions(uploads.flat()).then(() => uploads),
-    { ...BATCHING_OPTIONS, maxBatchSize: MAX_REQUESTS_PER_INSERT },
+    MAX_REQUESTS_PER_INSERT,
   );
   private readonly partitionedMonths = new Set<string>();
   private nextJobAtMs = 0;
@@ -52,7 +50,9 @@ export class PositionWriter {
 
   /** Resolves after the commit. */
   async writePositions(positions: UploadedPosition[]): Promise<void> {
-    await this.loader.load(positions);
+    await (positions.length <= MAX_SMALL_UPLOAD_SIZE
+      ? this.storeWithOthers(positions)
+      : this.storePositions(positions));
   }
 
   private async storePositions(positions: UploadedPosition[]): Promise<void> {

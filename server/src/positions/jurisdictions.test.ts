@@ -11,3 +11,12 @@ it.each([
 ])('resolves %s', (_name, lat, lon, expected) => {
   expect(findJurisdiction({ lat, lon })).toBe(expected);
 });
+
+it('tells apart the two sides of a straight border within one grid cell', () => {
+  const points = [40.9, 40.95].flatMap((lat) => [
+    { lat, lon: -102.06 },
+    { lat, lon: -102.04 },
+  ]);
+
+  expect(points.map(findJurisdiction)).toEqual(['CO', 'NE', 'CO', 'NE']);
+});

@@ -10,13 +10,12 @@ import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../auth/authentication';
 import { getCompany } from '../companies/queries';
 import { createCsvStream } from '../csv/writeCsv';
-import { createRowLoader } from '../database/batching';
-import { matchAny } from '../database/expressions';
 import { readPage } from '../database/pagination';
 import type { ServerDependencies } from '../dependencies';
 import { registerRoute } from '../http/registerRoute';
 import { sendCsv } from '../http/sendCsv';
 import { updateMileage } from '../mileage/updateMileage';
+import { createVehicleCompanyLookup } from '../vehicles/access';
 import { getVehicle } from '../vehicles/queries';
 import { listPositionRows, listTripRows } from './auditExports';
 import { PositionWriter } from './PositionWriter';
@@ -25,14 +24,11 @@ import { listVehicleLocations, readRouteLines } from './queries';
 export function registerPositionRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database } = dependencies;
   const writer = new PositionWriter(dependencies);
-  const loadVehicle = createRowLoader((ids) =>
-    database.selectFrom('vehicles').select(['id', 'companyId']).where('id', '=', matchAny(ids)).execute(),
-  );
-
+  const findCompanyId = createVehicleCompanyLookup(database);
   const isWritable = async (caller: Caller, vehicleId: string): Promise<boolean> =>
     caller.kind === 'device'
       ? caller.device.vehicleId === vehicleId
-      : (await loadVehicle(vehicleId))?.companyId === caller.companyId;
+      : (await findCompanyId(vehicleId)) === caller.companyId;
   const getQuarterTimes = async (companyId: string, quarter: string): Promise<TimeRange> =>
     getQuarterTimeRange(quarter, (await getCompany(database, companyId)).timezone);
 

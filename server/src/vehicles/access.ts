@@ -1,6 +1,11 @@
 import { idSchema, RefusalError } from '@dutyline/core';
+import { LruMap } from 'toad-cache';
 import type { Caller } from '../auth/authentication';
+import { createRowLoader } from '../database/batching';
 import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
+
+const MAX_CACHED_VEHICLES = 100_000;
 
 /** Returns those of `candidateIds` that the caller may upload records for: its own for a device, the company's for a user. */
 export async function filterWritableVehicleIds(
@@ -24,4 +29,18 @@ export async function assertVehiclesWritable(database: Database, caller: Caller,
   const writableIds = await filterWritableVehicleIds(database, caller, vehicleIds);
   const otherId = vehicleIds.find((id) => !writableIds.has(id));
   if (otherId) throw new RefusalError('unknown_vehicle', `vehicleId ${otherId} is not available to the caller`);
+}
+
+/** Returns a function that gives the company of a vehicle. A vehicle never changes company, so the result is cached. */
+export function createVehicleCompanyLookup(database: Database): (vehicleId: string) => Promise<string | undefined> {
+  const companyIdByVehicleId = new LruMap<string>(MAX_CACHED_VEHICLES);
+  const loadVehicle = createRowLoader((ids) =>
+    database.selectFrom('vehicles').select(['id', 'companyId']).where('id', '=', matchAny(ids)).execute(),
+  );
+
+  return async (vehicleId) => {
+    const companyId = companyIdByVehicleId.get(vehicleId) ?? (await loadVehicle(vehicleId))?.companyId;
+    if (companyId) companyIdByVehicleId.set(vehicleId, companyId);
+    return companyId;
+  };
 }

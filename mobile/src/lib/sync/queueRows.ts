@@ -106,7 +106,7 @@ export async function findNextKind(
   return (await selectQueueRows(reader, PENDING_CONDITION, [queue, ownerId], 1))[0]?.kind;
 }
 
-/** Lists the next batch. It stops at a row of another kind, except for telemetry, whose kinds are independent. */
+/** Lists the next batch. In the duty log it stops at a row of another kind; elsewhere the kinds are independent. */
 export async function listNextRows(
   reader: SqlReader,
   ownerId: string,
@@ -114,7 +114,7 @@ export async function listNextRows(
   limit: number,
 ): Promise<QueueRow[]> {
   const queue = QUEUE_BY_KIND[kind];
-  if (queue === 'telemetry')
+  if (queue !== 'dutyLog')
     return selectQueueRows(reader, `${PENDING_CONDITION} AND kind = ?`, [queue, ownerId, kind], limit);
 
   const rows = await selectQueueRows(reader, PENDING_CONDITION, [queue, ownerId], limit);

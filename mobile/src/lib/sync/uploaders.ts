@@ -2,6 +2,7 @@ import {
   deviceRoutes,
   dvirRoutes,
   logEditRoutes,
+  MAX_DVIR_BATCH_SIZE,
   MAX_TELEMETRY_BATCH_SIZE,
   mediaRoutes,
   positionRoutes,
@@ -12,6 +13,8 @@ import {
   supportRoutes,
   transferRoutes,
   violationRoutes,
+  type DvirReport,
+  type DvirWithDefects,
   type LogEdit,
 } from '@dutyline/core';
 import type { RequestSender } from '../../api/sendRequest';
@@ -24,8 +27,6 @@ import { listAccounts } from '../session/sessionState';
 import type { QueueRow, RecordKind } from './queuedRecords';
 import { countQueueRows } from './queueRows';
 import type { Uploader, Uploaders } from './uploadQueue';
-
-const MAX_DVIRS_PER_SNAPSHOT = 50;
 
 /** Builds an uploader for which the success of `upload` accepts every row. */
 function uploadTogether<Kind extends RecordKind>(
@@ -66,6 +67,12 @@ async function uploadLogEdit(
   }
 }
 
+async function uploadDvirs(sendRequest: RequestSender, reports: DvirReport[]): Promise<DvirWithDefects[]> {
+  const [firstReport] = reports;
+  if (firstReport && reports.length === 1) return [await sendRequest(dvirRoutes.create, { body: firstReport })];
+  return (await sendRequest(dvirRoutes.createMany, { body: { reports } })).dvirs;
+}
+
 export function createUploaders(services: BaseServices): Uploaders {
   const { adapters, database, session } = services;
   const saveResponse = <Kind extends PulledKind>(
@@ -90,9 +97,9 @@ export function createUploaders(services: BaseServices): Uploaders {
         for (const event of payload.effects) await saveEvent(transaction, event);
       },
     },
-    dvir: uploadTogether(MAX_DVIRS_PER_SNAPSHOT, async (rows, sendRequest) => {
-      for (const { ownerId, payload } of rows)
-        await saveResponse('dvir', ownerId, await sendRequest(dvirRoutes.create, { body: payload }));
+    dvir: uploadTogether(MAX_DVIR_BATCH_SIZE, async (rows, sendRequest) => {
+      const reports = rows.map(({ payload }) => payload);
+      for (const dvir of await uploadDvirs(sendRequest, reports)) await saveResponse('dvir', dvir.driverId, dvir);
       // The queue rows keep the reports' defects in effect until the snapshots have them.
       for (const { user } of listAccounts(session.store.getState())) await session.refreshSnapshot(user.id);
     }),
