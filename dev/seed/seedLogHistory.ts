@@ -133,7 +133,8 @@ export async function seedMalfunction(seeded: SeededDriver): Promise<void> {
 export async function seedViolation(seeded: SeededDriver): Promise<void> {
   const { driver, log, nowMs } = seeded;
   for (const [status, minutes, note] of [
-    ['D', -540, 'Told to move the truck'],
+    ['ON', -715, 'Called back to the dock'],
+['D', -540, 'Told to move the truck'],
     ['SB', -525, ''],
   ] as const) {
     const startAt = getDayOffTime(seeded, minutes);

@@ -1,3 +1,4 @@
+import { LruMap } from 'toad-cache';
 import { DAY_MS, RefusalError, SECOND_MS, type CallerKind } from '@dutyline/core';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { ServerDependencies } from '../dependencies';
@@ -42,20 +43,17 @@ export function signDeviceToken({ jwtSecret }: TokenDependencies, device: Device
 /** Returns a function that gives the claims of a valid token and throws `unauthorized` for any other. */
 export function createTokenVerifier({ jwtSecret, clock }: TokenDependencies): (token: string) => TokenClaims {
   // Expiry is checked below, against `clock`.
-  const verifySignature = createVerifier({
-    key: jwtSecret,
-    algorithms: ['HS256'],
-    ignoreExpiration: true,
-    cache: MAX_CACHED_TOKENS,
-    cacheKeyBuilder: (token) => token,
-  });
+  const verifySignature = createVerifier({ key: jwtSecret, algorithms: ['HS256'], ignoreExpiration: true });
+  const claimsByVerifiedToken = new LruMap<TokenClaims>(MAX_CACHED_TOKENS);
+
   return (token) => {
     let claims: TokenClaims;
     try {
-      claims = verifySignature(token);
+      claims = claimsByVerifiedToken.get(token) ?? verifySignature(token);
     } catch {
       throw new RefusalError('unauthorized', 'the Authorization header must contain a valid bearer token');
     }
+    claimsByVerifiedToken.set(token, claims);
     if (claims.exp !== undefined && claims.exp * SECOND_MS <= clock.now())
       throw new RefusalError('unauthorized', 'the token has expired');
     return claims;

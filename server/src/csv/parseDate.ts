@@ -1,8 +1,12 @@
+import { addDays } from '@dutyline/core';
 import { dateSchema, type ImportOptions } from '@dutyline/core';
 
 export type DateOrder = NonNullable<ImportOptions['dateOrder']>;
 
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+/** A date in a cell without a date format is saved as the days since this date. */
+const SPREADSHEET_EPOCH = '1899-12-30';
+const SPREADSHEET_SERIAL_PATTERN = /^[45]\d{4}([.,]\d+)?$/;
 const UNAMBIGUOUS_PATTERNS = [
   /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?!\d)/,
   /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
@@ -16,7 +20,9 @@ const PATTERN_BY_ORDER: Record<DateOrder, RegExp> = {
 
 /** Returns YYYY-MM-DD. A time after the date is ignored. Without `order`, a date such as 1/9/2027 is not parsed. */
 export function parseDate(text: string, order: DateOrder | undefined): string | undefined {
-  const patterns = order ? [...UNAMBIGUOUS_PATTERNS, PATTERN_BY_ORDER[order]] : UNAMBIGUOUS_PATTERNS;
+  if (SPREADSHEET_SERIAL_PATTERN.test(text)) return addDays(SPREADSHEET_EPOCH, parseInt(text));
+
+const patterns = order ? [...UNAMBIGUOUS_PATTERNS, PATTERN_BY_ORDER[order]] : UNAMBIGUOUS_PATTERNS;
   const {
     year = '',
     month = '',

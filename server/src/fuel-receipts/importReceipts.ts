@@ -19,9 +19,9 @@ const ROWS_PER_INSERT = 1000;
 
 type ImportRequest = RouteRequest<typeof receiptRoutes.import>['body'];
 
-/** A spreadsheet drops the leading zeros of a unit or invoice number. */
+/** A spreadsheet drops the leading zeros of a unit or invoice number, and can append ".0". */
 function normalizeNumber(text: string): string {
-  return normalizeName(text).replace(/^0+(?=.)/, '');
+  return normalizeName(text.replace(/[.,]00?$/, '')).replace(/^0+(?=.)/, '');
 }
 
 function findVehicleId(vehiclesByUnit: Map<string, Vehicle[]>, unit: string): string | undefined {

@@ -11,7 +11,8 @@ it.each([
     'tabs, a title row and empty rows',
     '\ufeffFuel for August\n\ndate\tunit\tstate\tgallons\tamount\n\t\t\t\t\nAug 13, 2026\t204\tIllinois\t120.5\t$1,450.25\n',
   ],
-  ['a US date with a time', `${HEADER}\n8/13/26 14:05,204, IL ,120.5,"$1,450.25"`],
+  ["a spreadsheet's serial date", `${HEADER}\n46247,204,IL,120.5,1450.25`],
+['a US date with a time', `${HEADER}\n8/13/26 14:05,204, IL ,120.5,"$1,450.25"`],
 ])('reads %s', (_name, text) => {
   expect(readRows(text)).toMatchObject([
     { date: '2026-08-13', unit: '204', jurisdiction: 'IL', gallons: 120.5, amount: 1450.25, fuelType: 'diesel' },
@@ -42,4 +43,8 @@ it("adds Comdata's two diesel grades and ignores its tractor total", () => {
     'Transaction Date,Truck Stop State,Number of Tractor Gallons,Number 1 Fuel Gallons,#2 Diesel Gallons,#2 Diesel Cost\n08/03/2026,MN,158,50,100,$380';
 
   expect(readRows(text)).toMatchObject([{ date: '2026-08-03', gallons: 150 }]);
+});
+
+it('reports a paid row without a quantity', () => {
+  expect(readRows(`${HEADER}\n2026-08-13,204,IL,,380`)).toEqual(['invalid_quantity']);
 });

@@ -74,10 +74,11 @@ function parsePurchase(
   const quantity = getNumber('gallons') + getNumber('otherDieselGallons');
   const isInLitres = quantity === 0 || /lit(re|er)/i.test(getCell('currency'));
   const gallons = Number(((quantity || getNumber('litres')) / (isInLitres ? LITRES_PER_GALLON : 1)).toFixed(3));
-  if (fuelType === null || (quantity === 0 && gallons === 0)) return 'not_fuel';
+  const amount = Number((getNumber('amount') + getNumber('otherDieselAmount')).toFixed(2));
+ if (fuelType === null || (gallons === 0 && amount === 0)) return 'not_fuel';
   if (!gallonsSchema.safeParse(gallons).success) return 'invalid_quantity';
 
-  const amount = Number((getNumber('amount') + getNumber('otherDieselAmount')).toFixed(2));
+  
   if (!amountSchema.safeParse(amount).success) return 'invalid_amount';
   const date = parseDate(getCell('date'), dateOrder);
   if (!date) return !dateOrder && parseDate(getCell('date'), 'monthFirst') ? 'ambiguous_date' : 'invalid_date';
