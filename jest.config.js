@@ -34,4 +34,4 @@ function buildProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(buildProject) };
+module.exports = { maxWorkers: '100%', testTimeout: 120_000, projects: ['ios', 'android'].map(buildProject) };

@@ -2,7 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    projects: [
+    maxWorkers: '100%',
+projects: [
       { test: { name: 'core', include: ['core/src/**/*.test.ts'], isolate: false, testTimeout: 60_000 } },
       {
         test: {

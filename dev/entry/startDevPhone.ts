@@ -13,6 +13,7 @@ import { createStandInAdapters } from '../stand-ins/createStandInAdapters';
 import { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { Simulation } from '../stand-ins/Simulation';
 import { createPlatformFiles } from './platformFiles';
+import { installPunjabiDateNames } from './punjabiDateNames';
 
 const API_HOST = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const API_URL = `http://${API_HOST}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
@@ -58,6 +59,7 @@ async function persistSettings(simulation: Simulation): Promise<void> {
 }
 
 export async function startDevPhone(): Promise<DevPhone> {
+  installPunjabiDateNames();
   const clock = new SimulatedClock(Date.now);
   const httpClient = createHttpClient(clock);
   await clearStorageOfOtherDatabase(httpClient);

@@ -8,10 +8,15 @@ export function createMemoryStorage() {
 }
 
 export function connectSqlite(sqlite) {
+  const preparedByText = new Map();
+  const prepareStatement = (text) => {
+    if (!preparedByText.has(text)) preparedByText.set(text, sqlite.prepare(text));
+    return preparedByText.get(text);
+  };
   return {
     execAsync: async (statements) => void sqlite.exec(statements),
-    runAsync: async (statement, parameters) => sqlite.prepare(statement).run(parameters),
-    getAllAsync: async (statement, parameters) => sqlite.prepare(statement).all(parameters),
+    runAsync: async (statement, parameters) => prepareStatement(statement).run(parameters),
+    getAllAsync: async (statement, parameters) => prepareStatement(statement).all(parameters),
   };
 }
 

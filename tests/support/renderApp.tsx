@@ -67,7 +67,8 @@ export async function chooseOption(label: string, option: string | RegExp) {
 }
 
 export async function toggleSwitch(label: string) {
-  const control = await screen.findByRole('switch', { name: label });
+  // Testing Library gives only the iOS switch a role.
+  const control = await screen.findByLabelText(label);
   await runAndSettle(() => void fireEvent(control, 'valueChange', !control.props.value));
 }
 

@@ -142,15 +142,22 @@ export class Formatter {
   private formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
     const locale = this.t('format.locale');
     const zonedOptions = { timeZone: this.timezone, ...options };
-    return getCachedFormat(
+    const format = getCachedFormat(
       dateFormatCache,
       [locale, zonedOptions],
       () => new Intl.DateTimeFormat(locale, zonedOptions),
-    ).format(new Date(instant));
+    );
+    // A French time such as "13 h 30" must not wrap.
+    return format.format(new Date(instant)).replace(' h ', '\u00a0h\u00a0');
   }
 }
 
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty `lines` with line breaks. */
+export function joinLines(...lines: (string | false)[]): string {
+  return lines.filter(Boolean).join('\n');
 }

@@ -89,5 +89,11 @@ function createLookup(): Lookup {
   return (point) => findState(point) ?? findNeighbour(point) ?? findNearestCoast(point);
 }
 
+// Built at the first call, because indexing the boundaries takes about 0.3 s.
+let lookup: Lookup | undefined;
+
 /** Returns the two-letter code of the state or province, MX for Mexico, or undefined. */
-export const findJurisdiction: Lookup = createLookup();
+export function findJurisdiction(point: Coordinates): string | undefined {
+  lookup ??= createLookup();
+  return lookup(point);
+}

@@ -4,7 +4,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
+import { joinLines } from '../../utils/formatters';
 import { ListRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
 import { ExceptionBadges } from '../hos/ExceptionBadges';
@@ -18,7 +18,7 @@ function DriverRow({ summary }: { summary: DriverSummary }): ReactNode {
   return (
     <ListRow
       title={getFullName(driver)}
-      detail={joinDetails(
+      detail={joinLines(
         useLastSyncText(summary),
         uncertifiedDates.length > 0 && t('certification.uncertifiedCount', { count: uncertifiedDates.length }),
       )}

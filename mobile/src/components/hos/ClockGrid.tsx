@@ -29,7 +29,7 @@ export function ClockGrid({ hos }: { hos: HosResult }): ReactNode {
             style={[CARD_SURFACE, styles.clock]}
           >
             <AppText variant="overline">{texts.name}</AppText>
-            <Row align="baseline" wraps style={styles.values}>
+            <Row gap="xs" align="baseline" wraps style={styles.values}>
               <AppText variant="title" color={getClockColor(remainingMs, COLOR.text)}>
                 {texts.remaining}
               </AppText>
@@ -48,5 +48,5 @@ export function ClockGrid({ hos }: { hos: HosResult }): ReactNode {
 
 const styles = StyleSheet.create({
   clock: { flexBasis: '45%', flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.md },
-  values: { columnGap: SPACING.xs, rowGap: 0 },
+  values: { rowGap: 0 },
 });

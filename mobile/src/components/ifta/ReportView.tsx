@@ -1,9 +1,17 @@
-import { countFilingProblems, iftaRoutes, type IftaDifference, type IftaLine, type IftaReport } from '@dutyline/core';
+import {
+  countFilingProblems,
+  getQuarter,
+  iftaRoutes,
+  type IftaDifference,
+  type IftaLine,
+  type IftaReport,
+} from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useLogDate';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
 import { describeFuelTotals, describeLineName } from '../../lib/ifta/lineText';
 import { joinDetails } from '../../utils/formatters';
@@ -70,6 +78,7 @@ function ReportHeader({ report }: { report: IftaReport }): ReactNode {
 export function ReportView({ quarter }: { quarter: string }): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
+  const hasEnded = quarter < getQuarter(useToday());
   const query = useServerQuery(iftaRoutes.getReport, { query: { quarter } });
   const [sheet, setSheet] = useState<'export' | 'file' | null>(null);
   const [editedLine, setEditedLine] = useState<IftaLine | null>(null);
@@ -93,7 +102,9 @@ export function ReportView({ quarter }: { quarter: string }): ReactNode {
             footer={
               <Row>
                 <Button grows variant="secondary" label={t('ifta.export')} onPress={() => setSheet('export')} />
-                {!report.filedAt && <Button grows label={t('ifta.markFiled')} onPress={() => setSheet('file')} />}
+                {hasEnded && !report.filedAt && (
+                  <Button grows label={t('ifta.markFiled')} onPress={() => setSheet('file')} />
+                )}
               </Row>
             }
             onRefresh={query.refetch}

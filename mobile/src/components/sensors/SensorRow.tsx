@@ -5,7 +5,7 @@ import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useNow } from '../../hooks/useNow';
-import { joinDetails } from '../../utils/formatters';
+import { joinDetails, joinLines } from '../../utils/formatters';
 import { AppText, Column, ListRow } from '../common';
 
 /** Three missed uploads. */
@@ -38,17 +38,15 @@ export function SensorRow({
   const isOutOfRange = isExcursion({ ...state, isInExcursion: false }, value);
   const currentColor = isOutOfRange ? COLOR.error : COLOR.text;
   const describeLimit = (name: 'minimum' | 'maximum', limit: number | null): string | false =>
-    limit !== null && kind !== 'door' && `${t(`sensors.${name}`)} ${formatter.formatSensorValue(kind, limit)}`;
+    limit !== null && kind !== 'door' && `${t(`sensors.${name}`)}\u00a0${formatter.formatSensorValue(kind, limit)}`;
 
   return (
     <ListRow
       icon={ICON_BY_KIND[kind]}
       title={title}
-      detail={joinDetails(
-        truckName,
-        formatter.formatAge(at, nowMs),
-        describeLimit('minimum', minimum),
-        describeLimit('maximum', maximum),
+      detail={joinLines(
+        joinDetails(truckName, formatter.formatAge(at, nowMs)),
+        joinDetails(describeLimit('minimum', minimum), describeLimit('maximum', maximum)),
       )}
       trailing={
         <Column align="flex-end">
