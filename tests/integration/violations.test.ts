@@ -75,6 +75,16 @@ describe('violations', () => {
     expect(await listViolations('withdrawn')).toMatchObject([{ rule: 'window14' }]);
   });
 
+  it('are withdrawn when the pair completes days later', async () => {
+    server.clock.offsetMs = 6000 * MINUTE_MS;
+    const shift = [buildEventAt(0, 'ON'), buildEventAt(480, 'OFF'), buildEventAt(660, 'D'), buildEventAt(900, 'OFF')];
+    await uploadEvents(driver, shift, getTestTime(5400));
+
+    await uploadEvents(driver, [buildEventAt(5400, 'SB')], getTestTime(6000));
+
+    expect(await listViolations('withdrawn')).toMatchObject([{ rule: 'window14' }]);
+  });
+
   it('stay acknowledged when the log changes again', async () => {
     await uploadBreakViolation();
     await manager.send(violationRoutes.acknowledge, { params: (await listViolations())[0], body: {} });

@@ -30,8 +30,8 @@ function listPhoneRecords({ sqlite }) {
   const statement = sqlite.prepare(`
     SELECT kind, iif(kind = 'position', occurred_at, record_id) AS key FROM queue_audit
     WHERE kind IN ('event', 'dvir', 'fuelReceipt', 'logEdit', 'position') AND record_id NOT IN (
-      SELECT record_id FROM sync_queue WHERE kind = 'logEdit' AND error_code IN (SELECT value FROM json_each(?)))`);
-  return mapSorted(statement.all(JSON.stringify(CONFLICT_CODES)), ({ kind, key }) => `${kind} ${key}`);
+      SELECT record_id FROM sync_queue WHERE kind = 'logEdit' AND state = 'failed')`);
+  return mapSorted(statement.all(), ({ kind, key }) => `${kind} ${key}`);
 }
 
 describe.each(SEEDS)('20 phones after 8 days of faults, seed %i', (seed) => {
@@ -46,6 +46,16 @@ describe.each(SEEDS)('20 phones after 8 days of faults, seed %i', (seed) => {
 
   it('have delivered every record exactly once', async () => {
     for (const truck of trucks) expect(await listServerRecords(server, truck)).toEqual(listPhoneRecords(truck.phone));
+  });
+
+  it('have had an edit refused only for a conflict', () => {
+    const refusals = trucks.flatMap(({ phone }) =>
+      phone.sqlite
+        .prepare("SELECT owner_id, error_code AS code, error_message FROM sync_queue WHERE state = 'failed'")
+        .all(),
+    );
+
+    expect(refusals.filter(({ code }) => !CONFLICT_CODES.includes(code))).toEqual([]);
   });
 
   it('have the same logs as the server', async () => {

@@ -1,4 +1,7 @@
 import { evaluateHos, type HosInput, type HosResult, type HosSettings } from '../hos';
+import { listRests } from '../hos/rests';
+import { buildSegments, getTotalsAt } from '../hos/segments';
+import { getShiftUsage } from '../hos/shiftUsage';
 import { isHosException, type DriverSummary } from '../schemas';
 import { DAY_MS, getLogDate, toTimestamp } from '../time';
 import { listWaitingDates } from './certification';
@@ -40,6 +43,12 @@ export function evaluateLog<Event extends TimelineEvent>(
 ): LogEvaluation<Event> {
   const input = buildHosInput(events, settings, atMs);
   return { ...evaluateHos(input), currentEvent: findStatusAt(input.events, input.evaluatedAt) };
+}
+
+/** Returns the start of the shift at `atMs` or, during a rest, of the shift before that rest. */
+export function findShiftStartMs(events: TimelineEvent[], atMs: number): number {
+  const segments = buildSegments(buildTimeline(events), atMs);
+  return getShiftUsage(segments, listRests(segments), getTotalsAt(segments, atMs).lastOnDutyEndMs).resetEndMs;
 }
 
 /** `events` must cover `getReminderRange` and the time since. */

@@ -2,6 +2,7 @@ import {
   DAY_MS,
   diffViolations,
   evaluateLog,
+  findShiftStartMs,
   getFullName,
   HOS_LOOKBACK_MS,
   SECOND_MS,
@@ -19,8 +20,7 @@ import { listDriverViolations, saveViolation } from './queries';
 /** A phone's time can be slightly ahead of the server's when it reports that it has passed a limit. */
 export const MAX_WATERMARK_LEAD_MS = 10 * SECOND_MS;
 
-/** Completing a split sleeper pair, or claiming an exception, changes violations earlier in the same shift. */
-const RETROACTIVE_EFFECT_MS = 2 * DAY_MS;
+const USUAL_SHIFT_AND_REST_MS = 2 * DAY_MS;
 
 /** Returns the time up to which the log is known to be complete: the watermark of the latest status's installation. */
 async function getCompleteUntil({ transaction, driver }: LogTransaction, latestStatus: TimelineEvent): Promise<string> {
@@ -43,26 +43,36 @@ async function announceViolation({ transaction, driver }: LogTransaction, violat
   await notifyManagers(transaction, driver.companyId, { ...notice, path: '/manager/violations' });
 }
 
-/** Recomputes the violations that a change of `changedEvents`, or the time since the last evaluation, can affect. */
-export async function updateViolations(
-  log: LogTransaction,
-  changedEvents: Pick<TimelineEvent, 'startAt'>[],
-): Promise<void> {
-  const { transaction, driver, company, revision, nowMs } = log;
-  const changeTimesMs = changedEvents.map((event) => Date.parse(event.startAt));
-  if (driver.violationsEvaluatedAt) changeTimesMs.push(Date.parse(driver.violationsEvaluatedAt));
-  const sinceMs = Math.min(nowMs, ...changeTimesMs) - RETROACTIVE_EFFECT_MS;
-  const sinceAt = toTimestamp(sinceMs);
+/**
+ * Returns the time from which a change at `changeMs` can affect violations, and the events that decide them.
+ * A completed split sleeper pair or a claimed exception reaches back to the start of its shift.
+ */
+async function readAffectedLog(
+  { transaction, driver, nowMs }: LogTransaction,
+  changeMs: number,
+): Promise<{ sinceAt: string; events: TimelineEvent[] }> {
+  const readEvents = async (sinceMs: number): Promise<TimelineEvent[]> =>
+    (await listTimelineEvents(transaction, [driver.id], { startMs: sinceMs - HOS_LOOKBACK_MS, endMs: nowMs })).get(
+      driver.id,
+    ) ?? [];
 
-  const eventsByDriverId = await listTimelineEvents(transaction, [driver.id], {
-    startMs: sinceMs - HOS_LOOKBACK_MS,
-    endMs: nowMs,
-  });
-  const { violations, currentEvent } = evaluateLog(
-    eventsByDriverId.get(driver.id) ?? [],
-    company,
-    nowMs + MAX_WATERMARK_LEAD_MS,
+  const events = await readEvents(changeMs - USUAL_SHIFT_AND_REST_MS);
+  const shiftStartMs = findShiftStartMs(events, changeMs);
+  const hasEnoughHistory = changeMs - shiftStartMs <= USUAL_SHIFT_AND_REST_MS;
+  return { sinceAt: toTimestamp(shiftStartMs), events: hasEnoughHistory ? events : await readEvents(shiftStartMs) };
+}
+
+/** Recomputes the violations that a change of `changedEvents`, or the time since the last evaluation, can affect. */
+export async function updateViolations(log: LogTransaction, changedEvents: TimelineEvent[]): Promise<void> {
+  const { transaction, driver, company, revision, nowMs } = log;
+  // Hours from before the log count toward the cycle of every day since, whenever they are entered.
+  const changeTimesMs = changedEvents.map(
+    ({ startAt, priorDuty }) => Date.parse(startAt) - (priorDuty ? HOS_LOOKBACK_MS : 0),
   );
+  if (driver.violationsEvaluatedAt) changeTimesMs.push(Date.parse(driver.violationsEvaluatedAt));
+
+  const { sinceAt, events } = await readAffectedLog(log, Math.min(nowMs, ...changeTimesMs));
+  const { violations, currentEvent } = evaluateLog(events, company, nowMs + MAX_WATERMARK_LEAD_MS);
   if (!currentEvent) return;
   const completeUntil = await getCompleteUntil(log, currentEvent);
 

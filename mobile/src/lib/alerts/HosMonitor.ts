@@ -1,4 +1,4 @@
-import { DAY_MS, evaluateLog, listUpcomingLimits, MINUTE_MS, toTimestamp, type Snapshot } from '@dutyline/core';
+import { evaluateLog, listUpcomingLimits, MINUTE_MS, toTimestamp, type Snapshot } from '@dutyline/core';
 import type { ScheduledNotification } from '../../adapters/types';
 import type { BaseServices } from '../appServices';
 import { runInBackground } from '../backgroundWork';
@@ -11,7 +11,6 @@ import { buildHosWarnings } from './hosWarnings';
 
 /** Finds the changes that come from time alone, such as a completed split sleeper pair. */
 const REVIEW_INTERVAL_MS = 5 * MINUTE_MS;
-const REPORTED_HISTORY_MS = 2 * DAY_MS;
 
 /** Keeps the local warnings in step with the log, and tells the server as soon as the violations change. */
 export class HosMonitor {
@@ -56,12 +55,7 @@ export class HosMonitor {
     // From 1 ms earlier, so that a limit reached at this instant still triggers the review that finds its violation.
     const limits = listUpcomingLimits(events, company, nowMs - 1);
     this.nextLimitMs = Math.min(this.nextLimitMs, ...limits.map(({ atMs }) => atMs));
-    await runInBackground(
-      this.reportViolations(
-        user.id,
-        JSON.stringify(violations.filter(({ startedAt }) => Date.parse(startedAt) > nowMs - REPORTED_HISTORY_MS)),
-      ),
-    );
+    await runInBackground(this.reportViolations(user.id, JSON.stringify(violations)));
     return buildHosWarnings(i18n.t, user, currentEvent?.status, limits);
   }
 
