@@ -113,3 +113,13 @@ describe('Home', () => {
     expect(screen.queryByRole('button', { name: /^Drive:/ })).toBeNull();
   });
 });
+
+it('tells the driver when the carrier turns PC on', async () => {
+  const { phone, backend, manager } = await createFleet();
+  await renderApp(phone);
+
+  backend.store.companies.get(manager.user.companyId).allowsPersonalConveyance = true;
+  await advanceMinutes(backend, 2);
+
+  expect(await screen.findByText('You can use PC. You can’t use YM.')).toBeOnTheScreen();
+});

@@ -22,6 +22,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
       onConfirm={() => session.signOut(user.id)}
       onClose={onClose}
     >
+      {user.exemptFlag && <Notice text={t('exempt.title')} />}
       {waitingDayCount > 0 && (
         <Notice icon="create-outline" text={t('certification.uncertifiedCount', { count: waitingDayCount })} />
       )}

@@ -18,6 +18,7 @@ import { UnassignedDrivePrompt } from '../unassigned/UnassignedDrivePrompt';
 import { CurrentStatusCard } from './CurrentStatusCard';
 import { PermissionPrompt } from './PermissionPrompt';
 import { PriorDutyPrompt } from './PriorDutyPrompt';
+import { SpecialStatusNotice } from './SpecialStatusNotice';
 import { TaskList } from './TaskList';
 
 export function DutyOverview({ log }: { log: RecentLog }): ReactNode {
@@ -36,6 +37,7 @@ export function DutyOverview({ log }: { log: RecentLog }): ReactNode {
         <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
       )}
       <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
+      <SpecialStatusNotice />
       <TeamCard />
       <UnsafeDefectNotice />
       <UnassignedDrivePrompt />

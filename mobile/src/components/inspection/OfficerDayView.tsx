@@ -12,6 +12,9 @@ import { DutyGrid } from '../logs/DutyGrid';
 import { EventTable } from './EventTable';
 import { PaperText } from './PaperText';
 
+/** About two lines of one column. */
+const MAX_COLUMN_TEXT_LENGTH = 30;
+
 export function OfficerDayView({ events, date }: { events: DutyEvent[]; date: string }): ReactNode {
   const account = useAccount();
   const context = { ...useEnglishContext(), driver: account.user, events, nowMs: useNow() };
@@ -21,7 +24,7 @@ export function OfficerDayView({ events, date }: { events: DutyEvent[]; date: st
     <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
       <Row wraps align="flex-start">
         {listHeaderFacts(day, context).map(([label, value]) => (
-          <View key={label} accessible style={styles.fact}>
+          <View key={label} accessible style={[styles.fact, value.length > MAX_COLUMN_TEXT_LENGTH && styles.wideFact]}>
             <PaperText variant="axis" isSecondary>
               {label}
             </PaperText>
@@ -43,6 +46,7 @@ export function OfficerDayView({ events, date }: { events: DutyEvent[]; date: st
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingBottom: SPACING.md },
-  fact: { flexBasis: '30%', flexGrow: 1 },
+  fact: { width: '31%' },
+  wideFact: { width: '100%' },
   grid: { padding: SPACING.sm, borderWidth: 1, borderColor: PAPER_COLOR.border, borderRadius: CORNER.control },
 });
