@@ -10,7 +10,7 @@ import { jwtDecode } from 'jwt-decode';
 import type { z } from 'zod';
 import type { InProcessRequest, InProcessResponse } from '../api/inProcessHttpClient';
 
-export interface FakeClaims {
+interface FakeClaims {
   sub: string;
   companyId: string;
   role: CallerKind;

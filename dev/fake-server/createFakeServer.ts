@@ -7,7 +7,7 @@ import { FakeStore } from './FakeStore';
 import { addIftaRoutes } from './iftaRoutes';
 import { addLogEditRoutes } from './logEditRoutes';
 
-export interface FakeServer {
+interface FakeServer {
   store: FakeStore;
   handleRequest: RequestHandler;
 }

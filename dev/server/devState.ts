@@ -1,7 +1,7 @@
 import type { Database } from '@dutyline/server/src/database/connection';
 import { sql } from 'kysely';
 
-export interface DevState {
+interface DevState {
   databaseId: string;
   clockOffsetMs: number;
 }

@@ -22,7 +22,7 @@ const NOTIFICATION_BYTES = 20;
 const ELM_REPLIES_PER_TICK = 12;
 const STORED_RECORD_INTERVAL_MS = 5 * MINUTE_MS;
 
-export interface EldState {
+interface EldState {
   model: (typeof ELD_MODELS)[number];
   isInRange: boolean;
 }

@@ -4,7 +4,7 @@ import { buildVin } from '../api/testAccounts';
 import type { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { getShuttlePosition, TOWNS } from './lanes';
 
-export interface TruckState {
+interface TruckState {
   isEngineOn: boolean;
   speedMph: number;
   odometer: number;

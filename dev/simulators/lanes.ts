@@ -43,7 +43,7 @@ export const CHICAGO_TO_MEMPHIS: Lane = [
   'Memphis',
 ];
 
-export function interpolateCoordinates(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
+function interpolateCoordinates(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
   return { lat: from.lat + (to.lat - from.lat) * fraction, lon: from.lon + (to.lon - from.lon) * fraction };
 }
 

@@ -35,7 +35,7 @@ export function MapStandIn({ focusRegion, pins, lines = [], onRegionChange }: Ma
 
   const aspect = Math.cos((region.latitude * Math.PI) / 180);
   const scale = Math.min(height / region.latitudeDelta, width / (region.longitudeDelta * aspect));
-  const project = ({ lat, lon }: Coordinates): { left: number; top: number } => ({
+  const projectCoordinates = ({ lat, lon }: Coordinates): { left: number; top: number } => ({
     left: width / 2 + (lon - region.longitude) * aspect * scale,
     top: height / 2 - (lat - region.latitude) * scale,
   });
@@ -44,7 +44,7 @@ export function MapStandIn({ focusRegion, pins, lines = [], onRegionChange }: Ma
       .map(
         (line) =>
           `M${line
-            .map(project)
+            .map(projectCoordinates)
             .map(({ left, top }) => `${left.toFixed(1)} ${top.toFixed(1)}`)
             .join('L')}`,
       )
@@ -77,7 +77,7 @@ export function MapStandIn({ focusRegion, pins, lines = [], onRegionChange }: Ma
         </View>
       </GestureDetector>
       {pins.map((pin) => (
-        <View key={pin.id} style={[styles.pinBox, project(pin)]}>
+        <View key={pin.id} style={[styles.pinBox, projectCoordinates(pin)]}>
           <Pressable role="button" aria-label={pin.description} onPress={pin.onPress}>
             <PinLabel pin={pin} />
           </Pressable>

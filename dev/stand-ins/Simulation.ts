@@ -7,7 +7,7 @@ import { TruckSimulator } from '../simulators/TruckSimulator';
 import type { SimulatedClock } from './SimulatedClock';
 import { SimulatedNotifications } from './SimulatedNotifications';
 
-export interface PhoneState {
+interface PhoneState {
   isAirplaneMode: boolean;
   hasGpsSignal: boolean;
   takesOversizedPhotos: boolean;

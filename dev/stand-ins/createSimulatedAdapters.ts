@@ -9,7 +9,7 @@ export type PlatformAdapters = Pick<
   'httpClient' | 'openDatabase' | 'secureStorage' | 'settings' | 'createUuid' | 'pushGateway'
 >;
 
-export type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker' | 'Map' | 'VideoPlayer'>;
+type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker' | 'Map' | 'VideoPlayer'>;
 
 function createPermission(simulation: Simulation, name: PermissionName): Permission {
   const getStatus: Permission['getStatus'] = async () => simulation.store.getState().permissions[name];

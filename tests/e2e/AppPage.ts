@@ -5,7 +5,7 @@ import { addDriver, addVehicle, registerCompany, TEST_PASSWORD } from '../../dev
 export const httpClient = axios.create({ baseURL: 'http://localhost:3190', proxy: false });
 
 /** One phone: the dev entry in a browser context of its own. */
-export class AppPage {
+class AppPage {
   constructor(readonly page: Page) {}
 
   findText(text: string | RegExp) {

@@ -9,7 +9,7 @@ const OUTAGE_DAY_COUNT = 35;
 const HOURS_BY_STATUS = { ON: 1, D: 5, OFF: 18 };
 
 /** Returns a phone that has logged a shift a day for 35 days without reaching the server, and has then restarted. */
-async function workThroughOutage(driver) {
+async function recordDuringOutage(driver) {
   const phone = await server.startPhone(driver);
   phone.handleRequest = () => Promise.reject(new Error('connection refused'));
   for (let dayIndex = 0; dayIndex < OUTAGE_DAY_COUNT; dayIndex += 1) {
@@ -22,14 +22,14 @@ async function workThroughOutage(driver) {
   return phone;
 }
 
-async function reconnect(phone) {
+async function reconnectPhone(phone) {
   phone.handleRequest = (request) => server.handleRequest(request);
   await phone.syncNow();
 }
 
 describe('after 35 days without the server', () => {
   it('still computes the clocks', async () => {
-    const phone = await workThroughOutage((await server.createFleet()).driver);
+    const phone = await recordDuringOutage((await server.createFleet()).driver);
 
     const { remainingMs } = await phone.evaluateHos();
 
@@ -38,7 +38,7 @@ describe('after 35 days without the server', () => {
 
   it('still opens inspection mode and checks the PIN', async () => {
     const { driver } = await server.createFleet();
-    const { services } = await workThroughOutage(driver);
+    const { services } = await recordDuringOutage(driver);
 
     await startInspection(services);
     await services.pins.verifyPin(driver.user.id, TEST_PIN);
@@ -47,17 +47,17 @@ describe('after 35 days without the server', () => {
   });
 
   it('asks for a sign-in when the server refuses the expired token', async () => {
-    const phone = await workThroughOutage((await server.createFleet()).driver);
+    const phone = await recordDuringOutage((await server.createFleet()).driver);
 
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     expect(phone.services.session.store.getState()).toMatchObject({ account: null, isExpired: true });
   });
 
   it('uploads everything after that sign-in', async () => {
     const { driver } = await server.createFleet();
-    const phone = await workThroughOutage(driver);
-    await reconnect(phone);
+    const phone = await recordDuringOutage(driver);
+    await reconnectPhone(phone);
 
     await phone.signIn(driver);
 

@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 const uploadForm = (body, key?) => driver.send(mediaRoutes.upload, { query: { key }, body });
-const download = (account, key, headers = {}) =>
+const downloadMedia = (account, key, headers = {}) =>
   fetch(`${server.baseUrl}/media/${key}`, { headers: { authorization: `Bearer ${account.token}`, ...headers } });
 const listPartialFiles = () => readdirSync(server.mediaStore.directory).filter((name) => name.endsWith('.partial'));
 
@@ -65,7 +65,7 @@ it('syncs the DVIR when its photo upload fails, and the photo follows', async ()
   phone.handleRequest = (request) => server.handleRequest(request);
   await phone.waitMinutes(1);
 
-  expect((await download(manager, key)).headers.get('content-type')).toBe('image/jpeg');
+  expect((await downloadMedia(manager, key)).headers.get('content-type')).toBe('image/jpeg');
 });
 
 it('leaves no partial file when the connection drops during an upload', async () => {
@@ -107,13 +107,13 @@ it('keeps the first file of a key', async () => {
 
   await uploadForm(buildSamplePhotoForm(), key);
 
-  expect((await (await download(driver, key)).arrayBuffer()).byteLength).toBe(100);
+  expect((await (await downloadMedia(driver, key)).arrayBuffer()).byteLength).toBe(100);
 });
 
 it('serves a byte range', async () => {
   const { key } = await uploadForm(buildSamplePhotoForm());
 
-  const response = await download(manager, key, { range: 'bytes=0-3' });
+  const response = await downloadMedia(manager, key, { range: 'bytes=0-3' });
 
   expect([response.status, ...new Uint8Array(await response.arrayBuffer())]).toEqual([206, ...JPEG_HEADER]);
 });
@@ -125,5 +125,7 @@ it("gives 404 for another company's key, even when one's own DVIR names it", asy
     body: buildDvirReport(other.vehicle.id, TEST_START_AT, [], { photoKeys: [key] }),
   });
 
-  expect([(await download(other.driver, key)).status, (await download(other.manager, key)).status]).toEqual([404, 404]);
+  expect([(await downloadMedia(other.driver, key)).status, (await downloadMedia(other.manager, key)).status]).toEqual([
+    404, 404,
+  ]);
 });

@@ -25,7 +25,7 @@ export function compareEvents(left: TimelineEvent, right: TimelineEvent): number
   return compareText(left.startAt, right.startAt) || left.seq - right.seq || compareText(left.id, right.id);
 }
 
-export function isActiveStatusEvent<Event extends TimelineEvent>(event: Event): event is StatusEvent<Event> {
+function isActiveStatusEvent<Event extends TimelineEvent>(event: Event): event is StatusEvent<Event> {
   return event.recordState === 'active' && isDutyStatus(event.status);
 }
 

@@ -4,7 +4,7 @@ import { DAY_MS } from '../time';
 /** How far a record can be dated after the server's time. A phone's clock can be wrong while it is offline. */
 export const MAX_CLOCK_LEAD_MS = DAY_MS;
 
-export interface UploadContext {
+interface UploadContext {
   /** Null when a device uploads unassigned driving. */
   driverId: string | null;
   deactivatedAt: string | null;

@@ -9,7 +9,7 @@ const coordinates = { lat: 39.12, lon: -88.51 };
 const driver = { ...TEST_DRIVER, exemptFlag: false };
 let state, events, nowMs, hasGps;
 
-function dispatch(input) {
+function dispatchInput(input) {
   const result = reduceDutyState(state, input, { nowMs, createId: () => crypto.randomUUID() });
   state = result.state;
   events.push(...result.events);
@@ -18,23 +18,23 @@ function dispatch(input) {
 /** Sends a sample now and every 5 seconds, until just before `minutes` have passed. */
 function sendSamples(minutes, sample) {
   for (const endMs = nowMs + minutes * MINUTE_MS; nowMs < endMs; nowMs += 5 * SECOND_MS) {
-    if (hasGps) dispatch({ type: 'locationFix', coordinates });
-    dispatch({ type: 'engineSample', sample });
+    if (hasGps) dispatchInput({ type: 'locationFix', coordinates });
+    dispatchInput({ type: 'engineSample', sample });
   }
 }
 
 const driveAt = (speedMph, minutes) => sendSamples(minutes, { speedMph, engineRpm: 1200 });
 const stopEngine = (minutes) => sendSamples(minutes, { speedMph: 0, engineRpm: 0 });
 const selectStatus = (status) =>
-  dispatch({
+  dispatchInput({
     type: 'statusSelected',
     driverId: driver.id,
     selection: { status, coordinates, manualLocation: '', note: '' },
   });
 
-function passTime(minutes) {
+function advanceClock(minutes) {
   nowMs += minutes * MINUTE_MS;
-  dispatch({ type: 'tick' });
+  dispatchInput({ type: 'tick' });
 }
 
 /** Lists "STATUS@minute" for the events whose status matches `pattern`. */
@@ -46,7 +46,7 @@ function listEvents(pattern = /^(OFF|SB|D|ON|PC|YM)$/) {
 
 beforeEach(() => {
   [state, events, nowMs, hasGps] = [createDutyState(), [], START_MS, true];
-  dispatch({ type: 'driversChanged', drivers: [driver] });
+  dispatchInput({ type: 'driversChanged', drivers: [driver] });
 });
 
 describe('automatic status', () => {
@@ -77,7 +77,7 @@ describe('automatic status', () => {
   it('restarts the stop timer when the driver confirms D', () => {
     driveAt(30, 1);
     driveAt(0, 5.5);
-    dispatch({ type: 'drivingConfirmed' });
+    dispatchInput({ type: 'drivingConfirmed' });
     driveAt(0, 7);
 
     expect(listEvents()).toEqual(['D@0', 'ON@12.5']);
@@ -134,7 +134,7 @@ describe('PC and YM', () => {
 
   it('keeps PC when it is confirmed after a power cycle', () => {
     restartEngineIn('PC');
-    dispatch({ type: 'personalConveyanceConfirmed' });
+    dispatchInput({ type: 'personalConveyanceConfirmed' });
     driveAt(30, 1);
 
     expect(listEvents()).toEqual(['PC@0']);
@@ -144,16 +144,16 @@ describe('PC and YM', () => {
 describe('loss of engine data', () => {
   it('ends automatic driving at the last sample and keeps the status', () => {
     driveAt(60, 10);
-    dispatch({ type: 'engineSample', sample: { speedMph: 60 } });
-    passTime(20);
+    dispatchInput({ type: 'engineSample', sample: { speedMph: 60 } });
+    advanceClock(20);
 
     expect(listEvents(/GAP/)).toEqual(['ENGINE_DATA_GAP@10']);
     expect(getOperator(state)).toMatchObject({ status: 'D', drivingPeriodId: null });
   });
 
   it('dates the malfunction 30 minutes after the last sample', () => {
-    dispatch({ type: 'engineSample', sample: { speedMph: 0, engineRpm: 600 } });
-    passTime(45);
+    dispatchInput({ type: 'engineSample', sample: { speedMph: 0, engineRpm: 600 } });
+    advanceClock(45);
 
     expect(listEvents(/^MALFUNCTION$/)).toEqual(['E@30']);
   });
@@ -161,7 +161,7 @@ describe('loss of engine data', () => {
   it('adds up outages within 24 hours', () => {
     for (let outageIndex = 0; outageIndex < 3; outageIndex += 1) {
       driveAt(60, 5);
-      passTime(11);
+      advanceClock(11);
     }
 
     expect(state.activeFaults).toContain('E');
@@ -169,9 +169,9 @@ describe('loss of engine data', () => {
 
   it('clears the malfunction once the outage is a day old', () => {
     driveAt(0, 1);
-    passTime(40);
+    advanceClock(40);
     stopEngine(1);
-    passTime(24 * 60);
+    advanceClock(24 * 60);
 
     expect(state.activeFaults).toEqual([]);
   });
@@ -193,7 +193,7 @@ describe('loss of engine data', () => {
   it('reports a power malfunction when the truck covered 50 miles with the phone off', () => {
     sendSamples(1, { speedMph: 60, engineRpm: 1200, odometer: 1000 });
     nowMs += 60 * MINUTE_MS;
-    dispatch({ type: 'processStarted' });
+    dispatchInput({ type: 'processStarted' });
     sendSamples(1, { speedMph: 0, engineRpm: 600, odometer: 1050 });
 
     expect(state.activeFaults).toContain('P');
@@ -223,7 +223,7 @@ describe('drivers', () => {
 
   it('finishes a driving period for a driver whose session ended, and leaves later driving unassigned', () => {
     driveAt(60, 5);
-    dispatch({ type: 'driversChanged', drivers: [] });
+    dispatchInput({ type: 'driversChanged', drivers: [] });
     driveAt(60, 5);
     driveAt(0, 10);
     driveAt(60, 5);
@@ -239,8 +239,8 @@ describe('drivers', () => {
       [-10, 0, 136],
     ].map(([minute, speedMph, odometer]) => ({ atMs: nowMs + minute * MINUTE_MS, speedMph, odometer }));
 
-    dispatch({ type: 'storedRecords', records });
-    dispatch({ type: 'storedRecords', records });
+    dispatchInput({ type: 'storedRecords', records });
+    dispatchInput({ type: 'storedRecords', records });
 
     expect(listEvents()).toEqual(['D@-50', 'ON@-10']);
   });

@@ -24,9 +24,9 @@ const COMPASS_POINTS = [
   'NW',
   'NNW',
 ] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
-export interface NearestTown {
+interface NearestTown {
   name: string;
   /** The town's state or province, which can differ from that of the point. */
   jurisdiction: string;

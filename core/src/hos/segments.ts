@@ -4,7 +4,7 @@ import { BREAK_MS, isRestStatus, RESTART_MS } from './limits';
 import type { StatusChange } from './types';
 
 /** Running totals and latest rests at one instant. */
-export interface LogTotals {
+interface LogTotals {
   drivingMs: number;
   onDutyMs: number;
   lastDrivingEndMs: number;

@@ -6,7 +6,7 @@ import { buildSegments, getSegmentAt, getTotalsAt } from './segments';
 import type { HosInput } from './types';
 
 /** The rest that completes a split sleeper pair. */
-export interface SecondSplitRest {
+interface SecondSplitRest {
   firstRest: Interval;
   /** OFF means that any rest status counts. */
   status: 'SB' | 'OFF';

@@ -11,7 +11,7 @@ import type { DutyEvent, LogChange } from '../schemas';
 import { getLogDate, listDates, parseTimeRange, type Interval } from '../time';
 import { applyChange } from './changeEffects';
 
-export interface ChangePreview {
+interface ChangePreview {
   eventsAfter: DutyEvent[];
   changedDates: string[];
   /** The changed days that are certified now. */

@@ -27,7 +27,7 @@ export function isChangeOutdated(events: TimelineEvent[], change: LogChange): bo
 }
 
 /** Lists automatic driving, with a period that is still in progress extended to `nowAt`. */
-export function listProtectedPeriods(events: DutyEvent[], nowAt: string): DrivingPeriod[] {
+function listProtectedPeriods(events: DutyEvent[], nowAt: string): DrivingPeriod[] {
   const latestStatus = buildTimeline(events).at(-1);
   return listDrivingPeriods(events).map((period) =>
     period.id === latestStatus?.drivingPeriodId && !findClosingEvent(events, period)

@@ -9,7 +9,7 @@ const MIN_INTERVAL_MS = SECOND_MS / 2;
 const MAX_INTERVAL_MS = 2 * SECOND_MS;
 const MIN_EVENT_INTERVAL_MS = 10 * SECOND_MS;
 
-export interface SpeedSample {
+interface SpeedSample {
   atMs: number;
   speedMph: number;
 }

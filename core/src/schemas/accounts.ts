@@ -34,7 +34,7 @@ export const emailSchema = z
   .max(254, 'invalid_email')
   .regex(z.regexes.email, 'invalid_email');
 export const newPasswordSchema = z.string().min(8, 'password_length').max(128, 'password_length');
-export const personNameSchema = buildTextSchema(2, 30, 'name_length');
+const personNameSchema = buildTextSchema(2, 30, 'name_length');
 export const jurisdictionSchema = z
   .string()
   .trim()
@@ -66,7 +66,6 @@ const specialStatusSettingsSchema = z.object({ allowsPersonalConveyance: z.boole
 export type SpecialStatusSettings = z.infer<typeof specialStatusSettingsSchema>;
 
 export const companySettingsSchema = companyProfileSchema.extend(specialStatusSettingsSchema.shape);
-export type CompanySettings = z.infer<typeof companySettingsSchema>;
 
 const previousCycleRuleSchema = z.object({ cycleRule: z.enum(CYCLE_RULES), endedAt: timestampSchema });
 export type PreviousCycleRule = z.infer<typeof previousCycleRuleSchema>;
@@ -106,7 +105,7 @@ export const userSchema = userSettingsSchema.extend({
 export type User = z.infer<typeof userSchema>;
 
 /** The app hashes the PIN, because it checks it offline: `<iteration count>:<salt>:<PBKDF2-SHA256 digest>`. */
-export const pinHashSchema = z.string().regex(/^[1-9]\d{3,4}:[\w-]{8,64}:[0-9a-f]{64}$/);
+const pinHashSchema = z.string().regex(/^[1-9]\d{3,4}:[\w-]{8,64}:[0-9a-f]{64}$/);
 
 export const newUserSchema = z.object({
   firstName: personNameSchema,
@@ -137,4 +136,3 @@ export const inviteSchema = z.object({
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const userClaimsSchema = z.object({ sub: idSchema, companyId: idSchema, role: z.enum(ALL_ROLES) });
-export type UserClaims = z.infer<typeof userClaimsSchema>;

@@ -9,7 +9,6 @@ export type BatchResult = z.infer<typeof batchResultSchema>;
 
 /** A batch element before validation. Elements are validated one by one, so one invalid record blocks no other. */
 export const unvalidatedRecordSchema = z.looseObject({ id: z.string().max(64) });
-export type UnvalidatedRecord = z.infer<typeof unvalidatedRecordSchema>;
 
 /** Splits `records` into the results of `validateRecord` and the RefusalErrors that it throws. */
 export function partitionRecords<Input extends { id: string }, Output>(

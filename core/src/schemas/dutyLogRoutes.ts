@@ -30,7 +30,7 @@ export const dateRangeSchema = z
   );
 export type DateRange = z.infer<typeof dateRangeSchema>;
 
-export const remainingMsSchema = z.object({
+const remainingMsSchema = z.object({
   drive: z.number(),
   window: z.number(),
   break: z.number(),

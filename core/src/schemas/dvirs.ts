@@ -36,7 +36,6 @@ export const DVIR_PARTS = [
   'windshield',
   'trailerBody',
 ] as const;
-export type DvirPart = (typeof DVIR_PARTS)[number];
 
 export const MAX_DVIR_PHOTOS = 5;
 export const MAX_DVIR_BATCH_SIZE = 50;
@@ -92,7 +91,6 @@ const signatureSchema = z.object({
   signedAt: timestampSchema,
   note: z.string(),
 });
-export type DefectSignature = z.infer<typeof signatureSchema>;
 
 export const defectSchema = z.object({
   id: z.string(),

@@ -33,7 +33,6 @@ export function getHttpStatus(code: ErrorCode): number {
 
 /** `code` is any string, so that an app accepts codes from a newer server. */
 export const errorResponseSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** Parses `value`, or throws a RefusalError that names each invalid field. */
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {

@@ -20,7 +20,7 @@ export const iftaRateSchema = z.object({
 export type IftaRate = z.infer<typeof iftaRateSchema>;
 
 /** `allocation` places miles without GPS, `exemption` makes miles untaxed, and `addition` adds unrecorded miles. */
-export const ADJUSTMENT_KINDS = ['allocation', 'exemption', 'addition'] as const;
+const ADJUSTMENT_KINDS = ['allocation', 'exemption', 'addition'] as const;
 
 export const adjustmentSchema = z.object({
   id: idSchema,

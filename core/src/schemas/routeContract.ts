@@ -33,7 +33,7 @@ export type RouteRequest<Route extends RouteContract> = { [Part in keyof Route &
 
 export type RouteResponse<Route extends RouteContract> = z.output<Route['response']>;
 
-export interface HttpRequest {
+interface HttpRequest {
   method: RouteContract['method'];
   url: string;
   body: unknown;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { sendRequest } from '../../src/api/sendRequest';
 import { LanguageButton } from '../../src/components/account/LanguageButton';
-import { BrandHeader } from '../../src/components/auth/BrandHeader';
+import { WelcomeBanner } from '../../src/components/auth/WelcomeBanner';
 import { BadgeButton, Button, FormFooter, FormTextField, Notice, Row, ScreenLayout } from '../../src/components/common';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../src/constants/inputProps';
 import { COLOR } from '../../src/constants/theme';
@@ -36,7 +36,7 @@ export default function SignInScreen(): ReactNode {
           onPress={() => router.push('/help')}
         />
       </Row>
-      <BrandHeader />
+      <WelcomeBanner />
       {isExpired && <Notice tone="warning" text={t('auth.sessionExpired')} />}
       <FormTextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
       <FormTextField

@@ -1,7 +1,7 @@
 import { getFullName } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BrandHeader } from '../../src/components/auth/BrandHeader';
+import { WelcomeBanner } from '../../src/components/auth/WelcomeBanner';
 import { EmptyState, ScreenLayout } from '../../src/components/common';
 import { PinSheet } from '../../src/components/pin/PinSheet';
 import { useAccount } from '../../src/hooks/useAccount';
@@ -15,7 +15,7 @@ export default function LockedScreen(): ReactNode {
   const [isAskingPin, setIsAskingPin] = useState(false);
   return (
     <ScreenLayout>
-      <BrandHeader />
+      <WelcomeBanner />
       <EmptyState
         icon="lock-closed-outline"
         title={getFullName(user)}

@@ -6,7 +6,7 @@ import { useAccount } from './useAccount';
 import { useFormatter } from './useFormatter';
 import { useNames } from './useNames';
 
-export interface AlertCategory {
+interface AlertCategory {
   path: string;
   icon: IconName;
   title: string;

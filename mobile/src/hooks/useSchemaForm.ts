@@ -2,7 +2,7 @@ import type { ErrorCode } from '@dutyline/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { getErrorCode } from '../utils/errorText';
+import { getRefusalCode } from '../utils/errorText';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
@@ -35,7 +35,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       try {
         await onSubmit(values);
       } catch (error) {
-        const code = getErrorCode(error);
+        const code = getRefusalCode(error);
         const field = fieldByErrorCode[code as ErrorCode];
         if (!field) throw error;
         form.setError(field, { message: code }, { shouldFocus: true });

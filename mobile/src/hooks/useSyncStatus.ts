@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 /** The queues of records that a user creates knowingly. */
 const USER_RECORD_QUEUES: QueueName[] = ['dutyLog', 'documents', 'media'];
 
-export function useIsOnline(): boolean {
+export function useIsServerReachable(): boolean {
   return useStore(useServices().sync.store, (status) => status.isOnline);
 }
 

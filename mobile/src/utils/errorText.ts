@@ -11,11 +11,11 @@ export function translateErrorCode(t: TFunction, code: string, fallbackText: str
   return isErrorCode(code) ? t(`errors.${code}`) : fallbackText;
 }
 
-export function getErrorCode(error: unknown): string | undefined {
+export function getRefusalCode(error: unknown): string | undefined {
   return error instanceof ApiError || error instanceof RefusalError ? error.code : undefined;
 }
 
 export function translateError(t: TFunction, error: unknown): string {
   if (error instanceof ConnectionError) return t('common.connectionError');
-  return translateErrorCode(t, getErrorCode(error) ?? '', t('common.unexpectedError'));
+  return translateErrorCode(t, getRefusalCode(error) ?? '', t('common.unexpectedError'));
 }

@@ -2,10 +2,10 @@ import { DUTY_STATUSES, type DutyStatus } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 
 /** The statuses of a driver who is at the wheel. */
-export const MOVING_STATUSES: DutyStatus[] = ['D', 'PC', 'YM'];
+const MOVING_STATUSES: DutyStatus[] = ['D', 'PC', 'YM'];
 
 /** A subquery of a driver's status event at an instant. */
-export function selectStatusAt(driverId: RawBuilder<unknown>, at: RawBuilder<unknown>): RawBuilder<unknown> {
+function selectStatusAt(driverId: RawBuilder<unknown>, at: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
     SELECT driver_id, vehicle_id, status, start_at FROM duty_events AS statuses
     WHERE statuses.driver_id = ${driverId} AND start_at <= ${at} AND record_state = 'active' AND status = ANY (${DUTY_STATUSES})

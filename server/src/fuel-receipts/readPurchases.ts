@@ -42,7 +42,7 @@ const PRODUCT_PATTERNS: [RegExp, FuelType | null][] = [
   [/^cng/, 'cng'],
 ];
 
-export interface Purchase extends Omit<ReceiptFields, 'vehicleId'> {
+interface Purchase extends Omit<ReceiptFields, 'vehicleId'> {
   unit: string;
   invoice: string;
 }
@@ -75,10 +75,9 @@ function parsePurchase(
   const isInLitres = quantity === 0 || /lit(re|er)/i.test(getCell('currency'));
   const gallons = Number(((quantity || getNumber('litres')) / (isInLitres ? LITRES_PER_GALLON : 1)).toFixed(3));
   const amount = Number((getNumber('amount') + getNumber('otherDieselAmount')).toFixed(2));
- if (fuelType === null || (gallons === 0 && amount === 0)) return 'not_fuel';
+  if (fuelType === null || (gallons === 0 && amount === 0)) return 'not_fuel';
   if (!gallonsSchema.safeParse(gallons).success) return 'invalid_quantity';
 
-  
   if (!amountSchema.safeParse(amount).success) return 'invalid_amount';
   const date = parseDate(getCell('date'), dateOrder);
   if (!date) return !dateOrder && parseDate(getCell('date'), 'monthFirst') ? 'ambiguous_date' : 'invalid_date';

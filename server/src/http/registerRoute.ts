@@ -8,7 +8,7 @@ type RouteCaller<Route extends RouteContract> = Route['access'] extends readonly
   ? Caller & { kind: Kind }
   : null;
 
-export type HandlerRequest<Route extends RouteContract> = RouteRequest<Route> & {
+type HandlerRequest<Route extends RouteContract> = RouteRequest<Route> & {
   caller: RouteCaller<Route>;
   ip: string;
 };

@@ -56,7 +56,7 @@ function applyAdjustments(
 }
 
 /** Builds the report from everything that is stored now, whether or not the quarter is filed. */
-export async function buildCurrentReport(database: Database, companyId: string, quarter: string): Promise<IftaReport> {
+async function buildCurrentReport(database: Database, companyId: string, quarter: string): Promise<IftaReport> {
   const { firstDate, lastDate } = getQuarterRange(quarter);
   const isInQuarter = sql<boolean>`company_id = ${companyId} AND date BETWEEN ${firstDate} AND ${lastDate}`;
   const [activities, vehicles, adjustments, gaps, rates, duplicateReceipts] = await Promise.all([

@@ -8,7 +8,7 @@ import ru from './ru.json';
 export type MessageKey = keyof typeof en;
 export type MessageValues = Record<string, string | number>;
 
-export interface MessageText {
+interface MessageText {
   title: string;
   body: string;
 }

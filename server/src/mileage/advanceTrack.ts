@@ -41,7 +41,7 @@ export interface TrackState {
   trip?: Trip;
 }
 
-export interface TrackStep {
+interface TrackStep {
   state: TrackState;
   entries: MileageEntry[];
   isImplausible: boolean;

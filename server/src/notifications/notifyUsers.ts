@@ -11,7 +11,7 @@ import { NOTIFICATION_CHANNEL } from './NotificationListener';
 const RELAY_DELAY_MS = 3 * SECOND_MS;
 const EMAIL_DELAY_MS = 2 * MINUTE_MS;
 
-export interface Notice {
+interface Notice {
   key: MessageKey;
   values: MessageValues;
   /** A user gets at most one notification with this key. */

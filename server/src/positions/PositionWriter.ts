@@ -21,7 +21,7 @@ const MAX_POSITION_LEAD_MS = 10 * MINUTE_MS;
 const MAX_SMALL_UPLOAD_SIZE = 30;
 const MAX_REQUESTS_PER_INSERT = 64;
 
-export type UploadedPosition = StoredPosition & { companyId: string };
+type UploadedPosition = StoredPosition & { companyId: string };
 
 async function insertPositions(database: Database, positions: UploadedPosition[]): Promise<void> {
   await sql`

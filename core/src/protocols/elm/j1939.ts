@@ -29,7 +29,7 @@ function readParameter(data: number[], offset: number, byteCount: number, factor
   return isValid ? scaleValue(readUnsigned(data, offset, byteCount, 'little'), factor) : undefined;
 }
 
-export function decodeJ1939Payload(pgn: number, data: number[]): EngineSample {
+function decodeJ1939Payload(pgn: number, data: number[]): EngineSample {
   switch (pgn) {
     case PGN.speed:
       return { speedMph: readParameter(data, 1, 2, 1 / 256 / KILOMETERS_PER_MILE) };

@@ -37,14 +37,14 @@ function createAndroidPermission(): Permission {
 }
 
 function createIosPermission(): Permission {
-  const request = async (): Promise<PermissionStatus> => {
+  const requestAuthorization = async (): Promise<PermissionStatus> => {
     const state = await waitForKnownState();
     await AsyncStorage.setItem(FINAL_ANSWER_KEY, 'true');
     return state === State.Unauthorized ? 'denied' : 'granted';
   };
   return {
-    request,
-    getStatus: async () => ((await AsyncStorage.getItem(FINAL_ANSWER_KEY)) ? request() : 'undetermined'),
+    request: requestAuthorization,
+    getStatus: async () => ((await AsyncStorage.getItem(FINAL_ANSWER_KEY)) ? requestAuthorization() : 'undetermined'),
   };
 }
 

@@ -23,7 +23,7 @@ export function SignedInStack(): ReactNode {
   );
 }
 
-export interface TabDefinition {
+interface TabDefinition {
   name: string;
   label: string;
   icon: IconName;

@@ -36,6 +36,7 @@ export function BadgeButton({ onPress, ...badge }: BadgeProps & { onPress: () =>
 const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
+    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: CORNER.card,

@@ -31,7 +31,7 @@ import { PeriodFields } from './PeriodFields';
 
 const ANNOTATION_PRESETS = ['forgot', 'wrongStatus', 'wrongTime', 'phoneDied'] as const;
 
-export interface LogEditFormProps {
+interface LogEditFormProps {
   /** `edit` for the driver's own log, `propose` for a manager. */
   mode: 'edit' | 'propose';
   driver: User;

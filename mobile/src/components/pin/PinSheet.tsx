@@ -22,14 +22,14 @@ export function PinSheet({
   const { t } = useTranslation();
   const { pins } = useServices();
   const [isResetting, setIsResetting] = useState(false);
-  const finish = (): Promise<void> => onVerified().then(onClose);
+  const completeVerification = (): Promise<void> => onVerified().then(onClose);
   const form = useSchemaForm({
     schema: z.object({ pin: pinSchema }),
     defaultValues: { pin: '' },
     fieldByErrorCode: { wrong_pin: 'pin', pin_locked: 'pin' },
-    onSubmit: ({ pin }) => pins.verifyPin(user.id, pin).then(finish),
+    onSubmit: ({ pin }) => pins.verifyPin(user.id, pin).then(completeVerification),
   });
-  if (isResetting) return <NewPinSheet user={user} needsPassword onSaved={finish} onClose={onClose} />;
+  if (isResetting) return <NewPinSheet user={user} needsPassword onSaved={completeVerification} onClose={onClose} />;
 
   return (
     <ModalSheet

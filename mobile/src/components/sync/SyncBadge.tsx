@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLOR } from '../../constants/theme';
-import { useIsOnline, useQueueCounts } from '../../hooks/useSyncStatus';
+import { useIsServerReachable, useQueueCounts } from '../../hooks/useSyncStatus';
 import { BadgeButton, Icon, type BadgeProps } from '../common';
 
 /** Returns the badge for refused records or for being offline, or null when there is nothing to report. */
 export function useSyncBadge(): BadgeProps | null {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isOnline = useIsServerReachable();
   const { localCount, failedCount } = useQueueCounts();
   if (!isOnline)
     return {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
-import { useIsOnline } from '../../hooks/useSyncStatus';
+import { useIsServerReachable } from '../../hooks/useSyncStatus';
 import { joinDetails } from '../../utils/formatters';
 import { ListRow, Notice } from '../common';
 
@@ -17,7 +17,7 @@ export function TransferNotice({
   syncState?: SyncState;
 }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isOnline = useIsServerReachable();
   const state = syncState === 'failed' ? 'failed' : transfer.state;
   const textBySyncState = {
     local: t(isOnline ? 'transfers.sending' : 'transfers.willSend'),

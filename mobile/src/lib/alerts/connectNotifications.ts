@@ -6,7 +6,7 @@ import { describeDefect, readVehicleDefects } from '../dvir/defects';
 import { listAccounts } from '../session/sessionState';
 import { RetryingTask } from '../sync/RetryingTask';
 
-export type PresentNotification = (notification: LocalNotification) => void;
+type PresentNotification = (notification: LocalNotification) => void;
 
 /** Returns a function that shows a notification: silently in the sleeper berth, and after inspection mode has ended. */
 function createPresenter({ adapters, session, dutyTracker }: AppServices): PresentNotification {
@@ -82,15 +82,15 @@ async function announceUnsafeDefects(
 
 export function connectNotifications(services: AppServices): void {
   const { adapters, i18n, queryClient, sync } = services;
-  const nameChannels = (): void =>
+  const setChannelNames = (): void =>
     void runInBackground(
       adapters.notifications.createChannels({
         alerts: i18n.t('warnings.channel'),
         silent: i18n.t('warnings.silentChannel'),
       }),
     );
-  nameChannels();
-  i18n.on('languageChanged', nameChannels);
+  setChannelNames();
+  i18n.on('languageChanged', setChannelNames);
 
   const presentNotification = createPresenter(services);
   adapters.pushGateway.onMessage(({ deduplicationKey, title, body, path }) => {

@@ -5,7 +5,7 @@ import { enqueueRecord } from '../sync/queueRows';
 import { readEventCounters, storedEventCounters } from './eventCounters';
 import { saveEvent } from './eventRows';
 
-export interface RecordingContext extends Omit<EventContext, 'counters'> {
+interface RecordingContext extends Omit<EventContext, 'counters'> {
   /** The user or device whose token uploads the event. */
   ownerId: string;
 }

@@ -2,7 +2,7 @@ import type { DutyState } from '@dutyline/core';
 import type { SqlReader } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
 
-export interface TrackerState {
+interface TrackerState {
   duty: DutyState;
   /** The company's time zone, which events still need after the last user signs out. */
   timezone: string;

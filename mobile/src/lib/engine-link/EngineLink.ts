@@ -12,7 +12,7 @@ const RECONNECT_DELAY_MS = 5 * SECOND_MS;
 
 export type PairedUnit = Pairing & { bleId: string };
 
-export interface LinkStatus {
+interface LinkStatus {
   /** The unit that this phone has paired for the selected vehicle. */
   unit: PairedUnit | undefined;
   isConnected: boolean;

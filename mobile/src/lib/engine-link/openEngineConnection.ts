@@ -8,7 +8,7 @@ import {
 import type { AppAdapters, Unsubscribe } from '../../adapters/types';
 import { runInBackground } from '../backgroundWork';
 
-export interface EngineConnectionListener {
+interface EngineConnectionListener {
   onConnect?(): void;
   onSample(sample: EngineSample): void;
   /** The unit's records are purged only after this resolves. Without it they stay on the unit. */

@@ -28,7 +28,7 @@ import { readDriverLog } from '../duty-log/readDriverLog';
 import { enqueueRecord } from '../sync/queueRows';
 
 type EditorServices = Pick<BaseServices, 'adapters' | 'clock' | 'database'>;
-export type PlanChange = (events: DutyEvent[], nowAt: string) => ChangePlan;
+type PlanChange = (events: DutyEvent[], nowAt: string) => ChangePlan;
 
 /** Reads what a preview of a change within `range` needs, with `readInterval` as the source. */
 export async function readPreviewEvents(

@@ -12,7 +12,7 @@ import { uploadQueue } from './uploadQueue';
 
 const PULL_INTERVAL_MS = MINUTE_MS;
 
-export interface SyncStatus {
+interface SyncStatus {
   /** False without a network, and after a request that did not reach the API. */
   isOnline: boolean;
   lastPulledAtMs: number | null;

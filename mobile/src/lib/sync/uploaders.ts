@@ -18,7 +18,7 @@ import {
   type LogEdit,
 } from '@dutyline/core';
 import type { RequestSender } from '../../api/sendRequest';
-import { getErrorCode } from '../../utils/errorText';
+import { getRefusalCode } from '../../utils/errorText';
 import type { BaseServices } from '../appServices';
 import { savePulledRecords, type PulledKind, type PulledRecordByKind } from '../database/pulledRecords';
 import { saveEvent } from '../duty-log/eventRows';
@@ -56,7 +56,8 @@ async function uploadLogEdit(
   try {
     await sendRequest(logEditRoutes.upload, { body: edit });
   } catch (error) {
-    const vehicleId = edit.kind === 'claim' && getErrorCode(error) === 'not_found' && edit.change.events[0]?.vehicleId;
+    const vehicleId =
+      edit.kind === 'claim' && getRefusalCode(error) === 'not_found' && edit.change.events[0]?.vehicleId;
     const isDriveUnsent =
       vehicleId &&
       (await countQueueRows(database, vehicleId, ['dutyLog'])).localCount > 0 &&

@@ -7,7 +7,7 @@ import { AppText, Column } from '../common';
 
 const LINE_STYLE = { fill: 'none', strokeWidth: 6, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-export function BrandHeader(): ReactNode {
+export function WelcomeBanner(): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="xs" align="center" style={styles.header}>
