@@ -63,6 +63,24 @@ describe("a manager's proposal", () => {
     await expect(answer).rejects.toMatchObject({ code: 'day_not_certified' });
   });
 
+  it.each([
+    ['an evening that was certified days later', { restHours: 13, certificationDelayHours: 72, date: '2027-01-08' }],
+    ['the first shift after a weekend off', { restHours: 72, certificationDelayHours: 1, date: '2027-01-11' }],
+  ])('can be accepted for %s', async (_description, { restHours, certificationDelayHours, date }) => {
+    await recordStatus('OFF', 0);
+    server.clock.offsetMs += restHours * HOUR_MS;
+    await recordStatus('SB', 10);
+    const event = await recordStatus('ON', 10);
+    const { startAt: endAt } = await recordStatus('SB', 0);
+    server.clock.offsetMs += certificationDelayHours * HOUR_MS;
+    await certifyDates(phone.services, phone.account, [date]);
+    await proposeEdit(manager, event, { status: 'OFF', endAt });
+
+    await answerRequest(true);
+
+    expect((await server.readTimeline(driver)).map(({ status }) => status)).toEqual(['OFF', 'SB', 'OFF', 'SB']);
+  });
+
   it('notifies the driver, and the manager of the answer', async () => {
     await proposeEdit(manager, await recordStatus('ON', 60), { status: 'OFF' });
 

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { DAY_MS, MINUTE_MS, toTimestamp, type Interval } from './durations';
+import { DAY_MS, MINUTE_MS, parseTimeRange, toTimestamp, type Interval, type TimeRange } from './durations';
 
 // Memoized because each offset lookup calls Intl, which is slow on Hermes.
 const dayCache = new Map<string, Interval>();
@@ -36,6 +36,12 @@ export function getDayStartMs(date: string, timezone: string): number {
 /** Returns the interval from the start of `firstDate` to the end of `lastDate`. */
 export function getDateRangeInterval(firstDate: string, lastDate: string, timezone: string): Interval {
   return { startMs: getDayStartMs(firstDate, timezone), endMs: getDayInterval(lastDate, timezone).endMs };
+}
+
+/** Returns the whole log days that `range` touches. A check of their certification needs all of their events. */
+export function expandToLogDays(range: TimeRange, timezone: string): Interval {
+  const { startMs, endMs } = parseTimeRange(range);
+  return getDateRangeInterval(getLogDate(startMs, timezone), getLogDate(endMs, timezone), timezone);
 }
 
 /** Returns the log day of `date`. It lasts 23 or 25 hours when daylight saving starts or ends. */

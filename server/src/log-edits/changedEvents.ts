@@ -1,6 +1,6 @@
 import {
+  expandToLogDays,
   groupBy,
-  parseTimeRange,
   RefusalError,
   toTimestamp,
   type ChangeContext,
@@ -14,8 +14,11 @@ import type { LogTransaction } from '../duty-log/changeDriverLog';
 import { insertEvents, listDriverEvents } from '../duty-log/eventQueries';
 import { updateUser } from '../users/queries';
 
-export function readEventsAround({ transaction, driver }: LogTransaction, range: TimeRange): Promise<DutyEvent[]> {
-  return listDriverEvents(transaction, driver.id, parseTimeRange(range));
+export function readEventsAround(
+  { transaction, driver, company }: LogTransaction,
+  range: TimeRange,
+): Promise<DutyEvent[]> {
+  return listDriverEvents(transaction, driver.id, expandToLogDays(range, company.timezone));
 }
 
 /** Inserts the events of a change. Unlike an upload, it refuses an id that exists. */

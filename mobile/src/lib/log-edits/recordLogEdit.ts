@@ -2,6 +2,7 @@ import {
   assertChangeValid,
   assertStatusesAllowed,
   buildLogChange,
+  expandToLogDays,
   listAnswerEffects,
   listChangeEffects,
   listPreviewIntervals,
@@ -142,7 +143,11 @@ export function answerEditRequest(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const recordedAt = toTimestamp(clock.now());
-    const { events } = await readDriverLog(transaction, request.driverId, parseTimeRange(request.proposed));
+    const { events } = await readDriverLog(
+      transaction,
+      request.driverId,
+      expandToLogDays(request.proposed, company.timezone),
+    );
     const effects = listAnswerEffects(events, request, isAccepted, company.timezone, recordedAt);
     await enqueueLogEdit(
       transaction,
