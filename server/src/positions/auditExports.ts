@@ -5,6 +5,7 @@ import {
   getFullName,
   parseTimeRange,
   toTimeRange,
+  type Coordinates,
   type TimeRange,
   type Vehicle,
 } from '@dutyline/core';
@@ -58,6 +59,17 @@ export async function* listPositionRows(
   }
 }
 
+/** Returns `formatTown` with a cache, because a trip starts where the previous one ended. */
+function createTownFormatter(): (point: Coordinates) => string {
+  const townByKey = new Map<string, string>();
+  return (point) => {
+    const key = `${point.lat.toFixed(2)} ${point.lon.toFixed(2)}`;
+    const town = townByKey.get(key) ?? formatTown(point);
+    townByKey.set(key, town);
+    return town;
+  };
+}
+
 export async function* listTripRows(
   database: Database,
   companyId: string,
@@ -87,6 +99,7 @@ export async function* listTripRows(
       .where('startAt', '<', endAt)
       .orderBy('startAt')
       .execute();
+    const formatStop = createTownFormatter();
     for (const { trip } of rows) {
       const tripFields = [
         unitNumber,
@@ -94,8 +107,8 @@ export async function* listTripRows(
         nameById.get(trip.driverId ?? ''),
         trip.startAt,
         trip.endAt,
-        formatTown(trip.origin),
-        formatTown(trip.destination),
+        formatStop(trip.origin),
+        formatStop(trip.destination),
         formatCsvNumber(trip.miles, 1),
       ];
       for (const { code, miles } of trip.byJurisdiction)

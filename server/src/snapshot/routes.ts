@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import {
   canDrive,
   canManage,
@@ -8,6 +9,7 @@ import {
   toTimestamp,
   type Snapshot,
 } from '@dutyline/core';
+import compress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 import { signUserToken } from '../auth/tokens';
 import { getCompany } from '../companies/queries';
@@ -49,7 +51,7 @@ async function readManagerFields({ database }: ServerDependencies, companyId: st
   };
 }
 
-export function registerSnapshotRoute(app: FastifyInstance, dependencies: ServerDependencies): void {
+function serveSnapshot(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
 
   registerRoute(app, snapshotRoute, async ({ caller: { user, companyId, tokenIssuedAtMs } }) => ({
@@ -66,4 +68,12 @@ export function registerSnapshotRoute(app: FastifyInstance, dependencies: Server
     serverTime: toTimestamp(clock.now()),
     renewedToken: clock.now() - tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS ? signUserToken(dependencies, user) : undefined,
   }));
+}
+
+/** Every phone pulls the snapshot once a minute, usually over a cellular link, so this route is compressed. */
+export async function registerSnapshotRoute(app: FastifyInstance, dependencies: ServerDependencies): Promise<void> {
+  await app.register(async (scope) => {
+    await scope.register(compress, { encodings: ['gzip'], zlibOptions: { level: constants.Z_BEST_SPEED } });
+    serveSnapshot(scope, dependencies);
+  });
 }

@@ -46,7 +46,7 @@ export function OfficerDayView({ events, date }: { events: DutyEvent[]; date: st
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingBottom: SPACING.md },
-  fact: { width: '31%' },
-  wideFact: { width: '100%' },
+  fact: { flexBasis: '30%', flexGrow: 1 },
+  wideFact: { flexBasis: '100%' },
   grid: { padding: SPACING.sm, borderWidth: 1, borderColor: PAPER_COLOR.border, borderRadius: CORNER.control },
 });

@@ -144,7 +144,10 @@ export function DutyGrid({
                   <AppText
                     key={index}
                     {...axisText}
-                    style={[styles.floatingLabel, { left: (x1 + x2) / 2, top: AXIS_HEIGHT + y + 1 }]}
+                    style={[
+                      styles.floatingLabel,
+                      { left: (x1 + x2) / 2, top: AXIS_HEIGHT + (status === 'PC' ? 0 : y + 1) },
+                    ]}
                   >
                     {status}
                   </AppText>

@@ -46,7 +46,7 @@ function renderGrid(day: DailyLog, timezone: string): Markup {
     ]),
     segments
       .filter(({ status }) => isSpecialStatus(status))
-      .map(({ status, x1, x2, y }) => renderLabel((x1 + x2) / 2, y + 14, status)),
+      .map(({ status, x1, x2, y }) => renderLabel((x1 + x2) / 2, status === 'PC' ? y - 5 : y + 14, status)),
   ];
 
   return markup`
