@@ -17,7 +17,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim() },
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM_PATH ?? execSync('command -v chromium || command -v chromium-browser').toString().trim(),
+    },
   },
   webServer: [
     {
