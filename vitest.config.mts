@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     maxWorkers: '100%',
-projects: [
+    projects: [
       { test: { name: 'core', include: ['core/src/**/*.test.ts'], isolate: false, testTimeout: 60_000 } },
       {
         test: {

@@ -134,7 +134,7 @@ export async function seedViolation(seeded: SeededDriver): Promise<void> {
   const { driver, log, nowMs } = seeded;
   for (const [status, minutes, note] of [
     ['ON', -715, 'Called back to the dock'],
-['D', -540, 'Told to move the truck'],
+    ['D', -540, 'Told to move the truck'],
     ['SB', -525, ''],
   ] as const) {
     const startAt = getDayOffTime(seeded, minutes);

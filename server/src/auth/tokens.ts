@@ -1,6 +1,6 @@
-import { LruMap } from 'toad-cache';
 import { DAY_MS, RefusalError, SECOND_MS, type CallerKind } from '@dutyline/core';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LruMap } from 'toad-cache';
 import type { ServerDependencies } from '../dependencies';
 import type { DeviceRow } from '../devices/queries';
 import type { UserRow } from '../users/queries';

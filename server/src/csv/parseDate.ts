@@ -1,5 +1,4 @@
-import { addDays } from '@dutyline/core';
-import { dateSchema, type ImportOptions } from '@dutyline/core';
+import { addDays, dateSchema, type ImportOptions } from '@dutyline/core';
 
 export type DateOrder = NonNullable<ImportOptions['dateOrder']>;
 
@@ -22,7 +21,7 @@ const PATTERN_BY_ORDER: Record<DateOrder, RegExp> = {
 export function parseDate(text: string, order: DateOrder | undefined): string | undefined {
   if (SPREADSHEET_SERIAL_PATTERN.test(text)) return addDays(SPREADSHEET_EPOCH, parseInt(text));
 
-const patterns = order ? [...UNAMBIGUOUS_PATTERNS, PATTERN_BY_ORDER[order]] : UNAMBIGUOUS_PATTERNS;
+  const patterns = order ? [...UNAMBIGUOUS_PATTERNS, PATTERN_BY_ORDER[order]] : UNAMBIGUOUS_PATTERNS;
   const {
     year = '',
     month = '',

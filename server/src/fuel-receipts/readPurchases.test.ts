@@ -12,7 +12,7 @@ it.each([
     '\ufeffFuel for August\n\ndate\tunit\tstate\tgallons\tamount\n\t\t\t\t\nAug 13, 2026\t204\tIllinois\t120.5\t$1,450.25\n',
   ],
   ["a spreadsheet's serial date", `${HEADER}\n46247,204,IL,120.5,1450.25`],
-['a US date with a time', `${HEADER}\n8/13/26 14:05,204, IL ,120.5,"$1,450.25"`],
+  ['a US date with a time', `${HEADER}\n8/13/26 14:05,204, IL ,120.5,"$1,450.25"`],
 ])('reads %s', (_name, text) => {
   expect(readRows(text)).toMatchObject([
     { date: '2026-08-13', unit: '204', jurisdiction: 'IL', gallons: 120.5, amount: 1450.25, fuelType: 'diesel' },
