@@ -19,8 +19,8 @@ test("a team's day with two swaps gives two correct logs", async ({ openApp }, t
   await phone.runSimulator('Pair now');
 
   for (const [name, duration] of [
-    ['Maria Rivera', '+1 h'],
-    ['Harjit Gill', '+30 min'],
+    ['Maria Rivera', '+30 min'],
+    ['Harjit Gill', '+5 min'],
     ['Maria Rivera', '+5 min'],
   ]) {
     await phone.pressControl(name, 'radio');
@@ -32,7 +32,7 @@ test("a team's day with two swaps gives two correct logs", async ({ openApp }, t
     [driver, coDriver].map(({ user }) => manager.send(driverRoutes.get, { params: user })),
   );
   const drivenHours = summaries.map(({ remainingMs }) => 11 - remainingMs.drive / HOUR_MS);
-  expect(drivenHours).toEqual([expect.closeTo(67 / 60, 1), expect.closeTo(31 / 60, 1)]);
+  expect(drivenHours).toEqual([expect.closeTo(37 / 60, 1), expect.closeTo(6 / 60, 1)]);
   expect(summaries.map(({ currentStatus }) => currentStatus.status)).toEqual(['D', 'ON']);
   for (const { user } of [driver, coDriver]) {
     const { fileName, text } = await manager.send(transferRoutes.getOutputFile, {

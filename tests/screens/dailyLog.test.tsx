@@ -1,11 +1,13 @@
+import { HOUR_MS } from '@dutyline/core';
 import { screen } from 'expo-router/testing-library';
 import { createFleet, pressControl, renderApp } from '../support/renderApp';
 
 describe('a Chicago company on a phone in Denver, resting from 22:00 to 08:00 as daylight saving starts', () => {
   beforeEach(async () => {
-    const { phone } = await createFleet('2027-03-13T21:00:00-06:00');
+    const { backend, phone } = await createFleet('2027-03-13T21:00:00-06:00');
     await phone.selectStatus('D', 60);
-    await phone.selectStatus('OFF', 540);
+    await phone.selectStatus('OFF');
+    backend.clock.offsetMs += 9 * HOUR_MS;
     await phone.selectStatus('ON');
     await renderApp(phone);
   });
