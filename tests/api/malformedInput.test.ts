@@ -70,6 +70,7 @@ function assertNoServerError(arbitrary, sendValue, runFactor = 1) {
   return fc.assert(
     fc.asyncProperty(arbitrary, async (value) => {
       await restoreTokens(server);
+      await server.database.deleteFrom('rateLimits').execute();
       expect((await sendValue(value)).statusCode).toBeLessThan(500);
     }),
     { ...PROPERTY_OPTIONS, numRuns: PROPERTY_OPTIONS.numRuns * runFactor },

@@ -34,8 +34,10 @@ const getReceiptFields = (vehicleId) => ({
 const addReceipt = ({ driver, vehicleId }) => postReceipt(driver, vehicleId, getReceiptFields(vehicleId));
 const addInvite = ({ manager }) => manager.send(inviteRoutes.create, { body: { role: 'driver' } });
 
+let nextUnitNumber = 100_000;
+
 function buildVehicleFields() {
-  const unitNumber = String(Math.floor(100_000 + Math.random() * 900_000));
+  const unitNumber = String(nextUnitNumber++);
   return { unitNumber, vin: buildVin(unitNumber), plate: 'P1', baseJurisdiction: 'IL' };
 }
 
