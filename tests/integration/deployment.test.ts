@@ -62,11 +62,12 @@ it('logs no token, password or coordinate, also when a request fails', async () 
   const manager = await registerCompany(instance.httpClient);
   const { id } = await addVehicle(manager);
   await openNotificationSocket(instance.baseUrl, manager);
-  await sql`ALTER TABLE positions ADD CHECK (lat < 0)`.execute(deployment.database);
+  const positions = buildDrive(id, { lat: 39.13579, lon: -89.24681 }, 0);
+  await postPositions(manager, positions);
+  // PostgreSQL's error for a violated constraint contains the whole row.
+  await sql`ALTER TABLE positions ADD CHECK (lat < 0) NOT VALID`.execute(deployment.database);
 
-  await expect(postPositions(manager, buildDrive(id, { lat: 39.13579, lon: -89.24681 }, 0))).rejects.toMatchObject({
-    status: 500,
-  });
+  await expect(postPositions(manager, positions)).rejects.toMatchObject({ status: 500 });
   await instance.stop('SIGTERM');
 
   const secrets = [manager.token, TEST_PASSWORD, deployment.jwtSecret, '39.13579', '89.24681'];
