@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.pill,
     borderWidth: 1,
   },
-  growing: { flex: 1 },
+  growing: { flex: 1, paddingHorizontal: SPACING.xs },
   iconButton: { alignItems: 'center' },
 });

@@ -52,10 +52,10 @@ export function ListRow({
   );
 }
 
-/** A label and its value on one line of a ListCard. */
+/** A label and its value in a ListCard. A value that does not fit beside the label goes below it. */
 export function ValueRow({ label, value, color }: { label: string; value: string; color?: string }): ReactNode {
   return (
-    <Row accessible justify="space-between" style={styles.row}>
+    <Row accessible wraps style={[styles.row, styles.valueRow]}>
       <AppText variant="detail">{label}</AppText>
       <AppText color={color} style={styles.value}>
         {value}
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: COLOR.raised },
   trailing: { maxWidth: '50%' },
-  value: { textAlign: 'right' },
+  valueRow: { alignContent: 'center', rowGap: 0 },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });

@@ -23,7 +23,7 @@ export function SegmentedControl<const Value>({ options, value, onChange }: Segm
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, options.length === 2 && styles.halfWidth, isSelected && styles.selected]}
           >
             <AppText
               variant={options.length > 2 ? 'badge' : 'emphasis'}
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     borderWidth: SPACING.xs,
     borderColor: COLOR.card,
   },
+  halfWidth: { flexBasis: 0 },
   selected: { backgroundColor: COLOR.border },
 });

@@ -6,6 +6,9 @@ import { formatClock } from '../../utils/formatters';
 import { AppText, Column, Row } from '../common';
 import { getClockColor } from './clockColor';
 
+/** Keeps four clocks on one line of a 360-point screen in every language. */
+const MAX_FONT_SCALE = 1.15;
+
 interface ClockStripProps {
   remainingMs: ClockValues;
   clocks?: readonly ClockName[];
@@ -19,8 +22,14 @@ export function ClockStrip({ remainingMs, clocks = CLOCK_NAMES, isLarge }: Clock
     <Row justify={isLarge ? 'space-evenly' : 'space-between'} wraps>
       {clocks.map((clock) => (
         <Column key={clock} accessible align={isLarge ? 'center' : 'flex-start'}>
-          <AppText variant="overline">{t(`hos.clocks.${clock}`)}</AppText>
-          <AppText variant={isLarge ? 'title' : 'heading'} color={getClockColor(remainingMs[clock], COLOR.text)}>
+          <AppText variant="overline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t(`hos.clocks.${clock}`)}
+          </AppText>
+          <AppText
+            variant={isLarge ? 'title' : 'heading'}
+            color={getClockColor(remainingMs[clock], COLOR.text)}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {formatClock(remainingMs[clock])}
           </AppText>
         </Column>

@@ -35,7 +35,7 @@ export function EventTable({ lines }: { lines: EventLine[] }): ReactNode {
               <PaperText
                 key={column}
                 variant={column === 'name' ? 'badge' : 'detail'}
-                maxFontSizeMultiplier={1.1}
+
                 style={{ flex }}
               >
                 {line[column]}

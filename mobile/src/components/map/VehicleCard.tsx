@@ -33,12 +33,12 @@ export function VehicleCard({ location, onClose }: { location: VehicleLocation; 
   return (
     <Card style={styles.card}>
       <Row>
-        <Column grows>
+        <Row grows wraps gap="xs" justify="space-between">
           <AppText variant="heading" role="heading">
             {getTruckName(vehicleId)}
           </AppText>
-        </Column>
-        {status && <StatusBadge status={status} />}
+          {status && <StatusBadge status={status} />}
+        </Row>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
       <Column>
