@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerAuthentication } from './auth/authentication';
 import { registerPasswordRoutes } from './auth/passwordRoutes';
 import { registerAuthRoutes } from './auth/routes';
@@ -11,6 +11,7 @@ import { registerDriverRoutes } from './drivers/routes';
 import { registerDutyLogRoutes } from './duty-log/routes';
 import { registerDvirRoutes } from './dvirs/routes';
 import { registerFuelReceiptRoutes } from './fuel-receipts/routes';
+import { compileSerializer } from './http/compileSerializer';
 import { registerErrorHandlers } from './http/errorHandlers';
 import { registerSystemRoutes } from './http/systemRoutes';
 import { registerIftaRoutes } from './ifta/routes';
@@ -64,7 +65,7 @@ export async function buildServer(
 ): Promise<FastifyInstance> {
   const app = Fastify({ bodyLimit: JSON_BODY_LIMIT_BYTES, ...options });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   registerErrorHandlers(app);
   registerAuthentication(app, dependencies);
   await app.register(swagger, {
