@@ -6,23 +6,24 @@ export interface Job<Payload> {
   name: string;
   /** A run that throws is retried with exponential backoff, up to this many attempts. */
   maxAttemptCount: number;
-  /** Adding a unique job while one is waiting has no effect. */
-  isUnique?: boolean;
   run(dependencies: ServerDependencies, payload: Payload, isLastAttempt: boolean): Promise<void>;
 }
 
-/** Adds a job. Inside a transaction, the job exists only if that transaction commits. */
+/**
+ * Adds a job. Inside a transaction, the job exists only if that transaction commits.
+ * With `isUnique`, the call has no effect while the job of an earlier call with `isUnique` is waiting.
+ */
 export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0 } = {},
+  { delayMs = 0, isUnique = false } = {},
 ): Promise<void> {
   await sql`
     SELECT FROM graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
       run_at := now() + ${delayMs} * interval '1 millisecond',
       max_attempts := ${job.maxAttemptCount},
-      job_key := ${job.isUnique ? job.name : null}, job_key_mode := 'preserve_run_at'
+      job_key := ${isUnique ? job.name : null}, job_key_mode := 'preserve_run_at'
     )`.execute(database);
 }

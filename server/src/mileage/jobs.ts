@@ -9,13 +9,12 @@ export const MILEAGE_JOB_DELAY_MS = 2 * SECOND_MS;
 export const updateMileageJob: Job<unknown> = {
   name: 'updateMileage',
   maxAttemptCount: 3,
-  isUnique: true,
   run: ({ database }) =>
     database.transaction().execute(async (lockTransaction) => {
       const { hasLock } = await lockTransaction
         .selectNoFrom(sql<boolean>`pg_try_advisory_xact_lock(hashtext('mileage job'))`.as('hasLock'))
         .executeTakeFirstOrThrow();
       if (hasLock) await updateMileage(database);
-      else await enqueueJob(lockTransaction, updateMileageJob, {}, { delayMs: MILEAGE_JOB_DELAY_MS });
+      else await enqueueJob(lockTransaction, updateMileageJob, {}, { delayMs: MILEAGE_JOB_DELAY_MS, isUnique: true });
     }),
 };
