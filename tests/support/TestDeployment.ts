@@ -23,7 +23,7 @@ class ServerInstance {
     private readonly logPath: string,
   ) {
     const logFile = openSync(logPath, 'a');
-    this.process = spawn(process.execPath, ['--import', 'tsx', SERVER_ENTRY], {
+    this.process = spawn(process.execPath, ['--max-old-space-size=1024', '--import', 'tsx', SERVER_ENTRY], {
       env: environment,
       stdio: ['ignore', logFile, logFile],
     });
