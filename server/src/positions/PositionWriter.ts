@@ -88,7 +88,10 @@ export class PositionWriter {
     }
   }
 
-  /** One job covers every position that is stored before it starts. */
+  /**
+   * One job covers every position that is stored before it starts. It is not unique, because a job that is
+   * already waiting can start before `nextJobAtMs`.
+   */
   private async scheduleMileageJob(): Promise<void> {
     if (performance.now() < this.nextJobAtMs) return;
     this.nextJobAtMs = performance.now() + MILEAGE_JOB_DELAY_MS;

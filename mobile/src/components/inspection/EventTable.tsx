@@ -32,12 +32,7 @@ export function EventTable({ lines }: { lines: EventLine[] }): ReactNode {
         <View key={line.id} accessible style={styles.line}>
           <Row gap="xs" align="flex-start">
             {COLUMNS.map(([column, flex]) => (
-              <PaperText
-                key={column}
-                variant={column === 'name' ? 'badge' : 'detail'}
-
-                style={{ flex }}
-              >
+              <PaperText key={column} variant={column === 'name' ? 'badge' : 'detail'} style={{ flex }}>
                 {line[column]}
               </PaperText>
             ))}
