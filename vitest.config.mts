@@ -8,7 +8,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['server/src/**/*.test.ts', 'tests/{api,contract,integration,simulation}/**/*.test.ts'],
+          include: ['server/src/**/*.test.ts', 'tests/{api,contract,integration,simulation,upgrade}/**/*.test.ts'],
           isolate: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -26,8 +26,7 @@ export class TestPhone {
   handleRequest: RequestHandler;
   /** Resolves when the present process is killed. */
   exit: Promise<unknown>;
-  readonly sqlite = new Sqlite(':memory:');
-  readonly connection = connectSqlite(this.sqlite);
+  readonly connection;
   readonly secureStorage = createMemoryStorage();
   readonly pushGateway = new FakePushGateway();
   private readonly settings = createMemoryStorage();
@@ -36,7 +35,9 @@ export class TestPhone {
   constructor(
     private readonly backend: TestBackend,
     private readonly createAdapters = createSimulatedAdapters,
+    readonly sqlite = new Sqlite(':memory:'),
   ) {
+    this.connection = connectSqlite(sqlite);
     this.handleRequest = (request) => backend.handleRequest(request);
   }
 
@@ -52,11 +53,13 @@ export class TestPhone {
     return this.simulation.notifications.store.getState().delivered;
   }
 
-  async start() {
+  /** `prepareSimulation` sets the simulated state that the app finds when it starts. */
+  async start(prepareSimulation = (_simulation: Simulation) => {}) {
     const clock = new SimulatedClock(() => this.backend.clock.now());
     const previousStores = this.simulation?.listSavedStores() ?? [];
     this.simulation = new Simulation(clock);
     previousStores.forEach((store, index) => this.simulation.listSavedStores()[index].setState(store.getState()));
+    prepareSimulation(this.simulation);
     this.process = new AbortController();
     const { signal } = this.process;
     this.exit = new Promise((resolve) => signal.addEventListener('abort', resolve));

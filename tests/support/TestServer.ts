@@ -27,6 +27,7 @@ export class TestServer {
   readonly regulator = new RegulatorMock();
   readonly smtp = new SmtpMock();
   readonly relayedPushes = [];
+  jwtSecret: string = crypto.randomUUID();
   dependencies;
   baseUrl: string;
   readonly httpClient = createInProcessHttpClient((request) => this.handleRequest(request));
@@ -40,7 +41,7 @@ export class TestServer {
       database: this.database,
       databaseUrl: this.databaseUrl,
       clock: this.clock,
-      jwtSecret: crypto.randomUUID(),
+      jwtSecret: this.jwtSecret,
       support: TEST_SUPPORT_CONTACTS,
       regulator: await this.regulator.start(),
       mediaStore: this.mediaStore,
@@ -85,9 +86,15 @@ export class TestServer {
     return { manager, driver: await addDriver(manager), vehicle: await addVehicle(manager) };
   }
 
-  async startPhone(account?) {
-    const phone = await new TestPhone(this).start();
+  /** Returns a phone that is not started yet. With `sqlite`, it has that database instead of an empty one. */
+  createPhone(sqlite?) {
+    const phone = new TestPhone(this, undefined, sqlite);
     this.phones.push(phone);
+    return phone;
+  }
+
+  async startPhone(account?) {
+    const phone = await this.createPhone().start();
     if (account) await phone.signIn(account);
     return phone;
   }

@@ -4,6 +4,7 @@ export function createMemoryStorage() {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
+    listEntries: () => [...values],
   };
 }
 
