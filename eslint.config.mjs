@@ -20,7 +20,7 @@ const MISSING_ON_HERMES = [
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
 export default typescript.config(
-  { ignores: ['**/dist', '**/.expo', '**/.data', '**/ios', '**/android', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', '**/.data', '**/ios', '**/android', '**/expo-env.d.ts', 'test-results'] },
   js.configs.recommended,
   typescript.configs.recommended,
   {
@@ -38,8 +38,12 @@ export default typescript.config(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, '*.config.ts'],
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: import.meta.dirname } },
     rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },

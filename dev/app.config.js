@@ -11,6 +11,8 @@ module.exports = {
   name: 'Dutyline Dev',
   slug: 'dutyline-dev',
   scheme: 'dutyline-dev',
+  // The routes are in `mobile/`, which generates their types.
+  experiments: { typedRoutes: false },
   platforms: [...config.platforms, 'web'],
   ios: { ...config.ios, bundleIdentifier: APPLICATION_ID },
   android: { ...config.android, package: APPLICATION_ID },

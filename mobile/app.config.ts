@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest } from 'expo/config-plugins';
+import { version } from './package.json';
 import { ios as usageTexts } from './src/locales/en/native.json';
 
 const LANGUAGE_CODES = ['en', 'es', 'fr', 'pa', 'ru'];
@@ -10,7 +11,8 @@ const config: ExpoConfig = {
   name: 'Dutyline',
   slug: 'dutyline',
   scheme: 'dutyline',
-  version: '1.0.0',
+  version,
+  experiments: { typedRoutes: true },
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -25,7 +27,7 @@ const config: ExpoConfig = {
   android: {
     package: 'com.dutyline.app',
     adaptiveIcon: { foregroundImage: './assets/duty-line.png', backgroundColor: BACKGROUND_COLOR },
-    // A restored copy would repeat this installation's id and record numbers.
+    // Android's backup would give the logs and positions to a third party.
     allowBackup: false,
     permissions: [
       'android.permission.CAMERA',

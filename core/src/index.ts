@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './duty-log';
 export * from './duty-tracking';
+export * from './eld-fields';
 export * from './eld-output-file';
 export * from './geo';
 export * from './hos';
@@ -13,3 +14,4 @@ export * from './log-edits';
 export * from './dvir';
 export * from './ifta';
 export * from './safety';
+export * from './sync';

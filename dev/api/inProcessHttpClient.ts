@@ -10,6 +10,7 @@ export interface InProcessRequest {
 export interface InProcessResponse {
   status: number;
   body: string;
+  headers?: Record<string, string>;
 }
 
 export type RequestHandler = (request: InProcessRequest) => Promise<InProcessResponse>;
@@ -21,13 +22,13 @@ export function createInProcessHttpClient(handleRequest: RequestHandler): AxiosI
       const headers = Object.fromEntries(
         Object.entries(config.headers.toJSON(true)).map(([name, value]) => [name.toLowerCase(), String(value)]),
       );
-      const { status, body } = await handleRequest({
+      const response = await handleRequest({
         method: config.method?.toUpperCase() ?? 'GET',
         url: config.url ?? '/',
         headers,
         body: config.data,
       });
-      return { status, statusText: '', data: body, headers: {}, config };
+      return { status: response.status, statusText: '', data: response.body, headers: response.headers ?? {}, config };
     },
   });
 }
@@ -35,6 +36,7 @@ export function createInProcessHttpClient(handleRequest: RequestHandler): AxiosI
 export function createInjectHandler(app: FastifyInstance): RequestHandler {
   return async (request) => {
     const response = await app.inject({ ...request, method: request.method as InjectOptions['method'] });
-    return { status: response.statusCode, body: response.body };
+    const headers = Object.fromEntries(Object.entries(response.headers).map(([name, value]) => [name, String(value)]));
+    return { status: response.statusCode, body: response.body, headers };
   };
 }

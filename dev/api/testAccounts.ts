@@ -39,7 +39,7 @@ export function createApiCaller(httpClient: AxiosInstance, token: string): ApiCa
 
 export async function loadAccount(httpClient: AxiosInstance, token: string): Promise<TestAccount> {
   const caller = createApiCaller(httpClient, token);
-  const { user } = await caller.send(snapshotRoute, {});
+  const { user } = await caller.send(snapshotRoute, { query: {} });
   return { ...caller, user };
 }
 

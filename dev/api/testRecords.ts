@@ -28,3 +28,9 @@ export function buildDvirReport(
     ...fields,
   };
 }
+
+export function buildFileForm(bytes: Uint8Array, type: string): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([bytes as BlobPart], { type }), 'sample');
+  return form;
+}

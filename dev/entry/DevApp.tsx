@@ -1,9 +1,10 @@
 import { App } from '@dutyline/mobile/src/App';
+import { consoleLogger } from '@dutyline/mobile/src/utils/logging';
 import { Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { DevPhone } from '../panel/DevPhone';
 import { SimulatorDrawer } from '../panel/SimulatorDrawer';
-import type { DevPhone } from './startDevPhone';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 860;
 
@@ -14,7 +15,7 @@ export function DevApp({ phone }: { phone: Promise<DevPhone> }): ReactNode {
   return (
     <SafeAreaProvider style={[styles.window, isSideBySide && styles.wideWindow]}>
       <View style={[styles.app, isSideBySide && styles.phoneWidth]}>
-        <App services={services} />
+        <App services={services} logger={consoleLogger} />
       </View>
       <Suspense>
         <SimulatorDrawer phone={phone} isSideBySide={isSideBySide} />

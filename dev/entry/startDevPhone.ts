@@ -1,16 +1,18 @@
-import { NativeVideoPlayer } from '@dutyline/mobile/src/adapters/NativeVideoPlayer';
 import { WebSocketPushGateway } from '@dutyline/mobile/src/adapters/WebSocketPushGateway';
 import { sendRequest } from '@dutyline/mobile/src/api/sendRequest';
-import { createAppServices, type AppServices } from '@dutyline/mobile/src/lib/appServices';
+import { NativeVideoPlayer } from '@dutyline/mobile/src/components/native/NativeVideoPlayer';
+import { createAppServices } from '@dutyline/mobile/src/lib/appServices';
+import { consoleLogger } from '@dutyline/mobile/src/utils/logging';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios, { type AxiosInstance } from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { CLOCK_OFFSET_HEADER, devRoutes } from '../devRoutes';
+import type { DevPhone } from '../panel/DevPhone';
+import { SimulatedClock } from '../simulators/SimulatedClock';
 import { createConnectivity } from '../stand-ins/createSimulatedAdapters';
 import { createStandInAdapters } from '../stand-ins/createStandInAdapters';
-import { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { Simulation } from '../stand-ins/Simulation';
 import { createPlatformFiles } from './platformFiles';
 import { installPunjabiDateNames } from './punjabiDateNames';
@@ -18,11 +20,6 @@ import { installPunjabiDateNames } from './punjabiDateNames';
 const API_HOST = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const API_URL = `http://${API_HOST}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 const DATABASE_NAME = 'dutyline-dev.db';
-
-export interface DevPhone {
-  simulation: Simulation;
-  services: AppServices;
-}
 
 function createHttpClient(clock: SimulatedClock): AxiosInstance {
   const httpClient = axios.create({ baseURL: API_URL });
@@ -54,7 +51,7 @@ async function persistSettings(simulation: Simulation): Promise<void> {
   for (const [index, store] of simulation.listSavedStores().entries()) {
     const key = `simulation.${index}`;
     store.setState(JSON.parse((await AsyncStorage.getItem(key)) ?? '{}'));
-    store.subscribe((state) => AsyncStorage.setItem(key, JSON.stringify(state)));
+    store.subscribe((state) => void AsyncStorage.setItem(key, JSON.stringify(state)));
   }
 }
 
@@ -73,9 +70,11 @@ export async function startDevPhone(): Promise<DevPhone> {
       secureStorage: AsyncStorage,
       settings: AsyncStorage,
       createUuid: randomUUID,
+      logger: consoleLogger,
       pushGateway: new WebSocketPushGateway({
         apiUrl: API_URL,
         clock,
+        logger: consoleLogger,
         connectivity: createConnectivity(simulation),
         getPushToken: async () => null,
       }),
@@ -83,6 +82,6 @@ export async function startDevPhone(): Promise<DevPhone> {
     ...createPlatformFiles(),
     VideoPlayer: NativeVideoPlayer,
   });
-  setInterval(() => clock.emitTick(), 1000);
+  setInterval(() => void clock.emitTick(), 1000);
   return { simulation, services };
 }

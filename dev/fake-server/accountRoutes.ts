@@ -1,6 +1,5 @@
 import {
   authRoutes,
-  canDrive,
   canManage,
   createEldUsername,
   DAY_MS,
@@ -8,7 +7,6 @@ import {
   inviteRoutes,
   profileRoutes,
   RefusalError,
-  snapshotRoute,
   toTimestamp,
   vehicleRoutes,
   type NewUser,
@@ -105,24 +103,5 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
   router.addRoute(deviceRoutes.pair, ({ claims: { companyId }, body }) => {
     store.devices.set(body.id, { ...body, companyId, lastSeenAt: null });
     return { id: body.id, token: createUnsignedToken({ sub: body.id, companyId, role: 'device' }) };
-  });
-
-  router.addRoute(snapshotRoute, ({ claims: { sub, companyId } }) => {
-    const user = getRow(store.users, sub);
-    return {
-      user,
-      company: getRow(store.companies, companyId),
-      vehicles: listCompanyRows(store.vehicles, companyId),
-      drivers: canManage(user.role)
-        ? listCompanyRows(store.users, companyId).filter(({ role }) => canDrive(role))
-        : [user],
-      devices: listCompanyRows(store.devices, companyId),
-      defects: listCompanyRows(store.defects, companyId).filter(({ review }) => review === null),
-      violations: listCompanyRows(store.violations, companyId).filter(
-        ({ state }) => state === 'open' && canManage(user.role),
-      ),
-      inspectionPin: user.inspectionPin,
-      serverTime: toTimestamp(store.clock.now()),
-    };
   });
 }

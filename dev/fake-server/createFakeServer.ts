@@ -4,6 +4,7 @@ import { addDocumentRoutes } from './documentRoutes';
 import { addDutyLogRoutes } from './dutyLogRoutes';
 import { FakeRouter } from './FakeRouter';
 import { FakeStore } from './FakeStore';
+import { addFeedRoutes } from './feedRoutes';
 import { addIftaRoutes } from './iftaRoutes';
 import { addLogEditRoutes } from './logEditRoutes';
 
@@ -16,7 +17,14 @@ interface FakeServer {
 export function createFakeServer(clock: FakeStore['clock']): FakeServer {
   const router = new FakeRouter();
   const store = new FakeStore(clock);
-  for (const addRoutes of [addAccountRoutes, addDutyLogRoutes, addLogEditRoutes, addDocumentRoutes, addIftaRoutes])
+  for (const addRoutes of [
+    addAccountRoutes,
+    addFeedRoutes,
+    addDutyLogRoutes,
+    addLogEditRoutes,
+    addDocumentRoutes,
+    addIftaRoutes,
+  ])
     addRoutes(router, store);
   return { store, handleRequest: (request) => router.handleRequest(request) };
 }

@@ -1,4 +1,5 @@
 import {
+  buildPushMessage,
   canDrive,
   canManage,
   diffViolations,
@@ -41,7 +42,12 @@ function updateViolations(store: FakeStore, driver: User, untilAt: string): void
     if (violation.state !== 'open') continue;
     for (const manager of listCompanyRows(store.users, companyId).filter(({ role }) => canManage(role))) {
       const text = formatMessage(manager.language, violation.rule, { driverName: getFullName(driver) });
-      const message = { ...text, id: crypto.randomUUID(), deduplicationKey: violation.id, path: '/manager/violations' };
+      const message = buildPushMessage({
+        ...text,
+        id: crypto.randomUUID(),
+        deduplicationKey: violation.id,
+        subject: { kind: 'violation', id: violation.id },
+      });
       store.pushGateways.forEach((gateway) => gateway.emitMessage(manager.id, message));
     }
   }
@@ -62,14 +68,6 @@ export function addDutyLogRoutes(router: FakeRouter, store: FakeStore): void {
     if (context.driverId) updateViolations(store, getRow(store.users, context.driverId), body.syncWatermarkAt);
     return { acceptedIds: valid.map((event) => event.id), refused };
   });
-
-  router.addRoute(dutyLogRoutes.pullChanges, ({ claims }) => ({
-    revision: store.revision,
-    hasMore: false,
-    events: listDriverRows(store.events, claims.sub),
-    violations: listDriverRows(store.violations, claims.sub),
-    editRequests: listDriverRows(store.editRequests, claims.sub),
-  }));
 
   router.addRoute(dutyLogRoutes.listEvents, ({ params }) => ({ events: listDriverRows(store.events, params.id) }));
 

@@ -9,8 +9,8 @@ import {
   type IftaActivity,
   type Vehicle,
 } from '@dutyline/core';
-import { listPublishedRates } from '@dutyline/server/src/ifta/rates';
-import { advanceTrack, type TrackState } from '@dutyline/server/src/mileage/advanceTrack';
+import { listPublishedRates } from '@dutyline/server/src/mileage/ifta/rates';
+import { advanceTrack, type TrackState } from '@dutyline/server/src/mileage/tracks/advanceTrack';
 import type { FakeRouter } from './FakeRouter';
 import { getRow, listCompanyRows, type FakeStore } from './FakeStore';
 

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { createServer, type Server } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import type { Regulator } from '@dutyline/server/src/regulator/regulator';
+import type { Regulator } from '@dutyline/server/src/infrastructure/regulator/regulator';
 import { XMLBuilder, XMLParser } from 'fast-xml-parser';
 import { createTestCertificate } from './testCertificates';
 
@@ -38,9 +39,8 @@ export class RegulatorMock {
       createTestCertificate('Example regulator'),
     ]);
     this.privateKey = service.key;
-    this.server = createServer({ ...service, ca: provider.cert, requestCert: true }, async (request, response) => {
-      const [status, body] = this.handleCall(request.headers['content-type'] ?? '', await text(request));
-      response.writeHead(status, { 'content-type': 'application/soap+xml' }).end(body);
+    this.server = createServer({ ...service, ca: provider.cert, requestCert: true }, (request, response) => {
+      this.handleRequest(request, response).catch((error: Error) => response.destroy(error));
     }).listen(0, '127.0.0.1');
     await once(this.server, 'listening');
 
@@ -58,6 +58,11 @@ export class RegulatorMock {
 
   stop(): void {
     this.server?.close();
+  }
+
+  private async handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    const [status, body] = this.handleCall(request.headers['content-type'] ?? '', await text(request));
+    response.writeHead(status, { 'content-type': 'application/soap+xml' }).end(body);
   }
 
   private handleCall(contentType: string, xml: string): [status: number, body: string] {

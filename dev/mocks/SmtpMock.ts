@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -17,17 +18,13 @@ export class SmtpMock {
   readonly messages: ReceivedMail[] = [];
   private readonly smtpServer: SMTPServer;
 
-  constructor(onMail?: (mail: ReceivedMail) => void) {
+  constructor(private readonly onMail?: (mail: ReceivedMail) => void) {
     this.smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
-      onData: async (stream, { envelope }, acknowledge) => {
-        const raw = await buffer(stream);
-        const { subject, text, replyTo } = await simpleParser(raw);
-        const mail = { to: envelope.rcptTo.map(({ address }) => address), replyTo: replyTo?.text, subject, text, raw };
-        this.messages.push(mail);
-        onMail?.(mail);
-        acknowledge();
+      onData: (stream, { envelope }, acknowledge) => {
+        const recipients = envelope.rcptTo.map(({ address }) => address);
+        this.receiveMail(stream, recipients).then(() => acknowledge(), acknowledge);
       },
     });
   }
@@ -41,5 +38,13 @@ export class SmtpMock {
 
   stop(): void {
     this.smtpServer.close();
+  }
+
+  private async receiveMail(stream: Readable, to: string[]): Promise<void> {
+    const raw = await buffer(stream);
+    const { subject, text, replyTo } = await simpleParser(raw);
+    const mail = { to, replyTo: replyTo?.text, subject, text, raw };
+    this.messages.push(mail);
+    this.onMail?.(mail);
   }
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@dutyline/core';
 import { useSyncExternalStore, type ReactNode } from 'react';
-import type { DevPhone } from '../entry/startDevPhone';
+import type { DevPhone } from './DevPhone';
 import { PanelButton, PanelSection } from './PanelSection';
 
 /** Below the engine sample timeout, with a margin for the real time that a step takes. */

@@ -4,9 +4,9 @@ import { useSchemaForm } from '@dutyline/mobile/src/hooks/useSchemaForm';
 import { buildTypedNumberSchema } from '@dutyline/mobile/src/utils/typedNumbers';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import type { DevPhone } from '../entry/startDevPhone';
-import { pairSimulatedUnit } from '../simulators/pairSimulatedUnit';
+import { pairSimulatedUnit } from '../stand-ins/pairSimulatedUnit';
 import { PANEL_STEP_MS } from './ClockControls';
+import type { DevPhone } from './DevPhone';
 import { PanelButton, PanelSection } from './PanelSection';
 
 const SPEED_MPH = 75;

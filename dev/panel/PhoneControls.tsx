@@ -1,7 +1,7 @@
 import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adapters/types';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { DevPhone } from '../entry/startDevPhone';
+import type { DevPhone } from './DevPhone';
 import { PanelButton, PanelSection } from './PanelSection';
 
 const NEXT_PERMISSION_STATUS: Record<PermissionStatus, PermissionStatus> = {
@@ -52,11 +52,11 @@ export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
         {delivered
           .slice(-8)
           .reverse()
-          .map(({ id, title, path, isSilent }) => (
+          .map(({ id, title, subject, isSilent }) => (
             <PanelButton
               key={id}
               label={isSilent ? `${title} (silent)` : title}
-              onPress={() => simulation.notifications.tapNotification(path)}
+              onPress={() => simulation.notifications.tapNotification(subject)}
             />
           ))}
       </PanelSection>

@@ -3,7 +3,7 @@ import { sendRequest } from '@dutyline/mobile/src/api/sendRequest';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { devRoutes } from '../devRoutes';
-import type { DevPhone } from '../entry/startDevPhone';
+import type { DevPhone } from './DevPhone';
 import { PanelButton, PanelSection } from './PanelSection';
 
 const HARD_BRAKE_SPEEDS_MPH = [60, 60, 60, 49, 40, 35];
@@ -12,7 +12,8 @@ export function SafetyControls({ simulation: { sensors, truck, clock }, services
   const { celsius, isDoorOpen, kilopascals } = useStore(sensors.store);
 
   const postCameraEvent = (type: SafetyEvent['type']): Promise<unknown> => {
-    const vehicles = services.session.store.getState().account?.vehicles ?? [];
+    const { account } = services.session.store.getState();
+    const vehicles = account ? services.companyCache.getFleet(account.user.id).vehicles : [];
     const vehicle = vehicles.find(({ vin }) => vin === truck.store.getState().vin) ?? vehicles[0];
     if (!vehicle) throw new Error('Sign in to a company with a vehicle first.');
     return sendRequest(services.adapters.httpClient, devRoutes.postCameraEvent, {

@@ -4,10 +4,10 @@ import { listAccounts } from '@dutyline/mobile/src/lib/session/sessionState';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { devRoutes } from '../devRoutes';
-import type { DevPhone } from '../entry/startDevPhone';
 import { ELD_MODELS } from '../simulators/EldSimulator';
 import { CHICAGO_TO_MEMPHIS, TOWNS, type Lane } from '../simulators/lanes';
-import { pairSimulatedUnit } from '../simulators/pairSimulatedUnit';
+import { pairSimulatedUnit } from '../stand-ins/pairSimulatedUnit';
+import type { DevPhone } from './DevPhone';
 import { PanelButton, PanelSection } from './PanelSection';
 
 const SPEEDS_MPH = [0, 3, 10, 60];

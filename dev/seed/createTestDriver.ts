@@ -20,7 +20,7 @@ export async function createTestDriver(httpClient: AxiosInstance, nowMs: number)
     body: { email: MANAGER_EMAIL, password: TEST_PASSWORD },
   });
   const manager = createApiCaller(httpClient, token);
-  const { drivers, vehicles } = await manager.send(snapshotRoute, {});
+  const { drivers, vehicles } = await manager.send(snapshotRoute, { query: {} });
   const driver = await addDriver(manager, { firstName: 'Test', lastName: `Driver ${drivers.length + 1}` });
   const log = new SeedLog(driver.user, vehicles[0] ?? null);
   for (const [status, minutesAgo] of STATUSES_BY_MINUTES_AGO) {

@@ -3,7 +3,8 @@ import type { AxiosInstance } from 'axios';
 import { addDriver, addVehicle, registerCompany, type TestAccount } from '../api/testAccounts';
 import { HARJIT, LUC, MANAGER_EMAIL, MARIA, OWNER_OPERATOR, PAVEL, TASHA, type DriverProfile } from './drivers';
 import { recordSchedule } from './recordSchedule';
-import { buildSchedule, type ScheduleEntry } from './schedule';
+import { buildSchedule } from './schedule';
+import type { SeededDriver } from './SeededDriver';
 import { seedDefect, seedInspections, seedSafetyEvents, seedSensors } from './seedEquipment';
 import { SeedLog } from './SeedLog';
 import {
@@ -19,18 +20,6 @@ import { countMileageDays, seedMileage } from './seedMileage';
 
 const SPECIAL_STATUSES_ON = { body: { allowsPersonalConveyance: true, allowsYardMoves: true } };
 const LOG_DAY_COUNT = 14;
-
-/** One seeded driver. Every record goes through the API, so the data obeys every rule. */
-export interface SeededDriver {
-  manager: TestAccount;
-  driver: TestAccount;
-  vehicle: Vehicle;
-  profile: DriverProfile;
-  log: SeedLog;
-  /** Reaches further back than the log, to fill the IFTA quarters. */
-  schedule: ScheduleEntry[];
-  nowMs: number;
-}
 
 async function seedDriver(
   manager: TestAccount,

@@ -19,7 +19,7 @@ import { SIMULATED_SENSORS } from '../simulators/SensorSimulator';
 import { simulateDashcam } from '../simulators/simulateDashcam';
 import { buildSamplePhotoForm } from '../stand-ins/simulatedFiles';
 import { CRUISE_SPEED_MPH, getOdometerAt } from './schedule';
-import type { SeededDriver } from './seedDatabase';
+import type { SeededDriver } from './SeededDriver';
 
 const READING_INTERVAL_MS = 5 * MINUTE_MS;
 

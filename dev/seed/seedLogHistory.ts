@@ -21,7 +21,7 @@ import {
   type EditIntent,
   type Vehicle,
 } from '@dutyline/core';
-import type { SeededDriver } from './seedDatabase';
+import type { SeededDriver } from './SeededDriver';
 import { SEED_TIMEZONE, SeedLog } from './SeedLog';
 import { pairSeedUnit } from './seedMileage';
 

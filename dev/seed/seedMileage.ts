@@ -14,12 +14,12 @@ import {
   toTimestamp,
   type Position,
 } from '@dutyline/core';
-import { listPublishedRates } from '@dutyline/server/src/ifta/rates';
-import { findJurisdiction } from '@dutyline/server/src/positions/jurisdictions';
+import { listPublishedRates } from '@dutyline/server/src/mileage/ifta/rates';
+import { findJurisdiction } from '@dutyline/server/src/mileage/jurisdictions/jurisdictions';
 import { pairDevice, type ApiCaller } from '../api/testAccounts';
 import { getLanePosition } from '../simulators/lanes';
 import { CRUISE_SPEED_MPH, getOdometerAt, type ScheduleEntry } from './schedule';
-import type { SeededDriver } from './seedDatabase';
+import type { SeededDriver } from './SeededDriver';
 import { SEED_TIMEZONE } from './SeedLog';
 
 const POSITION_INTERVAL_MS = 8 * MINUTE_MS;

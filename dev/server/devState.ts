@@ -1,4 +1,4 @@
-import type { Database } from '@dutyline/server/src/database/connection';
+import type { Database } from '@dutyline/server/src/infrastructure/database/connection';
 import { sql } from 'kysely';
 
 interface DevState {

@@ -1,8 +1,8 @@
 import { MANAGING_ROLES, toTimestamp } from '@dutyline/core';
-import { signUserToken } from '@dutyline/server/src/auth/tokens';
-import { requireRow } from '@dutyline/server/src/database/refusals';
-import type { ServerDependencies } from '@dutyline/server/src/dependencies';
-import { registerRoute } from '@dutyline/server/src/http/registerRoute';
+import { signUserToken } from '@dutyline/server/src/accounts/credentials/tokens';
+import { requireRow } from '@dutyline/server/src/infrastructure/database/refusals';
+import type { ServerDependencies } from '@dutyline/server/src/infrastructure/dependencies/ServerDependencies';
+import { registerRoute } from '@dutyline/server/src/infrastructure/http/registerRoute';
 import type { AxiosInstance } from 'axios';
 import type { FastifyInstance } from 'fastify';
 import { createApiCaller } from '../api/testAccounts';

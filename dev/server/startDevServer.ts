@@ -1,11 +1,13 @@
 import path from 'node:path';
+import { REQUEST_COUNT_HEADER } from '@dutyline/core';
 import { buildServer } from '@dutyline/server/src/app';
-import { connectDatabase } from '@dutyline/server/src/database/connection';
-import { migrateDatabase } from '@dutyline/server/src/database/migrate';
-import { runWorker } from '@dutyline/server/src/jobs/worker';
-import { createSmtpMailer } from '@dutyline/server/src/mail/mailer';
-import { MediaStore } from '@dutyline/server/src/media/MediaStore';
-import { updateMileage } from '@dutyline/server/src/mileage/updateMileage';
+import { connectDatabase } from '@dutyline/server/src/infrastructure/database/connection';
+import { migrateDatabase } from '@dutyline/server/src/infrastructure/database/migrate';
+import { createLogger } from '@dutyline/server/src/infrastructure/logging/logger';
+import { createSmtpMailer } from '@dutyline/server/src/infrastructure/mail/mailer';
+import { MediaStore } from '@dutyline/server/src/infrastructure/media-store/MediaStore';
+import { updateMileage } from '@dutyline/server/src/mileage/tracks/updateMileage';
+import { runWorker } from '@dutyline/server/src/worker';
 import cors from '@fastify/cors';
 import accounts from '../accounts.json';
 import { createInjectHandler, createInProcessHttpClient } from '../api/inProcessHttpClient';
@@ -14,7 +16,7 @@ import { CLOCK_OFFSET_HEADER } from '../devRoutes';
 import { RegulatorMock } from '../mocks/RegulatorMock';
 import { SmtpMock } from '../mocks/SmtpMock';
 import { seedDatabase } from '../seed/seedDatabase';
-import { SimulatedClock } from '../stand-ins/SimulatedClock';
+import { SimulatedClock } from '../simulators/SimulatedClock';
 import { advanceJobs } from './advanceJobs';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databaseAdmin';
 import { loadDevState, saveClockOffset } from './devState';
@@ -30,7 +32,8 @@ function printLogins(port: number): void {
 export async function startDevServer(): Promise<number> {
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
-  const database = connectDatabase(databaseUrl);
+  const logger = createLogger('warn');
+  const database = connectDatabase(databaseUrl, logger);
   await migrateDatabase(database, databaseUrl);
   const { databaseId, clockOffsetMs } = await loadDevState(database);
   const clock = new SimulatedClock(Date.now);
@@ -43,14 +46,15 @@ export async function startDevServer(): Promise<number> {
     database,
     databaseUrl,
     clock,
+    logger,
     jwtSecret: databaseId,
     support: TEST_SUPPORT_CONTACTS,
     regulator: await new RegulatorMock().start(),
     mediaStore: new MediaStore(process.env.MEDIA_DIRECTORY ?? path.join(__dirname, '../.data/media')),
     mailer: createSmtpMailer(smtpUrl, 'dutyline@example.com'),
   };
-  const app = await buildServer(dependencies, { logger: { level: 'warn' } });
-  await app.register(cors, { methods: '*', exposedHeaders: CLOCK_OFFSET_HEADER, maxAge: 7200 });
+  const app = await buildServer(dependencies);
+  await app.register(cors, { methods: '*', exposedHeaders: [CLOCK_OFFSET_HEADER, REQUEST_COUNT_HEADER], maxAge: 7200 });
   app.addHook('onRequest', async (request, reply) => {
     const phoneOffsetMs = Number(request.headers[CLOCK_OFFSET_HEADER]);
     if (phoneOffsetMs > clock.offsetMs) {

@@ -10,8 +10,8 @@ import {
 } from '@dutyline/core';
 import type { ConnectionListener, Unsubscribe } from '@dutyline/mobile/src/adapters/types';
 import { createStore } from 'zustand/vanilla';
-import type { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { getElmReply } from './elmReplies';
+import type { SimulatedClock } from './SimulatedClock';
 import type { TruckSimulator } from './TruckSimulator';
 import { encodeWhereQubePackets } from './whereQubeBytes';
 

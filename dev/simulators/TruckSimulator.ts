@@ -1,8 +1,8 @@
 import { HOUR_MS, type Coordinates, type EngineSample } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
 import { buildVin } from '../api/testAccounts';
-import type { SimulatedClock } from '../stand-ins/SimulatedClock';
 import { getShuttlePosition, TOWNS } from './lanes';
+import type { SimulatedClock } from './SimulatedClock';
 
 interface TruckState {
   isEngineOn: boolean;

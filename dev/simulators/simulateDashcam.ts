@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { mediaRoutes, safetyRoutes, type SafetyReport } from '@dutyline/core';
 import { pairDevice, type ApiCaller } from '../api/testAccounts';
-import { buildFileForm } from '../stand-ins/simulatedFiles';
+import { buildFileForm } from '../api/testRecords';
 
 /** Pairs a camera with the vehicle, and posts an event and its clip with the camera's own token. */
 export async function simulateDashcam(

@@ -1,3 +1,4 @@
+import type { NotificationSubject } from '@dutyline/core';
 import type {
   LocalNotification,
   LocalNotifications,
@@ -5,14 +6,14 @@ import type {
   Unsubscribe,
 } from '@dutyline/mobile/src/adapters/types';
 import { createStore } from 'zustand/vanilla';
-import type { SimulatedClock } from './SimulatedClock';
+import type { SimulatedClock } from '../simulators/SimulatedClock';
 
 /** The phone's notification centre. */
 export class SimulatedNotifications implements LocalNotifications {
   /** Oldest first. As on a phone, a notification replaces an earlier one with its id. */
   readonly store = createStore<{ delivered: ScheduledNotification[] }>(() => ({ delivered: [] }));
   private scheduled: ScheduledNotification[] = [];
-  private readonly tapListeners = new Set<(path: string) => void>();
+  private readonly tapListeners = new Set<(subject: NotificationSubject | undefined) => void>();
 
   constructor(private readonly clock: SimulatedClock) {
     clock.subscribeToTicks(() => this.deliverDue());
@@ -37,13 +38,13 @@ export class SimulatedNotifications implements LocalNotifications {
     this.store.setState({ delivered: [] });
   }
 
-  subscribeToTaps(listener: (path: string) => void): Unsubscribe {
+  subscribeToTaps(listener: (subject: NotificationSubject | undefined) => void): Unsubscribe {
     this.tapListeners.add(listener);
     return () => this.tapListeners.delete(listener);
   }
 
-  tapNotification(path: string): void {
-    this.tapListeners.forEach((listener) => listener(path));
+  tapNotification(subject: NotificationSubject | undefined): void {
+    this.tapListeners.forEach((listener) => listener(subject));
   }
 
   private deliverDue(): void {

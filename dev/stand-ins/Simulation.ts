@@ -3,8 +3,8 @@ import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adap
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EldSimulator } from '../simulators/EldSimulator';
 import { SensorSimulator } from '../simulators/SensorSimulator';
+import type { SimulatedClock } from '../simulators/SimulatedClock';
 import { TruckSimulator } from '../simulators/TruckSimulator';
-import type { SimulatedClock } from './SimulatedClock';
 import { SimulatedNotifications } from './SimulatedNotifications';
 
 interface PhoneState {

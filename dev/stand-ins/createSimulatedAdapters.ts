@@ -6,7 +6,7 @@ import type { Simulation } from './Simulation';
 /** The adapters that differ between the dev entry and the tests. */
 export type PlatformAdapters = Pick<
   AppAdapters,
-  'httpClient' | 'openDatabase' | 'secureStorage' | 'settings' | 'createUuid' | 'pushGateway'
+  'httpClient' | 'openDatabase' | 'secureStorage' | 'settings' | 'createUuid' | 'pushGateway' | 'logger'
 >;
 
 type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker' | 'Map' | 'VideoPlayer'>;

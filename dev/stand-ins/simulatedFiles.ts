@@ -2,16 +2,11 @@ import { MAX_PHOTO_BYTES } from '@dutyline/core';
 import { decodeBase64 } from '@dutyline/mobile/src/adapters/bluetooth/base64';
 import type { Camera, Documents, PhotoFiles } from '@dutyline/mobile/src/adapters/types';
 import type { AxiosInstance } from 'axios';
+import { buildFileForm } from '../api/testRecords';
 import samplePhoto from '../samples/photo.json';
 import type { Simulation } from './Simulation';
 
 const SAMPLE_PHOTO_URI = `data:image/jpeg;base64,${samplePhoto.base64}`;
-
-export function buildFileForm(bytes: Uint8Array, type: string): FormData {
-  const form = new FormData();
-  form.append('file', new Blob([bytes as BlobPart], { type }), 'sample');
-  return form;
-}
 
 export function buildSamplePhotoForm(): FormData {
   return buildFileForm(decodeBase64(samplePhoto.base64), 'image/jpeg');

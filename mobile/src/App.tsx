@@ -7,18 +7,15 @@ import { AppProviders } from './components/app/AppProviders';
 import { StartupFailureScreen } from './components/app/StartupFailureScreen';
 import { DISPLAY_FONT } from './constants/theme';
 import type { AppServices } from './lib/appServices';
+import type { Logger } from './utils/logging';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
 
 interface AppProps {
   services: Promise<AppServices>;
+  logger: Logger;
   /** Called when the first screen can be shown. */
   onReady?: () => void;
-}
-
-function logStartupFailure(error: unknown): null {
-  console.error('the services failed to start', error);
-  return null;
 }
 
 function LoadedApp({ services, onReady }: { services: Promise<AppServices | null>; onReady?: () => void }): ReactNode {
@@ -35,8 +32,13 @@ function LoadedApp({ services, onReady }: { services: Promise<AppServices | null
   );
 }
 
-export function App({ services, onReady }: AppProps): ReactNode {
-  const [settledServices] = useState(() => services.catch(logStartupFailure));
+export function App({ services, logger, onReady }: AppProps): ReactNode {
+  const [settledServices] = useState(() =>
+    services.catch((error: unknown) => {
+      logger.logError('the services failed to start', error);
+      return null;
+    }),
+  );
   const [areFontsLoaded, fontError] = useFonts({ [DISPLAY_FONT]: Fraunces_600SemiBold, ...Ionicons.font });
   return (
     <Suspense>{(areFontsLoaded || fontError) && <LoadedApp services={settledServices} onReady={onReady} />}</Suspense>

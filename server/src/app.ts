@@ -1,50 +1,53 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import { registerAuthentication } from './auth/authentication';
-import { registerPasswordRoutes } from './auth/passwordRoutes';
-import { registerAuthRoutes } from './auth/routes';
-import { registerCompanyRoutes } from './companies/routes';
-import type { ServerDependencies } from './dependencies';
-import { registerDeviceRoutes } from './devices/routes';
-import { registerDriverRoutes } from './drivers/routes';
-import { registerDutyLogRoutes } from './duty-log/routes';
-import { registerDvirRoutes } from './dvirs/routes';
-import { registerFuelReceiptRoutes } from './fuel-receipts/routes';
-import { compileSerializer } from './http/compileSerializer';
-import { registerErrorHandlers } from './http/errorHandlers';
-import { registerSystemRoutes } from './http/systemRoutes';
-import { registerIftaRoutes } from './ifta/routes';
-import { registerInviteRoutes } from './invites/routes';
-import { registerLogEditRoutes } from './log-edits/routes';
+import { registerCompanyRoutes } from './accounts/companies/routes';
+import { registerInviteRoutes } from './accounts/invites/routes';
+import { registerAuthRoutes } from './accounts/sign-in/routes';
+import { registerUserRoutes } from './accounts/users/routes';
+import { registerAuthentication } from './authentication/registerAuthentication';
+import { registerDeviceRoutes } from './equipment/devices/routes';
+import { registerVehicleRoutes } from './equipment/vehicles/routes';
+import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
+import { compileSerializer } from './infrastructure/http/compileSerializer';
+import { registerErrorHandlers } from './infrastructure/http/errorHandlers';
+import { registerVersionCheck } from './infrastructure/http/versionCheck';
+import { registerDriverRoutes } from './logbook/drivers/routes';
+import { registerDutyLogRoutes } from './logbook/events/routes';
+import { registerLogEditRoutes } from './logbook/log-edits/routes';
+import { registerTransferRoutes } from './logbook/transfers/routes';
+import { registerUnassignedDriveRoutes } from './logbook/unassigned-drives/routes';
+import { registerViolationRoutes } from './logbook/violations/routes';
 import { registerMediaRoutes } from './media/routes';
-import { registerNotificationRoutes } from './notifications/routes';
-import { registerPositionRoutes } from './positions/routes';
-import { registerSafetyEventRoutes } from './safety-events/routes';
-import { registerSensorRoutes } from './sensors/routes';
-import { registerSnapshotRoute } from './snapshot/routes';
+import { registerFuelReceiptRoutes } from './mileage/fuel-receipts/routes';
+import { registerIftaRoutes } from './mileage/ifta/routes';
+import { registerPositionRoutes } from './mileage/positions/routes';
+import { registerDvirRoutes } from './safety/dvirs/routes';
+import { registerSafetyEventRoutes } from './safety/safety-events/routes';
+import { registerSensorRoutes } from './safety/sensors/routes';
 import { registerSupportRoutes } from './support/routes';
-import { registerTransferRoutes } from './transfers/routes';
-import { registerUnassignedDriveRoutes } from './unassigned-drives/routes';
-import { registerUserRoutes } from './users/routes';
-import { registerVehicleRoutes } from './vehicles/routes';
-import { registerViolationRoutes } from './violations/routes';
+import { registerCheckpoints } from './sync/checkpoints/registerCheckpoints';
+import { registerFeedRoutes } from './sync/feed/routes';
+import { registerSocketRoute } from './sync/socket/routes';
+import { registerSystemRoutes } from './system/routes';
 
 const JSON_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 
-const FEATURES = [
+const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => void | Promise<void>)[] = [
   registerSystemRoutes,
   registerAuthRoutes,
   registerInviteRoutes,
   registerCompanyRoutes,
   registerUserRoutes,
   registerVehicleRoutes,
-  registerSnapshotRoute,
+  registerFeedRoutes,
   registerDutyLogRoutes,
   registerDriverRoutes,
   registerDeviceRoutes,
   registerViolationRoutes,
-  registerNotificationRoutes,
+  registerSocketRoute,
   registerLogEditRoutes,
   registerUnassignedDriveRoutes,
   registerDvirRoutes,
@@ -55,7 +58,6 @@ const FEATURES = [
   registerIftaRoutes,
   registerSafetyEventRoutes,
   registerSensorRoutes,
-  registerPasswordRoutes,
   registerSupportRoutes,
 ];
 
@@ -63,11 +65,18 @@ export async function buildServer(
   dependencies: ServerDependencies,
   options: FastifyServerOptions = {},
 ): Promise<FastifyInstance> {
-  const app = Fastify({ bodyLimit: JSON_BODY_LIMIT_BYTES, ...options });
+  const app = Fastify({ bodyLimit: JSON_BODY_LIMIT_BYTES, loggerInstance: dependencies.logger, ...options });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);
   registerErrorHandlers(app);
+  registerVersionCheck(app, dependencies);
   registerAuthentication(app, dependencies);
+  registerCheckpoints(app, dependencies);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

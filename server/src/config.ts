@@ -1,6 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { LANGUAGES } from '@dutyline/core';
+import { appVersionSchema, LANGUAGES } from '@dutyline/core';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -15,8 +15,10 @@ function buildPemFileSchema(description: string, parsePem: (text: string) => unk
       const text = readFileSync(filePath, 'utf8');
       parsePem(text);
       return text;
-    } catch {
-      context.addIssue(`must be the path of a readable ${description} in PEM format, received "${filePath}"`);
+    } catch (error) {
+      context.addIssue(
+        `must be the path of a readable ${description} in PEM format, received "${filePath}" (${String(error)})`,
+      );
       return z.NEVER;
     }
   });
@@ -76,6 +78,7 @@ const environmentSchema = z
     TLS_PROXY_ADDRESSES: proxyAddressesSchema.optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
     MAIL_FROM: z.email().optional(),
+    MIN_APP_VERSION: appVersionSchema.optional(),
     PUSH_RELAY_URL: httpsUrlSchema.optional(),
     SUPPORT_EMAIL: z.email().optional(),
     SUPPORT_PHONE_NUMBERS: phoneNumbersSchema.default({}),

@@ -1,20 +1,24 @@
 import type { Config } from './config';
-import { connectDatabase } from './database/connection';
-import type { ServerDependencies } from './dependencies';
-import { createSmtpMailer } from './mail/mailer';
-import { MediaStore } from './media/MediaStore';
-import { createHttpPushRelay } from './notifications/pushRelay';
+import { connectDatabase } from './infrastructure/database/connection';
+import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
+import { createLogger } from './infrastructure/logging/logger';
+import { createSmtpMailer } from './infrastructure/mail/mailer';
+import { MediaStore } from './infrastructure/media-store/MediaStore';
+import { createHttpPushRelay } from './infrastructure/push-relay/pushRelay';
 
 export function createDependencies(config: Config): ServerDependencies {
   const { DATABASE_URL, SMTP_URL, MAIL_FROM, PUSH_RELAY_URL, regulator } = config;
+  const logger = createLogger('info');
   return {
-    database: connectDatabase(DATABASE_URL),
+    logger,
+    minAppVersion: config.MIN_APP_VERSION,
+    database: connectDatabase(DATABASE_URL, logger),
     databaseUrl: DATABASE_URL,
     clock: Date,
     jwtSecret: config.JWT_SECRET,
     mediaStore: new MediaStore(config.MEDIA_DIRECTORY),
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
-    pushRelay: PUSH_RELAY_URL ? createHttpPushRelay(PUSH_RELAY_URL) : undefined,
+    pushRelay: PUSH_RELAY_URL ? createHttpPushRelay(PUSH_RELAY_URL, logger) : undefined,
     support: { emailAddress: config.SUPPORT_EMAIL, phoneNumbers: config.SUPPORT_PHONE_NUMBERS },
     regulator: regulator && {
       registration: {

@@ -1,7 +1,7 @@
 import { deviceRoutes } from '@dutyline/core';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { addDriver, pairDevice } from '../../dev/api/testAccounts';
-import { signUserToken } from '../../server/src/auth/tokens';
+import { signUserToken } from '../../server/src/accounts/credentials/tokens';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { createCompanyRecords, restoreTokens, sendToRoute } from './fixtures';
 import { ROUTE_TABLE } from './routeTable';

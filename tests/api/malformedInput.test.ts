@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { buildFileForm } from '../../dev/stand-ins/simulatedFiles';
+import { buildFileForm } from '../../dev/api/testRecords';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { createCompanyRecords, restoreTokens, sendToRoute } from './fixtures';
 import { FUEL_FILE_TEXT, RATE_MATRIX_TEXT, ROUTE_TABLE } from './routeTable';

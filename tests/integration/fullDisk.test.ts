@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { enqueueTelemetry } from '../../mobile/src/lib/sync/enqueueTelemetry';
+import { enqueueTelemetry } from '../../mobile/src/lib/duty-tracking/enqueueTelemetry';
 import { buildDrive, ILLINOIS } from '../support/positions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { TEST_START_AT } from '../support/testClock';

@@ -14,7 +14,7 @@ import { readStoredViolations } from '../../mobile/src/lib/alerts/violationRows'
 import { certifyDates } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { readEditRequests } from '../../mobile/src/lib/log-edits/readEditRequests';
 import { answerEditRequest, claimDrive, editLog } from '../../mobile/src/lib/log-edits/recordLogEdit';
-import { listFailedRows } from '../../mobile/src/lib/sync/queueRows';
+import { listFailedRows } from '../../mobile/src/lib/records/queueRows';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { buildIntent, proposeEdit } from '../support/logEdits';
 import { setUpTestServer } from '../support/setUpTestServer';

@@ -1,7 +1,7 @@
 import { iftaRoutes, MINUTE_MS, positionRoutes, splitIntoChunks, toTimestamp, tripRoutes } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addVehicle } from '../../dev/api/testAccounts';
-import { updateMileage } from '../../server/src/mileage/updateMileage';
+import { updateMileage } from '../../server/src/mileage/tracks/updateMileage';
 import { buildDrive, ILLINOIS, postPositions } from '../support/positions';
 import { setUpTestServer } from '../support/setUpTestServer';
 

@@ -2,7 +2,7 @@ import { companyRoutes, DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp, vehicleRoutes }
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { addDriver } from '../../dev/api/testAccounts';
 import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
-import { listFailedRows, retryFailedRow } from '../../mobile/src/lib/sync/queueRows';
+import { listFailedRows, retryFailedRow } from '../../mobile/src/lib/records/queueRows';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -7,8 +7,8 @@ import { simpleParser } from 'mailparser';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCertificate } from '../../dev/mocks/testCertificates';
 import { requestTransfer } from '../../mobile/src/lib/inspection/inspectionActions';
-import { transferSelfTestJob } from '../../server/src/regulator/selfTest';
-import { pingWebService } from '../../server/src/regulator/soapClient';
+import { pingWebService } from '../../server/src/infrastructure/regulator/soapClient';
+import { transferSelfTestJob } from '../../server/src/logbook/transfers/selfTest';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { setUpTestServer } from '../support/setUpTestServer';
 

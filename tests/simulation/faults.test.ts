@@ -1,7 +1,7 @@
 import { getViolationId } from '@dutyline/core';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { listDriverViolations } from '../../server/src/violations/queries';
+import { listDriverViolations } from '../../server/src/logbook/violations/queries';
 import { TEST_START_AT } from '../support/testClock';
 import { TestServer } from '../support/TestServer';
 import { simulateFleet } from './simulateFleet';

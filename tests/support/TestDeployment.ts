@@ -7,7 +7,8 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import axios from 'axios';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/server/databaseAdmin';
-import { connectDatabase } from '../../server/src/database/connection';
+import { connectDatabase } from '../../server/src/infrastructure/database/connection';
+import { createLogger } from '../../server/src/infrastructure/logging/logger';
 
 const SERVER_ENTRY = path.resolve(__dirname, '../../server/src/main.ts');
 
@@ -53,7 +54,7 @@ class ServerInstance {
 /** Production server processes that share a new database and a media directory. */
 export class TestDeployment {
   readonly databaseUrl = getDatabaseUrl(`dutyline_test_${crypto.randomUUID().slice(0, 8)}`);
-  readonly database = connectDatabase(this.databaseUrl);
+  readonly database = connectDatabase(this.databaseUrl, createLogger('error'));
   readonly clock = Date;
   readonly jwtSecret = randomBytes(32).toString('hex');
   private readonly directory = mkdtempSync(path.join(tmpdir(), 'dutyline-deployment-'));

@@ -2,10 +2,10 @@ import { authRoutes, buildTimeline, evaluateLog, MINUTE_MS, type DutyStatus } fr
 import Sqlite from 'better-sqlite3';
 import { createInProcessHttpClient, type RequestHandler } from '../../dev/api/inProcessHttpClient';
 import { TEST_PASSWORD } from '../../dev/api/testAccounts';
-import { pairSimulatedUnit } from '../../dev/simulators/pairSimulatedUnit';
+import { SimulatedClock } from '../../dev/simulators/SimulatedClock';
 import { createSimulatedAdapters } from '../../dev/stand-ins/createSimulatedAdapters';
 import { FakePushGateway } from '../../dev/stand-ins/FakePushGateway';
-import { SimulatedClock } from '../../dev/stand-ins/SimulatedClock';
+import { pairSimulatedUnit } from '../../dev/stand-ins/pairSimulatedUnit';
 import { Simulation } from '../../dev/stand-ins/Simulation';
 import { sendRequest } from '../../mobile/src/api/sendRequest';
 import { createAppServices, type AppServices } from '../../mobile/src/lib/appServices';
@@ -16,6 +16,7 @@ import { bindToProcess, connectSqlite, createMemoryStorage } from './phoneStorag
 interface TestBackend {
   clock: SimulatedClock;
   handleRequest: RequestHandler;
+  waitForSignals?(): Promise<void>;
 }
 
 /** The phone's real services on SQLite and stand-ins. Its storage outlives `restart`. */
@@ -29,6 +30,9 @@ export class TestPhone {
   readonly connection;
   readonly secureStorage = createMemoryStorage();
   readonly pushGateway = new FakePushGateway();
+  /** Set it to false for a phone whose socket cannot connect. */
+  receivesSignals = true;
+  readonly loggedErrors: { message: string; error: unknown }[] = [];
   private readonly settings = createMemoryStorage();
   private process = new AbortController();
 
@@ -47,6 +51,14 @@ export class TestPhone {
 
   get account() {
     return this.services.session.store.getState().account;
+  }
+
+  get fleet() {
+    return this.services.companyCache.getFleet(this.account.user.id);
+  }
+
+  get syncStatus() {
+    return this.services.sync.store.getState();
   }
 
   get notifications() {
@@ -70,6 +82,7 @@ export class TestPhone {
       secureStorage: bindToProcess(this.secureStorage, signal),
       settings: this.settings,
       pushGateway: this.pushGateway,
+      logger: { logError: (message, error) => this.loggedErrors.push({ message, error }) },
       createUuid: () => crypto.randomUUID(),
     });
     this.services = await createAppServices(adapters);
@@ -100,6 +113,8 @@ export class TestPhone {
     const { dutyTracker, hosMonitor, sync } = this.services;
     await dutyTracker.observeInput({ type: 'tick' });
     await hosMonitor.task.runIfDue();
+    await sync.runDueTasks();
+    await this.backend.waitForSignals?.();
     await sync.runDueTasks();
   }
 

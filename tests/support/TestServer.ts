@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { addDays, buildTimeline, dutyLogRoutes, getLogDate } from '@dutyline/core';
 import { runOnce } from 'graphile-worker';
+import { pino } from 'pino';
 import { createInjectHandler, createInProcessHttpClient } from '../../dev/api/inProcessHttpClient';
 import { addDriver, addVehicle, registerCompany, TEST_SUPPORT_CONTACTS } from '../../dev/api/testAccounts';
 import { RegulatorMock } from '../../dev/mocks/RegulatorMock';
@@ -10,18 +11,23 @@ import { SmtpMock } from '../../dev/mocks/SmtpMock';
 import { advanceJobs } from '../../dev/server/advanceJobs';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { buildServer } from '../../server/src/app';
-import { connectDatabase } from '../../server/src/database/connection';
-import { migrateDatabase } from '../../server/src/database/migrate';
-import { buildWorkerOptions } from '../../server/src/jobs/worker';
-import { createSmtpMailer } from '../../server/src/mail/mailer';
-import { MediaStore } from '../../server/src/media/MediaStore';
+import { connectDatabase } from '../../server/src/infrastructure/database/connection';
+import { migrateDatabase } from '../../server/src/infrastructure/database/migrate';
+import { createLogger } from '../../server/src/infrastructure/logging/logger';
+import { createSmtpMailer } from '../../server/src/infrastructure/mail/mailer';
+import { MediaStore } from '../../server/src/infrastructure/media-store/MediaStore';
+import { buildWorkerOptions } from '../../server/src/worker';
+import { SignalRelay } from './SignalRelay';
 import { createTestClock } from './testClock';
 import { TestPhone } from './TestPhone';
 
 /** The real server on a database of its own. */
 export class TestServer {
   readonly databaseUrl = getDatabaseUrl(`dutyline_test_${crypto.randomUUID().slice(0, 8)}`);
-  readonly database = connectDatabase(this.databaseUrl);
+  /** The server's warnings and errors. Errors are also printed. */
+  readonly logLines = [];
+  private readonly logger = createLogger('warn', { write: (line) => this.recordLogLine(line) });
+  readonly database = connectDatabase(this.databaseUrl, this.logger);
   readonly clock = createTestClock();
   readonly mediaStore = new MediaStore(mkdtempSync(path.join(tmpdir(), 'dutyline-media-')));
   readonly regulator = new RegulatorMock();
@@ -33,6 +39,7 @@ export class TestServer {
   readonly httpClient = createInProcessHttpClient((request) => this.handleRequest(request));
   app;
   private phones: TestPhone[] = [];
+  private readonly signalRelay = new SignalRelay(() => this.phones);
 
   async start() {
     await createDatabaseIfMissing(this.databaseUrl);
@@ -41,6 +48,7 @@ export class TestServer {
       database: this.database,
       databaseUrl: this.databaseUrl,
       clock: this.clock,
+      logger: this.logger,
       jwtSecret: this.jwtSecret,
       support: TEST_SUPPORT_CONTACTS,
       regulator: await this.regulator.start(),
@@ -48,7 +56,8 @@ export class TestServer {
       mailer: createSmtpMailer(await this.smtp.start(), 'dutyline@example.com'),
       pushRelay: { sendPush: async (pushToken, message) => this.relayedPushes.push({ ...pushToken, message }) },
     };
-    this.app = await buildServer(this.dependencies, { logger: { level: 'error' } });
+    this.app = await buildServer(this.dependencies);
+    await this.signalRelay.start(this.databaseUrl);
     this.baseUrl = await this.app.listen({ host: '127.0.0.1', port: 0 });
     return this;
   }
@@ -57,6 +66,16 @@ export class TestServer {
   async runJobs(advanceMs = 0) {
     await advanceJobs(this.database, advanceMs);
     await runOnce(buildWorkerOptions(this.dependencies));
+  }
+
+  private recordLogLine(line: string) {
+    const entry = JSON.parse(line);
+    this.logLines.push(entry);
+    if (entry.level >= pino.levels.values.error) console.error(line);
+  }
+
+  waitForSignals() {
+    return this.signalRelay.waitForSignals();
   }
 
   listMail(address: string) {
@@ -70,6 +89,7 @@ export class TestServer {
   async stop() {
     this.smtp.stop();
     this.regulator.stop();
+    await this.signalRelay.stop();
     await this.app.close();
     await this.database.destroy();
     await dropDatabase(this.databaseUrl);

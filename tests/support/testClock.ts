@@ -1,4 +1,4 @@
-import { SimulatedClock } from '../../dev/stand-ins/SimulatedClock';
+import { SimulatedClock } from '../../dev/simulators/SimulatedClock';
 
 /** Friday 06:00 in Chicago. */
 export const TEST_START_AT = '2027-01-08T12:00:00.000Z';

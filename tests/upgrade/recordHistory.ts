@@ -8,15 +8,15 @@ import {
   violationRoutes,
 } from '@dutyline/core';
 import { addDriver, addVehicle, pairDevice, registerCompany } from '../../dev/api/testAccounts';
-import { pairSimulatedUnit } from '../../dev/simulators/pairSimulatedUnit';
 import { simulateDashcam } from '../../dev/simulators/simulateDashcam';
+import { pairSimulatedUnit } from '../../dev/stand-ins/pairSimulatedUnit';
 import { certifyDates, selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { createDraft, dvirFormSchema, saveDvir } from '../../mobile/src/lib/dvir/dvirDraft';
 import { saveReceipt } from '../../mobile/src/lib/ifta/saveReceipt';
 import { requestTransfer } from '../../mobile/src/lib/inspection/inspectionActions';
 import { editLog } from '../../mobile/src/lib/log-edits/recordLogEdit';
 import { addPhoto } from '../../mobile/src/lib/media/photos';
-import { enqueueRecord } from '../../mobile/src/lib/sync/queueRows';
+import { enqueueRecord } from '../../mobile/src/lib/records/queueRows';
 import { buildIntent, proposeEdit } from '../support/logEdits';
 import { buildDrive, ILLINOIS, INDIANA, postPositions, postReceipt } from '../support/positions';
 import { DRIVER_EMAIL, MANAGER_EMAIL } from './readRecords';

@@ -14,7 +14,8 @@ export interface EventCounters {
 
 type LocationFields = Pick<DutyEvent, 'lat' | 'lon' | 'locationSource' | 'locationText'>;
 
-const OPTIONAL_FIELD_DEFAULTS = {
+/** A field that is added to events needs a value here, which events that were stored without it also get. */
+export const EVENT_FIELD_DEFAULTS = {
   recordState: 'active',
   coDriverId: null,
   coDriverName: '',
@@ -42,7 +43,7 @@ const BLANK_ENGINE_VALUES = { odometer: null, engineHours: null, accumulatedMile
 export interface EventDraft
   extends
     Pick<DutyEvent, 'id' | 'status' | 'origin' | 'startAt'>,
-    Partial<Pick<DutyEvent, keyof typeof OPTIONAL_FIELD_DEFAULTS | 'authorId' | 'recordedAt'>> {
+    Partial<Pick<DutyEvent, keyof typeof EVENT_FIELD_DEFAULTS | 'authorId' | 'recordedAt'>> {
   coordinates?: Coordinates;
   /** Used when there are no `coordinates`. */
   manualLocation?: string;
@@ -88,7 +89,7 @@ export function createDutyEvent(
   const roundedCoordinates = coordinates && roundEventCoordinates(coordinates, isPersonalConveyance);
 
   const fields: Omit<DutyEvent, 'regulatoryRows'> = {
-    ...OPTIONAL_FIELD_DEFAULTS,
+    ...EVENT_FIELD_DEFAULTS,
     authorId: driver?.id ?? null,
     recordedAt: draft.startAt,
     ...recordedFields,

@@ -1,4 +1,4 @@
-import type { StatusInterval } from '../hos';
+import type { StatusInterval } from '../hos/types';
 import type { DutyEvent, DutyStatus } from '../schemas';
 import { getDayInterval, getDurationMs, type Interval } from '../time';
 import { buildTimeline, compareEvents, selectEventsWithin, type StatusEvent } from './timeline';

@@ -1,7 +1,8 @@
-import { evaluateHos, type HosInput, type HosResult, type HosSettings } from '../hos';
+import { evaluateHos } from '../hos';
 import { listRests } from '../hos/rests';
 import { buildSegments, getTotalsAt } from '../hos/segments';
 import { getShiftUsage } from '../hos/shiftUsage';
+import type { HosInput, HosResult, HosSettings } from '../hos/types';
 import { isHosException, type DriverSummary } from '../schemas';
 import { DAY_MS, getLogDate, toTimestamp } from '../time';
 import { listWaitingDates } from './certification';

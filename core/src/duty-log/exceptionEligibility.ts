@@ -1,7 +1,8 @@
 import { getCoordinates, getDistanceMiles, type Coordinates } from '../geo';
-import { isRestStatus, type HosSettings } from '../hos';
+import { isRestStatus } from '../hos';
 import { isReset, listRests } from '../hos/rests';
 import { buildSegments } from '../hos/segments';
+import type { HosSettings } from '../hos/types';
 import type { DutyEvent, ErrorCode, HosException } from '../schemas';
 import { addDays, getDayStartMs, getLogDate, toTimestamp } from '../time';
 import { evaluateLog } from './evaluateLog';

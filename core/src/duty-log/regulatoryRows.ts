@@ -1,4 +1,4 @@
-import { computeEventCheckValue } from '../eld-output-file/checkValues';
+import { computeEventCheckValue } from '../eld-fields';
 import {
   isDutyStatus,
   isSpecialStatus,

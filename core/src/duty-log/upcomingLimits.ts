@@ -1,4 +1,5 @@
-import { CLOCK_NAMES, type ClockName, type HosSettings } from '../hos';
+import { CLOCK_NAMES } from '../hos';
+import type { ClockName, HosSettings } from '../hos/types';
 import { evaluateLog } from './evaluateLog';
 import type { TimelineEvent } from './timeline';
 

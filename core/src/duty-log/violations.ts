@@ -1,4 +1,4 @@
-import type { HosViolation } from '../hos';
+import type { HosViolation } from '../hos/types';
 import type { Violation } from '../schemas';
 
 export function getViolationId(driverId: string, { rule, startedAt }: HosViolation): string {

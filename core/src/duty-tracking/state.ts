@@ -1,7 +1,7 @@
 import type { EventContext, EventDraft } from '../duty-log';
 import type { Coordinates } from '../geo';
 import type { EngineSample, StoredEngineRecord } from '../protocols';
-import type { DutyStatus, User } from '../schemas';
+import type { DutyStatus, User, Vehicle } from '../schemas';
 import type { Interval } from '../time';
 import type { StatusSelection } from './statusChange';
 
@@ -49,7 +49,7 @@ export interface EngineState {
 }
 
 export interface TrackedEquipment {
-  vehicle: EventContext['vehicle'];
+  vehicle: Pick<Vehicle, 'id' | 'companyId' | 'unitNumber' | 'vin'> | null;
   trailerNumbers: string;
   shippingDocument: string;
 }

@@ -1,7 +1,12 @@
 import { sumBy } from '../collections';
+import {
+  computeFileCheckValue,
+  computeLineCheckValue,
+  formatFileDate,
+  formatFileText,
+  replaceDelimiters,
+} from '../eld-fields';
 import { getLogDate } from '../time';
-import { computeFileCheckValue, computeLineCheckValue } from './checkValues';
-import { formatFileDate, formatFileText, replaceDelimiters } from './eventFields';
 import { selectFileRecords, type OutputFileInput } from './fileRecords';
 import { buildHeaderLines } from './headerSegment';
 import { buildRecordSegments, type FileLine, type FileSegment } from './recordSegments';

@@ -1,6 +1,4 @@
 import { buildTimeline } from '../duty-log';
-import { CYCLE_LIMITS } from '../hos';
-import { getUtcOffsetMinutes, toTimestamp } from '../time';
 import {
   formatFileCoordinates,
   formatFileDateTime,
@@ -10,7 +8,9 @@ import {
   formatFileText,
   formatFileTrailers,
   formatFileVehicle,
-} from './eventFields';
+} from '../eld-fields';
+import { CYCLE_LIMITS } from '../hos';
+import { getUtcOffsetMinutes, toTimestamp } from '../time';
 import type { FileRecords, OutputFileInput } from './fileRecords';
 import type { FileLine } from './recordSegments';
 

@@ -1,4 +1,2 @@
 export * from './buildOutputFile';
-export * from './checkValues';
-export * from './eventFields';
 export * from './roadsideRange';

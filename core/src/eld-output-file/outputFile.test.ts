@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
+import { computeFileCheckValue, computeLineCheckValue } from '../eld-fields';
 import { buildDutyEvent, buildStatusEvents, getMinuteTimestamp, TEST_DRIVER } from '../testing/logBuilders';
 import { buildOutputFile } from './buildOutputFile';
-import { computeFileCheckValue, computeLineCheckValue } from './checkValues';
 
 const driver = {
   ...TEST_DRIVER,

@@ -1,6 +1,5 @@
 import { groupBy } from '../collections';
 import { buildTimeline, findStatusAt } from '../duty-log';
-import { isHosException, isSpecialStatus, type DutyEvent } from '../schemas';
 import {
   formatFileCoordinates,
   formatFileDate,
@@ -14,7 +13,8 @@ import {
   formatSequenceId,
   RECORD_ORIGIN_CODES,
   RECORD_STATUS_CODES,
-} from './eventFields';
+} from '../eld-fields';
+import { isHosException, isSpecialStatus, type DutyEvent } from '../schemas';
 import { getAuthorUsername, getVehicleKey, type FileRecords, type FileRow } from './fileRecords';
 
 export type FileLine = (string | number)[];

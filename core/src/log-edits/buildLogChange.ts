@@ -10,7 +10,15 @@ import {
   type EventDraft,
 } from '../duty-log';
 import { getCoordinates } from '../geo';
-import { isDutyStatus, type DutyEvent, type DutyStatus, type LogChange, type User } from '../schemas';
+import {
+  isDutyStatus,
+  MAX_CHANGED_EVENTS,
+  RefusalError,
+  type DutyEvent,
+  type DutyStatus,
+  type LogChange,
+  type User,
+} from '../schemas';
 
 export interface PlannedEvent extends Omit<EventDraft, 'id' | 'origin'> {
   vehicle: EventContext['vehicle'];
@@ -98,5 +106,11 @@ export function buildLogChange(
   const times = [endAt, ...[...newEvents, ...replacedEvents].map(({ startAt }) => startAt)].sort();
   const range = { startAt: times[0] ?? endAt, endAt: times.at(-1) ?? endAt };
   const expectedEventIds = selectStatusesInRange(timeline, range).map(({ id }) => id);
+  if (expectedEventIds.length > MAX_CHANGED_EVENTS) {
+    throw new RefusalError(
+      'edit_too_large',
+      `a change can cover at most ${MAX_CHANGED_EVENTS} statuses, received ${expectedEventIds.length}`,
+    );
+  }
   return { change: { ...range, expectedEventIds, replacedEventIds, events: newEvents }, counters };
 }

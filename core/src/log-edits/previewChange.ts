@@ -6,7 +6,7 @@ import {
   isSameDayContent,
   selectUncertifiedDates,
 } from '../duty-log';
-import type { ClockValues, HosSettings, HosViolation } from '../hos';
+import type { ClockValues, HosSettings, HosViolation } from '../hos/types';
 import type { DutyEvent, LogChange } from '../schemas';
 import { getLogDate, listDates, parseTimeRange, type Interval } from '../time';
 import { applyChange } from './changeEffects';

@@ -16,7 +16,7 @@ import {
   userSchema,
   userSettingsSchema,
 } from './accounts';
-import { emptyObjectSchema, idParamsSchema } from './fields';
+import { buildOriginalSchema, emptyObjectSchema, idParamsSchema } from './fields';
 import { defineRoute } from './routeContract';
 
 export const tokenResponseSchema = z.object({ token: z.string() });
@@ -94,7 +94,7 @@ export const profileRoutes = {
     path: '/profile',
     summary: "Change the caller's name, licence, language or PIN",
     access: ALL_ROLES,
-    body: profileSchema,
+    body: profileSchema.extend({ original: buildOriginalSchema(profileSchema) }),
     response: userSchema,
   }),
 };
@@ -131,7 +131,7 @@ export const companyRoutes = {
     path: '/company',
     summary: 'Change company settings',
     access: MANAGING_ROLES,
-    body: companySettingsSchema.partial(),
+    body: companySettingsSchema.partial().extend({ original: buildOriginalSchema(companySettingsSchema) }),
     response: companySchema,
   }),
   listManagers: defineRoute({

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { ALL_ROLES, MANAGING_ROLES } from './accounts';
-import { buildTextSchema, emptyObjectSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import {
+  buildTextSchema,
+  emptyObjectSchema,
+  idParamsSchema,
+  idSchema,
+  nextOffsetSchema,
+  timestampSchema,
+} from './fields';
 import { defineRoute } from './routeContract';
 
 export const DEVICE_TYPES = ['eld', 'dashcam', 'sensor', 'tracker'] as const;
@@ -21,6 +28,14 @@ export const deviceSchema = pairingSchema.extend({ serial: z.string(), lastSeenA
 export type Device = z.infer<typeof deviceSchema>;
 
 export const deviceRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/vehicles/:id/devices',
+    summary: "List a vehicle's paired devices, with the time at which each was last seen",
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    response: z.object({ items: z.array(deviceSchema), nextOffset: nextOffsetSchema }),
+  }),
   pair: defineRoute({
     method: 'POST',
     path: '/devices',

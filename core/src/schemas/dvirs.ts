@@ -108,7 +108,7 @@ export const defectSchema = z.object({
 });
 export type Defect = z.infer<typeof defectSchema>;
 
-const dvirWithDefectsSchema = dvirSchema.extend({
+export const dvirWithDefectsSchema = dvirSchema.extend({
   defects: z.array(defectSchema),
   defectState: z.enum(['none', 'open', 'repaired', 'not_needed']),
 });

@@ -5,8 +5,8 @@ import type { ErrorCode } from './errorCodes';
 export class RefusalError extends Error {
   readonly code: ErrorCode;
 
-  constructor(code: ErrorCode, message: string) {
-    super(message);
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
     this.name = 'RefusalError';
     this.code = code;
   }
@@ -21,7 +21,10 @@ const HTTP_STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   not_found: 404,
   unknown_vehicle: 404,
   route_not_found: 404,
+  edit_conflict: 409,
+  history_lost: 409,
   payload_too_large: 413,
+  upgrade_required: 426,
   rate_limited: 429,
   internal_error: 500,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ErrorCode } from './errorCodes';
+import { removeInputLimits } from './removeInputLimits';
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const STORABLE_TEXT_PATTERN = /^[^\0\ud800-\udfff]*$/u;
@@ -49,4 +50,9 @@ export const quarterQuerySchema = z.object({
 });
 
 /** A captive portal's HTML page is not a CSV download. */
-export const csvTextSchema = z.string().regex(/^\w/);
+export const csvTextSchema = z.stringFormat('csv', /^\w/);
+
+/** Builds the `original` field of an edit: the values that the form showed. See `resolveEdit`. */
+export function buildOriginalSchema<Schema extends z.ZodType>(fieldsSchema: Schema): z.ZodOptional<Schema> {
+  return removeInputLimits(fieldsSchema).optional();
+}

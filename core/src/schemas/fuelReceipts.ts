@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ALL_ROLES, jurisdictionSchema, MANAGING_ROLES } from './accounts';
 import {
+  buildOriginalSchema,
   buildTextSchema,
   dateSchema,
   idParamsSchema,
@@ -79,9 +80,11 @@ export const receiptRoutes = {
     summary: "Add a receipt, or edit the one with this id. The fuel type defaults to the vehicle's.",
     access: ALL_ROLES,
     allowsDeactivatedUser: true,
-    body: receiptFieldsSchema
-      .partial({ fuelType: true })
-      .extend({ id: idSchema, updatedAt: timestampSchema.optional() }),
+    body: receiptFieldsSchema.partial({ fuelType: true }).extend({
+      id: idSchema,
+      updatedAt: timestampSchema.optional(),
+      original: buildOriginalSchema(receiptFieldsSchema),
+    }),
     response: fuelReceiptSchema,
   }),
   delete: defineRoute({

@@ -23,3 +23,6 @@ export * from './positions';
 export * from './safetyEvents';
 export * from './sensors';
 export * from './support';
+export * from './feed';
+export * from './protocol';
+export * from './removeInputLimits';

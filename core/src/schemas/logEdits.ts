@@ -4,7 +4,7 @@ import { annotationSchema, DUTY_STATUSES, dutyEventSchema, manualLocationSchema,
 import { emptyObjectSchema, idSchema, timestampSchema } from './fields';
 import { defineRoute } from './routeContract';
 
-const MAX_CHANGED_EVENTS = 500;
+export const MAX_CHANGED_EVENTS = 500;
 
 /** A request to set `status` from `startAt` to `endAt`. */
 export const editIntentSchema = z
@@ -52,7 +52,7 @@ export const editRequestSchema = z.object({
   proposedAt: timestampSchema,
   proposed: logChangeSchema,
   annotation: z.string(),
-  state: z.enum(['pending', 'accepted', 'rejected', 'outdated']),
+  state: z.enum(['pending', 'accepted', 'rejected', 'outdated', 'withdrawn']),
 });
 export type EditRequest = z.infer<typeof editRequestSchema>;
 

@@ -66,7 +66,11 @@ export const positionRoutes = {
     allowsDeactivatedUser: true,
     isTelemetry: true,
     body: z.object({ positions: z.array(positionSchema).max(MAX_TELEMETRY_BATCH_SIZE) }),
-    response: z.object({ acceptedCount: z.int() }),
+    response: z.object({
+      acceptedCount: z.int(),
+      /** A phone whose feed cursor is behind it has something to pull. */
+      logRevision: z.int().optional(),
+    }),
   }),
   listLatest: defineRoute({
     method: 'GET',

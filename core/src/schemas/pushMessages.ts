@@ -1,7 +1,30 @@
 import { z } from 'zod';
 import { ALL_ROLES } from './accounts';
-import { emptyObjectSchema, idSchema } from './fields';
+import { dateSchema, emptyObjectSchema, idSchema } from './fields';
 import { defineRoute } from './routeContract';
+
+/** The kinds that start with `own`, and `editRequest` and `hours`, are a driver's. The others are a manager's. */
+const SUBJECT_KINDS = [
+  'hours',
+  'ownLog',
+  'ownViolation',
+  'ownDefect',
+  'ownSensor',
+  'editRequest',
+  'driverLog',
+  'violation',
+  'defect',
+  'sensor',
+  'safetyEvent',
+] as const;
+
+/** What a notification is about. The id of `hours` and of a log is the driver's; a log also has its `date`. */
+export const notificationSubjectSchema = z.object({
+  kind: z.enum(SUBJECT_KINDS),
+  id: z.string(),
+  date: dateSchema.optional(),
+});
+export type NotificationSubject = z.infer<typeof notificationSubjectSchema>;
 
 /** A notification as the server delivers it, in the recipient's language. It never contains a location. */
 export const pushMessageSchema = z.object({
@@ -10,7 +33,9 @@ export const pushMessageSchema = z.object({
   deduplicationKey: z.string(),
   title: z.string(),
   body: z.string(),
-  /** The app route that a tap opens. */
+  /** Absent when its kind is newer than this app. */
+  subject: notificationSubjectSchema.optional().catch(undefined),
+  /** The app route of `subject`. */
   path: z.string(),
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
@@ -21,9 +46,14 @@ export const pushTokenSchema = z.object({
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;
 
+/** After `followChanges`, the server sends it whenever the feed has something new. */
+export const changeSignalSchema = z.object({ type: z.literal('changed') });
+export type ChangeSignal = z.infer<typeof changeSignalSchema>;
+
 /** What the app sends over the socket. */
 export const socketCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('confirmReceipt'), id: idSchema }),
+  z.object({ type: z.literal('followChanges'), vehicleId: idSchema.nullable() }),
   pushTokenSchema.extend({ type: z.literal('addPushToken') }),
   pushTokenSchema.extend({ type: z.literal('removePushToken') }),
 ]);

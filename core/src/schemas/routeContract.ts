@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Role } from './accounts';
+import { removeInputLimits } from './removeInputLimits';
 
 /** Who a bearer token identifies: a user with a role, or a paired device. */
 export type CallerKind = Role | 'device';
@@ -31,6 +32,8 @@ export type RouteInput<Route extends RouteContract> = { [Part in keyof Route & R
 /** What a handler receives after validation. */
 export type RouteRequest<Route extends RouteContract> = { [Part in keyof Route & RequestPart]: z.output<Route[Part]> };
 
+export type RouteBody<Route extends RouteContract> = z.output<Route['body']>;
+
 export type RouteResponse<Route extends RouteContract> = z.output<Route['response']>;
 
 interface HttpRequest {
@@ -39,8 +42,9 @@ interface HttpRequest {
   body: unknown;
 }
 
+/** A response can reuse the schema of an upload. It does not inherit that schema's limits. */
 export function defineRoute<const Route extends RouteContract>(route: Route): Route {
-  return route;
+  return { ...route, response: removeInputLimits(route.response) };
 }
 
 export function buildHttpRequest<Route extends RouteContract>(route: Route, input: RouteInput<Route>): HttpRequest {

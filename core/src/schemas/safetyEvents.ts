@@ -20,7 +20,7 @@ export const SAFETY_EVENT_TYPES = ['harsh_brake', 'distraction', 'phone', 'drows
 export const SAFETY_EVENT_STATES = ['new', 'coached', 'dismissed'] as const;
 export const safetyNoteSchema = buildTextSchema(1, 300, 'defect_note_length');
 
-const safetyReportSchema = z.object({
+export const safetyReportSchema = z.object({
   id: idSchema,
   vehicleId: idSchema,
   type: z.enum(SAFETY_EVENT_TYPES),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DRIVING_ROLES, MANAGING_ROLES } from './accounts';
-import { emptyObjectSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import { buildOriginalSchema, emptyObjectSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
 import { MAX_TELEMETRY_BATCH_SIZE } from './positions';
 import { defineRoute } from './routeContract';
 
@@ -59,7 +59,7 @@ export const sensorRoutes = {
     summary: 'Set the minimum and maximum. For a door, a maximum of 0 alerts when it opens.',
     access: MANAGING_ROLES,
     params: sensorParamsSchema,
-    body: thresholdsSchema,
+    body: thresholdsSchema.safeExtend({ original: buildOriginalSchema(thresholdsSchema) }),
     response: emptyObjectSchema,
   }),
 };

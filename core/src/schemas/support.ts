@@ -25,7 +25,8 @@ const newSupportRequestSchema = supportMessageSchema.extend({
 
 /** `received` is stored on the server, and `forwarded` is e-mailed to the operator's support address. */
 const supportStateSchema = z.object({ id: idSchema, state: z.enum(['received', 'forwarded']) });
-export type SupportRequest = z.infer<typeof newSupportRequestSchema> & z.infer<typeof supportStateSchema>;
+export const supportRequestSchema = newSupportRequestSchema.extend(supportStateSchema.shape);
+export type SupportRequest = z.infer<typeof supportRequestSchema>;
 
 export const supportRoutes = {
   getChannels: defineRoute({

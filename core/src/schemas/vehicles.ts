@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { jurisdictionSchema, MANAGING_ROLES } from './accounts';
-import { buildTextSchema, emptyObjectSchema, idParamsSchema, idSchema } from './fields';
+import { buildOriginalSchema, buildTextSchema, emptyObjectSchema, idParamsSchema, idSchema } from './fields';
 import { defineRoute } from './routeContract';
 
 /** Printable ASCII without a comma, because the unit number is part of each event's check value. */
@@ -40,7 +40,7 @@ export const vehicleRoutes = {
   create: defineRoute({
     method: 'POST',
     path: '/vehicles',
-    summary: 'Add a vehicle; idempotent by id',
+    summary: 'Add a vehicle. A repeat with its id stores the values that differ from the first request.',
     access: MANAGING_ROLES,
     body: vehicleFieldsSchema.extend({ id: idSchema }),
     response: vehicleSchema,
@@ -51,7 +51,7 @@ export const vehicleRoutes = {
     summary: 'Edit a vehicle',
     access: MANAGING_ROLES,
     params: idParamsSchema,
-    body: vehicleFieldsSchema,
+    body: vehicleFieldsSchema.extend({ original: buildOriginalSchema(vehicleFieldsSchema) }),
     response: vehicleSchema,
   }),
   delete: defineRoute({

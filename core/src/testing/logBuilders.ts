@@ -1,5 +1,5 @@
 import { createDutyEvent, type EventContext, type EventDraft } from '../duty-log';
-import type { HosInput } from '../hos';
+import type { HosInput } from '../hos/types';
 import type { DutyEvent, DutyStatus } from '../schemas';
 import { MINUTE_MS, toTimestamp } from '../time';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button, ListCard, Notice, QueryView, ScreenLayout, ValueRow } from '../../src/components/common';
 import { FailedRecordList } from '../../src/components/sync/FailedRecordList';
+import { SyncFailureNotice } from '../../src/components/sync/SyncFailureNotice';
 import { COLOR } from '../../src/constants/theme';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
@@ -11,8 +12,8 @@ import { useLocalQuery } from '../../src/hooks/useLocalQuery';
 import { useNow } from '../../src/hooks/useNow';
 import { useServices } from '../../src/hooks/useServices';
 import { useQueueCounts } from '../../src/hooks/useSyncStatus';
-import { QUEUE_NAMES, type QueueName } from '../../src/lib/sync/queuedRecords';
-import { listFailedRows, QUEUE_TOPICS } from '../../src/lib/sync/queueRows';
+import { listFailedRows, QUEUE_TOPICS } from '../../src/lib/records/queueRows';
+import { QUEUE_NAMES, type QueueName } from '../../src/lib/records/types';
 
 function QueueStatusRow({ queue }: { queue: QueueName }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export default function SyncScreen(): ReactNode {
   const nowMs = useNow();
   const { sync } = useServices();
   const { user } = useAccount();
-  const { isOnline, lastPulledAtMs } = useStore(sync.store);
+  const { isOnline, failure, lastPulledAtMs } = useStore(sync.store);
   const failedRows = useLocalQuery(['failedRows', user.id], QUEUE_TOPICS, (reader) => listFailedRows(reader, user.id));
   const manualSync = useAsyncAction(() => sync.syncNow());
 
@@ -43,9 +44,11 @@ export default function SyncScreen(): ReactNode {
       }
       footer={<Button label={t('sync.syncNow')} isBusy={manualSync.isRunning} onPress={manualSync.run} />}
     >
-      {isOnline ? (
+      <SyncFailureNotice />
+      {isOnline && !failure && (
         <Notice tone="success" icon="cloud-done-outline" title={t('sync.online')} text={t('sync.onlineText')} />
-      ) : (
+      )}
+      {!isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" title={t('sync.offline')} text={t('sync.offlineText')} />
       )}
       <ListCard>

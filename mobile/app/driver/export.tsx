@@ -8,7 +8,7 @@ import { useEnglishContext, useOwnTransfers } from '../../src/hooks/useInspectio
 import { useToday } from '../../src/hooks/useLogDate';
 import { useServices } from '../../src/hooks/useServices';
 import { readDriverLog } from '../../src/lib/duty-log/readDriverLog';
-import { renderLogPages, shareLogPdf } from '../../src/lib/pdf/logHtml';
+import { renderLogPages, shareLogPdf } from '../../src/lib/inspection/logHtml';
 
 export default function DriverExportScreen(): ReactNode {
   const { t } = useTranslation();

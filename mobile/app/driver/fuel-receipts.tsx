@@ -1,7 +1,7 @@
-import { receiptRoutes, type FuelReceipt } from '@dutyline/core';
+import type { FuelReceipt } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, QueryView, RecordList, ScreenLayout } from '../../src/components/common';
+import { Button, PagedRecordList, ScreenLayout } from '../../src/components/common';
 import { ReceiptRow } from '../../src/components/fuel/ReceiptRow';
 import { ReceiptSheet } from '../../src/components/fuel/ReceiptSheet';
 import { useOwnRecords } from '../../src/hooks/useOwnRecords';
@@ -9,7 +9,8 @@ import { useOwnRecords } from '../../src/hooks/useOwnRecords';
 export default function DriverReceiptsScreen(): ReactNode {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ receipt?: FuelReceipt } | null>(null);
-  const query = useOwnRecords('fuelReceipt', (sendRequest) => sendRequest(receiptRoutes.listOwn, { query: {} }));
+  const query = useOwnRecords('fuelReceipt');
+  const receipts = query.data?.filter(({ deleted, syncState }) => !deleted || syncState === 'failed');
 
   return (
     <ScreenLayout
@@ -17,19 +18,14 @@ export default function DriverReceiptsScreen(): ReactNode {
       title={t('fuel.title')}
       footer={<Button icon="add" label={t('fuel.add')} onPress={() => setSheet({})} />}
     >
-      <QueryView query={query}>
-        {(receipts) => (
-          <RecordList
-            items={receipts.filter(({ deleted, syncState }) => !deleted || syncState === 'failed')}
-            getKey={({ id }) => id}
-            renderRow={({ syncState, ...receipt }) => (
-              <ReceiptRow receipt={receipt} syncState={syncState} onPress={() => setSheet({ receipt })} />
-            )}
-            emptyState={{ icon: 'receipt-outline', title: t('fuel.empty'), text: t('fuel.emptyText') }}
-            onRefresh={query.refetch}
-          />
+      <PagedRecordList
+        query={{ ...query, data: receipts }}
+        getKey={({ id }) => id}
+        renderRow={({ syncState, ...receipt }) => (
+          <ReceiptRow receipt={receipt} syncState={syncState} onPress={() => setSheet({ receipt })} />
         )}
-      </QueryView>
+        emptyState={{ icon: 'receipt-outline', title: t('fuel.empty'), text: t('fuel.emptyText') }}
+      />
       {sheet && <ReceiptSheet receipt={sheet.receipt} onClose={() => setSheet(null)} />}
     </ScreenLayout>
   );

@@ -9,7 +9,7 @@ import { InspectionButton } from '../../src/components/inspection/InspectionButt
 import { CertifySheet } from '../../src/components/log-edits/CertifySheet';
 import { DriveQuestion } from '../../src/components/unassigned/UnassignedDrivePrompt';
 import { COLOR } from '../../src/constants/theme';
-import { useAccount } from '../../src/hooks/useAccount';
+import { useServerInfo } from '../../src/hooks/useCompanyState';
 import { useDutyView } from '../../src/hooks/useDutyView';
 import { useToday } from '../../src/hooks/useLogDate';
 import { useUnclaimedDrives, useWaitingDates } from '../../src/hooks/useLogEdits';
@@ -40,7 +40,7 @@ export default function ReadinessScreen(): ReactNode {
   const { firstDate } = getRoadsideRange(useToday());
   const dates = useWaitingDates().filter((date) => date >= firstDate);
   const drives = useUnclaimedDrives();
-  const { eldRegistration } = useAccount();
+  const { eldRegistration } = useServerInfo();
   const { activeFaults, equipment } = useDutyView();
   const [sheet, setSheet] = useState<'certification' | 'equipment' | 'eld' | null>(null);
   const closeSheet = (): void => setSheet(null);

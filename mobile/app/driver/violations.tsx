@@ -6,7 +6,7 @@ import { useViolationEmptyState, ViolationFilter, ViolationRow } from '../../src
 import { useServices } from '../../src/hooks/useServices';
 import { useViolations } from '../../src/hooks/useViolations';
 import { openOwnLog } from '../../src/lib/navigation/links';
-import { enqueueRecord } from '../../src/lib/sync/queueRows';
+import { enqueueRecord } from '../../src/lib/records/queueRows';
 
 export default function DriverViolationsScreen(): ReactNode {
   const { t } = useTranslation();

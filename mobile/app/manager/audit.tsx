@@ -15,23 +15,25 @@ import {
 } from '../../src/components/common';
 import { TransferSheet, type TransferFields } from '../../src/components/transfers/TransferSheet';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
+import { useFleet } from '../../src/hooks/useCompanyState';
 import { useEnglishContext } from '../../src/hooks/useInspection';
 import { useToday } from '../../src/hooks/useLogDate';
 import { useRequestSender } from '../../src/hooks/useServerQuery';
 import { useServices } from '../../src/hooks/useServices';
+import { renderLogPages, shareLogPdf } from '../../src/lib/inspection/logHtml';
 import type { Markup } from '../../src/lib/pdf/html';
-import { renderLogPages, shareLogPdf } from '../../src/lib/pdf/logHtml';
 
 export default function AuditExportScreen(): ReactNode {
   const { t } = useTranslation();
   const { adapters, clock } = useServices();
   const sendRequest = useRequestSender();
   const context = useEnglishContext();
-  const { drivers } = context.account;
+  const { drivers } = useFleet();
   const [range, setRange] = useState(getRoadsideRange(useToday()));
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  // One id per driver for every attempt, so that a retry after a failure sends no file twice.
-  const [transferIds, setTransferIds] = useState<string[] | null>(null);
+  const [isTransferring, setIsTransferring] = useState(false);
+  // A retry with the same values has the same id, so it sends no file twice. A corrected value makes a new transfer.
+  const [transferIdByRequest] = useState(() => new Map<string, string>());
   const isReady = selectedIds.length > 0 && dateRangeSchema.safeParse(range).success;
 
   const sharePdf = async (): Promise<void> => {
@@ -52,9 +54,15 @@ export default function AuditExportScreen(): ReactNode {
     }
   };
   const transferLogs = async (fields: TransferFields): Promise<void> => {
-    for (const [index, driverId] of selectedIds.entries())
-      await sendRequest(transferRoutes.create, { body: { ...fields, ...range, driverId, id: transferIds?.[index] } });
-    setTransferIds(null);
+    for (const driverId of selectedIds) {
+      const body = { ...fields, ...range, driverId };
+      const requestKey = JSON.stringify(body);
+      const id = transferIdByRequest.get(requestKey) ?? adapters.createUuid();
+      transferIdByRequest.set(requestKey, id);
+      await sendRequest(transferRoutes.create, { body: { ...body, id } });
+    }
+    transferIdByRequest.clear();
+    setIsTransferring(false);
     router.push('/manager/transfers');
   };
   const sharing = useAsyncAction((share: () => Promise<void>) => share());
@@ -79,11 +87,7 @@ export default function AuditExportScreen(): ReactNode {
           onPress={() => sharing.run(shareOutputFiles)}
         />
       </Row>
-      <Button
-        label={t('transfers.transfer')}
-        disabled={!isReady}
-        onPress={() => setTransferIds(selectedIds.map(() => adapters.createUuid()))}
-      />
+      <Button label={t('transfers.transfer')} disabled={!isReady} onPress={() => setIsTransferring(true)} />
     </>
   );
 
@@ -126,7 +130,7 @@ export default function AuditExportScreen(): ReactNode {
         )}
         emptyState={{ icon: 'people-outline', title: t('drivers.empty') }}
       />
-      {transferIds && <TransferSheet onSubmit={transferLogs} onClose={() => setTransferIds(null)} />}
+      {isTransferring && <TransferSheet onSubmit={transferLogs} onClose={() => setIsTransferring(false)} />}
     </ScreenLayout>
   );
 }

@@ -2,10 +2,12 @@ import { companyRoutes, companySettingsSchema } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { AppText, FormScreen, ListCard, navigateBack, showToast, SwitchRow } from '../../src/components/common';
 import { CompanyFields } from '../../src/components/company/CompanyFields';
 import { SPECIAL_STATUS_SETTINGS } from '../../src/components/drivers/DriverPermissions';
 import { useAccount } from '../../src/hooks/useAccount';
+import { useConcurrentEdit } from '../../src/hooks/useConcurrentEdit';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useMutationSender } from '../../src/hooks/useServerQuery';
 
@@ -13,11 +15,12 @@ export default function CompanySettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { company } = useAccount();
   const sendMutation = useMutationSender();
+  const saveEdit = useConcurrentEdit<z.infer<typeof companySettingsSchema>>(company);
   const form = useSchemaForm({
     schema: companySettingsSchema,
     defaultValues: company,
-    async onSubmit(body) {
-      await sendMutation(companyRoutes.update, { body });
+    async onSubmit(settings) {
+      await saveEdit(settings, (body) => sendMutation(companyRoutes.update, { body }));
       showToast(t('common.saved'));
       navigateBack();
     },

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RecordList, Row, ScreenLayout } from '../../src/components/common';
 import { DefectBadge } from '../../src/components/dvir/DefectBadge';
 import { SignOffButton } from '../../src/components/dvir/SignOffButton';
-import { SnapshotAgeNotice } from '../../src/components/sync/SnapshotAgeNotice';
-import { useAccount } from '../../src/hooks/useAccount';
+import { StaleDataNotice } from '../../src/components/sync/StaleDataNotice';
+import { useFleet } from '../../src/hooks/useCompanyState';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useNames } from '../../src/hooks/useNames';
 import { useServices } from '../../src/hooks/useServices';
-import { describeDefect } from '../../src/lib/dvir/defects';
+import { describeDefect } from '../../src/lib/defects/defects';
 import { joinDetails } from '../../src/utils/formatters';
 
 export default function DefectsScreen(): ReactNode {
@@ -20,9 +20,9 @@ export default function DefectsScreen(): ReactNode {
 
   return (
     <ScreenLayout scrolls={false} title={t('dvir.defects')}>
-      <SnapshotAgeNotice />
+      <StaleDataNotice />
       <RecordList
-        items={useAccount().defects.filter(({ state }) => state === 'open')}
+        items={useFleet().defects.filter(({ state }) => state === 'open')}
         getKey={({ id }) => id}
         renderRow={(defect) => (
           <ListRow

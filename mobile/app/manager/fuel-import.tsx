@@ -12,6 +12,7 @@ import {
   ScreenLayout,
   SelectField,
   showToast,
+  useFailureToast,
 } from '../../src/components/common';
 import { ReceiptRow } from '../../src/components/fuel/ReceiptRow';
 import { COLOR } from '../../src/constants/theme';
@@ -27,6 +28,7 @@ type ImportSource = ImportOptions & { text: string };
 
 export default function FuelImportScreen(): ReactNode {
   const { t } = useTranslation();
+  const reportFailure = useFailureToast();
   const { documents } = useServices().adapters;
   const sendRequest = useRequestSender();
   const sendMutation = useMutationSender();
@@ -74,7 +76,7 @@ export default function FuelImportScreen(): ReactNode {
           action={{
             variant: 'link',
             label: t('fuel.import.template'),
-            onPress: () => documents.shareCsv('Dutyline-fuel-template.csv', TEMPLATE_TEXT),
+            onPress: () => reportFailure(documents.shareCsv('Dutyline-fuel-template.csv', TEMPLATE_TEXT)),
           }}
         />
       </ScreenLayout>

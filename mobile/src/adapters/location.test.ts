@@ -3,6 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { createNativeLocation } from './location';
 import { FakeClock } from './testing/FakeClock';
+import { FakeLogger } from './testing/FakeLogger';
 import { flushPromises } from './testing/flushPromises';
 import type { LocationFix, LocationSource } from './types';
 
@@ -19,7 +20,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   AppState.currentState = 'active';
   clock = new FakeClock();
-  location = createNativeLocation(clock);
+  location = createNativeLocation(clock, new FakeLogger());
   fixes = [];
   location.subscribeToFixes((fix) => fixes.push(fix));
 });

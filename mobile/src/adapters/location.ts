@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@dutyline/core';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
+import type { Logger } from '../utils/logging';
 import type { NativeClock } from './deviceClock';
 import type { LocationFix, LocationSource } from './types';
 
@@ -23,7 +24,7 @@ function convertLocation({ coords, mocked, timestamp }: Location.LocationObject)
   };
 }
 
-async function getCurrentFix(): Promise<LocationFix | null> {
+async function getCurrentFix(logger: Logger): Promise<LocationFix | null> {
   try {
     const recentLocation = await Location.getLastKnownPositionAsync({
       maxAge: MINUTE_MS,
@@ -36,8 +37,9 @@ async function getCurrentFix(): Promise<LocationFix | null> {
           mayShowUserSettingsDialog: false,
         })),
     );
-  } catch {
+  } catch (error) {
     // expo-location rejects without permission, with location services off, and without a signal.
+    logger.logError('reading the position failed', error);
     return null;
   }
 }
@@ -58,7 +60,7 @@ async function startUpdates({ title, body }: { title: string; body: string }): P
 }
 
 /** Call it while the bundle loads: the system can start the task with no screen. */
-export function createNativeLocation(clock: NativeClock): LocationSource {
+export function createNativeLocation(clock: NativeClock, logger: Logger): LocationSource {
   const listeners = new Set<(fix: LocationFix) => void>();
   let executionCount = 0;
   TaskManager.defineTask<{ locations?: Location.LocationObject[] }>(TASK_NAME, async ({ data }) => {
@@ -76,7 +78,7 @@ export function createNativeLocation(clock: NativeClock): LocationSource {
   });
 
   return {
-    getCurrentFix,
+    getCurrentFix: () => getCurrentFix(logger),
     subscribeToFixes: (listener) => void listeners.add(listener),
     startUpdates,
     async stopUpdates() {

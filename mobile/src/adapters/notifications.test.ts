@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@dutyline/core';
 import * as Notifications from 'expo-notifications';
 import { createNativeNotifications, getNativePushToken } from './notifications';
 import { FakeClock } from './testing/FakeClock';
+import { FakeLogger } from './testing/FakeLogger';
 import { flushPromises } from './testing/flushPromises';
 import type { LocalNotifications } from './types';
 
@@ -35,7 +36,7 @@ beforeEach(() => {
   mockPendingRequests.clear();
   mockLastResponse = null;
   clock = new FakeClock();
-  notifications = createNativeNotifications(clock);
+  notifications = createNativeNotifications(clock, new FakeLogger());
 });
 
 function listRequests() {
@@ -79,7 +80,7 @@ it('schedules an imminent warning 2 s ahead, because iOS refuses a past date', a
 it('cancels a future warning that an earlier process scheduled', async () => {
   await scheduleWarning(MINUTE_MS);
 
-  await createNativeNotifications(clock).replaceScheduled([]);
+  await createNativeNotifications(clock, new FakeLogger()).replaceScheduled([]);
 
   expect(mockPendingRequests.size).toBe(0);
 });

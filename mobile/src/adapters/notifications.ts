@@ -1,11 +1,14 @@
-import { pushTokenSchema, SECOND_MS, type PushToken } from '@dutyline/core';
+import { notificationSubjectSchema, pushTokenSchema, SECOND_MS, type PushToken } from '@dutyline/core';
 import * as Notifications from 'expo-notifications';
-import { runInBackground } from '../lib/backgroundWork';
+import { runInBackground, type Logger } from '../utils/logging';
 import type { DeviceClock, LocalNotification, LocalNotifications, ScheduledNotification } from './types';
 
 const OVERDUE_MS = 5 * SECOND_MS;
 
-async function postNotification({ id, title, body, path, isSilent }: LocalNotification, atMs?: number): Promise<void> {
+async function postNotification(
+  { id, title, body, subject, isSilent }: LocalNotification,
+  atMs?: number,
+): Promise<void> {
   const channelId = isSilent ? 'silent' : 'alerts';
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -15,7 +18,7 @@ async function postNotification({ id, title, body, path, isSilent }: LocalNotifi
       sound: !isSilent,
       // At the default level, iOS withholds a notification during a Focus and for the scheduled summary.
       interruptionLevel: isSilent ? 'passive' : 'timeSensitive',
-      data: { path, isSilent: Boolean(isSilent), atMs: atMs ?? 0 },
+      data: { subject, isSilent: Boolean(isSilent), atMs: atMs ?? 0 },
     },
     trigger:
       atMs === undefined
@@ -33,12 +36,13 @@ async function presentIfUndelivered(notifications: ScheduledNotification[]): Pro
   }
 }
 
-export async function getNativePushToken(): Promise<PushToken | null> {
-  const nativeToken = await Notifications.getDevicePushTokenAsync().catch(() => null);
-  return pushTokenSchema.safeParse({ platform: nativeToken?.type, token: nativeToken?.data }).data ?? null;
+/** Rejects in a build without push credentials. */
+export async function getNativePushToken(): Promise<PushToken> {
+  const nativeToken = await Notifications.getDevicePushTokenAsync();
+  return pushTokenSchema.parse({ platform: nativeToken.type, token: nativeToken.data });
 }
 
-export function createNativeNotifications(clock: DeviceClock): LocalNotifications {
+export function createNativeNotifications(clock: DeviceClock, logger: Logger): LocalNotifications {
   let scheduled: ScheduledNotification[] = [];
 
   Notifications.setNotificationHandler({
@@ -53,7 +57,7 @@ export function createNativeNotifications(clock: DeviceClock): LocalNotification
     const overdue = scheduled.filter(({ atMs }) => atMs + OVERDUE_MS < clock.now());
     if (overdue.length === 0) return;
     scheduled = scheduled.filter((notification) => !overdue.includes(notification));
-    runInBackground(presentIfUndelivered(overdue));
+    runInBackground(logger, 'presenting overdue notifications', presentIfUndelivered(overdue));
   });
 
   return {
@@ -80,10 +84,9 @@ export function createNativeNotifications(clock: DeviceClock): LocalNotification
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
     subscribeToTaps(listener) {
       const handleResponse = (response: Notifications.NotificationResponse | null): void => {
-        const path = response?.notification.request.content.data?.path;
-        if (typeof path !== 'string') return;
+        if (!response) return;
         Notifications.clearLastNotificationResponse();
-        listener(path);
+        listener(notificationSubjectSchema.safeParse(response.notification.request.content.data?.subject).data);
       };
       // The tap that launched the app precedes this subscription.
       handleResponse(Notifications.getLastNotificationResponse());

@@ -1,6 +1,7 @@
-import type { Advertisement, Coordinates, GattProfile, PushMessage } from '@dutyline/core';
+import type { Advertisement, Coordinates, GattProfile, NotificationSubject, PushMessage } from '@dutyline/core';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { Logger } from '../utils/logging';
 
 export type Unsubscribe = () => void;
 export type SqlValue = string | number | null;
@@ -80,8 +81,8 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  /** The app route that a tap opens. */
-  path: string;
+  /** A tap opens its screen. Without it, a tap only opens the app. */
+  subject?: NotificationSubject;
   isSilent?: boolean;
 }
 
@@ -95,13 +96,17 @@ export interface LocalNotifications {
   /** Replaces every notification that is not yet due. `atMs` is by the device clock. */
   replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
   dismissAll(): Promise<void>;
-  subscribeToTaps(listener: (path: string) => void): Unsubscribe;
+  subscribeToTaps(listener: (subject: NotificationSubject | undefined) => void): Unsubscribe;
 }
 
 export interface PushGateway {
   /** Starts delivering the messages of the user whom the bearer `token` identifies. */
   register(token: string): Unsubscribe;
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+  /** Names the vehicle whose changes are signalled, besides those of the registered users. */
+  followVehicle(vehicleId: string | null): void;
+  /** Calls `handler` when the server has something to pull. */
+  onChange(handler: () => void): Unsubscribe;
 }
 
 export type PhotoSource = 'camera' | 'library';
@@ -185,6 +190,7 @@ export interface AppAdapters {
   httpClient: AxiosInstance;
   connectivity: Connectivity;
   clock: DeviceClock;
+  logger: Logger;
   createUuid(): string;
   permissions: Record<PermissionName, Permission>;
   location: LocationSource;

@@ -1,4 +1,6 @@
-/** The API itself answered with an error. */
+import { RefusalError, type ErrorCode } from '@dutyline/core';
+
+/** The API, or for status 500 and above the proxy in front of it, answered with an error. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
@@ -19,14 +21,43 @@ export class ConnectionError extends Error {
   }
 }
 
-const RETRYABLE_STATUSES = [401, 408, 429];
+/** The API answered with JSON that this version of the app cannot read. */
+export class ResponseFormatError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'ResponseFormatError';
+  }
+}
 
-/** Returns true when sending the same request again cannot succeed. An unknown route can, after a server upgrade. */
+/** The same request can succeed later: after a sign-in, a delay, or an upgrade of the app or the server. */
+const RETRYABLE_CODES: string[] = [
+  'unauthorized',
+  'rate_limited',
+  'route_not_found',
+  'upgrade_required',
+  'history_lost',
+] satisfies ErrorCode[];
+const REQUEST_TIMEOUT_STATUS = 408;
+
+/** Returns true when sending the same request again cannot succeed. */
 export function isFinalRefusal(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    error.status < 500 &&
-    !RETRYABLE_STATUSES.includes(error.status) &&
-    error.code !== 'route_not_found'
-  );
+  if (!(error instanceof ApiError)) return false;
+  return error.status < 500 && error.status !== REQUEST_TIMEOUT_STATUS && !RETRYABLE_CODES.includes(error.code);
+}
+
+/** Why a request failed, in a form that can be stored. */
+export interface Failure {
+  /** An API error code, or one of `CLIENT_FAILURE_CODES`. */
+  code: string;
+  message: string;
+}
+
+export const CLIENT_FAILURE_CODES = ['connection_failed', 'unreadable_response', 'app_error'] as const;
+
+export function describeFailure(error: unknown): Failure {
+  const message = error instanceof Error ? error.message : String(error);
+  if (error instanceof ApiError || error instanceof RefusalError) return { code: error.code, message };
+  if (error instanceof ConnectionError) return { code: 'connection_failed', message };
+  if (error instanceof ResponseFormatError) return { code: 'unreadable_response', message };
+  return { code: 'app_error', message };
 }

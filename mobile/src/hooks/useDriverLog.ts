@@ -1,12 +1,6 @@
 import { evaluateLog, type DutyEvent, type Interval, type LogEvaluation } from '@dutyline/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import {
-  DRIVER_LOG_TOPICS,
-  readDriverLog,
-  readRecentLog,
-  type DriverLog,
-  type RecentLog,
-} from '../lib/duty-log/readDriverLog';
+import { DRIVER_LOG_TOPICS, readDriverLog, readRecentLog, type DriverLog } from '../lib/duty-log/readDriverLog';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 import { useNow } from './useNow';
@@ -19,7 +13,7 @@ export function useDriverLog(interval: Interval): UseQueryResult<DriverLog> {
   );
 }
 
-export function useRecentLog(): UseQueryResult<RecentLog> {
+export function useRecentLog(): UseQueryResult<DriverLog> {
   const { user } = useAccount();
   const { clock } = useServices();
   return useLocalQuery(['recentLog', user.id], DRIVER_LOG_TOPICS, (reader) =>

@@ -1,20 +1,29 @@
-import { getDateRangeInterval, getRoadsideRange, listDates, transferRoutes } from '@dutyline/core';
+import { getDateRangeInterval, getRoadsideRange, listDates, SECOND_MS } from '@dutyline/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { QueryState } from '../components/common';
+import type { TFunction } from 'i18next';
 import type { DriverLog } from '../lib/duty-log/readDriverLog';
 import type { DocumentContext } from '../lib/pdf/html';
 import { Formatter } from '../utils/formatters';
+import type { QueryState } from './types';
 import { useAccount } from './useAccount';
+import { useFleet, useServerInfo } from './useCompanyState';
 import { useDriverLog } from './useDriverLog';
 import { useToday } from './useLogDate';
 import { useOwnRecords, type OwnRecord } from './useOwnRecords';
 import { useServices } from './useServices';
 
+const TRANSFER_REFETCH_INTERVAL_MS = 30 * SECOND_MS;
+
+export function useDocumentContext(t: TFunction): DocumentContext {
+  const account = useAccount();
+  const { vehicles } = useFleet();
+  const { eldRegistration } = useServerInfo();
+  return { t, account, vehicles, eldRegistration, formatter: new Formatter(t, account.company.timezone) };
+}
+
 /** Returns the context of a regulatory document, which is in English whatever the user's language. */
 export function useEnglishContext(): DocumentContext {
-  const account = useAccount();
-  const t = useServices().i18n.getFixedT('en');
-  return { t, account, formatter: new Formatter(t, account.company.timezone) };
+  return useDocumentContext(useServices().i18n.getFixedT('en'));
 }
 
 export function useRoadsideLog(): { dates: string[]; query: UseQueryResult<DriverLog> } {
@@ -26,6 +35,5 @@ export function useRoadsideLog(): { dates: string[]; query: UseQueryResult<Drive
 }
 
 export function useOwnTransfers(): QueryState<OwnRecord<'transfer'>[]> {
-  const driverId = useAccount().user.id;
-  return useOwnRecords('transfer', (sendRequest) => sendRequest(transferRoutes.list, { query: { driverId } }));
+  return useOwnRecords('transfer', { refetchIntervalMs: TRANSFER_REFETCH_INTERVAL_MS });
 }

@@ -1,6 +1,15 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { SqlReader } from '../lib/database/LocalDatabase';
 import { useServices } from './useServices';
+
+export function useLocalQueryOptions<Data>(
+  key: unknown[],
+  topics: string[],
+  read: (reader: SqlReader) => Promise<Data>,
+): UseQueryOptions<Data> {
+  const { database } = useServices();
+  return { queryKey: ['local', ...key], queryFn: () => database.runTransaction(read), meta: { topics }, gcTime: 0 };
+}
 
 /** Reads the local database, and again after each change to one of `topics`. `key` must name every input of `read`. */
 export function useLocalQuery<Data>(
@@ -8,11 +17,5 @@ export function useLocalQuery<Data>(
   topics: string[],
   read: (reader: SqlReader) => Promise<Data>,
 ): UseQueryResult<Data> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: ['local', ...key],
-    queryFn: () => database.runTransaction(read),
-    meta: { topics },
-    gcTime: 0,
-  });
+  return useQuery(useLocalQueryOptions(key, topics, read));
 }

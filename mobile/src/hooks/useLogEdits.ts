@@ -14,6 +14,7 @@ import { EDIT_REQUEST_TOPICS, readEditRequests } from '../lib/log-edits/readEdit
 import { readPreviewEvents } from '../lib/log-edits/recordLogEdit';
 import { readUnclaimedDrives } from '../lib/log-edits/unassignedDrives';
 import { useAccount } from './useAccount';
+import { useFleet } from './useCompanyState';
 import { useDriverLog } from './useDriverLog';
 import { useEquipment } from './useDutyView';
 import { useLocalQuery } from './useLocalQuery';
@@ -44,18 +45,20 @@ export function useWaitingDates(): string[] {
 
 /** The selected vehicle's unclaimed driving of the last 8 days. */
 export function useUnclaimedDrives(): Drive[] {
-  const account = useAccount();
+  const { user } = useAccount();
+  const fleet = useFleet();
   const { clock } = useServices();
   const { vehicleId } = useEquipment();
   const key = [
     'unclaimedDrives',
-    account.user.id,
+    user.id,
     vehicleId,
-    account.recentUnassignedDrives.map(({ id }) => id),
-    account.claimedDriveIds,
+    fleet.recentUnassignedDrives.map(({ id }) => id),
+    fleet.claimedDriveIds,
   ];
   return (
-    useLocalQuery(key, DRIVER_LOG_TOPICS, (reader) => readUnclaimedDrives(reader, account, vehicleId, clock.now()))
-      .data ?? []
+    useLocalQuery(key, DRIVER_LOG_TOPICS, (reader) =>
+      readUnclaimedDrives(reader, user.id, fleet, vehicleId, clock.now()),
+    ).data ?? []
   );
 }

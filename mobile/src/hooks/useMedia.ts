@@ -1,7 +1,7 @@
 import { buildHttpRequest, mediaRoutes } from '@dutyline/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { MediaSource } from '../adapters/types';
-import { getQueueTopic, listUnsyncedStates } from '../lib/sync/queueRows';
+import { getQueueTopic, listUnsyncedStates } from '../lib/records/queueRows';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 import { useServices } from './useServices';

@@ -1,7 +1,7 @@
 import { getFullName } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
-import type { Option } from '../components/common';
-import { useAccount } from './useAccount';
+import type { Option } from './types';
+import { useFleet } from './useCompanyState';
 
 interface Names {
   getDriverName(driverId: string | null): string;
@@ -9,7 +9,7 @@ interface Names {
   getTruckName(vehicleId: string): string;
 }
 
-// One index per snapshot list, shared by every row of every screen.
+// One index per list, shared by every row of every screen.
 const indexByList = new WeakMap<object, Map<string, number>>();
 
 function findById<Item extends { id: string }>(items: Item[], id: string | null): Item | undefined {
@@ -18,10 +18,10 @@ function findById<Item extends { id: string }>(items: Item[], id: string | null)
   return items[indexById.get(id ?? '') ?? -1];
 }
 
-/** Looks up display names in the snapshot. */
+/** Looks up display names in the fleet. */
 export function useNames(): Names {
   const { t } = useTranslation();
-  const { drivers, vehicles } = useAccount();
+  const { drivers, vehicles } = useFleet();
   const getUnitNumber = (vehicleId: string): string => findById(vehicles, vehicleId)?.unitNumber ?? '';
   return {
     getDriverName(driverId) {
@@ -34,5 +34,5 @@ export function useNames(): Names {
 }
 
 export function useDriverOptions(): Option<string>[] {
-  return useAccount().drivers.map((driver) => ({ value: driver.id, label: getFullName(driver) }));
+  return useFleet().drivers.map((driver) => ({ value: driver.id, label: getFullName(driver) }));
 }

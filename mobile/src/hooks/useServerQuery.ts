@@ -1,9 +1,9 @@
 import { SECOND_MS, type RouteContract, type RouteInput, type RouteResponse } from '@dutyline/core';
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { z } from 'zod';
 import type { RequestSender } from '../api/sendRequest';
 import { useAccount } from './useAccount';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
 
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
@@ -12,7 +12,7 @@ export function useRequestSender(): RequestSender {
   return useServices().tokens.createSender(useAccount().user.id);
 }
 
-/** Returns a sender for requests that change data. It resolves after the snapshot and the visible queries have reloaded. */
+/** Returns a sender for requests that change data. It resolves after the company state and the visible queries have reloaded. */
 export function useMutationSender(): RequestSender {
   const { queryClient, sync } = useServices();
   const sendRequest = useRequestSender();
@@ -24,14 +24,14 @@ export function useMutationSender(): RequestSender {
 }
 
 /** A query polls only while its screen is visible, and reloads when the user returns to that screen. */
-export function useServerQueryOptions(
+function useServerQueryOptions(
   name: string,
   input: unknown,
 ): { queryKey: unknown[]; refetchInterval: number; subscribed: boolean } {
   return {
     queryKey: ['server', useAccount().user.id, name, input],
     refetchInterval: REFETCH_INTERVAL_MS,
-    subscribed: useIsFocused(),
+    subscribed: useIsScreenVisible(),
   };
 }
 

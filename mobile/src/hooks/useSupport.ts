@@ -10,11 +10,12 @@ import {
 } from '@dutyline/core';
 import { useQuery } from '@tanstack/react-query';
 import { sendRequest } from '../api/sendRequest';
-import { listPulledRecords, savePulledRecords } from '../lib/database/pulledRecords';
 import { StoredValue } from '../lib/database/storedValues';
-import { getLanguage } from '../lib/i18n';
-import { ANONYMOUS_OWNER_ID, type QueueRow } from '../lib/sync/queuedRecords';
-import { enqueueRecord, getQueueTopic, listUnsyncedRows } from '../lib/sync/queueRows';
+import { getLanguage } from '../lib/language/i18n';
+import { listPulledRecords, savePulledRecords } from '../lib/records/pulledRecords';
+import { enqueueRecord, getQueueTopic, listUnsyncedRows, type QueueRow } from '../lib/records/queueRows';
+import { ANONYMOUS_OWNER_ID } from '../lib/records/types';
+import { useServerInfo } from './useCompanyState';
 import { useLocalQuery } from './useLocalQuery';
 import { useServices } from './useServices';
 import { useSessionState } from './useSessionState';
@@ -28,7 +29,7 @@ type SupportRequestView = Omit<SupportRequest, 'state'> & { state: SupportReques
 /** Undefined on a phone that has never reached the server. It works without an account. */
 export function useSupportChannels(): SupportChannels | undefined {
   const { httpClient } = useServices().adapters;
-  const { account } = useSessionState();
+  const { support } = useServerInfo();
   const [channels, saveChannels] = useStoredValue(storedChannels);
   useQuery({
     queryKey: ['supportChannels'],
@@ -37,7 +38,7 @@ export function useSupportChannels(): SupportChannels | undefined {
         .then(saveChannels)
         .then(() => null),
   });
-  return channels ?? account?.support;
+  return channels ?? support;
 }
 
 /** The chat requests made on this phone by the signed-in user, or by whoever was signed out. */

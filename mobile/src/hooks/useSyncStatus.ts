@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
-import type { QueueName } from '../lib/sync/queuedRecords';
-import { countQueueRows, getQueueTopic, type QueueCounts } from '../lib/sync/queueRows';
+import type { Failure } from '../api/errors';
+import { countQueueRows, getQueueTopic, type QueueCounts } from '../lib/records/queueRows';
+import type { QueueName } from '../lib/records/types';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 import { useServices } from './useServices';
@@ -18,4 +19,9 @@ export function useQueueCounts(queues: QueueName[] = USER_RECORD_QUEUES): QueueC
     countQueueRows(reader, user.id, queues),
   );
   return data ?? { localCount: 0, failedCount: 0 };
+}
+
+/** Returns why sending or pulling fails although the server can be reached, or null. */
+export function useSyncFailure(): Failure | null {
+  return useStore(useServices().sync.store, ({ isOnline, failure }) => (isOnline ? failure : null));
 }

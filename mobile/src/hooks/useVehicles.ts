@@ -1,16 +1,16 @@
 import type { Vehicle } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
-import type { Option } from '../components/common';
-import { useAccount } from './useAccount';
+import type { Option } from './types';
+import { useFleet } from './useCompanyState';
 import { useEquipment } from './useDutyView';
 
 /** Also finds a deleted vehicle, which old records still name. */
 export function useVehicle(vehicleId: string | null | undefined): Vehicle | undefined {
-  return useAccount().vehicles.find((vehicle) => vehicle.id === vehicleId);
+  return useFleet().vehicles.find((vehicle) => vehicle.id === vehicleId);
 }
 
 export function useActiveVehicles(): Vehicle[] {
-  return useAccount().vehicles.filter((vehicle) => !vehicle.deleted);
+  return useFleet().vehicles.filter((vehicle) => !vehicle.deleted);
 }
 
 export function formatPlate({ baseJurisdiction, plate }: Vehicle): string {

@@ -1,6 +1,6 @@
 import type { Violation } from '@dutyline/core';
-import type { QueryState } from '../components/common';
 import { mergeViolations, readStoredViolations, VIOLATION_TOPICS } from '../lib/alerts/violationRows';
+import type { QueryState } from './types';
 import { useAccount } from './useAccount';
 import { useLogEvaluation, useRecentLog } from './useDriverLog';
 import { useLocalQuery } from './useLocalQuery';

@@ -3,35 +3,39 @@ import type { i18n as I18n } from 'i18next';
 import type { AppAdapters } from '../adapters/types';
 import { connectNotifications } from './alerts/connectNotifications';
 import { HosMonitor } from './alerts/HosMonitor';
-import { AppClock } from './AppClock';
 import { LocalDatabase } from './database/LocalDatabase';
-import { initializeEventCounters } from './duty-log/eventCounters';
 import { connectDutyTracker } from './duty-tracking/connectDutyTracker';
 import { DutyTracker } from './duty-tracking/DutyTracker';
+import { isLoggedInToEld } from './duty-tracking/storedDutyState';
 import { EngineLink } from './engine-link/EngineLink';
-import { createI18n, LANGUAGE_SETTING } from './i18n';
-import { LanguageSetting } from './LanguageSetting';
+import { verifyInstallation } from './installation/verifyInstallation';
+import { createI18n, LANGUAGE_SETTING } from './language/i18n';
+import { LanguageSetting } from './language/LanguageSetting';
 import { LocationTracker } from './location/LocationTracker';
 import { PositionRecorder } from './location/PositionRecorder';
 import { PinStore } from './pin/PinStore';
-import { createQueryClient } from './queryClient';
+import { createQueryClient } from './queries/queryClient';
 import { reportHarshBraking } from './safety/reportHarshBraking';
 import { SensorRecorder } from './safety/SensorRecorder';
+import { CompanyCache } from './session/CompanyCache';
 import { Session } from './session/Session';
 import { TokenStore } from './session/TokenStore';
+import { ChangeFeed } from './sync/ChangeFeed';
 import { SyncEngine } from './sync/SyncEngine';
+import { AppClock } from './time/AppClock';
 
-export interface BaseServices {
+interface BaseServices {
   adapters: AppAdapters;
   database: LocalDatabase;
   clock: AppClock;
   tokens: TokenStore;
   pins: PinStore;
+  companyCache: CompanyCache;
   session: Session;
   i18n: I18n;
 }
 
-export interface RecordingServices extends BaseServices {
+interface RecordingServices extends BaseServices {
   dutyTracker: DutyTracker;
   engineLink: EngineLink;
 }
@@ -46,18 +50,26 @@ export interface AppServices extends RecordingServices {
 }
 
 async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> {
-  const database = new LocalDatabase(await adapters.openDatabase());
+  const database = new LocalDatabase(await adapters.openDatabase(), adapters.logger);
   await database.migrateSchema();
-  await initializeEventCounters(database, adapters.createUuid);
+  const tokens = new TokenStore(adapters);
+  await verifyInstallation({ adapters, database, tokens });
 
   const clock = new AppClock(adapters.clock, database);
   await clock.restoreState();
-  const tokens = new TokenStore(adapters);
   const pins = new PinStore({ adapters, database, clock });
-  const session = new Session(database, tokens, pins, clock);
+  const companyCache = new CompanyCache(database);
+  const session = new Session({
+    clock,
+    companyCache,
+    database,
+    pins,
+    tokens,
+    isLoggedInToEld: (userId) => isLoggedInToEld(database, userId),
+  });
   await session.restoreState();
   const i18n = createI18n([await adapters.settings.getItem(LANGUAGE_SETTING), ...adapters.system.listLanguageCodes()]);
-  return { adapters, database, clock, tokens, pins, session, i18n };
+  return { adapters, database, clock, tokens, pins, companyCache, session, i18n };
 }
 
 async function startRecording(baseServices: BaseServices): Promise<RecordingServices> {
@@ -69,6 +81,23 @@ async function startRecording(baseServices: BaseServices): Promise<RecordingServ
   return services;
 }
 
+/** Creates the sync engine, with a feed that follows the selected vehicle. */
+function createSync(services: RecordingServices): SyncEngine {
+  const { adapters, dutyTracker, engineLink } = services;
+  const getSelectedVehicleId = (): string | undefined => dutyTracker.store.getState().equipment.vehicle?.id;
+  const feed = new ChangeFeed({ ...services, getSelectedVehicleId });
+  feed.subscribeToVehiclePulls((userId, vehicleId) => engineLink.reconcileUnit(userId, vehicleId));
+  const sync = new SyncEngine({ ...services, feed });
+
+  adapters.pushGateway.followVehicle(getSelectedVehicleId() ?? null);
+  dutyTracker.store.subscribe(({ equipment }, previous) => {
+    if (equipment.vehicle?.id === previous.equipment.vehicle?.id) return;
+    adapters.pushGateway.followVehicle(equipment.vehicle?.id ?? null);
+    void sync.pullNow();
+  });
+  return sync;
+}
+
 /** Restores the stored state and starts the background work. It needs no network. */
 export async function createAppServices(adapters: AppAdapters): Promise<AppServices> {
   const recording = await startRecording(await createBaseServices(adapters));
@@ -77,8 +106,8 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
     locationTracker: new LocationTracker(recording),
     hosMonitor: new HosMonitor(recording),
     languageSetting: new LanguageSetting(recording),
-    queryClient: createQueryClient(recording.database),
-    sync: new SyncEngine(recording),
+    queryClient: createQueryClient(recording.database, adapters.logger),
+    sync: createSync(recording),
   };
   services.locationTracker.startTracking();
   new PositionRecorder(recording).startRecording();

@@ -1,14 +1,13 @@
-import { ERROR_CODES, RefusalError, type ErrorCode } from '@dutyline/core';
+import { ERROR_CODES, RefusalError } from '@dutyline/core';
 import type { TFunction } from 'i18next';
-import { ApiError, ConnectionError } from '../api/errors';
+import { ApiError, CLIENT_FAILURE_CODES, describeFailure } from '../api/errors';
 
-function isErrorCode(code: string): code is ErrorCode {
-  return (ERROR_CODES as readonly string[]).includes(code);
-}
+const TRANSLATED_CODES = [...ERROR_CODES, ...CLIENT_FAILURE_CODES];
 
 /** Returns `fallbackText` for a code that is newer than this app. */
 export function translateErrorCode(t: TFunction, code: string, fallbackText: string): string {
-  return isErrorCode(code) ? t(`errors.${code}`) : fallbackText;
+  const translatedCode = TRANSLATED_CODES.find((candidate) => candidate === code);
+  return translatedCode ? t(`errors.${translatedCode}`) : fallbackText;
 }
 
 export function getRefusalCode(error: unknown): string | undefined {
@@ -16,6 +15,5 @@ export function getRefusalCode(error: unknown): string | undefined {
 }
 
 export function translateError(t: TFunction, error: unknown): string {
-  if (error instanceof ConnectionError) return t('common.connectionError');
-  return translateErrorCode(t, getRefusalCode(error) ?? '', t('common.unexpectedError'));
+  return translateErrorCode(t, describeFailure(error).code, t('errors.app_error'));
 }

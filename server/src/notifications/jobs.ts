@@ -1,23 +1,8 @@
-import { pushMessageSchema, type PushMessage } from '@dutyline/core';
-import type { Database } from '../database/connection';
-import type { Job } from '../jobs/jobQueue';
+import { buildPushMessage } from '@dutyline/core';
+import type { Job } from '../infrastructure/jobs/jobQueue';
+import { findUnreceivedNotification } from './queries';
 
 const MAX_ATTEMPT_COUNT = 10;
-
-function findUnreceivedNotification(
-  database: Database,
-  id: string,
-): Promise<(PushMessage & { userId: string; email: string }) | undefined> {
-  return database
-    .selectFrom('notifications')
-    .innerJoin('users', 'users.id', 'userId')
-    .selectAll('notifications')
-    .select('email')
-    .where('notifications.id', '=', id)
-    .where('isReceived', '=', false)
-    .where('active', '=', true)
-    .executeTakeFirst();
-}
 
 /** Reaches a closed app through the operator's relay. */
 export const relayNotificationJob: Job<{ id: string }> = {
@@ -31,7 +16,7 @@ export const relayNotificationJob: Job<{ id: string }> = {
       .select(['platform', 'token'])
       .where('userId', '=', notification.userId)
       .execute();
-    for (const pushToken of pushTokens) await pushRelay.sendPush(pushToken, pushMessageSchema.parse(notification));
+    for (const pushToken of pushTokens) await pushRelay.sendPush(pushToken, buildPushMessage(notification));
   },
 };
 

@@ -1,11 +1,13 @@
-import { canManage, MANAGING_ROLES, MINUTE_MS, SECOND_MS, type User } from '@dutyline/core';
+import { canManage, MANAGING_ROLES, MINUTE_MS, SECOND_MS, type NotificationSubject, type User } from '@dutyline/core';
 import { sql } from 'kysely';
-import type { Database } from '../database/connection';
-import { enqueueJob } from '../jobs/jobQueue';
+import { findUser, listUsers } from '../accounts/users/queries';
+import type { Database } from '../infrastructure/database/connection';
+import { enqueueJob } from '../infrastructure/jobs/jobQueue';
 import { formatMessage, type MessageKey, type MessageValues } from '../locales';
-import { findUser, listUsers } from '../users/queries';
 import { emailNotificationJob, relayNotificationJob } from './jobs';
-import { NOTIFICATION_CHANNEL } from './NotificationListener';
+
+/** The payload is the id of a user who has a new notification. */
+export const NOTIFICATION_CHANNEL = 'user_notifications';
 
 /** An open app confirms receipt well within this time. */
 const RELAY_DELAY_MS = 3 * SECOND_MS;
@@ -16,20 +18,19 @@ interface Notice {
   values: MessageValues;
   /** A user gets at most one notification with this key. */
   deduplicationKey: string;
-  /** The app route that a tap opens. */
-  path: string;
+  subject: NotificationSubject;
 }
 
 /** Stores a notification. Delivery starts when `database`, normally a transaction, commits. */
 export async function notifyUser(
   database: Database,
   user: User,
-  { key, values, deduplicationKey, path }: Notice,
+  { key, values, deduplicationKey, subject }: Notice,
 ): Promise<void> {
   if (!user.active) return;
   const notification = await database
     .insertInto('notifications')
-    .values({ userId: user.id, deduplicationKey, path, ...formatMessage(user.language, key, values) })
+    .values({ userId: user.id, deduplicationKey, subject, ...formatMessage(user.language, key, values) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

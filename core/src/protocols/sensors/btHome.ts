@@ -1,7 +1,7 @@
 import { convertToFahrenheit } from '../../safety';
 import { parseHexBytes, readSigned } from '../bytes';
 import { expandBluetoothUuid } from '../gattProfiles';
-import type { SensorSample } from './decodeSensor';
+import type { SensorSample } from './types';
 
 export const BTHOME_SERVICE_UUID = expandBluetoothUuid('fcd2');
 

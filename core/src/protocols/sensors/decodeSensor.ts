@@ -1,16 +1,10 @@
 import { convertToFahrenheit } from '../../safety';
-import type { SensorKind } from '../../schemas';
 import { formatHexBytes, readSigned } from '../bytes';
 import type { Advertisement } from '../gattProfiles';
 import { BTHOME_SERVICE_UUID, decodeBtHome } from './btHome';
+import type { SensorSample } from './types';
 
 const PASCALS_PER_PSI = 6894.757;
-
-export interface SensorSample {
-  /** The address in the broadcast or, for BTHome, which has none, the phone's id for the device. */
-  serial: string;
-  values: Partial<Record<SensorKind, number>>;
-}
 
 function decodeRuuvi(bytes: number[]): SensorSample | undefined {
   if (bytes.length !== 26 || !formatHexBytes(bytes).startsWith('990405')) return undefined;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DiscardSheet, QueryView, RecordList, Row, ScreenLayout } from '../../../src/components/common';
+import { Button, DiscardSheet, PagedRecordList, Row, ScreenLayout } from '../../../src/components/common';
 import { DvirRow } from '../../../src/components/dvir/DvirRow';
 import { UnsafeDefectNotice } from '../../../src/components/dvir/UnsafeDefectNotice';
 import { useAccount } from '../../../src/hooks/useAccount';
-import { useOwnDvirs } from '../../../src/hooks/useDvirs';
+import { useOwnRecords } from '../../../src/hooks/useOwnRecords';
 import { useServices } from '../../../src/hooks/useServices';
 import { useStoredValue } from '../../../src/hooks/useStoredValue';
 import { getStoredDraft } from '../../../src/lib/dvir/dvirDraft';
@@ -49,21 +49,16 @@ function StartButtons(): ReactNode {
 
 export default function DvirListScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useOwnDvirs();
+  const query = useOwnRecords('dvir');
   return (
     <ScreenLayout isTab scrolls={false} title={t('dvir.title')} footer={<StartButtons />}>
       <UnsafeDefectNotice />
-      <QueryView query={query}>
-        {(dvirs) => (
-          <RecordList
-            items={dvirs}
-            getKey={({ id }) => id}
-            renderRow={(dvir) => <DvirRow dvir={dvir} syncState={dvir.syncState} />}
-            emptyState={{ icon: 'clipboard-outline', title: t('dvir.empty'), text: t('dvir.emptyText') }}
-            onRefresh={query.refetch}
-          />
-        )}
-      </QueryView>
+      <PagedRecordList
+        query={query}
+        getKey={({ id }) => id}
+        renderRow={(dvir) => <DvirRow dvir={dvir} syncState={dvir.syncState} />}
+        emptyState={{ icon: 'clipboard-outline', title: t('dvir.empty'), text: t('dvir.emptyText') }}
+      />
     </ScreenLayout>
   );
 }

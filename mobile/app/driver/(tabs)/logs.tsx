@@ -6,16 +6,13 @@ import { ScreenLayout, type EmptyStateProps } from '../../../src/components/comm
 import { CertifySheet } from '../../../src/components/log-edits/CertifySheet';
 import { DailyLogView } from '../../../src/components/logs/DailyLogView';
 import { useAccount } from '../../../src/hooks/useAccount';
-import { useDriverLog, useRecentLog } from '../../../src/hooks/useDriverLog';
+import { useDriverLog } from '../../../src/hooks/useDriverLog';
 import { useLogDate, useToday } from '../../../src/hooks/useLogDate';
 import { useServices } from '../../../src/hooks/useServices';
 
 function useEmptyState(date: string): EmptyStateProps {
   const { t } = useTranslation();
   const today = useToday();
-  const hasHistory = useRecentLog().data?.hasHistory;
-  if (hasHistory === false)
-    return { icon: 'cloud-download-outline', title: t('home.loadingHistory'), text: t('home.loadingHistoryText') };
   if (date !== today) return { icon: 'reader-outline', title: t('logs.emptyDay') };
   return {
     icon: 'reader-outline',

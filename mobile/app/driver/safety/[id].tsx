@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Button, LoadingPlaceholder, NoteSheet, ScreenLayout } from '../../../src/components/common';
 import { SafetyEventDetails } from '../../../src/components/safety/SafetyEventDetails';
 import { useAccount } from '../../../src/hooks/useAccount';
-import { useOwnSafetyEvents } from '../../../src/hooks/useOwnSafetyEvents';
+import { useOwnRecords } from '../../../src/hooks/useOwnRecords';
 import { useServices } from '../../../src/hooks/useServices';
-import { enqueueRecord } from '../../../src/lib/sync/queueRows';
+import { enqueueRecord } from '../../../src/lib/records/queueRows';
 
 export default function DriverSafetyEventScreen(): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
   const { user } = useAccount();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const event = useOwnSafetyEvents().data?.find((candidate) => candidate.id === id);
+  const event = useOwnRecords('safetyEvent', { id }).data?.[0];
   const [isCommenting, setIsCommenting] = useState(false);
 
   const saveComment = (payload: SafetyEvent): Promise<void> =>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAlertCategories } from '../../../src/components/alerts/useAlertCategories';
 import { TabNavigator } from '../../../src/components/app/Navigators';
-import { useAlertCategories } from '../../../src/hooks/useAlertCategories';
 
 export default function ManagerTabs(): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { PAGE_SIZE } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAlertCategories } from '../../../src/components/alerts/useAlertCategories';
 import { Badge, ListCard, ListRow, PermissionNotice, ScreenLayout } from '../../../src/components/common';
-import { SnapshotAgeNotice } from '../../../src/components/sync/SnapshotAgeNotice';
+import { StaleDataNotice } from '../../../src/components/sync/StaleDataNotice';
 import { COLOR } from '../../../src/constants/theme';
-import { useAlertCategories } from '../../../src/hooks/useAlertCategories';
 import { useServices } from '../../../src/hooks/useServices';
 
 export default function AlertsScreen(): ReactNode {
@@ -13,11 +13,11 @@ export default function AlertsScreen(): ReactNode {
   const { sync } = useServices();
   return (
     <ScreenLayout isTab title={t('tabs.alerts')} onRefresh={() => sync.pullNow()}>
-      <SnapshotAgeNotice />
+      <StaleDataNotice />
       <ListCard>
         {useAlertCategories().map(({ path, icon, title, count, latestText }) => (
           <ListRow
-            key={path}
+            key={title}
             icon={icon}
             iconColor={count > 0 ? COLOR.warning : COLOR.secondaryText}
             title={title}

@@ -6,13 +6,13 @@ import { ListCard, QueryView, ScreenLayout } from '../../../src/components/commo
 import { SensorChart } from '../../../src/components/sensors/SensorChart';
 import { SensorRow } from '../../../src/components/sensors/SensorRow';
 import { ThresholdForm } from '../../../src/components/sensors/ThresholdForm';
-import { useAccount } from '../../../src/hooks/useAccount';
+import { useRefreshedFleet } from '../../../src/hooks/useCompanyState';
 import { useServerQuery } from '../../../src/hooks/useServerQuery';
 
 export default function SensorScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, kind } = useLocalSearchParams<{ id: string; kind: SensorKind }>();
-  const { devices, sensorReadings } = useAccount();
+  const { devices, sensorReadings } = useRefreshedFleet();
   const query = useServerQuery(sensorRoutes.listReadings, { params: { id, kind } });
   const device = devices.find((candidate) => candidate.id === id);
   const state = sensorReadings.find((reading) => reading.deviceId === id && reading.kind === kind);

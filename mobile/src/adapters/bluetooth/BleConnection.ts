@@ -1,6 +1,7 @@
 import type { GattProfile } from '@dutyline/core';
 import type { Characteristic, Subscription } from 'react-native-ble-plx';
-import { SerialQueue } from '../../lib/serialQueue';
+import type { Logger } from '../../utils/logging';
+import { SerialQueue } from '../../utils/SerialQueue';
 import type { ConnectionListener } from '../types';
 import { decodeBase64, encodeBase64 } from './base64';
 import { getBleManager, waitForPowerOn } from './bleManager';
@@ -21,10 +22,11 @@ export class BleConnection {
   constructor(
     private readonly bleId: string,
     private readonly listener: ConnectionListener,
+    private readonly logger: Logger,
   ) {}
 
   async open(profiles: GattProfile[]): Promise<void> {
-    await this.subscribeToUnit(profiles).catch(() => this.handleFailure());
+    await this.subscribeToUnit(profiles).catch((error: unknown) => this.handleFailure(error));
   }
 
   async close(): Promise<void> {
@@ -39,7 +41,7 @@ export class BleConnection {
     // It rejects when the device is already disconnected.
     await getBleManager()
       .cancelDeviceConnection(this.bleId)
-      .catch(() => undefined);
+      .catch((error: unknown) => this.logger.logError('cancelling the Bluetooth connection failed', error));
   }
 
   private async subscribeToUnit(profiles: GattProfile[]): Promise<void> {
@@ -62,20 +64,23 @@ export class BleConnection {
     if (this.isClosed) return;
 
     this.subscriptions.push(
-      device.onDisconnected(() => this.handleFailure()),
+      device.onDisconnected((error) => void this.handleFailure(error)),
       device.monitorCharacteristicForService(profile.serviceUuid, profile.notifyUuid, (error, characteristic) => {
-        if (error) void this.handleFailure();
+        if (error) void this.handleFailure(error);
         else if (characteristic?.value) listener.onBytes(decodeBase64(characteristic.value));
       }),
     );
     listener.onConnect(profile, (bytes) => {
       if (writable)
-        this.writeQueue.runTask(() => writeCharacteristic(writable, bytes)).catch(() => this.handleFailure());
+        this.writeQueue
+          .runTask(() => writeCharacteristic(writable, bytes))
+          .catch((error: unknown) => this.handleFailure(error));
     });
   }
 
-  private async handleFailure(): Promise<void> {
+  private async handleFailure(error: unknown): Promise<void> {
     if (this.isClosed) return;
+    this.logger.logError('the Bluetooth connection ended', error);
     await this.close();
     this.listener.onDisconnect();
   }

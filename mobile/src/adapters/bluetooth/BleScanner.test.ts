@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@dutyline/core';
 import { FakeBleManager } from '../testing/FakeBleManager';
 import { FakeClock } from '../testing/FakeClock';
+import { FakeLogger } from '../testing/FakeLogger';
 import { flushPromises } from '../testing/flushPromises';
 import { BleScanner } from './BleScanner';
 
@@ -16,7 +17,7 @@ let scanner: BleScanner;
 beforeEach(() => {
   mockManager = new FakeBleManager();
   clock = new FakeClock();
-  scanner = new BleScanner(clock);
+  scanner = new BleScanner(clock, new FakeLogger());
 });
 
 async function addListener() {

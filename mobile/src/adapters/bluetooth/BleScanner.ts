@@ -1,6 +1,7 @@
 import { MINUTE_MS, type Advertisement } from '@dutyline/core';
 import { ScanMode, type Device, type ScanOptions } from 'react-native-ble-plx';
-import { SerialQueue } from '../../lib/serialQueue';
+import type { Logger } from '../../utils/logging';
+import { SerialQueue } from '../../utils/SerialQueue';
 import type { DeviceClock, ScanListener, Unsubscribe } from '../types';
 import { decodeBase64 } from './base64';
 import { getBleManager, waitForKnownState } from './bleManager';
@@ -29,7 +30,10 @@ export class BleScanner {
   private isScanning = false;
   private startedAtMs = 0;
 
-  constructor(private readonly clock: DeviceClock) {
+  constructor(
+    private readonly clock: DeviceClock,
+    private readonly logger: Logger,
+  ) {
     clock.subscribeToTicks(() => {
       if (this.isRestartDue()) this.updateScan();
     });
@@ -61,14 +65,15 @@ export class BleScanner {
         await manager.stopDeviceScan();
         if (!shouldScan) return;
         await manager.startDeviceScan(null, SCAN_OPTIONS, (error, device) => {
-          if (error) this.reportFailure();
+          if (error) this.reportFailure(error);
           else if (device) this.listeners.forEach((listener) => listener.onAdvertisement(convertDevice(device)));
         });
       })
-      .catch(() => this.reportFailure());
+      .catch((error: unknown) => this.reportFailure(error));
   }
 
-  private reportFailure(): void {
+  private reportFailure(error: unknown): void {
+    this.logger.logError('the Bluetooth scan failed', error);
     this.isScanning = false;
     this.listeners.forEach((listener) => listener.onFailure());
   }

@@ -2,6 +2,7 @@ import type { GattProfile } from '@dutyline/core';
 import { BleManager } from 'react-native-ble-plx';
 import { FakeBleManager } from '../testing/FakeBleManager';
 import { FakeClock } from '../testing/FakeClock';
+import { FakeLogger } from '../testing/FakeLogger';
 import { flushPromises } from '../testing/flushPromises';
 import type { Bluetooth } from '../types';
 import { createNativeBluetooth } from './createNativeBluetooth';
@@ -41,7 +42,7 @@ beforeEach(() => {
   mockManager = new FakeBleManager();
   mockManager.connectToDevice.mockResolvedValue(device);
   clock = new FakeClock();
-  bluetooth = createNativeBluetooth(clock);
+  bluetooth = createNativeBluetooth(clock, new FakeLogger());
 });
 
 async function connectUnit(profiles = [PROFILE]) {

@@ -3,12 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-import { getLanguage } from '../../lib/i18n';
+import { getLanguage } from '../../lib/language/i18n';
 import { LANGUAGE_NAMES } from '../../locales';
-import { BadgeButton, OptionSheet } from '../common';
+import { BadgeButton, OptionSheet, useFailureToast } from '../common';
 
 export function LanguageButton(): ReactNode {
   const { t, i18n } = useTranslation();
+  const reportFailure = useFailureToast();
   const { languageSetting } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const language = getLanguage(i18n);
@@ -25,7 +26,7 @@ export function LanguageButton(): ReactNode {
           label={t('settings.language')}
           options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
           value={language}
-          onChange={(value) => languageSetting.selectLanguage(value)}
+          onChange={(value) => reportFailure(languageSetting.selectLanguage(value))}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -5,12 +5,13 @@ import { useStore } from 'zustand';
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { joinDetails } from '../../utils/formatters';
-import { Button, LinkRow, ListCard, ScreenLayout, SegmentedControl } from '../common';
+import { Button, LinkRow, ListCard, ScreenLayout, SegmentedControl, useFailureToast } from '../common';
 import { SignOutSheet } from './SignOutSheet';
 
 /** The More tab of every role. `children` are the role's own entries. */
 export function MoreLayout({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const reportFailure = useFailureToast();
   const { session } = useServices();
   const { user, company } = useAccount();
   const ownerMode = useStore(session.store, (state) => state.ownerMode);
@@ -24,7 +25,7 @@ export function MoreLayout({ children }: { children: ReactNode }): ReactNode {
             { value: 'manage', label: t('account.manage') },
           ]}
           value={ownerMode}
-          onChange={(mode) => session.setPreferences({ ownerMode: mode })}
+          onChange={(mode) => reportFailure(session.setPreferences({ ownerMode: mode }))}
         />
       )}
       {children}

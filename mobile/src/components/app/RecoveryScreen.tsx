@@ -1,11 +1,12 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, EmptyState, ScreenLayout } from '../common';
+import { Column, EmptyState, ScreenLayout, useFailureToast } from '../common';
 
 /** Shown after a render error. Duty tracking runs outside React, so it continues. */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  const reportFailure = useFailureToast();
   const restartScreens = async (): Promise<void> => {
     await retry();
     router.replace('/');
@@ -17,7 +18,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
           icon="refresh-outline"
           title={t('recovery.title')}
           text={t('recovery.text')}
-          action={{ label: t('common.retry'), onPress: restartScreens }}
+          action={{ label: t('common.retry'), onPress: () => reportFailure(restartScreens()) }}
         />
       </Column>
     </ScreenLayout>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT, PIN_INPUT } from '../../constants/inputProps';
-import type { BaseServices } from '../../lib/appServices';
+import type { AppServices } from '../../lib/appServices';
 import { hashPin, pinSchema } from '../../lib/pin/pinHash';
 import { FieldPair, FormSelectField, FormTextField, JURISDICTION_OPTIONS } from '../common';
 
@@ -12,7 +12,7 @@ export const newDriverFormSchema = newDriverSchema.extend({ pin: pinSchema });
 
 /** Converts the form's user to the request's: the PIN as a hash, and the app's language. */
 export function buildNewUserBody<Fields extends NewUser>(
-  { adapters, i18n }: BaseServices,
+  { adapters, i18n }: AppServices,
   fields: Fields & { pin?: string },
 ): Fields {
   return {

@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
+import type { Option } from '../../hooks/types';
 import { Badge } from './Badge';
 import { Touchable } from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-  color?: string;
-}
 
 interface ChipRowProps<Value> {
   options: Option<Value>[];

@@ -31,7 +31,7 @@ export function FormFooter({ form: { submission, hasInvalidFields }, submitLabel
   );
 }
 
-export function DiscardSheet({ onDiscard, onClose }: { onDiscard: () => void; onClose: () => void }): ReactNode {
+export function DiscardSheet({ onDiscard, onClose }: { onDiscard: () => unknown; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <ConfirmSheet

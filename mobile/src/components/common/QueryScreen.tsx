@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { QueryView, type QueryState } from './QueryView';
+import type { QueryState } from '../../hooks/types';
+import { QueryView } from './QueryView';
 import { ScreenLayout } from './ScreenLayout';
 
 /** For a screen whose content renders its own layout: shows the loading and error states under `title` until then. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionError } from '../../api/errors';
 import { COLOR, CORNER } from '../../constants/theme';
+import type { QueryState } from '../../hooks/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import { translateError } from '../../utils/errorText';
 import { EmptyState } from './EmptyState';
@@ -10,13 +11,6 @@ import { Notice } from './Notice';
 import { Column } from './Row';
 
 const PLACEHOLDER_HEIGHTS = [132, 72, 72];
-
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  dataUpdatedAt: number;
-  refetch: () => Promise<unknown>;
-}
 
 export function LoadingPlaceholder(): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +55,7 @@ export function QueryView<Data>({
       icon={error instanceof ConnectionError ? 'cloud-offline-outline' : 'warning-outline'}
       title={t('common.loadFailed')}
       text={translateError(t, error)}
-      action={{ label: t('common.retry'), variant: 'secondary', onPress: refetch }}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: () => void refetch() }}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOR, CORNER, SPACING } from '../../constants/theme';
+import type { PagedQueryState } from '../../hooks/types';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { QueryView, type QueryState } from './QueryView';
+import { QueryView } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 
 interface RecordListProps<Item> {
@@ -53,7 +53,7 @@ export function RecordList<Item>({
 }
 
 interface PagedRecordListProps<Item> extends Omit<RecordListProps<Item>, 'items' | 'onRefresh' | 'onEndReached'> {
-  query: QueryState<Item[]> & Pick<UseInfiniteQueryResult<unknown>, 'hasNextPage' | 'isFetching' | 'fetchNextPage'>;
+  query: PagedQueryState<Item>;
 }
 
 export function PagedRecordList<Item>({ query, ...list }: PagedRecordListProps<Item>): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOR, CORNER, SPACING } from '../../constants/theme';
+import type { Option } from '../../hooks/types';
 import { AppText } from './AppText';
 import { CARD_SURFACE } from './Card';
-import type { Option } from './ChipRow';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
+import { useFleet } from '../../hooks/useCompanyState';
 import { useActiveVehicles } from '../../hooks/useVehicles';
 import { EmptyState, ListCard, ListRow, Notice } from '../common';
 import { NewInviteSheet } from '../invites/NewInviteSheet';
@@ -13,7 +14,7 @@ interface SetupStep {
 }
 
 export function useSetupSteps(): SetupStep[] {
-  const { drivers, devices } = useAccount();
+  const { drivers, devices } = useFleet();
   return [
     { name: 'vehicle', isDone: useActiveVehicles().length > 0 },
     { name: 'driver', isDone: drivers.length > 0 },

@@ -1,4 +1,4 @@
-import { canDrive, deviceRoutes, type EngineSample } from '@dutyline/core';
+import { canDrive, deviceRoutes, type Advertisement, type EngineSample, type Vehicle } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,9 +11,15 @@ import { selectEquipment } from '../../lib/duty-tracking/driverActions';
 import type { PairedUnit } from '../../lib/engine-link/EngineLink';
 import { typedEngineHoursSchema, typedOdometerSchema } from '../../utils/typedNumbers';
 import { AppText, FormSheet, FormTextField, ListCard, Notice, showToast, ValueRow } from '../common';
-import type { UnitPairingProps } from './UnitPairingSheet';
 
 const schema = z.object({ odometer: typedOdometerSchema, engineHours: typedEngineHoursSchema });
+
+export interface UnitPairingProps {
+  advertisement: Advertisement;
+  vehicle: Vehicle;
+  onPaired: () => void;
+  onClose: () => void;
+}
 
 export function UnitConfirmationSheet({
   advertisement: { bleId, name },

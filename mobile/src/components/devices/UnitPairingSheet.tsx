@@ -1,17 +1,10 @@
-import { mergeSamples, type Advertisement, type EngineSample, type Vehicle } from '@dutyline/core';
+import { mergeSamples, type EngineSample } from '@dutyline/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { openEngineConnection } from '../../lib/engine-link/openEngineConnection';
 import { AppText, Button, ModalSheet, Notice, ProgressText } from '../common';
-import { UnitConfirmationSheet } from './UnitConfirmationSheet';
-
-export interface UnitPairingProps {
-  advertisement: Advertisement;
-  vehicle: Vehicle;
-  onPaired: () => void;
-  onClose: () => void;
-}
+import { UnitConfirmationSheet, type UnitPairingProps } from './UnitConfirmationSheet';
 
 /** Connects to a scanned unit, and asks for confirmation once it has delivered engine data. */
 export function UnitPairingSheet(props: UnitPairingProps): ReactNode {

@@ -2,10 +2,10 @@ import { DEVICE_TYPES, deviceRoutes, type Device, type DeviceType } from '@dutyl
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
+import { useFleet } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { useMutationSender } from '../../hooks/useServerQuery';
+import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../utils/formatters';
 import { ConfirmSheet, IconButton, ListCard, ListRow, OptionSheet } from '../common';
 
@@ -21,9 +21,12 @@ export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode 
   const formatter = useFormatter();
   const sendMutation = useMutationSender();
   const nowMs = useNow();
-  const devices = useAccount()
-    .devices.filter((device) => device.vehicleId === vehicleId)
-    .sort((left, right) => DEVICE_TYPES.indexOf(left.type) - DEVICE_TYPES.indexOf(right.type));
+  const storedDevices = useFleet().devices.filter((device) => device.vehicleId === vehicleId);
+  // The feed does not follow the time at which a device was last seen.
+  const serverDevices = useServerQuery(deviceRoutes.list, { params: { id: vehicleId } }).data?.items;
+  const devices = [...(serverDevices ?? storedDevices)].sort(
+    (left, right) => DEVICE_TYPES.indexOf(left.type) - DEVICE_TYPES.indexOf(right.type),
+  );
   const [isChoosingType, setIsChoosingType] = useState(false);
   const [unpairedDevice, setUnpairedDevice] = useState<Device | null>(null);
   const openPairing = (type: DeviceType): void =>

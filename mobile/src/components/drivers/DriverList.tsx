@@ -2,7 +2,7 @@ import { driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
+import { useFleet } from '../../hooks/useCompanyState';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { joinLines } from '../../utils/formatters';
 import { ListRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
@@ -33,7 +33,7 @@ function DriverRow({ summary }: { summary: DriverSummary }): ReactNode {
 
 export function DriverList({ onInvite }: { onInvite: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { drivers } = useAccount();
+  const { drivers } = useFleet();
   const [searchText, setSearchText] = useState('');
   const search = useDeferredValue(searchText);
   const query = usePagedServerQuery(driverRoutes.list, (offset) => ({ query: { offset, search } }));

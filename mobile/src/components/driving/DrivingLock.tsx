@@ -7,6 +7,7 @@ import { COLOR, SPACING } from '../../constants/theme';
 import { AccountContext } from '../../hooks/useAccount';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useDutyView } from '../../hooks/useDutyView';
+import { useIsDrivingLocked } from '../../hooks/useIsScreenVisible';
 import { useSessionState } from '../../hooks/useSessionState';
 import { AppText, Column, Icon } from '../common';
 import { DrivingCountdown } from './DrivingCountdown';
@@ -31,11 +32,11 @@ function LockOverlay({ children }: { children: ReactNode }): ReactNode {
   return <SafeAreaView style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</SafeAreaView>;
 }
 
-/** Covers the app while the truck moves. A co-driver who opened their own records before it moved can keep working. */
+/** Covers the app while the truck moves. */
 export function DrivingLock({ children }: { children: ReactNode }): ReactNode {
-  const { isMoving, operatorId } = useDutyView();
-  const { account, coDriverAccount } = useSessionState();
-  const isLocked = isMoving && coDriverAccount?.user.id !== operatorId;
+  const { operatorId } = useDutyView();
+  const { account } = useSessionState();
+  const isLocked = useIsDrivingLocked();
   return (
     <>
       <View collapsable={false} aria-hidden={isLocked} style={styles.app}>

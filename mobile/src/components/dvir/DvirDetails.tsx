@@ -1,13 +1,13 @@
 import type { DvirWithDefects } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
 import { useAppArea } from '../../hooks/useAppArea';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useDocumentContext } from '../../hooks/useInspection';
 import { useServices } from '../../hooks/useServices';
-import { describeDefect } from '../../lib/dvir/defects';
-import { buildDvirHtml, listDefectSignatures, listDvirFacts } from '../../lib/pdf/dvirHtml';
+import { describeDefect } from '../../lib/defects/defects';
+import { buildDvirHtml, listDefectSignatures, listDvirFacts } from '../../lib/dvir/dvirHtml';
 import { Button, ErrorNotice, LabelledField, ListCard, ListRow, Notice, Row, ValueRow } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 import { DefectBadge } from './DefectBadge';
@@ -18,9 +18,8 @@ export function DvirDetails({ dvir }: { dvir: DvirWithDefects }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { adapters } = useServices();
-  const account = useAccount();
   const isManaging = useAppArea() === 'manager';
-  const context = { t, formatter, account };
+  const context = useDocumentContext(t);
   const sharing = useAsyncAction(() =>
     adapters.documents.sharePdf(`DVIR-${formatter.getLogDate(dvir.signedAt)}.pdf`, buildDvirHtml(dvir, context)),
   );

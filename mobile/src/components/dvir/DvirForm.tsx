@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
-import { useVehicleDefects } from '../../hooks/useDvirs';
 import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
+import { useVehicleDefects } from '../../hooks/useVehicleDefects';
 import { useVehicleOptions } from '../../hooks/useVehicles';
-import { runInBackground } from '../../lib/backgroundWork';
 import { dvirFormSchema, saveDvir, type DvirDraft, type DvirFields } from '../../lib/dvir/dvirDraft';
+import { runInBackground } from '../../utils/logging';
 import {
   Badge,
   FieldPair,
@@ -54,7 +54,9 @@ export function DvirForm({
   const defects = useVehicleDefects(vehicleId);
   const defectCount = items.filter(({ ok }) => !ok).length;
 
-  const storeDraft = useEffectEvent((values: DvirDraft) => runInBackground(onChangeDraft(values)));
+  const storeDraft = useEffectEvent((values: DvirDraft) =>
+    runInBackground(services.adapters.logger, 'storing the DVIR draft', onChangeDraft(values)),
+  );
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values, name }) => name && storeDraft(values) }),
     [subscribe],

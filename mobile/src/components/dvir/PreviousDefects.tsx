@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
-import { describeDefect } from '../../lib/dvir/defects';
+import { describeDefect } from '../../lib/defects/defects';
 import type { DvirDraft, DvirFields } from '../../lib/dvir/dvirDraft';
 import { joinDetails } from '../../utils/formatters';
 import { AppText, ListCard, ListRow, Notice, SegmentedControl } from '../common';

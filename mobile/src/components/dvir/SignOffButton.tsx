@@ -2,7 +2,7 @@ import { defectNoteSchema, dvirRoutes, type Defect } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMutationSender } from '../../hooks/useServerQuery';
-import { describeDefect } from '../../lib/dvir/defects';
+import { describeDefect } from '../../lib/defects/defects';
 import { AppText, Button, NoteSheet, SegmentedControl } from '../common';
 
 export function SignOffButton({ defect }: { defect: Defect }): ReactNode {

@@ -2,8 +2,8 @@ import { blocksDriving } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEquipment } from '../../hooks/useDutyView';
-import { useVehicleDefects } from '../../hooks/useDvirs';
-import { describeDefect } from '../../lib/dvir/defects';
+import { useVehicleDefects } from '../../hooks/useVehicleDefects';
+import { describeDefect } from '../../lib/defects/defects';
 import { Notice } from '../common';
 
 /** Names the unsafe defects of the selected truck. It renders nothing without any. */

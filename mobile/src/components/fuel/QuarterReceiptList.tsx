@@ -7,7 +7,7 @@ import { COLOR, SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { getQueueTopic, listLocalPayloads } from '../../lib/sync/queueRows';
+import { getQueueTopic, listLocalPayloads } from '../../lib/records/queueRows';
 import { BadgeButton, PagedRecordList, Row } from '../common';
 import { ReceiptRow } from './ReceiptRow';
 import { ReceiptSheet } from './ReceiptSheet';

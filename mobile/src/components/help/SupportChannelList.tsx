@@ -7,7 +7,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSessionState } from '../../hooks/useSessionState';
 import { useSupportChannels, useSupportRequests } from '../../hooks/useSupport';
-import { getLanguage } from '../../lib/i18n';
+import { getLanguage } from '../../lib/language/i18n';
 import { FormSheet, FormTextField, ListCard, ListRow, Notice } from '../common';
 
 const MAX_SHOWN_REQUESTS = 3;

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation } from '../../hooks/useDriverLog';
-import type { RecentLog } from '../../lib/duty-log/readDriverLog';
+import type { DriverLog } from '../../lib/duty-log/readDriverLog';
 import { Notice } from '../common';
 import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
 import { ClockGrid } from '../hos/ClockGrid';
@@ -13,6 +13,7 @@ import { SplitGuidance } from '../hos/SplitGuidance';
 import { InspectionButton } from '../inspection/InspectionButton';
 import { StatusButtons } from '../status/StatusButtons';
 import { StatusSheet } from '../status/StatusSheet';
+import { SyncFailureNotice } from '../sync/SyncFailureNotice';
 import { TeamCard } from '../team/TeamCard';
 import { UnassignedDrivePrompt } from '../unassigned/UnassignedDrivePrompt';
 import { CurrentStatusCard } from './CurrentStatusCard';
@@ -21,7 +22,7 @@ import { PriorDutyPrompt } from './PriorDutyPrompt';
 import { SpecialStatusNotice } from './SpecialStatusNotice';
 import { TaskList } from './TaskList';
 
-export function DutyOverview({ log }: { log: RecentLog }): ReactNode {
+export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const hos = useLogEvaluation(log.events);
@@ -37,6 +38,7 @@ export function DutyOverview({ log }: { log: RecentLog }): ReactNode {
         <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
       )}
       <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
+      <SyncFailureNotice />
       <SpecialStatusNotice />
       <TeamCard />
       <UnsafeDefectNotice />

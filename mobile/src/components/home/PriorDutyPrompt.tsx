@@ -7,10 +7,11 @@ import { useToday } from '../../hooks/useLogDate';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { StoredValue } from '../../lib/database/storedValues';
 import { listPriorDates } from '../../lib/duty-log/priorDates';
-import { Button, Notice, Row } from '../common';
+import { Button, Notice, Row, useFailureToast } from '../common';
 
 export function PriorDutyPrompt({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
+  const reportFailure = useFailureToast();
   const { user, company } = useAccount();
   const [isDismissed, saveIsDismissed] = useStoredValue(new StoredValue<boolean>(`isPriorDutyDismissed.${user.id}`));
   const hasPriorDates = listPriorDates(events, useToday(), company.timezone).length > 0;
@@ -19,7 +20,12 @@ export function PriorDutyPrompt({ events }: { events: DutyEvent[] }): ReactNode 
   return (
     <Notice icon="calendar-outline" title={t('priorDuty.question')} text={t('priorDuty.reason')}>
       <Row>
-        <Button grows variant="secondary" label={t('common.dismiss')} onPress={() => saveIsDismissed(true)} />
+        <Button
+          grows
+          variant="secondary"
+          label={t('common.dismiss')}
+          onPress={() => reportFailure(saveIsDismissed(true))}
+        />
         <Button
           grows
           variant="secondary"

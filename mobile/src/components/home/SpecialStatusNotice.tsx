@@ -2,9 +2,10 @@ import { isStatusAllowed } from '@dutyline/core';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
-import { runInBackground } from '../../lib/backgroundWork';
 import { StoredValue } from '../../lib/database/storedValues';
+import { runInBackground } from '../../utils/logging';
 import { Button, Notice } from '../common';
 
 const SPECIAL_STATUSES = ['PC', 'YM'] as const;
@@ -13,9 +14,11 @@ const SPECIAL_STATUSES = ['PC', 'YM'] as const;
 export function SpecialStatusNotice(): ReactNode {
   const { t } = useTranslation();
   const { user, company } = useAccount();
+  const { logger } = useServices().adapters;
   const [knownStatuses, saveKnownStatuses] = useStoredValue(new StoredValue<string[]>(`specialStatuses.${user.id}`));
   const allowedStatuses = SPECIAL_STATUSES.filter((status) => isStatusAllowed(status, company, user));
-  const acknowledgeStatuses = (): void => void runInBackground(saveKnownStatuses(allowedStatuses));
+  const acknowledgeStatuses = (): void =>
+    runInBackground(logger, 'storing the allowed statuses', saveKnownStatuses(allowedStatuses));
   const saveInitialStatuses = useEffectEvent(acknowledgeStatuses);
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { useEnglishContext } from '../../hooks/useInspection';
 import { useNames } from '../../hooks/useNames';
 import { useRequestSender } from '../../hooks/useServerQuery';
 import { useServices } from '../../hooks/useServices';
-import { buildIftaHtml } from '../../lib/pdf/iftaHtml';
+import { buildIftaHtml } from '../../lib/ifta/iftaHtml';
 import { ErrorNotice, ListCard, ListRow, ModalSheet, OptionSheet, ProgressText } from '../common';
 
 const reportCsvRoute = { ...iftaRoutes.getReport, response: csvTextSchema };
@@ -21,9 +21,9 @@ export function IftaExportSheet({ report, onClose }: { report: IftaReport; onClo
   const sharing = useAsyncAction((share: () => Promise<void>) => share());
   const { quarter } = report;
 
-  const shareCsv = (name: string, download: () => Promise<string>): Promise<void> =>
+  const shareCsv = (name: string, download: () => Promise<string>): void =>
     sharing.run(async () => documents.shareCsv(`${name}-${quarter}.csv`, await download()));
-  const sharePositions = (id: string): Promise<void> =>
+  const sharePositions = (id: string): void =>
     shareCsv(`Positions-${getUnitNumber(id).replace(/\W/g, '')}`, () =>
       sendRequest(positionRoutes.export, { params: { id }, query: { quarter } }),
     );
@@ -59,7 +59,7 @@ export function IftaExportSheet({ report, onClose }: { report: IftaReport; onClo
       {isChoosingVehicle && (
         <OptionSheet
           label={t('equipment.truck')}
-          options={context.account.vehicles.map(({ id, vin }) => ({ value: id, label: getTruckName(id), detail: vin }))}
+          options={context.vehicles.map(({ id, vin }) => ({ value: id, label: getTruckName(id), detail: vin }))}
           value={undefined}
           onChange={sharePositions}
           onClose={() => setIsChoosingVehicle(false)}

@@ -8,7 +8,7 @@ import { useUnclaimedDrives } from '../../hooks/useLogEdits';
 import { useNow } from '../../hooks/useNow';
 import { listEventLines, listHeaderFacts, listUnidentifiedLines } from '../../lib/inspection/officerReport';
 import { Row } from '../common';
-import { DutyGrid } from '../logs/DutyGrid';
+import { DutyGrid } from '../grid/DutyGrid';
 import { EventTable } from './EventTable';
 import { PaperText } from './PaperText';
 

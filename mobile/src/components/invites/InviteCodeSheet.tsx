@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { useServices } from '../../hooks/useServices';
 import { joinDetails } from '../../utils/formatters';
-import { AppText, Button, Card, ConfirmSheet, ModalSheet } from '../common';
+import { AppText, Button, Card, ConfirmSheet, ModalSheet, useFailureToast } from '../common';
 
 export function formatInviteCode(code: string): string {
   return `${code.slice(0, 4)}-${code.slice(4)}`;
@@ -14,6 +14,7 @@ export function formatInviteCode(code: string): string {
 
 export function InviteCodeSheet({ invite, onClose }: { invite: Invite; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const reportFailure = useFailureToast();
   const formatter = useFormatter();
   const { adapters } = useServices();
   const { company } = useAccount();
@@ -30,7 +31,9 @@ export function InviteCodeSheet({ invite, onClose }: { invite: Invite; onClose: 
       <Button
         icon="share-outline"
         label={t('invites.share')}
-        onPress={() => adapters.system.shareText(t('invites.message', { companyName: company.name, code }))}
+        onPress={() =>
+          reportFailure(adapters.system.shareText(t('invites.message', { companyName: company.name, code })))
+        }
       />
       <Button variant="link" label={t('invites.revoke')} onPress={() => setIsRevoking(true)} />
     </>

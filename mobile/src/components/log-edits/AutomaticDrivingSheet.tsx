@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { offerDriveToCoDriver } from '../../lib/log-edits/recordLogEdit';
 import { AppText, Button, ModalSheet, NoteSheet, Notice, showToast } from '../common';
-import type { EditTarget } from '../logs/DailyLogView';
+import type { EditTarget } from './editTarget';
 
 interface AutomaticDrivingSheetProps {
   event: DutyEvent;

@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useLogDate';
 import { useServices } from '../../hooks/useServices';
 import { certifyDates } from '../../lib/duty-tracking/driverActions';
 import { AppText, Button, ErrorNotice, ModalSheet, Notice, QueryView, Row } from '../common';
-import { DayGrid } from '../logs/GridCard';
+import { DayGrid } from '../grid/GridCard';
 
 interface CertifySheetProps {
   /** In order. */

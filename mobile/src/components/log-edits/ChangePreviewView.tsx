@@ -14,7 +14,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { formatClock, joinDetails } from '../../utils/formatters';
 import { Column, ListCard, Notice, ValueRow } from '../common';
-import { DayGrid } from '../logs/GridCard';
+import { DayGrid } from '../grid/GridCard';
 
 const MAX_SHOWN_DAYS = 3;
 

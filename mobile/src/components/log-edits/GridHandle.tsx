@@ -3,8 +3,8 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { COLOR, CORNER, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { getGridTimeMs, getGridX } from '../../lib/duty-log/gridGeometry';
 import { Icon } from '../common';
-import { getGridTimeMs, getGridX } from '../logs/gridGeometry';
 
 const KNOB_SIZE = 22;
 

@@ -24,9 +24,9 @@ import { useServices } from '../../hooks/useServices';
 import { buildValidChange } from '../../lib/log-edits/recordLogEdit';
 import { catchRefusal } from '../../utils/catchRefusal';
 import { ConfirmSheet, FormScreen, FormTextField, navigateBack, PresetChips } from '../common';
-import type { EditTarget } from '../logs/DailyLogView';
 import { StatusPicker } from '../status/StatusPicker';
 import { ChangePreviewView } from './ChangePreviewView';
+import type { EditTarget } from './editTarget';
 import { PeriodFields } from './PeriodFields';
 
 const ANNOTATION_PRESETS = ['forgot', 'wrongStatus', 'wrongTime', 'phoneDied'] as const;

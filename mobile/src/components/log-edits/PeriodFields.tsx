@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { DateTimeField, ListCard, SwitchRow } from '../common';
-import { GridCard } from '../logs/GridCard';
+import { GridCard } from '../grid/GridCard';
 import { GridHandle } from './GridHandle';
 
 const DRAG_STEP_MS = 5 * MINUTE_MS;

@@ -4,13 +4,14 @@ import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useServices } from '../../hooks/useServices';
-import { deleteQueueRow, getQueueTopic, listUnsyncedRows } from '../../lib/sync/queueRows';
+import { deleteQueueRow, getQueueTopic, listUnsyncedRows } from '../../lib/records/queueRows';
 import { translateErrorCode } from '../../utils/errorText';
-import { Button, Notice } from '../common';
+import { Button, Notice, useFailureToast } from '../common';
 
 /** Tells the driver why the server did not apply an edit. */
 export function RefusedEditNotice(): ReactNode {
   const { t } = useTranslation();
+  const reportFailure = useFailureToast();
   const formatter = useFormatter();
   const { database } = useServices();
   const { user } = useAccount();
@@ -29,7 +30,7 @@ export function RefusedEditNotice(): ReactNode {
       <Button
         variant="secondary"
         label={t('common.dismiss')}
-        onPress={() => database.runTransaction((transaction) => deleteQueueRow(transaction, row))}
+        onPress={() => reportFailure(database.runTransaction((transaction) => deleteQueueRow(transaction, row)))}
       />
     </Notice>
   );

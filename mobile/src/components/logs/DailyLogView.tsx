@@ -10,28 +10,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
+import type { QueryState } from '../../hooks/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
-import {
-  Badge,
-  BadgeButton,
-  Button,
-  QueryView,
-  RecordList,
-  Row,
-  type EmptyStateProps,
-  type QueryState,
-} from '../common';
+import { Badge, BadgeButton, Button, EmptyState, QueryView, RecordList, Row, type EmptyStateProps } from '../common';
+import { GridCard } from '../grid/GridCard';
 import { AutomaticDrivingSheet } from '../log-edits/AutomaticDrivingSheet';
 import { EditHistoryButton } from '../log-edits/EditHistoryButton';
+import type { EditTarget } from '../log-edits/editTarget';
 import { RefusedEditNotice } from '../log-edits/RefusedEditNotice';
 import { DayNavigator } from './DayNavigator';
-import { GridCard } from './GridCard';
 import { LogEntryRow } from './LogEntryRow';
-
-/** The route parameters of the edit form: an event to change, or the start of a period to insert. */
-export type EditTarget = { eventId?: string; startAt?: string };
 
 interface DailyLogViewProps {
   date: string;
@@ -127,12 +117,25 @@ function DayView({
 
 /** One day of a log: date, grid and events. Drivers and managers see the same view. */
 export function DailyLogView(props: DailyLogViewProps): ReactNode {
+  const { t } = useTranslation();
   const { date, query, onChangeDate } = props;
   const log = buildDailyLog(query.data?.events ?? [], date, useAccount().company.timezone, useNow());
   return (
     <>
       <DayNavigator date={date} drivenMiles={log.drivenMiles} onChange={onChangeDate} />
-      <QueryView query={query}>{(data) => <DayView {...props} {...data} log={log} />}</QueryView>
+      <QueryView query={query}>
+        {(data) =>
+          data.hasHistory === false ? (
+            <EmptyState
+              icon="cloud-download-outline"
+              title={t('home.loadingHistory')}
+              text={t('home.loadingHistoryText')}
+            />
+          ) : (
+            <DayView {...props} {...data} log={log} />
+          )
+        }
+      </QueryView>
     </>
   );
 }

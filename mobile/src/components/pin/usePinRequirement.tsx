@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { NewPinSheet } from './NewPinSheet';
 
 /** Runs `action` once the signed-in driver has a PIN, asking for one first if needed. Render `sheet`. */
-export function usePinRequirement(action: () => unknown): { run: () => Promise<void>; sheet: ReactNode } {
+export function usePinRequirement(action: () => unknown): { run: () => void; sheet: ReactNode } {
   const { pins } = useServices();
   const { user } = useAccount();
   const [isSettingPin, setIsSettingPin] = useState(false);

@@ -14,7 +14,7 @@ import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText, Badge, Column, ListCard, ListRow } from '../common';
-import { DutyGrid } from '../logs/DutyGrid';
+import { DutyGrid } from '../grid/DutyGrid';
 import { StatusTag } from '../status/StatusBadge';
 
 /** The plans side by side, and the selected one on the grid and as a schedule. */

@@ -9,9 +9,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
+import type { Option } from '../../hooks/types';
 import { useDriverOptions } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { BadgeButton, OptionSheet, PagedRecordList, Row, type Option } from '../common';
+import { BadgeButton, OptionSheet, PagedRecordList, Row } from '../common';
 import { SafetyEventRow } from './SafetyEventRow';
 
 function FilterButton<Value>({

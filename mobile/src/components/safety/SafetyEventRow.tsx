@@ -1,4 +1,5 @@
 import type { SafetyEvent } from '@dutyline/core';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -14,7 +15,7 @@ export function SafetyStateBadge({ state }: Pick<SafetyEvent, 'state'>): ReactNo
   return <Badge color={COLOR_BY_STATE[state]} label={t(`safety.states.${state}`)} />;
 }
 
-export function SafetyEventRow({ event, href }: { event: SafetyEvent; href: string }): ReactNode {
+export function SafetyEventRow({ event, href }: { event: SafetyEvent; href: Href }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getDriverName } = useNames();

@@ -6,8 +6,8 @@ import Svg, { Path } from 'react-native-svg';
 import { COLOR, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
+import { getGridX } from '../../lib/duty-log/gridGeometry';
 import { AppText, Card, Column, Notice, Row } from '../common';
-import { getGridX } from '../logs/gridGeometry';
 import { STALE_READING_MS } from './SensorRow';
 
 const CHART_HEIGHT = 150;

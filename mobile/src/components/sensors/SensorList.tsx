@@ -2,17 +2,17 @@ import { compareText, groupBy } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
+import { useRefreshedFleet } from '../../hooks/useCompanyState';
 import { useServices } from '../../hooks/useServices';
 import { RecordList } from '../common';
-import { SnapshotAgeNotice } from '../sync/SnapshotAgeNotice';
+import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { SensorRow } from './SensorRow';
 
 /** Every sensor for a manager, or those of `vehicleId` for a driver. Excursions come first. */
 export function SensorList({ vehicleId }: { vehicleId?: string | null }): ReactNode {
   const { t } = useTranslation();
   const { sync } = useServices();
-  const { devices, sensorReadings } = useAccount();
+  const { devices, sensorReadings } = useRefreshedFleet();
   const isManaging = vehicleId === undefined;
   const statesById = groupBy(sensorReadings, ({ deviceId }) => deviceId);
   const rows = devices
@@ -26,7 +26,7 @@ export function SensorList({ vehicleId }: { vehicleId?: string | null }): ReactN
 
   return (
     <>
-      <SnapshotAgeNotice />
+      <StaleDataNotice />
       <RecordList
         items={rows}
         getKey={({ device, state }) => `${device.id} ${state?.kind}`}

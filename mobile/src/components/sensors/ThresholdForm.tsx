@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { SIGNED_NUMBER_INPUT } from '../../constants/inputProps';
+import { useConcurrentEdit } from '../../hooks/useConcurrentEdit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { allowEmptyText, buildTypedNumberSchema } from '../../utils/typedNumbers';
@@ -14,13 +15,16 @@ const schema = z.object({ minimum: typedLimitSchema, maximum: typedLimitSchema }
 export function ThresholdForm({ state: { deviceId, kind, minimum, maximum } }: { state: SensorState }): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
+  const saveEdit = useConcurrentEdit({ minimum, maximum });
   const form = useSchemaForm({
     schema,
     defaultValues: { minimum: String(minimum ?? ''), maximum: String(maximum ?? '') },
-    onSubmit: (body) =>
-      sendMutation(sensorRoutes.setThresholds, { params: { id: deviceId, kind }, body }).then(() =>
-        showToast(t('common.saved')),
-      ),
+    async onSubmit(thresholds) {
+      await saveEdit(thresholds, (body) =>
+        sendMutation(sensorRoutes.setThresholds, { params: { id: deviceId, kind }, body }),
+      );
+      showToast(t('common.saved'));
+    },
   });
   const unit = SENSOR_UNITS[kind];
 

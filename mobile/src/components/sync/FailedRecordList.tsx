@@ -1,27 +1,21 @@
+import type { ErrorCode } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
-import type { QueueRow, RecordKind } from '../../lib/sync/queuedRecords';
-import { deleteQueueRow, retryFailedRow } from '../../lib/sync/queueRows';
+import { deleteQueueRow, retryFailedRow, type QueueRow } from '../../lib/records/queueRows';
+import { getUpload } from '../../lib/records/recordKinds';
 import { translateErrorCode } from '../../utils/errorText';
 import { AppText, Button, ErrorNotice, ListCard, ListRow } from '../common';
 
-/** A refused change has no effect, so it can be dismissed. A refused record stays until the server has it. */
-const DISMISSIBLE_KINDS: RecordKind[] = [
-  'logEdit',
-  'acknowledgement',
-  'transfer',
-  'profile',
-  'safetyEvent',
-  'supportRequest',
-  'pairing',
-];
+/** With these the server has the record, and refused only a change to it. */
+const DISMISSIBLE_CODES: (string | null)[] = ['quarter_filed', 'edit_conflict'] satisfies ErrorCode[];
 
+/** A refused change has no effect, so it can be dismissed. A refused record stays until the server has it. */
 function isDismissible({ kind, errorCode }: QueueRow): boolean {
-  return DISMISSIBLE_KINDS.includes(kind) || errorCode === 'quarter_filed';
+  return Boolean(getUpload(kind).isDismissible) || DISMISSIBLE_CODES.includes(errorCode);
 }
 
 export function FailedRecordList({ rows }: { rows: QueueRow[] }): ReactNode {
@@ -45,7 +39,9 @@ export function FailedRecordList({ rows }: { rows: QueueRow[] }): ReactNode {
             detail={formatter.formatDateTime(row.occurredAt)}
           >
             <AppText variant="detail" color={COLOR.text}>
-              {translateErrorCode(t, row.errorCode ?? '', row.errorMessage ?? '')}
+              {row.errorCode === 'edit_conflict'
+                ? t('sync.conflictText')
+                : translateErrorCode(t, row.errorCode ?? '', row.errorMessage ?? '')}
             </AppText>
             <Button variant="secondary" label={t('common.retry')} onPress={() => update.run(row, retryFailedRow)} />
             {isDismissible(row) && (

@@ -2,6 +2,7 @@ import { parseTimeRange, type Drive, type DutyEvent } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { useFleet } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePreviewEvents, useUnclaimedDrives } from '../../hooks/useLogEdits';
 import { useServices } from '../../hooks/useServices';
@@ -9,7 +10,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 import { buildValidChange, claimDrive, planClaim } from '../../lib/log-edits/recordLogEdit';
 import { getDeclinedDriveIds } from '../../lib/log-edits/unassignedDrives';
 import { catchRefusal } from '../../utils/catchRefusal';
-import { Button, ConfirmSheet, ErrorNotice, Notice, QueryView, Row } from '../common';
+import { Button, ConfirmSheet, ErrorNotice, Notice, QueryView, Row, useFailureToast } from '../common';
 import { ChangePreviewView } from '../log-edits/ChangePreviewView';
 import { describeDrive } from './describeDrive';
 
@@ -17,12 +18,13 @@ function ClaimSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): 
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
+  const fleet = useFleet();
   const annotation = t('unassigned.presets.claim');
 
   const renderPreview = (events: DutyEvent[]): ReactNode => {
     const { result, refusal } = catchRefusal(() =>
       buildValidChange(services, account, events, {
-        planChange: planClaim(account, drive, annotation),
+        planChange: planClaim(fleet, drive, annotation),
         claimedDrive: drive,
       }),
     );
@@ -65,10 +67,15 @@ export function DriveQuestion({ drive, onDecline }: { drive: Drive; onDecline?: 
 
 /** Asks about the selected vehicle's unassigned driving, one period at a time. */
 export function UnassignedDrivePrompt(): ReactNode {
+  const reportFailure = useFailureToast();
   const [declinedIds, saveDeclinedIds] = useStoredValue(getDeclinedDriveIds(useAccount().user.id));
   const drive = useUnclaimedDrives().find(({ id }) => !declinedIds?.includes(id));
   if (!drive || declinedIds === undefined) return null;
   return (
-    <DriveQuestion key={drive.id} drive={drive} onDecline={() => saveDeclinedIds([...(declinedIds ?? []), drive.id])} />
+    <DriveQuestion
+      key={drive.id}
+      drive={drive}
+      onDecline={() => reportFailure(saveDeclinedIds([...(declinedIds ?? []), drive.id]))}
+    />
   );
 }

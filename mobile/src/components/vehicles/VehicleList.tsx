@@ -5,14 +5,14 @@ import { useServices } from '../../hooks/useServices';
 import { formatPlate, useActiveVehicles } from '../../hooks/useVehicles';
 import { joinDetails } from '../../utils/formatters';
 import { ListRow, RecordList } from '../common';
-import { SnapshotAgeNotice } from '../sync/SnapshotAgeNotice';
+import { StaleDataNotice } from '../sync/StaleDataNotice';
 
 export function VehicleList(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useServices();
   return (
     <>
-      <SnapshotAgeNotice />
+      <StaleDataNotice />
       <RecordList
         items={useActiveVehicles()}
         getKey={(vehicle) => vehicle.id}

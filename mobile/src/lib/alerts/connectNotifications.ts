@@ -1,20 +1,43 @@
 import { blocksDriving, getLogDate, getUnsafeDrivingKey, HOUR_MS } from '@dutyline/core';
-import type { LocalNotification, Unsubscribe } from '../../adapters/types';
-import type { AppServices } from '../appServices';
-import { runInBackground } from '../backgroundWork';
-import { describeDefect, readVehicleDefects } from '../dvir/defects';
+import type { QueryClient } from '@tanstack/react-query';
+import type { i18n as I18n } from 'i18next';
+import type { AppAdapters, LocalNotification, Unsubscribe } from '../../adapters/types';
+import { runInBackground } from '../../utils/logging';
+import { RetryingTask } from '../../utils/RetryingTask';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import { describeDefect, readVehicleDefects } from '../defects/defects';
+import type { DutyTracker } from '../duty-tracking/DutyTracker';
+import type { LocationTracker } from '../location/LocationTracker';
+import type { CompanyCache } from '../session/CompanyCache';
+import type { Session } from '../session/Session';
 import { listAccounts } from '../session/sessionState';
-import { RetryingTask } from '../sync/RetryingTask';
+import type { TokenStore } from '../session/TokenStore';
+import type { AppClock } from '../time/AppClock';
+
+interface NotificationDependencies {
+  adapters: Pick<AppAdapters, 'clock' | 'logger' | 'notifications' | 'pushGateway'>;
+  clock: AppClock;
+  companyCache: CompanyCache;
+  database: LocalDatabase;
+  dutyTracker: DutyTracker;
+  i18n: I18n;
+  locationTracker: LocationTracker;
+  queryClient: QueryClient;
+  session: Session;
+  tokens: TokenStore;
+}
 
 type PresentNotification = (notification: LocalNotification) => void;
 
 /** Returns a function that shows a notification: silently in the sleeper berth, and after inspection mode has ended. */
-function createPresenter({ adapters, session, dutyTracker }: AppServices): PresentNotification {
+function createPresenter({ adapters, session, dutyTracker }: NotificationDependencies): PresentNotification {
   const heldNotifications: LocalNotification[] = [];
   const presentNotification: PresentNotification = (notification) => {
     if (session.store.getState().isInspecting) heldNotifications.push(notification);
     else
       runInBackground(
+        adapters.logger,
+        'presenting a notification',
         adapters.notifications.present({
           ...notification,
           isSilent: dutyTracker.store.getState().operatorStatus === 'SB',
@@ -26,7 +49,7 @@ function createPresenter({ adapters, session, dutyTracker }: AppServices): Prese
 }
 
 /** Keeps the push gateway registered with the present token of each signed-in user. */
-function registerPushUsers({ adapters, session, tokens }: AppServices): void {
+function registerPushUsers({ adapters, session, tokens }: NotificationDependencies): void {
   const unregisterByToken = new Map<string, Unsubscribe>();
   const updateRegistrations = async (): Promise<void> => {
     const userTokens = await Promise.all(
@@ -41,20 +64,24 @@ function registerPushUsers({ adapters, session, tokens }: AppServices): void {
       if (token && !unregisterByToken.has(token)) unregisterByToken.set(token, adapters.pushGateway.register(token));
     }
   };
-  const task = new RetryingTask(adapters.clock, updateRegistrations, HOUR_MS);
+  const task = new RetryingTask(adapters, {
+    description: 'registering for push messages',
+    operation: updateRegistrations,
+    intervalMs: HOUR_MS,
+  });
   adapters.clock.subscribeToTicks(() => void task.runIfDue());
-  session.store.subscribe(() => task.forceRun());
-  tokens.subscribeToNewTokens(() => task.forceRun());
+  session.store.subscribe(() => void task.forceRun());
+  tokens.subscribeToNewTokens(() => void task.forceRun());
   void task.runIfDue();
 }
 
 /** Prompts the driver also when the app is not on the screen. */
 function announceDutyPrompts(
-  { dutyTracker, locationTracker, i18n: { t } }: AppServices,
+  { dutyTracker, locationTracker, i18n: { t } }: NotificationDependencies,
   presentNotification: PresentNotification,
 ): void {
   const announcePrompt = (id: 'stopped' | 'personal' | 'unidentified' | 'suspended'): void =>
-    presentNotification({ id, title: t(`driving.${id}.title`), body: t(`driving.${id}.text`), path: '/' });
+    presentNotification({ id, title: t(`driving.${id}.title`), body: t(`driving.${id}.text`) });
 
   locationTracker.store.subscribe(({ hasStartFailed }, previous) => {
     if (hasStartFailed && !previous.hasStartFailed) announcePrompt('suspended');
@@ -68,22 +95,31 @@ function announceDutyPrompts(
 }
 
 async function announceUnsafeDefects(
-  { clock, database, dutyTracker, i18n: { t }, session }: AppServices,
+  { clock, companyCache, database, dutyTracker, i18n: { t }, session }: NotificationDependencies,
   presentNotification: PresentNotification,
 ): Promise<void> {
   const { account } = session.store.getState();
   const { operatorId, equipment } = dutyTracker.store.getState();
   if (!account) return;
-  for (const defect of (await readVehicleDefects(database, account, equipment.vehicle?.id)).filter(blocksDriving)) {
+  for (const defect of (
+    await readVehicleDefects(database, companyCache.getFleet(account.user.id), equipment.vehicle?.id)
+  ).filter(blocksDriving)) {
     const id = getUnsafeDrivingKey(defect.id, operatorId, getLogDate(clock.now(), account.company.timezone));
-    presentNotification({ id, title: t('dvir.unsafeTruck'), body: describeDefect(t, defect), path: '/driver/dvir' });
+    presentNotification({
+      id,
+      title: t('dvir.unsafeTruck'),
+      body: describeDefect(t, defect),
+      subject: { kind: 'ownDefect', id: defect.id },
+    });
   }
 }
 
-export function connectNotifications(services: AppServices): void {
-  const { adapters, i18n, queryClient, sync } = services;
+export function connectNotifications(dependencies: NotificationDependencies): void {
+  const { adapters, i18n, queryClient } = dependencies;
   const setChannelNames = (): void =>
-    void runInBackground(
+    runInBackground(
+      adapters.logger,
+      'creating the notification channels',
       adapters.notifications.createChannels({
         alerts: i18n.t('warnings.channel'),
         silent: i18n.t('warnings.silentChannel'),
@@ -92,15 +128,19 @@ export function connectNotifications(services: AppServices): void {
   setChannelNames();
   i18n.on('languageChanged', setChannelNames);
 
-  const presentNotification = createPresenter(services);
-  adapters.pushGateway.onMessage(({ deduplicationKey, title, body, path }) => {
-    presentNotification({ id: deduplicationKey, title, body, path });
-    void sync.pullNow();
+  const presentNotification = createPresenter(dependencies);
+  adapters.pushGateway.onMessage(({ deduplicationKey, title, body, subject }) => {
+    presentNotification({ id: deduplicationKey, title, body, subject });
     void queryClient.invalidateQueries({ queryKey: ['server'] });
   });
-  registerPushUsers(services);
-  announceDutyPrompts(services, presentNotification);
-  services.dutyTracker.store.subscribe((view, previous) => {
-    if (view.isMoving && !previous.isMoving) runInBackground(announceUnsafeDefects(services, presentNotification));
+  registerPushUsers(dependencies);
+  announceDutyPrompts(dependencies, presentNotification);
+  dependencies.dutyTracker.store.subscribe((view, previous) => {
+    if (view.isMoving && !previous.isMoving)
+      runInBackground(
+        adapters.logger,
+        'announcing unsafe defects',
+        announceUnsafeDefects(dependencies, presentNotification),
+      );
   });
 }

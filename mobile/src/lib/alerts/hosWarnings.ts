@@ -23,22 +23,22 @@ export function buildHosWarnings(
   return limits.flatMap(({ clock, atMs }) => {
     const rule = RULE_BY_CLOCK[clock];
     const violationId = getViolationId(driver.id, { rule, startedAt: toTimestamp(atMs) });
-    const warnings = WARNING_LEAD_MINUTES.map((minutes) => ({
+    const warnings = WARNING_LEAD_MINUTES.map((minutes): ScheduledNotification => ({
       id: `${violationId}_${minutes}`,
       atMs: atMs - minutes * MINUTE_MS,
       title: t(`warnings.${clock}`, { minutes }),
       body: t('warnings.body', { name: driver.firstName }),
-      path: '/driver/home',
+      subject: { kind: 'hours', id: driver.id },
       isSilent,
     }));
     if (status !== 'D') return warnings;
     // Just after the limit, because driving up to the limit itself is legal.
-    const violationNotice = {
+    const violationNotice: ScheduledNotification = {
       id: violationId,
       atMs: atMs + 1,
       title: t(`violations.rules.${rule}`),
       body: t('warnings.violationBody', { name: driver.firstName }),
-      path: '/driver/violations',
+      subject: { kind: 'ownViolation', id: violationId },
     };
     return [...warnings, violationNotice];
   });

@@ -1,7 +1,7 @@
 import { DAY_MS, diffViolations, mergeById, toTimestamp, type HosViolation, type Violation } from '@dutyline/core';
 import type { SqlReader } from '../database/LocalDatabase';
-import { listPulledRecords } from '../database/pulledRecords';
-import { getQueueTopic, listLocalPayloads } from '../sync/queueRows';
+import { listPulledRecords } from '../records/pulledRecords';
+import { getQueueTopic, listLocalPayloads } from '../records/queueRows';
 
 /** Older violations depend on events from before the recent log, so only the server's copy of them is shown. */
 const LOCALLY_EVALUATED_MS = 5 * DAY_MS;

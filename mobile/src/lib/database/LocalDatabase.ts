@@ -1,5 +1,6 @@
 import type { SqlConnection, SqlValue, Unsubscribe } from '../../adapters/types';
-import { SerialQueue } from '../serialQueue';
+import type { Logger } from '../../utils/logging';
+import { SerialQueue } from '../../utils/SerialQueue';
 import { MIGRATIONS } from './migrations';
 
 export interface SqlReader {
@@ -19,7 +20,10 @@ export class LocalDatabase implements SqlReader {
   private readonly listeners = new Set<ChangeListener>();
   private readonly failureListeners = new Set<() => void>();
 
-  constructor(private readonly connection: SqlConnection) {}
+  constructor(
+    private readonly connection: SqlConnection,
+    private readonly logger: Logger,
+  ) {}
 
   async migrateSchema(): Promise<void> {
     // FULL makes a committed record survive a sudden loss of power.
@@ -82,7 +86,9 @@ export class LocalDatabase implements SqlReader {
       return result;
     } catch (error) {
       // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
-      await this.connection.execAsync('ROLLBACK').catch(() => undefined);
+      await this.connection
+        .execAsync('ROLLBACK')
+        .catch((rollbackError: unknown) => this.logger.logError('ROLLBACK failed', rollbackError));
       throw error;
     }
   }

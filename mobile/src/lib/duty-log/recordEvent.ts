@@ -1,9 +1,9 @@
 import { createDutyEvent, type DutyEvent, type EventContext, type EventDraft } from '@dutyline/core';
-import type { AppClock } from '../AppClock';
+import { saveEvent } from '../database/eventRows';
 import type { Transaction } from '../database/LocalDatabase';
-import { enqueueRecord } from '../sync/queueRows';
+import { enqueueRecord } from '../records/queueRows';
+import type { AppClock } from '../time/AppClock';
 import { readEventCounters, storedEventCounters } from './eventCounters';
-import { saveEvent } from './eventRows';
 
 interface RecordingContext extends Omit<EventContext, 'counters'> {
   /** The user or device whose token uploads the event. */

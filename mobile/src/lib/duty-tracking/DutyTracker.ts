@@ -7,11 +7,19 @@ import {
   type PendingEvent,
 } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
-import type { BaseServices } from '../appServices';
+import type { AppAdapters } from '../../adapters/types';
+import { SerialQueue } from '../../utils/SerialQueue';
+import type { LocalDatabase } from '../database/LocalDatabase';
 import { recordEvent } from '../duty-log/recordEvent';
-import { SerialQueue } from '../serialQueue';
+import type { AppClock } from '../time/AppClock';
 import { buildDutyView, type DutyView } from './dutyView';
 import { storedTrackerState } from './storedDutyState';
+
+interface TrackerDependencies {
+  adapters: Pick<AppAdapters, 'createUuid' | 'logger'>;
+  clock: AppClock;
+  database: LocalDatabase;
+}
 
 const CHECKPOINT_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -29,16 +37,16 @@ export class DutyTracker {
   private lastWriteMs = 0;
   private readonly queue = new SerialQueue();
 
-  constructor(private readonly services: BaseServices) {
-    services.database.subscribeToWriteFailures(() => {
+  constructor(private readonly dependencies: TrackerDependencies) {
+    dependencies.database.subscribeToWriteFailures(() => {
       // The next checkpoint tries again, and clears the malfunction if it succeeds.
-      this.lastWriteMs = services.clock.now();
+      this.lastWriteMs = dependencies.clock.now();
       void this.observeInput({ type: 'faultChanged', code: 'R', isActive: true });
     });
   }
 
   async restoreState(): Promise<void> {
-    const stored = await storedTrackerState.read(this.services.database);
+    const stored = await storedTrackerState.read(this.dependencies.database);
     if (stored) {
       this.current.state = stored.duty;
       this.timezone = stored.timezone;
@@ -57,21 +65,24 @@ export class DutyTracker {
 
   /** Applies something that happened. It never rejects: events that cannot be stored wait in memory for a retry. */
   observeInput(input: DutyInput): Promise<void> {
-    const nowMs = this.services.clock.now();
+    const nowMs = this.dependencies.clock.now();
     return this.queue.runTask(async () => {
       const changes = this.applyInput(this.current, input, nowMs);
       this.publishChanges(changes);
       // A failure raises the recording malfunction; see the constructor.
-      if (this.isWriteDue(changes, nowMs)) await this.saveChanges(changes).catch(() => undefined);
+      if (this.isWriteDue(changes, nowMs))
+        await this.saveChanges(changes).catch((error: unknown) =>
+          this.dependencies.adapters.logger.logError('storing the duty state failed', error),
+        );
     });
   }
 
   private applyInput(
     { state, events }: UnsavedChanges,
     input: DutyInput,
-    nowMs: number = this.services.clock.now(),
+    nowMs: number = this.dependencies.clock.now(),
   ): UnsavedChanges {
-    const result = reduceDutyState(state, input, { nowMs, createId: this.services.adapters.createUuid });
+    const result = reduceDutyState(state, input, { nowMs, createId: this.dependencies.adapters.createUuid });
     return { state: result.state, events: [...events, ...result.events] };
   }
 
@@ -83,7 +94,7 @@ export class DutyTracker {
   }
 
   private async saveChanges(changes: UnsavedChanges): Promise<void> {
-    const { database, clock } = this.services;
+    const { database, clock } = this.dependencies;
     const { timezone } = this;
     const { state, events } = this.applyInput(changes, { type: 'faultChanged', code: 'R', isActive: false });
     this.lastWriteMs = clock.now();

@@ -4,16 +4,30 @@ import {
   MAX_CLOCK_ERROR_MS,
   NO_EQUIPMENT,
   TRANSFER_MALFUNCTION_FAILURE_COUNT,
-  type Snapshot,
+  type Account,
 } from '@dutyline/core';
-import type { RecordingServices } from '../appServices';
-import { runInBackground } from '../backgroundWork';
+import type { AppAdapters } from '../../adapters/types';
+import { runInBackground } from '../../utils/logging';
+import type { LocalDatabase } from '../database/LocalDatabase';
 import { DRIVER_LOG_TOPICS, readDriverLog } from '../duty-log/readDriverLog';
 import { readUnclaimedDrives } from '../log-edits/unassignedDrives';
+import type { CompanyCache } from '../session/CompanyCache';
+import type { Session } from '../session/Session';
 import { listDriverAccounts } from '../session/sessionState';
+import type { AppClock } from '../time/AppClock';
+import type { DutyTracker } from './DutyTracker';
+
+interface ConnectionDependencies {
+  adapters: Pick<AppAdapters, 'clock' | 'logger'>;
+  clock: AppClock;
+  companyCache: CompanyCache;
+  database: LocalDatabase;
+  dutyTracker: DutyTracker;
+  session: Session;
+}
 
 /** Tells the tracker who is signed in, and passes on the time zone, the vehicle and the transfer self-test. */
-async function applySession({ session, dutyTracker }: RecordingServices): Promise<void> {
+async function applySession({ companyCache, session, dutyTracker }: ConnectionDependencies): Promise<void> {
   const state = session.store.getState();
   const drivers = listDriverAccounts(state).map(({ user: { id, firstName, lastName, eldUsername, exemptFlag } }) => ({
     id,
@@ -24,19 +38,17 @@ async function applySession({ session, dutyTracker }: RecordingServices): Promis
   }));
   if (state.account) {
     const { equipment } = dutyTracker.getState();
-    const vehicle = state.account.vehicles.find(({ id }) => id === equipment.vehicle?.id);
-    dutyTracker.timezone = state.account.company.timezone;
-    // A vehicle that the snapshot lacks belongs to the company of an earlier user.
-    if (equipment.vehicle)
-      void dutyTracker.observeInput({
-        type: 'equipmentSelected',
-        equipment: vehicle ? { ...equipment, vehicle } : NO_EQUIPMENT,
-      });
+    const { user, company } = state.account;
+    const vehicle = companyCache.getFleet(user.id).vehicles.find(({ id }) => id === equipment.vehicle?.id);
+    dutyTracker.timezone = company.timezone;
+    if (vehicle) void dutyTracker.observeInput({ type: 'equipmentSelected', equipment: { ...equipment, vehicle } });
+    else if (equipment.vehicle && equipment.vehicle.companyId !== company.id)
+      void dutyTracker.observeInput({ type: 'equipmentSelected', equipment: NO_EQUIPMENT });
   }
   await dutyTracker.observeInput({ type: 'driversChanged', drivers });
 
   if (!state.account || drivers.length === 0) return;
-  const { transferFailureCount } = state.account;
+  const { transferFailureCount } = companyCache.store.getState().serverInfo;
   await dutyTracker.observeInput({ type: 'faultChanged', code: '4', isActive: transferFailureCount > 0 });
   await dutyTracker.observeInput({
     type: 'faultChanged',
@@ -47,8 +59,8 @@ async function applySession({ session, dutyTracker }: RecordingServices): Promis
 
 /** Tells the tracker the status by the log. A phone that has never had a truck selected takes the log's last one. */
 async function applyLog(
-  { database, clock, dutyTracker }: RecordingServices,
-  { user, company, vehicles }: Snapshot,
+  { companyCache, database, clock, dutyTracker }: ConnectionDependencies,
+  { user, company }: Account,
 ): Promise<void> {
   const { events } = await database.runTransaction((reader) =>
     readDriverLog(reader, user.id, { startMs: clock.now(), endMs: clock.now() }),
@@ -56,7 +68,8 @@ async function applyLog(
   const { currentEvent } = evaluateLog(events, company, clock.now());
   if (!currentEvent) return;
   const { status, startAt, vehicleId, trailerNumbers, shippingDocument } = currentEvent;
-  const vehicle = vehicles.find(({ id, deleted }) => id === vehicleId && !deleted) ?? null;
+  const vehicle =
+    companyCache.getFleet(user.id).vehicles.find(({ id, deleted }) => id === vehicleId && !deleted) ?? null;
   await dutyTracker.observeInput({
     type: 'logChanged',
     driverId: user.id,
@@ -66,13 +79,23 @@ async function applyLog(
   });
 }
 
-async function applyUnassignedDiagnostic({ database, clock, dutyTracker, session }: RecordingServices): Promise<void> {
+async function applyUnassignedDiagnostic({
+  companyCache,
+  database,
+  clock,
+  dutyTracker,
+  session,
+}: ConnectionDependencies): Promise<void> {
   const accounts = listDriverAccounts(session.store.getState());
   if (accounts.length === 0) return;
 
   const vehicleId = dutyTracker.getState().equipment.vehicle?.id ?? null;
   const drivesByDriver = await database.runTransaction((reader) =>
-    Promise.all(accounts.map((account) => readUnclaimedDrives(reader, account, vehicleId, clock.now()))),
+    Promise.all(
+      accounts.map(({ user }) =>
+        readUnclaimedDrives(reader, user.id, companyCache.getFleet(user.id), vehicleId, clock.now()),
+      ),
+    ),
   );
   await dutyTracker.observeInput({
     type: 'faultChanged',
@@ -82,11 +105,12 @@ async function applyUnassignedDiagnostic({ database, clock, dutyTracker, session
 }
 
 /** Feeds the tracker from the clock, the session and the stored log. */
-export async function connectDutyTracker(services: RecordingServices): Promise<void> {
-  const { adapters, clock, database, session, dutyTracker } = services;
+export async function connectDutyTracker(dependencies: ConnectionDependencies): Promise<void> {
+  const { adapters, clock, database, session, dutyTracker } = dependencies;
   const applyLogs = (): void => {
-    for (const account of listDriverAccounts(session.store.getState())) runInBackground(applyLog(services, account));
-    runInBackground(applyUnassignedDiagnostic(services));
+    for (const account of listDriverAccounts(session.store.getState()))
+      runInBackground(adapters.logger, 'applying the log', applyLog(dependencies, account));
+    runInBackground(adapters.logger, 'checking unassigned driving', applyUnassignedDiagnostic(dependencies));
   };
 
   adapters.clock.subscribeToTicks(() => dutyTracker.observeInput({ type: 'tick' }));
@@ -98,6 +122,9 @@ export async function connectDutyTracker(services: RecordingServices): Promise<v
     }),
   );
   database.subscribeToTopics(DRIVER_LOG_TOPICS, applyLogs);
-  session.store.subscribe(() => applySession(services).then(applyLogs));
-  await applySession(services).then(applyLogs);
+  const applyChanges = (): void =>
+    runInBackground(adapters.logger, 'applying the session', applySession(dependencies).then(applyLogs));
+  session.store.subscribe(applyChanges);
+  dependencies.companyCache.store.subscribe(applyChanges);
+  await applySession(dependencies).then(applyLogs);
 }

@@ -5,26 +5,38 @@ import {
   findExceptionRefusal,
   getDayInterval,
   RefusalError,
+  type Account,
   type Equipment,
   type HosException,
-  type Snapshot,
   type StatusSelection,
 } from '@dutyline/core';
-import type { RecordingServices } from '../appServices';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import { readVehicleDefects } from '../defects/defects';
 import { readDriverLog, readRecentLog } from '../duty-log/readDriverLog';
-import { readVehicleDefects } from '../dvir/defects';
+import type { CompanyCache } from '../session/CompanyCache';
+import type { Session } from '../session/Session';
+import type { AppClock } from '../time/AppClock';
+import type { DutyTracker } from './DutyTracker';
+
+export interface ActionDependencies {
+  clock: AppClock;
+  companyCache: CompanyCache;
+  database: LocalDatabase;
+  dutyTracker: DutyTracker;
+  session: Session;
+}
 
 export async function selectStatus(
-  { database, dutyTracker }: RecordingServices,
-  account: Snapshot,
+  { companyCache, database, dutyTracker }: ActionDependencies,
+  account: Account,
   selection: StatusSelection,
 ): Promise<void> {
   const { user, company } = account;
   assertStatusAllowed(selection.status, company, user);
   if (selection.status === 'D') {
-    const defect = (await readVehicleDefects(database, account, dutyTracker.getState().equipment.vehicle?.id)).find(
-      blocksDriving,
-    );
+    const defect = (
+      await readVehicleDefects(database, companyCache.getFleet(user.id), dutyTracker.getState().equipment.vehicle?.id)
+    ).find(blocksDriving);
     if (defect) throw new RefusalError('unsafe_defect', `defect ${defect.id} is unsafe and open`);
   }
   await dutyTracker.performAction({ type: 'statusSelected', driverId: user.id, selection });
@@ -32,11 +44,11 @@ export async function selectStatus(
 
 /** Changes the given fields of the equipment, and keeps the others. */
 export function selectEquipment(
-  { dutyTracker }: Pick<RecordingServices, 'dutyTracker'>,
-  { vehicles }: Snapshot,
+  { companyCache, dutyTracker }: ActionDependencies,
+  { user }: Account,
   { vehicleId, ...load }: Pick<Equipment, 'vehicleId'> & Partial<Equipment>,
 ): Promise<void> {
-  const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? null;
+  const vehicle = companyCache.getFleet(user.id).vehicles.find(({ id }) => id === vehicleId) ?? null;
   return dutyTracker.performAction({
     type: 'equipmentSelected',
     equipment: { ...dutyTracker.getState().equipment, ...load, vehicle },
@@ -44,8 +56,8 @@ export function selectEquipment(
 }
 
 export async function certifyDates(
-  { database, dutyTracker }: RecordingServices,
-  { user, company }: Snapshot,
+  { database, dutyTracker }: ActionDependencies,
+  { user, company }: Account,
   dates: string[],
 ): Promise<void> {
   const drafts = await database.runTransaction((reader) =>
@@ -60,8 +72,8 @@ export async function certifyDates(
 }
 
 export async function claimException(
-  { database, dutyTracker, clock }: RecordingServices,
-  { user, company }: Snapshot,
+  { database, dutyTracker, clock }: ActionDependencies,
+  { user, company }: Account,
   exception: HosException,
   note: string,
 ): Promise<void> {
@@ -72,7 +84,7 @@ export async function claimException(
 }
 
 /** Hands the wheel to one of the two signed-in drivers (49 CFR 395 Appendix A 4.1.4(b)). */
-export async function selectOperator({ dutyTracker, session }: RecordingServices, operatorId: string): Promise<void> {
+export async function selectOperator({ dutyTracker, session }: ActionDependencies, operatorId: string): Promise<void> {
   if (dutyTracker.getState().engine.isMoving)
     throw new RefusalError('vehicle_moving', 'drivers cannot swap while the vehicle is in motion');
   await session.setPreferences({ operatorId });

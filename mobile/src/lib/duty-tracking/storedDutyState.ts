@@ -1,5 +1,5 @@
-import type { DutyState } from '@dutyline/core';
-import type { SqlReader } from '../database/LocalDatabase';
+import { createDutyState, type DutyState } from '@dutyline/core';
+import type { SqlReader, Transaction } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
 
 interface TrackerState {
@@ -14,4 +14,15 @@ export const storedTrackerState = new StoredValue<TrackerState>('dutyState');
 export async function isLoggedInToEld(reader: SqlReader, userId: string): Promise<boolean> {
   const state = await storedTrackerState.read(reader);
   return state?.duty.profiles.some(({ driver }) => driver?.id === userId) ?? false;
+}
+
+/** Keeps only the selected equipment, and records no event. */
+export async function resetTrackerState(transaction: Transaction): Promise<void> {
+  const state = await storedTrackerState.read(transaction);
+  if (!state) return;
+  const { equipment, hasSelectedEquipment } = state.duty;
+  await storedTrackerState.write(transaction, {
+    ...state,
+    duty: { ...createDutyState(), equipment, hasSelectedEquipment },
+  });
 }

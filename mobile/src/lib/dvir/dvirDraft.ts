@@ -5,18 +5,18 @@ import {
   getFullName,
   listDefectChanges,
   toTimestamp,
+  type Account,
   type Defect,
   type DutyState,
   type Dvir,
-  type Snapshot,
 } from '@dutyline/core';
 import { z } from 'zod';
 import { allowEmptyText, typedOdometerSchema } from '../../utils/typedNumbers';
-import type { RecordingServices } from '../appServices';
 import { StoredValue } from '../database/storedValues';
-import { selectEquipment } from '../duty-tracking/driverActions';
+import { selectEquipment, type ActionDependencies } from '../duty-tracking/driverActions';
 import { enqueuePhotos } from '../media/photos';
-import { enqueueRecord } from '../sync/queueRows';
+import type { EnqueueDependencies } from '../records/enqueueNow';
+import { enqueueRecord } from '../records/queueRows';
 
 const { shape } = dvirReportSchema;
 
@@ -50,8 +50,8 @@ export function createDraft({ equipment, engine }: DutyState, type: Dvir['type']
 
 /** Stores the signed report, queues it with its photos, and selects its vehicle. `defects` are those that the form showed. */
 export async function saveDvir(
-  services: RecordingServices,
-  account: Snapshot,
+  dependencies: ActionDependencies & EnqueueDependencies,
+  account: Account,
   { answerByDefectId, ...fields }: DvirFields,
   defects: Defect[],
   signature: string,
@@ -59,7 +59,7 @@ export async function saveDvir(
   const { user } = account;
   const dvir: Dvir = {
     ...fields,
-    id: services.adapters.createUuid(),
+    id: dependencies.adapters.createUuid(),
     items: fields.items.map((item) => (item.ok ? { ...item, note: '', isUnsafe: false } : item)),
     defectAnswers: defects.map(({ id, state }) => ({
       defectId: id,
@@ -68,11 +68,11 @@ export async function saveDvir(
     driverId: user.id,
     driverName: getFullName(user),
     signature,
-    signedAt: toTimestamp(services.clock.now()),
+    signedAt: toTimestamp(dependencies.clock.now()),
   };
 
-  await selectEquipment(services, account, { vehicleId: dvir.vehicleId, trailerNumbers: dvir.trailerNumbers });
-  await services.database.runTransaction(async (transaction) => {
+  await selectEquipment(dependencies, account, { vehicleId: dvir.vehicleId, trailerNumbers: dvir.trailerNumbers });
+  await dependencies.database.runTransaction(async (transaction) => {
     await enqueueRecord(transaction, {
       kind: 'dvir',
       ownerId: user.id,

@@ -6,7 +6,7 @@ import {
   type StoredEngineRecord,
 } from '@dutyline/core';
 import type { AppAdapters, Unsubscribe } from '../../adapters/types';
-import { runInBackground } from '../backgroundWork';
+import { runInBackground } from '../../utils/logging';
 
 interface EngineConnectionListener {
   onConnect?(): void;
@@ -18,7 +18,7 @@ interface EngineConnectionListener {
 
 /** Connects to one ELD unit and runs its protocol until the link drops or the returned function is called. */
 export function openEngineConnection(
-  { bluetooth, clock }: AppAdapters,
+  { bluetooth, clock, logger }: Pick<AppAdapters, 'bluetooth' | 'clock' | 'logger'>,
   bleId: string,
   listener: EngineConnectionListener,
 ): Unsubscribe {
@@ -29,7 +29,11 @@ export function openEngineConnection(
     samples.forEach((sample) => listener.onSample(sample));
     writeAll(writes);
     if (download && listener.saveStoredRecords)
-      runInBackground(listener.saveStoredRecords(download.records).then(() => writeAll(download.purgeWrites)));
+      runInBackground(
+        logger,
+        "storing the unit's records",
+        listener.saveStoredRecords(download.records).then(() => writeAll(download.purgeWrites)),
+      );
   };
 
   const stopTicks = clock.subscribeToTicks(() => link && handleOutput(link.protocol.checkTimeouts(clock.now())));

@@ -1,17 +1,26 @@
-import { toTimestamp, type FuelReceipt, type ReceiptFields } from '@dutyline/core';
-import type { BaseServices } from '../appServices';
+import {
+  createStoredReader,
+  receiptFieldsSchema,
+  toTimestamp,
+  type FuelReceipt,
+  type ReceiptFields,
+} from '@dutyline/core';
 import { enqueuePhotos } from '../media/photos';
-import { enqueueRecord } from '../sync/queueRows';
+import type { EnqueueDependencies } from '../records/enqueueNow';
+import { enqueueRecord } from '../records/queueRows';
+import type { QueuedReceipt } from '../records/senders';
+
+const extractReceiptFields = createStoredReader(receiptFieldsSchema);
 
 /** Queues a new receipt, or a new version of `previous`. */
 export function saveReceipt(
-  { adapters, clock, database }: BaseServices,
+  { adapters, clock, database }: EnqueueDependencies,
   ownerId: string,
   fields: ReceiptFields & { deleted?: boolean },
   previous?: FuelReceipt,
 ): Promise<void> {
   const updatedAt = toTimestamp(Math.max(clock.now(), previous ? Date.parse(previous.updatedAt) + 1 : 0));
-  const receipt: FuelReceipt = {
+  const receipt: QueuedReceipt = {
     id: adapters.createUuid(),
     purchaserId: ownerId,
     isLocked: false,
@@ -19,6 +28,7 @@ export function saveReceipt(
     deleted: false,
     ...fields,
     updatedAt,
+    original: previous && extractReceiptFields(previous),
   };
   return database.runTransaction(async (transaction) => {
     await enqueueRecord(transaction, {

@@ -1,15 +1,23 @@
-import { getLogDate, getRoadsideRange, toTimestamp, type Snapshot, type Transfer } from '@dutyline/core';
-import type { BaseServices } from '../appServices';
-import { enqueueRecord } from '../sync/queueRows';
+import { getLogDate, getRoadsideRange, toTimestamp, type Account, type Transfer } from '@dutyline/core';
+import type { AppAdapters } from '../../adapters/types';
+import type { EnqueueDependencies } from '../records/enqueueNow';
+import { enqueueRecord } from '../records/queueRows';
+import type { Session } from '../session/Session';
 
-export async function startInspection({ adapters, session }: BaseServices): Promise<void> {
+export async function startInspection({
+  adapters,
+  session,
+}: {
+  adapters: Pick<AppAdapters, 'notifications'>;
+  session: Session;
+}): Promise<void> {
   await Promise.all([session.setPreferences({ isInspecting: true }), adapters.notifications.dismissAll()]);
 }
 
 /** Queues a roadside transfer behind the events that it covers. It keeps today's date range however late it is sent. */
 export function requestTransfer(
-  { adapters, clock, database }: BaseServices,
-  { user, company }: Snapshot,
+  { adapters, clock, database }: EnqueueDependencies,
+  { user, company }: Account,
   fields: Pick<Transfer, 'method' | 'commentKey'>,
 ): Promise<void> {
   const transfer: Transfer = {

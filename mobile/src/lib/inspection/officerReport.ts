@@ -56,7 +56,7 @@ function listDayFaults(events: DutyEvent[], day: DailyLog): FaultCode[] {
 /** The daily header of 49 CFR 395 Appendix A 4.8.1.3(b). */
 export function listHeaderFacts(
   day: DailyLog,
-  { t, formatter, account: { company, eldRegistration }, driver, events, nowMs }: ReportContext,
+  { t, formatter, account: { company }, eldRegistration, driver, events, nowMs }: ReportContext,
 ): Fact[] {
   const dayEvents = day.events.filter(({ recordState }) => recordState === 'active');
   const sourceEvents = dayEvents.length > 0 ? dayEvents : day.entries.map(({ event }) => event);

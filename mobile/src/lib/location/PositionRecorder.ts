@@ -1,8 +1,18 @@
-import { MINUTE_MS, MOTION_THRESHOLD_MPH, SECOND_MS, toTimestamp } from '@dutyline/core';
-import type { LocationFix } from '../../adapters/types';
-import type { RecordingServices } from '../appServices';
-import { runInBackground } from '../backgroundWork';
-import { enqueueTelemetry } from '../sync/enqueueTelemetry';
+import { MINUTE_MS, MOTION_THRESHOLD_MPH, roundCoordinates, SECOND_MS, toTimestamp } from '@dutyline/core';
+import type { AppAdapters, LocationFix } from '../../adapters/types';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import type { DutyTracker } from '../duty-tracking/DutyTracker';
+import { enqueueTelemetry } from '../duty-tracking/enqueueTelemetry';
+import type { EngineLink } from '../engine-link/EngineLink';
+import type { AppClock } from '../time/AppClock';
+
+interface RecorderDependencies {
+  adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'location' | 'logger'>;
+  clock: AppClock;
+  database: LocalDatabase;
+  dutyTracker: DutyTracker;
+  engineLink: EngineLink;
+}
 
 const MOVING_INTERVAL_MS = MINUTE_MS;
 /** Under the 10 minutes that IFTA requires while the engine runs. */
@@ -15,16 +25,18 @@ export class PositionRecorder {
   private fix: LocationFix | undefined;
   private lastRecord = { atMs: 0, isMoving: false };
 
-  constructor(private readonly services: RecordingServices) {}
+  constructor(private readonly dependencies: RecorderDependencies) {}
 
   startRecording(): void {
-    const { location, clock } = this.services.adapters;
+    const { location, clock, logger } = this.dependencies.adapters;
     location.subscribeToFixes((fix) => (this.fix = fix));
-    clock.subscribeToTicks(() => runInBackground(this.recordIfDue()));
+    clock.subscribeToTicks(() =>
+      this.recordIfDue().catch((error: unknown) => logger.logError('queueing a position failed', error)),
+    );
   }
 
   private async recordIfDue(): Promise<void> {
-    const { adapters, clock, dutyTracker, engineLink } = this.services;
+    const { adapters, clock, dutyTracker, engineLink } = this.dependencies;
     const {
       engine,
       equipment: { vehicle },
@@ -44,15 +56,16 @@ export class PositionRecorder {
     if (Math.abs(clock.now() - this.lastRecord.atMs) < intervalMs) return;
 
     this.lastRecord = { atMs: clock.now(), isMoving };
-    const { lat, lon, heading } = this.fix;
-    await enqueueTelemetry(this.services, 'position', {
+    const { heading } = this.fix;
+    const odometer = engine.hasData ? engine.odometer : null;
+    // Digits beyond the sources' precision would only add to the data usage.
+    await enqueueTelemetry(this.dependencies, 'position', {
       vehicleId: vehicle.id,
       at: toTimestamp(clock.now()),
-      lat,
-      lon,
-      heading,
-      speedMph,
-      odometer: engine.hasData ? engine.odometer : null,
+      ...roundCoordinates(this.fix, 6),
+      heading: heading === null ? null : Math.round(heading),
+      speedMph: Number(speedMph.toFixed(1)),
+      odometer: odometer === null ? null : Number(odometer.toFixed(3)),
       isPersonal: operatorStatus === 'PC',
     });
   }

@@ -1,7 +1,7 @@
 import { isChangeOutdated, parseTimeRange, type EditRequest } from '@dutyline/core';
 import type { SqlReader } from '../database/LocalDatabase';
-import { listPulledRecords } from '../database/pulledRecords';
 import { DRIVER_LOG_TOPICS, readDriverLog } from '../duty-log/readDriverLog';
+import { listPulledRecords } from '../records/pulledRecords';
 
 export const EDIT_REQUEST_TOPICS = ['editRequest', ...DRIVER_LOG_TOPICS];
 

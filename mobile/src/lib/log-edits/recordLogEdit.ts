@@ -11,24 +11,25 @@ import {
   planDriveAddition,
   planEdit,
   toTimestamp,
+  type Account,
   type ChangePlan,
   type Drive,
   type DutyEvent,
   type EditIntent,
   type EditRequest,
   type EventCounters,
+  type Fleet,
   type Interval,
   type LogChange,
   type LogEdit,
-  type Snapshot,
 } from '@dutyline/core';
-import type { BaseServices } from '../appServices';
 import type { Transaction } from '../database/LocalDatabase';
 import { readEventCounters, storedEventCounters } from '../duty-log/eventCounters';
 import { readDriverLog } from '../duty-log/readDriverLog';
-import { enqueueRecord } from '../sync/queueRows';
+import type { EnqueueDependencies } from '../records/enqueueNow';
+import { enqueueRecord } from '../records/queueRows';
+import type { CompanyCache } from '../session/CompanyCache';
 
-type EditorServices = Pick<BaseServices, 'adapters' | 'clock' | 'database'>;
 type PlanChange = (events: DutyEvent[], nowAt: string) => ChangePlan;
 
 /** Reads what a preview of a change within `range` needs, with `readInterval` as the source. */
@@ -46,8 +47,8 @@ export async function readPreviewEvents(
 
 /** Builds and validates the change that `planChange` describes. For a preview, omit `counters`. */
 export function buildValidChange(
-  { adapters, clock }: EditorServices,
-  { user, company }: Pick<Snapshot, 'user' | 'company'>,
+  { adapters, clock }: EnqueueDependencies,
+  { user, company }: Account,
   events: DutyEvent[],
   {
     planChange,
@@ -92,18 +93,18 @@ function enqueueLogEdit(
 }
 
 function recordChange(
-  services: EditorServices,
-  account: Snapshot,
+  dependencies: EnqueueDependencies,
+  account: Account,
   range: Interval,
   planChange: PlanChange,
   claimedDrive?: Drive,
 ): Promise<void> {
   const driverId = account.user.id;
-  return services.database.runTransaction(async (transaction) => {
-    const events = await readPreviewEvents(range, services.clock.now(), (interval) =>
+  return dependencies.database.runTransaction(async (transaction) => {
+    const events = await readPreviewEvents(range, dependencies.clock.now(), (interval) =>
       readDriverLog(transaction, driverId, interval),
     );
-    const { counters, ...record } = buildValidChange(services, account, events, {
+    const { counters, ...record } = buildValidChange(dependencies, account, events, {
       planChange,
       claimedDrive,
       counters: await readEventCounters(transaction),
@@ -116,28 +117,32 @@ function recordChange(
   });
 }
 
-export function editLog(services: EditorServices, account: Snapshot, intent: EditIntent): Promise<void> {
-  const range = parseTimeRange({ startAt: intent.startAt, endAt: intent.endAt ?? toTimestamp(services.clock.now()) });
-  return recordChange(services, account, range, (events, nowAt) => planEdit(events, intent, nowAt));
+export function editLog(dependencies: EnqueueDependencies, account: Account, intent: EditIntent): Promise<void> {
+  const range = parseTimeRange({
+    startAt: intent.startAt,
+    endAt: intent.endAt ?? toTimestamp(dependencies.clock.now()),
+  });
+  return recordChange(dependencies, account, range, (events, nowAt) => planEdit(events, intent, nowAt));
 }
 
-export function planClaim({ vehicles }: Snapshot, drive: Drive, annotation: string): PlanChange {
+export function planClaim({ vehicles }: Fleet, drive: Drive, annotation: string): PlanChange {
   return (events) =>
     planDriveAddition(events, drive, vehicles.find(({ id }) => id === drive.vehicleId) ?? null, annotation);
 }
 
 export function claimDrive(
-  services: EditorServices,
-  account: Snapshot,
+  dependencies: EnqueueDependencies & { companyCache: CompanyCache },
+  account: Account,
   drive: Drive,
   annotation: string,
 ): Promise<void> {
-  return recordChange(services, account, parseTimeRange(drive), planClaim(account, drive, annotation), drive);
+  const fleet = dependencies.companyCache.getFleet(account.user.id);
+  return recordChange(dependencies, account, parseTimeRange(drive), planClaim(fleet, drive, annotation), drive);
 }
 
 export function answerEditRequest(
-  { adapters, clock, database }: EditorServices,
-  { company }: Snapshot,
+  { adapters, clock, database }: EnqueueDependencies,
+  { company }: Account,
   request: EditRequest,
   isAccepted: boolean,
 ): Promise<void> {
@@ -160,8 +165,8 @@ export function answerEditRequest(
 
 /** The driving stays in this driver's log until the co-driver accepts it. */
 export function offerDriveToCoDriver(
-  { adapters, clock, database }: EditorServices,
-  { user }: Snapshot,
+  { adapters, clock, database }: EnqueueDependencies,
+  { user }: Account,
   eventId: string,
   annotation: string,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import { MAX_PHOTO_BYTES, RefusalError } from '@dutyline/core';
 import type { AppAdapters, PhotoSource } from '../../adapters/types';
 import type { Transaction } from '../database/LocalDatabase';
-import { enqueueRecord } from '../sync/queueRows';
+import { enqueueRecord } from '../records/queueRows';
 
 /** Takes or picks a photo and keeps a copy until it is uploaded. Resolves to its media key, or null if cancelled. */
 export async function addPhoto(

@@ -1,10 +1,11 @@
 import type { Role } from '@dutyline/core';
+import type { Href } from 'expo-router';
 import type { SessionPreferences } from '../session/sessionState';
 
 /** The set of routes that is reachable. Every other route redirects to the area's home. */
 export type AppArea = 'auth' | 'driver' | 'manager' | 'inspection' | 'locked';
 
-export const HOME_PATH_BY_AREA: Record<AppArea, string> = {
+export const HOME_PATH_BY_AREA: Record<AppArea, Href> = {
   auth: '/sign-in',
   inspection: '/inspection',
   locked: '/locked',

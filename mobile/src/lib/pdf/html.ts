@@ -1,4 +1,4 @@
-import type { Snapshot } from '@dutyline/core';
+import type { Account, EldRegistration, Vehicle } from '@dutyline/core';
 import { escape } from 'html-escaper';
 import type { TFunction } from 'i18next';
 import { PAPER_COLOR } from '../../constants/theme';
@@ -14,7 +14,9 @@ type Content = string | number | Markup | Content[];
 export interface DocumentContext {
   t: TFunction;
   formatter: Formatter;
-  account: Snapshot;
+  account: Account;
+  vehicles: Vehicle[];
+  eldRegistration: EldRegistration | null;
 }
 
 export type Fact = [label: string, value: string];

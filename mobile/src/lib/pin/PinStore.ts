@@ -1,7 +1,7 @@
 import { MINUTE_MS, RefusalError, SECOND_MS } from '@dutyline/core';
-import type { BaseServices } from '../appServices';
-import { enqueueProfileChange } from '../session/enqueueProfileChange';
-import { listLocalPayloads } from '../sync/queueRows';
+import type { AppAdapters } from '../../adapters/types';
+import { enqueueNow, type EnqueueDependencies } from '../records/enqueueNow';
+import { listLocalPayloads } from '../records/queueRows';
 import { hashPin, isPinCorrect } from './pinHash';
 
 const FREE_ATTEMPT_COUNT = 5;
@@ -14,9 +14,13 @@ interface StoredPin {
   lockedUntilMs: number;
 }
 
+interface PinDependencies extends EnqueueDependencies {
+  adapters: Pick<AppAdapters, 'createUuid' | 'secureStorage'>;
+}
+
 /** Each driver's inspection PIN, which is checked without a network. */
 export class PinStore {
-  constructor(private readonly services: Pick<BaseServices, 'adapters' | 'clock' | 'database'>) {}
+  constructor(private readonly dependencies: PinDependencies) {}
 
   async hasPin(userId: string): Promise<boolean> {
     return (await this.readPin(userId)) !== null;
@@ -24,32 +28,28 @@ export class PinStore {
 
   /** Takes effect at once on this phone, and on the driver's other phones after the upload. */
   async changePin(userId: string, pin: string): Promise<void> {
-    const hash = hashPin(pin, this.services.adapters.createUuid());
-    await enqueueProfileChange(this.services, userId, { inspectionPin: hash });
+    const hash = hashPin(pin, this.dependencies.adapters.createUuid());
+    await enqueueNow(this.dependencies, 'profile', userId, { inspectionPin: hash });
     await this.writePin(userId, { hash, failureCount: 0, lockedUntilMs: 0 });
   }
 
-  /** Runs `fetchProfile` and stores the PIN in its response, unless this phone has a newer one. */
-  async synchronizeWith<Response extends { inspectionPin: string | null }>(
-    userId: string,
-    fetchProfile: () => Promise<Response>,
-  ): Promise<Response> {
+  /** Call it before a pull. The function that it returns stores the pulled PIN, unless this phone has a newer one. */
+  async prepareForPull(userId: string): Promise<(hash: string | null | undefined) => Promise<void>> {
     const previousHash = (await this.readPin(userId))?.hash;
-    const hasUnsentPin = (await listLocalPayloads(this.services.database, userId, 'profile')).some(
-      ({ inspectionPin }) => inspectionPin,
-    );
-    const response = await fetchProfile();
-    const hash = response.inspectionPin;
-    if (hash && hash !== previousHash && !hasUnsentPin && (await this.readPin(userId))?.hash === previousHash)
-      await this.writePin(userId, { hash, failureCount: 0, lockedUntilMs: 0 });
-    return response;
+    const unsentChanges = await listLocalPayloads(this.dependencies.database, userId, 'profile');
+    const hasUnsentPin = unsentChanges.some(({ inspectionPin }) => inspectionPin);
+    return async (hash) => {
+      if (!hash || hash === previousHash || hasUnsentPin) return;
+      const wasChangedDuringPull = (await this.readPin(userId))?.hash !== previousHash;
+      if (!wasChangedDuringPull) await this.writePin(userId, { hash, failureCount: 0, lockedUntilMs: 0 });
+    };
   }
 
   /** Throws `wrong_pin`, or `pin_locked` during the delay that follows repeated failures. */
   async verifyPin(userId: string, pin: string): Promise<void> {
     const stored = await this.readPin(userId);
     if (!stored) throw new RefusalError('wrong_pin', `user ${userId} has no PIN`);
-    const remainingDelayMs = stored.lockedUntilMs - this.services.clock.now();
+    const remainingDelayMs = stored.lockedUntilMs - this.dependencies.clock.now();
     if (remainingDelayMs > 0 && remainingDelayMs <= MAX_DELAY_MS)
       throw new RefusalError('pin_locked', `the next attempt is allowed in ${remainingDelayMs} ms`);
 
@@ -59,16 +59,16 @@ export class PinStore {
       await this.writePin(userId, {
         ...stored,
         failureCount,
-        lockedUntilMs: failureCount < FREE_ATTEMPT_COUNT ? 0 : this.services.clock.now() + delayMs,
+        lockedUntilMs: failureCount < FREE_ATTEMPT_COUNT ? 0 : this.dependencies.clock.now() + delayMs,
       });
     if (failureCount > 0) throw new RefusalError('wrong_pin', 'the PIN is incorrect');
   }
 
   private async readPin(userId: string): Promise<StoredPin | null> {
-    return JSON.parse((await this.services.adapters.secureStorage.getItem(`pin.${userId}`)) ?? 'null');
+    return JSON.parse((await this.dependencies.adapters.secureStorage.getItem(`pin.${userId}`)) ?? 'null');
   }
 
   private writePin(userId: string, stored: StoredPin): Promise<void> {
-    return this.services.adapters.secureStorage.setItem(`pin.${userId}`, JSON.stringify(stored));
+    return this.dependencies.adapters.secureStorage.setItem(`pin.${userId}`, JSON.stringify(stored));
   }
 }

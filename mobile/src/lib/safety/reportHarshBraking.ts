@@ -1,11 +1,23 @@
 import { HarshBrakeDetector, toTimestamp } from '@dutyline/core';
-import type { RecordingServices } from '../appServices';
-import { runInBackground } from '../backgroundWork';
-import { enqueueTelemetry } from '../sync/enqueueTelemetry';
+import type { AppAdapters } from '../../adapters/types';
+import { runInBackground } from '../../utils/logging';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import type { DutyTracker } from '../duty-tracking/DutyTracker';
+import { enqueueTelemetry } from '../duty-tracking/enqueueTelemetry';
+import type { EngineLink } from '../engine-link/EngineLink';
+import type { AppClock } from '../time/AppClock';
+
+interface BrakingDependencies {
+  adapters: Pick<AppAdapters, 'createUuid' | 'logger'>;
+  clock: AppClock;
+  database: LocalDatabase;
+  dutyTracker: DutyTracker;
+  engineLink: EngineLink;
+}
 
 /** Reports harsh braking from the engine's speed, so that a truck without a camera has it too. */
-export function reportHarshBraking(services: RecordingServices): void {
-  const { adapters, clock, dutyTracker, engineLink } = services;
+export function reportHarshBraking(dependencies: BrakingDependencies): void {
+  const { adapters, clock, dutyTracker, engineLink } = dependencies;
   const detector = new HarshBrakeDetector();
   engineLink.subscribeToSamples(({ speedMph }) => {
     const start = speedMph !== undefined && detector.addSample({ atMs: clock.now(), speedMph });
@@ -15,7 +27,9 @@ export function reportHarshBraking(services: RecordingServices): void {
     } = dutyTracker.getState();
     if (!start || !vehicle) return;
     runInBackground(
-      enqueueTelemetry(services, 'safetyReport', {
+      adapters.logger,
+      'queueing a harsh brake',
+      enqueueTelemetry(dependencies, 'safetyReport', {
         id: adapters.createUuid(),
         vehicleId: vehicle.id,
         type: 'harsh_brake',

@@ -1,15 +1,27 @@
-import { canDrive, RefusalError, snapshotRoute, snapshotSchema, userClaimsSchema, type Snapshot } from '@dutyline/core';
+import {
+  accountSchema,
+  canDrive,
+  createStoredReader,
+  RefusalError,
+  snapshotRoute,
+  userClaimsSchema,
+  type Account,
+  type FeedCursor,
+} from '@dutyline/core';
+import isDeepEqual from 'fast-deep-equal';
 import { jwtDecode } from 'jwt-decode';
 import { createStore } from 'zustand/vanilla';
-import type { AppClock } from '../AppClock';
+import { SerialQueue } from '../../utils/SerialQueue';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
-import { isLoggedInToEld } from '../duty-tracking/storedDutyState';
 import type { PinStore } from '../pin/PinStore';
-import { SerialQueue } from '../serialQueue';
-import { countQueueRows } from '../sync/queueRows';
+import { countQueueRows } from '../records/queueRows';
+import type { AppClock } from '../time/AppClock';
+import { extractAlerts, extractFleet, extractServerInfo, type CompanyCache } from './CompanyCache';
+import { getFeedCursor, getLogCompleteSince } from './feedCursor';
 import {
   INITIAL_SESSION,
+  listAccounts,
   removeAccount,
   replaceAccount,
   type SessionPreferences,
@@ -17,35 +29,45 @@ import {
 } from './sessionState';
 import type { TokenStore } from './TokenStore';
 
+/** A larger fleet arrives in pages after the sign-in, so that signing in works on a weak signal. */
+const MAX_SNAPSHOT_VEHICLE_COUNT = 100;
+
+const readStoredAccount = createStoredReader(accountSchema.nullable());
+
 // In SQLite, not in secure storage, so that a locked phone still knows who is signed in.
-const storedSession = new StoredValue<SessionState>('session');
+export const storedSession = new StoredValue('session', {
+  readStored: (state: SessionState): SessionState => ({
+    ...INITIAL_SESSION,
+    ...state,
+    account: readStoredAccount(state.account),
+    coDriverAccount: readStoredAccount(state.coDriverAccount),
+  }),
+});
+
+interface SessionDependencies {
+  clock: AppClock;
+  companyCache: CompanyCache;
+  database: LocalDatabase;
+  pins: PinStore;
+  tokens: TokenStore;
+  /** Resolves to true until the user's logout event is recorded. */
+  isLoggedInToEld(userId: string): Promise<boolean>;
+}
 
 /** Who is signed in on this phone. Signing out deletes no record. */
 export class Session {
   readonly store = createStore<SessionState>(() => INITIAL_SESSION);
   private readonly updateQueue = new SerialQueue();
-  private readonly refreshQueue = new SerialQueue();
 
-  constructor(
-    private readonly database: LocalDatabase,
-    private readonly tokens: TokenStore,
-    private readonly pins: PinStore,
-    private readonly clock: AppClock,
-  ) {
-    tokens.subscribeToRejections((ownerId) =>
-      this.updateState((state) => ({
-        ...removeAccount(state, ownerId),
-        isExpired: state.isExpired || state.account?.user.id === ownerId,
-      })),
-    );
+  constructor(private readonly dependencies: SessionDependencies) {
+    dependencies.tokens.subscribeToRejections((ownerId) => this.expireSession(ownerId));
   }
 
   async restoreState(): Promise<void> {
-    const state = await storedSession.read(this.database);
-    // Parsing adds the defaults of fields that are newer than the stored snapshot.
-    const { parse } = snapshotSchema.nullable();
-    if (state)
-      this.store.setState({ ...state, account: parse(state.account), coDriverAccount: parse(state.coDriverAccount) });
+    const { companyCache, database } = this.dependencies;
+    const state = (await storedSession.read(database)) ?? INITIAL_SESSION;
+    await companyCache.restoreState(listAccounts(state).map(({ user }) => user.id));
+    this.store.setState(state);
   }
 
   async signIn(token: string): Promise<void> {
@@ -54,7 +76,7 @@ export class Session {
   }
 
   /** Signs a second driver in beside the present one, and shows the new driver's records. */
-  async signInCoDriver(token: string, presentAccount: Snapshot): Promise<void> {
+  async signInCoDriver(token: string, presentAccount: Account): Promise<void> {
     const { sub, companyId, role } = userClaimsSchema.parse(jwtDecode(token));
     if (sub === presentAccount.user.id || companyId !== presentAccount.company.id || !canDrive(role)) {
       throw new RefusalError('invalid_co_driver', 'the co-driver must be another driver of the same company');
@@ -75,6 +97,7 @@ export class Session {
       ...removeAccount(state, userId),
       uploadingUserIds: [...state.uploadingUserIds, userId],
     }));
+    await this.dependencies.companyCache.clearUser(userId);
     await this.deleteUnusedTokens();
   }
 
@@ -82,47 +105,72 @@ export class Session {
     return this.updateState(() => changes);
   }
 
-  /** Refreshes run in turn, so that a slow response cannot replace a newer snapshot. */
-  refreshSnapshot(userId: string): Promise<void> {
-    return this.refreshQueue.runTask(async () => {
-      const snapshot = await this.fetchSnapshot(userId);
-      await this.updateState((state) => replaceAccount(state, snapshot));
-    });
+  updateAccount(account: Account): Promise<void> {
+    return this.updateState((state) => replaceAccount(state, account));
+  }
+
+  /** Replaces a signed-in user's company state. Resolves to the cursor from which the feed continues. */
+  async reloadSnapshot(userId: string): Promise<FeedCursor> {
+    const { account, cursor } = await this.pullSnapshot(userId);
+    await this.updateAccount(account);
+    return cursor;
   }
 
   /** Deletes the token of each signed-out user who has nothing left to upload. */
   deleteUnusedTokens(): Promise<void> {
+    const { database, tokens, isLoggedInToEld } = this.dependencies;
     return this.updateState(async (state) => {
       const uploadingUserIds: string[] = [];
       for (const userId of state.uploadingUserIds) {
-        const isRecording = await isLoggedInToEld(this.database, userId);
-        const { localCount } = await countQueueRows(this.database, userId);
+        const isRecording = await isLoggedInToEld(userId);
+        const { localCount } = await countQueueRows(database, userId);
         if (isRecording || localCount > 0) uploadingUserIds.push(userId);
-        else await this.tokens.deleteToken(userId);
+        else await tokens.deleteToken(userId);
       }
       return { uploadingUserIds };
     });
   }
 
-  private async openAccount(token: string): Promise<Snapshot> {
+  private async openAccount(token: string): Promise<Account> {
     const { sub: userId } = userClaimsSchema.parse(jwtDecode(token));
     await this.updateState(({ uploadingUserIds }) => ({
       uploadingUserIds: uploadingUserIds.filter((id) => id !== userId),
     }));
-    await this.tokens.saveToken(userId, token);
-    return this.fetchSnapshot(userId);
+    const { database, tokens } = this.dependencies;
+    await tokens.saveToken(userId, token);
+    const { account } = await this.pullSnapshot(userId);
+    // The driver can have used another phone since, so the clocks wait for the recent days.
+    await database.runTransaction((transaction) => getLogCompleteSince(userId).write(transaction, null));
+    return account;
   }
 
-  private async fetchSnapshot(userId: string): Promise<Snapshot> {
-    const sendRequest = this.tokens.createSender(userId);
-    const {
-      renewedToken,
-      serverTime: _serverTime,
-      inspectionPin: _inspectionPin,
-      ...snapshot
-    } = await this.pins.synchronizeWith(userId, () => this.clock.synchronizeWith(() => sendRequest(snapshotRoute, {})));
-    if (renewedToken) await this.tokens.saveToken(userId, renewedToken);
-    return snapshot;
+  private async pullSnapshot(userId: string): Promise<{ account: Account; cursor: FeedCursor }> {
+    const { clock, companyCache, database, pins, tokens } = this.dependencies;
+    const query = { maxVehicleCount: MAX_SNAPSHOT_VEHICLE_COUNT };
+    const savePulledPin = await pins.prepareForPull(userId);
+    const snapshot = await clock.synchronizeWith(() => tokens.createSender(userId)(snapshotRoute, { query }));
+
+    await savePulledPin(snapshot.inspectionPin);
+    if (snapshot.renewedToken) await tokens.saveToken(userId, snapshot.renewedToken);
+    await companyCache.saveFleet(userId, extractFleet(snapshot));
+    await companyCache.saveAlerts(userId, extractAlerts(snapshot));
+    await companyCache.saveServerInfo(extractServerInfo(snapshot));
+
+    const storedCursor = getFeedCursor(userId);
+    const logRevision = (await storedCursor.read(database))?.logRevision ?? 0;
+    const cursor = { fleetRevision: snapshot.fleetRevision, logRevision };
+    await database.runTransaction((transaction) => storedCursor.write(transaction, cursor));
+    return { account: { user: snapshot.user, company: snapshot.company }, cursor };
+  }
+
+  private async expireSession(ownerId: string): Promise<void> {
+    const isSignedIn = listAccounts(this.store.getState()).some(({ user }) => user.id === ownerId);
+    if (!isSignedIn) return;
+    await this.updateState((state) => ({
+      ...removeAccount(state, ownerId),
+      isExpired: state.isExpired || state.account?.user.id === ownerId,
+    }));
+    await this.dependencies.companyCache.clearUser(ownerId);
   }
 
   /** Publishes a change even when storing it fails, so that a full disk cannot block inspection mode. */
@@ -132,8 +180,8 @@ export class Session {
     return this.updateQueue.runTask(async () => {
       const previousState = this.store.getState();
       const state = { ...previousState, ...(await getChanges(previousState)) };
-      if (JSON.stringify(state) === JSON.stringify(previousState)) return;
-      await this.database
+      if (isDeepEqual(state, previousState)) return;
+      await this.dependencies.database
         .runTransaction((transaction) => storedSession.write(transaction, state))
         .finally(() => this.store.setState(state));
     });

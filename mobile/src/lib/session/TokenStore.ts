@@ -1,6 +1,6 @@
 import type { AppAdapters, Unsubscribe } from '../../adapters/types';
 import { ApiError } from '../../api/errors';
-import { sendRequest, type RequestSender } from '../../api/sendRequest';
+import { sendRequest, type CheckpointExchange, type RequestSender } from '../../api/sendRequest';
 
 /** The bearer tokens in secure storage, by the id of their user, or of the vehicle for an ELD unit. */
 export class TokenStore {
@@ -34,11 +34,11 @@ export class TokenStore {
     return () => this.rejectionListeners.delete(listener);
   }
 
-  createSender(ownerId: string): RequestSender {
+  createSender(ownerId: string, exchange?: CheckpointExchange): RequestSender {
     return async (route, input) => {
       const token = await this.readToken(ownerId);
       try {
-        return await sendRequest(this.adapters.httpClient, route, input, token ?? undefined);
+        return await sendRequest(this.adapters.httpClient, route, input, token ?? undefined, exchange);
       } catch (error) {
         if (error instanceof ApiError && error.status === 401) await this.rejectToken(ownerId, token, error);
         throw error;

@@ -1,4 +1,4 @@
-import { canDrive, type Snapshot } from '@dutyline/core';
+import { canDrive, type Account } from '@dutyline/core';
 
 export interface SessionPreferences {
   ownerMode: 'drive' | 'manage';
@@ -10,9 +10,9 @@ export interface SessionPreferences {
 }
 
 export interface SessionState extends SessionPreferences {
-  /** The last snapshot of the user whose screens are shown. */
-  account: Snapshot | null;
-  coDriverAccount: Snapshot | null;
+  /** The user whose screens are shown. */
+  account: Account | null;
+  coDriverAccount: Account | null;
   /** True when the server, not the user, ended the last session. */
   isExpired: boolean;
   /** Signed-out users whose tokens are kept until their records are uploaded. */
@@ -31,12 +31,12 @@ export const INITIAL_SESSION: SessionState = {
 };
 
 /** Lists the signed-in users, with the one at the wheel first. */
-export function listAccounts({ account, coDriverAccount, operatorId }: SessionState): Snapshot[] {
+export function listAccounts({ account, coDriverAccount, operatorId }: SessionState): Account[] {
   const accounts = [account, coDriverAccount].filter((candidate) => candidate !== null);
   return coDriverAccount?.user.id === operatorId ? accounts.reverse() : accounts;
 }
 
-export function listDriverAccounts(state: SessionState): Snapshot[] {
+export function listDriverAccounts(state: SessionState): Account[] {
   return listAccounts(state).filter(({ user }) => canDrive(user.role));
 }
 
@@ -46,7 +46,7 @@ export function removeAccount({ account, coDriverAccount }: SessionState, userId
   return coDriverAccount?.user.id === userId ? { coDriverAccount: null } : {};
 }
 
-export function replaceAccount({ account, coDriverAccount }: SessionState, snapshot: Snapshot): Partial<SessionState> {
-  if (account?.user.id === snapshot.user.id) return { account: snapshot };
-  return coDriverAccount?.user.id === snapshot.user.id ? { coDriverAccount: snapshot } : {};
+export function replaceAccount({ account, coDriverAccount }: SessionState, newAccount: Account): Partial<SessionState> {
+  if (account?.user.id === newAccount.user.id) return { account: newAccount };
+  return coDriverAccount?.user.id === newAccount.user.id ? { coDriverAccount: newAccount } : {};
 }

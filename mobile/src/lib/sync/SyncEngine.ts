@@ -1,52 +1,60 @@
-import { canDrive, MINUTE_MS } from '@dutyline/core';
+import { MINUTE_MS } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
-import { ConnectionError } from '../../api/errors';
-import type { BaseServices } from '../appServices';
-import { pullLogChanges } from '../duty-log/pullLogChanges';
-import { listAccounts } from '../session/sessionState';
-import { QUEUE_NAMES, type QueueName } from './queuedRecords';
-import { FAILED_ROWS_TOPIC, getQueueTopic } from './queueRows';
-import { RetryingTask } from './RetryingTask';
-import { createUploaders } from './uploaders';
-import { uploadQueue } from './uploadQueue';
+import type { AppAdapters } from '../../adapters/types';
+import { ConnectionError, describeFailure, type Failure } from '../../api/errors';
+import { RetryingTask } from '../../utils/RetryingTask';
+import { FAILED_ROWS_TOPIC, getQueueTopic } from '../records/queueRows';
+import { QUEUE_NAMES, type QueueName } from '../records/types';
+import type { Session } from '../session/Session';
+import { HistoryLostError } from './checkpoints';
+import { QueueUploader, RowUploadError } from './QueueUploader';
+import { recoverLostHistory } from './recoverLostHistory';
+import { deleteExpiredSentRecords } from './sentRecords';
+import type { UploadDependencies } from './uploadBatch';
 
-const PULL_INTERVAL_MS = MINUTE_MS;
+/** The fallback for a change that no signal announced. */
+const POLL_INTERVAL_MS = 15 * MINUTE_MS;
 
 interface SyncStatus {
-  /** False without a network, and after a request that did not reach the API. */
+  /** False without a network, and after a request that did not reach the server. */
   isOnline: boolean;
+  /** Why an upload or the pull fails although the server can be reached. */
+  failure: Failure | null;
   lastPulledAtMs: number | null;
+}
+
+interface SyncDependencies extends Omit<UploadDependencies, 'adapters' | 'requestPull'> {
+  adapters: Pick<AppAdapters, 'clock' | 'connectivity' | 'httpClient' | 'logger' | 'photoFiles' | 'pushGateway'>;
+  session: Session;
 }
 
 /** Schedules the four upload queues and the pull of the server's changes, each with its own backoff. */
 export class SyncEngine {
-  readonly store = createStore<SyncStatus>(() => ({ isOnline: true, lastPulledAtMs: null }));
-  private readonly uploadTasks = new Map<QueueName, RetryingTask>();
+  readonly store = createStore<SyncStatus>(() => ({ isOnline: true, failure: null, lastPulledAtMs: null }));
+  private readonly uploads: { queue: QueueName; uploader: QueueUploader; task: RetryingTask }[];
   private readonly pullTask: RetryingTask;
+  private readonly failureByTask = new Map<string, Failure>();
 
-  constructor(private readonly services: BaseServices) {
-    const uploaders = createUploaders(services);
-    for (const queue of QUEUE_NAMES)
-      this.uploadTasks.set(
-        queue,
-        this.createTask(() => uploadQueue(services, uploaders, queue)),
-      );
-    this.pullTask = this.createTask(() => this.pullChanges(), PULL_INTERVAL_MS);
+  constructor(private readonly dependencies: SyncDependencies) {
+    const uploadDependencies = { ...dependencies, requestPull: () => void this.pullTask.requestRun() };
+    this.uploads = QUEUE_NAMES.map((queue) => {
+      const uploader = new QueueUploader(uploadDependencies, queue, () => this.store.setState({ isOnline: true }));
+      return { queue, uploader, task: this.createTask(`uploading queue ${queue}`, () => uploader.uploadRows()) };
+    });
+    this.pullTask = this.createTask('pulling changes', () => this.pullChanges(), POLL_INTERVAL_MS);
   }
 
   startSyncing(): void {
-    const { adapters, database, session, tokens } = this.services;
+    const { adapters, database, session, tokens } = this.dependencies;
     adapters.clock.subscribeToTicks(() => void this.runDueTasks());
-    adapters.connectivity.subscribe((isConnected) => {
-      if (isConnected) void this.syncNow();
-      else this.store.setState({ isOnline: false });
-    });
-    for (const [queue, task] of this.uploadTasks) {
-      database.subscribeToTopics([getQueueTopic(queue)], () => task.requestRun());
-      tokens.subscribeToNewTokens(() => task.forceRun());
+    adapters.connectivity.subscribe((isConnected) => this.handleNetworkChange(isConnected));
+    adapters.pushGateway.onChange(() => void this.handleChangeSignal());
+    for (const { queue, task } of this.uploads) {
+      database.subscribeToTopics([getQueueTopic(queue)], () => void task.requestRun());
+      tokens.subscribeToNewTokens(() => void task.forceRun());
     }
     // An edit that the server refuses usually means that another phone changed the log.
-    database.subscribeToTopics([FAILED_ROWS_TOPIC], () => this.pullTask.requestRun());
+    database.subscribeToTopics([FAILED_ROWS_TOPIC], () => void this.pullTask.requestRun());
     session.store.subscribe((state, previousState) => {
       if (state.account?.user.id !== previousState.account?.user.id) void this.syncNow();
     });
@@ -63,28 +71,67 @@ export class SyncEngine {
 
   /** Starts each task whose delay has elapsed, and resolves when no task is running. */
   async runDueTasks(): Promise<void> {
-    await Promise.all(this.listTasks().map((task) => task.runIfDue()));
+    const tasks = this.listTasks();
+    do {
+      await Promise.all(tasks.map((task) => task.runIfDue()));
+    } while (tasks.some((task) => task.isRunning()));
   }
 
   private listTasks(): RetryingTask[] {
-    return [...this.uploadTasks.values(), this.pullTask];
+    return [...this.uploads.map(({ task }) => task), this.pullTask];
   }
 
-  private createTask(operation: () => Promise<void>, intervalMs?: number): RetryingTask {
-    const reportFailure = (error: unknown): never => {
-      if (error instanceof ConnectionError) this.store.setState({ isOnline: false });
-      throw error;
+  private handleNetworkChange(isConnected: boolean): void {
+    if (!isConnected) return this.store.setState({ isOnline: false });
+    this.dependencies.feed.pageSize.resetLimit();
+    for (const { uploader } of this.uploads) uploader.batchBytes.resetLimit();
+    void this.syncNow();
+  }
+
+  /** A signal also proves that the server can be reached again, so the uploads need not wait for their backoff. */
+  private handleChangeSignal(): Promise<void> {
+    return this.store.getState().isOnline ? this.pullTask.requestRun() : this.syncNow();
+  }
+
+  private createTask(description: string, operation: () => Promise<void>, intervalMs?: number): RetryingTask {
+    const runAndReport = async (): Promise<void> => {
+      try {
+        await operation();
+        this.reportFailure(description, undefined);
+      } catch (error) {
+        if (error instanceof HistoryLostError) return this.recoverFrom(error);
+        if (error instanceof ConnectionError) this.store.setState({ isOnline: false });
+        else this.reportFailure(description, describeFailure(error instanceof RowUploadError ? error.cause : error));
+        throw error;
+      }
     };
-    return new RetryingTask(this.services.adapters.clock, () => operation().catch(reportFailure), intervalMs);
+    return new RetryingTask(this.dependencies.adapters, { description, operation: runAndReport, intervalMs });
+  }
+
+  private reportFailure(description: string, failure: Failure | undefined): void {
+    if (failure) {
+      this.failureByTask.set(description, failure);
+      this.store.setState({ isOnline: true, failure });
+    } else if (this.failureByTask.delete(description)) {
+      const [remainingFailure = null] = this.failureByTask.values();
+      this.store.setState({ failure: remainingFailure });
+    }
+  }
+
+  private async recoverFrom(error: HistoryLostError): Promise<void> {
+    const { adapters, database, feed } = this.dependencies;
+    adapters.logger.logError('the server has lost history', error);
+    await feed.runBetweenPages(() =>
+      database.runTransaction((transaction) => recoverLostHistory(transaction, error.serverRequestCount)),
+    );
+    void this.syncNow();
   }
 
   private async pullChanges(): Promise<void> {
-    const { session, database, tokens, clock } = this.services;
-    for (const { user } of listAccounts(session.store.getState())) {
-      await session.refreshSnapshot(user.id);
-      if (canDrive(user.role)) await pullLogChanges(database, tokens.createSender(user.id), user.id);
-      this.store.setState({ isOnline: true, lastPulledAtMs: clock.now() });
-    }
+    const { adapters, clock, database, feed, session } = this.dependencies;
+    await feed.pullChanges();
+    if (session.store.getState().account) this.store.setState({ isOnline: true, lastPulledAtMs: clock.now() });
     await session.deleteUnusedTokens();
+    await deleteExpiredSentRecords(database, adapters.photoFiles, clock.now());
   }
 }

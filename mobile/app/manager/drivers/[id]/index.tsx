@@ -19,7 +19,7 @@ import { ExemptSetting } from '../../../../src/components/drivers/ExemptSetting'
 import { ClockStrip } from '../../../../src/components/hos/ClockStrip';
 import { ExceptionBadges } from '../../../../src/components/hos/ExceptionBadges';
 import { COLOR } from '../../../../src/constants/theme';
-import { useAccount } from '../../../../src/hooks/useAccount';
+import { useManagerAlerts } from '../../../../src/hooks/useCompanyState';
 import { useFormatter } from '../../../../src/hooks/useFormatter';
 import { useServerQuery } from '../../../../src/hooks/useServerQuery';
 import { joinDetails } from '../../../../src/utils/formatters';
@@ -29,7 +29,7 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
   const lastSyncText = useLastSyncText(summary);
   const formatter = useFormatter();
   const { driver, remainingMs, uncertifiedDates } = summary;
-  const requestCount = useAccount().editRequests.filter(({ driverId }) => driverId === driver.id).length;
+  const requestCount = useManagerAlerts().editRequests.filter(({ driverId }) => driverId === driver.id).length;
   return (
     <>
       <Card>

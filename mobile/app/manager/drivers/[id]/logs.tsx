@@ -23,7 +23,7 @@ export default function ManagerLogsScreen(): ReactNode {
         query={query}
         emptyState={{ icon: 'reader-outline', title: t('logs.emptyDay'), text: t('logs.emptyDayManagerText') }}
         onChangeDate={setDate}
-        onEdit={(target) => router.push({ pathname: `/manager/drivers/${id}/propose`, params: { ...target, date } })}
+        onEdit={(target) => router.push({ pathname: '/manager/drivers/[id]/propose', params: { id, ...target, date } })}
         onRefresh={query.refetch}
       />
     </ScreenLayout>

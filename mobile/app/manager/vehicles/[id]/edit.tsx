@@ -1,22 +1,26 @@
-import { vehicleRoutes } from '@dutyline/core';
+import { vehicleRoutes, type Vehicle, type VehicleFields } from '@dutyline/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VehicleForm } from '../../../../src/components/vehicles/VehicleForm';
+import { useConcurrentEdit } from '../../../../src/hooks/useConcurrentEdit';
 import { useMutationSender } from '../../../../src/hooks/useServerQuery';
 import { useVehicle } from '../../../../src/hooks/useVehicles';
 
-export default function EditVehicleScreen(): ReactNode {
+function EditVehicleForm({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const vehicle = useVehicle(id);
-  if (!vehicle) return <Redirect href="/" />;
+  const saveEdit = useConcurrentEdit<VehicleFields>(vehicle);
   return (
     <VehicleForm
       title={t('vehicles.edit')}
       defaultValues={vehicle}
-      onSave={(body) => sendMutation(vehicleRoutes.update, { params: { id }, body })}
+      onSave={(fields) => saveEdit(fields, (body) => sendMutation(vehicleRoutes.update, { params: vehicle, body }))}
     />
   );
+}
+
+export default function EditVehicleScreen(): ReactNode {
+  const vehicle = useVehicle(useLocalSearchParams<{ id: string }>().id);
+  return vehicle ? <EditVehicleForm vehicle={vehicle} /> : <Redirect href="/" />;
 }

@@ -13,7 +13,7 @@ import {
   ValueRow,
 } from '../../../../src/components/common';
 import { VehicleDevices } from '../../../../src/components/devices/VehicleDevices';
-import { SnapshotAgeNotice } from '../../../../src/components/sync/SnapshotAgeNotice';
+import { StaleDataNotice } from '../../../../src/components/sync/StaleDataNotice';
 import { COLOR } from '../../../../src/constants/theme';
 import { useMutationSender } from '../../../../src/hooks/useServerQuery';
 import { useVehicle } from '../../../../src/hooks/useVehicles';
@@ -43,7 +43,7 @@ export default function VehicleScreen(): ReactNode {
         />
       }
     >
-      <SnapshotAgeNotice />
+      <StaleDataNotice />
       <ListCard>
         <ValueRow label={t('vehicles.vin')} value={vin} />
         <ValueRow label={t('vehicles.plate')} value={plate} />

@@ -9,6 +9,7 @@ import {
   FormTextField,
   ModalSheet,
   navigateBack,
+  useFailureToast,
 } from '../../../../src/components/common';
 import { DeviceScanList } from '../../../../src/components/devices/DeviceScanList';
 import { CODE_INPUT } from '../../../../src/constants/inputProps';
@@ -24,6 +25,7 @@ const isOtherNamedDevice = (advertisement: Advertisement): boolean =>
 
 export default function PairDeviceScreen(): ReactNode {
   const { t } = useTranslation();
+  const reportFailure = useFailureToast();
   const { adapters } = useServices();
   const sendMutation = useMutationSender();
   const { id: vehicleId, type = 'sensor' } = useLocalSearchParams<{ id: string; type?: DeviceType }>();
@@ -67,7 +69,12 @@ export default function PairDeviceScreen(): ReactNode {
         >
           <AppText>{t(type === 'dashcam' || type === 'tracker' ? 'devices.tokenText' : 'devices.phoneText')}</AppText>
           {type !== 'eld' && (
-            <Button variant="secondary" icon="key-outline" label={t('devices.shareToken')} onPress={shareCredentials} />
+            <Button
+              variant="secondary"
+              icon="key-outline"
+              label={t('devices.shareToken')}
+              onPress={() => reportFailure(shareCredentials())}
+            />
           )}
         </ModalSheet>
       )}

@@ -1,0 +1,2 @@
+export * from './checkValues';
+export * from './eventFields';

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { ALL_ROLES } from './accounts';
+import { logChangesSchema } from './dutyLogRoutes';
+import { idSchema, timestampSchema } from './fields';
+import { defineRoute } from './routeContract';
+import { accountWithPinSchema, fleetSchema, managerAlertsSchema, pullFieldsSchema, serverInfoSchema } from './snapshot';
+
+export const MAX_FEED_PAGE_SIZE = 1000;
+
+const revisionSchema = z.coerce.number<number>().int().min(0);
+
+/** How far a phone has pulled. It sends the fields of the last response's cursor with its next request. */
+export const feedCursorSchema = z.object({
+  fleetRevision: revisionSchema,
+  /** The vehicle whose devices, defects, sensors and unassigned driving are up to date on the phone. */
+  pulledVehicleId: idSchema.optional(),
+  logRevision: revisionSchema,
+  /** These three are set between the pages of one set of log changes. After its last page, this is `logRevision`. */
+  nextLogRevision: revisionSchema.optional(),
+  beforeAt: timestampSchema.optional(),
+  beforeId: idSchema.optional(),
+});
+export type FeedCursor = z.infer<typeof feedCursorSchema>;
+
+const feedQuerySchema = feedCursorSchema.extend({
+  /** The vehicle that is selected on the phone. */
+  vehicleId: idSchema.optional(),
+  /** The most events, and the most fleet changes, on one page. */
+  limit: z.coerce.number<number>().int().min(1).max(MAX_FEED_PAGE_SIZE).default(MAX_FEED_PAGE_SIZE),
+});
+export type FeedQuery = z.infer<typeof feedQuerySchema>;
+
+/** The changed vehicles and drivers, and everything that now belongs to the vehicles of `equipmentVehicleIds`. */
+const fleetUpdateSchema = fleetSchema.extend({ equipmentVehicleIds: z.array(idSchema) });
+export type FleetUpdate = z.infer<typeof fleetUpdateSchema>;
+
+const logPageSchema = logChangesSchema.pick({ events: true, violations: true, editRequests: true });
+export type LogPage = z.infer<typeof logPageSchema>;
+
+/** A section is absent when nothing in it has changed. */
+const feedPageSchema = pullFieldsSchema.extend({
+  account: accountWithPinSchema.optional(),
+  fleet: fleetUpdateSchema.optional(),
+  alerts: managerAlertsSchema.optional(),
+  log: logPageSchema.optional(),
+  serverInfo: serverInfoSchema,
+  cursor: feedCursorSchema,
+  hasMore: z.boolean(),
+});
+export type FeedPage = z.infer<typeof feedPageSchema>;
+
+export const feedRoute = defineRoute({
+  method: 'GET',
+  path: '/changes',
+  summary: "Read a page of what has changed for the caller and one vehicle since a snapshot's or a page's cursor",
+  access: ALL_ROLES,
+  isTelemetry: true,
+  query: feedQuerySchema,
+  response: feedPageSchema,
+});

@@ -1,0 +1,4 @@
+export * from './applyFleetUpdate';
+export * from './concurrentEdits';
+export * from './notificationPaths';
+export * from './storedFormats';

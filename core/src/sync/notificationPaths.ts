@@ -1,0 +1,53 @@
+import type { NotificationSubject, PushMessage } from '../schemas';
+
+/** The app's typed routes check that each of these exists. */
+export type NotificationPath =
+  | '/driver/home'
+  | '/driver/violations'
+  | '/driver/dvir'
+  | '/driver/sensors'
+  | '/driver/edit-requests'
+  | `/driver/logs?date=${string}`
+  | '/manager/violations'
+  | '/manager/defects'
+  | '/manager/fleet?section=sensors'
+  | `/manager/safety/${string}`
+  | `/manager/drivers/${string}/logs?date=${string}`;
+
+/** Returns the app route that shows `subject`. */
+export function getNotificationPath({ kind, id, date = '' }: NotificationSubject): NotificationPath {
+  switch (kind) {
+    case 'hours':
+      return '/driver/home';
+    case 'ownLog':
+      return `/driver/logs?date=${date}`;
+    case 'ownViolation':
+      return '/driver/violations';
+    case 'ownDefect':
+      return '/driver/dvir';
+    case 'ownSensor':
+      return '/driver/sensors';
+    case 'editRequest':
+      return '/driver/edit-requests';
+    case 'driverLog':
+      return `/manager/drivers/${id}/logs?date=${date}`;
+    case 'violation':
+      return '/manager/violations';
+    case 'defect':
+      return '/manager/defects';
+    case 'sensor':
+      return '/manager/fleet?section=sensors';
+    case 'safetyEvent':
+      return `/manager/safety/${id}`;
+  }
+}
+
+export function buildPushMessage({
+  id,
+  deduplicationKey,
+  title,
+  body,
+  subject,
+}: Omit<PushMessage, 'path'> & { subject: NotificationSubject }): PushMessage {
+  return { id, deduplicationKey, title, body, subject, path: getNotificationPath(subject) };
+}

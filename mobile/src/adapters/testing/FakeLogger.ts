@@ -1,0 +1,3 @@
+export class FakeLogger {
+  readonly logError = jest.fn();
+}

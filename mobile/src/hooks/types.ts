@@ -1,0 +1,19 @@
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+export type PagedQueryState<Item> = QueryState<Item[]> & {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage: () => Promise<unknown>;
+};
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  color?: string;
+}

@@ -1,0 +1,38 @@
+import { EMPTY_FLEET, NO_ALERTS, SECOND_MS, type Fleet, type ManagerAlerts, type ServerInfo } from '@dutyline/core';
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useAccount } from './useAccount';
+import { useIsScreenVisible } from './useIsScreenVisible';
+import { useServices } from './useServices';
+
+const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+
+/** The signed-in user's copy of the company's vehicles, drivers, devices and defects. It works offline. */
+export function useFleet(): Fleet {
+  const userId = useAccount().user.id;
+  return useStore(useServices().companyCache.store, ({ fleetByUserId }) => fleetByUserId[userId] ?? EMPTY_FLEET);
+}
+
+export function useManagerAlerts(): ManagerAlerts {
+  const userId = useAccount().user.id;
+  return useStore(useServices().companyCache.store, ({ alertsByUserId }) => alertsByUserId[userId] ?? NO_ALERTS);
+}
+
+export function useServerInfo(): ServerInfo {
+  return useStore(useServices().companyCache.store, ({ serverInfo }) => serverInfo);
+}
+
+/** Like `useFleet`, for a screen that shows sensor readings. The server does not signal those, so it pulls while visible. */
+export function useRefreshedFleet(): Fleet {
+  const { sync } = useServices();
+  useQuery({
+    queryKey: ['fleetRefresh'],
+    refetchInterval: REFRESH_INTERVAL_MS,
+    subscribed: useIsScreenVisible(),
+    async queryFn() {
+      await sync.pullNow();
+      return null;
+    },
+  });
+  return useFleet();
+}

@@ -1,0 +1,44 @@
+import type { IftaReport } from '@dutyline/core';
+import { describeFuelTotals, describeLineName, describeLineNotes, listLineQuantityFacts } from '../ifta/lineText';
+import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact } from '../pdf/html';
+
+export function buildIftaHtml(report: IftaReport, context: DocumentContext): string {
+  const {
+    t,
+    formatter,
+    account: { company },
+  } = context;
+  const formatTax = (amount: number | null): string =>
+    amount === null ? t('ifta.taxMissing') : formatter.formatDollars(amount);
+  const headers = [
+    t('fuel.jurisdiction'),
+    t('planner.miles'),
+    t('ifta.taxableGallons'),
+    t('ifta.purchasedGallons'),
+    t('ifta.netGallons'),
+    t('ifta.rate'),
+    t('ifta.taxDue'),
+  ];
+  const rows = report.jurisdictions.map((line) => [
+    describeLineName(t, line),
+    ...listLineQuantityFacts(line, context).map(([, value]) => value),
+    describeLineNotes(line, context),
+    formatTax(line.taxDue),
+  ]);
+  const facts: Fact[] = [
+    [t('company.name'), company.name],
+    [t('company.dotNumber'), company.dotNumber],
+    [t('ifta.taxDue'), formatTax(report.totalTax)],
+  ];
+  const summaries = [
+    ...report.fuelTypes.map((totals) => describeFuelTotals(totals, context)),
+    report.filedAt ? t('ifta.filed', { time: formatter.formatFullDateTime(report.filedAt) }) : '',
+  ];
+
+  return renderDocument([
+    markup`<h1>IFTA ${formatter.formatQuarter(report.quarter)}</h1>`,
+    renderFacts(facts),
+    summaries.map((text) => markup`<p>${text}</p>`),
+    renderTable(headers, rows),
+  ]);
+}

@@ -1,0 +1,63 @@
+import type { Language, User } from '@dutyline/core';
+import type { i18n as I18n } from 'i18next';
+import type { AppAdapters } from '../../adapters/types';
+import { runInBackground } from '../../utils/logging';
+import type { LocalDatabase } from '../database/LocalDatabase';
+import { enqueueNow } from '../records/enqueueNow';
+import { listLocalPayloads } from '../records/queueRows';
+import type { Session } from '../session/Session';
+import type { AppClock } from '../time/AppClock';
+import { getLanguage, LANGUAGE_SETTING } from './i18n';
+
+interface LanguageDependencies {
+  adapters: Pick<AppAdapters, 'createUuid' | 'logger' | 'settings'>;
+  clock: AppClock;
+  database: LocalDatabase;
+  i18n: I18n;
+  session: Session;
+}
+
+/** Keeps the app's language, the phone's stored choice and the account's language in step. */
+export class LanguageSetting {
+  private isChosenForSignIn = false;
+
+  constructor(private readonly dependencies: LanguageDependencies) {
+    dependencies.session.store.subscribe(({ account }, previous) => {
+      const hasChanged =
+        account?.user.id !== previous.account?.user.id || account?.user.language !== previous.account?.user.language;
+      if (account && hasChanged)
+        runInBackground(
+          dependencies.adapters.logger,
+          "applying the account's language",
+          this.followAccount(account.user),
+        );
+    });
+  }
+
+  async selectLanguage(language: Language): Promise<void> {
+    const { account } = this.dependencies.session.store.getState();
+    this.isChosenForSignIn = account === null;
+    if (account) await enqueueNow(this.dependencies, 'profile', account.user.id, { language });
+    await this.applyLanguage(language);
+  }
+
+  /** A language picked on the sign-in screen wins. So does the phone's own, over the default of English. */
+  private async followAccount(user: User): Promise<void> {
+    const { adapters, database, i18n } = this.dependencies;
+    const isPhonePreferred =
+      this.isChosenForSignIn ||
+      (user.language === 'en' && (await adapters.settings.getItem(LANGUAGE_SETTING)) === null);
+    this.isChosenForSignIn = false;
+    if (
+      user.language === i18n.language ||
+      (await listLocalPayloads(database, user.id, 'profile')).some(({ language }) => language)
+    )
+      return;
+    await (isPhonePreferred ? this.selectLanguage(getLanguage(i18n)) : this.applyLanguage(user.language));
+  }
+
+  private async applyLanguage(language: Language): Promise<void> {
+    await this.dependencies.i18n.changeLanguage(language);
+    await this.dependencies.adapters.settings.setItem(LANGUAGE_SETTING, language);
+  }
+}

@@ -1,0 +1,63 @@
+import { DRIVING_ROLES, type Role } from '@dutyline/core';
+import { sql, type Updateable } from 'kysely';
+import type { Database } from '../../infrastructure/database/connection';
+import { isAmong } from '../../infrastructure/database/expressions';
+import { readPage, type Page } from '../../infrastructure/database/pagination';
+import type { UserRow, UserTable } from '../../infrastructure/database/tables/accounts';
+
+export function findUser(database: Database, companyId: string, userId: string): Promise<UserRow | undefined> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .where('companyId', '=', companyId)
+    .executeTakeFirst();
+}
+
+export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
+  return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function listUsers(
+  database: Database,
+  companyId: string,
+  roles: readonly Role[],
+  userIds?: string[],
+): Promise<UserRow[]> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('role', 'in', roles)
+    .where(isAmong('id', userIds))
+    .orderBy('firstName')
+    .orderBy('lastName')
+    .execute();
+}
+
+export function updateUser(database: Database, userId: string, changes: Updateable<UserTable>): Promise<UserRow> {
+  return database.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
+}
+
+export function searchDrivers(
+  database: Database,
+  companyId: string,
+  search: string,
+  offset: number,
+): Promise<Page<UserRow>> {
+  const query = database
+    .selectFrom('users')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('role', 'in', DRIVING_ROLES)
+    .where(sql`strpos(lower(first_name || ' ' || last_name), lower(${search}))`, '>', 0)
+    .orderBy('active', 'desc')
+    .orderBy('firstName')
+    .orderBy('lastName')
+    .orderBy('id');
+  return readPage(query, offset);
+}
+
+export async function markUserSynced(database: Database, userId: string, lastSyncedAt: string): Promise<void> {
+  await database.updateTable('users').set({ lastSyncedAt }).where('id', '=', userId).execute();
+}

@@ -1,0 +1,65 @@
+import type { SensorState, SupportRequest } from '@dutyline/core';
+import type { CompanyTable, InviteTable, RateLimitTable, UserTable } from './accounts';
+import type { DeviceTable, VehicleTable } from './equipment';
+import type {
+  DutyEventTable,
+  EditRequestTable,
+  LogEditTable,
+  SyncWatermarkTable,
+  TransferSelfTestTable,
+  TransferTable,
+  UnassignedDriveTable,
+  ViolationTable,
+} from './logbook';
+import type {
+  DailyMileageTable,
+  FuelReceiptTable,
+  IftaFilingTable,
+  IftaRateTable,
+  LatestPositionTable,
+  MileageAdjustmentTable,
+  PendingMileageTable,
+  PositionTable,
+  TripTable,
+} from './mileage';
+import type { DefectTable, DvirTable, MediaTable, SafetyEventTable, SensorReadingTable } from './safety';
+import type { FleetChangeTable, NotificationTable, PushTokenTable, SyncCheckpointTable } from './sync';
+
+/** Names are camelCase here and snake_case in SQL. */
+export interface Tables {
+  companies: CompanyTable;
+  users: UserTable;
+  invites: InviteTable;
+  rateLimits: RateLimitTable;
+  vehicles: VehicleTable;
+  dutyEvents: DutyEventTable;
+  syncWatermarks: SyncWatermarkTable;
+  devices: DeviceTable;
+  violations: ViolationTable;
+  notifications: NotificationTable;
+  pushTokens: PushTokenTable;
+  fleetChanges: FleetChangeTable;
+  syncCheckpoints: SyncCheckpointTable;
+  supportRequests: SupportRequest;
+  safetyEvents: SafetyEventTable;
+  sensorReadings: SensorReadingTable;
+  sensorStates: SensorState;
+  positions: PositionTable;
+  misdatedPositions: PositionTable;
+  pendingMileage: PendingMileageTable;
+  dailyMileage: DailyMileageTable;
+  trips: TripTable;
+  latestPositions: LatestPositionTable;
+  fuelReceipts: FuelReceiptTable;
+  iftaRates: IftaRateTable;
+  mileageAdjustments: MileageAdjustmentTable;
+  iftaFilings: IftaFilingTable;
+  transfers: TransferTable;
+  transferSelfTest: TransferSelfTestTable;
+  dvirs: DvirTable;
+  defects: DefectTable;
+  media: MediaTable;
+  logEdits: LogEditTable;
+  editRequests: EditRequestTable;
+  unassignedDrives: UnassignedDriveTable;
+}

@@ -1,0 +1,34 @@
+import type { SupportChannels } from '@dutyline/core';
+import type { Database } from '../database/connection';
+import type { Logger } from '../logging/logger';
+import type { Mailer } from '../mail/mailer';
+import type { MediaStore } from '../media-store/MediaStore';
+import type { PushRelay } from '../push-relay/pushRelay';
+import type { Regulator } from '../regulator/regulator';
+
+export interface Clock {
+  /** Returns epoch milliseconds. */
+  now(): number;
+}
+
+export interface SupportContacts {
+  emailAddress?: string;
+  phoneNumbers: SupportChannels['phoneNumbers'];
+}
+
+/** Everything outside the process that the server uses. An absent service is one that the operator did not configure. */
+export interface ServerDependencies {
+  database: Database;
+  /** For the connections that LISTEN, which cannot come from the pool. */
+  databaseUrl: string;
+  clock: Clock;
+  logger: Logger;
+  jwtSecret: string;
+  /** An app that names an earlier version is told to update. */
+  minAppVersion?: string;
+  mediaStore: MediaStore;
+  mailer?: Mailer;
+  pushRelay?: PushRelay;
+  regulator?: Regulator;
+  support?: SupportContacts;
+}

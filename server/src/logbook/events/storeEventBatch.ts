@@ -1,0 +1,90 @@
+import {
+  partitionRecords,
+  RefusalError,
+  toTimestamp,
+  validateUploadedEvent,
+  type BatchResult,
+  type DutyEvent,
+  type dutyLogRoutes,
+  type RouteRequest,
+} from '@dutyline/core';
+import { sql } from 'kysely';
+import { markUserSynced } from '../../accounts/users/queries';
+import { filterWritableVehicleIds } from '../../equipment/vehicles/access';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import { assertDeviceType, getDeactivatedAt, type Caller } from '../../infrastructure/http/callers';
+import { announceUnsafeDriving } from '../../safety/dvirs/announceUnsafeDriving';
+import { updateDerivedRecords } from '../derived-records/updateDerivedRecords';
+import { changeDriverLog, type LogTransaction } from '../duty-log/changeDriverLog';
+import { filterStoredEventIds, insertEvents } from '../duty-log/eventQueries';
+import { storeUnassignedEvents } from '../unassigned-drives/queries';
+import { MAX_WATERMARK_LEAD_MS } from '../violations/updateViolations';
+
+type EventBatch = RouteRequest<typeof dutyLogRoutes.uploadEvents>['body'];
+
+async function advanceWatermark(
+  { transaction, driver, nowMs }: LogTransaction,
+  { installationId, syncWatermarkAt }: EventBatch,
+): Promise<void> {
+  const watermarkAt = toTimestamp(Math.min(Date.parse(syncWatermarkAt), nowMs + MAX_WATERMARK_LEAD_MS));
+  await transaction
+    .insertInto('syncWatermarks')
+    .values({ driverId: driver.id, installationId, watermarkAt })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['driverId', 'installationId'])
+        .doUpdateSet({ watermarkAt: sql`greatest(sync_watermarks.watermark_at, excluded.watermark_at)` }),
+    )
+    .execute();
+}
+
+async function storeDriverEvents(log: LogTransaction, batch: EventBatch, events: DutyEvent[]): Promise<void> {
+  const { transaction, driver, revision, nowMs } = log;
+  const newEvents = await insertEvents(transaction, driver.companyId, revision, events);
+  await advanceWatermark(log, batch);
+  await markUserSynced(transaction, driver.id, toTimestamp(nowMs));
+  await updateDerivedRecords(log, newEvents);
+  await announceUnsafeDriving(
+    transaction,
+    driver.companyId,
+    newEvents.filter(({ status }) => status === 'D'),
+  );
+}
+
+/** Stores a driver's events, or the unassigned events of an ELD unit. */
+export async function storeEventBatch(
+  dependencies: ServerDependencies,
+  caller: Caller,
+  batch: EventBatch,
+): Promise<BatchResult> {
+  const { database, clock } = dependencies;
+  assertDeviceType(caller, ['eld']);
+  const driver = caller.kind === 'device' ? null : caller.user;
+  const context = {
+    driverId: driver?.id ?? null,
+    deactivatedAt: getDeactivatedAt(caller),
+    vehicleIds: await filterWritableVehicleIds(
+      database,
+      caller,
+      batch.events.map((record) => record.vehicleId),
+    ),
+    nowMs: clock.now(),
+  };
+  const { valid: events, refused } = partitionRecords(batch.events, (record) => validateUploadedEvent(record, context));
+
+  if (driver) await changeDriverLog(dependencies, driver.id, (log) => storeDriverEvents(log, batch, events));
+  else
+    await database.transaction().execute((transaction) => storeUnassignedEvents(transaction, caller.companyId, events));
+
+  const storedIds = await filterStoredEventIds(
+    database,
+    caller.companyId,
+    context.driverId,
+    events.map((event) => event.id),
+  );
+  const stored = partitionRecords(events, ({ id }) => {
+    if (!storedIds.has(id)) throw new RefusalError('id_in_use', `id ${id} belongs to an event of another log`);
+    return id;
+  });
+  return { acceptedIds: stored.valid, refused: [...refused, ...stored.refused] };
+}

@@ -1,0 +1,63 @@
+import {
+  getLogDate,
+  RefusalError,
+  resolveDateRange,
+  SECOND_MS,
+  toTimestamp,
+  type DateRange,
+  type RouteBody,
+  type Transfer,
+  type transferRoutes,
+} from '@dutyline/core';
+import { getCompany } from '../../accounts/companies/queries';
+import { getAccessibleDriver } from '../../accounts/users/access';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import type { UserCaller } from '../../infrastructure/http/callers';
+import { enqueueJob } from '../../infrastructure/jobs/jobQueue';
+import { countAttempt } from '../../infrastructure/rate-limits/rateLimit';
+import { attemptTransfer, retryTransferJob } from './submitTransfer';
+
+const MAX_TRANSFERS_PER_USER = 300;
+
+const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
+
+/** Fills in omitted dates with the roadside range. */
+export async function resolveCompanyDateRange(
+  { database, clock }: ServerDependencies,
+  companyId: string,
+  dates: Partial<DateRange>,
+): Promise<DateRange> {
+  const { timezone } = await getCompany(database, companyId);
+  return resolveDateRange(dates, getLogDate(clock.now(), timezone));
+}
+
+/** Stores a transfer with the job that retries it, and makes the first attempt. */
+export async function createTransfer(
+  dependencies: ServerDependencies,
+  caller: UserCaller,
+  request: RouteBody<typeof transferRoutes.create>,
+): Promise<Transfer> {
+  const { database, clock } = dependencies;
+  const { id = crypto.randomUUID(), requestedAt = toTimestamp(clock.now()), ...fields } = request;
+  const { companyId } = await getAccessibleDriver(database, caller, fields.driverId);
+  await countAttempt(dependencies, `transfer-user:${caller.user.id}`, MAX_TRANSFERS_PER_USER);
+  const range = await resolveCompanyDateRange(dependencies, companyId, fields);
+
+  await database.transaction().execute(async (transaction) => {
+    const isNew = await transaction
+      .insertInto('transfers')
+      .values({ ...fields, ...range, id, companyId, requestedAt, state: 'queued', response: '' })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (isNew) return enqueueJob(transaction, retryTransferJob, { id }, { delayMs: FIRST_RETRY_DELAY_MS });
+    const { driverId } = await transaction
+      .selectFrom('transfers')
+      .select('driverId')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    if (driverId !== fields.driverId)
+      throw new RefusalError('id_in_use', `id ${id} belongs to another driver's transfer`);
+  });
+  return attemptTransfer(dependencies, id);
+}

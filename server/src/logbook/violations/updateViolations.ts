@@ -1,0 +1,91 @@
+import {
+  DAY_MS,
+  diffViolations,
+  evaluateLog,
+  findShiftStartMs,
+  getFullName,
+  HOS_LOOKBACK_MS,
+  SECOND_MS,
+  toTimestamp,
+  type TimelineEvent,
+  type Violation,
+} from '@dutyline/core';
+import { sql } from 'kysely';
+import { updateUser } from '../../accounts/users/queries';
+import { notifyManagers, notifyUser } from '../../notifications/notifyUsers';
+import type { LogTransaction } from '../duty-log/changeDriverLog';
+import { listTimelineEvents } from '../duty-log/eventQueries';
+import { listDriverViolations, saveViolation } from './queries';
+
+/** A phone's time can be slightly ahead of the server's when it reports that it has passed a limit. */
+export const MAX_WATERMARK_LEAD_MS = 10 * SECOND_MS;
+
+const USUAL_SHIFT_AND_REST_MS = 2 * DAY_MS;
+
+/** Returns the time up to which the log is known to be complete: the watermark of the latest status's installation. */
+async function getCompleteUntil({ transaction, driver }: LogTransaction, latestStatus: TimelineEvent): Promise<string> {
+  const row = await transaction
+    .selectFrom('syncWatermarks')
+    .select('watermarkAt')
+    .where('driverId', '=', driver.id)
+    .where(
+      'installationId',
+      '=',
+      sql<string>`(SELECT (recorded ->> 'installationId')::uuid FROM duty_events WHERE id = ${latestStatus.id})`,
+    )
+    .executeTakeFirst();
+  return row && row.watermarkAt > latestStatus.startAt ? row.watermarkAt : latestStatus.startAt;
+}
+
+async function announceViolation({ transaction, driver }: LogTransaction, violation: Violation): Promise<void> {
+  const notice = { key: violation.rule, values: { driverName: getFullName(driver) }, deduplicationKey: violation.id };
+  await notifyUser(transaction, driver, { ...notice, subject: { kind: 'ownViolation', id: violation.id } });
+  await notifyManagers(transaction, driver.companyId, { ...notice, subject: { kind: 'violation', id: violation.id } });
+}
+
+/**
+ * Returns the time from which a change at `changeMs` can affect violations, and the events that decide them.
+ * A completed split sleeper pair or a claimed exception reaches back to the start of its shift.
+ */
+async function readAffectedLog(
+  { transaction, driver, nowMs }: LogTransaction,
+  changeMs: number,
+): Promise<{ sinceAt: string; events: TimelineEvent[] }> {
+  const readEvents = async (sinceMs: number): Promise<TimelineEvent[]> =>
+    (await listTimelineEvents(transaction, [driver.id], { startMs: sinceMs - HOS_LOOKBACK_MS, endMs: nowMs })).get(
+      driver.id,
+    ) ?? [];
+
+  const events = await readEvents(changeMs - USUAL_SHIFT_AND_REST_MS);
+  const shiftStartMs = findShiftStartMs(events, changeMs);
+  const hasEnoughHistory = changeMs - shiftStartMs <= USUAL_SHIFT_AND_REST_MS;
+  return { sinceAt: toTimestamp(shiftStartMs), events: hasEnoughHistory ? events : await readEvents(shiftStartMs) };
+}
+
+/** Recomputes the violations that a change of `changedEvents`, or the time since the last evaluation, can affect. */
+export async function updateViolations(log: LogTransaction, changedEvents: TimelineEvent[]): Promise<void> {
+  const { transaction, driver, company, revision, nowMs } = log;
+  // Hours from before the log count toward the cycle of every day since, whenever they are entered.
+  const changeTimesMs = changedEvents.map(
+    ({ startAt, priorDuty }) => Date.parse(startAt) - (priorDuty ? HOS_LOOKBACK_MS : 0),
+  );
+  if (driver.violationsEvaluatedAt) changeTimesMs.push(Date.parse(driver.violationsEvaluatedAt));
+
+  const { sinceAt, events } = await readAffectedLog(log, Math.min(nowMs, ...changeTimesMs));
+  const { violations, currentEvent } = evaluateLog(events, company, nowMs + MAX_WATERMARK_LEAD_MS);
+  if (!currentEvent) return;
+  const completeUntil = await getCompleteUntil(log, currentEvent);
+
+  for (const violation of diffViolations(
+    driver.id,
+    await listDriverViolations(transaction, driver.id, sinceAt),
+    violations,
+    sinceAt,
+  )) {
+    const isNew = violation.state === 'open';
+    if (isNew && (driver.exemptFlag || violation.startedAt >= completeUntil)) continue;
+    await saveViolation(transaction, { ...violation, companyId: company.id, revision });
+    if (isNew) await announceViolation(log, violation);
+  }
+  await updateUser(transaction, driver.id, { violationsEvaluatedAt: completeUntil });
+}

@@ -1,0 +1,42 @@
+import { canManage } from '@dutyline/core';
+import { sql } from 'kysely';
+import type { Database } from '../infrastructure/database/connection';
+import type { MediaTable } from '../infrastructure/database/tables/safety';
+import type { Caller, UserCaller } from '../infrastructure/http/callers';
+import type { ReceivedFile } from '../infrastructure/media-store/MediaStore';
+
+/** The first upload of a key wins, so a repeated upload cannot replace a photo. */
+export async function saveMedia(
+  transaction: Database,
+  caller: Caller,
+  key: string,
+  { contentType, saveAs }: ReceivedFile,
+): Promise<void> {
+  const { companyId } = caller;
+  const uploaderId = caller.kind === 'device' ? caller.device.id : caller.user.id;
+  const isNew = await transaction
+    .insertInto('media')
+    .values({ companyId, key, uploaderId, contentType })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  if (isNew) await saveAs(companyId, key);
+}
+
+export function findReadableMedia(
+  database: Database,
+  { companyId, user }: UserCaller,
+  key: string,
+): Promise<MediaTable | undefined> {
+  return database
+    .selectFrom('media')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('key', '=', key)
+    .$if(!canManage(user.role), (query) =>
+      query.where(
+        sql<boolean>`(uploader_id = ${user.id} OR key IN (SELECT clip_key FROM safety_events WHERE driver_id = ${user.id}))`,
+      ),
+    )
+    .executeTakeFirst();
+}

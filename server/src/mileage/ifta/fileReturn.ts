@@ -1,0 +1,40 @@
+import { getLogDate, getQuarterRange, iftaReturnSchema, RefusalError, toTimestamp } from '@dutyline/core';
+import { getCompany } from '../../accounts/companies/queries';
+import type { Database } from '../../infrastructure/database/connection';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import { isReceiptInQuarter } from '../fuel-receipts/queries';
+import { updateMileage } from '../tracks/updateMileage';
+import { buildReport } from './buildReport';
+
+async function freezeReturn(transaction: Database, companyId: string, quarter: string, nowMs: number): Promise<void> {
+  const { timezone } = await getCompany(transaction, companyId);
+  if (getLogDate(nowMs, timezone) <= getQuarterRange(quarter).lastDate)
+    throw new RefusalError('quarter_not_ended', `${quarter} has not ended`);
+
+  const report = await buildReport(transaction, companyId, quarter);
+  if (report.filedAt) return;
+  if (report.totalTax === null || report.unallocatedMiles.length > 0)
+    throw new RefusalError('return_incomplete', `${quarter} has a missing rate, no MPG, or unallocated miles`);
+  await transaction
+    .insertInto('iftaFilings')
+    .values({ companyId, quarter, filedAt: toTimestamp(nowMs), filedReturn: iftaReturnSchema.parse(report) })
+    .execute();
+  await transaction
+    .updateTable('fuelReceipts')
+    .set({ isLocked: true })
+    .where(isReceiptInQuarter(companyId, quarter))
+    .execute();
+}
+
+export async function fileReturn(
+  { database, clock }: ServerDependencies,
+  companyId: string,
+  quarter: string,
+): Promise<void> {
+  await updateMileage(database, companyId);
+  // One snapshot, so that exactly the receipts in the frozen return are locked.
+  await database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((transaction) => freezeReturn(transaction, companyId, quarter, clock.now()));
+}

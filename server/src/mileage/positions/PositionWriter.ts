@@ -1,0 +1,100 @@
+import {
+  DAY_MS,
+  groupBy,
+  MAX_TELEMETRY_BATCH_SIZE,
+  MINUTE_MS,
+  splitIntoChunks,
+  toTimeRange,
+  type Position,
+} from '@dutyline/core';
+import { sql } from 'kysely';
+import { createBatchedFunction } from '../../infrastructure/database/batching';
+import type { Database } from '../../infrastructure/database/connection';
+import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import { enqueueJob } from '../../infrastructure/jobs/jobQueue';
+import { MILEAGE_JOB_DELAY_MS, updateMileageJob } from '../tracks/jobs';
+
+/** IFTA records are kept for four years after filing, so an import of history can reach this far back. */
+const MAX_POSITION_AGE_MS = 6 * 365 * DAY_MS;
+const MAX_POSITION_LEAD_MS = 10 * MINUTE_MS;
+const MAX_SMALL_UPLOAD_SIZE = 30;
+const MAX_REQUESTS_PER_INSERT = 64;
+
+type UploadedPosition = StoredPosition & { companyId: string };
+
+async function insertPositions(database: Database, positions: UploadedPosition[]): Promise<void> {
+  await sql`
+    WITH uploaded AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(positions)}) AS (
+        "companyId" uuid, "vehicleId" uuid, at timestamptz, lat float8, lon float8, "speedMph" float8, heading float8,
+        odometer float8, "driverId" uuid, "isPersonal" boolean, "isFromTracker" boolean)
+    ), inserted AS (
+      INSERT INTO positions (vehicle_id, at, lat, lon, speed_mph, heading, odometer, driver_id, is_personal, is_from_tracker)
+      SELECT "vehicleId", at, lat, lon, "speedMph", heading, odometer, "driverId", "isPersonal", "isFromTracker" FROM uploaded
+      ON CONFLICT DO NOTHING
+    )
+    INSERT INTO pending_mileage SELECT "companyId", "vehicleId", min(at) FROM uploaded GROUP BY 1, 2`.execute(database);
+}
+
+/** Stores positions. Concurrent small uploads share one INSERT and one commit. */
+export class PositionWriter {
+  private readonly storeWithOthers = createBatchedFunction(
+    (uploads: readonly UploadedPosition[][]) => this.storePositions(uploads.flat()).then(() => uploads),
+    MAX_REQUESTS_PER_INSERT,
+  );
+  private readonly partitionedMonths = new Set<string>();
+  private nextJobAtMs = 0;
+
+  constructor(private readonly dependencies: ServerDependencies) {}
+
+  /** Resolves after the commit. */
+  async writePositions(positions: UploadedPosition[]): Promise<void> {
+    await (positions.length <= MAX_SMALL_UPLOAD_SIZE
+      ? this.storeWithOthers(positions)
+      : this.storePositions(positions));
+  }
+
+  private async storePositions(positions: UploadedPosition[]): Promise<void> {
+    const { database, clock } = this.dependencies;
+    const { startAt, endAt } = toTimeRange({
+      startMs: clock.now() - MAX_POSITION_AGE_MS,
+      endMs: clock.now() + MAX_POSITION_LEAD_MS,
+    });
+    const positionsByValidity = groupBy(positions, ({ at }) => at >= startAt && at <= endAt);
+
+    const misdatedPositions = positionsByValidity.get(false) ?? [];
+    for (const chunk of splitIntoChunks(misdatedPositions, MAX_TELEMETRY_BATCH_SIZE)) {
+      await database
+        .insertInto('misdatedPositions')
+        .values(chunk.map(({ companyId: _companyId, ...position }) => ({ ...position, isImplausible: true })))
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+
+    const datedPositions = positionsByValidity.get(true);
+    if (!datedPositions) return;
+    await this.createPartitions(datedPositions);
+    await insertPositions(database, datedPositions);
+    await this.scheduleMileageJob();
+  }
+
+  private async createPartitions(positions: Position[]): Promise<void> {
+    for (const { at } of positions) {
+      const month = at.slice(0, 7);
+      if (this.partitionedMonths.has(month)) continue;
+      await sql`SELECT create_position_partition(${at})`.execute(this.dependencies.database);
+      this.partitionedMonths.add(month);
+    }
+  }
+
+  /**
+   * One job covers every position that is stored before it starts. It is not unique, because a job that is
+   * already waiting can start before `nextJobAtMs`.
+   */
+  private async scheduleMileageJob(): Promise<void> {
+    if (performance.now() < this.nextJobAtMs) return;
+    this.nextJobAtMs = performance.now() + MILEAGE_JOB_DELAY_MS;
+    await enqueueJob(this.dependencies.database, updateMileageJob, {}, { delayMs: MILEAGE_JOB_DELAY_MS });
+  }
+}

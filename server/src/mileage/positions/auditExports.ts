@@ -1,0 +1,118 @@
+import {
+  DAY_MS,
+  DRIVING_ROLES,
+  formatTown,
+  getFullName,
+  parseTimeRange,
+  toTimeRange,
+  type Coordinates,
+  type TimeRange,
+  type Vehicle,
+} from '@dutyline/core';
+import { listUsers } from '../../accounts/users/queries';
+import { listVehicles } from '../../equipment/vehicles/queries';
+import { formatCsvNumber, type CsvRow } from '../../infrastructure/csv/writeCsv';
+import type { Database } from '../../infrastructure/database/connection';
+import { findJurisdiction } from '../jurisdictions/jurisdictions';
+
+/** The fields of IFTA's Procedures Manual, P540.200, at full precision. */
+export async function* listPositionRows(
+  database: Database,
+  { id, unitNumber, vin }: Vehicle,
+  range: TimeRange,
+): AsyncIterable<CsvRow> {
+  yield [
+    'Unit',
+    'VIN',
+    'Time (UTC)',
+    'Latitude',
+    'Longitude',
+    'Odometer',
+    'Speed (mph)',
+    'Jurisdiction',
+    'Excluded as implausible',
+  ];
+  const { startMs, endMs } = parseTimeRange(range);
+  for (let dayStartMs = startMs; dayStartMs < endMs; dayStartMs += DAY_MS) {
+    const { startAt, endAt } = toTimeRange({ startMs: dayStartMs, endMs: Math.min(endMs, dayStartMs + DAY_MS) });
+    const positions = await database
+      .selectFrom('positions')
+      .selectAll()
+      .where('vehicleId', '=', id)
+      .where('at', '>=', startAt)
+      .where('at', '<', endAt)
+      .orderBy('at')
+      .execute();
+    for (const { at, lat, lon, odometer, speedMph, isImplausible } of positions) {
+      yield [
+        unitNumber,
+        vin,
+        at,
+        formatCsvNumber(lat, 6),
+        formatCsvNumber(lon, 6),
+        formatCsvNumber(odometer, 1),
+        Math.round(speedMph),
+        findJurisdiction({ lat, lon }),
+        isImplausible ? 'Yes' : 'No',
+      ];
+    }
+  }
+}
+
+/** Returns `formatTown` with a cache, because a trip starts where the previous one ended. */
+function createTownFormatter(): (point: Coordinates) => string {
+  const townByKey = new Map<string, string>();
+  return (point) => {
+    const key = `${point.lat.toFixed(2)} ${point.lon.toFixed(2)}`;
+    const town = townByKey.get(key) ?? formatTown(point);
+    townByKey.set(key, town);
+    return town;
+  };
+}
+
+export async function* listTripRows(
+  database: Database,
+  companyId: string,
+  { startAt, endAt }: TimeRange,
+): AsyncIterable<CsvRow> {
+  yield [
+    'Unit',
+    'VIN',
+    'Driver',
+    'Start (UTC)',
+    'End (UTC)',
+    'Origin',
+    'Destination',
+    'Trip miles',
+    'Jurisdiction',
+    'Jurisdiction miles',
+  ];
+  const nameById = new Map(
+    (await listUsers(database, companyId, DRIVING_ROLES)).map((driver) => [driver.id, getFullName(driver)]),
+  );
+  for (const { id, unitNumber, vin } of await listVehicles(database, companyId)) {
+    const rows = await database
+      .selectFrom('trips')
+      .select('trip')
+      .where('vehicleId', '=', id)
+      .where('startAt', '>=', startAt)
+      .where('startAt', '<', endAt)
+      .orderBy('startAt')
+      .execute();
+    const formatStop = createTownFormatter();
+    for (const { trip } of rows) {
+      const tripFields = [
+        unitNumber,
+        vin,
+        nameById.get(trip.driverId ?? ''),
+        trip.startAt,
+        trip.endAt,
+        formatStop(trip.origin),
+        formatStop(trip.destination),
+        formatCsvNumber(trip.miles, 1),
+      ];
+      for (const { code, miles } of trip.byJurisdiction)
+        yield [...tripFields, code ?? 'No GPS', formatCsvNumber(miles, 1)];
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import { getQuarterRange, positionRoutes, tripRoutes, type TimeRange } from '@dutyline/core';
+import type { FastifyInstance } from 'fastify';
+import { getCompanyTimeRange } from '../../accounts/companies/queries';
+import { getVehicle } from '../../equipment/vehicles/queries';
+import { createCsvStream } from '../../infrastructure/csv/writeCsv';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import { registerRoute } from '../../infrastructure/http/registerRoute';
+import { sendCsv } from '../../infrastructure/http/sendCsv';
+import { updateMileage } from '../tracks/updateMileage';
+import { createPositionAcceptor } from './acceptPositions';
+import { listPositionRows, listTripRows } from './auditExports';
+import { listTrips, listVehicleLocations, readRouteLines } from './queries';
+
+export function registerPositionRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+  const acceptPositions = createPositionAcceptor(dependencies);
+  const getQuarterTimes = (companyId: string, quarter: string): Promise<TimeRange> =>
+    getCompanyTimeRange(database, companyId, getQuarterRange(quarter));
+
+  registerRoute(app, positionRoutes.upload, ({ caller, body }) => acceptPositions(caller, body.positions));
+  registerRoute(app, positionRoutes.listLatest, async ({ caller: { companyId } }) => {
+    await updateMileage(database, companyId);
+    return { vehicles: await listVehicleLocations(database, companyId) };
+  });
+  registerRoute(app, positionRoutes.getRoute, async ({ caller: { companyId }, params, query }) => {
+    const vehicle = await getVehicle(database, companyId, params.id);
+    await updateMileage(database, companyId);
+    return { lines: await readRouteLines(database, vehicle.id, query) };
+  });
+  registerRoute(app, positionRoutes.export, async ({ caller: { companyId }, params, query: { quarter } }, reply) => {
+    const vehicle = await getVehicle(database, companyId, params.id);
+    await updateMileage(database, companyId);
+    const rows = listPositionRows(database, vehicle, await getQuarterTimes(companyId, quarter));
+    return sendCsv(reply, `positions-${quarter}.csv`, createCsvStream(rows));
+  });
+  registerRoute(app, tripRoutes.list, async ({ caller: { companyId }, query: { quarter, offset, vehicleId } }) => {
+    await updateMileage(database, companyId);
+    return listTrips(database, { companyId, vehicleId }, await getQuarterTimes(companyId, quarter), offset);
+  });
+  registerRoute(app, tripRoutes.export, async ({ caller: { companyId }, query: { quarter } }, reply) => {
+    await updateMileage(database, companyId);
+    const rows = listTripRows(database, companyId, await getQuarterTimes(companyId, quarter));
+    return sendCsv(reply, `trips-${quarter}.csv`, createCsvStream(rows));
+  });
+}

@@ -1,0 +1,121 @@
+import { setImmediate } from 'node:timers/promises';
+import { compareText, getLogDate, groupBy, mergeById, splitIntoChunks } from '@dutyline/core';
+import type { Database } from '../../infrastructure/database/connection';
+import { matchAny } from '../../infrastructure/database/expressions';
+import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
+import { advanceTrack } from './advanceTrack';
+import { mergeEntries, type MileageEntry } from './splitLeg';
+import {
+  readNextPositions,
+  readTracks,
+  rewindTrack,
+  saveTrackChanges,
+  type Track,
+  type TrackChanges,
+} from './trackQueries';
+
+const VEHICLES_PER_TRANSACTION = 200;
+/** Bounds the time for which one pass holds the event loop. */
+const POSITIONS_PER_PASS = 1000;
+
+/** Advances `track` over `positions`, and appends the rows to store to `changes`. */
+function foldPositions(track: Track, positions: StoredPosition[], changes: TrackChanges): void {
+  const { vehicleId, companyId, timezone } = track;
+  const trips = track.state.trip ? [track.state.trip] : [];
+
+  for (const [date, dayPositions] of groupBy(positions, ({ at }) => getLogDate(Date.parse(at), timezone))) {
+    const dayEntries: MileageEntry[] = [];
+    for (const position of dayPositions) {
+      const { state, entries, isImplausible } = advanceTrack(track.state, position, timezone);
+      Object.assign(track, { state, lastAt: position.at });
+      dayEntries.push(...entries);
+      if (state.trip) trips.push(state.trip);
+      if (isImplausible) changes.implausiblePositions.push(position);
+    }
+    changes.checkpoints.push({ ...track, date });
+    changes.mileage.push(
+      ...mergeEntries(dayEntries).map((entry) => ({
+        ...entry,
+        vehicleId,
+        jurisdiction: entry.jurisdiction ?? '',
+        checkpointDate: date,
+      })),
+    );
+  }
+  const { lastFix, baseline } = track.state;
+  if (lastFix) {
+    const { at, lat, lon, speedMph, isPersonal } = lastFix;
+    changes.latestPositions.push({ vehicleId, at, lat, lon, speedMph, isPersonal, odometerAt: baseline?.at ?? null });
+  }
+  changes.trips.push(
+    ...mergeById([], trips).map((trip) => ({
+      companyId,
+      vehicleId,
+      driverId: trip.driverId,
+      startAt: trip.startAt,
+      miles: trip.miles,
+      trip,
+    })),
+  );
+}
+
+async function updateVehicles(transaction: Database, vehicleIds: string[]): Promise<void> {
+  await transaction
+    .selectFrom('vehicles')
+    .select('id')
+    .where('id', '=', matchAny(vehicleIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const pendingRows = await transaction
+    .deleteFrom('pendingMileage')
+    .where('vehicleId', '=', matchAny(vehicleIds))
+    .returningAll()
+    .execute();
+  const fromAtById = new Map(
+    pendingRows
+      .sort((left, right) => compareText(right.fromAt, left.fromAt))
+      .map(({ vehicleId, fromAt }) => [vehicleId, fromAt]),
+  );
+
+  let tracks: Track[] = [];
+  for (const track of await readTracks(transaction, [...fromAtById.keys()])) {
+    const fromAt = fromAtById.get(track.vehicleId);
+    tracks.push(fromAt && fromAt <= track.lastAt ? await rewindTrack(transaction, track.vehicleId, fromAt) : track);
+  }
+
+  while (tracks.length > 0) {
+    const limit = Math.ceil(POSITIONS_PER_PASS / tracks.length);
+    const positionsById = groupBy(await readNextPositions(transaction, tracks, limit), ({ vehicleId }) => vehicleId);
+    const changes: TrackChanges = {
+      checkpoints: [],
+      mileage: [],
+      trips: [],
+      latestPositions: [],
+      implausiblePositions: [],
+    };
+    for (const track of tracks) {
+      foldPositions(track, positionsById.get(track.vehicleId) ?? [], changes);
+      // Requests that are waiting run first.
+      await setImmediate();
+    }
+    await saveTrackChanges(transaction, changes);
+    tracks = tracks.filter(({ vehicleId }) => positionsById.get(vehicleId)?.length === limit);
+  }
+}
+
+/** Brings miles, trips and last positions up to date with the stored positions: of one company, or of all. */
+export async function updateMileage(database: Database, companyId?: string): Promise<void> {
+  const rows = await database
+    .selectFrom('pendingMileage')
+    .select('vehicleId')
+    .distinct()
+    .where((where) => where.and({ companyId }))
+    .execute();
+  for (const vehicleIds of splitIntoChunks(
+    rows.map(({ vehicleId }) => vehicleId),
+    VEHICLES_PER_TRANSACTION,
+  )) {
+    await database.transaction().execute((transaction) => updateVehicles(transaction, vehicleIds));
+  }
+}

@@ -1,0 +1,72 @@
+import { canManage, DRIVING_ROLES, type FeedQuery, type FleetUpdate } from '@dutyline/core';
+import { listUsers } from '../../accounts/users/queries';
+import { listVehicles } from '../../equipment/vehicles/queries';
+import type { Database } from '../../infrastructure/database/connection';
+import type { FleetChangeTable } from '../../infrastructure/database/tables/sync';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import type { UserCaller } from '../../infrastructure/http/callers';
+import { readEquipmentState } from './sections';
+
+export type FleetChange = Pick<FleetChangeTable, 'kind' | 'subjectId' | 'revision'>;
+
+/** A driver's phone gets these for the whole company, and other kinds only for its own user and vehicle. */
+const COMPANY_WIDE_KINDS: FleetChange['kind'][] = ['company', 'vehicle', 'unsafeDefect'];
+
+export async function readFleetRevision(database: Database, companyId: string): Promise<number> {
+  const row = await database
+    .selectFrom('fleetChanges')
+    .select('revision')
+    .where('companyId', '=', companyId)
+    .orderBy('revision', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.revision ?? 0;
+}
+
+/** Lists the oldest changes after the cursor that concern the caller. */
+export function listFleetChanges(
+  database: Database,
+  { companyId, user }: UserCaller,
+  { fleetRevision, vehicleId, limit }: FeedQuery,
+): Promise<FleetChange[]> {
+  const ownSubjectIds = vehicleId ? [user.id, vehicleId] : [user.id];
+  return database
+    .selectFrom('fleetChanges')
+    .select(['kind', 'subjectId', 'revision'])
+    .where('companyId', '=', companyId)
+    .where('revision', '>', fleetRevision)
+    .$if(!canManage(user.role), (query) =>
+      query.where((where) => where('kind', 'in', COMPANY_WIDE_KINDS).or('subjectId', 'in', ownSubjectIds)),
+    )
+    .orderBy('revision')
+    .limit(limit)
+    .execute();
+}
+
+function listSubjectIds(changes: FleetChange[], ...kinds: FleetChange['kind'][]): string[] {
+  return changes.filter(({ kind }) => kinds.includes(kind)).map(({ subjectId }) => subjectId);
+}
+
+/** Reads the present state of each changed subject, and of a vehicle that the phone has just selected. */
+export async function readFleetUpdate(
+  dependencies: ServerDependencies,
+  caller: UserCaller,
+  changes: FleetChange[],
+  { vehicleId, pulledVehicleId }: FeedQuery,
+): Promise<FleetUpdate | undefined> {
+  const { database } = dependencies;
+  const vehicleIds = listSubjectIds(changes, 'vehicle');
+  const userIds = listSubjectIds(changes, 'user');
+  const equipmentVehicleIds = listSubjectIds(changes, 'equipment', 'unsafeDefect');
+  if (vehicleId && vehicleId !== pulledVehicleId) {
+    vehicleIds.push(vehicleId);
+    equipmentVehicleIds.push(vehicleId);
+  }
+  if (vehicleIds.length + userIds.length + equipmentVehicleIds.length === 0) return undefined;
+  return {
+    ...(await readEquipmentState(dependencies, caller, equipmentVehicleIds)),
+    equipmentVehicleIds,
+    vehicles: await listVehicles(database, caller.companyId, vehicleIds),
+    drivers: await listUsers(database, caller.companyId, DRIVING_ROLES, userIds),
+  };
+}

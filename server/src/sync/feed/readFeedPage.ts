@@ -1,0 +1,37 @@
+import { canDrive, canManage, toTimestamp, type FeedPage, type FeedQuery } from '@dutyline/core';
+import { markUserSynced } from '../../accounts/users/queries';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import type { UserCaller } from '../../infrastructure/http/callers';
+import { listFleetChanges, readFleetUpdate } from './fleetChanges';
+import { readLogPage } from './readLogPage';
+import { readAccount, readManagerAlerts, readServerInfo, renewOldToken } from './sections';
+
+export async function readFeedPage(
+  dependencies: ServerDependencies,
+  caller: UserCaller,
+  query: FeedQuery,
+): Promise<FeedPage> {
+  const { database, clock } = dependencies;
+  const { companyId, user } = caller;
+  if (canDrive(user.role)) await markUserSynced(database, user.id, toTimestamp(clock.now()));
+
+  const changes = await listFleetChanges(database, caller, query);
+  const hasAccountChanged = changes.some(({ kind, subjectId }) => kind === 'company' || subjectId === user.id);
+  const haveAlertsChanged = changes.some(({ kind }) => kind === 'alerts');
+  const { log, cursor: logCursor } = await readLogPage(database, user, query);
+  return {
+    account: hasAccountChanged ? await readAccount(database, caller) : undefined,
+    fleet: await readFleetUpdate(dependencies, caller, changes, query),
+    alerts: haveAlertsChanged && canManage(user.role) ? await readManagerAlerts(database, companyId) : undefined,
+    log,
+    serverInfo: await readServerInfo(dependencies),
+    cursor: {
+      ...logCursor,
+      fleetRevision: changes.at(-1)?.revision ?? query.fleetRevision,
+      pulledVehicleId: query.vehicleId,
+    },
+    hasMore: changes.length === query.limit || logCursor.logRevision !== user.logRevision,
+    serverTime: toTimestamp(clock.now()),
+    renewedToken: renewOldToken(dependencies, caller),
+  };
+}

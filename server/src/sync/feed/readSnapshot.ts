@@ -1,0 +1,46 @@
+import {
+  canManage,
+  DRIVING_ROLES,
+  EMPTY_FLEET,
+  NO_ALERTS,
+  toTimestamp,
+  type Fleet,
+  type Snapshot,
+} from '@dutyline/core';
+import { listUsers } from '../../accounts/users/queries';
+import { countVehicles, listVehicles } from '../../equipment/vehicles/queries';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import type { UserCaller } from '../../infrastructure/http/callers';
+import { readFleetRevision } from './fleetChanges';
+import { readAccount, readEquipmentState, readManagerAlerts, readServerInfo, renewOldToken } from './sections';
+
+async function readWholeFleet(dependencies: ServerDependencies, caller: UserCaller): Promise<Fleet> {
+  const { database } = dependencies;
+  const { companyId, user } = caller;
+  return {
+    ...(await readEquipmentState(dependencies, caller)),
+    vehicles: await listVehicles(database, companyId),
+    drivers: canManage(user.role) ? await listUsers(database, companyId, DRIVING_ROLES) : [user],
+  };
+}
+
+export async function readSnapshot(
+  dependencies: ServerDependencies,
+  caller: UserCaller,
+  maxVehicleCount: number | undefined,
+): Promise<Snapshot> {
+  const { database, clock } = dependencies;
+  const { companyId, user } = caller;
+  const isFleetOmitted = maxVehicleCount !== undefined && (await countVehicles(database, companyId)) > maxVehicleCount;
+  // Read first, so that the feed repeats a change that commits during the reads below.
+  const fleetRevision = isFleetOmitted ? 0 : await readFleetRevision(database, companyId);
+  return {
+    fleetRevision,
+    ...(await readAccount(database, caller)),
+    ...(isFleetOmitted ? EMPTY_FLEET : await readWholeFleet(dependencies, caller)),
+    ...(canManage(user.role) ? await readManagerAlerts(database, companyId) : NO_ALERTS),
+    ...(await readServerInfo(dependencies)),
+    serverTime: toTimestamp(clock.now()),
+    renewedToken: renewOldToken(dependencies, caller),
+  };
+}

@@ -1,0 +1,71 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { SECOND_MS } from '@dutyline/core';
+import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { sendResetCodeJob } from './accounts/sign-in/passwordChanges';
+import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
+import { releaseAbandonedJobsJob, type Job } from './infrastructure/jobs/jobQueue';
+import { deleteExpiredRateLimitsJob } from './infrastructure/rate-limits/rateLimit';
+import { transferSelfTestJob } from './logbook/transfers/selfTest';
+import { retryTransferJob } from './logbook/transfers/submitTransfer';
+import { deleteAbandonedUploadsJob } from './media/jobs';
+import { updateMileageJob } from './mileage/tracks/jobs';
+import { emailNotificationJob, relayNotificationJob } from './notifications/jobs';
+import { forwardSupportRequestJob } from './support/supportRequests';
+
+const PERIODIC_JOBS = [
+  releaseAbandonedJobsJob,
+  deleteExpiredRateLimitsJob,
+  deleteAbandonedUploadsJob,
+  transferSelfTestJob,
+  updateMileageJob,
+];
+const JOBS: Job<unknown>[] = [
+  ...PERIODIC_JOBS,
+  emailNotificationJob,
+  relayNotificationJob,
+  retryTransferJob,
+  sendResetCodeJob,
+  forwardSupportRequestJob,
+];
+const CRONTAB = PERIODIC_JOBS.map(({ name }) => `*/5 * * * * ${name} ?max=1`).join('\n');
+const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 2 * SECOND_MS;
+
+export function buildWorkerOptions(dependencies: ServerDependencies): RunnerOptions {
+  const tasks = JOBS.map((job): [string, Task] => [
+    job.name,
+    (payload, helpers) => job.run(dependencies, payload, helpers.job.attempts >= job.maxAttemptCount),
+  ]);
+  return {
+    connectionString: dependencies.databaseUrl,
+    taskList: Object.fromEntries(tasks),
+    concurrency: CONCURRENCY,
+    maxPoolSize: CONCURRENCY + 1,
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') dependencies.logger.error(`job worker: ${message}`);
+    }),
+    noHandleSignals: true,
+  };
+}
+
+async function runUntilStopped(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
+  const runner = await run({
+    ...buildWorkerOptions(dependencies),
+    crontab: CRONTAB,
+    // With batching, a failure to store a job's result stops the runner. Without it, that failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+  const subscription = addAbortListener(signal, () => void runner.stop());
+  await runner.promise.finally(() => subscription[Symbol.dispose]());
+}
+
+/** Runs jobs until `signal` aborts, and starts again after a database outage. Any number of instances can share the queue. */
+export async function runWorker(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    await runUntilStopped(dependencies, signal).catch((error: Error) =>
+      dependencies.logger.error({ error }, 'the job worker stopped'),
+    );
+    if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
+  }
+}
