@@ -5,6 +5,7 @@ import {
   getLogDate,
   listDefectChanges,
   mediaRoutes,
+  PAGE_SIZE,
   resolveDateRange,
   toTimestamp,
   transferRoutes,
@@ -34,10 +35,14 @@ export function addDocumentRoutes(router: FakeRouter, store: FakeStore): void {
     dvirs: body.reports.map((report) => acceptReport(claims, report)),
   }));
 
-  router.addRoute(dvirRoutes.list, ({ claims }) => ({
-    items: listDriverRows(store.dvirs, claims.sub).map((dvir) => attachDefects(dvir, [...store.defects.values()])),
-    nextOffset: null,
-  }));
+  router.addRoute(dvirRoutes.list, ({ claims, query: { offset } }) => {
+    const dvirs = listDriverRows(store.dvirs, claims.sub).reverse();
+    const endOffset = offset + PAGE_SIZE;
+    return {
+      items: dvirs.slice(offset, endOffset).map((dvir) => attachDefects(dvir, [...store.defects.values()])),
+      nextOffset: endOffset < dvirs.length ? endOffset : null,
+    };
+  });
 
   router.addRoute(transferRoutes.create, ({ claims, body: { id = crypto.randomUUID(), ...body } }) => {
     const range = resolveDateRange(

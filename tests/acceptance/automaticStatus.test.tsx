@@ -71,7 +71,9 @@ describe('check 4: drive limit', () => {
     expect(warnings.map(({ atMs }) => 360 + (atMs - secondDriveStartMs) / MINUTE_MS)).toEqual([600, 645]);
     expect(managerPhone.notifications).toMatchObject([{ title: 'Driving limit violation' }]);
     await renderApp(managerPhone);
-    await runAndSettle(() => managerPhone.simulation.notifications.tapNotification(managerPhone.notifications[0].path));
+    await runAndSettle(() =>
+      managerPhone.simulation.notifications.tapNotification(managerPhone.notifications[0].subject),
+    );
     expect(await screen.findByText('Over the driving limit')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeOnTheScreen();
   });

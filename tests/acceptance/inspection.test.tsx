@@ -40,7 +40,9 @@ describe('check 9: inspection mode', () => {
   it('requests the PIN on a notification tap', async () => {
     const { phone } = await openInspection();
 
-    await runAndSettle(() => phone.simulation.notifications.tapNotification('/driver/violations'));
+    await runAndSettle(() =>
+      phone.simulation.notifications.tapNotification({ kind: 'ownViolation', id: 'violation-id' }),
+    );
 
     expect(screen.getByLabelText('Inspection PIN')).toBeOnTheScreen();
   });

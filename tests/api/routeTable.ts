@@ -105,6 +105,17 @@ export const ROUTE_TABLE = {
   })),
 
   'GET /company/snapshot': describeRoute(USERS, 'none'),
+  'GET /changes': describeRoute(USERS, 'none', ({ vehicleId }) => ({
+    query: {
+      fleetRevision: 0,
+      logRevision: 0,
+      nextLogRevision: 1,
+      beforeAt: getTestTime(60),
+      beforeId: vehicleId,
+      vehicleId,
+      limit: 100,
+    },
+  })),
   'GET /notifications/socket': describeRoute(USERS, 'none', undefined, 400),
   'PATCH /profile': describeRoute(USERS, 'none', () => ({
     body: { firstName: 'Alex', language: 'en', licenseState: 'IL' },
@@ -197,6 +208,7 @@ export const ROUTE_TABLE = {
     body: { positions: buildDrive(vehicleId, ILLINOIS, 1, { startAt: getTestTime(-10) }) },
   })),
   'GET /positions/latest': describeRoute(MANAGERS, 'none'),
+  'GET /vehicles/:id/devices': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({ params: vehicle })),
   'GET /vehicles/:id/route': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({
     params: vehicle,
     query: { startAt: getTestTime(-600), endAt: TEST_START_AT },

@@ -1,4 +1,4 @@
-import { authRoutes, dutyLogRoutes, inviteRoutes, snapshotRoute } from '@dutyline/core';
+import { authRoutes, feedRoute, inviteRoutes, snapshotRoute } from '@dutyline/core';
 import { jwtDecode } from 'jwt-decode';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createInProcessHttpClient } from '../../dev/api/inProcessHttpClient';
@@ -65,8 +65,8 @@ describe.each([
     await uploadEvents(driver, [event]);
 
     expect(await uploadEvents(driver, [event])).toEqual({ acceptedIds: [event.id], refused: [] });
-    expect(await driver.send(dutyLogRoutes.pullChanges, { query: { afterRevision: 0 } })).toMatchObject({
-      events: [event],
+    expect(await driver.send(feedRoute, { query: { fleetRevision: 0, logRevision: 0 } })).toMatchObject({
+      log: { events: [event] },
     });
   });
 

@@ -110,7 +110,7 @@ it('uploads the driving that the unit stored while no phone was connected', asyn
 });
 
 it('disconnects from a unit that a manager has unpaired', async () => {
-  await manager.send(deviceRoutes.unpair, { params: phone.account.devices[0] });
+  await manager.send(deviceRoutes.unpair, { params: phone.fleet.devices[0] });
 
   await phone.syncNow();
 

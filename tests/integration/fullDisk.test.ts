@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import { enqueueTelemetry } from '../../mobile/src/lib/duty-tracking/enqueueTelemetry';
 import { buildDrive, ILLINOIS } from '../support/positions';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -6,8 +6,6 @@ import { TEST_START_AT } from '../support/testClock';
 
 const server = setUpTestServer();
 
-// Background work logs each failed write.
-beforeEach(() => void vi.spyOn(console, 'warn').mockReturnValue());
 afterEach(() => void vi.restoreAllMocks());
 
 /** Makes every write fail until the returned function is called. */
@@ -75,4 +73,16 @@ it('records the malfunction and its clearing', async () => {
 
   const faultEvents = (await server.readEvents(driver)).filter(({ faultCode }) => faultCode === 'R');
   expect(faultEvents).toMatchObject([{ status: 'MALFUNCTION' }, { status: 'MALFUNCTION_CLEARED' }]);
+});
+
+it('logs why the duty state could not be stored', async () => {
+  const { phone } = await startPairedPhone();
+  fillDisk(phone);
+
+  await phone.driveAt(60, 1);
+
+  expect(phone.loggedErrors).toContainEqual({
+    message: 'storing the duty state failed',
+    error: new Error('database or disk is full'),
+  });
 });

@@ -6,6 +6,7 @@ import {
   fillField,
   pressControl,
   renderApp,
+  runAndSettle,
   startPhone,
 } from '../support/renderApp';
 
@@ -104,7 +105,7 @@ describe('Home', () => {
     const { backend, driver } = await createFleet();
     const phone = await startPhone(backend);
     phone.handleRequest = (request) =>
-      request.url.startsWith('/log/') ? Promise.reject(new Error('timeout')) : backend.handleRequest(request);
+      request.url.startsWith('/changes') ? Promise.reject(new Error('timeout')) : backend.handleRequest(request);
     await phone.signIn(driver);
 
     await renderApp(phone);
@@ -119,7 +120,7 @@ it('tells the driver when the carrier turns PC on', async () => {
   await renderApp(phone);
 
   backend.store.companies.get(manager.user.companyId).allowsPersonalConveyance = true;
-  await advanceMinutes(backend, 2);
+  await runAndSettle(() => phone.pushGateway.emitChange());
 
   expect(await screen.findByText('You can use PC. You can’t use YM.')).toBeOnTheScreen();
 });

@@ -1,16 +1,10 @@
-import {
-  editIntentSchema,
-  listDatesToCertifyFirst,
-  parseOrRefuse,
-  receiptFieldsSchema,
-  SECOND_MS,
-} from '@dutyline/core';
+import { editIntentSchema, listDatesToCertifyFirst, parseOrRefuse, SECOND_MS } from '@dutyline/core';
 import { certifyDates } from '../../mobile/src/lib/duty-tracking/driverActions';
-import { createDraft, dvirFormSchema, saveDvir } from '../../mobile/src/lib/dvir/dvirDraft';
 import { saveReceipt } from '../../mobile/src/lib/ifta/saveReceipt';
 import { readEditRequests } from '../../mobile/src/lib/log-edits/readEditRequests';
 import { answerEditRequest, editLog } from '../../mobile/src/lib/log-edits/recordLogEdit';
 import { buildIntent, proposeEdit } from '../support/logEdits';
+import { buildReceiptFields, saveInspection } from '../support/phoneActions';
 
 export const ACTION_WEIGHTS = {
   changeStatus: 40,
@@ -68,27 +62,10 @@ export const DRIVER_ACTIONS = {
     await answerEditRequest(services, account, request, random.pickElement([true, true, false]));
   },
 
-  saveInspection({ phone: { services, account }, vehicle }) {
-    return saveDvir(
-      services,
-      account,
-      dvirFormSchema.parse(createDraft(services.dutyTracker.getState(), 'pre', vehicle.id)),
-      [],
-      'M1 1L9 9',
-    );
-  },
+  saveInspection: ({ phone, vehicle }) => saveInspection(phone, vehicle.id),
 
-  addReceipt({ phone, driver, vehicle }) {
-    const fields = {
-      vehicleId: vehicle.id,
-      date: '2027-01-08',
-      jurisdiction: 'IL',
-      gallons: 90,
-      amount: 340,
-      fuelType: 'diesel',
-    };
-    return saveReceipt(phone.services, driver.user.id, receiptFieldsSchema.parse(fields));
-  },
+  addReceipt: ({ phone, driver, vehicle }) =>
+    saveReceipt(phone.services, driver.user.id, buildReceiptFields(vehicle.id)),
 
   toggleAirplaneMode: ({ phone }) => phone.setAirplaneMode(!phone.simulation.store.getState().isAirplaneMode),
   restartApp: ({ phone }) => phone.kill(),

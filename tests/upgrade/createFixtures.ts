@@ -1,17 +1,10 @@
 // Usage: npx tsx tests/upgrade/createFixtures.ts FORMAT_NUMBER. Run it once, at the commit that releases the format.
-import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { dumpDatabase } from '../support/databaseDumps';
 import { TestServer } from '../support/TestServer';
 import { readPhoneRecords, readServerRecords } from './readRecords';
 import { recordHistory } from './recordHistory';
-
-/** Returns plain SQL without psql's meta-commands, so that any client can load it. */
-function dumpDatabase(databaseUrl: string) {
-  const options = ['--no-owner', '--no-privileges', '--no-comments', '--rows-per-insert=1000'];
-  const lines = execFileSync('pg_dump', [...options, databaseUrl], { encoding: 'utf8' }).split('\n');
-  return `${lines.filter((line) => !/^(\\|--|$)/.test(line)).join('\n')}\n`;
-}
 
 async function createFixtures(formatNumber: string) {
   const outputDirectory = path.join(__dirname, 'fixtures', `format-${formatNumber}`);

@@ -1,20 +1,12 @@
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { createDatabaseIfMissing } from '../../dev/server/databaseAdmin';
+import { loadDump } from '../support/databaseDumps';
 import { TestServer } from '../support/TestServer';
 import { readPhoneRecords, readServerRecords } from './readRecords';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
-
-async function loadDump(databaseUrl: string, statements: string) {
-  await createDatabaseIfMissing(databaseUrl);
-  const client = new pg.Client({ connectionString: databaseUrl });
-  await client.connect();
-  await client.query(statements).finally(() => client.end());
-}
 
 describe.each(readdirSync(FIXTURE_DIRECTORY))('data stored in %s', (formatName) => {
   const readFixture = (fileName) => readFileSync(path.join(FIXTURE_DIRECTORY, formatName, fileName));

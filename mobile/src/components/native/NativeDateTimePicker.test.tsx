@@ -7,7 +7,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key: string) => key, i18n: { language: 'en' } }) }));
-jest.mock('../components/common', () => {
+jest.mock('../common', () => {
   const { Button } = require('react-native');
   return {
     Button: jest.fn(({ label, onPress }) => <Button title={label} onPress={onPress} />),

@@ -13,7 +13,7 @@ jest.mock('react-native-maps', () => ({
   Marker: jest.fn(() => null),
 }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasAndroidMapKey: true } } }));
-jest.mock('../components/map/PinLabel', () => ({ PinLabel: () => null }));
+jest.mock('../map/PinLabel', () => ({ PinLabel: () => null }));
 jest.useFakeTimers();
 
 const REGION = { latitude: 41, longitude: -88, latitudeDelta: 2, longitudeDelta: 2 };
