@@ -26,7 +26,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
-const WARNING = { id: 'drive-30', title: '30 minutes left', body: 'Plan your stop.', path: '/driver/home' };
+const WARNING = { id: 'drive-30', title: '30 minutes left', body: 'Plan your stop.' };
 
 let clock: FakeClock;
 let notifications: LocalNotifications;
@@ -115,13 +115,14 @@ it('does not repeat a warning that the system delivered', async () => {
 });
 
 it('reports the tap that launched the app only once', () => {
-  mockLastResponse = { notification: { request: { content: { data: { path: '/driver/logs' } } } } };
+  const subject = { kind: 'editRequest', id: 'request-id' };
+  mockLastResponse = { notification: { request: { content: { data: { subject } } } } };
   const listener = jest.fn();
 
   notifications.subscribeToTaps(listener);
   notifications.subscribeToTaps(listener);
 
-  expect(listener.mock.calls).toEqual([['/driver/logs']]);
+  expect(listener.mock.calls).toEqual([[subject]]);
 });
 
 it('converts the native push token', async () => {
@@ -131,8 +132,8 @@ it('converts the native push token', async () => {
   expect(await getNativePushToken()).toEqual({ platform: 'ios', token });
 });
 
-it('has no push token in a build without push credentials', async () => {
+it('gives the reason for which there is no push token in a build without push credentials', async () => {
   jest.mocked(Notifications.getDevicePushTokenAsync).mockRejectedValue(new Error('FirebaseApp is not initialized'));
 
-  expect(await getNativePushToken()).toBeNull();
+  await expect(getNativePushToken()).rejects.toThrow('not initialized');
 });
