@@ -2,12 +2,12 @@ import { MINUTE_MS, RefusalError, SECOND_MS, toTimestamp, type RouteContract } f
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createTokenVerifier, type TokenClaims } from '../accounts/credentials/tokens';
 import { markDeviceSeen } from '../equipment/devices/queries';
-import { createRowLoader } from '../infrastructure/database/batching';
-import { matchAny } from '../infrastructure/database/expressions';
+import { IMMEDIATE_BATCHING, TELEMETRY_BATCHING } from '../infrastructure/database/batching';
 import type { UserRow } from '../infrastructure/database/tables/accounts';
 import type { DeviceRow } from '../infrastructure/database/tables/equipment';
 import type { ServerDependencies } from '../infrastructure/dependencies/ServerDependencies';
 import type { DeviceCaller, UserCaller } from '../infrastructure/http/callers';
+import { createCallerLoaders } from './callerLoaders';
 
 const LAST_SEEN_PRECISION_MS = 5 * MINUTE_MS;
 
@@ -38,12 +38,8 @@ function readBearerToken({ headers }: FastifyRequest): string {
 export function registerAuthentication(app: FastifyInstance, dependencies: ServerDependencies): void {
   const verifyToken = createTokenVerifier(dependencies);
   const { database } = dependencies;
-  const loadUser = createRowLoader((ids) =>
-    database.selectFrom('users').selectAll().where('id', '=', matchAny(ids)).execute(),
-  );
-  const loadDevice = createRowLoader((ids) =>
-    database.selectFrom('devices').selectAll().where('id', '=', matchAny(ids)).execute(),
-  );
+  const immediateLoaders = createCallerLoaders(database, IMMEDIATE_BATCHING);
+  const telemetryLoaders = createCallerLoaders(database, TELEMETRY_BATCHING);
   app.decorateRequest('caller', null);
 
   app.addHook('preParsing', async (request) => {
@@ -52,6 +48,8 @@ export function registerAuthentication(app: FastifyInstance, dependencies: Serve
     if (!contract) throw new RefusalError('forbidden', 'the route has no access contract');
 
     const claims = verifyToken(readBearerToken(request));
+    const isTelemetryUpload = contract.isTelemetry && contract.method === 'POST';
+    const { loadUser, loadDevice } = isTelemetryUpload ? telemetryLoaders : immediateLoaders;
     const caller =
       claims.role === 'device'
         ? await authenticateDevice(dependencies, await loadDevice(claims.sub))

@@ -6,7 +6,7 @@ import type { DeviceRow } from '../../infrastructure/database/tables/equipment';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 
 const USER_TOKEN_LIFETIME_MS = 30 * DAY_MS;
-const MAX_CACHED_TOKENS = 10_000;
+const MAX_CACHED_TOKENS = 50_000;
 
 export interface TokenClaims {
   sub: string;

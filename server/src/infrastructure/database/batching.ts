@@ -1,39 +1,66 @@
-import { setTimeout } from 'node:timers/promises';
-import DataLoader from 'dataloader';
+export interface BatchOptions {
+  /** A call waits until this long after the start of the previous batch, so an idle server adds no delay. */
+  intervalMs: number;
+  /** With this many calls waiting, the batch starts sooner. */
+  targetSize: number;
+}
 
-const MAX_BATCH_DELAY_MS = 5;
+/** Shares a query only between the calls of one event loop iteration. */
+export const IMMEDIATE_BATCHING: BatchOptions = { intervalMs: 0, targetSize: 1 };
+/** Nobody waits for a telemetry upload, and a query costs far more CPU time than a row. */
+export const TELEMETRY_BATCHING: BatchOptions = { intervalMs: 25, targetSize: 8 };
 
-/**
- * Returns a function whose concurrent calls share one call of `runBatch`. Nothing is cached. A batch waits briefly
- * for the one in progress, so batches grow with the load, and an idle server adds no delay.
- */
+interface WaitingCall<Input, Output> {
+  input: Input;
+  resolve: (output: Promise<Output>) => void;
+}
+
+/** Returns a function whose concurrent calls share one call of `runBatch`, and its result. Nothing is cached. */
 export function createBatchedFunction<Input, Output>(
-  runBatch: (inputs: readonly Input[]) => Promise<readonly Output[]>,
-  maxBatchSize?: number,
+  runBatch: (inputs: Input[]) => Promise<Output>,
+  { intervalMs, targetSize }: BatchOptions,
 ): (input: Input) => Promise<Output> {
-  let previousBatch: Promise<unknown> = Promise.resolve();
-  const loader = new DataLoader<Input, Output>(
-    (inputs) => {
-      const batch = runBatch(inputs);
-      previousBatch = Promise.allSettled([batch]);
-      return batch;
-    },
-    {
-      cache: false,
-      maxBatchSize,
-      batchScheduleFn: (dispatch) =>
-        void Promise.race([previousBatch, setTimeout(MAX_BATCH_DELAY_MS)]).then(() => setImmediate(dispatch)),
-    },
-  );
-  return (input) => loader.load(input);
+  const waitingCalls: WaitingCall<Input, Output>[] = [];
+  let previousStartMs = -Infinity;
+  let timer: NodeJS.Timeout | undefined;
+  let isStarting = false;
+
+  function startBatch(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    isStarting = false;
+    previousStartMs = performance.now();
+    const calls = waitingCalls.splice(0);
+    const output = runBatch(calls.map(({ input }) => input));
+    for (const { resolve } of calls) resolve(output);
+  }
+
+  function scheduleBatch(): void {
+    const delayMs = previousStartMs + intervalMs - performance.now();
+    if (delayMs > 0 && waitingCalls.length < targetSize) {
+      timer ??= setTimeout(startBatch, delayMs);
+      return;
+    }
+    clearTimeout(timer);
+    isStarting = true;
+    setImmediate(startBatch);
+  }
+
+  return (input) =>
+    new Promise((resolve) => {
+      waitingCalls.push({ input, resolve });
+      if (!isStarting) scheduleBatch();
+    });
 }
 
 /** Returns a function that reads one row by id, with one query for all concurrent calls. */
 export function createRowLoader<Row extends { id: string }>(
-  readRows: (ids: readonly string[]) => Promise<Row[]>,
+  readRows: (ids: string[]) => Promise<Row[]>,
+  options: BatchOptions = IMMEDIATE_BATCHING,
 ): (id: string) => Promise<Row | undefined> {
-  return createBatchedFunction(async (ids) => {
-    const rowById = new Map((await readRows(ids)).map((row) => [row.id, row]));
-    return ids.map((id) => rowById.get(id));
-  });
+  const loadRows = createBatchedFunction(async (ids: string[]) => {
+    const rows = await readRows(ids);
+    return new Map(rows.map((row) => [row.id, row]));
+  }, options);
+  return async (id) => (await loadRows(id)).get(id);
 }

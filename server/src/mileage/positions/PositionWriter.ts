@@ -8,7 +8,7 @@ import {
   type Position,
 } from '@dutyline/core';
 import { sql } from 'kysely';
-import { createBatchedFunction } from '../../infrastructure/database/batching';
+import { createBatchedFunction, IMMEDIATE_BATCHING } from '../../infrastructure/database/batching';
 import type { Database } from '../../infrastructure/database/connection';
 import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
@@ -19,7 +19,6 @@ import { MILEAGE_JOB_DELAY_MS, updateMileageJob } from '../tracks/jobs';
 const MAX_POSITION_AGE_MS = 6 * 365 * DAY_MS;
 const MAX_POSITION_LEAD_MS = 10 * MINUTE_MS;
 const MAX_SMALL_UPLOAD_SIZE = 30;
-const MAX_REQUESTS_PER_INSERT = 64;
 
 type UploadedPosition = StoredPosition & { companyId: string };
 
@@ -37,11 +36,11 @@ async function insertPositions(database: Database, positions: UploadedPosition[]
     INSERT INTO pending_mileage SELECT "companyId", "vehicleId", min(at) FROM uploaded GROUP BY 1, 2`.execute(database);
 }
 
-/** Stores positions. Concurrent small uploads share one INSERT and one commit. */
+/** Stores positions. Small uploads that were authenticated together share one INSERT and one commit. */
 export class PositionWriter {
-  private readonly storeWithOthers = createBatchedFunction(
-    (uploads: readonly UploadedPosition[][]) => this.storePositions(uploads.flat()).then(() => uploads),
-    MAX_REQUESTS_PER_INSERT,
+  private readonly storeBatchedPositions = createBatchedFunction(
+    (uploads: UploadedPosition[][]) => this.storePositions(uploads.flat()),
+    IMMEDIATE_BATCHING,
   );
   private readonly partitionedMonths = new Set<string>();
   private nextJobAtMs = 0;
@@ -51,7 +50,7 @@ export class PositionWriter {
   /** Resolves after the commit. */
   async writePositions(positions: UploadedPosition[]): Promise<void> {
     await (positions.length <= MAX_SMALL_UPLOAD_SIZE
-      ? this.storeWithOthers(positions)
+      ? this.storeBatchedPositions(positions)
       : this.storePositions(positions));
   }
 
