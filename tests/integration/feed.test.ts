@@ -37,7 +37,7 @@ async function measureDrive(truckCount) {
   const requests = recordRequests(drivingPhone);
   for (const otherVehicle of vehicles.slice(1, truckCount / 10))
     await reportDefect(drivers[1], otherVehicle.id, MINOR_DEFECT);
-  for (let minute = 0; minute < 20; minute += 1) await drivingPhone.driveAt(60, 1);
+  for (let minute = 0; minute < 35; minute += 1) await drivingPhone.driveAt(60, 1);
   await drivingPhone.stop();
   return sumBy(requests, ({ response }) => response.body.length);
 }
@@ -67,7 +67,7 @@ it("learns at once of another driver's defect on the selected truck", async () =
 it('blocks D offline in another truck that had an unsafe defect at the last poll', async () => {
   const otherVehicle = await addVehicle(manager, { unitNumber: '310' });
   await reportDefect(await addDriver(manager), otherVehicle.id, UNSAFE_DEFECT);
-  await phone.waitMinutes(16);
+  await phone.waitMinutes(31);
   await phone.setAirplaneMode(true);
 
   await selectEquipment(phone.services, phone.account, { vehicleId: otherVehicle.id });

@@ -13,7 +13,7 @@ import { deleteExpiredSentRecords } from './sentRecords';
 import type { UploadDependencies } from './uploadBatch';
 
 /** The fallback for a change that no signal announced. */
-const POLL_INTERVAL_MS = 15 * MINUTE_MS;
+const POLL_INTERVAL_MS = 30 * MINUTE_MS;
 
 interface SyncStatus {
   /** False without a network, and after a request that did not reach the server. */

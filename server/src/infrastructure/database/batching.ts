@@ -8,7 +8,7 @@ export interface BatchOptions {
 /** Shares a query only between the calls of one event loop iteration. */
 export const IMMEDIATE_BATCHING: BatchOptions = { intervalMs: 0, targetSize: 1 };
 /** Nobody waits for a telemetry upload, and a query costs far more CPU time than a row. */
-export const TELEMETRY_BATCHING: BatchOptions = { intervalMs: 25, targetSize: 8 };
+export const TELEMETRY_BATCHING: BatchOptions = { intervalMs: 35, targetSize: 8 };
 
 interface WaitingCall<Input, Output> {
   input: Input;
