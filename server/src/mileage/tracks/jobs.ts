@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { enqueueJob, type Job } from '../../infrastructure/jobs/jobQueue';
 import { updateMileage } from './updateMileage';
 
-export const MILEAGE_JOB_DELAY_MS = 2 * SECOND_MS;
+export const MILEAGE_JOB_DELAY_MS = 5 * SECOND_MS;
 
 /** A run that would overlap another is postponed, so that a backlog cannot occupy every worker. */
 export const updateMileageJob: Job<unknown> = {

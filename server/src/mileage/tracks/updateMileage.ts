@@ -15,7 +15,8 @@ import {
 } from './trackQueries';
 
 const VEHICLES_PER_TRANSACTION = 200;
-/** Bounds the time for which one pass holds the event loop. */
+/** After this much work, the requests that are waiting run first. */
+const MAX_BLOCKING_MS = 1;
 const POSITIONS_PER_PASS = 1000;
 
 /** Advances `track` over `positions`, and appends the rows to store to `changes`. */
@@ -94,10 +95,12 @@ async function updateVehicles(transaction: Database, vehicleIds: string[]): Prom
       latestPositions: [],
       implausiblePositions: [],
     };
+    let nextYieldMs = performance.now() + MAX_BLOCKING_MS;
     for (const track of tracks) {
       foldPositions(track, positionsById.get(track.vehicleId) ?? [], changes);
-      // Requests that are waiting run first.
+      if (performance.now() < nextYieldMs) continue;
       await setImmediate();
+      nextYieldMs = performance.now() + MAX_BLOCKING_MS;
     }
     await saveTrackChanges(transaction, changes);
     tracks = tracks.filter(({ vehicleId }) => positionsById.get(vehicleId)?.length === limit);
