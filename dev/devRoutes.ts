@@ -1,4 +1,5 @@
 import {
+  coordinatesSchema,
   defineRoute,
   emptyObjectSchema,
   idParamsSchema,
@@ -34,6 +35,19 @@ export const devRoutes = {
     access: 'public',
     body: safetyRoutes.report.body.pick({ vehicleId: true, type: true, lat: true, lon: true }),
     response: idParamsSchema,
+  }),
+  getTruckState: defineRoute({
+    method: 'GET',
+    path: '/dev/trucks/:id',
+    summary: "Read a vehicle's VIN, and its last recorded position and totals",
+    access: 'public',
+    params: idParamsSchema,
+    response: z.object({
+      vin: z.string(),
+      coordinates: coordinatesSchema.optional(),
+      odometer: z.number().optional(),
+      engineHours: z.number().optional(),
+    }),
   }),
   getState: defineRoute({
     method: 'GET',

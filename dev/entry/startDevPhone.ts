@@ -13,6 +13,7 @@ import type { DevPhone } from '../panel/DevPhone';
 import { SimulatedClock } from '../simulators/SimulatedClock';
 import { createConnectivity } from '../stand-ins/createSimulatedAdapters';
 import { createStandInAdapters } from '../stand-ins/createStandInAdapters';
+import { followSelectedTruck } from '../stand-ins/followSelectedTruck';
 import { Simulation } from '../stand-ins/Simulation';
 import { createPlatformFiles } from './platformFiles';
 import { installPunjabiDateNames } from './punjabiDateNames';
@@ -55,11 +56,18 @@ async function persistSettings(simulation: Simulation): Promise<void> {
   }
 }
 
+/** Keeps true time from going back when the page is reloaded without a server. */
+async function persistClockOffset(clock: SimulatedClock): Promise<void> {
+  clock.offsetMs = Math.max(clock.offsetMs, Number(await AsyncStorage.getItem('clockOffsetMs')));
+  clock.subscribeToTicks(() => AsyncStorage.setItem('clockOffsetMs', String(clock.offsetMs)));
+}
+
 export async function startDevPhone(): Promise<DevPhone> {
   installPunjabiDateNames();
   const clock = new SimulatedClock(Date.now);
   const httpClient = createHttpClient(clock);
   await clearStorageOfOtherDatabase(httpClient);
+  await persistClockOffset(clock);
   const simulation = new Simulation(clock);
   await persistSettings(simulation);
 
@@ -73,7 +81,7 @@ export async function startDevPhone(): Promise<DevPhone> {
       logger: consoleLogger,
       pushGateway: new WebSocketPushGateway({
         apiUrl: API_URL,
-        clock,
+        clock: simulation.deviceClock,
         logger: consoleLogger,
         connectivity: createConnectivity(simulation),
         getPushToken: async () => null,
@@ -82,6 +90,7 @@ export async function startDevPhone(): Promise<DevPhone> {
     ...createPlatformFiles(),
     VideoPlayer: NativeVideoPlayer,
   });
+  followSelectedTruck(services, simulation);
   setInterval(() => void clock.emitTick(), 1000);
   return { simulation, services };
 }

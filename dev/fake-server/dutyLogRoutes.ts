@@ -58,7 +58,7 @@ export function addDutyLogRoutes(router: FakeRouter, store: FakeStore): void {
     const vehicleIds = new Set(listCompanyRows(store.vehicles, claims.companyId).map((vehicle) => vehicle.id));
     const context = {
       driverId: claims.role === 'device' ? null : claims.sub,
-      deactivatedAt: null,
+
       vehicleIds,
       nowMs: store.clock.now(),
     };

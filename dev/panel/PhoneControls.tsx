@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@dutyline/core';
 import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adapters/types';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -12,7 +13,7 @@ const NEXT_PERMISSION_STATUS: Record<PermissionStatus, PermissionStatus> = {
 
 export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
   const { store } = simulation;
-  const { isAirplaneMode, permissions, hasGpsSignal, takesOversizedPhotos, outputs } = useStore(store);
+  const { isAirplaneMode, permissions, hasGpsSignal, clockErrorMs, takesOversizedPhotos, outputs } = useStore(store);
   const { delivered } = useStore(simulation.notifications.store);
   const cyclePermission = (name: PermissionName): Promise<void> => {
     simulation.setPermission(name, NEXT_PERMISSION_STATUS[permissions[name]]);
@@ -31,6 +32,11 @@ export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
           label="GPS signal"
           isOn={hasGpsSignal}
           onPress={() => store.setState({ hasGpsSignal: !hasGpsSignal })}
+        />
+        <PanelButton
+          label="Clock 2 h behind"
+          isOn={clockErrorMs !== 0}
+          onPress={() => store.setState({ clockErrorMs: clockErrorMs === 0 ? -2 * HOUR_MS : 0 })}
         />
         <PanelButton
           label="Oversized photos"

@@ -6,7 +6,8 @@ import { useStore } from 'zustand';
 import { devRoutes } from '../devRoutes';
 import { ELD_MODELS } from '../simulators/EldSimulator';
 import { CHICAGO_TO_MEMPHIS, TOWNS, type Lane } from '../simulators/lanes';
-import { pairSimulatedUnit } from '../stand-ins/pairSimulatedUnit';
+import { loadTruckState } from '../stand-ins/followSelectedTruck';
+import { findVehicleToPair, pairSimulatedUnit } from '../stand-ins/pairSimulatedUnit';
 import type { DevPhone } from './DevPhone';
 import { PanelButton, PanelSection } from './PanelSection';
 
@@ -17,13 +18,18 @@ const LANES: Lane[] = [
   ['Dallas', 'OklahomaCity', 'Wichita'],
 ];
 
+async function pairTruck({ services, simulation }: DevPhone): Promise<void> {
+  await loadTruckState(services, simulation, findVehicleToPair(services).id);
+  await pairSimulatedUnit(services, simulation);
+}
+
 async function signInTestDriver({ services, simulation }: DevPhone): Promise<void> {
   const { token } = await sendRequest(services.adapters.httpClient, devRoutes.createTestDriver, { body: {} });
   simulation.truck.setSpeed(0);
   for (const { user } of listAccounts(services.session.store.getState())) await services.session.signOut(user.id);
   await services.session.signIn(token);
   await services.sync.syncNow();
-  await pairSimulatedUnit(services, simulation);
+  await pairTruck({ services, simulation });
 }
 
 export function TruckControls(phone: DevPhone): ReactNode {
@@ -68,7 +74,7 @@ export function TruckControls(phone: DevPhone): ReactNode {
           isOn={!isInRange}
           onPress={() => eld.store.setState({ isInRange: !isInRange })}
         />
-        <PanelButton label="Pair now" onPress={() => pairSimulatedUnit(phone.services, phone.simulation)} />
+        <PanelButton label="Pair now" onPress={() => pairTruck(phone)} />
         <PanelButton label="Sign in a driver with 9:55" onPress={() => signInTestDriver(phone)} />
       </PanelSection>
     </>

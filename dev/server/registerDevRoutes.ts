@@ -3,6 +3,7 @@ import { signUserToken } from '@dutyline/server/src/accounts/credentials/tokens'
 import { requireRow } from '@dutyline/server/src/infrastructure/database/refusals';
 import type { ServerDependencies } from '@dutyline/server/src/infrastructure/dependencies/ServerDependencies';
 import { registerRoute } from '@dutyline/server/src/infrastructure/http/registerRoute';
+import { findLastLinkedEvent } from '@dutyline/server/src/logbook/duty-log/eventQueries';
 import type { AxiosInstance } from 'axios';
 import type { FastifyInstance } from 'fastify';
 import { createApiCaller } from '../api/testAccounts';
@@ -24,6 +25,24 @@ export function registerDevRoutes(
   registerRoute(app, devRoutes.getOutlines, async () => ({ lines: buildStateOutlines() }));
   registerRoute(app, devRoutes.createTestDriver, () => createTestDriver(httpClient, clock.now()));
 
+  registerRoute(app, devRoutes.getTruckState, async ({ params: { id } }) => {
+    const vehicle = requireRow(
+      await database.selectFrom('vehicles').selectAll().where('id', '=', id).executeTakeFirst(),
+      `vehicle ${id}`,
+    );
+    const event = await findLastLinkedEvent(database, id);
+    const position = await database
+      .selectFrom('latestPositions')
+      .select(['lat', 'lon'])
+      .where('vehicleId', '=', id)
+      .executeTakeFirst();
+    return {
+      vin: vehicle.vin,
+      coordinates: position,
+      odometer: event?.odometer ?? undefined,
+      engineHours: event?.engineHours ?? undefined,
+    };
+  });
   registerRoute(app, devRoutes.postCameraEvent, async ({ body }) => {
     const manager = await database
       .selectFrom('users')

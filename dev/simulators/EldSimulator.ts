@@ -33,14 +33,23 @@ export class EldSimulator {
   private listener: ConnectionListener | undefined;
   private isConnected = false;
   private pendingCommand: string | undefined;
-  private storedRecords: StoredEngineRecord[] = [];
+  storedRecords: StoredEngineRecord[] = [];
+  /** It changes with both the ignition and the speed. */
+  private previousRpm = 0;
   private isDownloadRequested = false;
 
   constructor(
     private readonly clock: SimulatedClock,
     private readonly truck: TruckSimulator,
   ) {
-    truck.store.subscribe(() => this.runCycle());
+    truck.store.subscribe(() => {
+      const { engineRpm } = truck.readEngine();
+      const hasChanged = engineRpm !== this.previousRpm;
+      this.runCycle();
+      this.previousRpm = engineRpm;
+      // A real truck changes speed over several samples, and the app does not believe a single one.
+      if (hasChanged) this.runCycle();
+    });
     this.store.subscribe(() => {
       const { listener, isConnected } = this;
       if (!isConnected) return this.runCycle();
@@ -77,7 +86,8 @@ export class EldSimulator {
     return this.store.getState().model === 'whereQube' ? WHEREQUBE_PROFILE : OBDLINK_PROFILE;
   }
 
-  private dropConnection(): void {
+  /** Ends the connection without telling the listener, as when the app's process ends. */
+  dropConnection(): void {
     this.listener = undefined;
     this.isConnected = false;
     this.pendingCommand = undefined;
@@ -95,11 +105,12 @@ export class EldSimulator {
     else this.sendElmReplies(model);
   }
 
+  /** Stores each change of ignition or speed, and a record every few minutes of motion. */
   private storeRecord(): void {
     const record = { ...this.truck.readEngine(), atMs: this.clock.now(), coordinates: this.truck.getPosition() };
-    const { speedMph = 0, atMs = 0 } = this.storedRecords.at(-1) ?? {};
-    if (record.speedMph !== speedMph || (speedMph > 0 && record.atMs - atMs >= STORED_RECORD_INTERVAL_MS))
-      this.storedRecords.push(record);
+    const isDue =
+      record.speedMph > 0 && record.atMs - (this.storedRecords.at(-1)?.atMs ?? 0) >= STORED_RECORD_INTERVAL_MS;
+    if (isDue || record.engineRpm !== this.previousRpm) this.storedRecords.push(record);
   }
 
   private receiveWrite(bytes: Uint8Array): void {
@@ -108,12 +119,14 @@ export class EldSimulator {
     else if (bytes[0] === 3) this.storedRecords = [];
   }
 
+  private sendWhereQubeMessage(record?: StoredEngineRecord): void {
+    for (const packet of encodeWhereQubePackets(this.truck.readEngine(), this.storedRecords.length, record))
+      this.listener?.onBytes(packet);
+  }
+
   private sendWhereQubeMessages(): void {
-    const { storedRecords } = this;
-    for (const record of this.isDownloadRequested ? storedRecords : [undefined]) {
-      for (const packet of encodeWhereQubePackets(this.truck.readEngine(), storedRecords.length, record))
-        this.listener?.onBytes(packet);
-    }
+    this.sendWhereQubeMessage();
+    if (this.isDownloadRequested) this.storedRecords.forEach((record) => this.sendWhereQubeMessage(record));
   }
 
   private sendElmReplies(bus: 'J1939' | 'OBD-II'): void {

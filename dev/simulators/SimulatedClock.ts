@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@dutyline/core';
-import type { DeviceClock, Unsubscribe } from '@dutyline/mobile/src/adapters/types';
+import type { Unsubscribe } from '@dutyline/mobile/src/adapters/types';
 
 type TickListener = () => void | Promise<void>;
 
-/** A clock that can run ahead of its source. */
-export class SimulatedClock implements DeviceClock {
+/** True time, which can run ahead of its source. */
+export class SimulatedClock {
   offsetMs = 0;
   private readonly listeners = new Set<TickListener>();
 

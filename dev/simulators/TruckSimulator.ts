@@ -4,7 +4,11 @@ import { buildVin } from '../api/testAccounts';
 import { getShuttlePosition, TOWNS } from './lanes';
 import type { SimulatedClock } from './SimulatedClock';
 
+export type SimulatedSample = Required<Omit<EngineSample, 'isDownloading'>>;
+
 interface TruckState {
+  /** The vehicle whose recorded history the truck continues. */
+  vehicleId?: string;
   isEngineOn: boolean;
   speedMph: number;
   odometer: number;
@@ -58,7 +62,7 @@ export class TruckSimulator {
     return getShuttlePosition(waypoints, routeMiles);
   }
 
-  readEngine(): Required<EngineSample> {
+  readEngine(): SimulatedSample {
     const { isEngineOn, speedMph, odometer, engineHours, vin } = this.store.getState();
     return { speedMph, odometer, engineHours, vin, engineRpm: isEngineOn ? 650 + speedMph * 12 : 0 };
   }

@@ -1,6 +1,5 @@
-import { encodeAscii, KILOMETERS_PER_MILE, type EngineSample } from '@dutyline/core';
-
-type Sample = Required<EngineSample>;
+import { encodeAscii, KILOMETERS_PER_MILE } from '@dutyline/core';
+import type { SimulatedSample } from './TruckSimulator';
 
 function formatHex(value: number, byteCount: number): string {
   return Math.round(value)
@@ -21,7 +20,13 @@ function formatText(text: string): string {
   return [...encodeAscii(text)].map((byte) => formatHex(byte, 1)).join('');
 }
 
-function buildJ1939Replies({ speedMph, engineRpm, odometer, engineHours, vin }: Sample): Record<string, string[]> {
+function buildJ1939Replies({
+  speedMph,
+  engineRpm,
+  odometer,
+  engineHours,
+  vin,
+}: SimulatedSample): Record<string, string[]> {
   return {
     'ATMP FEF1 8': [
       '18FEF117FFFFFFFFFFFFFFFF',
@@ -38,7 +43,7 @@ function buildJ1939Replies({ speedMph, engineRpm, odometer, engineHours, vin }: 
 }
 
 /** A light truck that reports neither its odometer nor its engine hours. */
-function buildObdReplies({ speedMph, engineRpm, vin }: Sample): Record<string, string[]> {
+function buildObdReplies({ speedMph, engineRpm, vin }: SimulatedSample): Record<string, string[]> {
   const vinHex = formatText(vin);
   return {
     'STP 42': ['?'],
@@ -53,7 +58,7 @@ function buildObdReplies({ speedMph, engineRpm, vin }: Sample): Record<string, s
 }
 
 /** Returns the adapter's reply lines, or null for a monitor that hears nothing and so never replies. */
-export function getElmReply(bus: 'J1939' | 'OBD-II', command: string, sample: Sample): string[] | null {
+export function getElmReply(bus: 'J1939' | 'OBD-II', command: string, sample: SimulatedSample): string[] | null {
   if (command === '') return ['STOPPED'];
   if (command === 'ATZ') return ['ELM327 v1.4b'];
   const reply = (bus === 'J1939' ? buildJ1939Replies : buildObdReplies)(sample)[command];

@@ -68,3 +68,11 @@ export function getLanePosition(lane: Lane, miles: number): Coordinates {
     miles,
   );
 }
+
+/** Returns a route from `start` to the nearest town that is at least an hour away. */
+export function buildRouteFrom(start: Coordinates): Coordinates[] {
+  const [destination = TOWNS.Chicago] = Object.values(TOWNS)
+    .filter((town) => getDistanceMiles(start, town) >= 60)
+    .sort((left, right) => getDistanceMiles(start, left) - getDistanceMiles(start, right));
+  return [start, destination];
+}

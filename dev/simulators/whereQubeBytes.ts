@@ -1,11 +1,5 @@
-import {
-  encodeAscii,
-  KILOMETERS_PER_MILE,
-  SECOND_MS,
-  WHEREQUBE_TAG,
-  type EngineSample,
-  type StoredEngineRecord,
-} from '@dutyline/core';
+import { encodeAscii, KILOMETERS_PER_MILE, SECOND_MS, WHEREQUBE_TAG, type StoredEngineRecord } from '@dutyline/core';
+import type { SimulatedSample } from './TruckSimulator';
 
 const PACKET_PAYLOAD_BYTES = 19;
 
@@ -27,7 +21,7 @@ function encodeStoredRecord({ atMs, speedMph, odometer, engineHours, coordinates
 
 /** Encodes one version 1 message as 20-byte notifications. */
 export function encodeWhereQubePackets(
-  sample: Required<EngineSample>,
+  sample: SimulatedSample,
   storedCount: number,
   storedRecord?: StoredEngineRecord,
 ): Uint8Array[] {

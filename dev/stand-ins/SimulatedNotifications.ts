@@ -1,12 +1,12 @@
 import type { NotificationSubject } from '@dutyline/core';
 import type {
+  DeviceClock,
   LocalNotification,
   LocalNotifications,
   ScheduledNotification,
   Unsubscribe,
 } from '@dutyline/mobile/src/adapters/types';
 import { createStore } from 'zustand/vanilla';
-import type { SimulatedClock } from '../simulators/SimulatedClock';
 
 /** The phone's notification centre. */
 export class SimulatedNotifications implements LocalNotifications {
@@ -15,7 +15,7 @@ export class SimulatedNotifications implements LocalNotifications {
   private scheduled: ScheduledNotification[] = [];
   private readonly tapListeners = new Set<(subject: NotificationSubject | undefined) => void>();
 
-  constructor(private readonly clock: SimulatedClock) {
+  constructor(private readonly clock: DeviceClock) {
     clock.subscribeToTicks(() => this.deliverDue());
   }
 

@@ -1,5 +1,5 @@
 import type { Advertisement } from '@dutyline/core';
-import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adapters/types';
+import type { DeviceClock, PermissionName, PermissionStatus } from '@dutyline/mobile/src/adapters/types';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EldSimulator } from '../simulators/EldSimulator';
 import { SensorSimulator } from '../simulators/SensorSimulator';
@@ -10,6 +10,9 @@ import { SimulatedNotifications } from './SimulatedNotifications';
 interface PhoneState {
   isAirplaneMode: boolean;
   hasGpsSignal: boolean;
+  /** How far the phone's wall clock is ahead of true time. */
+  clockErrorMs: number;
+  bootedAtMs: number;
   takesOversizedPhotos: boolean;
   /** The photos in the phone's storage. */
   photoKeys: string[];
@@ -25,6 +28,8 @@ export class Simulation {
   readonly store = createStore<PhoneState>(() => ({
     isAirplaneMode: false,
     hasGpsSignal: true,
+    clockErrorMs: 0,
+    bootedAtMs: 0,
     takesOversizedPhotos: false,
     photoKeys: [],
     permissions: {
@@ -43,9 +48,14 @@ export class Simulation {
   readonly truck: TruckSimulator;
   readonly eld: EldSimulator;
   readonly notifications: SimulatedNotifications;
+  readonly deviceClock: DeviceClock = {
+    now: () => this.clock.now() + this.store.getState().clockErrorMs,
+    readElapsedMs: () => this.clock.now() - this.store.getState().bootedAtMs,
+    subscribeToTicks: (listener) => this.clock.subscribeToTicks(listener),
+  };
 
   constructor(readonly clock: SimulatedClock) {
-    this.notifications = new SimulatedNotifications(clock);
+    this.notifications = new SimulatedNotifications(this.deviceClock);
     this.truck = new TruckSimulator(clock);
     this.eld = new EldSimulator(clock, this.truck);
   }

@@ -35,7 +35,7 @@ export function createConnectivity({ store }: Simulation): Connectivity {
 
 /** Creates every stand-in that needs no React Native, so that the phone's services also run under Node. */
 export function createSimulatedAdapters(simulation: Simulation, platform: PlatformAdapters): HeadlessAdapters {
-  const { store, clock } = simulation;
+  const { store } = simulation;
   platform.httpClient.interceptors.request.use((request) => {
     if (store.getState().isAirplaneMode) throw new Error('airplane mode is on');
     return request;
@@ -43,7 +43,7 @@ export function createSimulatedAdapters(simulation: Simulation, platform: Platfo
 
   return {
     ...platform,
-    clock,
+    clock: simulation.deviceClock,
     connectivity: createConnectivity(simulation),
     permissions: {
       location: createPermission(simulation, 'location'),

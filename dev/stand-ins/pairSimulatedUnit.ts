@@ -1,15 +1,27 @@
+import type { Account, Vehicle } from '@dutyline/core';
 import type { AppServices } from '@dutyline/mobile/src/lib/appServices';
 import { selectEquipment } from '@dutyline/mobile/src/lib/duty-tracking/driverActions';
 import { SIMULATED_BLE_ID } from '../simulators/EldSimulator';
 import type { Simulation } from '../stand-ins/Simulation';
 
-/** Pairs the simulated unit with the selected truck, or with the company's first, without the pairing screen. */
-export async function pairSimulatedUnit(services: AppServices, { truck }: Simulation): Promise<void> {
-  const { account } = services.session.store.getState();
+function getAccount({ session }: AppServices): Account {
+  const { account } = session.store.getState();
   if (!account) throw new Error('Sign in first.');
-  const vehicle =
-    services.dutyTracker.getState().equipment.vehicle ?? services.companyCache.getFleet(account.user.id).vehicles[0];
+  return account;
+}
+
+/** Returns the selected truck, or the company's first. */
+export function findVehicleToPair(services: AppServices): Pick<Vehicle, 'id' | 'vin'> {
+  const { vehicles } = services.companyCache.getFleet(getAccount(services).user.id);
+  const vehicle = services.dutyTracker.getState().equipment.vehicle ?? vehicles[0];
   if (!vehicle) throw new Error('Sign in to a company with a vehicle first.');
+  return vehicle;
+}
+
+/** Pairs the simulated unit without the pairing screen. */
+export async function pairSimulatedUnit(services: AppServices, { truck }: Simulation): Promise<void> {
+  const account = getAccount(services);
+  const vehicle = findVehicleToPair(services);
   truck.updateState({ vin: vehicle.vin });
   await selectEquipment(services, account, { vehicleId: vehicle.id });
   await services.engineLink.pairUnit(

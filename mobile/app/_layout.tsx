@@ -5,6 +5,7 @@ import { STACK_OPTIONS } from '../src/components/app/Navigators';
 import { ToastHost } from '../src/components/common';
 import { SheetHost } from '../src/components/common/SheetHost';
 import { DrivingLock } from '../src/components/driving/DrivingLock';
+import { DutyFrame } from '../src/components/driving/DutyFrame';
 import { useAppArea } from '../src/hooks/useAppArea';
 import { useNotificationTaps } from '../src/hooks/useNotificationTaps';
 
@@ -18,30 +19,32 @@ export default function RootLayout(): ReactNode {
       <StatusBar style="light" />
       <DrivingLock>
         <SheetHost>
-          <Stack screenOptions={STACK_OPTIONS}>
-            <Stack.Screen name="index" />
-            <Stack.Protected guard={area === 'auth'}>
-              <Stack.Screen name="(auth)" />
-            </Stack.Protected>
-            <Stack.Protected guard={area === 'driver'}>
-              <Stack.Screen name="driver" />
-            </Stack.Protected>
-            <Stack.Protected guard={area === 'manager'}>
-              <Stack.Screen name="manager" />
-            </Stack.Protected>
-            <Stack.Protected guard={area === 'inspection'}>
-              <Stack.Screen name="inspection" options={{ gestureEnabled: false }} />
-            </Stack.Protected>
-            <Stack.Protected guard={area === 'locked'}>
-              <Stack.Screen name="locked" />
-            </Stack.Protected>
-            <Stack.Protected guard={area !== 'inspection' && area !== 'locked'}>
-              <Stack.Screen name="help" />
-            </Stack.Protected>
-            <Stack.Protected guard={area === 'driver' || area === 'manager'}>
-              <Stack.Screen name="(shared)" />
-            </Stack.Protected>
-          </Stack>
+          <DutyFrame>
+            <Stack screenOptions={STACK_OPTIONS}>
+              <Stack.Screen name="index" />
+              <Stack.Protected guard={area === 'auth'}>
+                <Stack.Screen name="(auth)" />
+              </Stack.Protected>
+              <Stack.Protected guard={area === 'driver'}>
+                <Stack.Screen name="driver" />
+              </Stack.Protected>
+              <Stack.Protected guard={area === 'manager'}>
+                <Stack.Screen name="manager" />
+              </Stack.Protected>
+              <Stack.Protected guard={area === 'inspection'}>
+                <Stack.Screen name="inspection" options={{ gestureEnabled: false }} />
+              </Stack.Protected>
+              <Stack.Protected guard={area === 'locked'}>
+                <Stack.Screen name="locked" />
+              </Stack.Protected>
+              <Stack.Protected guard={area !== 'inspection' && area !== 'locked'}>
+                <Stack.Screen name="help" />
+              </Stack.Protected>
+              <Stack.Protected guard={area === 'driver' || area === 'manager'}>
+                <Stack.Screen name="(shared)" />
+              </Stack.Protected>
+            </Stack>
+          </DutyFrame>
         </SheetHost>
       </DrivingLock>
       <ToastHost />

@@ -17,6 +17,7 @@ import { registerVersionCheck } from './infrastructure/http/versionCheck';
 import { registerDriverRoutes } from './logbook/drivers/routes';
 import { registerDutyLogRoutes } from './logbook/events/routes';
 import { registerLogEditRoutes } from './logbook/log-edits/routes';
+import { registerMalfunctionRoutes } from './logbook/malfunctions/routes';
 import { registerTransferRoutes } from './logbook/transfers/routes';
 import { registerUnassignedDriveRoutes } from './logbook/unassigned-drives/routes';
 import { registerViolationRoutes } from './logbook/violations/routes';
@@ -50,6 +51,7 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerSocketRoute,
   registerLogEditRoutes,
   registerUnassignedDriveRoutes,
+  registerMalfunctionRoutes,
   registerDvirRoutes,
   registerMediaRoutes,
   registerTransferRoutes,

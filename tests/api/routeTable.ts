@@ -77,6 +77,7 @@ function describeRoute(callers, scope, buildInput = () => ({}), successStatus = 
 
 export const ROUTE_TABLE = {
   'GET /health': describeRoute('public', 'none'),
+  'GET /time': describeRoute('public', 'none'),
   'GET /openapi.json': describeRoute('public', 'none'),
   'POST /auth/register': describeRoute('public', 'none', () => ({
     body: {
@@ -178,6 +179,7 @@ export const ROUTE_TABLE = {
     params: { id: violationId },
     body: {},
   })),
+  'GET /malfunctions': describeRoute(MANAGERS, 'none', () => ({ query: {} })),
   'GET /unassigned-drives': describeRoute(MANAGERS, 'none', (records) =>
     addUnassignedDrive(records).then(() => ({ query: { state: 'open' } })),
   ),

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+// For other seeds: SIMULATION_SEEDS="$(seq 50)" npx vitest run tests/simulation
+export const SIMULATION_SEEDS = (process.env.SIMULATION_SEEDS ?? '1').trim().split(/\s+/).map(Number);
+
 const RESOLUTION = 1_000_000;
 
 export class SeededRandom {

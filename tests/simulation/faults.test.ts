@@ -4,9 +4,8 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { listDriverViolations } from '../../server/src/logbook/violations/queries';
 import { TEST_START_AT } from '../support/testClock';
 import { TestServer } from '../support/TestServer';
+import { SIMULATION_SEEDS } from './SeededRandom';
 import { simulateFleet } from './simulateFleet';
-
-// SIMULATION_SEEDS selects other seeds, for example SIMULATION_SEEDS="$(seq 50)" npx vitest run tests/simulation
 
 const SEEDS = (process.env.SIMULATION_SEEDS ?? '1').trim().split(/\s+/).map(Number);
 /** An edit that another change has overtaken is refused by design, and the driver is told. */
@@ -34,7 +33,7 @@ function listPhoneRecords({ sqlite }) {
   return mapSorted(statement.all(), ({ kind, key }) => `${kind} ${key}`);
 }
 
-describe.each(SEEDS)('20 phones after 8 days of faults, seed %i', (seed) => {
+describe.each(SIMULATION_SEEDS)('20 phones after 8 days of faults, seed %i', (seed) => {
   let server;
   let trucks;
 

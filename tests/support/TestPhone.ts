@@ -35,6 +35,7 @@ export class TestPhone {
   readonly loggedErrors: { message: string; error: unknown }[] = [];
   private readonly settings = createMemoryStorage();
   private process = new AbortController();
+  private stopTruckTicks: (() => void) | undefined;
 
   constructor(
     private readonly backend: TestBackend,
@@ -68,9 +69,7 @@ export class TestPhone {
   /** `prepareSimulation` sets the simulated state that the app finds when it starts. */
   async start(prepareSimulation = (_simulation: Simulation) => {}) {
     const clock = new SimulatedClock(() => this.backend.clock.now());
-    const previousStores = this.simulation?.listSavedStores() ?? [];
-    this.simulation = new Simulation(clock);
-    previousStores.forEach((store, index) => this.simulation.listSavedStores()[index].setState(store.getState()));
+    this.replaceSimulation(clock);
     prepareSimulation(this.simulation);
     this.process = new AbortController();
     const { signal } = this.process;
@@ -85,6 +84,7 @@ export class TestPhone {
       logger: { logError: (message, error) => this.loggedErrors.push({ message, error }) },
       createUuid: () => crypto.randomUUID(),
     });
+    signal.addEventListener('abort', () => adapters.location.stopUpdates());
     this.services = await createAppServices(adapters);
     signal.addEventListener(
       'abort',
@@ -93,10 +93,31 @@ export class TestPhone {
     return this;
   }
 
-  /** Ends the process at once, in the middle of whatever it is doing. */
+  /** Continues the simulated state without the listeners of the previous process. */
+  private replaceSimulation(clock: SimulatedClock) {
+    const previous = this.simulation;
+    this.stopTruckTicks?.();
+    this.simulation = new Simulation(clock);
+    if (!previous) return;
+    previous
+      .listSavedStores()
+      .forEach((store, index) => this.simulation.listSavedStores()[index].setState(store.getState()));
+    this.simulation.eld.storedRecords = previous.eld.storedRecords;
+  }
+
+  /** Ends the process at once, in the middle of whatever it is doing. The truck and its unit keep running. */
   kill() {
+    if (!this.isRunning) return;
     this.process.abort();
     if (this.sqlite.inTransaction) this.sqlite.exec('ROLLBACK');
+    this.simulation.eld.dropConnection();
+    this.stopTruckTicks = this.backend.clock.subscribeToTicks(() => this.simulation.truck.updateState());
+  }
+
+  /** Also stops the truck's simulation. */
+  async dispose() {
+    await this.stop();
+    this.stopTruckTicks();
   }
 
   async stop() {
@@ -107,6 +128,17 @@ export class TestPhone {
   async restart() {
     await this.stop();
     await this.start();
+  }
+
+  /** Restarts the phone, which loses its elapsed time. Its wall clock then has `clockErrorMs`. */
+  async reboot(clockErrorMs = this.simulation.store.getState().clockErrorMs) {
+    await this.stop();
+    await this.start(({ store, clock }) => store.setState({ bootedAtMs: clock.now(), clockErrorMs }));
+  }
+
+  /** Sets how far the phone's wall clock is ahead of true time. */
+  setClockError(errorMs: number) {
+    this.simulation.store.setState({ clockErrorMs: errorMs });
   }
 
   async waitUntilIdle() {

@@ -107,8 +107,8 @@ export class TestServer {
   }
 
   /** Returns a phone that is not started yet. With `sqlite`, it has that database instead of an empty one. */
-  createPhone(sqlite?) {
-    const phone = new TestPhone(this, undefined, sqlite);
+  createPhone(sqlite?, createAdapters?) {
+    const phone = new TestPhone(this, createAdapters, sqlite);
     this.phones.push(phone);
     return phone;
   }
@@ -120,7 +120,7 @@ export class TestServer {
   }
 
   async stopPhones() {
-    await Promise.all(this.phones.splice(0).map((phone) => phone.stop()));
+    await Promise.all(this.phones.splice(0).map((phone) => phone.dispose()));
   }
 
   /** Reads the driver's events of the last 60 days, as `reader` sees them. */

@@ -1,8 +1,8 @@
 import { UNIDENTIFIED_USERNAME } from '../accounts';
 import { formatGeoLocation, roundCoordinates, type Coordinates } from '../geo';
 import { isDutyStatus, type DutyEvent, type DutyStatus, type User, type Vehicle } from '../schemas';
-import { getUtcOffsetMinutes } from '../time';
-import { buildRegulatoryRows, SEQUENCE_ID_COUNT } from './regulatoryRows';
+import { correctTime, correctTimestamp, getUtcOffsetMinutes, toTimestamp, type ClockCorrection } from '../time';
+import { addCheckValue, buildRegulatoryRows, SEQUENCE_ID_COUNT } from './regulatoryRows';
 
 /** The next record numbers of one installation. */
 export interface EventCounters {
@@ -34,10 +34,18 @@ export const EVENT_FIELD_DEFAULTS = {
   faultCode: null,
   certification: null,
   priorDuty: null,
+  clockCorrectionMs: 0,
+  stoppedAt: null,
+  annotatedEventId: null,
   edit: null,
 } satisfies Partial<DutyEvent>;
 
-const BLANK_ENGINE_VALUES = { odometer: null, engineHours: null, accumulatedMiles: null, elapsedEngineHours: null };
+export const BLANK_ENGINE_VALUES = {
+  odometer: null,
+  engineHours: null,
+  accumulatedMiles: null,
+  elapsedEngineHours: null,
+};
 
 /** What happened. `createDutyEvent` derives the other fields. */
 export interface EventDraft
@@ -113,4 +121,19 @@ export function createDutyEvent(
       sequenceId: (counters.sequenceId + regulatoryRows.length) % SEQUENCE_ID_COUNT,
     },
   };
+}
+
+/** Returns an event that was recorded on an unconfirmed clock with its true time. It keeps its id and its numbers. */
+export function correctEventTimes(event: DutyEvent, correction: ClockCorrection, timezone: string): DutyEvent {
+  const recordedStartMs = Date.parse(event.startAt);
+  const startMs = correctTime(recordedStartMs, correction);
+  const correctedEvent = {
+    ...event,
+    startAt: toTimestamp(startMs),
+    recordedAt: correctTimestamp(event.recordedAt, correction),
+    stoppedAt: event.stoppedAt && correctTimestamp(event.stoppedAt, correction),
+    clockCorrectionMs: event.clockCorrectionMs + startMs - recordedStartMs,
+    utcOffsetMinutes: getUtcOffsetMinutes(startMs, timezone),
+  };
+  return { ...correctedEvent, regulatoryRows: event.regulatoryRows.map((row) => addCheckValue(correctedEvent, row)) };
 }

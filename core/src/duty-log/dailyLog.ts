@@ -1,7 +1,9 @@
+import { isPlausibleDistance } from '../geo';
 import type { StatusInterval } from '../hos/types';
 import type { DutyEvent, DutyStatus } from '../schemas';
 import { getDayInterval, getDurationMs, type Interval } from '../time';
-import { buildTimeline, compareEvents, selectEventsWithin, type StatusEvent } from './timeline';
+import { resolveEvents } from './resolveEvents';
+import { buildTimeline, compareEvents, listOverriddenStatuses, selectEventsWithin, type StatusEvent } from './timeline';
 
 /** The rows of the 24-hour grid, from the top. */
 export const GRID_ROWS = ['OFF', 'SB', 'D', 'ON'] as const;
@@ -18,6 +20,8 @@ export interface DailyLog extends Interval {
   entries: LogEntry[];
   /** Every event dated within the day, of any status and record state, in order. */
   events: DutyEvent[];
+  /** The statuses that were chosen on another phone while the truck was moving. */
+  overriddenStatuses: StatusEvent[];
   totalsMs: Record<GridRow, number>;
   drivenMiles: number;
 }
@@ -56,7 +60,7 @@ function sumEntryMiles(entry: LogEntry, timeline: StatusEvent[], events: DutyEve
 
   return readings.reduce((totalMiles, reading, index) => {
     const next = readings[index + 1];
-    if (!next || next.miles <= reading.miles) return totalMiles;
+    if (!next || !isPlausibleDistance(next.miles - reading.miles, next.atMs - reading.atMs)) return totalMiles;
     const overlapMs = Math.min(next.atMs, entry.endMs) - Math.max(reading.atMs, entry.startMs);
     return overlapMs > 0
       ? totalMiles + ((next.miles - reading.miles) * overlapMs) / (next.atMs - reading.atMs)
@@ -65,7 +69,8 @@ function sumEntryMiles(entry: LogEntry, timeline: StatusEvent[], events: DutyEve
 }
 
 /** Builds the log of `date` up to `nowMs`. `events` must include the last status before that day. */
-export function buildDailyLog(events: DutyEvent[], date: string, timezone: string, nowMs: number): DailyLog {
+export function buildDailyLog(storedEvents: DutyEvent[], date: string, timezone: string, nowMs: number): DailyLog {
+  const events = resolveEvents(storedEvents);
   const day = getDayInterval(date, timezone);
   const timeline = buildTimeline(events);
   const entries = listEntries(timeline, day, nowMs);
@@ -79,6 +84,7 @@ export function buildDailyLog(events: DutyEvent[], date: string, timezone: strin
     ...day,
     entries,
     events: selectEventsWithin(events, day).sort(compareEvents),
+    overriddenStatuses: selectEventsWithin(listOverriddenStatuses(storedEvents), day),
     totalsMs: sumByGridRow(entries),
     drivenMiles: Math.round(drivenMiles),
   };

@@ -7,3 +7,4 @@ export * from './upcomingLimits';
 export * from './violations';
 export * from './certification';
 export * from './exceptionEligibility';
+export * from './resolveEvents';

@@ -84,3 +84,9 @@ export function selectEventsWithin<Event extends { startAt: string }>(events: Ev
   const { startAt, endAt } = toTimeRange(interval);
   return events.filter((event) => event.startAt >= startAt && event.startAt < endAt);
 }
+
+/** Lists the active statuses that have no effect, because they lie inside automatic driving. */
+export function listOverriddenStatuses<Event extends TimelineEvent>(events: Event[]): StatusEvent<Event>[] {
+  const effectiveEvents = new Set(buildTimeline(events));
+  return events.filter(isActiveStatusEvent).filter((event) => !effectiveEvents.has(event));
+}

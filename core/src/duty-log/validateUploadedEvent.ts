@@ -1,13 +1,16 @@
 import { dutyEventSchema, parseOrRefuse, RefusalError, type DutyEvent } from '../schemas';
-import { DAY_MS } from '../time';
+import { DAY_MS, toTimestamp } from '../time';
+import { buildTimeline, findStatusAt } from './timeline';
 
 /** How far a record can be dated after the server's time. A phone's clock can be wrong while it is offline. */
 export const MAX_CLOCK_LEAD_MS = DAY_MS;
 
+/** How long a phone without a signal can go on recording for a driver who has been deactivated. */
+const DEACTIVATION_GRACE_MS = 8 * DAY_MS;
+
 interface UploadContext {
   /** Null when a device uploads unassigned driving. */
   driverId: string | null;
-  deactivatedAt: string | null;
   /** The vehicles that the caller may name, deleted ones included. */
   vehicleIds: Set<string>;
   nowMs: number;
@@ -26,6 +29,17 @@ export function assertRecordedWhileActive(recordedAt: string, deactivatedAt: str
       `record time ${recordedAt} is after deactivatedAt ${deactivatedAt}`,
     );
   }
+}
+
+/** After a deactivation, `log` still takes what the ELD records by itself, and the driver's entries until they rest. */
+export function assertAcceptedAfterDeactivation(event: DutyEvent, log: DutyEvent[], deactivatedAt: string): void {
+  const previousStatus = findStatusAt(buildTimeline(log), event.startAt)?.status ?? 'OFF';
+  const continuesShift = event.origin === 'auto' || (previousStatus !== 'OFF' && previousStatus !== 'SB');
+  const isRepeatedUpload = log.some(({ id }) => id === event.id);
+  const graceMs = continuesShift || isRepeatedUpload ? DEACTIVATION_GRACE_MS : 0;
+  const acceptedUntilAt = toTimestamp(Date.parse(deactivatedAt) + graceMs);
+  assertRecordedWhileActive(event.recordedAt, acceptedUntilAt);
+  assertRecordedWhileActive(event.startAt, acceptedUntilAt);
 }
 
 /**
@@ -48,7 +62,5 @@ export function validateUploadedEvent(record: unknown, context: UploadContext): 
     throw new RefusalError('unknown_vehicle', `vehicleId ${event.vehicleId} is not available to the caller`);
   }
   assertNotInFuture(event.startAt, context.nowMs);
-  assertRecordedWhileActive(event.recordedAt, context.deactivatedAt);
-  assertRecordedWhileActive(event.startAt, context.deactivatedAt);
   return event;
 }

@@ -1,5 +1,6 @@
 import type { HosViolation } from '../hos/types';
-import type { Violation } from '../schemas';
+import type { DutyEvent, Violation } from '../schemas';
+import type { TimeRange } from '../time';
 
 export function getViolationId(driverId: string, { rule, startedAt }: HosViolation): string {
   return `${driverId}_${rule}_${Date.parse(startedAt)}`;
@@ -30,4 +31,9 @@ export function diffViolations(
       .filter(({ id }) => !currentIds.has(id))
       .map((violation): Violation => ({ ...violation, state: 'withdrawn' })),
   ].filter(({ startedAt }) => startedAt >= sinceAt);
+}
+
+/** Lists the times that count as driving although the wheels had stopped. */
+export function listStopsInDriving(events: DutyEvent[]): TimeRange[] {
+  return events.flatMap(({ stoppedAt, startAt }) => (stoppedAt ? [{ startAt: stoppedAt, endAt: startAt }] : []));
 }

@@ -1,167 +1,112 @@
+import { DIAGNOSTIC, MALFUNCTION } from '../eld-fields';
 import type { EngineSample } from '../protocols';
-import { HOUR_MS, MINUTE_MS } from '../time';
-import { recordOutage, setFault } from './faults';
-import { createDutyProfile, createEngineState, getOperator } from './state';
-import { applyMotionRules, applyPowerCycleRules } from './statusRules';
-import {
-  MAX_MILES_SINCE_FIX,
-  MOTION_THRESHOLD_MPH,
-  SAMPLE_TIMEOUT_MS,
-  SILENT_BUS_MS,
-  STOP_THRESHOLD_MS,
-} from './thresholds';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import { closeDataGap, markStopped, stopExpectingData } from './dataGaps';
+import { continueOutage, setFault } from './faults';
+import { acceptSpeed, isOdometerLost, removeInvalidTotals, updateTotals } from './sampleValidation';
+import { applyPowerCycleRules, expireForbiddenStatus, markPowerCycle } from './specialStatusRules';
+import { getOperator } from './state';
+import { applyMotionRules } from './statusRules';
+import { MAX_MILES_SINCE_FIX, MOTION_THRESHOLD_MPH, SILENT_BUS_MS, STOP_THRESHOLD_MS } from './thresholds';
 import { emitEvent, type Transition } from './transition';
 
-/** Converts miles that were driven while the phone was off to an estimate of the missed driving time. */
-const ASSUMED_SPEED_MPH = 55;
-// 49 CFR 395 Appendix A 4.6.1.1
-const MAX_STARTUP_DELAY_MS = MINUTE_MS;
-// 7.43 and 7.19. A larger reading is a fault of the unit, and the server would refuse an event that has it.
-const MAX_ODOMETER = 9_999_999;
-const MAX_ENGINE_HOURS = 99_999;
+/** A wheel speed sensor reports a lower speed for a vehicle that stands. */
+const MIN_SPEED_MPH = 0.5;
+/** A stopped vehicle whose engine speed is absent for this long has its ignition off. */
+const MISSING_RPM_MS = 30 * SECOND_MS;
+/** The same for a vehicle that never reports one. It is longer than a stop in traffic. */
+const UNSUPPORTED_RPM_MS = 15 * MINUTE_MS;
 
-export function filterEngineTotals({ odometer = -1, engineHours = -1 }: EngineSample): {
-  odometer: number | null;
-  engineHours: number | null;
-} {
-  return {
-    odometer: odometer >= 0 && odometer <= MAX_ODOMETER ? odometer : null,
-    engineHours: engineHours >= 0 && engineHours <= MAX_ENGINE_HOURS ? engineHours : null,
-  };
-}
-
-function markStopped({ state }: Transition, sinceMs: number): void {
-  const operator = getOperator(state);
-  state.engine.isMoving = false;
-  if (operator.status === 'D') operator.stopTimerStartMs ??= Math.max(sinceMs, operator.lastLoggedMs);
-}
-
-/** Ends automatic driving at the last sample. The status stays, and the driver can edit the time that follows. */
-function endEngineData(transition: Transition): void {
-  const { engine } = transition.state;
-  const operator = getOperator(transition.state);
-  if (engine.zeroSpeedSinceMs !== null) markStopped(transition, engine.zeroSpeedSinceMs);
-  if (operator.drivingPeriodId !== null) emitEvent(transition, operator, 'ENGINE_DATA_GAP', engine.lastSampleMs);
-  if (operator.driver === null) Object.assign(operator, createDutyProfile(null));
-  operator.drivingPeriodId = null;
-  Object.assign(engine, { hasData: false, isMoving: false, zeroSpeedSinceMs: null });
-}
-
-export function applySampleTimeout(transition: Transition): void {
-  const { engine } = transition.state;
-  const timeoutMs = engine.lastSampleMs + SAMPLE_TIMEOUT_MS;
-  if (!engine.hasData || transition.nowMs <= timeoutMs) return;
-  endEngineData(transition);
-  if (engine.isOn) setFault(transition, '2', true, timeoutMs);
-}
-
-/** Counts time without engine data while the engine was last known to be on. */
-export function applyEngineOutage(transition: Transition): void {
-  const { engine } = transition.state;
-  if (engine.isOn && !engine.hasData)
-    recordOutage(transition, 'E', { startMs: engine.lastSampleMs, endMs: transition.nowMs });
-}
-
-/** Reports that the app was not running while the engine was. */
-export function applyProcessStart(transition: Transition): void {
-  const { engine } = transition.state;
-  if (engine.isOn && transition.nowMs - engine.lastSampleMs > MAX_STARTUP_DELAY_MS) setFault(transition, '1', true);
-}
-
-/** Forgets the engine after the driver leaves its vehicle or unpairs its unit. */
-export function resetEngine(transition: Transition): void {
-  if (transition.state.engine.hasData) endEngineData(transition);
-  for (const code of ['1', '2', 'P', 'E'] as const) setFault(transition, code, false);
-  Object.assign(transition.state, {
-    engine: createEngineState(),
-    outages: { ...transition.state.outages, P: [], E: [] },
-    lastImportedMs: 0,
-  });
-}
-
-function recordMissedDriving(transition: Transition, odometer: number | null): void {
-  const {
-    state: { engine },
-    nowMs,
-  } = transition;
-  if (odometer === null || engine.odometer === null) return;
-  const missedMs = Math.min(nowMs - engine.lastSampleMs, ((odometer - engine.odometer) / ASSUMED_SPEED_MPH) * HOUR_MS);
-  if (missedMs > 0) recordOutage(transition, 'P', { startMs: nowMs - Math.round(missedMs), endMs: nowMs });
-}
-
-/** Takes the totals from the engine. Where it reports none, they advance by speed and running time. */
-function updateTotals(transition: Transition, sample: EngineSample): void {
+function recordPowerUp(transition: Transition): void {
   const { state, nowMs } = transition;
   const { engine } = state;
-  const { odometer, engineHours } = filterEngineTotals(sample);
-  if (state.activeFaults.includes('1')) recordMissedDriving(transition, odometer);
-
-  const elapsedHours = engine.hasData && engine.isOn ? Math.max(0, nowMs - engine.lastSampleMs) / HOUR_MS : 0;
-  const miles = (sample.speedMph ?? 0) * elapsedHours;
-  engine.odometer = odometer ?? (engine.odometer === null ? null : engine.odometer + miles);
-  engine.engineHours = engineHours ?? (engine.engineHours === null ? null : engine.engineHours + elapsedHours);
-  engine.powerUpOdometer ??= engine.odometer;
-  engine.powerUpEngineHours ??= engine.engineHours;
-  engine.vin = sample.vin ?? engine.vin;
-
-  state.milesSinceFix += miles;
-  if (miles > 0 && state.milesSinceFix > MAX_MILES_SINCE_FIX)
-    recordOutage(transition, 'L', { startMs: engine.lastSampleMs, endMs: nowMs });
+  if (engine.isOn) return;
+  engine.isOn = true;
+  engine.powerUpOdometer = engine.odometer;
+  engine.powerUpEngineHours = engine.engineHours;
+  emitEvent(transition, getOperator(state), 'POWER_UP', nowMs);
+  expireForbiddenStatus(state);
 }
 
-function setEnginePower(transition: Transition, isOn: boolean): void {
+function recordShutDown(transition: Transition): void {
   const { state, nowMs } = transition;
-  const { engine } = state;
-  if (engine.isOn === isOn) return;
-  engine.isOn = isOn;
-  if (isOn) Object.assign(engine, { powerUpOdometer: engine.odometer, powerUpEngineHours: engine.engineHours });
-  else engine.shutDownMs = nowMs;
-  emitEvent(transition, getOperator(state), isOn ? 'POWER_UP' : 'SHUT_DOWN', nowMs);
-  if (isOn) applyPowerCycleRules(transition, engine.shutDownMs);
+  if (!state.engine.isOn) return;
+  state.engine.isOn = false;
+  markStopped(transition, state.engine.zeroSpeedSinceMs ?? nowMs);
+  emitEvent(transition, getOperator(state), 'SHUT_DOWN', nowMs);
+  markPowerCycle(state, nowMs);
 }
 
 function applySpeed(transition: Transition, speedMph: number): void {
-  const {
-    state: { engine },
-    nowMs,
-  } = transition;
+  const { state, nowMs } = transition;
+  const { engine } = state;
   engine.zeroSpeedSinceMs = speedMph === 0 ? (engine.zeroSpeedSinceMs ?? nowMs) : null;
-  if (speedMph >= MOTION_THRESHOLD_MPH && !engine.isMoving)
-    Object.assign(engine, { isMoving: true, movingSinceMs: nowMs });
+  if (speedMph >= MOTION_THRESHOLD_MPH && !engine.isMoving) {
+    engine.isMoving = true;
+    engine.movingSinceMs = nowMs;
+  }
+  if (engine.isMoving && speedMph > 0) engine.lastMotionMs = nowMs;
 
   const stoppedSinceMs = engine.zeroSpeedSinceMs ?? nowMs;
   if (engine.isMoving && nowMs - stoppedSinceMs < STOP_THRESHOLD_MS) applyMotionRules(transition);
   else markStopped(transition, stoppedSinceMs);
 }
 
-function clearLinkDiagnostics(transition: Transition): void {
-  setFault(transition, '1', false);
-  setFault(transition, '2', false);
-}
-
 /** The unit answers, but the engine does not. For a vehicle last seen stopped, that means the ignition is off. */
 function applySilentBus(transition: Transition): void {
   const { engine } = transition.state;
   if (engine.lastSpeedMph >= MOTION_THRESHOLD_MPH || transition.nowMs - engine.lastSampleMs < SILENT_BUS_MS) return;
-  setEnginePower(transition, false);
-  clearLinkDiagnostics(transition);
+  recordShutDown(transition);
+  stopExpectingData(transition);
+}
+
+function isIgnitionOff({ state: { engine }, nowMs }: Transition, { speedMph, engineRpm }: EngineSample): boolean {
+  if (speedMph === undefined || engine.lastSpeedMph > 0) return false;
+  if (engineRpm !== undefined) return engineRpm === 0;
+  return nowMs - engine.lastRunningMs >= (engine.hasReportedRpm ? MISSING_RPM_MS : UNSUPPORTED_RPM_MS);
+}
+
+/** 49 CFR 395 Appendix A 4.6.1.2 and 4.6.1.4: counts driving without an odometer or without a position. */
+function monitorSources(transition: Transition, miles: number): void {
+  const { state } = transition;
+  state.milesSinceFix += miles;
+  setFault(transition, DIAGNOSTIC.engineSync, isOdometerLost(state.engine));
+  if (miles === 0) return;
+  if (isOdometerLost(state.engine)) continueOutage(transition, MALFUNCTION.engineSync);
+  if (state.milesSinceFix > MAX_MILES_SINCE_FIX) continueOutage(transition, MALFUNCTION.positioning);
+}
+
+function applyValidSample(transition: Transition, sample: EngineSample): void {
+  const { state, nowMs } = transition;
+  const { engine } = state;
+  const { speedMph = 0, engineRpm = 0 } = sample;
+  closeDataGap(transition, sample);
+  const miles = updateTotals(transition, sample);
+  engine.hasData = true;
+  engine.vin = sample.vin ?? engine.vin;
+  monitorSources(transition, miles);
+  engine.lastSampleMs = nowMs;
+  engine.lastSpeedMph = speedMph < MIN_SPEED_MPH ? 0 : speedMph;
+  engine.isDownloading = sample.isDownloading ?? false;
+  engine.hasReportedRpm ||= engineRpm > 0;
+
+  // A hybrid can move with its engine stopped.
+  if (engineRpm > 0 || speedMph >= MOTION_THRESHOLD_MPH) {
+    engine.lastRunningMs = nowMs;
+    recordPowerUp(transition);
+    applyPowerCycleRules(transition);
+  }
+  if (sample.speedMph !== undefined) applySpeed(transition, engine.lastSpeedMph);
+  if (isIgnitionOff(transition, sample)) recordShutDown(transition);
 }
 
 export function applyEngineSample(transition: Transition, sample: EngineSample): void {
-  const { engine } = transition.state;
-  const { speedMph, engineRpm } = sample;
-  if (speedMph === undefined) {
-    // A running engine without a speed is a loss of engine data, which the sample timeout reports.
-    if (!engineRpm) applySilentBus(transition);
-    if (!engineRpm || engine.isOn) return;
+  if (sample.speedMph !== undefined) {
+    if (acceptSpeed(transition, sample.speedMph)) applyValidSample(transition, removeInvalidTotals(sample));
+  } else if (!sample.engineRpm) {
+    applySilentBus(transition);
+  } else if (!transition.state.engine.isOn) {
+    // Only the power-up is recorded. A running engine without a speed then leads to the sample timeout.
+    applyValidSample(transition, removeInvalidTotals(sample));
   }
-
-  updateTotals(transition, sample);
-  Object.assign(engine, { hasData: true, lastSampleMs: transition.nowMs, lastSpeedMph: speedMph ?? 0 });
-  clearLinkDiagnostics(transition);
-
-  // A hybrid can move with its engine stopped.
-  if (engineRpm || engine.lastSpeedMph >= MOTION_THRESHOLD_MPH) setEnginePower(transition, true);
-  if (speedMph !== undefined) applySpeed(transition, speedMph);
-  if (engineRpm === 0 && speedMph === 0) setEnginePower(transition, false);
 }

@@ -1,16 +1,21 @@
-import { DAY_MS, getDurationMs, MINUTE_MS, type Interval } from '../time';
-import { getOperator, isMalfunction, type DutyState, type FaultCode } from './state';
-import { emitEvent, getValidFix, type Transition } from './transition';
-
-type OutageCode = keyof DutyState['outages'];
+import { sumBy } from '../collections';
+import { DIAGNOSTIC, isMalfunction, MALFUNCTION, type FaultCode } from '../eld-fields';
+import { DAY_MS, getDurationMs, getOverlapMs, MINUTE_MS, type Interval } from '../time';
+import type { EngineState, OutageCode } from './engineState';
+import { getOperator, type DutyProfile } from './state';
+import { emitEvent, type Transition } from './transition';
 
 // 49 CFR 395 Appendix A 4.6.1.1, 4.6.1.2 and 4.6.1.4: totals over 24 hours.
-const OUTAGE_LIMIT_MS: Record<OutageCode, number> = { P: 30 * MINUTE_MS, E: 30 * MINUTE_MS, L: 60 * MINUTE_MS };
+const OUTAGE_LIMIT_MS: Record<OutageCode, number> = {
+  [MALFUNCTION.power]: 30 * MINUTE_MS,
+  [MALFUNCTION.engineSync]: 30 * MINUTE_MS,
+  [MALFUNCTION.positioning]: 60 * MINUTE_MS,
+};
 
 // 4.3.3.1.2
-const CODES_SUSPENDED_WHEN_EXEMPT: FaultCode[] = ['3', '4', 'S'];
+const CODES_SUSPENDED_WHEN_EXEMPT: FaultCode[] = [DIAGNOSTIC.transfer, MALFUNCTION.transfer];
 
-/** Sets or clears a malfunction or diagnostic, and records the change. */
+/** Sets or clears a malfunction or diagnostic of the ELD, and records the change. */
 export function setFault(
   transition: Transition,
   code: FaultCode,
@@ -27,13 +32,22 @@ export function setFault(
   emitEvent(transition, operator, isActive ? kind : `${kind}_CLEARED`, atMs, { faultCode: code });
 }
 
-function sumOutageMs(outages: Interval[], sinceMs: number): number {
-  return outages.reduce((totalMs, { startMs, endMs }) => totalMs + Math.max(0, endMs - Math.max(startMs, sinceMs)), 0);
+/** Sets or clears one driver's missing data diagnostic, and records the change. */
+export function setMissingData(transition: Transition, profile: DutyProfile, isActive: boolean): void {
+  if (!profile.driver || profile.hasMissingData === isActive) return;
+  if (isActive && profile.driver.exemptFlag) return;
+  profile.hasMissingData = isActive;
+  emitEvent(transition, profile, isActive ? 'DIAGNOSTIC' : 'DIAGNOSTIC_CLEARED', transition.nowMs, {
+    faultCode: DIAGNOSTIC.missingData,
+  });
 }
 
-/** Adds or extends an outage. The malfunction is dated at the instant when the 24-hour total reached its limit. */
-export function recordOutage(transition: Transition, code: OutageCode, interval: Interval): void {
-  const { outages } = transition.state;
+function sumOutageMs(outages: Interval[], sinceMs: number): number {
+  return sumBy(outages, (outage) => getOverlapMs(outage, { startMs: sinceMs, endMs: Infinity }));
+}
+
+/** Adds or extends an outage. Returns the instant at which the 24-hour total reached its limit, if it has. */
+export function addOutage({ outages }: EngineState, code: OutageCode, interval: Interval): number | null {
   const continuedOutage = outages[code].find(({ endMs }) => endMs >= interval.startMs);
   const outage = { startMs: continuedOutage?.startMs ?? interval.startMs, endMs: interval.endMs };
   const windowStartMs = outage.startMs + OUTAGE_LIMIT_MS[code] - DAY_MS;
@@ -41,15 +55,29 @@ export function recordOutage(transition: Transition, code: OutageCode, interval:
   outages[code] = [...earlierOutages, outage];
 
   const allowedMs = Math.max(0, OUTAGE_LIMIT_MS[code] - sumOutageMs(earlierOutages, windowStartMs));
-  if (getDurationMs(outage) >= allowedMs) setFault(transition, code, true, outage.startMs + allowedMs);
+  return getDurationMs(outage) >= allowedMs ? outage.startMs + allowedMs : null;
 }
 
-/** Clears each malfunction whose cause has ended and whose 24-hour total is under its limit again. */
-export function clearEndedMalfunctions(transition: Transition): void {
-  const { state, nowMs } = transition;
-  const isCausePresent = { P: false, E: state.engine.isOn && !state.engine.hasData, L: !getValidFix(state) };
-  for (const code of ['P', 'E', 'L'] as const) {
-    const isUnderLimit = sumOutageMs(state.outages[code], nowMs - DAY_MS) < OUTAGE_LIMIT_MS[code];
-    if (isUnderLimit && !isCausePresent[code]) setFault(transition, code, false);
+/** Counts the time since the last sample as an outage, and sets the malfunction when the total reaches its limit. */
+export function continueOutage(transition: Transition, code: OutageCode): void {
+  const { engine } = transition.state;
+  const limitReachedMs = addOutage(engine, code, { startMs: engine.lastSampleMs, endMs: transition.nowMs });
+  if (limitReachedMs !== null) setFault(transition, code, true, limitReachedMs);
+}
+
+/** Returns the largest 24-hour total of any vehicle, so that choosing another truck clears nothing. */
+function getOutageTotalMs({ state, nowMs }: Transition, code: OutageCode): number {
+  const engines = [state.engine, ...state.otherEngines.map(({ engine }) => engine)];
+  return Math.max(...engines.map(({ outages }) => sumOutageMs(outages[code], nowMs - DAY_MS)));
+}
+
+/** Clears each fault whose cause has ended and whose 24-hour total is under its limit again. */
+export function clearEndedFaults(transition: Transition): void {
+  for (const code of [MALFUNCTION.power, MALFUNCTION.engineSync]) {
+    if (getOutageTotalMs(transition, code) < OUTAGE_LIMIT_MS[code]) setFault(transition, code, false);
   }
+
+  const isGapUnsettled = transition.state.engine.gaps.some((gap) => (gap.end ? !gap.isReviewed : gap.isOutage));
+  if (!isGapUnsettled && getOutageTotalMs(transition, MALFUNCTION.power) === 0)
+    setFault(transition, DIAGNOSTIC.power, false);
 }

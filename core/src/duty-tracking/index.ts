@@ -1,4 +1,12 @@
+export * from './clockCorrection';
+export { isVehicleRolling } from './driverEntries';
+export * from './inputs';
 export * from './reduceDutyState';
+export { needsPcConfirmation } from './specialStatusRules';
 export * from './state';
 export * from './statusChange';
+export * from './storedState';
 export * from './thresholds';
+export * from './trackedDriver';
+export { getValidFix } from './transition';
+export * from './transferTest';

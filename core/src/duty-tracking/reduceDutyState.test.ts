@@ -6,7 +6,7 @@ import { createDutyState, getOperator } from './state';
 
 const START_MS = Date.parse(LOG_START_AT);
 const coordinates = { lat: 39.12, lon: -88.51 };
-const driver = { ...TEST_DRIVER, exemptFlag: false };
+const driver = { ...TEST_DRIVER, exemptFlag: false, forbiddenStatuses: [] };
 let state, events, nowMs, hasGps;
 
 function dispatchInput(input) {
@@ -205,7 +205,7 @@ describe('loss of position', () => {
     hasGps = false;
     driveAt(60, 1);
 
-    expect(state.activeFaults).toEqual(['3']);
+    expect(listEvents(/DIAGNOSTIC/)).toEqual(['3@0']);
   });
 
   it('reports a malfunction after 60 minutes of driving beyond 5 miles from the last fix', () => {

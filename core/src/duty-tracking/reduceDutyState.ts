@@ -1,63 +1,25 @@
-import type { Coordinates } from '../geo';
-import { RefusalError } from '../schemas';
 import {
   applyEngineOutage,
-  applyEngineSample,
   applyProcessStart,
   applySampleTimeout,
-  resetEngine,
-} from './engineRules';
-import { clearEndedMalfunctions, setFault } from './faults';
-import { getOperator, type DutyInput, type DutyProfile, type DutyState, type PendingEvent } from './state';
-import type { StatusSelection } from './statusChange';
-import { applyStopDeadlines, changeDrivers, changeStatus, completeLogouts, resetStopTimer } from './statusRules';
-import { importStoredRecords } from './storedDriving';
-import { emitEvent, type Transition } from './transition';
-
-function getProfile({ profiles }: DutyState, driverId: string): DutyProfile {
-  const profile = profiles.find(({ driver }) => driver?.id === driverId);
-  if (!profile) throw new RefusalError('unauthorized', `driverId ${driverId} is not logged in`);
-  return profile;
-}
-
-function applyFix(transition: Transition, { lat, lon }: Coordinates): void {
-  Object.assign(transition.state, { lastFix: { lat, lon }, milesSinceFix: 0 });
-  setFault(transition, '3', false);
-}
-
-function applyStatusSelection(
-  transition: Transition,
-  profile: DutyProfile,
-  { status, coordinates, manualLocation, note }: StatusSelection,
-): void {
-  if (transition.state.engine.isMoving && profile === getOperator(transition.state)) {
-    throw new RefusalError('vehicle_moving', 'the status of the operator cannot change while the vehicle is in motion');
-  }
-  if (coordinates) applyFix(transition, coordinates);
-  if (status === 'D' && profile.drivingPeriodId !== null) return resetStopTimer(profile, transition.nowMs);
-  changeStatus(transition, profile, status, transition.nowMs, {
-    origin: 'driver',
-    note,
-    manualLocation,
-    coordinates: coordinates ?? undefined,
-  });
-  setFault(transition, '3', false);
-}
-
-function adoptLog(
-  state: DutyState,
-  { driverId, status, startMs, equipment }: DutyInput & { type: 'logChanged' },
-): void {
-  const profile = state.profiles.find(({ driver }) => driver?.id === driverId);
-  if (profile && !state.hasSelectedEquipment) state.equipment = equipment;
-  if (!profile || profile.status === status || profile.drivingPeriodId !== null) return;
-  Object.assign(profile, { status, lastLoggedMs: startMs, needsPcConfirmation: false });
-  resetStopTimer(profile);
-}
+  stopExpectingData,
+  trackLoggedMove,
+} from './dataGaps';
+import { applyEnteredEvents, applyEnteredTotals, applyFix, applyStatusSelection } from './driverEntries';
+import { adoptLog, changeDrivers, completeLogouts } from './driverRules';
+import { applyEngineSample } from './engineRules';
+import { applyEquipmentSelection, applyVehicleUpdate } from './equipmentRules';
+import { clearEndedFaults, setFault } from './faults';
+import type { DutyInput } from './inputs';
+import { confirmSpecialStatus } from './specialStatusRules';
+import { getOperator, type DutyState, type PendingEvent } from './state';
+import { applyStopDeadlines, applyUnlinkedIntermediates, confirmDriving, resolveCompetingStatus } from './statusRules';
+import { importStoredRecords } from './storedRecords';
+import type { Transition } from './transition';
+import { applySharedReading, reviewEndedGaps } from './unrecordedDriving';
 
 function applyInput(transition: Transition, input: DutyInput): void {
-  const { state, nowMs } = transition;
-  const operator = getOperator(state);
+  const operator = getOperator(transition.state);
   switch (input.type) {
     case 'tick':
       return;
@@ -66,42 +28,35 @@ function applyInput(transition: Transition, input: DutyInput): void {
     case 'engineSample':
       return applyEngineSample(transition, input.sample);
     case 'storedRecords':
-      return importStoredRecords(transition, input.records);
+      return importStoredRecords(transition, input.records, input.sample);
+    case 'readingShared':
+      return applySharedReading(transition, input.vehicleId, input.reading);
     case 'locationFix':
       return applyFix(transition, input.coordinates);
     case 'odometerEntered':
-      state.engine.odometer = input.odometer;
-      state.engine.engineHours ??= input.engineHours;
-      return;
+      return applyEnteredTotals(transition.state, input);
     case 'unitUnpaired':
-      return resetEngine(transition);
+      return stopExpectingData(transition);
     case 'equipmentSelected':
-      if (input.equipment.vehicle?.id !== state.equipment.vehicle?.id) resetEngine(transition);
-      state.equipment = input.equipment;
-      state.hasSelectedEquipment = true;
-      return;
+      return applyEquipmentSelection(transition, input.equipment);
+    case 'vehicleUpdated':
+      return applyVehicleUpdate(transition, input.vehicle);
     case 'faultChanged':
       return setFault(transition, input.code, input.isActive);
     case 'driversChanged':
       return changeDrivers(transition, input.drivers);
     case 'logChanged':
-      return adoptLog(state, input);
+      return adoptLog(transition, input.log);
     case 'statusSelected':
-      return applyStatusSelection(transition, getProfile(state, input.driverId), input.selection);
+      return applyStatusSelection(transition, input);
     case 'drivingConfirmed':
-      if (operator.isStopPromptVisible) resetStopTimer(operator, nowMs);
+      if (operator.isStopPromptVisible) confirmDriving(transition, operator);
       return;
     case 'personalConveyanceConfirmed':
-      operator.needsPcConfirmation = false;
+      if (operator.status === 'PC') confirmSpecialStatus(transition, operator);
       return;
     case 'eventsEntered':
-      return input.drafts.forEach((draft) =>
-        emitEvent(transition, getProfile(state, input.driverId), draft.status, nowMs, {
-          origin: 'driver',
-          drivingPeriodId: null,
-          ...draft,
-        }),
-      );
+      return applyEnteredEvents(transition, input);
   }
 }
 
@@ -118,9 +73,16 @@ export function reduceDutyState(
   applySampleTimeout(transition);
   applyStopDeadlines(transition);
   applyEngineOutage(transition);
+  trackLoggedMove(transition);
   completeLogouts(transition);
+
   applyInput(transition, input);
+
+  resolveCompetingStatus(transition);
   completeLogouts(transition);
-  clearEndedMalfunctions(transition);
+  applyUnlinkedIntermediates(transition);
+  trackLoggedMove(transition);
+  reviewEndedGaps(transition);
+  clearEndedFaults(transition);
   return { state: transition.state, events: transition.events };
 }

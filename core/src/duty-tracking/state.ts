@@ -1,51 +1,33 @@
 import type { EventContext, EventDraft } from '../duty-log';
+import type { FaultCode } from '../eld-fields';
 import type { Coordinates } from '../geo';
-import type { EngineSample, StoredEngineRecord } from '../protocols';
-import type { DutyStatus, User, Vehicle } from '../schemas';
-import type { Interval } from '../time';
-import type { StatusSelection } from './statusChange';
-
-/** The codes of 49 CFR 395 Appendix A, Table 4. */
-export const MALFUNCTION_CODES = ['P', 'E', 'T', 'L', 'R', 'S'] as const;
-export type FaultCode = (typeof MALFUNCTION_CODES)[number] | '1' | '2' | '3' | '4' | '5';
-
-export function isMalfunction(code: FaultCode): boolean {
-  return (MALFUNCTION_CODES as readonly string[]).includes(code);
-}
-
-export type TrackedDriver = Pick<User, 'id' | 'firstName' | 'lastName' | 'eldUsername' | 'exemptFlag'>;
+import type { DutyStatus, Vehicle } from '../schemas';
+import { createEngineState, type EngineState } from './engineState';
+import type { TrackedDriver } from './trackedDriver';
 
 /** The duty state of one driver, or of the unidentified driver profile when `driver` is null. */
 export interface DutyProfile {
   driver: TrackedDriver | null;
   status: DutyStatus | null;
+  /** When the status was chosen or last confirmed. */
+  statusSinceMs: number;
+  /** False when the status comes from the driver's other phone, which then also ends it. */
+  isStatusRecordedHere: boolean;
   /** Set while automatic driving is being recorded. */
   drivingPeriodId: string | null;
+  /** The time of a status that another phone has recorded during that driving period. */
+  competingStatusMs: number | null;
   /** The time of the last status change or intermediate log. */
   lastLoggedMs: number;
   /** When the vehicle stopped in D, or when the driver last confirmed D. */
   stopTimerStartMs: number | null;
   isStopPromptVisible: boolean;
-  needsPcConfirmation: boolean;
-  /** True when the driver's session ended during automatic driving. The logout follows that driving period. */
+  /** True when a power cycle has followed `statusSinceMs`. */
+  hasPassedPowerCycle: boolean;
+  /** The missing data diagnostic, which belongs to one driver. */
+  hasMissingData: boolean;
+  /** True when the driver signed out in motion. The logout follows that driving period. */
   isLogoutPending: boolean;
-}
-
-export interface EngineState {
-  isOn: boolean;
-  isMoving: boolean;
-  /** False before the first sample and after a sample timeout. */
-  hasData: boolean;
-  lastSampleMs: number;
-  lastSpeedMph: number;
-  shutDownMs: number;
-  movingSinceMs: number;
-  zeroSpeedSinceMs: number | null;
-  odometer: number | null;
-  engineHours: number | null;
-  powerUpOdometer: number | null;
-  powerUpEngineHours: number | null;
-  vin: string | null;
 }
 
 export interface TrackedEquipment {
@@ -54,7 +36,10 @@ export interface TrackedEquipment {
   shippingDocument: string;
 }
 
-/** Everything that the ELD must remember across a process restart. It is plain JSON. */
+/**
+ * Everything that the ELD must remember across a process restart. It is plain JSON, in which every field whose name
+ * ends in `Ms` is an instant; a clock correction relies on that.
+ */
 export interface DutyState {
   /** The drivers who are logged in. Motion is recorded for the first one. */
   profiles: DutyProfile[];
@@ -62,36 +47,21 @@ export interface DutyState {
   equipment: TrackedEquipment;
   /** Until it is true, the equipment follows the driver's log from their previous phone. */
   hasSelectedEquipment: boolean;
+  /** The drivers to whom the trailers and the shipment of `equipment` belong. */
+  loadDriverIds: string[];
+  /** The previous driver's trailers, while the present driver has not confirmed the equipment. */
+  unconfirmedTrailerNumbers: string | null;
+  /** Of the selected vehicle. */
   engine: EngineState;
+  /** Of the vehicles that were selected before, latest first. */
+  otherEngines: { vehicleId: string; engine: EngineState }[];
   lastFix: Coordinates | null;
+  lastFixMs: number;
   milesSinceFix: number;
+  /** The ELD's own malfunctions and diagnostics. */
   activeFaults: FaultCode[];
-  /** The outages of the last 24 hours that add up to each malfunction. */
-  outages: Record<'P' | 'E' | 'L', Interval[]>;
-  /** The end of the last driving imported from the unit's memory. */
-  lastImportedMs: number;
+  processStartMs: number;
 }
-
-export type DutyInput =
-  | { type: 'tick' }
-  | { type: 'processStarted' }
-  | { type: 'engineSample'; sample: EngineSample }
-  | { type: 'storedRecords'; records: StoredEngineRecord[] }
-  | { type: 'locationFix'; coordinates: Coordinates }
-  /** The totals confirmed at pairing. They are the baseline for a vehicle that does not report them. */
-  | { type: 'odometerEntered'; odometer: number; engineHours: number }
-  | { type: 'unitUnpaired' }
-  | { type: 'equipmentSelected'; equipment: TrackedEquipment }
-  | { type: 'faultChanged'; code: FaultCode; isActive: boolean }
-  /** The drivers who are signed in, with the one who drives first. */
-  | { type: 'driversChanged'; drivers: TrackedDriver[] }
-  /** The driver's present status by the stored log, which an edit or another phone can change. */
-  | { type: 'logChanged'; driverId: string; status: DutyStatus; startMs: number; equipment: TrackedEquipment }
-  | { type: 'statusSelected'; driverId: string; selection: StatusSelection }
-  | { type: 'drivingConfirmed' }
-  | { type: 'personalConveyanceConfirmed' }
-  /** Events that change no duty state, such as certifications. */
-  | { type: 'eventsEntered'; driverId: string; drafts: (Pick<EventDraft, 'status'> & Partial<EventDraft>)[] };
 
 /** An event to record. The caller adds the time zone and the record numbers. */
 export interface PendingEvent extends Pick<EventContext, 'driver' | 'vehicle' | 'previousStatus'> {
@@ -104,30 +74,16 @@ export function createDutyProfile(driver: TrackedDriver | null): DutyProfile {
   return {
     driver,
     status: null,
+    statusSinceMs: 0,
+    isStatusRecordedHere: true,
     drivingPeriodId: null,
+    competingStatusMs: null,
     lastLoggedMs: 0,
     stopTimerStartMs: null,
     isStopPromptVisible: false,
-    needsPcConfirmation: false,
+    hasPassedPowerCycle: false,
+    hasMissingData: false,
     isLogoutPending: false,
-  };
-}
-
-export function createEngineState(): EngineState {
-  return {
-    isOn: false,
-    isMoving: false,
-    hasData: false,
-    lastSampleMs: 0,
-    lastSpeedMph: 0,
-    shutDownMs: 0,
-    movingSinceMs: 0,
-    zeroSpeedSinceMs: null,
-    odometer: null,
-    engineHours: null,
-    powerUpOdometer: null,
-    powerUpEngineHours: null,
-    vin: null,
   };
 }
 
@@ -137,16 +93,33 @@ export function createDutyState(): DutyState {
     unidentifiedProfile: createDutyProfile(null),
     equipment: NO_EQUIPMENT,
     hasSelectedEquipment: false,
+    loadDriverIds: [],
+    unconfirmedTrailerNumbers: null,
     engine: createEngineState(),
+    otherEngines: [],
     lastFix: null,
+    lastFixMs: 0,
     milesSinceFix: 0,
     activeFaults: [],
-    outages: { P: [], E: [], L: [] },
-    lastImportedMs: 0,
+    processStartMs: 0,
   };
 }
 
 /** Returns the profile that motion is recorded for. */
 export function getOperator(state: DutyState): DutyProfile {
   return state.profiles[0] ?? state.unidentifiedProfile;
+}
+
+export function findProfile({ profiles }: DutyState, driverId: string): DutyProfile | undefined {
+  return profiles.find(({ driver }) => driver?.id === driverId);
+}
+
+export function listLoggedInIds({ profiles }: Pick<DutyState, 'profiles'>): string[] {
+  return profiles.flatMap(({ driver }) => driver?.id ?? []);
+}
+
+/** Returns true while ending the session or the engine link would leave a drive unfinished. */
+export function isRecordingDrive(state: DutyState): boolean {
+  const operator = getOperator(state);
+  return state.engine.isMoving || (operator.status === 'D' && operator.isStatusRecordedHere);
 }

@@ -1,13 +1,25 @@
 import type { EventDraft } from '../duty-log';
-import type { DutyStatus } from '../schemas';
-import { setFault } from './faults';
-import { createDutyProfile, getOperator, type DutyProfile, type TrackedDriver } from './state';
+import { isSpecialStatus, type DutyStatus } from '../schemas';
+import { toTimestamp } from '../time';
+import { setMissingData } from './faults';
+import { getOperator, type DutyProfile } from './state';
 import { INTERMEDIATE_INTERVAL_MS, STOP_DEADLINE_MS, STOP_PROMPT_MS } from './thresholds';
 import { emitEvent, getValidFix, type Transition } from './transition';
 
 export function resetStopTimer(profile: DutyProfile, startMs: number | null = null): void {
   profile.stopTimerStartMs = startMs;
   profile.isStopPromptVisible = false;
+}
+
+/** Puts `profile` in `status` without recording an event. */
+export function enterStatus(profile: DutyProfile, status: DutyStatus, atMs: number): void {
+  profile.status = status;
+  profile.statusSinceMs = atMs;
+  profile.lastLoggedMs = atMs;
+  profile.drivingPeriodId = null;
+  profile.competingStatusMs = null;
+  profile.hasPassedPowerCycle = false;
+  resetStopTimer(profile);
 }
 
 /** Records a status. It carries the id of the driving period that it ends, if there is one. */
@@ -18,29 +30,55 @@ export function changeStatus(
   atMs: number,
   fields: Partial<EventDraft> = {},
 ): void {
-  emitEvent(transition, profile, status, atMs, fields);
-  profile.status = status;
+  const { lastMotionMs } = transition.state.engine;
+  const stoppedAt =
+    profile.stopTimerStartMs === null ? null : toTimestamp(Math.max(lastMotionMs, profile.statusSinceMs));
+  emitEvent(transition, profile, status, atMs, { drivingPeriodId: profile.drivingPeriodId, stoppedAt, ...fields });
+  enterStatus(profile, status, atMs);
   profile.drivingPeriodId = fields.drivingPeriodId ?? null;
-  profile.lastLoggedMs = atMs;
-  profile.needsPcConfirmation = false;
-  resetStopTimer(profile);
+  profile.isStatusRecordedHere = true;
+  if (fields.origin !== 'driver' && !getValidFix(transition.state, atMs)) setMissingData(transition, profile, true);
+}
+
+/** Ends automatic driving at `atMs`. The status stays, and the driver can edit the time that follows. */
+export function endDrivingPeriod(transition: Transition, profile: DutyProfile, atMs: number): void {
+  const { drivingPeriodId } = profile;
+  if (drivingPeriodId !== null) emitEvent(transition, profile, 'ENGINE_DATA_GAP', atMs, { drivingPeriodId });
+  profile.drivingPeriodId = null;
+  profile.competingStatusMs = null;
 }
 
 /** 49 CFR 395 Appendix A 4.4.1.1 and 4.5.1.2, for a sample in motion. */
 export function applyMotionRules(transition: Transition): void {
   const { state, nowMs } = transition;
   const operator = getOperator(state);
-  const hasSpecialStatus = operator.status === 'YM' || (operator.status === 'PC' && !operator.needsPcConfirmation);
-  if (!hasSpecialStatus && operator.drivingPeriodId === null) {
+  const hasSpecialStatus = isSpecialStatus(operator.status) && !operator.hasPassedPowerCycle;
+  if (!hasSpecialStatus && operator.drivingPeriodId === null)
     changeStatus(transition, operator, 'D', nowMs, { drivingPeriodId: transition.createId() });
-    if (!getValidFix(state)) setFault(transition, '3', true);
-  }
   resetStopTimer(operator);
 
   const intermediateDueMs = Math.max(operator.lastLoggedMs + INTERMEDIATE_INTERVAL_MS, state.engine.movingSinceMs);
   if (nowMs >= intermediateDueMs) {
     emitEvent(transition, operator, 'INTERMEDIATE', intermediateDueMs);
     operator.lastLoggedMs = intermediateDueMs;
+  }
+}
+
+/** Records the hourly location of D without engine data. The hours in which the app was not running get none. */
+export function applyUnlinkedIntermediates(transition: Transition): void {
+  const { state, nowMs } = transition;
+  const operator = getOperator(state);
+  const isStopped = operator.stopTimerStartMs !== null;
+  if (state.engine.hasData || operator.status !== 'D' || !operator.isStatusRecordedHere || isStopped) return;
+
+  for (
+    let dueMs = operator.lastLoggedMs + INTERMEDIATE_INTERVAL_MS;
+    dueMs <= nowMs;
+    dueMs += INTERMEDIATE_INTERVAL_MS
+  ) {
+    if (dueMs <= state.processStartMs) continue;
+    emitEvent(transition, operator, 'INTERMEDIATE', dueMs);
+    operator.lastLoggedMs = dueMs;
   }
 }
 
@@ -54,49 +92,22 @@ export function applyStopDeadlines(transition: Transition): void {
   else operator.isStopPromptVisible = transition.nowMs >= startMs + STOP_PROMPT_MS;
 }
 
-/** 4.3.2.2.2(e): a power cycle ends YM, and PC continues only if the driver confirms it. */
-export function applyPowerCycleRules(transition: Transition, shutDownMs: number): void {
-  const operator = getOperator(transition.state);
-  const wasSelectedWhileOff = operator.lastLoggedMs > shutDownMs;
-  if (wasSelectedWhileOff) return;
-  if (operator.status === 'YM') changeStatus(transition, operator, 'ON', transition.nowMs);
-  if (operator.status === 'PC') operator.needsPcConfirmation = true;
+/** Without engine data nothing shows that the vehicle is still stopped, so D then lasts until the driver ends it. */
+export function confirmDriving({ state, nowMs }: Transition, profile: DutyProfile): void {
+  resetStopTimer(profile, state.engine.hasData ? nowMs : null);
 }
 
-/** Records the logout of each driver whose session has ended, unless their driving period continues. */
-export function completeLogouts(transition: Transition): void {
+/** Settles a status that another phone has recorded during automatic driving. It holds only if no motion followed it. */
+export function resolveCompetingStatus(transition: Transition): void {
   const { state, nowMs } = transition;
-  for (const profile of state.profiles.filter(
-    ({ isLogoutPending, drivingPeriodId, stopTimerStartMs }) =>
-      isLogoutPending && drivingPeriodId === null && stopTimerStartMs === null,
-  )) {
-    emitEvent(transition, profile, 'LOGOUT', nowMs);
-    state.profiles = state.profiles.filter((other) => other !== profile);
-  }
-}
-
-/** Records logins and logouts, and hands the vehicle to the first of `drivers` unless it is moving (4.1.4(b)). */
-export function changeDrivers(transition: Transition, drivers: TrackedDriver[]): void {
-  const { state, nowMs } = transition;
-  if (drivers.length > 0 && state.profiles.length === 0 && state.unidentifiedProfile.status === 'D') {
-    changeStatus(transition, state.unidentifiedProfile, 'ON', nowMs);
-  }
-
-  for (const profile of state.profiles) {
-    const driver = drivers.find(({ id }) => id === profile.driver?.id);
-    profile.driver = driver ?? profile.driver;
-    profile.isLogoutPending = driver === undefined;
-  }
-  for (const driver of drivers.filter(({ id }) => !state.profiles.some((profile) => profile.driver?.id === id))) {
-    const profile = createDutyProfile(driver);
-    state.profiles.push(profile);
-    emitEvent(transition, profile, 'LOGIN', nowMs);
-  }
-
   const operator = getOperator(state);
-  const nextOperator = state.profiles.find((profile) => profile.driver?.id === drivers[0]?.id);
-  if (!nextOperator || nextOperator === operator || state.engine.isMoving) return;
-  if (operator.status === 'D' || operator.status === 'YM')
-    changeStatus(transition, operator, 'ON', nowMs, { origin: 'driver' });
-  state.profiles = [nextOperator, ...state.profiles.filter((profile) => profile !== nextOperator)];
+  const { competingStatusMs, drivingPeriodId } = operator;
+  if (competingStatusMs === null) return;
+
+  if (state.engine.lastMotionMs > competingStatusMs) {
+    emitEvent(transition, operator, 'ENGINE_READING', state.engine.lastMotionMs, { drivingPeriodId });
+    operator.competingStatusMs = null;
+  } else if (!state.engine.isMoving) {
+    endDrivingPeriod(transition, operator, Math.min(competingStatusMs, nowMs));
+  }
 }

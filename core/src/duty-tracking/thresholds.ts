@@ -25,3 +25,9 @@ export const SAMPLE_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** A stopped vehicle whose unit reports no values for this long has its ignition off. */
 export const SILENT_BUS_MS = 15 * SECOND_MS;
+
+/** Without engine data the distance since a fix is unknown, so the fix is valid only for this long. */
+export const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
+
+/** Units count engine hours in tenths, so they do not show a shorter shut-down. */
+export const ENGINE_HOURS_RESOLUTION_MS = 6 * MINUTE_MS;

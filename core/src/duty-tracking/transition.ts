@@ -1,10 +1,12 @@
 import { formatRecordName } from '../accounts';
 import type { EventDraft } from '../duty-log';
+import { isMalfunction, MALFUNCTION } from '../eld-fields';
 import type { Coordinates } from '../geo';
 import type { EventStatus } from '../schemas';
 import { toTimestamp } from '../time';
-import { isMalfunction, type DutyProfile, type DutyState, type PendingEvent } from './state';
-import { MAX_MILES_SINCE_FIX } from './thresholds';
+import type { EngineState } from './engineState';
+import type { DutyProfile, DutyState, PendingEvent } from './state';
+import { MAX_FIX_AGE_MS, MAX_MILES_SINCE_FIX, STOP_DEADLINE_MS } from './thresholds';
 
 // 49 CFR 395 Appendix A 7.9
 const MAX_RECORDED_MILES_SINCE_FIX = 6;
@@ -19,14 +21,33 @@ export interface Transition {
   createId: () => string;
 }
 
-export function getValidFix({ lastFix, milesSinceFix }: DutyState): Coordinates | undefined {
-  return lastFix && milesSinceFix <= MAX_MILES_SINCE_FIX ? lastFix : undefined;
+/** Returns true when the last sample still describes the vehicle at `atMs`. */
+function isEngineStateKnown(engine: EngineState, atMs: number): boolean {
+  const wasJustShutDown = !engine.isOn && atMs - engine.lastSampleMs <= STOP_DEADLINE_MS;
+  return engine.hasData || wasJustShutDown;
+}
+
+export function getValidFix(
+  { engine, lastFix, lastFixMs, milesSinceFix }: DutyState,
+  atMs: number,
+): Coordinates | undefined {
+  if (!lastFix || milesSinceFix > MAX_MILES_SINCE_FIX) return undefined;
+  return isEngineStateKnown(engine, atMs) || Math.abs(atMs - lastFixMs) <= MAX_FIX_AGE_MS ? lastFix : undefined;
 }
 
 export function subtractReadings(total: number | null, totalAtPowerUp: number | null): number | null {
-  return total === null || totalAtPowerUp === null
-    ? null
-    : Math.min(MAX_VALUE_SINCE_POWER_UP, Math.max(0, total - totalAtPowerUp));
+  if (total === null || totalAtPowerUp === null) return null;
+  return Math.min(MAX_VALUE_SINCE_POWER_UP, Math.max(0, total - totalAtPowerUp));
+}
+
+function getEngineValues(engine: EngineState, atMs: number): Partial<EventDraft> {
+  if (!isEngineStateKnown(engine, atMs)) return {};
+  return {
+    odometer: engine.odometer,
+    engineHours: engine.engineHours,
+    accumulatedMiles: subtractReadings(engine.odometer, engine.powerUpOdometer),
+    elapsedEngineHours: subtractReadings(engine.engineHours, engine.powerUpEngineHours),
+  };
 }
 
 /** Appends an event for `profile` with the present location, engine values and indicators. */
@@ -37,21 +58,14 @@ export function emitEvent(
   atMs: number,
   fields: Partial<EventDraft> = {},
 ): void {
-  const {
-    engine,
-    activeFaults,
-    equipment: { vehicle, ...load },
-  } = state;
-  const coDriver = profile.driver && state.profiles.find((other) => other !== profile)?.driver;
-  const engineValues = {
-    odometer: engine.odometer,
-    engineHours: engine.engineHours,
-    accumulatedMiles: subtractReadings(engine.odometer, engine.powerUpOdometer),
-    elapsedEngineHours: subtractReadings(engine.engineHours, engine.powerUpEngineHours),
-  };
+  const { engine, activeFaults } = state;
+  const { vehicle, trailerNumbers, shippingDocument } = state.equipment;
+  const isLoggedIn = state.profiles.includes(profile);
+  const coDriver = isLoggedIn ? state.profiles.find((other) => other !== profile)?.driver : undefined;
   events.push({
     driver: profile.driver,
-    vehicle,
+    // 4.3.1.7: the databus VIN applies when there is one.
+    vehicle: vehicle && { ...vehicle, vin: engine.vin ?? vehicle.vin },
     previousStatus: profile.status ?? undefined,
     draft: {
       id: createId(),
@@ -61,16 +75,17 @@ export function emitEvent(
       recordedAt: toTimestamp(nowMs),
       coDriverId: coDriver?.id ?? null,
       coDriverName: coDriver ? formatRecordName(coDriver) : '',
-      drivingPeriodId: profile.drivingPeriodId,
-      coordinates: getValidFix(state),
+      // An event during a stop must not extend the period past a status that the driver chooses on another phone.
+      drivingPeriodId: engine.isMoving ? profile.drivingPeriodId : null,
+      coordinates: getValidFix(state, atMs),
       milesSinceFix: Math.min(MAX_RECORDED_MILES_SINCE_FIX, Math.floor(state.milesSinceFix)),
-      hasPositioningMalfunction: activeFaults.includes('L'),
-      isVinFromEngine: engine.vin === vehicle?.vin,
+      hasPositioningMalfunction: activeFaults.includes(MALFUNCTION.positioning),
+      isVinFromEngine: engine.vin !== null,
       hasMalfunction: activeFaults.some(isMalfunction),
-      hasDiagnostic: activeFaults.some((code) => !isMalfunction(code)),
-      // Without engine data the last values can be old, so a driver's entry leaves them blank.
-      ...((engine.hasData || fields.origin !== 'driver') && engineValues),
-      ...load,
+      hasDiagnostic: profile.hasMissingData || !activeFaults.every(isMalfunction),
+      trailerNumbers,
+      shippingDocument: isLoggedIn ? shippingDocument : '',
+      ...getEngineValues(engine, atMs),
       ...fields,
     },
   });

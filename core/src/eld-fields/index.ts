@@ -1,2 +1,4 @@
 export * from './checkValues';
 export * from './eventFields';
+export * from './eventCodes';
+export * from './faultCodes';

@@ -1,6 +1,7 @@
 import { UNIDENTIFIED_USERNAME } from '../accounts';
 import { groupBy } from '../collections';
-import { buildTimeline, compareEvents, findStatusAt } from '../duty-log';
+import { buildTimeline, compareEvents, findStatusAt, resolveEvents } from '../duty-log';
+import { EVENT_TYPE, hasRowCodes, isDutyRow, ROW_CODES } from '../eld-fields';
 import type { Company, DateRange, DutyEvent, EldRegistration, RegulatoryRow, User } from '../schemas';
 import { getDateRangeInterval, toTimeRange } from '../time';
 
@@ -92,20 +93,24 @@ export function selectFileRecords(input: OutputFileInput): FileRecords {
   const openingEvent = findStatusAt(buildTimeline(events), startAt);
   const certifiesRange = ({ certification }: DutyEvent): boolean =>
     certification !== null && certification.date >= firstDate && certification.date <= lastDate;
-  const driverEvents = events
+  const driverEvents = resolveEvents(events)
     .filter(
-      (event) => event === openingEvent || (event.startAt >= startAt && event.startAt < endAt) || certifiesRange(event),
+      (event) =>
+        event.id === openingEvent?.id || (event.startAt >= startAt && event.startAt < endAt) || certifiesRange(event),
     )
     .sort(compareEvents)
     .reverse();
 
   const allRows = listRows([...driverEvents, ...vehicleEvents]);
   const driverRows = allRows.filter(({ event }) => event.driverId === input.driver.id);
+  // A malfunction concerns every driver of the vehicle; a diagnostic only its own.
   const faultRows = allRows.filter(
-    ({ eventType, eventCode, event }) => eventType === 7 && (eventCode <= 2 || event.driverId === input.driver.id),
+    (row) =>
+      hasRowCodes(row, ROW_CODES.malfunction, ROW_CODES.malfunctionCleared) ||
+      (row.eventType === EVENT_TYPE.fault && row.event.driverId === input.driver.id),
   );
-  const powerRows = allRows.filter(({ eventType }) => eventType === 6);
-  const unidentifiedRows = allRows.filter(({ eventType, event }) => eventType <= 3 && event.driverId === null);
+  const powerRows = allRows.filter(({ eventType }) => eventType === EVENT_TYPE.power);
+  const unidentifiedRows = allRows.filter((row) => isDutyRow(row) && row.event.driverId === null);
 
   const eventsByVehicle = groupBy(
     [...driverRows, ...faultRows, ...unidentifiedRows].map(({ event }) => event),

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
 import { buildTimeline, findStatusAt } from '../duty-log';
 import {
+  EVENT_TYPE,
   formatFileCoordinates,
   formatFileDate,
   formatFileDateTime,
@@ -11,8 +12,11 @@ import {
   formatFileTrailers,
   formatFileVehicle,
   formatSequenceId,
+  hasRowCodes,
+  isDutyRow,
   RECORD_ORIGIN_CODES,
   RECORD_STATUS_CODES,
+  ROW_CODES,
 } from '../eld-fields';
 import { isHosException, isSpecialStatus, type DutyEvent } from '../schemas';
 import { getAuthorUsername, getVehicleKey, type FileRecords, type FileRow } from './fileRecords';
@@ -20,9 +24,11 @@ import { getAuthorUsername, getVehicleKey, type FileRecords, type FileRow } from
 export type FileLine = (string | number)[];
 export type FileSegment = [title: string, lines: FileLine[]];
 
-function formatRowCoordinates({ eventType, eventCode, event }: FileRow): string[] {
-  const hasReducedPrecision = eventType === 2 || eventType === 6 ? eventCode % 2 === 0 : event.status === 'PC';
-  return formatFileCoordinates(event, hasReducedPrecision ? 1 : 2);
+function formatRowCoordinates(row: FileRow): string[] {
+  const hasReducedPrecision =
+    row.event.status === 'PC' ||
+    hasRowCodes(row, ROW_CODES.personalIntermediate, ROW_CODES.personalPowerUp, ROW_CODES.personalShutDown);
+  return formatFileCoordinates(row.event, hasReducedPrecision ? 1 : 2);
 }
 
 function formatTimeAndTotals({ event }: FileRow): string[] {
@@ -39,7 +45,7 @@ function listAnnotationLines(eventRows: FileRow[], driverEvents: DutyEvent[]): F
 
   return eventRows.flatMap((row) => {
     const { event, eventType } = row;
-    if (eventType !== (isSpecialStatus(event.status) ? 3 : 1)) return [];
+    if (eventType !== (isSpecialStatus(event.status) ? EVENT_TYPE.specialStatus : EVENT_TYPE.dutyStatus)) return [];
 
     const claims = (claimsByEventId.get(event.id) ?? []).map(
       ({ status, note }) => `${status === 'SIXTEEN_HOUR' ? '16-hour exception' : 'Adverse driving'}: ${note}`,
@@ -100,18 +106,23 @@ export function buildRecordSegments({
     ['CMV List:', vehicles.map((vehicle, index) => [index + 1, ...formatFileVehicle(vehicle)])],
     [
       'ELD Event List:',
-      selectRows(1, 2, 3).map((row) => [
-        ...formatEventFields(row),
-        getUserNumber(row),
-        Number(row.event.hasMalfunction),
-        Number(row.event.hasDiagnostic),
-        row.checkValue ?? '',
-      ]),
+      driverRows
+        .filter(isDutyRow)
+        .map((row) => [
+          ...formatEventFields(row),
+          getUserNumber(row),
+          Number(row.event.hasMalfunction),
+          Number(row.event.hasDiagnostic),
+          row.checkValue ?? '',
+        ]),
     ],
-    ['ELD Event Annotations or Comments:', listAnnotationLines(selectRows(1, 3), driverEvents)],
+    [
+      'ELD Event Annotations or Comments:',
+      listAnnotationLines(selectRows(EVENT_TYPE.dutyStatus, EVENT_TYPE.specialStatus), driverEvents),
+    ],
     [
       "Driver's Certification/Recertification Actions:",
-      selectRows(4).map((row) => [
+      selectRows(EVENT_TYPE.certification).map((row) => [
         formatSequenceId(row),
         row.eventCode,
         ...formatFileDateTime(row.event),
@@ -131,7 +142,7 @@ export function buildRecordSegments({
     ],
     [
       'ELD Login/Logout Report:',
-      selectRows(5).map((row) => [
+      selectRows(EVENT_TYPE.login).map((row) => [
         formatSequenceId(row),
         row.eventCode,
         row.event.eldUsername,

@@ -1,3 +1,4 @@
 export * from './coordinates';
 export * from './gazetteer';
 export * from './jurisdictionNames';
+export * from './plausibleMotion';

@@ -1,17 +1,20 @@
 import { sumBy } from '../collections';
 import { compareEvents, isAutomaticDriving, listDrivingPeriods, type DrivingPeriod } from '../duty-log';
 import { driveSchema, isDutyStatus, type Drive, type DutyEvent } from '../schemas';
-import { DAY_MS, getOverlapMs, MINUTE_MS, parseTimeRange, type Interval } from '../time';
+import { DAY_MS, getDurationMs, getOverlapMs, MINUTE_MS, parseTimeRange, type Interval } from '../time';
 
 // 49 CFR 395 Appendix A 4.6.1.6(c)
 export const UNASSIGNED_HISTORY_MS = 8 * DAY_MS;
 const DIAGNOSTIC_THRESHOLD_MS = 30 * MINUTE_MS;
+// 4.6.1.6(d)
+const DIAGNOSTIC_CLEARING_MS = 15 * MINUTE_MS;
 
-/** Returns the event that ended `period`, or undefined while it continues. */
+/** Returns the event that ended `period`, or undefined while it continues. A period can resume after a data gap. */
 export function findClosingEvent(events: DutyEvent[], period: DrivingPeriod): DutyEvent | undefined {
   return events.find(({ drivingPeriodId, startAt, status }) => {
     const isOpeningEvent = status === 'D' && startAt === period.startAt;
-    return drivingPeriodId === period.id && !isOpeningEvent && (isDutyStatus(status) || status === 'ENGINE_DATA_GAP');
+    const canClose = isDutyStatus(status) || status === 'ENGINE_DATA_GAP';
+    return drivingPeriodId === period.id && startAt === period.endAt && canClose && !isOpeningEvent;
   });
 }
 
@@ -37,9 +40,10 @@ export function getDriveMiles({ points }: Drive): number {
   return Math.max(0, (odometers.at(-1) ?? 0) - (odometers[0] ?? 0));
 }
 
-/** Returns true when one vehicle's unclaimed `drives` of the last 8 days call for diagnostic 5. */
-export function hasUnassignedDiagnostic(drives: Drive[]): boolean {
+/** Returns true when one vehicle's unclaimed `drives` of the last 8 days set diagnostic 5, or keep it if `isActive`. */
+export function hasUnassignedDiagnostic(drives: Drive[], isActive: boolean): boolean {
   const intervals = drives.map(parseTimeRange);
+  if (isActive) return sumBy(intervals, getDurationMs) > DIAGNOSTIC_CLEARING_MS;
   const sumWithin = (window: Interval): number => sumBy(intervals, (interval) => getOverlapMs(interval, window));
   return intervals.some(({ startMs }) => sumWithin({ startMs, endMs: startMs + DAY_MS }) > DIAGNOSTIC_THRESHOLD_MS);
 }

@@ -46,9 +46,30 @@ describe('OBD-II', () => {
   it.each([
     ['11-bit CAN', '7E804410C0FA0'],
     ['29-bit CAN', '18DAF11004410C0FA0'],
-    ['J1850', '486B10410C0FA07B'],
+    ['J1850 VPW and ISO 9141', '486B10410C0FA07B'],
+    ['J1850 PWM', '41 6B 10 41 0C 0F A0 7B'],
+    ['ISO 14230', '84 F1 11 41 0C 0F A0 82'],
+    ['ISO 14230 with a length byte', '80 F1 11 04 41 0C 0F A0 82'],
+    ['CAN with padding', '7E8 04 41 0C 0F A0 AA AA AA'],
+    ['any bus with headers off', '41 0C 0F A0'],
   ])('decodes engine speed on %s', (_bus, line) => {
     expect(decodeObdResponse([line])).toEqual({ engineRpm: 1000 });
+  });
+
+  it('decodes a speed with an ISO 14230 header', () => {
+    expect(decodeObdResponse(['BUS INIT: OK', '83 F1 11 41 0D 50 23']).speedMph).toBeCloseTo(49.7, 1);
+  });
+
+  const vinParts = ['01 00 00 00 31', '02 58 58 45 58', '03 41 4D 50 38', '04 4C 45 30 30', '05 30 31 32 33'];
+
+  it.each([
+    ['CAN', ['7E8 10 14 49 02 01 31 58 58', '7E8 21 45 58 41 4D 50 38 4C', '7E8 22 45 30 30 30 31 32 33']],
+    ['CAN with headers off', ['014', '0: 49 02 01 31 58 58', '1: 45 58 41 4D 50 38 4C', '2: 45 30 30 30 31 32 33']],
+    ['J1850 with headers off', vinParts.map((part) => `49 02 ${part}`)],
+    ['ISO 9141', vinParts.map((part) => `48 6B 10 49 02 ${part} FF`)],
+    ['ISO 14230', vinParts.map((part) => `87 F1 11 49 02 ${part} FF`)],
+  ])('assembles a VIN on %s', (_bus, lines) => {
+    expect(decodeObdResponse(lines)).toEqual({ vin: '1XXEXAMP8LE000123' });
   });
 
   it('leaves the value unknown after NO DATA', () => {

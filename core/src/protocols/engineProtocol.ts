@@ -8,6 +8,8 @@ export interface EngineSample {
   odometer?: number;
   engineHours?: number;
   vin?: string;
+  /** True while the unit has stored records that it has not delivered yet. */
+  isDownloading?: boolean;
 }
 
 /** A record that the unit made while no phone was connected. */
@@ -21,7 +23,7 @@ export interface ProtocolOutput {
   /** Bytes to write to the unit, in order. */
   writes: Uint8Array[];
   /** Present when a download is complete. Send `purgeWrites` only after the records are committed. */
-  download?: { records: StoredEngineRecord[]; purgeWrites: Uint8Array[] };
+  download?: { records: StoredEngineRecord[]; sample: EngineSample; purgeWrites: Uint8Array[] };
 }
 
 /** The host's side of one connection to an ELD unit. It does no I/O. */

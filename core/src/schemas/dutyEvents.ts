@@ -33,6 +33,12 @@ export const EVENT_STATUSES = [
   'DIAGNOSTIC_CLEARED',
   // Dated at the last engine sample before samples stopped during D. It ends automatic driving, not the status.
   'ENGINE_DATA_GAP',
+  // The engine's totals at an instant of D for which no other event has them.
+  'ENGINE_READING',
+  // The driver changed or confirmed the truck, the trailers or the shipping document.
+  'EQUIPMENT_CHANGE',
+  // The location that the driver typed later for the event of `annotatedEventId`. It has that event's `startAt`.
+  'LOCATION_ENTRY',
 ] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
@@ -40,8 +46,15 @@ export function isDutyStatus(status: string): status is DutyStatus {
   return (DUTY_STATUSES as readonly string[]).includes(status);
 }
 
-export function isSpecialStatus(status: string | undefined): boolean {
+export function isSpecialStatus(status: string | null | undefined): boolean {
   return status === 'PC' || status === 'YM';
+}
+
+/** The statuses of a driver who is at the wheel. */
+export const MOVING_STATUSES: DutyStatus[] = ['D', 'PC', 'YM'];
+
+export function isMovingStatus(status: DutyStatus | null | undefined): boolean {
+  return MOVING_STATUSES.some((movingStatus) => movingStatus === status);
 }
 
 export function isHosException(status: string): status is HosException {
@@ -101,6 +114,8 @@ export const dutyEventSchema = z.object({
   recordState: z.enum(['active', 'inactive_changed', 'pending_edit', 'rejected']),
   startAt: timestampSchema,
   recordedAt: timestampSchema,
+  /** What was added to `startAt` before the upload, when the server corrected the clock of a rebooted phone. */
+  clockCorrectionMs: z.int().default(0),
   /** Offset of the company's time zone at `startAt`. */
   utcOffsetMinutes: z.int().min(-720).max(840),
   /** Shared by an automatic D, the events recorded during it, and the event that ends it. */
@@ -134,6 +149,10 @@ export const dutyEventSchema = z.object({
   certification: certificationSchema.nullable(),
   /** On PRIOR_DUTY events. The latest such event applies. */
   priorDuty: z.array(priorDutyDaySchema).max(7).nullable(),
+  /** On the status that ends D after a stop: when the wheels stopped. */
+  stoppedAt: timestampSchema.nullable().default(null),
+  /** On LOCATION_ENTRY events. */
+  annotatedEventId: idSchema.nullable().default(null),
   /** On the events that an edit, a proposal or a claim adds. */
   edit: z
     .object({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ALL_ROLES } from './accounts';
+import { dutyEventSchema } from './dutyEvents';
 import { logChangesSchema } from './dutyLogRoutes';
 import { idSchema, timestampSchema } from './fields';
 import { defineRoute } from './routeContract';
@@ -37,12 +38,22 @@ export type FleetUpdate = z.infer<typeof fleetUpdateSchema>;
 const logPageSchema = logChangesSchema.pick({ events: true, violations: true, editRequests: true });
 export type LogPage = z.infer<typeof logPageSchema>;
 
+/** A vehicle's totals at the last event that any phone recorded while linked to it. They are null during PC. */
+const vehicleReadingSchema = dutyEventSchema.pick({
+  installationId: true,
+  startAt: true,
+  odometer: true,
+  engineHours: true,
+});
+export type VehicleReading = z.infer<typeof vehicleReadingSchema>;
+
 /** A section is absent when nothing in it has changed. */
 const feedPageSchema = pullFieldsSchema.extend({
   account: accountWithPinSchema.optional(),
   fleet: fleetUpdateSchema.optional(),
   alerts: managerAlertsSchema.optional(),
   log: logPageSchema.optional(),
+  vehicleReading: vehicleReadingSchema.optional(),
   serverInfo: serverInfoSchema,
   cursor: feedCursorSchema,
   hasMore: z.boolean(),

@@ -26,3 +26,4 @@ export * from './support';
 export * from './feed';
 export * from './protocol';
 export * from './removeInputLimits';
+export * from './malfunctions';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseOrRefuse } from './errors';
-import { idSchema } from './fields';
+import { idSchema, timestampSchema } from './fields';
 import { defineRoute } from './routeContract';
 
 export const APP_VERSION_HEADER = 'dutyline-app-version';
@@ -34,4 +34,12 @@ export const healthRoute = defineRoute({
   summary: 'Check that the server can reach its database',
   access: 'public',
   response: z.object({ status: z.literal('ok') }),
+});
+
+export const timeRoute = defineRoute({
+  method: 'GET',
+  path: '/time',
+  summary: "Read the server's time",
+  access: 'public',
+  response: z.object({ serverTime: timestampSchema }),
 });

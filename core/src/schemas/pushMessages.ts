@@ -16,6 +16,7 @@ const SUBJECT_KINDS = [
   'defect',
   'sensor',
   'safetyEvent',
+  'malfunction',
 ] as const;
 
 /** What a notification is about. The id of `hours` and of a log is the driver's; a log also has its `date`. */

@@ -4,6 +4,7 @@ import { deviceSchema } from './devices';
 import { defectSchema } from './dvirs';
 import { idSchema, timestampSchema } from './fields';
 import { editRequestSchema } from './logEdits';
+import { malfunctionSchema } from './malfunctions';
 import { defineRoute } from './routeContract';
 import { safetyEventSchema } from './safetyEvents';
 import { sensorStateSchema } from './sensors';
@@ -50,6 +51,7 @@ export const managerAlertsSchema = z.object({
   editRequests: z.array(editRequestSchema.omit({ proposed: true })).default([]),
   safetyEvents: z.array(safetyEventSchema).default([]),
   openUnassignedDrives: z.array(driveSchema).default([]),
+  activeMalfunctions: z.array(malfunctionSchema).default([]),
 });
 export type ManagerAlerts = z.infer<typeof managerAlertsSchema>;
 export const NO_ALERTS: ManagerAlerts = managerAlertsSchema.parse({});

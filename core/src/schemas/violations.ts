@@ -11,6 +11,8 @@ export const violationSchema = z.object({
   driverId: idSchema,
   rule: z.enum(['drive11', 'window14', 'break30', 'cycle']),
   startedAt: timestampSchema,
+  /** True when the limit passed after the wheels had stopped, before the status changed. */
+  startedWhileStopped: z.boolean().optional(),
   state: z.enum(VIOLATION_STATES),
 });
 export type Violation = z.infer<typeof violationSchema>;

@@ -10,6 +10,7 @@ export type NotificationPath =
   | `/driver/logs?date=${string}`
   | '/manager/violations'
   | '/manager/defects'
+  | '/manager/malfunctions'
   | '/manager/fleet?section=sensors'
   | `/manager/safety/${string}`
   | `/manager/drivers/${string}/logs?date=${string}`;
@@ -35,6 +36,8 @@ export function getNotificationPath({ kind, id, date = '' }: NotificationSubject
       return '/manager/violations';
     case 'defect':
       return '/manager/defects';
+    case 'malfunction':
+      return '/manager/malfunctions';
     case 'sensor':
       return '/manager/fleet?section=sensors';
     case 'safetyEvent':

@@ -1,3 +1,5 @@
+export * from './appTime';
+
 export * from './durations';
 export * from './logDays';
 export * from './quarters';

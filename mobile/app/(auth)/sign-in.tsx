@@ -2,7 +2,6 @@ import { authRoutes } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { sendRequest } from '../../src/api/sendRequest';
 import { LanguageButton } from '../../src/components/account/LanguageButton';
 import { WelcomeBanner } from '../../src/components/auth/WelcomeBanner';
@@ -11,11 +10,12 @@ import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../src/constants/inputPr
 import { COLOR } from '../../src/constants/theme';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
+import { useSessionState } from '../../src/hooks/useSessionState';
 
 export default function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { adapters, session } = useServices();
-  const isExpired = useStore(session.store, (state) => state.isExpired);
+  const { isExpired, isDeactivated } = useSessionState();
   const form = useSchemaForm({
     schema: authRoutes.login.body,
     defaultValues: { email: '', password: '' },
@@ -37,7 +37,9 @@ export default function SignInScreen(): ReactNode {
         />
       </Row>
       <WelcomeBanner />
-      {isExpired && <Notice tone="warning" text={t('auth.sessionExpired')} />}
+      {isExpired && (
+        <Notice tone="warning" text={t(isDeactivated ? 'errors.account_deactivated' : 'auth.sessionExpired')} />
+      )}
       <FormTextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
       <FormTextField
         control={form.control}

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { navigateBack } from '../../src/components/common';
 import { DvirForm } from '../../src/components/dvir/DvirForm';
+import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useServices } from '../../src/hooks/useServices';
 import { useStoredValue } from '../../src/hooks/useStoredValue';
@@ -14,9 +16,11 @@ export default function DvirFormScreen(): ReactNode {
   const [storedDraft, saveDraft] = useStoredValue(getStoredDraft(useAccount().user.id));
   if (storedDraft === undefined) return null;
   return (
-    <DvirForm
-      draft={storedDraft ?? createDraft(dutyTracker.getState(), type === 'post' ? 'post' : 'pre', vehicleId)}
-      onChangeDraft={saveDraft}
-    />
+    <EntryGuard onCancel={navigateBack}>
+      <DvirForm
+        draft={storedDraft ?? createDraft(dutyTracker.getState(), type === 'post' ? 'post' : 'pre', vehicleId)}
+        onChangeDraft={saveDraft}
+      />
+    </EntryGuard>
   );
 }

@@ -2,9 +2,10 @@ import { getDayInterval } from '@dutyline/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../src/components/common';
+import { navigateBack, QueryScreen } from '../../src/components/common';
 import type { EditTarget } from '../../src/components/log-edits/editTarget';
 import { LogEditForm } from '../../src/components/log-edits/LogEditForm';
+import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useLogDate } from '../../src/hooks/useLogDate';
 import { usePreviewEvents } from '../../src/hooks/useLogEdits';
@@ -19,20 +20,22 @@ export default function EditLogScreen(): ReactNode {
   const target = useLocalSearchParams<EditTarget>();
 
   return (
-    <QueryScreen
-      title={t('edits.changeTitle')}
-      query={usePreviewEvents(getDayInterval(date, account.company.timezone))}
-    >
-      {(events) => (
-        <LogEditForm
-          mode="edit"
-          driver={account.user}
-          events={events}
-          date={date}
-          target={target}
-          onSave={(intent) => editLog(services, account, intent)}
-        />
-      )}
-    </QueryScreen>
+    <EntryGuard onCancel={navigateBack}>
+      <QueryScreen
+        title={t('edits.changeTitle')}
+        query={usePreviewEvents(getDayInterval(date, account.company.timezone))}
+      >
+        {(events) => (
+          <LogEditForm
+            mode="edit"
+            driver={account.user}
+            events={events}
+            date={date}
+            target={target}
+            onSave={(intent) => editLog(services, account, intent)}
+          />
+        )}
+      </QueryScreen>
+    </EntryGuard>
   );
 }

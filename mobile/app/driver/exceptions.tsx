@@ -8,6 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, NoteSheet, Notice, QueryView, ScreenLayout } from '../../src/components/common';
+import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useRecentLog } from '../../src/hooks/useDriverLog';
 import { useNow } from '../../src/hooks/useNow';
@@ -37,17 +38,19 @@ function ExceptionCard({ exception, events }: { exception: HosException; events:
         <Button variant="secondary" label={t(`exceptions.${exception}.claim`)} onPress={() => setIsClaiming(true)} />
       )}
       {isClaiming && (
-        <NoteSheet
-          title={title}
-          label={t('exceptions.annotation')}
-          submitLabel={t('exceptions.confirm')}
-          noteSchema={annotationSchema}
-          presets={PRESETS[exception].map((preset) => t(`exceptions.presets.${preset}`))}
-          onSubmit={(note) => claimException(services, account, exception, note)}
-          onClose={() => setIsClaiming(false)}
-        >
-          <AppText>{t('exceptions.consequence')}</AppText>
-        </NoteSheet>
+        <EntryGuard onCancel={() => setIsClaiming(false)}>
+          <NoteSheet
+            title={title}
+            label={t('exceptions.annotation')}
+            submitLabel={t('exceptions.confirm')}
+            noteSchema={annotationSchema}
+            presets={PRESETS[exception].map((preset) => t(`exceptions.presets.${preset}`))}
+            onSubmit={(note) => claimException(services, account, exception, note)}
+            onClose={() => setIsClaiming(false)}
+          >
+            <AppText>{t('exceptions.consequence')}</AppText>
+          </NoteSheet>
+        </EntryGuard>
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, PagedRecordList, ScreenLayout } from '../../src/components/common';
 import { ReceiptRow } from '../../src/components/fuel/ReceiptRow';
 import { ReceiptSheet } from '../../src/components/fuel/ReceiptSheet';
+import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useOwnRecords } from '../../src/hooks/useOwnRecords';
 
 export default function DriverReceiptsScreen(): ReactNode {
@@ -26,7 +27,11 @@ export default function DriverReceiptsScreen(): ReactNode {
         )}
         emptyState={{ icon: 'receipt-outline', title: t('fuel.empty'), text: t('fuel.emptyText') }}
       />
-      {sheet && <ReceiptSheet receipt={sheet.receipt} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <EntryGuard onCancel={() => setSheet(null)}>
+          <ReceiptSheet receipt={sheet.receipt} onClose={() => setSheet(null)} />
+        </EntryGuard>
+      )}
     </ScreenLayout>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AppText, FormScreen, FormTextField, navigateBack, QueryScreen } from '../../src/components/common';
+import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useRecentLog } from '../../src/hooks/useDriverLog';
 import { useFormatter } from '../../src/hooks/useFormatter';
@@ -59,8 +60,10 @@ function PriorDutyForm({ events }: { events: DutyEvent[] }): ReactNode {
 export default function PriorDutyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('priorDuty.title')} query={useRecentLog()}>
-      {({ events }) => <PriorDutyForm events={events} />}
-    </QueryScreen>
+    <EntryGuard onCancel={navigateBack}>
+      <QueryScreen title={t('priorDuty.title')} query={useRecentLog()}>
+        {({ events }) => <PriorDutyForm events={events} />}
+      </QueryScreen>
+    </EntryGuard>
   );
 }

@@ -10,7 +10,7 @@ import { CertifySheet } from '../../src/components/log-edits/CertifySheet';
 import { DriveQuestion } from '../../src/components/unassigned/UnassignedDrivePrompt';
 import { COLOR } from '../../src/constants/theme';
 import { useServerInfo } from '../../src/hooks/useCompanyState';
-import { useDutyView } from '../../src/hooks/useDutyView';
+import { useActiveFaults, useDutyView } from '../../src/hooks/useDutyView';
 import { useToday } from '../../src/hooks/useLogDate';
 import { useUnclaimedDrives, useWaitingDates } from '../../src/hooks/useLogEdits';
 import { joinDetails } from '../../src/utils/formatters';
@@ -41,7 +41,8 @@ export default function ReadinessScreen(): ReactNode {
   const dates = useWaitingDates().filter((date) => date >= firstDate);
   const drives = useUnclaimedDrives();
   const { eldRegistration } = useServerInfo();
-  const { activeFaults, equipment } = useDutyView();
+  const { equipment } = useDutyView();
+  const activeFaults = useActiveFaults();
   const [sheet, setSheet] = useState<'certification' | 'equipment' | 'eld' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const missingFields = joinDetails(

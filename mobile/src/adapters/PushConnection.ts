@@ -50,7 +50,7 @@ export class PushConnection {
     const { clock, connectivity } = options;
     this.unsubscribers = [
       clock.subscribeToTicks(() => {
-        if (clock.now() >= this.reconnectAtMs) this.openSocket();
+        if (clock.readElapsedMs() >= this.reconnectAtMs) this.openSocket();
       }),
       // A change of network leaves the old socket open but dead.
       connectivity.subscribe((isConnected) => (isConnected ? this.openSocket() : this.closeSocket())),
@@ -93,7 +93,7 @@ export class PushConnection {
         logger.logError('handling a socket message failed', error);
       }
     };
-    this.socket.onclose = () => (this.reconnectAtMs = clock.now() + Math.random() * MAX_RECONNECT_DELAY_MS);
+    this.socket.onclose = () => (this.reconnectAtMs = clock.readElapsedMs() + Math.random() * MAX_RECONNECT_DELAY_MS);
   }
 
   private async sendPushToken(): Promise<void> {

@@ -1,6 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@dutyline/core';
 import { createDeviceClock, type NativeClock } from './deviceClock';
 
+jest.mock('../../modules/elapsed-time', () => ({ readElapsedMs: () => performance.now() }));
+
 let clock: NativeClock;
 let listener: jest.Mock;
 

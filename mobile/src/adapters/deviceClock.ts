@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@dutyline/core';
+import { readElapsedMs } from '../../modules/elapsed-time';
 import type { DeviceClock } from './types';
 
 const MIN_TICK_INTERVAL_MS = SECOND_MS / 2;
@@ -10,17 +11,18 @@ export interface NativeClock extends DeviceClock {
 
 export function createDeviceClock(): NativeClock {
   const listeners = new Set<() => unknown>();
-  let lastTickMs = 0;
+  let lastTickMs = -Infinity;
 
   const emitTick = (): void => {
-    if (Math.abs(Date.now() - lastTickMs) < MIN_TICK_INTERVAL_MS) return;
-    lastTickMs = Date.now();
+    if (readElapsedMs() - lastTickMs < MIN_TICK_INTERVAL_MS) return;
+    lastTickMs = readElapsedMs();
     listeners.forEach((listener) => listener());
   };
   setInterval(emitTick, SECOND_MS);
 
   return {
     now: () => Date.now(),
+    readElapsedMs,
     emitTick,
     subscribeToTicks(listener) {
       listeners.add(listener);

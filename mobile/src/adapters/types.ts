@@ -22,6 +22,8 @@ export interface KeyValueStorage {
 export interface DeviceClock {
   /** Returns epoch milliseconds by the phone's clock, which the user can change. */
   now(): number;
+  /** Returns whole milliseconds since boot, sleep included. Use it for every duration. */
+  readElapsedMs(): number;
   /** Calls `listener` about once a second. Ticks stop while the system suspends the app. */
   subscribeToTicks(listener: () => void | Promise<void>): Unsubscribe;
 }

@@ -1,4 +1,4 @@
-import type { Violation } from '@dutyline/core';
+import { listStopsInDriving, type Violation } from '@dutyline/core';
 import { mergeViolations, readStoredViolations, VIOLATION_TOPICS } from '../lib/alerts/violationRows';
 import type { QueryState } from './types';
 import { useAccount } from './useAccount';
@@ -16,5 +16,13 @@ export function useViolations(): QueryState<Violation[]> {
     readStoredViolations(reader, user.id),
   );
   if (!stored.data || !log?.hasHistory || user.exemptFlag) return stored;
-  return { ...stored, data: mergeViolations(user.id, stored.data, violations, nowMs) };
+
+  const stops = listStopsInDriving(log.events);
+  const data = mergeViolations(user.id, stored.data, violations, nowMs).map((violation) => {
+    const isDuringStop = stops.some(
+      ({ startAt, endAt }) => startAt < violation.startedAt && violation.startedAt < endAt,
+    );
+    return isDuringStop ? { ...violation, startedWhileStopped: true } : violation;
+  });
+  return { ...stored, data };
 }

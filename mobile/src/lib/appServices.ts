@@ -3,10 +3,12 @@ import type { i18n as I18n } from 'i18next';
 import type { AppAdapters } from '../adapters/types';
 import { connectNotifications } from './alerts/connectNotifications';
 import { HosMonitor } from './alerts/HosMonitor';
+import { monitorTransfers } from './alerts/monitorTransfers';
 import { LocalDatabase } from './database/LocalDatabase';
 import { connectDutyTracker } from './duty-tracking/connectDutyTracker';
 import { DutyTracker } from './duty-tracking/DutyTracker';
-import { isLoggedInToEld } from './duty-tracking/storedDutyState';
+import { shareVehicleReading } from './duty-tracking/shareVehicleReading';
+import { isLoggedInToEld, isUserDriving } from './duty-tracking/storedDutyState';
 import { EngineLink } from './engine-link/EngineLink';
 import { verifyInstallation } from './installation/verifyInstallation';
 import { createI18n, LANGUAGE_SETTING } from './language/i18n';
@@ -55,7 +57,7 @@ async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> 
   const tokens = new TokenStore(adapters);
   await verifyInstallation({ adapters, database, tokens });
 
-  const clock = new AppClock(adapters.clock, database);
+  const clock = new AppClock(adapters, database);
   await clock.restoreState();
   const pins = new PinStore({ adapters, database, clock });
   const companyCache = new CompanyCache(database);
@@ -66,6 +68,7 @@ async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> 
     pins,
     tokens,
     isLoggedInToEld: (userId) => isLoggedInToEld(database, userId),
+    isDriving: (userId) => isUserDriving(database, userId),
   });
   await session.restoreState();
   const i18n = createI18n([await adapters.settings.getItem(LANGUAGE_SETTING), ...adapters.system.listLanguageCodes()]);
@@ -86,7 +89,10 @@ function createSync(services: RecordingServices): SyncEngine {
   const { adapters, dutyTracker, engineLink } = services;
   const getSelectedVehicleId = (): string | undefined => dutyTracker.store.getState().equipment.vehicle?.id;
   const feed = new ChangeFeed({ ...services, getSelectedVehicleId });
-  feed.subscribeToVehiclePulls((userId, vehicleId) => engineLink.reconcileUnit(userId, vehicleId));
+  feed.subscribeToVehiclePulls(async (userId, vehicleId, reading) => {
+    if (reading) await shareVehicleReading(services, vehicleId, reading);
+    await engineLink.reconcileUnit(userId, vehicleId);
+  });
   const sync = new SyncEngine({ ...services, feed });
 
   adapters.pushGateway.followVehicle(getSelectedVehicleId() ?? null);
@@ -94,6 +100,10 @@ function createSync(services: RecordingServices): SyncEngine {
     if (equipment.vehicle?.id === previous.equipment.vehicle?.id) return;
     adapters.pushGateway.followVehicle(equipment.vehicle?.id ?? null);
     void sync.pullNow();
+  });
+  // Another phone can have been linked meanwhile.
+  engineLink.store.subscribe(({ isConnected }, previous) => {
+    if (isConnected && !previous.isConnected) void sync.pullNow();
   });
   return sync;
 }
@@ -115,6 +125,7 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
   reportHarshBraking(recording);
   services.hosMonitor.startMonitoring();
   services.sync.startSyncing();
+  monitorTransfers(services);
   connectNotifications(services);
   return services;
 }

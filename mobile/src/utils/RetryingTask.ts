@@ -26,7 +26,7 @@ export class RetryingTask {
   private delayMs = 0;
 
   constructor(
-    private readonly dependencies: { clock: { now(): number }; logger: Logger },
+    private readonly dependencies: { clock: { readElapsedMs(): number }; logger: Logger },
     private readonly options: TaskOptions,
   ) {}
 
@@ -58,8 +58,7 @@ export class RetryingTask {
   }
 
   private isDue(): boolean {
-    // The absolute value keeps retries going when the user sets the clock back.
-    const hasDelayElapsed = Math.abs(this.dependencies.clock.now() - this.lastRunAtMs) >= this.delayMs;
+    const hasDelayElapsed = this.dependencies.clock.readElapsedMs() - this.lastRunAtMs >= this.delayMs;
     return hasDelayElapsed || (this.isRunRequested && this.failureCount === 0);
   }
 
@@ -75,6 +74,6 @@ export class RetryingTask {
       this.dependencies.logger.logError(`${this.options.description} failed`, error);
       this.delayMs = getRetryDelayMs(this.failureCount);
     }
-    this.lastRunAtMs = this.dependencies.clock.now();
+    this.lastRunAtMs = this.dependencies.clock.readElapsedMs();
   }
 }

@@ -1,4 +1,4 @@
-import { defineRoute, healthRoute } from '@dutyline/core';
+import { defineRoute, healthRoute, timeRoute, toTimestamp } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { pingDatabase } from '../infrastructure/database/connection';
@@ -13,11 +13,13 @@ const openApiRoute = defineRoute({
   response: z.unknown(),
 });
 
-export function registerSystemRoutes(app: FastifyInstance, { database }: ServerDependencies): void {
+export function registerSystemRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
   registerRoute(app, healthRoute, async () => {
     await pingDatabase(database);
     return { status: 'ok' as const };
   });
+
+  registerRoute(app, timeRoute, async () => ({ serverTime: toTimestamp(clock.now()) }));
 
   registerRoute(app, openApiRoute, async () => app.swagger());
 }

@@ -4,8 +4,13 @@ import { mergeSamples, parseVin, scaleValue, type EngineSample } from '../engine
 
 /** An 11-bit or 29-bit CAN identifier, then an ISO-TP frame. */
 const CAN_LINE_PATTERN = /^(7E[0-9A-F]|18DAF1[0-9A-F]{2})((?:[0-9A-F]{2})+)$/;
-/** A message without a CAN header: either bare, or between the 3-byte header and the checksum of J1850 or ISO 9141. */
-const PLAIN_LINE_PATTERN = /^(?:4[18]6B[0-9A-F]{2}((?:[0-9A-F]{2})+)[0-9A-F]{2}|((?:[0-9A-F]{2})+))$/;
+/**
+ * A message between a header and a checksum. J1850 and ISO 9141 have a priority, 6B and the sender. ISO 14230 has 80
+ * plus the length, F1 and the sender; with a plain 80, the length follows the sender.
+ */
+const FRAMED_LINE_PATTERN = /^(?:4[18]6B..|80F1....|[89A-F].F1..)((?:[0-9A-F]{2})+)[0-9A-F]{2}$/;
+/** A message when headers are off. */
+const BARE_LINE_PATTERN = /^((?:[0-9A-F]{2})+)$/;
 /** One part of a multi-frame message when headers are off. */
 const NUMBERED_LINE_PATTERN = /^[0-9A-F]:((?:[0-9A-F]{2})+)$/;
 
@@ -28,7 +33,7 @@ function assembleCanMessages(lines: string[]): number[][] {
 function listMessages(responseLines: string[]): number[][] {
   const lines = responseLines.map((line) => line.replaceAll(' ', ''));
   const numberedHex = lines.map((line) => NUMBERED_LINE_PATTERN.exec(line)?.[1] ?? '').join('');
-  const plainHexes = lines.map((line) => PLAIN_LINE_PATTERN.exec(line)).map((match) => match?.[1] ?? match?.[2] ?? '');
+  const plainHexes = lines.map((line) => (FRAMED_LINE_PATTERN.exec(line) ?? BARE_LINE_PATTERN.exec(line))?.[1] ?? '');
   return [...assembleCanMessages(lines), ...[numberedHex, ...plainHexes].map(parseHexBytes)];
 }
 

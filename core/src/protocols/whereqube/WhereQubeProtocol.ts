@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../../time';
 import type { EngineProtocol, ProtocolOutput, StoredEngineRecord } from '../engineProtocol';
 import { decodeVersion0Message, decodeVersion1Message, type WhereQubeMessage } from './messages';
 
@@ -5,6 +6,9 @@ export { WHEREQUBE_TAG } from './messages';
 
 const VERSION_1_MARKER = 0xcb;
 const VERSION_0_PACKET_COUNT = 7;
+/** Live samples wait this long for a download, so that an interrupted drive continues instead of starting again. */
+const MAX_SAMPLE_DELAY_MS = 15 * SECOND_MS;
+
 const START_DOWNLOAD = Uint8Array.of(2, 1);
 const STOP_DOWNLOAD = Uint8Array.of(2, 0);
 const PURGE_RECORDS = Uint8Array.of(3, 1);
@@ -12,7 +16,7 @@ const PURGE_RECORDS = Uint8Array.of(3, 1);
 /** Geometris whereQube. The unit pushes messages as numbered packets, one per notification. */
 export class WhereQubeProtocol implements EngineProtocol {
   private packets: number[][] = [];
-  private download: { expectedCount: number; records: StoredEngineRecord[] } | null = null;
+  private download: { startMs: number; expectedCount: number; records: StoredEngineRecord[] } | null = null;
   private hasDownloaded = false;
 
   openSession(): ProtocolOutput {
@@ -23,9 +27,14 @@ export class WhereQubeProtocol implements EngineProtocol {
     return { samples: [], writes: [] };
   }
 
-  receiveBytes(bytes: Uint8Array): ProtocolOutput {
+  receiveBytes(bytes: Uint8Array, nowMs: number): ProtocolOutput {
     const message = this.assembleMessage([...bytes]);
-    return message ? { samples: [message.sample], ...this.continueDownload(message) } : { samples: [], writes: [] };
+    if (!message) return { samples: [], writes: [] };
+    const output = this.continueDownload(message, nowMs);
+    if (this.hasDownloaded || !this.download) return { ...output, samples: [message.sample] };
+
+    const isSampleHeld = nowMs - this.download.startMs < MAX_SAMPLE_DELAY_MS;
+    return { ...output, samples: isSampleHeld ? [] : [{ ...message.sample, isDownloading: true }] };
   }
 
   /** Returns a message when `packet` completes it. A message with a missing packet is dropped. */
@@ -41,17 +50,20 @@ export class WhereQubeProtocol implements EngineProtocol {
   }
 
   /** Downloads the stored records once per connection; the unit stores none while a phone is connected. */
-  private continueDownload({ storedCount = 0, storedRecord }: WhereQubeMessage): Omit<ProtocolOutput, 'samples'> {
+  private continueDownload(
+    { sample, storedCount = 0, storedRecord }: WhereQubeMessage,
+    nowMs: number,
+  ): Omit<ProtocolOutput, 'samples'> {
     if (this.hasDownloaded) return { writes: [] };
     if (!this.download) {
       if (storedCount <= 0) return { writes: [] };
-      this.download = { expectedCount: storedCount, records: [] };
+      this.download = { startMs: nowMs, expectedCount: storedCount, records: [] };
       return { writes: [START_DOWNLOAD] };
     }
     const { records, expectedCount } = this.download;
     if (storedRecord) records.push(storedRecord);
     if (records.length < expectedCount) return { writes: [] };
     this.hasDownloaded = true;
-    return { writes: [STOP_DOWNLOAD], download: { records, purgeWrites: [PURGE_RECORDS] } };
+    return { writes: [STOP_DOWNLOAD], download: { records, sample, purgeWrites: [PURGE_RECORDS] } };
   }
 }

@@ -49,7 +49,7 @@ export class BleScanner {
   }
 
   private isRestartDue(): boolean {
-    return this.isScanning && Math.abs(this.clock.now() - this.startedAtMs) > MAX_SCAN_DURATION_MS;
+    return this.isScanning && this.clock.readElapsedMs() - this.startedAtMs > MAX_SCAN_DURATION_MS;
   }
 
   private updateScan(): void {
@@ -60,7 +60,7 @@ export class BleScanner {
         const shouldScan = this.listeners.size > 0;
         if (shouldScan === this.isScanning && !this.isRestartDue()) return;
         this.isScanning = shouldScan;
-        this.startedAtMs = this.clock.now();
+        this.startedAtMs = this.clock.readElapsedMs();
         // Also before a start: the library keeps the listener of a failed scan until this call.
         await manager.stopDeviceScan();
         if (!shouldScan) return;

@@ -10,6 +10,10 @@ export class FakeClock implements NativeClock {
     return this.nowMs;
   }
 
+  readElapsedMs() {
+    return this.nowMs;
+  }
+
   subscribeToTicks(listener: () => unknown) {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -2,6 +2,7 @@ import { canDrive } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { useDutyView } from '../../hooks/useDutyView';
 import { useWaitingDates } from '../../hooks/useLogEdits';
 import { useServices } from '../../hooks/useServices';
 import { useQueueCounts } from '../../hooks/useSyncStatus';
@@ -13,10 +14,13 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { user } = useAccount();
   const waitingDayCount = useWaitingDates().length;
   const { localCount, failedCount } = useQueueCounts();
+  const { operatorId, operatorStatus, isOperatingHere } = useDutyView();
+  const endsDriving = operatorId === user.id && operatorStatus === 'D' && isOperatingHere;
+  const driverTextKey = endsDriving ? 'account.signOutDrivingText' : 'account.signOutDriverText';
   return (
     <ConfirmSheet
       title={t('account.signOutTitle')}
-      text={t(canDrive(user.role) ? 'account.signOutDriverText' : 'account.signOutManagerText')}
+      text={t(canDrive(user.role) ? driverTextKey : 'account.signOutManagerText')}
       confirmLabel={t('account.signOut')}
       isDestructive
       onConfirm={() => session.signOut(user.id)}

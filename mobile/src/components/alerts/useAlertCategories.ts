@@ -6,6 +6,7 @@ import { useNames } from '../../hooks/useNames';
 import { describeDefect } from '../../lib/defects/defects';
 import { joinDetails } from '../../utils/formatters';
 import type { IconName } from '../common';
+import { describeMalfunction } from '../eld/describeMalfunction';
 
 interface AlertCategory {
   path: Href;
@@ -56,6 +57,15 @@ export function useAlertCategories(): AlertCategory[] {
       ...summarizeItems(alerts.openUnassignedDrives, ({ vehicleId, startAt }) => [
         getTruckName(vehicleId),
         formatter.formatDateTime(startAt),
+      ]),
+    },
+    {
+      path: '/manager/malfunctions',
+      icon: 'hardware-chip-outline',
+      title: t('eld.malfunctions'),
+      ...summarizeItems(alerts.activeMalfunctions, ({ vehicleId, driverId, faultCode }) => [
+        vehicleId ? getTruckName(vehicleId) : getDriverName(driverId),
+        describeMalfunction(t, faultCode),
       ]),
     },
     {

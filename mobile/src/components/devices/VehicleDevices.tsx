@@ -1,4 +1,11 @@
-import { DEVICE_TYPES, deviceRoutes, type Device, type DeviceType } from '@dutyline/core';
+import {
+  DEVICE_TYPES,
+  deviceRoutes,
+  isMovingStatus,
+  positionRoutes,
+  type Device,
+  type DeviceType,
+} from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +14,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../utils/formatters';
-import { ConfirmSheet, IconButton, ListCard, ListRow, OptionSheet } from '../common';
+import { ConfirmSheet, IconButton, ListCard, ListRow, Notice, OptionSheet } from '../common';
 
 const ICON_BY_TYPE = {
   eld: 'hardware-chip-outline',
@@ -15,6 +22,13 @@ const ICON_BY_TYPE = {
   sensor: 'thermometer-outline',
   tracker: 'locate-outline',
 } as const;
+
+function VehicleInUseNotice({ vehicleId }: { vehicleId: string }): ReactNode {
+  const { t } = useTranslation();
+  const vehicles = useServerQuery(positionRoutes.listLatest, {}).data?.vehicles;
+  const status = vehicles?.find((vehicle) => vehicle.vehicleId === vehicleId)?.status;
+  return isMovingStatus(status) && <Notice tone="warning" title={t('devices.inUse')} text={t('devices.inUseText')} />;
+}
 
 export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode {
   const { t } = useTranslation();
@@ -70,7 +84,9 @@ export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode 
           confirmLabel={t('devices.unpair')}
           onConfirm={() => sendMutation(deviceRoutes.unpair, { params: unpairedDevice })}
           onClose={() => setUnpairedDevice(null)}
-        />
+        >
+          {unpairedDevice.type === 'eld' && <VehicleInUseNotice vehicleId={vehicleId} />}
+        </ConfirmSheet>
       )}
     </ListCard>
   );

@@ -1,12 +1,18 @@
-import { companyRoutes, getFullName, type User } from '@dutyline/core';
+import { companyRoutes, getFullName, type DutyStatus, type User } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { Button, ConfirmSheet, Notice } from '../common';
 
+interface ActivationButtonProps {
+  user: User;
+  status?: DutyStatus;
+  lastSyncText?: string;
+}
+
 /** Deactivates or reactivates `user` after a confirmation. Renders nothing for the owner or the signed-in user. */
-export function ActivationButton({ user, lastSyncText }: { user: User; lastSyncText?: string }): ReactNode {
+export function ActivationButton({ user, status, lastSyncText }: ActivationButtonProps): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
   const signedInUser = useAccount().user;
@@ -35,6 +41,13 @@ export function ActivationButton({ user, lastSyncText }: { user: User; lastSyncT
           }
           onClose={() => setAction(null)}
         >
+          {action === 'deactivate' && status && status !== 'OFF' && status !== 'SB' && (
+            <Notice
+              tone="warning"
+              title={t(status === 'ON' ? 'drivers.deactivate.onDuty' : 'team.isDriving', { name: user.firstName })}
+              text={t('drivers.deactivate.onDutyText')}
+            />
+          )}
           {action === 'deactivate' && lastSyncText !== undefined && (
             <Notice icon="sync-outline" title={lastSyncText} text={t('drivers.deactivate.syncText')} />
           )}

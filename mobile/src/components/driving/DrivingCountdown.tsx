@@ -4,38 +4,36 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation, useRecentLog } from '../../hooks/useDriverLog';
 import { useDutyView } from '../../hooks/useDutyView';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { formatClock } from '../../utils/formatters';
-import { AppText, Badge, Column, ProgressRing, Row } from '../common';
+import { Formatter } from '../../utils/formatters';
+import { AppText, Badge, Column, Row } from '../common';
 import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
-import { useEldBadges } from '../eld/EldIndicators';
-import { getClockColor } from '../hos/clockColor';
+import { useEldBadges, useMalfunctionBadge } from '../eld/EldIndicators';
+import { AvailableTimeRing } from '../hos/AvailableTimeRing';
 import { ClockStrip } from '../hos/ClockStrip';
 import { StatusBadge } from '../status/StatusBadge';
 import { useSyncBadge } from '../sync/SyncBadge';
+import { AccessEndedNotice } from './AccessEndedNotice';
 
 const RING_SIZE = 288;
 
 function RemainingTime({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  // The driver compares this time with the phone's and the dash's clocks, not with the home terminal's.
+  const formatter = new Formatter(t, new Intl.DateTimeFormat().resolvedOptions().timeZone);
   const nowMs = useNow();
   const { remainingMs, limitMs, currentEvent } = useLogEvaluation(events);
   const limitingClock = findLimitingClock(remainingMs);
   const availableMs = remainingMs[limitingClock];
-  const color = getClockColor(availableMs);
   return (
     <>
       <Column align="center">
-        <ProgressRing size={RING_SIZE} fraction={availableMs / limitMs[limitingClock]} color={color}>
-          <AppText variant="hero" color={color} maxFontSizeMultiplier={1}>
-            {formatClock(availableMs)}
-          </AppText>
-          <AppText isCentered maxFontSizeMultiplier={1.2}>
-            {t(`driving.until.${limitingClock}`)}
-          </AppText>
-        </ProgressRing>
+        <AvailableTimeRing
+          hos={{ remainingMs, limitMs }}
+          size={RING_SIZE}
+          variant="hero"
+          getCaption={(clock) => t(`driving.until.${clock}`)}
+        />
       </Column>
       {currentEvent?.status === 'D' && (
         <AppText variant="title" isCentered>
@@ -54,12 +52,13 @@ export function DrivingCountdown(): ReactNode {
   const { operatorStatus } = useDutyView();
   const { user } = useAccount();
   const log = useRecentLog().data;
-  const badges = [...useEldBadges(), useSyncBadge()].filter((badge) => badge !== null);
+  const badges = [useMalfunctionBadge(), ...useEldBadges(), useSyncBadge()].filter((badge) => badge !== null);
   return (
     <>
       <Column align="center">{operatorStatus && <StatusBadge status={operatorStatus} />}</Column>
       {log?.hasHistory && !user.exemptFlag && <RemainingTime events={log.events} />}
       <UnsafeDefectNotice />
+      <AccessEndedNotice />
       <Row justify="center" wraps>
         {badges.map((badge) => (
           <Badge key={badge.label} {...badge} />

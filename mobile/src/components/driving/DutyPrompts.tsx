@@ -1,8 +1,7 @@
-import { SECOND_MS, type DutyInput, type DutyStatus } from '@dutyline/core';
+import { SECOND_MS, type DutyInput } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDutyView } from '../../hooks/useDutyView';
 import { useNow } from '../../hooks/useNow';
@@ -13,28 +12,27 @@ import { StatusSheet } from '../status/StatusSheet';
 interface PromptSheetProps {
   prompt: 'stopped' | 'personal';
   confirmation: DutyInput;
-  otherStatus: DutyStatus;
+  onChangeStatus: () => void;
   children?: ReactNode;
 }
 
 /** Closing it without an answer leaves the automatic outcome in place. */
-function PromptSheet({ prompt, confirmation, otherStatus, children }: PromptSheetProps): ReactNode {
+function PromptSheet({ prompt, confirmation, onChangeStatus, children }: PromptSheetProps): ReactNode {
   const { t } = useTranslation();
   const { dutyTracker } = useServices();
-  const [step, setStep] = useState<'asking' | 'changingStatus' | 'closed'>('asking');
+  const [isClosed, setIsClosed] = useState(false);
   const confirm = useAsyncAction(() => dutyTracker.performAction(confirmation));
-  if (step === 'closed') return null;
-  if (step === 'changingStatus') return <StatusSheet initialStatus={otherStatus} onClose={() => setStep('asking')} />;
+  if (isClosed) return null;
 
   const footer = (
     <>
       <ErrorNotice error={confirm.error} />
-      <Button label={t(`driving.${prompt}.change`)} onPress={() => setStep('changingStatus')} />
+      <Button label={t(`driving.${prompt}.change`)} onPress={onChangeStatus} />
       <Button variant="secondary" label={t(`driving.${prompt}.keep`)} onPress={confirm.run} />
     </>
   );
   return (
-    <ModalSheet title={t(`driving.${prompt}.title`)} onClose={() => setStep('closed')} footer={footer}>
+    <ModalSheet title={t(`driving.${prompt}.title`)} onClose={() => setIsClosed(true)} footer={footer}>
       <AppText>{t(`driving.${prompt}.text`)}</AppText>
       {children}
     </ModalSheet>
@@ -53,17 +51,24 @@ function SecondsLeft({ deadlineMs }: { deadlineMs: number }): ReactNode {
 
 /** The two questions that the ELD asks the driver at the wheel. */
 export function DutyPrompts(): ReactNode {
-  const { operatorId, stopDeadlineMs, needsPcConfirmation } = useDutyView();
-  if (operatorId !== useAccount().user.id) return null;
+  const { stopDeadlineMs, needsPcConfirmation } = useDutyView();
+  // Kept here, so that the sheet and its typed text outlast the prompt's timeout.
+  const [isChangingStatus, setIsChangingStatus] = useState(false);
+  const openStatusSheet = (): void => setIsChangingStatus(true);
+  if (isChangingStatus) return <StatusSheet initialStatus="ON" onClose={() => setIsChangingStatus(false)} />;
   return (
     <>
       {stopDeadlineMs !== null && (
-        <PromptSheet prompt="stopped" confirmation={{ type: 'drivingConfirmed' }} otherStatus="ON">
+        <PromptSheet prompt="stopped" confirmation={{ type: 'drivingConfirmed' }} onChangeStatus={openStatusSheet}>
           <SecondsLeft deadlineMs={stopDeadlineMs} />
         </PromptSheet>
       )}
       {needsPcConfirmation && (
-        <PromptSheet prompt="personal" confirmation={{ type: 'personalConveyanceConfirmed' }} otherStatus="ON" />
+        <PromptSheet
+          prompt="personal"
+          confirmation={{ type: 'personalConveyanceConfirmed' }}
+          onChangeStatus={openStatusSheet}
+        />
       )}
     </>
   );

@@ -3,23 +3,30 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { COLOR } from '../../constants/theme';
-import { useDutyView } from '../../hooks/useDutyView';
+import { useActiveFaults, useDutyView } from '../../hooks/useDutyView';
 import { useServices } from '../../hooks/useServices';
-import { BadgeButton, type BadgeProps } from '../common';
+import { BadgeButton, Row, type BadgeProps } from '../common';
 import { EldStatusSheet } from './EldStatusSheet';
 
-/** Returns the link badge, then the two indicators of 49 CFR 395 Appendix A 4.6.2 and 4.6.3 while they are active. */
+/** 49 CFR 395 Appendix A 4.6.2 */
+export function useMalfunctionBadge(): BadgeProps | null {
+  const { t } = useTranslation();
+  return useActiveFaults().some(isMalfunction)
+    ? { icon: 'warning', color: COLOR.error, label: t('eld.malfunction') }
+    : null;
+}
+
+/** Returns the link badge, then the diagnostic indicator of 4.6.3 while it is active. */
 export function useEldBadges(): BadgeProps[] {
   const { t } = useTranslation();
   const { unit, isConnected } = useStore(useServices().engineLink.store);
-  const { activeFaults, hasVinMismatch } = useDutyView();
+  const { hasVinMismatch } = useDutyView();
+  const activeFaults = useActiveFaults();
   const badges: BadgeProps[] = [];
   if (isConnected) badges.push({ icon: 'bluetooth', color: COLOR.success, label: t('eld.connectedBadge') });
   else if (unit) badges.push({ icon: 'bluetooth', color: COLOR.warning, label: t('eld.disconnectedBadge') });
   else badges.push({ icon: 'bluetooth', color: COLOR.accent, label: t('eld.pairBadge') });
   if (hasVinMismatch) badges.push({ icon: 'alert-circle', color: COLOR.warning, label: t('eld.vinBadge') });
-  if (activeFaults.some(isMalfunction))
-    badges.push({ icon: 'warning', color: COLOR.error, label: t('eld.malfunction') });
   if (!activeFaults.every(isMalfunction))
     badges.push({ icon: 'pulse', color: COLOR.warning, label: t('eld.diagnostic') });
   return badges;
@@ -34,5 +41,16 @@ export function EldIndicators(): ReactNode {
       ))}
       {isOpen && <EldStatusSheet onClose={() => setIsOpen(false)} />}
     </>
+  );
+}
+
+export function MalfunctionIndicator(): ReactNode {
+  const badge = useMalfunctionBadge();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Row justify="center">
+      {badge && <BadgeButton {...badge} onPress={() => setIsOpen(true)} />}
+      {isOpen && <EldStatusSheet onClose={() => setIsOpen(false)} />}
+    </Row>
   );
 }

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useDutyView } from '../../hooks/useDutyView';
+import { useAppArea } from '../../hooks/useAppArea';
+import { useActiveFaults, useDutyView } from '../../hooks/useDutyView';
 import { useServices } from '../../hooks/useServices';
 import { AppText, Button, ModalSheet, Notice, PermissionNotice } from '../common';
 
@@ -11,10 +12,11 @@ export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode 
   const { t } = useTranslation();
   const { unit, isConnected } = useStore(useServices().engineLink.store);
   const {
-    activeFaults,
     hasVinMismatch,
     equipment: { vehicle },
   } = useDutyView();
+  const activeFaults = useActiveFaults();
+  const canPair = useAppArea() === 'driver';
   const openPairing = (): void => {
     onClose();
     router.push('/pair-unit');
@@ -25,11 +27,13 @@ export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode 
       title={t('eld.title')}
       onClose={onClose}
       footer={
-        <Button
-          variant={unit ? 'secondary' : 'primary'}
-          label={t(unit ? 'eld.pairAnother' : 'pairing.title')}
-          onPress={openPairing}
-        />
+        canPair && (
+          <Button
+            variant={unit ? 'secondary' : 'primary'}
+            label={t(unit ? 'eld.pairAnother' : 'pairing.title')}
+            onPress={openPairing}
+          />
+        )
       }
     >
       <AppText>

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { formatClock } from '../../utils/formatters';
-import { AppText, Card, Column, ProgressRing, Row } from '../common';
-import { getClockColor } from '../hos/clockColor';
+import { AppText, Card, Column, Row } from '../common';
+import { AvailableTimeRing } from '../hos/AvailableTimeRing';
 import { StatusBadge } from '../status/StatusBadge';
 
 const RING_SIZE = 124;
@@ -14,7 +13,7 @@ export function CurrentStatusCard({ hos }: { hos: LogEvaluation<DutyEvent> }): R
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMs = useNow();
-  const { currentEvent, remainingMs, limitMs } = hos;
+  const { currentEvent, remainingMs } = hos;
   const limitingClock = findLimitingClock(remainingMs);
   const availableMs = remainingMs[limitingClock];
 
@@ -22,18 +21,12 @@ export function CurrentStatusCard({ hos }: { hos: LogEvaluation<DutyEvent> }): R
     <Card>
       <Row gap="gutter">
         <Column accessible aria-label={t('home.availableLabel', { duration: formatter.formatDuration(availableMs) })}>
-          <ProgressRing
+          <AvailableTimeRing
+            hos={hos}
             size={RING_SIZE}
-            fraction={availableMs / limitMs[limitingClock]}
-            color={getClockColor(availableMs)}
-          >
-            <AppText variant="total" maxFontSizeMultiplier={1}>
-              {formatClock(availableMs)}
-            </AppText>
-            <AppText variant="detail" maxFontSizeMultiplier={1} isCentered>
-              {t('home.toDrive')}
-            </AppText>
-          </ProgressRing>
+            variant="total"
+            getCaption={() => t(availableMs > 0 ? 'home.toDrive' : 'home.stop')}
+          />
         </Column>
         <Column grows gap="xs" align="flex-start">
           {currentEvent ? (
@@ -51,6 +44,7 @@ export function CurrentStatusCard({ hos }: { hos: LogEvaluation<DutyEvent> }): R
           )}
         </Column>
       </Row>
+      <AppText variant="detail">{t('home.limitedBy', { clock: t(`hos.clocks.${limitingClock}`) })}</AppText>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation } from '../../hooks/useDriverLog';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
 import { Notice } from '../common';
+import { AccessEndedNotice } from '../driving/AccessEndedNotice';
 import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
 import { ClockGrid } from '../hos/ClockGrid';
 import { ExceptionBadges } from '../hos/ExceptionBadges';
@@ -17,6 +18,9 @@ import { SyncFailureNotice } from '../sync/SyncFailureNotice';
 import { TeamCard } from '../team/TeamCard';
 import { UnassignedDrivePrompt } from '../unassigned/UnassignedDrivePrompt';
 import { CurrentStatusCard } from './CurrentStatusCard';
+import { EquipmentPrompt } from './EquipmentPrompt';
+import { OpenViolationNotice, StoppedNearLimitNotice } from './LimitNotices';
+import { MissingLocationPrompt } from './MissingLocationPrompt';
 import { PermissionPrompt } from './PermissionPrompt';
 import { PriorDutyPrompt } from './PriorDutyPrompt';
 import { SpecialStatusNotice } from './SpecialStatusNotice';
@@ -38,6 +42,11 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
         <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
       )}
       <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
+      {log.hasHistory && <StoppedNearLimitNotice hos={hos} />}
+      <OpenViolationNotice />
+      <AccessEndedNotice />
+      <EquipmentPrompt />
+      <MissingLocationPrompt events={log.events} />
       <SyncFailureNotice />
       <SpecialStatusNotice />
       <TeamCard />

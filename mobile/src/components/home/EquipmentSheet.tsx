@@ -3,49 +3,57 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { useAccount } from '../../hooks/useAccount';
-import { useEquipment } from '../../hooks/useDutyView';
+import { useDutyView, useEquipment } from '../../hooks/useDutyView';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useVehicleOptions } from '../../hooks/useVehicles';
 import { selectEquipment } from '../../lib/duty-tracking/driverActions';
 import { FormSelectField, FormSheet, FormTextField } from '../common';
+import { EntryGuard } from '../status/EntryGuard';
 
 export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
   const vehicleOptions = useVehicleOptions();
+  const presentEquipment = useEquipment();
+  const { unconfirmedTrailerNumbers } = useDutyView();
   const form = useSchemaForm({
     schema: equipmentSchema,
-    defaultValues: useEquipment(),
+    defaultValues: {
+      ...presentEquipment,
+      trailerNumbers: unconfirmedTrailerNumbers ?? presentEquipment.trailerNumbers,
+    },
     async onSubmit(equipment) {
       await selectEquipment(services, account, equipment);
       onClose();
     },
   });
   return (
-    <FormSheet title={t('equipment.title')} form={form} submitLabel={t('common.save')} onClose={onClose}>
-      <FormSelectField
-        control={form.control}
-        name="vehicleId"
-        label={t('equipment.truck')}
-        options={[...vehicleOptions, { value: null, label: t('equipment.noTruck') }]}
-        hint={vehicleOptions.length === 0 ? t('equipment.noVehicles') : undefined}
-      />
-      <FormTextField
-        control={form.control}
-        name="trailerNumbers"
-        label={t('equipment.trailers')}
-        hint={t('equipment.trailersHint')}
-        {...CODE_INPUT}
-      />
-      <FormTextField
-        control={form.control}
-        name="shippingDocument"
-        label={t('equipment.shippingDocument')}
-        hint={t('equipment.shippingDocumentHint')}
-        {...CODE_INPUT}
-      />
-    </FormSheet>
+    <EntryGuard onCancel={onClose}>
+      <FormSheet title={t('equipment.title')} form={form} submitLabel={t('common.save')} onClose={onClose}>
+        <FormSelectField
+          control={form.control}
+          name="vehicleId"
+          label={t('equipment.truck')}
+          options={[...vehicleOptions, { value: null, label: t('equipment.noTruck') }]}
+          hint={vehicleOptions.length === 0 ? t('equipment.noVehicles') : undefined}
+        />
+        <FormTextField
+          control={form.control}
+          name="trailerNumbers"
+          label={t('equipment.trailers')}
+          hint={t('equipment.trailersHint')}
+          {...CODE_INPUT}
+        />
+        <FormTextField
+          control={form.control}
+          name="shippingDocument"
+          label={t('equipment.shippingDocument')}
+          hint={t('equipment.shippingDocumentHint')}
+          {...CODE_INPUT}
+        />
+      </FormSheet>
+    </EntryGuard>
   );
 }

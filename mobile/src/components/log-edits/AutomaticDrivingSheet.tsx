@@ -1,4 +1,4 @@
-import { annotationSchema, listDrives, type DutyEvent } from '@dutyline/core';
+import { annotationSchema, findClosingEvent, listDrives, listDrivingPeriods, type DutyEvent } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -6,6 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { offerDriveToCoDriver } from '../../lib/log-edits/recordLogEdit';
 import { AppText, Button, ModalSheet, NoteSheet, Notice, showToast } from '../common';
+import { EntryGuard } from '../status/EntryGuard';
 import type { EditTarget } from './editTarget';
 
 interface AutomaticDrivingSheetProps {
@@ -22,9 +23,9 @@ export function AutomaticDrivingSheet({ event, events, onEdit, onClose }: Automa
   const services = useServices();
   const account = useAccount();
   const [isReassigning, setIsReassigning] = useState(false);
-  const gap = events.find(
-    ({ status, drivingPeriodId }) => status === 'ENGINE_DATA_GAP' && drivingPeriodId === event.drivingPeriodId,
-  );
+  const period = listDrivingPeriods(events).find(({ id }) => id === event.drivingPeriodId);
+  const closingEvent = period && findClosingEvent(events, period);
+  const gap = closingEvent?.status === 'ENGINE_DATA_GAP' ? closingEvent : undefined;
   const canReassign =
     event.coDriverId !== null &&
     event.driverId === account.user.id &&
@@ -39,17 +40,19 @@ export function AutomaticDrivingSheet({ event, events, onEdit, onClose }: Automa
 
   if (isReassigning) {
     return (
-      <NoteSheet
-        title={t('team.reassign')}
-        label={t('edits.annotation')}
-        submitLabel={t('team.confirmReassign')}
-        noteSchema={annotationSchema}
-        presets={[t('team.presets.forgot')]}
-        onSubmit={offerDrive}
-        onClose={onClose}
-      >
-        <AppText>{t('team.reassignText')}</AppText>
-      </NoteSheet>
+      <EntryGuard onCancel={onClose}>
+        <NoteSheet
+          title={t('team.reassign')}
+          label={t('edits.annotation')}
+          submitLabel={t('team.confirmReassign')}
+          noteSchema={annotationSchema}
+          presets={[t('team.presets.forgot')]}
+          onSubmit={offerDrive}
+          onClose={onClose}
+        >
+          <AppText>{t('team.reassignText')}</AppText>
+        </NoteSheet>
+      </EntryGuard>
     );
   }
 

@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { certifyDates } from '../../lib/duty-tracking/driverActions';
 import { AppText, Button, ErrorNotice, ModalSheet, Notice, QueryView, Row } from '../common';
 import { DayGrid } from '../grid/GridCard';
+import { EntryGuard } from '../status/EntryGuard';
 
 interface CertifySheetProps {
   /** In order. */
@@ -43,13 +44,15 @@ export function CertifySheet({ dates, reason, onClose, onCertified = onClose }: 
   );
 
   return (
-    <ModalSheet title={t('certification.title', { count: dates.length })} onClose={onClose} footer={footer}>
-      {reason !== undefined && <Notice text={reason} />}
-      <QueryView query={log}>
-        {({ events }) =>
-          dates.map((date) => <DayGrid key={date} title={formatter.formatDate(date)} events={events} date={date} />)
-        }
-      </QueryView>
-    </ModalSheet>
+    <EntryGuard onCancel={onClose}>
+      <ModalSheet title={t('certification.title', { count: dates.length })} onClose={onClose} footer={footer}>
+        {reason !== undefined && <Notice text={reason} />}
+        <QueryView query={log}>
+          {({ events }) =>
+            dates.map((date) => <DayGrid key={date} title={formatter.formatDate(date)} events={events} date={date} />)
+          }
+        </QueryView>
+      </ModalSheet>
+    </EntryGuard>
   );
 }

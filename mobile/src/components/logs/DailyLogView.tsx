@@ -2,6 +2,7 @@ import {
   buildDailyLog,
   isAutomaticDriving,
   listCertifications,
+  selectEventsWithin,
   selectUncertifiedDates,
   type DailyLog,
   type DutyEvent,
@@ -85,6 +86,7 @@ function DayView({
         renderRow={(entry) => (
           <LogEntryRow
             entry={entry}
+            overriddenStatuses={selectEventsWithin(log.overriddenStatuses, entry)}
             syncState={syncStateById?.[entry.event.id] ?? 'synced'}
             isSelected={entry === selectedEntry}
             onPress={() =>

@@ -1,5 +1,6 @@
-import { getDurationMs, isAutomaticDriving, type LogEntry, type SyncState } from '@dutyline/core';
+import { getDurationMs, isAutomaticDriving, type LogEntry, type StatusEvent, type SyncState } from '@dutyline/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../utils/formatters';
 import { Icon, ListRow, Row } from '../common';
@@ -8,18 +9,29 @@ import { SyncStateIcon } from '../sync/SyncBadge';
 
 interface LogEntryRowProps {
   entry: LogEntry;
+  overriddenStatuses: StatusEvent[];
   syncState: SyncState;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function LogEntryRow({ entry, syncState, isSelected, onPress }: LogEntryRowProps): ReactNode {
+export function LogEntryRow({
+  entry,
+  overriddenStatuses,
+  syncState,
+  isSelected,
+  onPress,
+}: LogEntryRowProps): ReactNode {
+  const { t } = useTranslation();
   const formatter = useFormatter();
+  const overriddenTexts = overriddenStatuses.map(({ status, startAt }) =>
+    t('logs.overridden', { status, time: formatter.formatTime(startAt) }),
+  );
   return (
     <ListRow
       leading={<StatusTag status={entry.status} />}
       title={joinDetails(formatter.formatTime(entry.startMs), formatter.formatDuration(getDurationMs(entry)))}
-      detail={joinDetails(formatter.formatEventLocation(entry.event), entry.event.note)}
+      detail={joinDetails(formatter.formatEventLocation(entry.event), entry.event.note, ...overriddenTexts)}
       trailing={
         <Row>
           <Icon name={isAutomaticDriving(entry.event) ? 'lock-closed-outline' : 'create-outline'} size="small" />

@@ -48,7 +48,9 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
 
   const [status, note, manualLocation] = watch(['status', 'note', 'manualLocation']);
   const needsNote = isSpecialStatus(status);
+  const presets: string[] = NOTE_PRESETS[status].map((preset) => t(`status.presets.${preset}`));
   const changeStatus = (value: DutyStatus): void => {
+    if (value !== status && presets.includes(note)) setValue('note', '');
     setValue('status', value);
     form.clearErrors();
   };
@@ -88,10 +90,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
         label={t('status.note')}
         placeholder={t(needsNote ? 'status.requiredNote' : 'status.optionalNote')}
       />
-      <PresetChips
-        presets={NOTE_PRESETS[status].map((preset) => t(`status.presets.${preset}`))}
-        onSelect={(preset) => setValue('note', preset, { shouldValidate })}
-      />
+      <PresetChips presets={presets} onSelect={(preset) => setValue('note', preset, { shouldValidate })} />
     </FormSheet>
   );
 }

@@ -12,6 +12,7 @@ import { getDeclinedDriveIds } from '../../lib/log-edits/unassignedDrives';
 import { catchRefusal } from '../../utils/catchRefusal';
 import { Button, ConfirmSheet, ErrorNotice, Notice, QueryView, Row, useFailureToast } from '../common';
 import { ChangePreviewView } from '../log-edits/ChangePreviewView';
+import { EntryGuard } from '../status/EntryGuard';
 import { describeDrive } from './describeDrive';
 
 function ClaimSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): ReactNode {
@@ -32,15 +33,17 @@ function ClaimSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): 
   };
 
   return (
-    <ConfirmSheet
-      title={t('unassigned.claimTitle')}
-      text={t('unassigned.claimText')}
-      confirmLabel={t('unassigned.confirmClaim')}
-      onConfirm={() => claimDrive(services, account, drive, annotation)}
-      onClose={onClose}
-    >
-      <QueryView query={usePreviewEvents(parseTimeRange(drive))}>{renderPreview}</QueryView>
-    </ConfirmSheet>
+    <EntryGuard onCancel={onClose}>
+      <ConfirmSheet
+        title={t('unassigned.claimTitle')}
+        text={t('unassigned.claimText')}
+        confirmLabel={t('unassigned.confirmClaim')}
+        onConfirm={() => claimDrive(services, account, drive, annotation)}
+        onClose={onClose}
+      >
+        <QueryView query={usePreviewEvents(parseTimeRange(drive))}>{renderPreview}</QueryView>
+      </ConfirmSheet>
+    </EntryGuard>
   );
 }
 

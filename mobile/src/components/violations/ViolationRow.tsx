@@ -5,7 +5,7 @@ import { COLOR } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../utils/formatters';
-import { Button, ChipRow, ErrorNotice, ListRow, Row, type EmptyStateProps } from '../common';
+import { AppText, Button, ChipRow, ErrorNotice, ListRow, Row, type EmptyStateProps } from '../common';
 
 interface ViolationRowProps {
   violation: Violation;
@@ -15,7 +15,7 @@ interface ViolationRowProps {
 }
 
 export function ViolationRow({
-  violation: { rule, startedAt, state },
+  violation: { rule, startedAt, state, startedWhileStopped },
   driverName,
   onOpenLog,
   onAcknowledge,
@@ -30,6 +30,7 @@ export function ViolationRow({
       title={t(`violations.rules.${rule}`)}
       detail={joinDetails(driverName, formatter.formatDateTime(startedAt))}
     >
+      {startedWhileStopped && <AppText variant="detail">{t('violations.whileStopped')}</AppText>}
       <Row>
         <Button
           grows

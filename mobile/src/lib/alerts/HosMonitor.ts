@@ -1,31 +1,49 @@
-import { evaluateLog, listUpcomingLimits, MINUTE_MS, toTimestamp, type Account } from '@dutyline/core';
+import {
+  evaluateLog,
+  listUpcomingLimits,
+  MINUTE_MS,
+  SECOND_MS,
+  toTimestamp,
+  type Account,
+  type HosViolation,
+  type User,
+} from '@dutyline/core';
+import isDeepEqual from 'fast-deep-equal';
 import type { i18n as I18n } from 'i18next';
-import type { AppAdapters, ScheduledNotification } from '../../adapters/types';
+import type { AppAdapters, LocalNotification, ScheduledNotification } from '../../adapters/types';
 import { RetryingTask } from '../../utils/RetryingTask';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
 import { DRIVER_LOG_TOPICS, readRecentLog } from '../duty-log/readDriverLog';
+import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import { enqueueRecord } from '../records/queueRows';
 import type { Session } from '../session/Session';
 import { listDriverAccounts } from '../session/sessionState';
 import type { AppClock } from '../time/AppClock';
-import { buildHosWarnings } from './hosWarnings';
+import { buildHosWarnings, buildViolationNotice, NEAR_LIMIT_MS } from './hosWarnings';
 
 interface MonitorDependencies {
   adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'logger' | 'notifications'>;
   clock: AppClock;
   database: LocalDatabase;
+  dutyTracker: DutyTracker;
   i18n: I18n;
   session: Session;
 }
 
 /** Finds the changes that come from time alone, such as a completed split sleeper pair. */
 const REVIEW_INTERVAL_MS = 5 * MINUTE_MS;
+const MAX_WARNING_ERROR_MS = 10 * SECOND_MS;
 
 /** Keeps the local warnings in step with the log, and tells the server as soon as the violations change. */
 export class HosMonitor {
   readonly task: RetryingTask;
   private nextLimitMs = Infinity;
+  /** The system delivers scheduled warnings by the wall clock, so they move when this changes. */
+  private wallOffsetMs = 0;
+  private isStoppedNearLimit = false;
+  private scheduledIds = new Set<string>();
+  private readonly noticeListeners = new Set<(notice: LocalNotification) => void>();
 
   constructor(private readonly dependencies: MonitorDependencies) {
     this.task = new RetryingTask(dependencies.adapters, {
@@ -36,13 +54,23 @@ export class HosMonitor {
   }
 
   startMonitoring(): void {
-    const { adapters, clock, database, session } = this.dependencies;
-    adapters.clock.subscribeToTicks(() =>
-      clock.now() > this.nextLimitMs ? this.task.requestRun() : this.task.runIfDue(),
-    );
+    const { adapters, clock, database, dutyTracker, session } = this.dependencies;
+    adapters.clock.subscribeToTicks(() => {
+      const hasWallClockChanged =
+        Math.abs(adapters.clock.now() - clock.now() - this.wallOffsetMs) > MAX_WARNING_ERROR_MS;
+      return hasWallClockChanged || clock.now() > this.nextLimitMs ? this.task.requestRun() : this.task.runIfDue();
+    });
     database.subscribeToTopics(DRIVER_LOG_TOPICS, () => void this.task.requestRun());
     session.store.subscribe(() => void this.task.requestRun());
+    dutyTracker.store.subscribe(({ isStoppedInDriving }, previous) => {
+      if (isStoppedInDriving !== previous.isStoppedInDriving) void this.task.requestRun();
+    });
     this.dependencies.i18n.on('languageChanged', () => void this.task.requestRun());
+  }
+
+  /** Calls `listener` with a notice that could not be scheduled, as when a drive starts past a limit. */
+  subscribeToNotices(listener: (notice: LocalNotification) => void): void {
+    this.noticeListeners.add(listener);
   }
 
   private async reviewLogs(): Promise<void> {
@@ -50,15 +78,16 @@ export class HosMonitor {
     const state = session.store.getState();
     this.nextLimitMs = Infinity;
     const warnings = (await Promise.all(listDriverAccounts(state).map((account) => this.reviewLog(account)))).flat();
-    const deviceOffsetMs = adapters.clock.now() - clock.now();
+    this.wallOffsetMs = adapters.clock.now() - clock.now();
     const futureWarnings = warnings
       .filter(({ atMs }) => atMs > clock.now())
-      .map((warning) => ({ ...warning, atMs: warning.atMs + deviceOffsetMs }));
+      .map((warning) => ({ ...warning, atMs: warning.atMs + this.wallOffsetMs }));
+    this.scheduledIds = new Set(futureWarnings.map(({ id }) => id));
     await adapters.notifications.replaceScheduled(state.isInspecting ? [] : futureWarnings);
   }
 
   private async reviewLog({ user, company }: Account): Promise<ScheduledNotification[]> {
-    const { database, clock, i18n } = this.dependencies;
+    const { database, clock, dutyTracker, i18n } = this.dependencies;
     const { events, hasHistory } = await database.runTransaction((reader) =>
       readRecentLog(reader, user.id, clock.now()),
     );
@@ -69,27 +98,62 @@ export class HosMonitor {
     // From 1 ms earlier, so that a limit reached at this instant still triggers the review that finds its violation.
     const limits = listUpcomingLimits(events, company, nowMs - 1);
     this.nextLimitMs = Math.min(this.nextLimitMs, ...limits.map(({ atMs }) => atMs));
+    // A drive that starts past a limit has no violation at its first instant.
+    if (currentEvent?.status === 'D' && Date.parse(currentEvent.startAt) === nowMs) this.nextLimitMs = nowMs;
+
     // A full disk must not cancel the warnings.
-    await this.reportViolations(user.id, JSON.stringify(violations)).catch((error: unknown) =>
+    await this.reportViolations(user, violations).catch((error: unknown) =>
       this.dependencies.adapters.logger.logError('queueing a watermark failed', error),
     );
-    return buildHosWarnings(i18n.t, user, currentEvent?.status, limits);
+
+    const { operatorId, isStoppedInDriving } = dutyTracker.store.getState();
+    const isStopped = isStoppedInDriving && operatorId === user.id;
+    if (operatorId === user.id)
+      this.announceStopNearLimit(user, isStopped && limits.some(({ atMs }) => atMs - nowMs <= NEAR_LIMIT_MS));
+    return buildHosWarnings(i18n.t, user, { status: currentEvent?.status, isStopped }, limits);
   }
 
   /** Queues an empty batch when the violations differ from those last reported. Its watermark lets the server see them. */
-  private reportViolations(driverId: string, violationsJson: string): Promise<void> {
+  private async reportViolations(driver: User, violations: HosViolation[]): Promise<void> {
     const { adapters, database, clock } = this.dependencies;
-    const reportedViolations = new StoredValue<string>(`reportedViolations.${driverId}`);
-    return database.runTransaction(async (transaction) => {
-      if (violationsJson === ((await reportedViolations.read(transaction)) ?? '[]')) return;
-      await reportedViolations.write(transaction, violationsJson);
+    const storedViolations = new StoredValue<string>(`reportedViolations.${driver.id}`);
+    const reportedViolations: HosViolation[] = JSON.parse((await storedViolations.read(database)) ?? '[]');
+    if (isDeepEqual(violations, reportedViolations)) return;
+
+    for (const violation of violations) {
+      if (!reportedViolations.some((reported) => isDeepEqual(reported, violation)))
+        this.announceViolation(driver, violation);
+    }
+    await database.runTransaction(async (transaction) => {
+      await storedViolations.write(transaction, JSON.stringify(violations));
       await enqueueRecord(transaction, {
         kind: 'watermark',
-        ownerId: driverId,
+        ownerId: driver.id,
         recordId: adapters.createUuid(),
         occurredAt: toTimestamp(clock.now()),
         payload: null,
       });
     });
+  }
+
+  private announceStopNearLimit(driver: User, isStoppedNearLimit: boolean): void {
+    const { t } = this.dependencies.i18n;
+    const isNewStop = isStoppedNearLimit && !this.isStoppedNearLimit;
+    this.isStoppedNearLimit = isStoppedNearLimit;
+    if (!isNewStop) return;
+    const notice = {
+      id: 'stoppedNearLimit',
+      title: t('warnings.stoppedTitle'),
+      body: t('warnings.stoppedBody', { name: driver.firstName }),
+    };
+    this.noticeListeners.forEach((listener) => listener({ ...notice, subject: { kind: 'hours', id: driver.id } }));
+  }
+
+  private announceViolation(driver: User, violation: HosViolation): void {
+    const { clock, i18n } = this.dependencies;
+    const notice = buildViolationNotice(i18n.t, driver, violation);
+    const hasJustStarted = clock.now() - Date.parse(violation.startedAt) <= REVIEW_INTERVAL_MS;
+    if (hasJustStarted && !this.scheduledIds.has(notice.id))
+      this.noticeListeners.forEach((listener) => listener(notice));
   }
 }

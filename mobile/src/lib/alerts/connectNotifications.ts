@@ -1,4 +1,4 @@
-import { blocksDriving, getLogDate, getUnsafeDrivingKey, HOUR_MS } from '@dutyline/core';
+import { blocksDriving, getLogDate, getUnsafeDrivingKey, HOUR_MS, isRecordingDrive } from '@dutyline/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { AppAdapters, LocalNotification, Unsubscribe } from '../../adapters/types';
@@ -7,12 +7,14 @@ import { RetryingTask } from '../../utils/RetryingTask';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { describeDefect, readVehicleDefects } from '../defects/defects';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
+import type { EngineLink } from '../engine-link/EngineLink';
 import type { LocationTracker } from '../location/LocationTracker';
 import type { CompanyCache } from '../session/CompanyCache';
 import type { Session } from '../session/Session';
 import { listAccounts } from '../session/sessionState';
 import type { TokenStore } from '../session/TokenStore';
 import type { AppClock } from '../time/AppClock';
+import type { HosMonitor } from './HosMonitor';
 
 interface NotificationDependencies {
   adapters: Pick<AppAdapters, 'clock' | 'logger' | 'notifications' | 'pushGateway'>;
@@ -20,6 +22,8 @@ interface NotificationDependencies {
   companyCache: CompanyCache;
   database: LocalDatabase;
   dutyTracker: DutyTracker;
+  engineLink: EngineLink;
+  hosMonitor: HosMonitor;
   i18n: I18n;
   locationTracker: LocationTracker;
   queryClient: QueryClient;
@@ -77,12 +81,21 @@ function registerPushUsers({ adapters, session, tokens }: NotificationDependenci
 
 /** Prompts the driver also when the app is not on the screen. */
 function announceDutyPrompts(
-  { dutyTracker, locationTracker, i18n: { t } }: NotificationDependencies,
+  { dutyTracker, engineLink, locationTracker, session, i18n: { t } }: NotificationDependencies,
   presentNotification: PresentNotification,
 ): void {
-  const announcePrompt = (id: 'stopped' | 'personal' | 'unidentified' | 'suspended'): void =>
-    presentNotification({ id, title: t(`driving.${id}.title`), body: t(`driving.${id}.text`) });
+  const announcePrompt = (
+    id: 'stopped' | 'personal' | 'unidentified' | 'suspended' | 'unpaired' | 'expired' | 'deactivated',
+  ): void => presentNotification({ id, title: t(`driving.${id}.title`), body: t(`driving.${id}.text`) });
 
+  engineLink.store.subscribe(({ unit }, previous) => {
+    if (unit?.isRevoked && !previous.unit?.isRevoked) announcePrompt('unpaired');
+  });
+  session.store.subscribe(({ endedSessions }, previous) => {
+    const endedSession = endedSessions[previous.endedSessions.length];
+    if (endedSession && isRecordingDrive(dutyTracker.getState()))
+      announcePrompt(endedSession.isDeactivated ? 'deactivated' : 'expired');
+  });
   locationTracker.store.subscribe(({ hasStartFailed }, previous) => {
     if (hasStartFailed && !previous.hasStartFailed) announcePrompt('suspended');
   });
@@ -133,6 +146,7 @@ export function connectNotifications(dependencies: NotificationDependencies): vo
     presentNotification({ id: deduplicationKey, title, body, subject });
     void queryClient.invalidateQueries({ queryKey: ['server'] });
   });
+  dependencies.hosMonitor.subscribeToNotices(presentNotification);
   registerPushUsers(dependencies);
   announceDutyPrompts(dependencies, presentNotification);
   dependencies.dutyTracker.store.subscribe((view, previous) => {

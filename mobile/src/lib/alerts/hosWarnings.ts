@@ -4,42 +4,53 @@ import {
   RULE_BY_CLOCK,
   toTimestamp,
   type DutyStatus,
+  type HosViolation,
   type UpcomingLimit,
   type User,
 } from '@dutyline/core';
 import type { TFunction } from 'i18next';
-import type { ScheduledNotification } from '../../adapters/types';
+import type { LocalNotification, ScheduledNotification } from '../../adapters/types';
 
 const WARNING_LEAD_MINUTES = [60, 15];
+/** A driver who stops with less than this left could pass the limit before the stop timeout ends D. */
+export const NEAR_LIMIT_MS = 15 * MINUTE_MS;
+
+export function buildViolationNotice(t: TFunction, driver: User, violation: HosViolation): LocalNotification {
+  const id = getViolationId(driver.id, violation);
+  return {
+    id,
+    title: t(`violations.rules.${violation.rule}`),
+    body: t('warnings.violationBody', { name: driver.firstName }),
+    subject: { kind: 'ownViolation', id },
+  };
+}
 
 /** Builds the two warnings before each limit and, in D, the notice of the violation. Times are by the app's clock. */
 export function buildHosWarnings(
   t: TFunction,
   driver: User,
-  status: DutyStatus | undefined,
+  { status, isStopped }: { status: DutyStatus | undefined; isStopped: boolean },
   limits: UpcomingLimit[],
 ): ScheduledNotification[] {
-  const isSilent = status === 'SB';
+  const values = { name: driver.firstName };
+  const isOffDuty = status === 'OFF' || status === 'SB' || status === 'PC';
+  const stoppedBody = isStopped ? t('warnings.stoppedBody', values) : undefined;
+
   return limits.flatMap(({ clock, atMs }) => {
-    const rule = RULE_BY_CLOCK[clock];
-    const violationId = getViolationId(driver.id, { rule, startedAt: toTimestamp(atMs) });
+    const violationNotice = buildViolationNotice(t, driver, {
+      rule: RULE_BY_CLOCK[clock],
+      startedAt: toTimestamp(atMs),
+    });
     const warnings = WARNING_LEAD_MINUTES.map((minutes): ScheduledNotification => ({
-      id: `${violationId}_${minutes}`,
+      id: `${violationNotice.id}_${minutes}`,
       atMs: atMs - minutes * MINUTE_MS,
       title: t(`warnings.${clock}`, { minutes }),
-      body: t('warnings.body', { name: driver.firstName }),
+      body: stoppedBody ?? t(isOffDuty ? 'warnings.offDutyBody' : 'warnings.body', values),
       subject: { kind: 'hours', id: driver.id },
-      isSilent,
+      isSilent: status === 'SB',
     }));
     if (status !== 'D') return warnings;
     // Just after the limit, because driving up to the limit itself is legal.
-    const violationNotice: ScheduledNotification = {
-      id: violationId,
-      atMs: atMs + 1,
-      title: t(`violations.rules.${rule}`),
-      body: t('warnings.violationBody', { name: driver.firstName }),
-      subject: { kind: 'ownViolation', id: violationId },
-    };
-    return [...warnings, violationNotice];
+    return [...warnings, { ...violationNotice, body: stoppedBody ?? violationNotice.body, atMs: atMs + 1 }];
   });
 }

@@ -24,6 +24,12 @@ export function saveEvent(transaction: Transaction, event: DutyEvent): Promise<v
   );
 }
 
+/** Only for an event that has not been uploaded. */
+export async function replaceEvent(transaction: Transaction, event: DutyEvent): Promise<void> {
+  await transaction.writeRows(DUTY_EVENTS_TOPIC, 'DELETE FROM duty_events WHERE id = ?', [event.id]);
+  await saveEvent(transaction, event);
+}
+
 /**
  * Lists a driver's stored events of `interval`, with the neighbouring ones that the timeline needs and the later
  * certifications of those days. `replacedIds` are active in the table but replaced by an unsent edit.

@@ -2,7 +2,6 @@ import { createDutyEvent, type DutyEvent, type EventContext, type EventDraft } f
 import { saveEvent } from '../database/eventRows';
 import type { Transaction } from '../database/LocalDatabase';
 import { enqueueRecord } from '../records/queueRows';
-import type { AppClock } from '../time/AppClock';
 import { readEventCounters, storedEventCounters } from './eventCounters';
 
 interface RecordingContext extends Omit<EventContext, 'counters'> {
@@ -13,7 +12,6 @@ interface RecordingContext extends Omit<EventContext, 'counters'> {
 /** Numbers, stores and queues one event. */
 export async function recordEvent(
   transaction: Transaction,
-  clock: AppClock,
   draft: EventDraft,
   context: RecordingContext,
 ): Promise<DutyEvent> {
@@ -27,6 +25,5 @@ export async function recordEvent(
     occurredAt: event.startAt,
     payload: event,
   });
-  await clock.saveEventTime(transaction, Date.parse(event.startAt));
   return event;
 }

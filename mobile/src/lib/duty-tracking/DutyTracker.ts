@@ -1,7 +1,10 @@
 import {
+  correctDutyState,
   createDutyState,
+  MALFUNCTION,
   reduceDutyState,
   SECOND_MS,
+  type ClockCorrection,
   type DutyInput,
   type DutyState,
   type PendingEvent,
@@ -9,19 +12,25 @@ import {
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters } from '../../adapters/types';
 import { SerialQueue } from '../../utils/SerialQueue';
-import type { LocalDatabase } from '../database/LocalDatabase';
+import type { LocalDatabase, Transaction } from '../database/LocalDatabase';
 import { recordEvent } from '../duty-log/recordEvent';
-import type { AppClock } from '../time/AppClock';
+import { correctQueuedRecords } from '../records/correctQueuedRecords';
+import type { AppClock, ClockObserver } from '../time/AppClock';
 import { buildDutyView, type DutyView } from './dutyView';
 import { storedTrackerState } from './storedDutyState';
 
 interface TrackerDependencies {
-  adapters: Pick<AppAdapters, 'createUuid' | 'logger'>;
+  adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'logger'>;
   clock: AppClock;
   database: LocalDatabase;
 }
 
 const CHECKPOINT_INTERVAL_MS = 10 * SECOND_MS;
+
+interface SpeedSample {
+  atMs: number;
+  speedMph: number;
+}
 
 interface UnsavedChanges {
   state: DutyState;
@@ -29,19 +38,20 @@ interface UnsavedChanges {
 }
 
 /** Runs the duty reducer outside React, and stores its events and state in one transaction. */
-export class DutyTracker {
+export class DutyTracker implements ClockObserver {
   readonly store = createStore<DutyView>(() => buildDutyView(createDutyState()));
   timezone = 'UTC';
   private current: UnsavedChanges = { state: createDutyState(), events: [] };
   private savedStateJson = '';
   private lastWriteMs = 0;
   private readonly queue = new SerialQueue();
+  private readonly speedListeners = new Set<(sample: SpeedSample) => void>();
 
   constructor(private readonly dependencies: TrackerDependencies) {
     dependencies.database.subscribeToWriteFailures(() => {
       // The next checkpoint tries again, and clears the malfunction if it succeeds.
       this.lastWriteMs = dependencies.clock.now();
-      void this.observeInput({ type: 'faultChanged', code: 'R', isActive: true });
+      void this.observeInput({ type: 'faultChanged', code: MALFUNCTION.recording, isActive: true });
     });
   }
 
@@ -65,16 +75,54 @@ export class DutyTracker {
 
   /** Applies something that happened. It never rejects: events that cannot be stored wait in memory for a retry. */
   observeInput(input: DutyInput): Promise<void> {
-    const nowMs = this.dependencies.clock.now();
+    const { adapters, clock } = this.dependencies;
+    const elapsedMs = adapters.clock.readElapsedMs();
+    return this.queue.runTask(() => this.applyObservation(input, clock.convertElapsedTime(elapsedMs)));
+  }
+
+  /** Applies an input that is derived from stored events. No event is recorded between the read and its effect. */
+  observeStoredEvents(readInput: () => Promise<DutyInput | undefined>): Promise<void> {
+    const { adapters, clock } = this.dependencies;
+    const elapsedMs = adapters.clock.readElapsedMs();
     return this.queue.runTask(async () => {
-      const changes = this.applyInput(this.current, input, nowMs);
-      this.publishChanges(changes);
-      // A failure raises the recording malfunction; see the constructor.
-      if (this.isWriteDue(changes, nowMs))
-        await this.saveChanges(changes).catch((error: unknown) =>
-          this.dependencies.adapters.logger.logError('storing the duty state failed', error),
-        );
+      const hasUnsavedEvents = this.current.events.length > 0;
+      const input = hasUnsavedEvents ? undefined : await readInput();
+      if (input) await this.applyObservation(input, clock.convertElapsedTime(elapsedMs));
     });
+  }
+
+  /** Calls `listener` with each speed that has passed validation. */
+  subscribeToSpeeds(listener: (sample: SpeedSample) => void): void {
+    this.speedListeners.add(listener);
+  }
+
+  applyClockCorrection(correction: ClockCorrection, switchClock: () => void): Promise<void> {
+    const { adapters, clock } = this.dependencies;
+    return this.queue.runTask(async () => {
+      await this.saveChanges(this.current);
+      switchClock();
+      const changes = correctDutyState(this.current.state, correction, {
+        nowMs: clock.now(),
+        createId: adapters.createUuid,
+      });
+      await this.saveChanges(changes, (transaction) => correctQueuedRecords(transaction, correction, this.timezone));
+    });
+  }
+
+  confirmClock(): Promise<void> {
+    return this.observeInput({ type: 'faultChanged', code: MALFUNCTION.timing, isActive: false });
+  }
+
+  private async applyObservation(input: DutyInput, nowMs: number): Promise<void> {
+    const changes = this.applyInput(this.current, input, nowMs);
+    this.publishChanges(changes);
+    if (!this.isWriteDue(changes, nowMs)) return;
+    try {
+      await this.saveChanges(changes);
+    } catch (error) {
+      // The failure also raises the recording malfunction; see the constructor.
+      this.dependencies.adapters.logger.logError('storing the duty state failed', error);
+    }
   }
 
   private applyInput(
@@ -87,31 +135,44 @@ export class DutyTracker {
   }
 
   private isWriteDue({ state, events }: UnsavedChanges, nowMs: number): boolean {
-    if (events.length > 0 && !state.activeFaults.includes('R')) return true;
+    if (events.length > 0 && !state.activeFaults.includes(MALFUNCTION.recording)) return true;
     return (
       Math.abs(nowMs - this.lastWriteMs) >= CHECKPOINT_INTERVAL_MS && JSON.stringify(state) !== this.savedStateJson
     );
   }
 
-  private async saveChanges(changes: UnsavedChanges): Promise<void> {
+  private async saveChanges(
+    changes: UnsavedChanges,
+    prepareWrite?: (transaction: Transaction) => Promise<void>,
+  ): Promise<void> {
     const { database, clock } = this.dependencies;
     const { timezone } = this;
-    const { state, events } = this.applyInput(changes, { type: 'faultChanged', code: 'R', isActive: false });
+    const hasRecordingMalfunction = changes.state.activeFaults.includes(MALFUNCTION.recording);
+    const { state, events } = hasRecordingMalfunction
+      ? this.applyInput(changes, { type: 'faultChanged', code: MALFUNCTION.recording, isActive: false })
+      : changes;
     this.lastWriteMs = clock.now();
     await database.runTransaction(async (transaction) => {
+      await prepareWrite?.(transaction);
       for (const { draft, ...context } of events) {
         // Unassigned events are uploaded with the token of the vehicle's ELD unit.
         const ownerId = context.driver?.id ?? context.vehicle?.id;
-        if (ownerId) await recordEvent(transaction, clock, draft, { ...context, timezone, ownerId });
+        if (ownerId) await recordEvent(transaction, draft, { ...context, timezone, ownerId });
       }
       await storedTrackerState.write(transaction, { duty: state, timezone });
+      await clock.saveState(transaction);
     });
     this.savedStateJson = JSON.stringify(state);
     this.publishChanges({ state, events: [] });
   }
 
   private publishChanges(changes: UnsavedChanges): void {
+    const previousEngine = this.current.state.engine;
+    const { hasData, lastSampleMs, lastSpeedMph } = changes.state.engine;
     this.current = changes;
+    if (hasData && (lastSampleMs !== previousEngine.lastSampleMs || lastSpeedMph !== previousEngine.lastSpeedMph))
+      this.speedListeners.forEach((listener) => listener({ atMs: lastSampleMs, speedMph: lastSpeedMph }));
+
     const view = buildDutyView(changes.state);
     if (JSON.stringify(view) !== JSON.stringify(this.store.getState())) this.store.setState(view);
   }

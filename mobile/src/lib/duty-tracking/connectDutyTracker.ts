@@ -1,21 +1,16 @@
-import {
-  evaluateLog,
-  hasUnassignedDiagnostic,
-  MAX_CLOCK_ERROR_MS,
-  NO_EQUIPMENT,
-  TRANSFER_MALFUNCTION_FAILURE_COUNT,
-  type Account,
-} from '@dutyline/core';
+import { buildTrackedDriver, DIAGNOSTIC, hasUnassignedDiagnostic, type Account } from '@dutyline/core';
 import type { AppAdapters } from '../../adapters/types';
 import { runInBackground } from '../../utils/logging';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { DRIVER_LOG_TOPICS, readDriverLog } from '../duty-log/readDriverLog';
+import { DRIVER_LOG_TOPICS } from '../duty-log/readDriverLog';
 import { readUnclaimedDrives } from '../log-edits/unassignedDrives';
 import type { CompanyCache } from '../session/CompanyCache';
 import type { Session } from '../session/Session';
 import { listDriverAccounts } from '../session/sessionState';
 import type { AppClock } from '../time/AppClock';
 import type { DutyTracker } from './DutyTracker';
+import { readLoggedState } from './readLoggedState';
+import { storedTrackerState } from './storedDutyState';
 
 interface ConnectionDependencies {
   adapters: Pick<AppAdapters, 'clock' | 'logger'>;
@@ -26,105 +21,82 @@ interface ConnectionDependencies {
   session: Session;
 }
 
-/** Tells the tracker who is signed in, and passes on the time zone, the vehicle and the transfer self-test. */
+/** Tells the tracker who is signed in, and passes on the time zone and the vehicle's record. */
 async function applySession({ companyCache, session, dutyTracker }: ConnectionDependencies): Promise<void> {
   const state = session.store.getState();
-  const drivers = listDriverAccounts(state).map(({ user: { id, firstName, lastName, eldUsername, exemptFlag } }) => ({
-    id,
-    firstName,
-    lastName,
-    eldUsername,
-    exemptFlag,
-  }));
+  const selectedVehicle = dutyTracker.getState().equipment.vehicle;
   if (state.account) {
-    const { equipment } = dutyTracker.getState();
     const { user, company } = state.account;
-    const vehicle = companyCache.getFleet(user.id).vehicles.find(({ id }) => id === equipment.vehicle?.id);
     dutyTracker.timezone = company.timezone;
-    if (vehicle) void dutyTracker.observeInput({ type: 'equipmentSelected', equipment: { ...equipment, vehicle } });
-    else if (equipment.vehicle && equipment.vehicle.companyId !== company.id)
-      void dutyTracker.observeInput({ type: 'equipmentSelected', equipment: NO_EQUIPMENT });
+    const vehicle = companyCache.getFleet(user.id).vehicles.find(({ id }) => id === selectedVehicle?.id);
+    const isOtherCompany = selectedVehicle !== null && selectedVehicle.companyId !== company.id;
+    if (vehicle || isOtherCompany) void dutyTracker.observeInput({ type: 'vehicleUpdated', vehicle: vehicle ?? null });
   }
-  await dutyTracker.observeInput({ type: 'driversChanged', drivers });
-
-  if (!state.account || drivers.length === 0) return;
-  const { transferFailureCount } = companyCache.store.getState().serverInfo;
-  await dutyTracker.observeInput({ type: 'faultChanged', code: '4', isActive: transferFailureCount > 0 });
   await dutyTracker.observeInput({
-    type: 'faultChanged',
-    code: 'S',
-    isActive: transferFailureCount >= TRANSFER_MALFUNCTION_FAILURE_COUNT,
+    type: 'driversChanged',
+    drivers: listDriverAccounts(state).map(buildTrackedDriver),
   });
 }
 
-/** Tells the tracker the status by the log. A phone that has never had a truck selected takes the log's last one. */
-async function applyLog(
+function applyLog(
   { companyCache, database, clock, dutyTracker }: ConnectionDependencies,
-  { user, company }: Account,
+  { user }: Account,
 ): Promise<void> {
-  const { events } = await database.runTransaction((reader) =>
-    readDriverLog(reader, user.id, { startMs: clock.now(), endMs: clock.now() }),
-  );
-  const { currentEvent } = evaluateLog(events, company, clock.now());
-  if (!currentEvent) return;
-  const { status, startAt, vehicleId, trailerNumbers, shippingDocument } = currentEvent;
-  const vehicle =
-    companyCache.getFleet(user.id).vehicles.find(({ id, deleted }) => id === vehicleId && !deleted) ?? null;
-  await dutyTracker.observeInput({
-    type: 'logChanged',
-    driverId: user.id,
-    status,
-    startMs: Date.parse(startAt),
-    equipment: { vehicle, trailerNumbers, shippingDocument },
+  return dutyTracker.observeStoredEvents(async () => {
+    const log = await database.runTransaction((reader) =>
+      readLoggedState(reader, user.id, companyCache.getFleet(user.id), clock.now()),
+    );
+    return log && { type: 'logChanged', log };
   });
 }
 
-async function applyUnassignedDiagnostic({
+function applyUnassignedDiagnostic({
   companyCache,
   database,
   clock,
   dutyTracker,
   session,
 }: ConnectionDependencies): Promise<void> {
-  const accounts = listDriverAccounts(session.store.getState());
-  if (accounts.length === 0) return;
-
-  const vehicleId = dutyTracker.getState().equipment.vehicle?.id ?? null;
-  const drivesByDriver = await database.runTransaction((reader) =>
-    Promise.all(
-      accounts.map(({ user }) =>
-        readUnclaimedDrives(reader, user.id, companyCache.getFleet(user.id), vehicleId, clock.now()),
+  return dutyTracker.observeStoredEvents(async () => {
+    const accounts = listDriverAccounts(session.store.getState());
+    if (accounts.length === 0) return undefined;
+    const { equipment, activeFaults } = dutyTracker.getState();
+    const vehicleId = equipment.vehicle?.id ?? null;
+    const drivesByDriver = await database.runTransaction((reader) =>
+      Promise.all(
+        accounts.map(({ user }) =>
+          readUnclaimedDrives(reader, user.id, companyCache.getFleet(user.id), vehicleId, clock.now()),
+        ),
       ),
-    ),
-  );
-  await dutyTracker.observeInput({
-    type: 'faultChanged',
-    code: '5',
-    isActive: drivesByDriver.every(hasUnassignedDiagnostic),
+    );
+    const code = DIAGNOSTIC.unidentifiedDriving;
+    const isActive = drivesByDriver.every((drives) => hasUnassignedDiagnostic(drives, activeFaults.includes(code)));
+    return { type: 'faultChanged', code, isActive };
   });
 }
 
 /** Feeds the tracker from the clock, the session and the stored log. */
 export async function connectDutyTracker(dependencies: ConnectionDependencies): Promise<void> {
-  const { adapters, clock, database, session, dutyTracker } = dependencies;
-  const applyLogs = (): void => {
-    for (const account of listDriverAccounts(session.store.getState()))
-      runInBackground(adapters.logger, 'applying the log', applyLog(dependencies, account));
-    runInBackground(adapters.logger, 'checking unassigned driving', applyUnassignedDiagnostic(dependencies));
-  };
+  const { adapters, clock, companyCache, database, session, dutyTracker } = dependencies;
+  const applyLogs = (): Promise<unknown> =>
+    Promise.all([
+      ...listDriverAccounts(session.store.getState()).map((account) => applyLog(dependencies, account)),
+      applyUnassignedDiagnostic(dependencies),
+    ]);
+  // The tracker applies them in this order with nothing between, so no sample finds a driver without their status.
+  const applySessionAndLogs = (): Promise<unknown> => Promise.all([applySession(dependencies), applyLogs()]);
+  const handleSessionChange = (): void =>
+    runInBackground(adapters.logger, 'applying the session', applySessionAndLogs());
 
+  clock.setObserver(dutyTracker);
   adapters.clock.subscribeToTicks(() => dutyTracker.observeInput({ type: 'tick' }));
-  clock.subscribeToCorrections((correctionMs) =>
-    dutyTracker.observeInput({
-      type: 'faultChanged',
-      code: 'T',
-      isActive: Math.abs(correctionMs) > MAX_CLOCK_ERROR_MS,
-    }),
+  database.subscribeToTopics(DRIVER_LOG_TOPICS, () =>
+    runInBackground(adapters.logger, 'applying the logs', applyLogs()),
   );
-  database.subscribeToTopics(DRIVER_LOG_TOPICS, applyLogs);
-  const applyChanges = (): void =>
-    runInBackground(adapters.logger, 'applying the session', applySession(dependencies).then(applyLogs));
-  session.store.subscribe(applyChanges);
-  dependencies.companyCache.store.subscribe(applyChanges);
-  await applySession(dependencies).then(applyLogs);
+  database.subscribeToTopics([storedTrackerState.topic], () =>
+    runInBackground(adapters.logger, 'closing ended sessions', session.closeEndedSessions()),
+  );
+  session.store.subscribe(handleSessionChange);
+  companyCache.store.subscribe(handleSessionChange);
+  await applySessionAndLogs();
 }

@@ -1,11 +1,18 @@
 import {
   assertStatusAllowed,
+  BLANK_ENGINE_VALUES,
   blocksDriving,
   buildCertification,
+  buildTimeline,
   findExceptionRefusal,
+  findStatusAt,
   getDayInterval,
+  isMovingStatus,
+  isRepeatedSelection,
   RefusalError,
+  toTimestamp,
   type Account,
+  type DutyEvent,
   type Equipment,
   type HosException,
   type StatusSelection,
@@ -26,20 +33,47 @@ export interface ActionDependencies {
   session: Session;
 }
 
+/** A co-driver who selects D, PC or YM also takes the wheel. */
 export async function selectStatus(
-  { companyCache, database, dutyTracker }: ActionDependencies,
+  dependencies: ActionDependencies,
   account: Account,
   selection: StatusSelection,
 ): Promise<void> {
+  const { clock, companyCache, database, dutyTracker } = dependencies;
   const { user, company } = account;
   assertStatusAllowed(selection.status, company, user);
+  const vehicleId = dutyTracker.getState().equipment.vehicle?.id;
   if (selection.status === 'D') {
-    const defect = (
-      await readVehicleDefects(database, companyCache.getFleet(user.id), dutyTracker.getState().equipment.vehicle?.id)
-    ).find(blocksDriving);
+    const defect = (await readVehicleDefects(database, companyCache.getFleet(user.id), vehicleId)).find(blocksDriving);
     if (defect) throw new RefusalError('unsafe_defect', `defect ${defect.id} is unsafe and open`);
   }
-  await dutyTracker.performAction({ type: 'statusSelected', driverId: user.id, selection });
+  if (isMovingStatus(selection.status) && dutyTracker.store.getState().operatorId !== user.id)
+    await selectOperator(dependencies, user.id);
+
+  const { events } = await database.runTransaction((reader) =>
+    readDriverLog(reader, user.id, { startMs: clock.now(), endMs: clock.now() }),
+  );
+  const currentEvent = findStatusAt(buildTimeline(events), toTimestamp(clock.now()));
+  const isRepeat = currentEvent?.vehicleId === (vehicleId ?? null) && isRepeatedSelection(selection, currentEvent);
+  await dutyTracker.performAction({ type: 'statusSelected', driverId: user.id, selection, isRepeat });
+}
+
+/** Records the location that the driver typed for `event`, which was recorded without one. */
+export function enterMissingLocation(
+  { dutyTracker }: ActionDependencies,
+  { user }: Account,
+  { id, startAt }: DutyEvent,
+  manualLocation: string,
+): Promise<void> {
+  const draft = {
+    ...BLANK_ENGINE_VALUES,
+    status: 'LOCATION_ENTRY' as const,
+    annotatedEventId: id,
+    startAt,
+    coordinates: undefined,
+    manualLocation,
+  };
+  return dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [draft] });
 }
 
 /** Changes the given fields of the equipment, and keeps the others. */

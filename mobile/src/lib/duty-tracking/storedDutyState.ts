@@ -1,4 +1,12 @@
-import { createDutyState, type DutyState } from '@dutyline/core';
+import {
+  createDutyState,
+  findProfile,
+  getOperator,
+  isRecordingDrive,
+  readStoredDutyState,
+  type DutyState,
+  type StoredDutyState,
+} from '@dutyline/core';
 import type { SqlReader, Transaction } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
 
@@ -8,21 +16,31 @@ interface TrackerState {
   timezone: string;
 }
 
-export const storedTrackerState = new StoredValue<TrackerState>('dutyState');
+export const storedTrackerState = new StoredValue('dutyState', {
+  readStored: ({ duty, timezone }: { duty: StoredDutyState; timezone: string }): TrackerState => ({
+    duty: readStoredDutyState(duty),
+    timezone,
+  }),
+});
 
 /** Returns true until the user's logout event is recorded. */
 export async function isLoggedInToEld(reader: SqlReader, userId: string): Promise<boolean> {
   const state = await storedTrackerState.read(reader);
-  return state?.duty.profiles.some(({ driver }) => driver?.id === userId) ?? false;
+  return state !== null && findProfile(state.duty, userId) !== undefined;
+}
+
+export async function isUserDriving(reader: SqlReader, userId: string): Promise<boolean> {
+  const state = await storedTrackerState.read(reader);
+  return state !== null && getOperator(state.duty).driver?.id === userId && isRecordingDrive(state.duty);
 }
 
 /** Keeps only the selected equipment, and records no event. */
 export async function resetTrackerState(transaction: Transaction): Promise<void> {
   const state = await storedTrackerState.read(transaction);
   if (!state) return;
-  const { equipment, hasSelectedEquipment } = state.duty;
+  const { equipment, hasSelectedEquipment, loadDriverIds } = state.duty;
   await storedTrackerState.write(transaction, {
     ...state,
-    duty: { ...createDutyState(), equipment, hasSelectedEquipment },
+    duty: { ...createDutyState(), equipment, hasSelectedEquipment, loadDriverIds },
   });
 }

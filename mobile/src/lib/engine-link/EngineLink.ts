@@ -1,6 +1,7 @@
-import { SECOND_MS, toTimestamp, type EngineSample, type Pairing } from '@dutyline/core';
+import { isRecordingDrive, SECOND_MS, toTimestamp, type Pairing } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters, Unsubscribe } from '../../adapters/types';
+import { runInBackground } from '../../utils/logging';
 import type { LocalDatabase, Transaction } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
@@ -20,7 +21,11 @@ interface LinkDependencies {
 
 const RECONNECT_DELAY_MS = 5 * SECOND_MS;
 
-export type PairedUnit = Pairing & { bleId: string };
+export interface PairedUnit extends Pairing {
+  bleId: string;
+  /** True after a manager has unpaired it. The link stays until the present drive is over. */
+  isRevoked?: boolean;
+}
 
 interface LinkStatus {
   /** The unit that this phone has paired for the selected vehicle. */
@@ -35,8 +40,7 @@ export class EngineLink {
   readonly store = createStore<LinkStatus>(() => ({ unit: undefined, isConnected: false }));
   private units: PairedUnit[] = [];
   private closeConnection: Unsubscribe | undefined;
-  private lastAttemptMs = 0;
-  private readonly sampleListeners = new Set<(sample: EngineSample) => void>();
+  private nextAttemptMs = 0;
 
   constructor(
     private readonly dependencies: LinkDependencies,
@@ -47,12 +51,12 @@ export class EngineLink {
     const { adapters, database } = this.dependencies;
     this.units = (await storedUnits.read(database)) ?? [];
     adapters.clock.subscribeToTicks(() => this.updateConnection());
-    this.dutyTracker.store.subscribe(() => this.updateConnection());
+    this.dutyTracker.store.subscribe(() => {
+      this.updateConnection();
+      runInBackground(adapters.logger, 'removing revoked units', this.removeRevokedUnits());
+    });
+    await this.removeRevokedUnits();
     this.updateConnection();
-  }
-
-  subscribeToSamples(listener: (sample: EngineSample) => void): void {
-    this.sampleListeners.add(listener);
   }
 
   /** Works offline. The queued pairing fetches the device token later. */
@@ -75,12 +79,12 @@ export class EngineLink {
     const { companyCache, database, tokens } = this.dependencies;
     const { vehicles, devices } = companyCache.getFleet(userId);
     const unit = this.units.find((candidate) => candidate.vehicleId === vehicleId);
-    if (!unit || !vehicles.some(({ id }) => id === vehicleId)) return;
+    if (!unit || unit.isRevoked || !vehicles.some(({ id }) => id === vehicleId)) return;
     const pairingRows = await selectQueueRows(database, "kind = 'pairing' AND record_id = ?", [unit.id]);
     if (pairingRows.length > 0) return;
 
     const isListed = devices.some((device) => device.vehicleId === vehicleId && device.serial === unit.serial);
-    if (!isListed) await this.unpairUnit(vehicleId);
+    if (!isListed) await this.revokeUnit(unit);
     else if ((await tokens.readToken(vehicleId)) === null)
       await database.runTransaction((transaction) => this.enqueuePairing(transaction, unit, userId));
   }
@@ -89,10 +93,27 @@ export class EngineLink {
     const units = this.units.filter((unit) => unit.vehicleId !== vehicleId);
     if (units.length === this.units.length) return;
     const wasSelected = this.store.getState().unit?.vehicleId === vehicleId;
+    await this.saveUnits(units);
+    if (wasSelected) await this.dutyTracker.observeInput({ type: 'unitUnpaired' });
+  }
+
+  private async revokeUnit(revokedUnit: PairedUnit): Promise<void> {
+    await this.saveUnits(this.units.map((unit) => (unit === revokedUnit ? { ...unit, isRevoked: true } : unit)));
+    await this.removeRevokedUnits();
+  }
+
+  private async removeRevokedUnits(): Promise<void> {
+    for (const { vehicleId } of this.units.filter(({ isRevoked }) => isRevoked)) {
+      const state = this.dutyTracker.getState();
+      const isInUse = vehicleId === state.equipment.vehicle?.id && isRecordingDrive(state);
+      if (!isInUse) await this.unpairUnit(vehicleId);
+    }
+  }
+
+  private async saveUnits(units: PairedUnit[]): Promise<void> {
     await this.dependencies.database.runTransaction((transaction) => storedUnits.write(transaction, units));
     this.units = units;
     this.updateConnection();
-    if (wasSelected) await this.dutyTracker.observeInput({ type: 'unitUnpaired' });
   }
 
   private enqueuePairing(transaction: Transaction, unit: PairedUnit, userId: string): Promise<void> {
@@ -108,25 +129,28 @@ export class EngineLink {
 
   private updateConnection(): void {
     const unit = this.units.find(({ vehicleId }) => vehicleId === this.dutyTracker.getState().equipment.vehicle?.id);
-    if (unit !== this.store.getState().unit) {
+    const previousUnit = this.store.getState().unit;
+    if (unit?.id !== previousUnit?.id) {
       this.closeConnection?.();
       this.closeConnection = undefined;
-      this.lastAttemptMs = 0;
+      this.nextAttemptMs = 0;
       this.store.setState({ unit, isConnected: false });
+    } else if (unit !== previousUnit) {
+      this.store.setState({ unit });
     }
-    const nowMs = this.dependencies.adapters.clock.now();
-    if (!unit || this.closeConnection || Math.abs(nowMs - this.lastAttemptMs) < RECONNECT_DELAY_MS) return;
+    const elapsedMs = this.dependencies.adapters.clock.readElapsedMs();
+    if (!unit || this.closeConnection || elapsedMs < this.nextAttemptMs) return;
 
-    this.lastAttemptMs = nowMs;
+    this.nextAttemptMs = elapsedMs + RECONNECT_DELAY_MS;
     this.closeConnection = openEngineConnection(this.dependencies.adapters, unit.bleId, {
       onConnect: () => this.store.setState({ isConnected: true }),
       onSample: (sample) => {
         // A link that has worked reconnects without a delay.
-        this.lastAttemptMs = 0;
+        this.nextAttemptMs = 0;
         void this.dutyTracker.observeInput({ type: 'engineSample', sample });
-        this.sampleListeners.forEach((listener) => listener(sample));
       },
-      saveStoredRecords: (records) => this.dutyTracker.performAction({ type: 'storedRecords', records }),
+      saveStoredRecords: (records, sample) =>
+        this.dutyTracker.performAction({ type: 'storedRecords', records, sample }),
       onDisconnect: () => {
         this.closeConnection = undefined;
         if (this.store.getState().isConnected) this.store.setState({ isConnected: false });

@@ -12,7 +12,7 @@ interface EngineConnectionListener {
   onConnect?(): void;
   onSample(sample: EngineSample): void;
   /** The unit's records are purged only after this resolves. Without it they stay on the unit. */
-  saveStoredRecords?(records: StoredEngineRecord[]): Promise<void>;
+  saveStoredRecords?(records: StoredEngineRecord[], sample: EngineSample): Promise<void>;
   onDisconnect(): void;
 }
 
@@ -26,24 +26,27 @@ export function openEngineConnection(
 
   const writeAll = (writes: Uint8Array[]): void => writes.forEach((bytes) => link?.writeBytes(bytes));
   const handleOutput = ({ samples, writes, download }: ProtocolOutput): void => {
-    samples.forEach((sample) => listener.onSample(sample));
     writeAll(writes);
     if (download && listener.saveStoredRecords)
       runInBackground(
         logger,
         "storing the unit's records",
-        listener.saveStoredRecords(download.records).then(() => writeAll(download.purgeWrites)),
+        listener.saveStoredRecords(download.records, download.sample).then(() => writeAll(download.purgeWrites)),
       );
+    // After the stored records, which precede them in time.
+    samples.forEach((sample) => listener.onSample(sample));
   };
 
-  const stopTicks = clock.subscribeToTicks(() => link && handleOutput(link.protocol.checkTimeouts(clock.now())));
+  const stopTicks = clock.subscribeToTicks(
+    () => link && handleOutput(link.protocol.checkTimeouts(clock.readElapsedMs())),
+  );
   const disconnect = bluetooth.connect(bleId, ELD_GATT_PROFILES, {
     onConnect(profile, writeBytes) {
       link = { protocol: profile.createProtocol(), writeBytes };
       listener.onConnect?.();
-      handleOutput(link.protocol.openSession(clock.now()));
+      handleOutput(link.protocol.openSession(clock.readElapsedMs()));
     },
-    onBytes: (bytes) => link && handleOutput(link.protocol.receiveBytes(bytes, clock.now())),
+    onBytes: (bytes) => link && handleOutput(link.protocol.receiveBytes(bytes, clock.readElapsedMs())),
     onDisconnect() {
       stopTicks();
       listener.onDisconnect();

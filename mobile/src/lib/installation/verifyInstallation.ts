@@ -9,7 +9,7 @@ import { INITIAL_SESSION } from '../session/sessionState';
 import type { TokenStore } from '../session/TokenStore';
 import { storedCheckpoint } from '../sync/checkpoints';
 import { resetSentRequestCounts } from '../sync/sentRecords';
-import { storedClockState } from '../time/AppClock';
+import { storedClockAnchor } from '../time/storedClockAnchor';
 
 /** In the keychain, which a backup does not carry to another phone. */
 const INSTALLATION_KEY = 'installationId';
@@ -42,7 +42,7 @@ async function startNewInstallation(transaction: Transaction, createUuid: () => 
   await storedHasKeychainId.write(transaction, false);
   await resetSentRequestCounts(transaction);
   await deleteFeedCursors(transaction);
-  await storedClockState.write(transaction, null);
+  await storedClockAnchor.write(transaction, null);
   await resetTrackerState(transaction);
   const wasSignedIn = Boolean((await storedSession.read(transaction))?.account);
   await storedSession.write(transaction, { ...INITIAL_SESSION, isExpired: wasSignedIn });

@@ -47,14 +47,10 @@ export class LocationTracker {
 
   private async updateTracking(): Promise<void> {
     const { adapters, dutyTracker, engineLink } = this.dependencies;
-    const { operatorStatus } = dutyTracker.store.getState();
+    const { operatorStatus, isOperatingHere } = dutyTracker.store.getState();
     const { unit, isConnected } = engineLink.store.getState();
     // On duty with a paired unit, the process must stay alive to reconnect when the driver returns to the cab.
-    const shouldTrack =
-      isConnected ||
-      operatorStatus === 'D' ||
-      operatorStatus === 'YM' ||
-      (operatorStatus === 'ON' && unit !== undefined);
+    const shouldTrack = isConnected || isOperatingHere || (operatorStatus === 'ON' && unit !== undefined);
     if (shouldTrack === this.isTracking) return;
     if (shouldTrack) await this.startUpdates();
     else await adapters.location.stopUpdates();

@@ -23,13 +23,17 @@ const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 /** Queues the selected vehicle's position while the phone is linked to its unit, or its driver is in D or YM. */
 export class PositionRecorder {
   private fix: LocationFix | undefined;
+  private fixElapsedMs = 0;
   private lastRecord = { atMs: 0, isMoving: false };
 
   constructor(private readonly dependencies: RecorderDependencies) {}
 
   startRecording(): void {
     const { location, clock, logger } = this.dependencies.adapters;
-    location.subscribeToFixes((fix) => (this.fix = fix));
+    location.subscribeToFixes((fix) => {
+      this.fix = fix;
+      this.fixElapsedMs = clock.readElapsedMs();
+    });
     clock.subscribeToTicks(() =>
       this.recordIfDue().catch((error: unknown) => logger.logError('queueing a position failed', error)),
     );
@@ -41,13 +45,13 @@ export class PositionRecorder {
       engine,
       equipment: { vehicle },
     } = dutyTracker.getState();
-    const { operatorStatus } = dutyTracker.store.getState();
+    const { operatorStatus, isOperatingHere } = dutyTracker.store.getState();
     const speedMph = engine.hasData ? engine.lastSpeedMph : (this.fix?.speedMph ?? 0);
     const isMoving = engine.hasData ? engine.isMoving : speedMph >= MOTION_THRESHOLD_MPH;
 
     // A parked phone gets no new fixes, so an old one stays valid until the vehicle moves or the phone leaves it.
-    const isWithVehicle = engineLink.store.getState().isConnected || operatorStatus === 'D' || operatorStatus === 'YM';
-    if (!isWithVehicle || (isMoving && adapters.clock.now() - (this.fix?.atMs ?? 0) > MAX_FIX_AGE_MS))
+    const isWithVehicle = engineLink.store.getState().isConnected || isOperatingHere;
+    if (!isWithVehicle || (isMoving && adapters.clock.readElapsedMs() - this.fixElapsedMs > MAX_FIX_AGE_MS))
       this.fix = undefined;
     if (!this.fix || !vehicle) return;
 

@@ -1,4 +1,6 @@
 import {
+  correctEventTimes,
+  correctTimestamp,
   createStoredReader,
   dvirRoutes,
   dvirWithDefectsSchema,
@@ -24,6 +26,7 @@ import {
   transferSchema,
   violationRoutes,
   violationSchema,
+  type ClockCorrection,
   type DutyEvent,
   type DvirWithDefects,
   type EditRequest,
@@ -79,12 +82,17 @@ export type QueuedKind = Exclude<RecordKind, 'violation' | 'editRequest'>;
 
 const getId = ({ id }: { id: string }): string => id;
 
+function correctTelemetryTime<Payload extends { at: string }>(payload: Payload, correction: ClockCorrection): Payload {
+  return { ...payload, at: correctTimestamp(payload.at, correction) };
+}
+
 const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind]> } = {
   event: {
     readPayload: readStoredEvent,
     upload: {
       queue: 'dutyLog',
       maxBatchSize: MAX_EVENT_BATCH_SIZE,
+      correctTimes: correctEventTimes,
       sendRecords: (records, { sendEvents }) => sendEvents(records.map(({ payload }) => payload)),
     },
   },
@@ -161,6 +169,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind
     readPayload: createStoredReader(positionSchema),
     upload: {
       queue: 'telemetry',
+      correctTimes: correctTelemetryTime,
       ...createBatchSender(MAX_TELEMETRY_BATCH_SIZE, async (positions, { sendRequest, requestPullIfBehind }) => {
         const { logRevision } = await sendRequest(positionRoutes.upload, { body: { positions } });
         if (logRevision !== undefined) await requestPullIfBehind(logRevision);
@@ -171,6 +180,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind
     readPayload: createStoredReader(safetyReportSchema),
     upload: {
       queue: 'telemetry',
+      correctTimes: correctTelemetryTime,
       ...createRecordSender(({ payload }, { sendRequest }) => sendRequest(safetyRoutes.report, { body: payload })),
     },
   },
@@ -193,6 +203,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind
     readPayload: createStoredReader(sensorReadingSchema),
     upload: {
       queue: 'telemetry',
+      correctTimes: correctTelemetryTime,
       ...createBatchSender(MAX_TELEMETRY_BATCH_SIZE, (readings, { sendRequest }) =>
         sendRequest(sensorRoutes.upload, { body: { readings } }),
       ),
@@ -217,7 +228,11 @@ const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind
   },
   dvir: {
     readPayload: createStoredReader(dvirWithDefectsSchema),
-    upload: { queue: 'documents', ...createBatchSender(MAX_DVIR_BATCH_SIZE, sendDvirs) },
+    upload: {
+      queue: 'documents',
+      correctTimes: (dvir, correction) => ({ ...dvir, signedAt: correctTimestamp(dvir.signedAt, correction) }),
+      ...createBatchSender(MAX_DVIR_BATCH_SIZE, sendDvirs),
+    },
     pull: {
       getId,
       getTime: ({ signedAt }) => signedAt,

@@ -1,4 +1,4 @@
-import type { BatchResult, DutyEvent } from '@dutyline/core';
+import type { BatchResult, ClockCorrection, DutyEvent } from '@dutyline/core';
 import type { PhotoFiles } from '../../adapters/types';
 import type { RequestSender } from '../../api/sendRequest';
 import type { Transaction } from '../database/LocalDatabase';
@@ -40,6 +40,8 @@ export interface Upload<Payload> {
   saveAccepted?(transaction: Transaction, payload: Payload): Promise<void>;
   /** Undoes `saveAccepted` when the row returns to the queue, because the server has lost it. */
   revertAccepted?(transaction: Transaction, payload: Payload): Promise<void>;
+  /** Returns the record with its times converted. A kind that has it is sent only while the clock is confirmed. */
+  correctTimes?(payload: Payload, correction: ClockCorrection, timezone: string): Payload;
   /** True when an upload reaches an outside party, so it is not repeated after a restore of the server. */
   isSentOnce?: boolean;
   /** True when a refusal leaves nothing to keep, so the user can discard the row. */

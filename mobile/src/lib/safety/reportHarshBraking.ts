@@ -1,10 +1,9 @@
-import { HarshBrakeDetector, toTimestamp } from '@dutyline/core';
+import { getValidFix, HarshBrakeDetector, toTimestamp } from '@dutyline/core';
 import type { AppAdapters } from '../../adapters/types';
 import { runInBackground } from '../../utils/logging';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import { enqueueTelemetry } from '../duty-tracking/enqueueTelemetry';
-import type { EngineLink } from '../engine-link/EngineLink';
 import type { AppClock } from '../time/AppClock';
 
 interface BrakingDependencies {
@@ -12,19 +11,16 @@ interface BrakingDependencies {
   clock: AppClock;
   database: LocalDatabase;
   dutyTracker: DutyTracker;
-  engineLink: EngineLink;
 }
 
 /** Reports harsh braking from the engine's speed, so that a truck without a camera has it too. */
 export function reportHarshBraking(dependencies: BrakingDependencies): void {
-  const { adapters, clock, dutyTracker, engineLink } = dependencies;
+  const { adapters, dutyTracker } = dependencies;
   const detector = new HarshBrakeDetector();
-  engineLink.subscribeToSamples(({ speedMph }) => {
-    const start = speedMph !== undefined && detector.addSample({ atMs: clock.now(), speedMph });
-    const {
-      equipment: { vehicle },
-      lastFix,
-    } = dutyTracker.getState();
+  dutyTracker.subscribeToSpeeds((sample) => {
+    const start = detector.addSample(sample);
+    const state = dutyTracker.getState();
+    const { vehicle } = state.equipment;
     if (!start || !vehicle) return;
     runInBackground(
       adapters.logger,
@@ -37,7 +33,7 @@ export function reportHarshBraking(dependencies: BrakingDependencies): void {
         speedMph: start.speedMph,
         lat: null,
         lon: null,
-        ...lastFix,
+        ...getValidFix(state, start.atMs),
         clipKey: null,
       }),
     );

@@ -20,10 +20,12 @@ import type { AppClock } from '../time/AppClock';
 import { extractAlerts, extractFleet, extractServerInfo, type CompanyCache } from './CompanyCache';
 import { getFeedCursor, getLogCompleteSince } from './feedCursor';
 import {
+  closeEndedSession,
   INITIAL_SESSION,
   listAccounts,
   removeAccount,
   replaceAccount,
+  type EndedSession,
   type SessionPreferences,
   type SessionState,
 } from './sessionState';
@@ -52,6 +54,7 @@ interface SessionDependencies {
   tokens: TokenStore;
   /** Resolves to true until the user's logout event is recorded. */
   isLoggedInToEld(userId: string): Promise<boolean>;
+  isDriving(userId: string): Promise<boolean>;
 }
 
 /** Who is signed in on this phone. Signing out deletes no record. */
@@ -60,7 +63,9 @@ export class Session {
   private readonly updateQueue = new SerialQueue();
 
   constructor(private readonly dependencies: SessionDependencies) {
-    dependencies.tokens.subscribeToRejections((ownerId) => this.expireSession(ownerId));
+    dependencies.tokens.subscribeToRejections((userId, code) =>
+      this.endSession({ userId, isDeactivated: code === 'account_deactivated' }),
+    );
   }
 
   async restoreState(): Promise<void> {
@@ -72,7 +77,7 @@ export class Session {
 
   async signIn(token: string): Promise<void> {
     const account = await this.openAccount(token);
-    await this.updateState(() => ({ account, operatorId: account.user.id, isExpired: false }));
+    await this.updateState(() => ({ account, operatorId: account.user.id, isExpired: false, isDeactivated: false }));
   }
 
   /** Signs a second driver in beside the present one, and shows the new driver's records. */
@@ -82,7 +87,11 @@ export class Session {
       throw new RefusalError('invalid_co_driver', 'the co-driver must be another driver of the same company');
     }
     const account = await this.openAccount(token);
-    await this.updateState((state) => ({ account, coDriverAccount: state.account }));
+    await this.updateState((state) => ({
+      account,
+      coDriverAccount: state.account,
+      operatorId: presentAccount.user.id,
+    }));
   }
 
   /** Shows the other signed-in driver's records. It does not change who drives. */
@@ -116,6 +125,16 @@ export class Session {
     return cursor;
   }
 
+  /** Signs out each user whose session the server has ended, unless they are driving and so need their clocks. */
+  async closeEndedSessions(): Promise<void> {
+    const { companyCache, isDriving } = this.dependencies;
+    for (const endedSession of this.store.getState().endedSessions) {
+      if (await isDriving(endedSession.userId)) continue;
+      await this.updateState((state) => closeEndedSession(state, endedSession));
+      await companyCache.clearUser(endedSession.userId);
+    }
+  }
+
   /** Deletes the token of each signed-out user who has nothing left to upload. */
   deleteUnusedTokens(): Promise<void> {
     const { database, tokens, isLoggedInToEld } = this.dependencies;
@@ -133,8 +152,9 @@ export class Session {
 
   private async openAccount(token: string): Promise<Account> {
     const { sub: userId } = userClaimsSchema.parse(jwtDecode(token));
-    await this.updateState(({ uploadingUserIds }) => ({
+    await this.updateState(({ uploadingUserIds, endedSessions }) => ({
       uploadingUserIds: uploadingUserIds.filter((id) => id !== userId),
+      endedSessions: endedSessions.filter((session) => session.userId !== userId),
     }));
     const { database, tokens } = this.dependencies;
     await tokens.saveToken(userId, token);
@@ -163,14 +183,13 @@ export class Session {
     return { account: { user: snapshot.user, company: snapshot.company }, cursor };
   }
 
-  private async expireSession(ownerId: string): Promise<void> {
-    const isSignedIn = listAccounts(this.store.getState()).some(({ user }) => user.id === ownerId);
-    if (!isSignedIn) return;
-    await this.updateState((state) => ({
-      ...removeAccount(state, ownerId),
-      isExpired: state.isExpired || state.account?.user.id === ownerId,
-    }));
-    await this.dependencies.companyCache.clearUser(ownerId);
+  private async endSession(endedSession: EndedSession): Promise<void> {
+    await this.updateState((state) => {
+      const isSignedIn = listAccounts(state).some(({ user }) => user.id === endedSession.userId);
+      const otherSessions = state.endedSessions.filter(({ userId }) => userId !== endedSession.userId);
+      return isSignedIn ? { endedSessions: [...otherSessions, endedSession] } : {};
+    });
+    await this.closeEndedSessions();
   }
 
   /** Publishes a change even when storing it fails, so that a full disk cannot block inspection mode. */

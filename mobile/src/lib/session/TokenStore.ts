@@ -2,9 +2,11 @@ import type { AppAdapters, Unsubscribe } from '../../adapters/types';
 import { ApiError } from '../../api/errors';
 import { sendRequest, type CheckpointExchange, type RequestSender } from '../../api/sendRequest';
 
+type RejectionListener = (ownerId: string, errorCode: string) => Promise<void>;
+
 /** The bearer tokens in secure storage, by the id of their user, or of the vehicle for an ELD unit. */
 export class TokenStore {
-  private readonly rejectionListeners = new Set<(ownerId: string) => Promise<void>>();
+  private readonly rejectionListeners = new Set<RejectionListener>();
 
   private readonly newTokenListeners = new Set<() => void>();
 
@@ -29,7 +31,7 @@ export class TokenStore {
   }
 
   /** Calls `listener` when the API answers 401 to an owner's present token. */
-  subscribeToRejections(listener: (ownerId: string) => Promise<void>): Unsubscribe {
+  subscribeToRejections(listener: RejectionListener): Unsubscribe {
     this.rejectionListeners.add(listener);
     return () => this.rejectionListeners.delete(listener);
   }
@@ -51,6 +53,6 @@ export class TokenStore {
     if (wasReplacedDuringRequest) return;
     // A deactivated user's token still uploads their earlier records.
     if (error.code !== 'account_deactivated') await this.deleteToken(ownerId);
-    for (const listener of this.rejectionListeners) await listener(ownerId);
+    for (const listener of this.rejectionListeners) await listener(ownerId, error.code);
   }
 }

@@ -9,12 +9,22 @@ export interface SessionPreferences {
   isLocked: boolean;
 }
 
+/** A session that the server has ended. */
+export interface EndedSession {
+  userId: string;
+  isDeactivated: boolean;
+}
+
 export interface SessionState extends SessionPreferences {
   /** The user whose screens are shown. */
   account: Account | null;
   coDriverAccount: Account | null;
   /** True when the server, not the user, ended the last session. */
   isExpired: boolean;
+  /** True when it did so because a manager deactivated the user. */
+  isDeactivated: boolean;
+  /** These stay open on the phone until their user's drive is over. */
+  endedSessions: EndedSession[];
   /** Signed-out users whose tokens are kept until their records are uploaded. */
   uploadingUserIds: string[];
 }
@@ -27,6 +37,8 @@ export const INITIAL_SESSION: SessionState = {
   isLocked: false,
   isInspecting: false,
   isExpired: false,
+  isDeactivated: false,
+  endedSessions: [],
   uploadingUserIds: [],
 };
 
@@ -40,10 +52,25 @@ export function listDriverAccounts(state: SessionState): Account[] {
   return listAccounts(state).filter(({ user }) => canDrive(user.role));
 }
 
-export function removeAccount({ account, coDriverAccount }: SessionState, userId: string): Partial<SessionState> {
-  if (account?.user.id === userId)
-    return { account: coDriverAccount, coDriverAccount: null, isInspecting: false, isLocked: coDriverAccount !== null };
-  return coDriverAccount?.user.id === userId ? { coDriverAccount: null } : {};
+/** A remaining co-driver has the wheel. */
+export function removeAccount(state: SessionState, userId: string): SessionState {
+  const remainingAccount = listAccounts(state).find(({ user }) => user.id !== userId) ?? null;
+  const wasShown = state.account?.user.id === userId;
+  if (!wasShown && state.coDriverAccount?.user.id !== userId) return state;
+  return {
+    ...state,
+    account: remainingAccount,
+    coDriverAccount: null,
+    operatorId: remainingAccount?.user.id ?? null,
+    isInspecting: state.isInspecting && !wasShown,
+    isLocked: wasShown ? remainingAccount !== null : state.isLocked,
+    endedSessions: state.endedSessions.filter((session) => session.userId !== userId),
+  };
+}
+
+export function closeEndedSession(state: SessionState, { userId, isDeactivated }: EndedSession): SessionState {
+  const wasShown = state.account?.user.id === userId;
+  return removeAccount(wasShown ? { ...state, isExpired: true, isDeactivated } : state, userId);
 }
 
 export function replaceAccount({ account, coDriverAccount }: SessionState, newAccount: Account): Partial<SessionState> {

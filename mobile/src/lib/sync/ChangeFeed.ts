@@ -5,6 +5,7 @@ import {
   MAX_FEED_PAGE_SIZE,
   toTimestamp,
   type FeedPage,
+  type VehicleReading,
 } from '@dutyline/core';
 import { ApiError, ConnectionError } from '../../api/errors';
 import { AdaptiveLimit } from '../../utils/AdaptiveLimit';
@@ -33,7 +34,7 @@ interface FeedDependencies {
   getSelectedVehicleId(): string | undefined;
 }
 
-type VehicleListener = (userId: string, vehicleId: string) => Promise<void>;
+type VehicleListener = (userId: string, vehicleId: string, reading: VehicleReading | undefined) => Promise<void>;
 
 /** Returns the time from which the log is complete after `page`, or undefined if the page does not tell. */
 function findCompleteSince({ log, cursor }: FeedPage): string | undefined {
@@ -87,7 +88,11 @@ export class ChangeFeed {
   }
 
   private listUserIds(): string[] {
-    return listAccounts(this.dependencies.session.store.getState()).map(({ user }) => user.id);
+    const state = this.dependencies.session.store.getState();
+    const endedUserIds = state.endedSessions.map(({ userId }) => userId);
+    return listAccounts(state)
+      .map(({ user }) => user.id)
+      .filter((userId) => !endedUserIds.includes(userId));
   }
 
   /** Resolves to true if there is another page. A user whose session ends meanwhile has none. */
@@ -135,6 +140,6 @@ export class ChangeFeed {
       await getFeedCursor(userId).write(transaction, cursor);
     });
     if (!cursor.pulledVehicleId || page.hasMore) return;
-    for (const listener of this.vehicleListeners) await listener(userId, cursor.pulledVehicleId);
+    for (const listener of this.vehicleListeners) await listener(userId, cursor.pulledVehicleId, page.vehicleReading);
   }
 }

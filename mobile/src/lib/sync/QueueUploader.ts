@@ -1,8 +1,9 @@
-import { healthRoute, sumBy } from '@dutyline/core';
+import { healthRoute, sumBy, timeRoute } from '@dutyline/core';
 import { describeFailure } from '../../api/errors';
 import { sendRequest, type RequestSender } from '../../api/sendRequest';
 import { AdaptiveLimit } from '../../utils/AdaptiveLimit';
 import { saveFailedAttempt, type QueueRow } from '../records/queueRows';
+import { getUpload } from '../records/recordKinds';
 import { ANONYMOUS_OWNER_ID, type QueueName } from '../records/types';
 import { createCheckedSender, HistoryLostError } from './checkpoints';
 import { listNextBatch, listPendingSequences, type RowSequence } from './pendingRows';
@@ -58,10 +59,15 @@ export class QueueUploader {
 
     // Without a token, the rows wait for the owner's next sign-in.
     while (ownerId === ANONYMOUS_OWNER_ID || (await tokens.readToken(ownerId)) !== null) {
+      const wasClockConfirmed = clock.isConfirmed();
       const sendRequest = await this.createSender(ownerId);
       const rows = await listNextBatch(database, sequence, afterSeq, this.batchBytes.getLimit());
       const [firstRow] = rows;
       if (!firstRow) break;
+      if (!wasClockConfirmed && getUpload(firstRow.kind).correctTimes) {
+        await this.confirmClock();
+        continue;
+      }
 
       const startMs = clock.now();
       try {
@@ -94,6 +100,11 @@ export class QueueUploader {
   private async createSender(ownerId: string): Promise<RequestSender> {
     if (this.queue === 'telemetry') return this.dependencies.tokens.createSender(ownerId);
     return createCheckedSender(this.dependencies, ownerId);
+  }
+
+  private async confirmClock(): Promise<void> {
+    const { adapters, clock } = this.dependencies;
+    await clock.synchronizeWith(() => sendRequest(adapters.httpClient, timeRoute, {}));
   }
 
   private async checkServerHealth(): Promise<boolean> {

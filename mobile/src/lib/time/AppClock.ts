@@ -1,64 +1,108 @@
-import { MAX_CLOCK_LEAD_MS, SECOND_MS } from '@dutyline/core';
-import type { DeviceClock } from '../../adapters/types';
+import {
+  advanceAnchor,
+  applyServerTime,
+  createFirstAnchor,
+  getAppTime,
+  MINUTE_MS,
+  resumeAnchor,
+  type ClockAnchor,
+  type ClockCorrection,
+  type ClockReading,
+} from '@dutyline/core';
+import type { AppAdapters } from '../../adapters/types';
+import { SerialQueue } from '../../utils/SerialQueue';
 import type { LocalDatabase, Transaction } from '../database/LocalDatabase';
-import { StoredValue } from '../database/storedValues';
+import { storedClockAnchor } from './storedClockAnchor';
 
-/** A slower response does not date the server's time precisely enough, and a smaller difference is measurement noise. */
-const MEASUREMENT_TOLERANCE_MS = 5 * SECOND_MS;
+/** A slower response, as when the app was suspended meanwhile, does not tell the server's time. */
+const MAX_ROUND_TRIP_MS = 2 * MINUTE_MS;
 
-interface ClockState {
-  serverOffsetMs: number;
-  lastEventMs: number;
+/** What holds app times that a correction must convert. */
+export interface ClockObserver {
+  /** Must call `switchClock` when nothing more is dated by the old time, and store the clock with its own changes. */
+  applyClockCorrection(correction: ClockCorrection, switchClock: () => void): Promise<void>;
+  /** Called when the server agrees with the app's time. */
+  confirmClock(): Promise<void>;
 }
 
-export const storedClockState = new StoredValue<ClockState>('clock');
-
-/** Device time plus the last known offset from the server, and never earlier than the last recorded event. */
+/** The time that records get: an anchor plus elapsed time, so that the phone's wall clock changes nothing. */
 export class AppClock {
-  private state: ClockState = { serverOffsetMs: 0, lastEventMs: 0 };
-
-  private readonly correctionListeners = new Set<(correctionMs: number) => Promise<void>>();
+  private anchor: ClockAnchor;
+  private observer: ClockObserver | undefined;
+  private readonly comparisons = new SerialQueue();
 
   constructor(
-    private readonly deviceClock: DeviceClock,
+    private readonly adapters: Pick<AppAdapters, 'clock' | 'logger'>,
     private readonly database: LocalDatabase,
-  ) {}
+  ) {
+    this.anchor = createFirstAnchor(this.readDeviceClock());
+  }
 
   async restoreState(): Promise<void> {
-    this.state = (await storedClockState.read(this.database)) ?? this.state;
+    const stored = await storedClockAnchor.read(this.database);
+    if (stored) this.anchor = resumeAnchor(stored, this.readDeviceClock());
+  }
+
+  /** Call it with every write of a record, so that the next start cannot be dated before that record. */
+  saveState(transaction: Transaction): Promise<void> {
+    return storedClockAnchor.write(transaction, advanceAnchor(this.anchor, this.readDeviceClock()));
+  }
+
+  setObserver(observer: ClockObserver): void {
+    this.observer = observer;
   }
 
   now(): number {
-    return Math.max(this.deviceClock.now() + this.state.serverOffsetMs, this.state.lastEventMs);
+    return this.convertElapsedTime(this.adapters.clock.readElapsedMs());
   }
 
-  saveEventTime(transaction: Transaction, eventMs: number): Promise<void> {
-    this.state.lastEventMs = Math.max(this.state.lastEventMs, eventMs);
-    return storedClockState.write(transaction, this.state);
+  convertElapsedTime(elapsedMs: number): number {
+    return getAppTime(this.anchor, elapsedMs);
   }
 
-  /** Calls `listener` after each comparison with the server, with the change of the offset. */
-  subscribeToCorrections(listener: (correctionMs: number) => Promise<void>): void {
-    this.correctionListeners.add(listener);
+  /** Returns false from a reboot until the next comparison with the server. */
+  isConfirmed(): boolean {
+    return this.anchor.estimatedGaps.length === 0;
   }
 
-  /** Runs `request` and updates the offset from the `serverTime` in its response. */
+  /** Runs `request`, and compares the app's time with the `serverTime` in its response. */
   async synchronizeWith<Response extends { serverTime: string }>(request: () => Promise<Response>): Promise<Response> {
-    const sentAtMs = this.deviceClock.now();
+    const sentElapsedMs = this.adapters.clock.readElapsedMs();
     const response = await request();
-    const roundTripMs = this.deviceClock.now() - sentAtMs;
-    const serverMs = Date.parse(response.serverTime);
-    const serverOffsetMs = Math.round(serverMs - sentAtMs - roundTripMs / 2);
-    if (Math.abs(roundTripMs) > MEASUREMENT_TOLERANCE_MS) return response;
-
-    // The server refuses an event dated this far ahead, so it must not hold later events at its date.
-    const isLastEventRefused = this.state.lastEventMs > serverMs + MAX_CLOCK_LEAD_MS;
-    const correctionMs = serverOffsetMs - this.state.serverOffsetMs;
-    if (isLastEventRefused || Math.abs(correctionMs) > MEASUREMENT_TOLERANCE_MS) {
-      this.state = { serverOffsetMs, lastEventMs: isLastEventRefused ? serverMs : this.state.lastEventMs };
-      await this.database.runTransaction((transaction) => storedClockState.write(transaction, this.state));
-    }
-    for (const listener of this.correctionListeners) await listener(correctionMs);
+    await this.comparisons.runTask(() => this.compareWithServer(Date.parse(response.serverTime), sentElapsedMs));
     return response;
+  }
+
+  private readDeviceClock(): ClockReading {
+    return { wallMs: this.adapters.clock.now(), elapsedMs: this.adapters.clock.readElapsedMs() };
+  }
+
+  private async compareWithServer(responseMs: number, sentElapsedMs: number): Promise<void> {
+    const anchor = advanceAnchor(this.anchor, this.readDeviceClock());
+    const roundTripMs = anchor.elapsedMs - sentElapsedMs;
+    if (roundTripMs > MAX_ROUND_TRIP_MS) return;
+
+    // The server's time is now between these two bounds. The value nearest to the app's time is assumed.
+    const serverMs = Math.max(responseMs, Math.min(responseMs + roundTripMs, anchor.appMs));
+    const result = applyServerTime(anchor, serverMs);
+    if (!result) {
+      this.adapters.logger.logError("ignoring the server's time", { serverMs, appMs: anchor.appMs });
+    } else if (result.correction) {
+      await this.applyCorrection(result.anchor, result.correction);
+    } else {
+      this.anchor = result.anchor;
+      await this.database.runTransaction((transaction) => this.saveState(transaction));
+      await this.observer?.confirmClock();
+    }
+  }
+
+  private async applyCorrection(correctedAnchor: ClockAnchor, correction: ClockCorrection): Promise<void> {
+    const previousAnchor = this.anchor;
+    try {
+      await this.observer?.applyClockCorrection(correction, () => (this.anchor = correctedAnchor));
+    } catch (error) {
+      this.anchor = previousAnchor;
+      throw error;
+    }
   }
 }

@@ -1,14 +1,13 @@
-import { DUTY_STATUSES, type DutyStatus } from '@dutyline/core';
+import { DUTY_STATUSES, MOVING_STATUSES } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 
-/** The statuses of a driver who is at the wheel. */
-const MOVING_STATUSES: DutyStatus[] = ['D', 'PC', 'YM'];
+const IS_IN_EFFECT = sql`record_state = 'active' AND NOT EXISTS (SELECT FROM overridden_statuses WHERE event_id = id)`;
 
 /** A subquery of a driver's status event at an instant. */
 function selectStatusAt(driverId: RawBuilder<unknown>, at: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
-    SELECT driver_id, vehicle_id, status, start_at FROM duty_events AS statuses
-    WHERE statuses.driver_id = ${driverId} AND start_at <= ${at} AND record_state = 'active' AND status = ANY (${DUTY_STATUSES})
+    SELECT id, driver_id, vehicle_id, status, start_at FROM duty_events AS statuses
+    WHERE statuses.driver_id = ${driverId} AND start_at <= ${at} AND ${IS_IN_EFFECT} AND status = ANY (${DUTY_STATUSES})
     ORDER BY start_at DESC, seq DESC LIMIT 1`;
 }
 
@@ -17,14 +16,17 @@ export function selectOperatorAt(vehicleId: RawBuilder<unknown>, at: RawBuilder<
   return sql`
     SELECT operator.* FROM (
       SELECT driver_id FROM duty_events AS moves
-      WHERE moves.vehicle_id = ${vehicleId} AND start_at <= ${at} AND record_state = 'active' AND status = ANY (${MOVING_STATUSES})
+      WHERE moves.vehicle_id = ${vehicleId} AND start_at <= ${at} AND ${IS_IN_EFFECT} AND status = ANY (${MOVING_STATUSES})
       ORDER BY start_at DESC, seq DESC LIMIT 1
     ) AS last_move
     CROSS JOIN LATERAL (${selectStatusAt(sql`last_move.driver_id`, at)}) AS operator
     WHERE operator.vehicle_id = ${vehicleId} AND operator.status = ANY (${MOVING_STATUSES})`;
 }
 
-/** A subquery of the present status of a vehicle's driver. Of two drivers, it is that of the one at the wheel. */
+/**
+ * A subquery of the present status of a vehicle's driver. Of two drivers, it is that of the one at the wheel. It has no
+ * row after the driver chose another vehicle, or after unidentified driving that followed their status.
+ */
 export function selectVehicleDriver(vehicleId: RawBuilder<unknown>): RawBuilder<{ driverId: string }> {
   return sql`
     SELECT latest.* FROM (
@@ -33,7 +35,14 @@ export function selectVehicleDriver(vehicleId: RawBuilder<unknown>): RawBuilder<
       ) AS recent_events
     ) AS recent_drivers
     CROSS JOIN LATERAL (${selectStatusAt(sql`recent_drivers.driver_id`, sql`'infinity'`)}) AS latest
-    WHERE latest.vehicle_id = ${vehicleId}
+    CROSS JOIN LATERAL (
+      SELECT vehicle_id FROM duty_events
+      WHERE driver_id = latest.driver_id AND (id = latest.id OR status = 'EQUIPMENT_CHANGE') AND start_at >= latest.start_at
+      ORDER BY start_at DESC, seq DESC LIMIT 1
+    ) AS equipment
+    WHERE equipment.vehicle_id = ${vehicleId} AND NOT EXISTS (
+      SELECT FROM duty_events AS unidentified
+      WHERE unidentified.vehicle_id = ${vehicleId} AND driver_id IS NULL AND status = 'D' AND start_at > latest.start_at)
     ORDER BY latest.status = ANY (${MOVING_STATUSES}) DESC, latest.start_at DESC LIMIT 1`;
 }
 

@@ -9,6 +9,8 @@ export interface Mailer {
 
   /** Resolves when the SMTP server has accepted the message. */
   sendMail(message: SendMailOptions): Promise<unknown>;
+  /** Connects and authenticates without sending a message. */
+  verifyConnection(): Promise<unknown>;
 }
 
 /** TLS is required, except to a relay on the same host. */
@@ -18,5 +20,5 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   url.searchParams.set('connectionTimeout', String(SMTP_TIMEOUT_MS));
   url.searchParams.set('socketTimeout', String(SMTP_TIMEOUT_MS));
   const transport = createTransport(url.href, { from });
-  return { from, sendMail: (message) => transport.sendMail(message) };
+  return { from, sendMail: (message) => transport.sendMail(message), verifyConnection: () => transport.verify() };
 }

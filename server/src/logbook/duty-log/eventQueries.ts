@@ -12,6 +12,8 @@ import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import type { DutyEventTable } from '../../infrastructure/database/tables/logbook';
 
+const MAX_SEARCHED_EVENT_COUNT = 100;
+
 type EventRow = Pick<Selectable<DutyEventTable>, 'recorded' | 'recordState'>;
 
 export function convertRowToEvent({ recorded, recordState }: EventRow): DutyEvent {
@@ -141,4 +143,16 @@ export async function findDriverEvent(
     .where('driverId', '=', driverId)
     .executeTakeFirst();
   return row && convertRowToEvent(row);
+}
+
+/** Finds the latest event that a phone recorded while it was linked to the vehicle's engine. */
+export async function findLastLinkedEvent(database: Database, vehicleId: string): Promise<DutyEvent | undefined> {
+  // PC hides the odometer, although the miles that follow are recorded.
+  const { rows } = await sql<EventRow>`
+    SELECT recorded, record_state FROM (
+      SELECT * FROM duty_events WHERE vehicle_id = ${vehicleId} ORDER BY start_at DESC LIMIT ${MAX_SEARCHED_EVENT_COUNT}
+    ) AS recent_events
+    WHERE recorded ->> 'edit' IS NULL AND (recorded ->> 'odometer' IS NOT NULL OR status = 'PC')
+    ORDER BY start_at DESC, seq DESC LIMIT 1`.execute(database);
+  return rows[0] && convertRowToEvent(rows[0]);
 }

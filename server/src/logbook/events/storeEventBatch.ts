@@ -1,4 +1,5 @@
 import {
+  assertAcceptedAfterDeactivation,
   partitionRecords,
   RefusalError,
   toTimestamp,
@@ -11,12 +12,15 @@ import {
 import { sql } from 'kysely';
 import { markUserSynced } from '../../accounts/users/queries';
 import { filterWritableVehicleIds } from '../../equipment/vehicles/access';
+import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import { assertDeviceType, getDeactivatedAt, type Caller } from '../../infrastructure/http/callers';
+import { assertDeviceType, type Caller } from '../../infrastructure/http/callers';
 import { announceUnsafeDriving } from '../../safety/dvirs/announceUnsafeDriving';
+import { deactivateFutureEvents } from '../derived-records/deactivateFutureEvents';
 import { updateDerivedRecords } from '../derived-records/updateDerivedRecords';
 import { changeDriverLog, type LogTransaction } from '../duty-log/changeDriverLog';
-import { filterStoredEventIds, insertEvents } from '../duty-log/eventQueries';
+import { filterStoredEventIds, insertEvents, listDriverEvents } from '../duty-log/eventQueries';
+import { announceMalfunctions } from '../malfunctions/announceMalfunctions';
 import { storeUnassignedEvents } from '../unassigned-drives/queries';
 import { MAX_WATERMARK_LEAD_MS } from '../violations/updateViolations';
 
@@ -43,12 +47,28 @@ async function storeDriverEvents(log: LogTransaction, batch: EventBatch, events:
   const newEvents = await insertEvents(transaction, driver.companyId, revision, events);
   await advanceWatermark(log, batch);
   await markUserSynced(transaction, driver.id, toTimestamp(nowMs));
-  await updateDerivedRecords(log, newEvents);
+  await updateDerivedRecords(log, [...newEvents, ...(await deactivateFutureEvents(log, newEvents))]);
+  await announceMalfunctions(transaction, driver.companyId, newEvents);
   await announceUnsafeDriving(
     transaction,
     driver.companyId,
     newEvents.filter(({ status }) => status === 'D'),
   );
+}
+
+async function partitionByDeactivation(
+  { database, clock }: ServerDependencies,
+  driver: UserRow | null,
+  events: DutyEvent[],
+): Promise<{ valid: DutyEvent[]; refused: BatchResult['refused'] }> {
+  if (!driver?.deactivatedAt) return { valid: events, refused: [] };
+  const { deactivatedAt } = driver;
+  const log = await listDriverEvents(database, driver.id, { startMs: Date.parse(deactivatedAt), endMs: clock.now() });
+  return partitionRecords(events, (event) => {
+    assertAcceptedAfterDeactivation(event, log, deactivatedAt);
+    log.push(event);
+    return event;
+  });
 }
 
 /** Stores a driver's events, or the unassigned events of an ELD unit. */
@@ -62,7 +82,6 @@ export async function storeEventBatch(
   const driver = caller.kind === 'device' ? null : caller.user;
   const context = {
     driverId: driver?.id ?? null,
-    deactivatedAt: getDeactivatedAt(caller),
     vehicleIds: await filterWritableVehicleIds(
       database,
       caller,
@@ -70,7 +89,8 @@ export async function storeEventBatch(
     ),
     nowMs: clock.now(),
   };
-  const { valid: events, refused } = partitionRecords(batch.events, (record) => validateUploadedEvent(record, context));
+  const validation = partitionRecords(batch.events, (record) => validateUploadedEvent(record, context));
+  const { valid: events, refused } = await partitionByDeactivation(dependencies, driver, validation.valid);
 
   if (driver) await changeDriverLog(dependencies, driver.id, (log) => storeDriverEvents(log, batch, events));
   else
@@ -86,5 +106,5 @@ export async function storeEventBatch(
     if (!storedIds.has(id)) throw new RefusalError('id_in_use', `id ${id} belongs to an event of another log`);
     return id;
   });
-  return { acceptedIds: stored.valid, refused: [...refused, ...stored.refused] };
+  return { acceptedIds: stored.valid, refused: [...validation.refused, ...refused, ...stored.refused] };
 }

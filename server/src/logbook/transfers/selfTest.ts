@@ -1,37 +1,34 @@
-import { DAY_MS, HOUR_MS, toTimestamp } from '@dutyline/core';
+import { recordFailedTransferTest, recordPassedTransferTest } from '@dutyline/core';
 import type { Database } from '../../infrastructure/database/connection';
 import type { TransferSelfTestTable } from '../../infrastructure/database/tables/logbook';
 import type { Job } from '../../infrastructure/jobs/jobQueue';
+import type { Mailer } from '../../infrastructure/mail/mailer';
+import type { Regulator } from '../../infrastructure/regulator/regulator';
 import { pingWebService } from '../../infrastructure/regulator/soapClient';
-
-// 49 CFR 395 Appendix A 4.6.1.7: at least every 7 days, and every 24 hours after a failure, each with a margin.
-const INTERVAL_MS = 7 * DAY_MS - HOUR_MS;
-const INTERVAL_AFTER_FAILURE_MS = DAY_MS - HOUR_MS;
 
 export function getSelfTestState(database: Database): Promise<TransferSelfTestTable> {
   return database.selectFrom('transferSelfTest').selectAll().executeTakeFirstOrThrow();
 }
 
+async function testTransferMethods(regulator: Regulator, mailer: Mailer | undefined): Promise<void> {
+  await pingWebService(regulator);
+  if (!mailer) throw new Error('SMTP_URL must be set for e-mail transfers');
+  await mailer.verifyConnection();
+}
+
 export const transferSelfTestJob: Job<unknown> = {
   name: 'runTransferSelfTest',
   maxAttemptCount: 1,
-  async run({ database, clock, regulator, logger }) {
-    const { dueAt, failureCount } = await getSelfTestState(database);
-    if (!regulator || clock.now() < Date.parse(dueAt)) return;
-
-    let hasPassed = true;
+  async run({ database, clock, regulator, mailer, logger }) {
+    let test = await getSelfTestState(database);
+    if (!regulator || clock.now() < Date.parse(test.dueAt)) return;
     try {
-      await pingWebService(regulator);
+      await testTransferMethods(regulator, mailer);
+      test = recordPassedTransferTest(clock.now());
     } catch (error) {
-      hasPassed = false;
       logger.error({ error }, 'the transfer self-test failed');
+      test = recordFailedTransferTest(test, clock.now());
     }
-    await database
-      .updateTable('transferSelfTest')
-      .set({
-        failureCount: hasPassed ? 0 : failureCount + 1,
-        dueAt: toTimestamp(clock.now() + (hasPassed ? INTERVAL_MS : INTERVAL_AFTER_FAILURE_MS)),
-      })
-      .execute();
+    await database.updateTable('transferSelfTest').set(test).execute();
   },
 };

@@ -12,6 +12,7 @@ import { readPage, type Page } from '../../infrastructure/database/pagination';
 import { requireRow } from '../../infrastructure/database/refusals';
 import { announceUnsafeDriving } from '../../safety/dvirs/announceUnsafeDriving';
 import { convertRowToEvent, insertEvents } from '../duty-log/eventQueries';
+import { announceMalfunctions } from '../malfunctions/announceMalfunctions';
 
 const MAX_RECENT_DRIVES = 500;
 
@@ -23,6 +24,7 @@ export async function storeUnassignedEvents(
 ): Promise<void> {
   const newEvents = await insertEvents(transaction, companyId, 0, events);
   await announceUnsafeDriving(transaction, companyId, newEvents.filter(isAutomaticDriving));
+  await announceMalfunctions(transaction, companyId, newEvents);
 
   const periodIds = events.flatMap(({ drivingPeriodId }) => drivingPeriodId ?? []);
   if (periodIds.length === 0) return;

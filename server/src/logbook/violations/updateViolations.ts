@@ -5,8 +5,10 @@ import {
   findShiftStartMs,
   getFullName,
   HOS_LOOKBACK_MS,
+  listStopsInDriving,
   SECOND_MS,
   toTimestamp,
+  type DutyEvent,
   type TimelineEvent,
   type Violation,
 } from '@dutyline/core';
@@ -88,4 +90,19 @@ export async function updateViolations(log: LogTransaction, changedEvents: Timel
     if (isNew) await announceViolation(log, violation);
   }
   await updateUser(transaction, driver.id, { violationsEvaluatedAt: completeUntil });
+}
+
+export async function markViolationsDuringStops(
+  { transaction, driver, revision }: LogTransaction,
+  events: DutyEvent[],
+): Promise<void> {
+  for (const { startAt, endAt } of listStopsInDriving(events)) {
+    await transaction
+      .updateTable('violations')
+      .set({ startedWhileStopped: true, revision })
+      .where('driverId', '=', driver.id)
+      .where('startedAt', '>', startAt)
+      .where('startedAt', '<', endAt)
+      .execute();
+  }
 }

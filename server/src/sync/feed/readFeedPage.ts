@@ -1,7 +1,9 @@
 import { canDrive, canManage, toTimestamp, type FeedPage, type FeedQuery } from '@dutyline/core';
 import { markUserSynced } from '../../accounts/users/queries';
+import { filterWritableVehicleIds } from '../../equipment/vehicles/access';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
+import { findLastLinkedEvent } from '../../logbook/duty-log/eventQueries';
 import { listFleetChanges, readFleetUpdate } from './fleetChanges';
 import { readLogPage } from './readLogPage';
 import { readAccount, readManagerAlerts, readServerInfo, renewOldToken } from './sections';
@@ -9,10 +11,12 @@ import { readAccount, readManagerAlerts, readServerInfo, renewOldToken } from '.
 export async function readFeedPage(
   dependencies: ServerDependencies,
   caller: UserCaller,
-  query: FeedQuery,
+  requestedQuery: FeedQuery,
 ): Promise<FeedPage> {
   const { database, clock } = dependencies;
   const { companyId, user } = caller;
+  const [vehicleId] = await filterWritableVehicleIds(database, caller, [requestedQuery.vehicleId]);
+  const query = { ...requestedQuery, vehicleId };
   if (canDrive(user.role)) await markUserSynced(database, user.id, toTimestamp(clock.now()));
 
   const changes = await listFleetChanges(database, caller, query);
@@ -22,8 +26,9 @@ export async function readFeedPage(
   return {
     account: hasAccountChanged ? await readAccount(database, caller) : undefined,
     fleet: await readFleetUpdate(dependencies, caller, changes, query),
-    alerts: haveAlertsChanged && canManage(user.role) ? await readManagerAlerts(database, companyId) : undefined,
+    alerts: haveAlertsChanged && canManage(user.role) ? await readManagerAlerts(dependencies, companyId) : undefined,
     log,
+    vehicleReading: vehicleId ? await findLastLinkedEvent(database, vehicleId) : undefined,
     serverInfo: await readServerInfo(dependencies),
     cursor: {
       ...logCursor,

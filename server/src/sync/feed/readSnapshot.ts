@@ -38,7 +38,7 @@ export async function readSnapshot(
     fleetRevision,
     ...(await readAccount(database, caller)),
     ...(isFleetOmitted ? EMPTY_FLEET : await readWholeFleet(dependencies, caller)),
-    ...(canManage(user.role) ? await readManagerAlerts(database, companyId) : NO_ALERTS),
+    ...(canManage(user.role) ? await readManagerAlerts(dependencies, companyId) : NO_ALERTS),
     ...(await readServerInfo(dependencies)),
     serverTime: toTimestamp(clock.now()),
     renewedToken: renewOldToken(dependencies, caller),

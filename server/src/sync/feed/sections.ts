@@ -16,6 +16,7 @@ import { requireRow } from '../../infrastructure/database/refusals';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
 import { listPendingRequests } from '../../logbook/edit-requests/queries';
+import { listActiveMalfunctions } from '../../logbook/malfunctions/queries';
 import { getSelfTestState } from '../../logbook/transfers/selfTest';
 import { listRecentUnassignedDrives, listUnassignedDrives } from '../../logbook/unassigned-drives/queries';
 import { listCompanyViolations } from '../../logbook/violations/queries';
@@ -71,11 +72,15 @@ export async function readEquipmentState(
   };
 }
 
-export async function readManagerAlerts(database: Database, companyId: string): Promise<ManagerAlerts> {
+export async function readManagerAlerts(
+  { database, clock }: ServerDependencies,
+  companyId: string,
+): Promise<ManagerAlerts> {
   return {
     violations: (await listCompanyViolations(database, companyId, 'open', 0)).items,
     editRequests: await listPendingRequests(database, { companyId }),
     safetyEvents: (await listSafetyEvents(database, { companyId, state: 'new' })).items,
     openUnassignedDrives: (await listUnassignedDrives(database, companyId, 'open', 0)).items,
+    activeMalfunctions: await listActiveMalfunctions(database, companyId, clock.now()),
   };
 }

@@ -64,7 +64,7 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
       </ListCard>
       <DriverPermissions driver={driver} />
       <ExemptSetting driver={driver} />
-      <ActivationButton user={driver} lastSyncText={lastSyncText} />
+      <ActivationButton user={driver} status={summary.currentStatus?.status} lastSyncText={lastSyncText} />
     </>
   );
 }

@@ -49,6 +49,7 @@ export interface Tables {
   pendingMileage: PendingMileageTable;
   dailyMileage: DailyMileageTable;
   trips: TripTable;
+  overriddenStatuses: { eventId: string };
   latestPositions: LatestPositionTable;
   fuelReceipts: FuelReceiptTable;
   iftaRates: IftaRateTable;

@@ -1,0 +1,38 @@
+import { findLimitingClock, type ClockName, type HosResult } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { formatClock } from '../../utils/formatters';
+import { AppText, Icon, ProgressRing } from '../common';
+import { getClockColor } from './clockColor';
+
+interface AvailableTimeRingProps {
+  hos: Pick<HosResult, 'remainingMs' | 'limitMs'>;
+  size: number;
+  variant: 'hero' | 'total';
+  /** Names the limiting clock. */
+  getCaption: (clock: ClockName) => string;
+}
+
+/** The time until the first limit. At 0:00 the ring is closed and shows a hand, so it reads as a stop without words. */
+export function AvailableTimeRing({
+  hos: { remainingMs, limitMs },
+  size,
+  variant,
+  getCaption,
+}: AvailableTimeRingProps): ReactNode {
+  const limitingClock = findLimitingClock(remainingMs);
+  const availableMs = remainingMs[limitingClock];
+  const color = getClockColor(availableMs);
+  const mustStop = availableMs === 0;
+  const isLarge = variant === 'hero';
+  return (
+    <ProgressRing size={size} fraction={mustStop ? 1 : availableMs / limitMs[limitingClock]} color={color}>
+      {mustStop && <Icon name="hand-left" size={isLarge ? 'large' : 'small'} color={color} />}
+      <AppText variant={variant} color={mustStop || isLarge ? color : undefined} maxFontSizeMultiplier={1}>
+        {formatClock(availableMs)}
+      </AppText>
+      <AppText variant={isLarge ? 'body' : 'detail'} maxFontSizeMultiplier={isLarge ? 1.2 : 1} isCentered>
+        {getCaption(limitingClock)}
+      </AppText>
+    </ProgressRing>
+  );
+}

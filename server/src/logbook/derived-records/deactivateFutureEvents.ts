@@ -1,0 +1,29 @@
+import { MALFUNCTION, type DutyEvent } from '@dutyline/core';
+import { sql } from 'kysely';
+import type { LogTransaction } from '../duty-log/changeDriverLog';
+import { convertRowToEvent } from '../duty-log/eventQueries';
+
+/**
+ * A timing malfunction follows a correction of a phone's clock. What that phone uploaded before it with a later time
+ * was dated in the future, and must not take effect when that time comes. Returns those events.
+ */
+export async function deactivateFutureEvents(
+  { transaction, driver, revision }: LogTransaction,
+  newEvents: DutyEvent[],
+): Promise<DutyEvent[]> {
+  const correction = newEvents.findLast(
+    ({ status, faultCode }) => status === 'MALFUNCTION' && faultCode === MALFUNCTION.timing,
+  );
+  if (!correction) return [];
+  const rows = await transaction
+    .updateTable('dutyEvents')
+    .set({ recordState: 'inactive_changed', revision })
+    .where('driverId', '=', driver.id)
+    .where('recordState', '=', 'active')
+    .where('startAt', '>', correction.startAt)
+    .where('seq', '<', correction.seq)
+    .where(sql<string>`recorded ->> 'installationId'`, '=', correction.installationId)
+    .returning(['recorded', 'recordState'])
+    .execute();
+  return rows.map(convertRowToEvent);
+}
