@@ -8,9 +8,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestCertificate } from '../../dev/mocks/testCertificates';
 import { requestTransfer } from '../../mobile/src/lib/inspection/inspectionActions';
 import { pingWebService } from '../../server/src/infrastructure/regulator/soapClient';
-import { transferSelfTestJob } from '../../server/src/logbook/transfers/selfTest';
+import { getSelfTestState, transferSelfTestJob } from '../../server/src/logbook/transfers/selfTest';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { TEST_START_AT } from '../support/testClock';
 
 const server = setUpTestServer();
 let manager, driver, vehicle;
@@ -107,6 +108,16 @@ describe('the web service', () => {
 
     expect(phone.services.dutyTracker.getState().activeFaults).toEqual(['4', 'S']);
   });
+});
+
+it('fails the self-test when the mail server refuses the connection', async () => {
+  server.regulator.status = 'Valid';
+  await server.database.updateTable('transferSelfTest').set({ failureCount: 0, dueAt: TEST_START_AT }).execute();
+  const mailer = { verifyConnection: () => Promise.reject(new Error('connection refused')) };
+
+  await transferSelfTestJob.run({ ...server.dependencies, mailer });
+
+  expect((await getSelfTestState(server.database)).failureCount).toBe(1);
 });
 
 it('fails a transfer, and says to show the screen, without regulator configuration', async () => {

@@ -79,8 +79,10 @@ export function applySampleTimeout(transition: Transition): void {
   const { engine } = transition.state;
   const timeoutMs = engine.lastSampleMs + SAMPLE_TIMEOUT_MS;
   if (!engine.hasData || transition.nowMs <= timeoutMs) return;
-  openDataGap(transition).isOutage = engine.isOn;
-  if (engine.isOn) setFault(transition, DIAGNOSTIC.engineSync, true, timeoutMs);
+  // A driver who has signed out may take the phone out of an idling vehicle.
+  const isDataExpected = engine.isOn && (engine.isMoving || transition.state.profiles.length > 0);
+  openDataGap(transition).isOutage = isDataExpected;
+  if (isDataExpected) setFault(transition, DIAGNOSTIC.engineSync, true, timeoutMs);
 }
 
 /** Counts time without engine data while the engine was last known to be on. */

@@ -1,4 +1,4 @@
-import { isMovingStatus } from '../schemas';
+import { isMovingStatus, isSpecialStatus } from '../schemas';
 import { adoptLoggedEquipment, handOverEquipment } from './equipmentRules';
 import { setMissingData } from './faults';
 import type { LoggedState } from './inputs';
@@ -65,6 +65,18 @@ export function changeDrivers(transition: Transition, drivers: TrackedDriver[]):
   if (nextOperator) handOverWheel(transition, nextOperator);
 }
 
+/** PC and YM continue past a status that another phone records while the vehicle is in motion. */
+function restoreSpecialStatus(transition: Transition, profile: DutyProfile, log: LoggedState): boolean {
+  const { state } = transition;
+  const { status } = profile;
+  const isDuringMotion =
+    profile === getOperator(state) && state.engine.isMoving && log.startMs >= state.engine.movingSinceMs;
+  if (!status || !isSpecialStatus(status) || !isDuringMotion || log.isRecordedHere || log.status === status)
+    return false;
+  changeStatus(transition, profile, status, log.startMs + 1);
+  return true;
+}
+
 function adoptLoggedStatus({ engine }: DutyState, profile: DutyProfile, log: LoggedState): void {
   if (profile.drivingPeriodId !== null) {
     profile.competingStatusMs = log.drivingPeriodId === profile.drivingPeriodId ? null : log.startMs;
@@ -82,7 +94,7 @@ export function adoptLog(transition: Transition, log: LoggedState): void {
   const profile = findProfile(state, log.driverId);
   if (!profile) return;
   if (profile === getOperator(state)) adoptLoggedEquipment(transition, log.equipment);
-  adoptLoggedStatus(state, profile, log);
   profile.hasMissingData = log.hasMissingDataDiagnostic;
   if (!log.hasMissingLocations) setMissingData(transition, profile, false);
+  if (!restoreSpecialStatus(transition, profile, log)) adoptLoggedStatus(state, profile, log);
 }

@@ -46,6 +46,8 @@ function applySpeed(transition: Transition, speedMph: number): void {
     engine.movingSinceMs = nowMs;
   }
   if (engine.isMoving && speedMph > 0) engine.lastMotionMs = nowMs;
+  // A driver who signed out in PC or YM must choose it again after someone else has driven.
+  if (engine.isMoving && state.profiles.length === 0) markPowerCycle(state, nowMs);
 
   const stoppedSinceMs = engine.zeroSpeedSinceMs ?? nowMs;
   if (engine.isMoving && nowMs - stoppedSinceMs < STOP_THRESHOLD_MS) applyMotionRules(transition);

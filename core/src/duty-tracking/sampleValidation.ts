@@ -62,7 +62,8 @@ export function isOdometerLost({ odometerReading, milesSinceReading }: EngineSta
 
 export function addEstimatedMiles(engine: EngineState, miles: number): void {
   engine.milesSinceReading += miles;
-  if (engine.odometer !== null) engine.odometer += miles;
+  if (engine.odometerReading !== null) engine.odometer = engine.odometerReading + engine.milesSinceReading;
+  else if (engine.odometer !== null) engine.odometer += miles;
 }
 
 /** A total can be compared with the previous one only while the engine has run and reported without a break. */

@@ -114,6 +114,17 @@ function assignLegs(gapImport: GapImport, move: LoggedMove, unassignedLegs: Leg[
   return legs.filter((leg) => !ownLegs.includes(leg));
 }
 
+function endExpiredYardMove(gapImport: GapImport, powerUp: StoredEngineRecord): void {
+  const operator = getOperator(gapImport.transition.state);
+  const isCovered = gapImport.gap.moves.some(
+    (move) => move.startMs <= powerUp.atMs && powerUp.atMs < getMoveEndMs(gapImport, move),
+  );
+  if (operator.status !== 'YM' || !operator.hasPassedPowerCycle || operator.statusSinceMs > powerUp.atMs || isCovered)
+    return;
+  emitRecord(gapImport, operator, 'ON', powerUp);
+  enterStatus(operator, 'ON', powerUp.atMs);
+}
+
 function applyPowerChanges(gapImport: GapImport): void {
   const { transition, gap, powerChanges } = gapImport;
   const { engine } = transition.state;
@@ -124,6 +135,7 @@ function applyPowerChanges(gapImport: GapImport): void {
     emitRecord(gapImport, profile, isOn ? 'POWER_UP' : 'SHUT_DOWN', record);
     if (!isOn) markPowerCycle(transition.state, record.atMs);
     if (gap.end !== null) continue;
+    if (isOn) endExpiredYardMove(gapImport, record);
     engine.isOn = isOn;
     if (isOn) {
       engine.powerUpOdometer = record.odometer ?? null;

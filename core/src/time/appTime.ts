@@ -5,6 +5,8 @@ const NOISE_MS = SECOND_MS;
 /** A clock drifts less than this in a week. Such a correction is applied gradually, so that time never goes back. */
 const MAX_DRIFT_MS = MINUTE_MS;
 const DRIFT_CORRECTION_RATE = 0.01;
+/** A smaller error after a reboot is treated as drift, and leaves the records as they are. */
+const MAX_ESTIMATE_ERROR_MS = 5 * SECOND_MS;
 
 /** The phone's two clocks at one instant. */
 export interface ClockReading {
@@ -94,12 +96,12 @@ export function applyServerTime(
   serverMs: number,
 ): { anchor: ClockAnchor; correction: ClockCorrection | null } | null {
   const correctionMs = serverMs - anchor.appMs;
-  if (Math.abs(correctionMs) <= MAX_DRIFT_MS) {
+  const isConfirmed = anchor.estimatedGaps.length === 0;
+  if (Math.abs(correctionMs) <= (isConfirmed ? MAX_DRIFT_MS : MAX_ESTIMATE_ERROR_MS)) {
     const pendingDriftMs = Math.abs(correctionMs) > NOISE_MS ? correctionMs : 0;
     return { anchor: { ...anchor, pendingDriftMs, estimatedGaps: [] }, correction: null };
   }
 
-  const isConfirmed = anchor.estimatedGaps.length === 0;
   const doesWallClockAgree = Math.abs(serverMs - anchor.wallMs) <= MAX_DRIFT_MS;
   if (isConfirmed && !doesWallClockAgree) return null;
   return {

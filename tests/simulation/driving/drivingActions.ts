@@ -1,5 +1,5 @@
+import assert from 'node:assert/strict';
 import { companyRoutes, DAY_MS, deviceRoutes, HOUR_MS, isStatusAllowed } from '@dutyline/core';
-import { expect } from 'vitest';
 import { selectOperator, selectStatus } from '../../../mobile/src/lib/duty-tracking/driverActions';
 
 const CLOCK_ERRORS_MS = [0, 0, -2 * HOUR_MS, 12 * HOUR_MS];
@@ -93,11 +93,19 @@ export const DRIVING_ACTIONS = {
     isPossible: ({ phone }) => phone.isRunning,
     run: (model) => model.phone.setAirplaneMode(isOnline(model)),
   },
-  killApp: { weight: 1, isPossible: ({ phone }) => phone.isRunning, run: killApp },
+  killApp: {
+    weight: 1,
+    isPossible: ({ phone }) => phone.isRunning,
+    run(model) {
+      model.confirmedStatus = null;
+      return killApp(model);
+    },
+  },
   startApp: { weight: 8, isPossible: ({ phone }) => !phone.isRunning, run: ({ phone }) => phone.start() },
   reboot: {
     weight: 1,
     async run(model) {
+      if (isStopped(model) || !model.radios.isLinked) model.confirmedStatus = null;
       await killApp(model);
       await model.phone.reboot(model.random.pickElement(CLOCK_ERRORS_MS));
     },
@@ -127,9 +135,8 @@ export const DRIVING_ACTIONS = {
       );
       await chooseStatus(model, phone, account, status);
       model.confirmedStatus = status;
-      expect((await phone.readTimeline(account.user.id)).at(-1).status, 'a stopped driver can change status').toBe(
-        status,
-      );
+      const timeline = await phone.readTimeline(account.user.id);
+      assert.equal(timeline.at(-1).status, status, 'a stopped driver must be able to change status');
     },
   },
   confirmPc: {

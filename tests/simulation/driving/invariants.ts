@@ -75,8 +75,10 @@ export function listMisplacedMinutes({ motion }, events) {
       const ownerIds = periods
         .filter(({ vehicleId, startMs, endMs }) => vehicleId === truck.vehicleId && startMs <= atMs && atMs < endMs)
         .map(({ driverId }) => driverId);
-      if (!ownerIds.includes(operatorId) && isMovingStatus(findOperatorStatus(events, minute)))
-        ownerIds.push(operatorId);
+      const status = findOperatorStatus(events, minute);
+      // PC that waits for its confirmation claims no motion that another log has.
+      const isClaim = status === 'D' || status === minute.confirmedStatus || ownerIds.length === 0;
+      if (!ownerIds.includes(operatorId) && isMovingStatus(status) && isClaim) ownerIds.push(operatorId);
 
       if (ownerIds.length === 0) return !linkGap || !isGapReported(events, minute);
       return ownerIds.length > 1 || (ownerIds[0] !== operatorId && !(linkGap && ownerIds[0] === null));
