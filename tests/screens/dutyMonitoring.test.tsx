@@ -2,8 +2,7 @@ import { HOUR_MS, listMissingLocations } from '@dutyline/core';
 import { screen } from '@testing-library/react-native';
 import { addDriver } from '../../dev/api/testAccounts';
 import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
-import { createFleet } from '../e2e/AppPage';
-import { advanceMinutes, fillField, pressControl, renderApp } from '../support/renderApp';
+import { advanceMinutes, createFleet, fillField, pressControl, renderApp } from '../support/renderApp';
 
 let backend, manager, vehicle, driver, phone;
 

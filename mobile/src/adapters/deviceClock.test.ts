@@ -32,7 +32,7 @@ it('keeps ticking after the device time is set back', () => {
   clock.emitTick();
 
   jest.setSystemTime(Date.now() - HOUR_MS);
-  clock.emitTick();
+  jest.advanceTimersByTime(SECOND_MS);
 
   expect(listener).toHaveBeenCalledTimes(2);
 });
