@@ -15,3 +15,4 @@ export * from './dvir';
 export * from './ifta';
 export * from './safety';
 export * from './sync';
+export * from './eld-report';

@@ -53,6 +53,7 @@ export function addDocumentRoutes(router: FakeRouter, store: FakeStore): void {
       requestedAt: toTimestamp(store.clock.now()),
       ...body,
       ...range,
+      driverId: body.driverId ?? null,
       id,
       state: 'sent',
       response: 'FMCSA status: Valid',

@@ -1,12 +1,21 @@
-import { iftaRoutes, inviteRoutes, supportRoutes } from '@dutyline/core';
-import { buildDutyEvent } from '../../core/src/testing/logBuilders';
-import { addVehicle, buildNewUser, buildVin, pairDevice, TEST_PASSWORD } from '../../dev/api/testAccounts';
+import { iftaRoutes, supportRoutes } from '@dutyline/core';
+import { addVehicle, buildNewUser, pairDevice, TEST_PASSWORD } from '../../dev/api/testAccounts';
 import { buildDvirReport } from '../../dev/api/testRecords';
 import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
-import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
+import { buildDriverEvent } from '../support/eventUploads';
 import { buildIntent, proposeEdit } from '../support/logEdits';
-import { buildDrive, ILLINOIS, postReceipt } from '../support/positions';
+import { buildDrive, ILLINOIS } from '../support/positions';
 import { getTestTime, TEST_START_AT } from '../support/testClock';
+import {
+  addInvite,
+  addOwnRequest,
+  addReceipt,
+  addUnassignedDrive,
+  buildSupportRequest,
+  buildVehicleFields,
+  createId,
+  getReceiptFields,
+} from './routeInputs';
 
 const DRIVERS = ['driver', 'owner'];
 const MANAGERS = ['manager', 'owner'];
@@ -21,51 +30,6 @@ export const RATE_MATRIX_TEXT = [
   'State / Province,,Gasoline,Special Diesel,Propane,LNG,CNG',
   'ILLINOIS,U.S.,$0.6,$0.7,$0.7,$0.7,$0.5',
 ].join('\n');
-
-const createId = () => crypto.randomUUID();
-const getReceiptFields = (vehicleId) => ({
-  vehicleId,
-  date: '2027-01-05',
-  jurisdiction: 'IL',
-  gallons: 100,
-  amount: 380,
-  seller: 'Fuel stop',
-});
-const addReceipt = ({ driver, vehicleId }) => postReceipt(driver, vehicleId, getReceiptFields(vehicleId));
-const addInvite = ({ manager }) => manager.send(inviteRoutes.create, { body: { role: 'driver' } });
-
-let nextUnitNumber = 100_000;
-
-function buildVehicleFields() {
-  const unitNumber = String(nextUnitNumber++);
-  return { unitNumber, vin: buildVin(unitNumber), plate: 'P1', baseJurisdiction: 'IL' };
-}
-
-async function addUnassignedDrive({ eld, vehicle }) {
-  const drivingPeriodId = createId();
-  const events = [
-    ['D', -3000],
-    ['ON', -2990],
-  ].map(([status, minutes]) =>
-    buildDutyEvent(
-      { status, origin: 'auto', drivingPeriodId, startAt: getTestTime(minutes) },
-      { driver: null, vehicle },
-    ),
-  );
-  await uploadEvents(eld, events);
-  return { id: drivingPeriodId };
-}
-
-function buildSupportRequest() {
-  return {
-    id: createId(),
-    language: 'en',
-    sender: '',
-    replyAddress: 'driver@example.com',
-    message: 'Help',
-    requestedAt: TEST_START_AT,
-  };
-}
 
 /**
  * `callers` may use the route. `scope` says whose ids the request names: a company's, one driver's, or nobody's.
@@ -163,6 +127,20 @@ export const ROUTE_TABLE = {
   'POST /edit-requests': describeRoute(MANAGERS, 'company', ({ driverId, lastEvent }) => ({
     body: { id: createId(), driverId, intent: buildIntent(lastEvent, { status: 'SB' }) },
   })),
+  'GET /edit-requests': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { driverId, offset: 0 } })),
+  'POST /edit-requests/:id/withdrawal': describeRoute(USERS, 'driver', async (records) => ({
+    params: await addOwnRequest(records),
+    body: {},
+  })),
+  'GET /drivers/:id/report-records': describeRoute(MANAGERS, 'company', ({ driver }) => ({
+    params: driver.user,
+    query: DATES,
+  })),
+  'GET /vehicles/:id/output-file': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({
+    params: vehicle,
+    query: DATES,
+  })),
+  'GET /audit-subjects': describeRoute(MANAGERS, 'none', () => ({ query: DATES })),
   'GET /drivers': describeRoute(MANAGERS, 'none', () => ({ query: { search: '', offset: 0 } })),
   'GET /drivers/:id': describeRoute(MANAGERS, 'company', ({ driver }) => ({ params: driver.user })),
   'GET /drivers/:id/events': describeRoute(USERS, 'driver', ({ driver }) => ({ params: driver.user, query: DATES })),

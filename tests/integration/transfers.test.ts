@@ -129,6 +129,25 @@ it('fails a transfer, and says to show the screen, without regulator configurati
   expect(transfer).toMatchObject({ state: 'failed', response: expect.stringContaining('Show the officer') });
 });
 
+it('notifies the driver of a transfer that fails', async () => {
+  const { regulator } = server.dependencies;
+  server.dependencies.regulator = undefined;
+
+  await postTransfer().finally(() => (server.dependencies.regulator = regulator));
+
+  expect(await server.listNotifications(driver)).toMatchObject([{ title: 'Log transfer failed' }]);
+});
+
+it('signs an e-mail with RSASSA-PSS', async () => {
+  await postTransfer({ method: 'email', commentKey: '' });
+
+  const structure = execFileSync('openssl', ['cms', '-cmsout', '-print'], {
+    input: server.listMail('regulator@example.com').at(-1).raw,
+  });
+
+  expect(String(structure)).toContain('rsassaPss');
+});
+
 it('sends an e-mail that openssl verifies and decrypts to the same bytes as the file', async () => {
   const [certificatePath, keyPath] = ['provider.pem', 'regulator.key'].map((name) =>
     path.join(server.mediaStore.directory, name),
@@ -139,13 +158,14 @@ it('sends an e-mail that openssl verifies and decrypts to the same bytes as the 
   await postTransfer({ method: 'email', commentKey: '' });
 
   const verified = execFileSync('openssl', ['cms', '-verify', '-CAfile', certificatePath], {
-    input: server.listMail('regulator@example.com')[0].raw,
+    input: server.listMail('regulator@example.com').at(-1).raw,
     stdio: 'pipe',
   });
   const { attachments } = await simpleParser(
     execFileSync('openssl', ['cms', '-decrypt', '-inkey', keyPath], { input: verified }),
   );
   const { fileName, text } = await getOutputFile();
+  expect(String(verified)).toMatch(new RegExp(`filename=${fileName}\\.\\d{6}\\.[\\w-]+\\.aes`));
   expect(attachments).toMatchObject([{ filename: fileName, content: Buffer.from(text) }]);
 });
 

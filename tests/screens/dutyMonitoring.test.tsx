@@ -17,6 +17,7 @@ async function stopInDriving(stoppedMinutes) {
 }
 
 async function logStatus(status, hours) {
+  await phone.services.engineLink.unpairUnit(vehicle.id);
   await phone.selectStatus(status);
   backend.clock.offsetMs += hours * HOUR_MS;
   await phone.waitMinutes(1);

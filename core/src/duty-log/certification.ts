@@ -1,17 +1,26 @@
-import type { Certification, DateRange } from '../schemas';
+import { isDutyStatus, type Certification, type DateRange } from '../schemas';
 import { addDays, getDayInterval, listDates, toTimestamp } from '../time';
-import { buildTimeline, findStatusAt, selectEventsWithin, type StatusEvent, type TimelineEvent } from './timeline';
+import { buildTimeline, compareEvents, selectEventsWithin, type StatusEvent, type TimelineEvent } from './timeline';
 
 /** 49 CFR 395.8(a)(2)(ii) gives a driver 13 days to submit a log, so the app reminds for two weeks. */
 const REMINDER_DAY_COUNT = 14;
 
 type DayContent = Pick<Certification, 'openingStatus' | 'eventIds'>;
 
-export function getDayContent(timeline: StatusEvent<TimelineEvent>[], date: string, timezone: string): DayContent {
+/** Lists what a certification covers: the timeline, then the corrections of the load. */
+export function listCertifiedEvents(events: TimelineEvent[]): TimelineEvent[] {
+  return [...buildTimeline(events), ...events.filter(({ status }) => status === 'LOAD_CORRECTION').sort(compareEvents)];
+}
+
+export function getDayContent(certifiedEvents: TimelineEvent[], date: string, timezone: string): DayContent {
   const day = getDayInterval(date, timezone);
+  const dayStartAt = toTimestamp(day.startMs);
+  const openingEvent = certifiedEvents.findLast(
+    (event): event is StatusEvent<TimelineEvent> => event.startAt <= dayStartAt && isDutyStatus(event.status),
+  );
   return {
-    openingStatus: findStatusAt(timeline, toTimestamp(day.startMs))?.status ?? null,
-    eventIds: selectEventsWithin(timeline, day).map(({ id }) => id),
+    openingStatus: openingEvent?.status ?? null,
+    eventIds: selectEventsWithin(certifiedEvents, day).map(({ id }) => id),
   };
 }
 
@@ -27,16 +36,16 @@ export function buildCertification(events: TimelineEvent[], date: string, timezo
   return {
     date,
     count: listCertifications(events, date).length + 1,
-    ...getDayContent(buildTimeline(events), date, timezone),
+    ...getDayContent(listCertifiedEvents(events), date, timezone),
   };
 }
 
 /** A certification holds while the day still has the content that the driver agreed to. */
 export function selectUncertifiedDates(events: TimelineEvent[], dates: string[], timezone: string): string[] {
-  const timeline = buildTimeline(events);
+  const certifiedEvents = listCertifiedEvents(events);
   const certificationEvents = events.filter(({ certification }) => certification);
   return dates.filter((date) => {
-    const content = getDayContent(timeline, date, timezone);
+    const content = getDayContent(certifiedEvents, date, timezone);
     const hasLog = content.openingStatus !== null || content.eventIds.length > 0;
     return (
       hasLog &&

@@ -12,6 +12,14 @@ export interface EventCounters {
   sequenceId: number;
 }
 
+/** The server numbers its own records from F000. */
+const MAX_FIRST_SEQUENCE_ID = 0xe000;
+
+/** Each installation starts at its own sequence id, so that two phones' rows in one file rarely share one. */
+export function createEventCounters(installationId: string): EventCounters {
+  return { installationId, seq: 0, sequenceId: parseInt(installationId.slice(0, 8), 16) % MAX_FIRST_SEQUENCE_ID };
+}
+
 type LocationFields = Pick<DutyEvent, 'lat' | 'lon' | 'locationSource' | 'locationText'>;
 
 /** A field that is added to events needs a value here, which events that were stored without it also get. */
@@ -40,7 +48,7 @@ export const EVENT_FIELD_DEFAULTS = {
   edit: null,
 } satisfies Partial<DutyEvent>;
 
-export const BLANK_ENGINE_VALUES = {
+const BLANK_ENGINE_VALUES = {
   odometer: null,
   engineHours: null,
   accumulatedMiles: null,
@@ -123,17 +131,26 @@ export function createDutyEvent(
   };
 }
 
+function updateCheckValues(event: DutyEvent): DutyEvent {
+  return { ...event, regulatoryRows: event.regulatoryRows.map((row) => addCheckValue(event, row)) };
+}
+
 /** Returns an event that was recorded on an unconfirmed clock with its true time. It keeps its id and its numbers. */
 export function correctEventTimes(event: DutyEvent, correction: ClockCorrection, timezone: string): DutyEvent {
   const recordedStartMs = Date.parse(event.startAt);
   const startMs = correctTime(recordedStartMs, correction);
-  const correctedEvent = {
+  return updateCheckValues({
     ...event,
     startAt: toTimestamp(startMs),
     recordedAt: correctTimestamp(event.recordedAt, correction),
     stoppedAt: event.stoppedAt && correctTimestamp(event.stoppedAt, correction),
     clockCorrectionMs: event.clockCorrectionMs + startMs - recordedStartMs,
     utcOffsetMinutes: getUtcOffsetMinutes(startMs, timezone),
-  };
-  return { ...correctedEvent, regulatoryRows: event.regulatoryRows.map((row) => addCheckValue(correctedEvent, row)) };
+  });
+}
+
+/** Returns `event` with the UTC offset of `timezone`, so that a change of the company's zone distorts no duration. */
+export function convertEventTimezone(event: DutyEvent, timezone: string): DutyEvent {
+  const utcOffsetMinutes = getUtcOffsetMinutes(Date.parse(event.startAt), timezone);
+  return utcOffsetMinutes === event.utcOffsetMinutes ? event : updateCheckValues({ ...event, utcOffsetMinutes });
 }

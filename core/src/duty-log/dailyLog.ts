@@ -1,7 +1,9 @@
+import { sumBy } from '../collections';
 import { isPlausibleDistance } from '../geo';
 import type { StatusInterval } from '../hos/types';
 import type { DutyEvent, DutyStatus } from '../schemas';
-import { getDayInterval, getDurationMs, type Interval } from '../time';
+import { getDayInterval, getDurationMs, MINUTE_MS, type Interval } from '../time';
+import { listExceptionClaims } from './exceptionClaims';
 import { resolveEvents } from './resolveEvents';
 import { buildTimeline, compareEvents, listOverriddenStatuses, selectEventsWithin, type StatusEvent } from './timeline';
 
@@ -22,6 +24,8 @@ export interface DailyLog extends Interval {
   events: DutyEvent[];
   /** The statuses that were chosen on another phone while the truck was moving. */
   overriddenStatuses: StatusEvent[];
+  /** The exceptions that were claimed on this day, or later for a shift of this day. */
+  exceptionClaims: DutyEvent[];
   totalsMs: Record<GridRow, number>;
   drivenMiles: number;
 }
@@ -35,6 +39,18 @@ export function sumByGridRow(intervals: StatusInterval[]): Record<GridRow, numbe
   const totalsMs = { OFF: 0, SB: 0, D: 0, ON: 0 };
   for (const interval of intervals) totalsMs[getGridRow(interval.status)] += getDurationMs(interval);
   return totalsMs;
+}
+
+/** Rounds to whole minutes that add up to the rounded sum. The rows with the largest remainders are rounded up. */
+export function roundGridTotals(totalsMs: Record<GridRow, number>): Record<GridRow, number> {
+  const getRemainderMs = (row: GridRow): number => totalsMs[row] % MINUTE_MS;
+  const roundedUpCount = Math.floor(sumBy([...GRID_ROWS], getRemainderMs) / MINUTE_MS);
+  const rowsByRemainder = [...GRID_ROWS].sort((left, right) => getRemainderMs(right) - getRemainderMs(left));
+  const roundedTotalsMs = { ...totalsMs };
+  rowsByRemainder.forEach((row, index) => {
+    roundedTotalsMs[row] += (index < roundedUpCount ? MINUTE_MS : 0) - getRemainderMs(row);
+  });
+  return roundedTotalsMs;
 }
 
 function listEntries(timeline: StatusEvent[], day: Interval, nowMs: number): LogEntry[] {
@@ -85,6 +101,7 @@ export function buildDailyLog(storedEvents: DutyEvent[], date: string, timezone:
     entries,
     events: selectEventsWithin(events, day).sort(compareEvents),
     overriddenStatuses: selectEventsWithin(listOverriddenStatuses(storedEvents), day),
+    exceptionClaims: listExceptionClaims(events, day),
     totalsMs: sumByGridRow(entries),
     drivenMiles: Math.round(drivenMiles),
   };

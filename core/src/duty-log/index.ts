@@ -8,3 +8,5 @@ export * from './violations';
 export * from './certification';
 export * from './exceptionEligibility';
 export * from './resolveEvents';
+export * from './dayLoad';
+export * from './exceptionClaims';

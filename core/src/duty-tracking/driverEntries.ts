@@ -1,6 +1,8 @@
+import type { EventDraft } from '../duty-log';
 import { MALFUNCTION } from '../eld-fields';
 import type { Coordinates } from '../geo';
 import { isMovingStatus, RefusalError } from '../schemas';
+import { toTimestamp } from '../time';
 import { setFault } from './faults';
 import type { DutyInput } from './inputs';
 import { confirmSpecialStatus } from './specialStatusRules';
@@ -59,13 +61,27 @@ export function applyStatusSelection(
   });
 }
 
+/** A draft with its own `startAt` is about the past, so it gets neither the present vehicle nor its position. */
 export function applyEnteredEvents(
   transition: Transition,
   { driverId, drafts }: DutyInput & { type: 'eventsEntered' },
 ): void {
-  const profile = getEnteringProfile(transition.state, driverId);
-  for (const draft of drafts)
-    emitEvent(transition, profile, draft.status, transition.nowMs, { origin: 'driver', ...draft });
+  const { state, events, nowMs, createId } = transition;
+  const profile = getEnteringProfile(state, driverId);
+  for (const { startAt, ...fields } of drafts) {
+    if (startAt === undefined) {
+      emitEvent(transition, profile, fields.status, nowMs, { origin: 'driver', ...fields });
+    } else {
+      const draft: EventDraft = {
+        ...fields,
+        id: createId(),
+        origin: 'driver',
+        startAt,
+        recordedAt: toTimestamp(nowMs),
+      };
+      events.push({ driver: profile.driver, vehicle: null, previousStatus: undefined, draft });
+    }
+  }
 }
 
 export function applyEnteredTotals(
@@ -75,4 +91,9 @@ export function applyEnteredTotals(
   engine.odometer = odometer;
   engine.odometerReading = null;
   engine.engineHours ??= engineHours;
+}
+
+export function recordReading(transition: Transition, driverId: string): void {
+  const profile = findProfile(transition.state, driverId);
+  if (profile) emitEvent(transition, profile, 'ENGINE_READING', transition.nowMs);
 }

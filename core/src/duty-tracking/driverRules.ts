@@ -7,6 +7,12 @@ import { changeStatus, enterStatus } from './statusRules';
 import type { TrackedDriver } from './trackedDriver';
 import { emitEvent, type Transition } from './transition';
 
+function recordCoDriverChange(transition: Transition, changedProfile: DutyProfile): void {
+  for (const profile of transition.state.profiles) {
+    if (profile !== changedProfile) emitEvent(transition, profile, 'CO_DRIVER_CHANGE', transition.nowMs);
+  }
+}
+
 /** Records the logout of each driver who has signed out, unless their driving period continues. */
 export function completeLogouts(transition: Transition): void {
   const { state, nowMs } = transition;
@@ -14,6 +20,7 @@ export function completeLogouts(transition: Transition): void {
     if (!profile.isLogoutPending || profile.drivingPeriodId !== null) continue;
     emitEvent(transition, profile, 'LOGOUT', nowMs);
     state.profiles = state.profiles.filter((other) => other !== profile);
+    recordCoDriverChange(transition, profile);
   }
 }
 
@@ -32,6 +39,7 @@ function logIn(transition: Transition, driver: TrackedDriver): void {
   const profile = createDutyProfile(driver);
   state.profiles.push(profile);
   emitEvent(transition, profile, 'LOGIN', nowMs);
+  recordCoDriverChange(transition, profile);
 }
 
 /** 49 CFR 395 Appendix A 4.1.4(b): drivers swap only while the vehicle is stopped. */

@@ -40,6 +40,8 @@ export type DutyInput =
   | { type: 'logChanged'; log: LoggedState }
   /** With `isRepeat`, the selection only confirms the present status. */
   | { type: 'statusSelected'; driverId: string; selection: StatusSelection; isRepeat?: boolean }
+  /** Records the present position, totals and equipment, for a report. */
+  | { type: 'readingRequested'; driverId: string }
   | { type: 'drivingConfirmed' }
   | { type: 'personalConveyanceConfirmed' }
   /** Events that change no duty state, such as certifications. */

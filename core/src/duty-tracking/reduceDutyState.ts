@@ -5,7 +5,7 @@ import {
   stopExpectingData,
   trackLoggedMove,
 } from './dataGaps';
-import { applyEnteredEvents, applyEnteredTotals, applyFix, applyStatusSelection } from './driverEntries';
+import { applyEnteredEvents, applyEnteredTotals, applyFix, applyStatusSelection, recordReading } from './driverEntries';
 import { adoptLog, changeDrivers, completeLogouts } from './driverRules';
 import { applyEngineSample } from './engineRules';
 import { applyEquipmentSelection, applyVehicleUpdate } from './equipmentRules';
@@ -49,6 +49,8 @@ function applyInput(transition: Transition, input: DutyInput): void {
       return adoptLog(transition, input.log);
     case 'statusSelected':
       return applyStatusSelection(transition, input);
+    case 'readingRequested':
+      return recordReading(transition, input.driverId);
     case 'drivingConfirmed':
       if (operator.isStopPromptVisible) confirmDriving(transition, operator);
       return;

@@ -6,10 +6,12 @@ import {
   formatFileText,
   replaceDelimiters,
 } from '../eld-fields';
+import { buildEldReport } from '../eld-report';
 import { getLogDate } from '../time';
-import { selectFileRecords, type OutputFileInput } from './fileRecords';
+import { selectFileRecords, type FileLine, type OutputFileInput } from './fileRecords';
 import { buildHeaderLines } from './headerSegment';
-import { buildRecordSegments, type FileLine, type FileSegment } from './recordSegments';
+import { buildRecordSegments, type FileSegment } from './recordSegments';
+import { SEGMENT_TITLES } from './segmentTitles';
 
 export interface OutputFile {
   /** 25 characters, without an extension. */
@@ -43,11 +45,15 @@ function renderSegments(segments: FileSegment[]): { text: string; checkValues: s
 }
 
 export function buildOutputFile(input: OutputFileInput): OutputFile {
-  const records = selectFileRecords(input);
-  const body = renderSegments(buildRecordSegments(records));
+  const report = buildEldReport(input);
+  const records = selectFileRecords(report, input.users);
+  const body = renderSegments(buildRecordSegments(report, records));
   const header = renderSegments([
-    ['ELD File Header Segment:', buildHeaderLines(input, records, input.signRecords(body.text))],
+    [SEGMENT_TITLES.header, buildHeaderLines(input, report, records, input.signRecords(body.text))],
   ]);
   const fileCheckValue = computeFileCheckValue([...header.checkValues, ...body.checkValues]);
-  return { fileName: buildFileName(input), text: `${header.text}${body.text}End of File:\r${fileCheckValue}\r` };
+  return {
+    fileName: buildFileName(input),
+    text: `${header.text}${body.text}${SEGMENT_TITLES.end}\r${fileCheckValue}\r`,
+  };
 }

@@ -1,25 +1,20 @@
-import { UNIDENTIFIED_USERNAME } from '../accounts';
-import { groupBy } from '../collections';
-import { buildTimeline, compareEvents, findStatusAt, resolveEvents } from '../duty-log';
+import { compareText, groupBy } from '../collections';
+import { compareEvents, selectEventsWithin } from '../duty-log';
 import { EVENT_TYPE, hasRowCodes, isDutyRow, ROW_CODES } from '../eld-fields';
-import type { Company, DateRange, DutyEvent, EldRegistration, RegulatoryRow, User } from '../schemas';
-import { getDateRangeInterval, toTimeRange } from '../time';
+import { UNIDENTIFIED_DRIVER, type EldReport, type ReportDriver, type ReportSource } from '../eld-report';
+import type { DutyEvent, EldRegistration, RegulatoryRow, User } from '../schemas';
+import { getDateRangeInterval } from '../time';
 
-export interface OutputFileInput extends DateRange {
-  driver: User;
-  company: Company;
+export interface OutputFileInput extends ReportSource {
   /** The users whom the events name. */
   users: User[];
-  /** The driver's events, including the status in effect at the start of the range. */
-  events: DutyEvent[];
-  /** The events of other drivers and of the unidentified profile on the driver's vehicles, within the range. */
-  vehicleEvents: DutyEvent[];
   comment: string;
-  nowMs: number;
   registration: Pick<EldRegistration, 'registrationId' | 'identifier'>;
   /** Returns the ELD authentication value of the file's record lines. */
   signRecords(text: string): string;
 }
+
+export type FileLine = (string | number)[];
 
 export interface FileRow extends RegulatoryRow {
   event: DutyEvent;
@@ -32,7 +27,6 @@ export interface FileUser extends Pick<User, 'firstName' | 'lastName'> {
 
 /** What one file contains. Every list is newest first. */
 export interface FileRecords {
-  driverEvents: DutyEvent[];
   driverRows: FileRow[];
   faultRows: FileRow[];
   powerRows: FileRow[];
@@ -41,13 +35,6 @@ export interface FileRecords {
   /** One event per unit number and VIN. A renamed vehicle is listed under each name, because check values cover it. */
   vehicles: DutyEvent[];
 }
-
-const UNIDENTIFIED_USER: FileUser = {
-  username: UNIDENTIFIED_USERNAME,
-  accountType: 'D',
-  firstName: 'Driver',
-  lastName: 'Unidentified',
-};
 
 export function getAuthorUsername({ edit, eldUsername }: DutyEvent): string {
   return edit?.authorUsername ?? eldUsername;
@@ -64,68 +51,79 @@ function listRows(events: DutyEvent[]): FileRow[] {
     .reverse();
 }
 
-function listFileUsers({ driver, users, vehicleEvents }: OutputFileInput, driverEvents: DutyEvent[]): FileUser[] {
-  const latestVehicleId = driverEvents.find(({ vehicleId }) => vehicleId !== null)?.vehicleId;
-  const otherDriving = vehicleEvents
-    .filter(({ status, vehicleId }) => status === 'D' && vehicleId === latestVehicleId)
-    .reverse();
-  const driverIds = new Set([
-    driver.id,
-    ...driverEvents.map(({ coDriverId }) => coDriverId),
+/** 49 CFR 395 Appendix A 4.8.2.1.2: the most recent user is first. Of equally recent ones, the inspected driver is. */
+function listFileUsers(
+  { driver, rangeEvents, current }: EldReport,
+  vehicleEvents: DutyEvent[],
+  users: User[],
+): FileUser[] {
+  const otherDriving = vehicleEvents.filter(
+    ({ status, vehicleId, recordState }) =>
+      status === 'D' && recordState === 'active' && vehicleId === current.vehicle?.vehicleId,
+  );
+  const otherDriverIds = new Set([
+    ...rangeEvents.map(({ coDriverId }) => coDriverId),
     ...otherDriving.map(({ driverId }) => driverId),
   ]);
-  const authorUsernames = new Set(driverEvents.map(getAuthorUsername));
-  return [
-    ...[...driverIds]
-      .flatMap((id) => users.filter((user) => user.id === id))
-      .map((user): FileUser => ({ ...user, username: user.eldUsername, accountType: 'D' })),
-    ...users.flatMap(({ supportUsername: username, ...user }): FileUser[] =>
-      username && authorUsernames.has(username) ? [{ ...user, username, accountType: 'S' }] : [],
+  const drivers: ReportDriver[] = [driver, ...users.filter(({ id }) => id !== driver.id && otherDriverIds.has(id))];
+  if (driver.id !== null) drivers.push(UNIDENTIFIED_DRIVER);
+
+  const findLastUseAt = (isUsersEvent: (event: DutyEvent) => boolean): string =>
+    [...rangeEvents, ...vehicleEvents]
+      .filter(isUsersEvent)
+      .map(({ edit, recordedAt, startAt }) => (edit ? recordedAt : startAt))
+      .sort()
+      .at(-1) ?? '';
+  const driverUsers = drivers.map((user) => ({
+    ...user,
+    username: user.eldUsername,
+    accountType: 'D' as const,
+    lastUseAt: findLastUseAt(
+      (event) => getAuthorUsername(event) === user.eldUsername || (user.id !== null && event.coDriverId === user.id),
     ),
-    UNIDENTIFIED_USER,
-  ];
+  }));
+  const supportUsers = users.flatMap(({ supportUsername: username, ...user }) => {
+    const isAuthor = (event: DutyEvent): boolean =>
+      event.driverId === driver.id && getAuthorUsername(event) === username;
+    return username && rangeEvents.some(isAuthor)
+      ? [{ ...user, username, accountType: 'S' as const, lastUseAt: findLastUseAt(isAuthor) }]
+      : [];
+  });
+  return [...driverUsers, ...supportUsers].sort((left, right) => compareText(right.lastUseAt, left.lastUseAt));
+}
+
+/** Only a row with a check value needs an entry for "no truck", because that value covers the unit number. */
+function listFileVehicles({ current }: EldReport, rows: FileRow[]): DutyEvent[] {
+  const events = rows.filter((row) => row.event.vehicleId !== null || isDutyRow(row)).map(({ event }) => event);
+  if (current.vehicle) events.unshift(current.vehicle);
+  if (events.length === 0) return rows.slice(0, 1).map(({ event }) => event);
+  return [...groupBy(events, getVehicleKey).values()].flatMap(
+    (group) => group.find(({ isVinFromEngine }) => isVinFromEngine) ?? group.slice(0, 1),
+  );
 }
 
 /** 49 CFR 395 Appendix A 4.8.2.1 */
-export function selectFileRecords(input: OutputFileInput): FileRecords {
-  const { events, vehicleEvents, firstDate, lastDate, company } = input;
-  const { startAt, endAt } = toTimeRange(getDateRangeInterval(firstDate, lastDate, company.timezone));
-  const openingEvent = findStatusAt(buildTimeline(events), startAt);
-  const certifiesRange = ({ certification }: DutyEvent): boolean =>
-    certification !== null && certification.date >= firstDate && certification.date <= lastDate;
-  const driverEvents = resolveEvents(events)
-    .filter(
-      (event) =>
-        event.id === openingEvent?.id || (event.startAt >= startAt && event.startAt < endAt) || certifiesRange(event),
-    )
-    .sort(compareEvents)
-    .reverse();
-
-  const allRows = listRows([...driverEvents, ...vehicleEvents]);
-  const driverRows = allRows.filter(({ event }) => event.driverId === input.driver.id);
-  // A malfunction concerns every driver of the vehicle; a diagnostic only its own.
+export function selectFileRecords(report: EldReport, users: User[]): FileRecords {
+  const { driver, company, firstDate, lastDate, rangeEvents } = report;
+  const vehicleEvents = selectEventsWithin(
+    report.vehicleEvents,
+    getDateRangeInterval(firstDate, lastDate, company.timezone),
+  );
+  const allRows = listRows([...rangeEvents, ...vehicleEvents]);
+  const driverRows = listRows(rangeEvents);
+  // A malfunction concerns every driver of the ELD; a diagnostic only its own.
   const faultRows = allRows.filter(
     (row) =>
       hasRowCodes(row, ROW_CODES.malfunction, ROW_CODES.malfunctionCleared) ||
-      (row.eventType === EVENT_TYPE.fault && row.event.driverId === input.driver.id),
+      (row.eventType === EVENT_TYPE.fault && row.event.driverId === driver.id),
   );
-  const powerRows = allRows.filter(({ eventType }) => eventType === EVENT_TYPE.power);
   const unidentifiedRows = allRows.filter((row) => isDutyRow(row) && row.event.driverId === null);
-
-  const eventsByVehicle = groupBy(
-    [...driverRows, ...faultRows, ...unidentifiedRows].map(({ event }) => event),
-    getVehicleKey,
-  );
-  const vehicles = [...eventsByVehicle.values()].flatMap(
-    (group) => group.find(({ isVinFromEngine }) => isVinFromEngine) ?? group.slice(0, 1),
-  );
   return {
-    driverEvents,
     driverRows,
     faultRows,
-    powerRows,
+    powerRows: allRows.filter(({ eventType }) => eventType === EVENT_TYPE.power),
     unidentifiedRows,
-    vehicles,
-    users: listFileUsers(input, driverEvents),
+    vehicles: listFileVehicles(report, [...driverRows, ...faultRows, ...unidentifiedRows]),
+    users: listFileUsers(report, vehicleEvents, users),
   };
 }

@@ -1,2 +1,4 @@
 export * from './buildOutputFile';
 export * from './roadsideRange';
+export * from './readFileTimeline';
+export * from './readOutputFile';

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { computeFileCheckValue, computeLineCheckValue } from '../eld-fields';
 import { buildDutyEvent, buildStatusEvents, getMinuteTimestamp, TEST_DRIVER } from '../testing/logBuilders';
+import { PRESET_NOTES } from '../text';
 import { buildOutputFile } from './buildOutputFile';
 
 const driver = {
@@ -86,4 +87,10 @@ it('writes a claimed exception as an annotation', () => {
   const claim = buildDutyEvent({ status: 'ADVERSE_CONDITIONS', note: 'Fog bank', startAt: getMinuteTimestamp(30) });
 
   expect(buildFile([buildDutyEvent(), claim]).text).toContain(',Adverse driving: Fog bank,');
+});
+
+it('writes a preset reason in English', () => {
+  expect(buildFile([buildDutyEvent({ note: PRESET_NOTES.pa.status.preTrip })]).text).toContain(
+    `,${PRESET_NOTES.en.status.preTrip},`,
+  );
 });

@@ -1,5 +1,3 @@
-import { groupBy } from '../collections';
-import { buildTimeline, findStatusAt } from '../duty-log';
 import {
   EVENT_TYPE,
   formatFileCoordinates,
@@ -18,10 +16,11 @@ import {
   RECORD_STATUS_CODES,
   ROW_CODES,
 } from '../eld-fields';
-import { isHosException, isSpecialStatus, type DutyEvent } from '../schemas';
-import { getAuthorUsername, getVehicleKey, type FileRecords, type FileRow } from './fileRecords';
+import type { EldReport } from '../eld-report';
+import { listAnnotationLines } from './annotationLines';
+import { getAuthorUsername, getVehicleKey, type FileLine, type FileRecords, type FileRow } from './fileRecords';
+import { SEGMENT_TITLES } from './segmentTitles';
 
-export type FileLine = (string | number)[];
 export type FileSegment = [title: string, lines: FileLine[]];
 
 function formatRowCoordinates(row: FileRow): string[] {
@@ -35,47 +34,11 @@ function formatTimeAndTotals({ event }: FileRow): string[] {
   return [...formatFileDateTime(event), formatFileMiles(event.odometer), formatFileEngineHours(event.engineHours)];
 }
 
-/** A claimed exception has no event type of its own, so it annotates the status that was in effect (49 CFR 395.28(c)). */
-function listAnnotationLines(eventRows: FileRow[], driverEvents: DutyEvent[]): FileLine[] {
-  const timeline = buildTimeline(driverEvents);
-  const claimsByEventId = groupBy(
-    driverEvents.filter(({ status }) => isHosException(status)),
-    ({ startAt }) => findStatusAt(timeline, startAt)?.id,
-  );
-
-  return eventRows.flatMap((row) => {
-    const { event, eventType } = row;
-    if (eventType !== (isSpecialStatus(event.status) ? EVENT_TYPE.specialStatus : EVENT_TYPE.dutyStatus)) return [];
-
-    const claims = (claimsByEventId.get(event.id) ?? []).map(
-      ({ status, note }) => `${status === 'SIXTEEN_HOUR' ? '16-hour exception' : 'Adverse driving'}: ${note}`,
-    );
-    const location =
-      event.locationSource === 'gps' || event.locationText === '' ? '' : formatFileText(event.locationText, 60, 5);
-    const annotations = [event.edit?.annotation ?? '', event.note, ...claims].filter(Boolean);
-    if (annotations.length === 0 && location !== '') annotations.push('');
-    return annotations.map((annotation) => [
-      formatSequenceId(row),
-      getAuthorUsername(event),
-      formatFileText(annotation, 60),
-      ...formatFileDateTime(event),
-      location,
-    ]);
-  });
-}
-
 /** Returns segments 2 to 10 (49 CFR 395 Appendix A 4.8.2.1.2 to 4.8.2.1.10). */
-export function buildRecordSegments({
-  driverEvents,
-  driverRows,
-  faultRows,
-  powerRows,
-  unidentifiedRows,
-  users,
-  vehicles,
-}: FileRecords): FileSegment[] {
+export function buildRecordSegments(report: EldReport, records: FileRecords): FileSegment[] {
+  const { driverRows, faultRows, powerRows, unidentifiedRows, users, vehicles } = records;
   const vehicleKeys = vehicles.map(getVehicleKey);
-  const getVehicleNumber = ({ event }: FileRow): number => vehicleKeys.indexOf(getVehicleKey(event)) + 1;
+  const getVehicleNumber = ({ event }: FileRow): number => Math.max(0, vehicleKeys.indexOf(getVehicleKey(event))) + 1;
   const getUserNumber = ({ event }: FileRow): number =>
     Math.max(
       0,
@@ -102,10 +65,10 @@ export function buildRecordSegments({
   };
 
   return [
-    ['User List:', users.map((user, index) => [index + 1, user.accountType, ...formatFileNames(user)])],
-    ['CMV List:', vehicles.map((vehicle, index) => [index + 1, ...formatFileVehicle(vehicle)])],
+    [SEGMENT_TITLES.users, users.map((user, index) => [index + 1, user.accountType, ...formatFileNames(user)])],
+    [SEGMENT_TITLES.vehicles, vehicles.map((vehicle, index) => [index + 1, ...formatFileVehicle(vehicle)])],
     [
-      'ELD Event List:',
+      SEGMENT_TITLES.events,
       driverRows
         .filter(isDutyRow)
         .map((row) => [
@@ -116,12 +79,9 @@ export function buildRecordSegments({
           row.checkValue ?? '',
         ]),
     ],
+    [SEGMENT_TITLES.annotations, listAnnotationLines(report, records)],
     [
-      'ELD Event Annotations or Comments:',
-      listAnnotationLines(selectRows(EVENT_TYPE.dutyStatus, EVENT_TYPE.specialStatus), driverEvents),
-    ],
-    [
-      "Driver's Certification/Recertification Actions:",
+      SEGMENT_TITLES.certifications,
       selectRows(EVENT_TYPE.certification).map((row) => [
         formatSequenceId(row),
         row.eventCode,
@@ -131,7 +91,7 @@ export function buildRecordSegments({
       ]),
     ],
     [
-      'Malfunctions and Data Diagnostic Events:',
+      SEGMENT_TITLES.faults,
       faultRows.map((row) => [
         formatSequenceId(row),
         row.eventCode,
@@ -141,7 +101,7 @@ export function buildRecordSegments({
       ]),
     ],
     [
-      'ELD Login/Logout Report:',
+      SEGMENT_TITLES.logins,
       selectRows(EVENT_TYPE.login).map((row) => [
         formatSequenceId(row),
         row.eventCode,
@@ -150,7 +110,7 @@ export function buildRecordSegments({
       ]),
     ],
     [
-      'CMV Engine Power-Up and Shut Down Activity:',
+      SEGMENT_TITLES.power,
       powerRows.map((row) => [
         formatSequenceId(row),
         row.eventCode,
@@ -162,7 +122,7 @@ export function buildRecordSegments({
       ]),
     ],
     [
-      'Unidentified Driver Profile Records:',
+      SEGMENT_TITLES.unidentified,
       unidentifiedRows.map((row) => [
         ...formatEventFields(row),
         Number(row.event.hasMalfunction),

@@ -36,6 +36,9 @@ interface NearestTown {
   direction: CompassPoint;
 }
 
+// 49 CFR 395 Appendix A 7.29 allows two digits.
+const MAX_STATED_MILES = 99;
+
 const towns = townRows as TownRow[];
 const townIndex = new KDBush(towns.length);
 for (const [, , lat, lon] of towns) townIndex.add(lon, lat);
@@ -59,7 +62,9 @@ export function findNearestTown(point: Coordinates): NearestTown {
 /** Formats `point` as 49 CFR 395 Appendix A 7.29 prescribes, for example "5mi NE IL Chicago". */
 export function formatGeoLocation(point: Coordinates): string {
   const { name, jurisdiction, distanceMiles, direction } = findNearestTown(point);
-  return distanceMiles === 0 ? `${jurisdiction} ${name}` : `${distanceMiles}mi ${direction} ${jurisdiction} ${name}`;
+  return distanceMiles === 0
+    ? `${jurisdiction} ${name}`
+    : `${Math.min(distanceMiles, MAX_STATED_MILES)}mi ${direction} ${jurisdiction} ${name}`;
 }
 
 /** Names the nearest town, for example "Effingham, IL". */

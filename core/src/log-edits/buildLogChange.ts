@@ -28,6 +28,8 @@ export interface PlannedEvent extends Omit<EventDraft, 'id' | 'origin'> {
 export interface ChangePlan {
   annotation: string;
   endAt: string;
+  /** Those of the change that the author reviewed. */
+  expectedEventIds?: string[];
   replacedEvents: DutyEvent[];
   /** In time order. */
   plannedEvents: PlannedEvent[];
@@ -76,7 +78,7 @@ export function copyEvent(source: DutyEvent, status: DutyStatus, startAt: string
 /** Builds the records of `plan` against the log `events`, and the counters for the next record. */
 export function buildLogChange(
   events: DutyEvent[],
-  { annotation, endAt, replacedEvents, plannedEvents }: ChangePlan,
+  { annotation, endAt, expectedEventIds: reviewedEventIds, replacedEvents, plannedEvents }: ChangePlan,
   context: ChangeContext,
 ): { change: LogChange; counters: EventCounters } {
   const { editId, author, origin, recordState, recordedAt, createId } = context;
@@ -105,12 +107,16 @@ export function buildLogChange(
 
   const times = [endAt, ...[...newEvents, ...replacedEvents].map(({ startAt }) => startAt)].sort();
   const range = { startAt: times[0] ?? endAt, endAt: times.at(-1) ?? endAt };
-  const expectedEventIds = selectStatusesInRange(timeline, range).map(({ id }) => id);
+  const expectedEvents = selectStatusesInRange(timeline, range);
+  const expectedEventIds = expectedEvents.map(({ id }) => id);
+  if (reviewedEventIds && reviewedEventIds.join() !== expectedEventIds.join())
+    throw new RefusalError('edit_outdated', `the log from ${range.startAt} to ${range.endAt} has changed`);
   if (expectedEventIds.length > MAX_CHANGED_EVENTS) {
     throw new RefusalError(
       'edit_too_large',
       `a change can cover at most ${MAX_CHANGED_EVENTS} statuses, received ${expectedEventIds.length}`,
     );
   }
-  return { change: { ...range, expectedEventIds, replacedEventIds, events: newEvents }, counters };
+  const openingStatus = expectedEvents.find(({ startAt }) => startAt < range.startAt)?.status;
+  return { change: { ...range, expectedEventIds, openingStatus, replacedEventIds, events: newEvents }, counters };
 }

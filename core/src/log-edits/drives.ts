@@ -47,3 +47,7 @@ export function hasUnassignedDiagnostic(drives: Drive[], isActive: boolean): boo
   const sumWithin = (window: Interval): number => sumBy(intervals, (interval) => getOverlapMs(interval, window));
   return intervals.some(({ startMs }) => sumWithin({ startMs, endMs: startMs + DAY_MS }) > DIAGNOSTIC_THRESHOLD_MS);
 }
+
+export function hasDeclinedDrive(events: DutyEvent[], driveId: string): boolean {
+  return events.some(({ status, annotatedEventId }) => status === 'DRIVE_DECLINED' && annotatedEventId === driveId);
+}

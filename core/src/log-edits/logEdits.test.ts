@@ -1,75 +1,33 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildCertification, buildTimeline, selectStatusesInRange, selectUncertifiedDates } from '../duty-log';
+import {
+  buildCertification,
+  buildDailyLog,
+  buildTimeline,
+  selectStatusesInRange,
+  selectUncertifiedDates,
+} from '../duty-log';
 import { DUTY_STATUSES, RefusalError } from '../schemas';
 import {
-  buildDutyEvent,
-  getMinuteTimestamp,
-  LOG_START_AT,
-  TEST_DRIVER,
-  TEST_INSTALLATION_ID,
-} from '../testing/logBuilders';
-import { getDayInterval, MINUTE_MS } from '../time';
-import { buildLogChange } from './buildLogChange';
-import { applyChange } from './changeEffects';
+  applyEdit,
+  applyPlan,
+  buildShift,
+  EDIT_TIME_AT,
+  formatTimeline,
+  TEST_PERIOD_ID,
+  TEST_TIMEZONE,
+} from '../testing/editBuilders';
+import { buildDutyEvent, getMinuteTimestamp } from '../testing/logBuilders';
+import { getDayInterval } from '../time';
 import { listEditHistory } from './editHistory';
 import { planDriveAddition } from './planDriveTransfer';
-import { planEdit } from './planEdit';
-import { assertChangeValid } from './validateChange';
 
-const NOW_AT = getMinuteTimestamp(3000);
-const TIMEZONE = 'America/Chicago';
-const drivingPeriodId = crypto.randomUUID();
-
-/** ON, automatic D from minute 60 to 180, ON, and OFF from minute 240. Minute 1080 is midnight. */
-function buildShift() {
-  return [
-    { status: 'ON', startAt: getMinuteTimestamp(0) },
-    { status: 'D', startAt: getMinuteTimestamp(60), origin: 'auto', drivingPeriodId },
-    { status: 'ON', startAt: getMinuteTimestamp(180), origin: 'auto', drivingPeriodId },
-    { status: 'OFF', startAt: getMinuteTimestamp(240) },
-  ].map((draft, seq) => buildDutyEvent({ ...draft, seq }));
-}
-
-function applyPlan(events, plan, addedPeriod?) {
-  const { change } = buildLogChange(events, plan, {
-    editId: crypto.randomUUID(),
-    driver: TEST_DRIVER,
-    author: { ...TEST_DRIVER, firstName: 'Maria', lastName: 'Rivera' },
-    timezone: TIMEZONE,
-    origin: 'driver',
-    recordState: 'active',
-    recordedAt: NOW_AT,
-    counters: { installationId: TEST_INSTALLATION_ID, seq: events.length, sequenceId: events.length },
-    createId: () => crypto.randomUUID(),
-  });
-  assertChangeValid(events, change, NOW_AT, addedPeriod);
-  return applyChange(events, change);
-}
-
-function applyEdit(events, target, status, startMinute, endMinute) {
-  const intent = {
-    eventId: target?.id ?? null,
-    status,
-    startAt: getMinuteTimestamp(startMinute),
-    endAt: endMinute === null ? null : getMinuteTimestamp(endMinute),
-    manualLocation: 'Marion, IL',
-    note: '',
-    annotation: 'Correction',
-  };
-  return applyPlan(events, planEdit(events, intent, NOW_AT));
-}
-
-const formatTimeline = (events) =>
-  buildTimeline(events)
-    .map(({ status, startAt }) => `${status}@${(Date.parse(startAt) - Date.parse(LOG_START_AT)) / MINUTE_MS}`)
-    .join(' ');
 const addCertification = (events, date) => [
   ...events,
   buildDutyEvent({
     status: 'CERTIFICATION',
-    startAt: NOW_AT,
-    certification: buildCertification(events, date, TIMEZONE),
+    startAt: EDIT_TIME_AT,
+    certification: buildCertification(events, date, TEST_TIMEZONE),
   }),
 ];
 
@@ -97,7 +55,7 @@ describe('an edit', () => {
   it('appears in the history with its author and reason', () => {
     const history = listEditHistory(
       applyEdit(events, events[3], 'SB', 240, null),
-      getDayInterval('2027-01-04', TIMEZONE),
+      getDayInterval('2027-01-04', TEST_TIMEZONE),
     );
 
     expect(history).toMatchObject([
@@ -185,7 +143,7 @@ describe('random edits', () => {
           } catch (error) {
             if (!(error instanceof RefusalError)) throw error;
           }
-          check(before, events);
+          check(before, events, status);
         }
       }),
       { seed: 395, numRuns: 300 },
@@ -198,7 +156,16 @@ describe('random edits', () => {
         startAt: getMinuteTimestamp(60),
         endAt: getMinuteTimestamp(179.9),
       });
-      expect(statuses).toMatchObject([{ status: 'D', drivingPeriodId }]);
+      expect(statuses).toMatchObject([{ status: 'D', drivingPeriodId: TEST_PERIOD_ID }]);
+    });
+  });
+
+  it('add driving only when the driver chose D', () => {
+    const sumDrivingMs = (events) =>
+      buildDailyLog(events, '2027-01-04', TEST_TIMEZONE, Date.parse(EDIT_TIME_AT)).totalsMs.D;
+
+    checkRandomEdits((before, after, status) => {
+      if (status !== 'D') expect(sumDrivingMs(after)).toBeLessThanOrEqual(sumDrivingMs(before));
     });
   });
 
@@ -214,15 +181,25 @@ describe('certification', () => {
   const events = dates.reduce(addCertification, buildShift());
 
   it('holds while the day is unchanged', () => {
-    expect(selectUncertifiedDates(events, dates, TIMEZONE)).toEqual([]);
+    expect(selectUncertifiedDates(events, dates, TEST_TIMEZONE)).toEqual([]);
   });
 
   it('is required again for both days after an edit across midnight', () => {
-    expect(selectUncertifiedDates(applyEdit(events, null, 'SB', 1000, 1200), dates, TIMEZONE)).toEqual(dates);
+    expect(selectUncertifiedDates(applyEdit(events, null, 'SB', 1000, 1200), dates, TEST_TIMEZONE)).toEqual(dates);
+  });
+
+  it('is required again for a day whose opening status has changed', () => {
+    expect(selectUncertifiedDates(applyEdit(events, events[3], 'SB', 240, null), dates, TEST_TIMEZONE)).toEqual(dates);
+  });
+
+  it('is required again after a correction of the load', () => {
+    const correction = buildDutyEvent({ status: 'LOAD_CORRECTION', startAt: getMinuteTimestamp(1079) });
+
+    expect(selectUncertifiedDates([...events, correction], dates, TEST_TIMEZONE)).toEqual(['2027-01-04']);
   });
 
   it('still holds for a later day that an edit leaves as it was', () => {
-    expect(selectUncertifiedDates(applyEdit(events, events[3], 'OFF', 250, null), dates, TIMEZONE)).toEqual([
+    expect(selectUncertifiedDates(applyEdit(events, events[3], 'OFF', 250, null), dates, TEST_TIMEZONE)).toEqual([
       '2027-01-04',
     ]);
   });

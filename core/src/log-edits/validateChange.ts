@@ -18,12 +18,13 @@ import {
 import { applyChange } from './changeEffects';
 import { findClosingEvent } from './drives';
 
+/** An edit elsewhere in the same entry gives the opening status another event, which does not matter. */
 export function isChangeOutdated(events: TimelineEvent[], change: LogChange): boolean {
-  return (
-    selectStatusesInRange(buildTimeline(events), change)
-      .map(({ id }) => id)
-      .join() !== change.expectedEventIds.join()
-  );
+  const presentEvents = selectStatusesInRange(buildTimeline(events), change);
+  const openingEvent = presentEvents.find(({ startAt }) => startAt < change.startAt);
+  const comparedIndex = openingEvent && openingEvent.status === change.openingStatus ? 1 : 0;
+  const presentIds = presentEvents.map(({ id }) => id);
+  return presentIds.slice(comparedIndex).join() !== change.expectedEventIds.slice(comparedIndex).join();
 }
 
 /** Lists automatic driving, with a period that is still in progress extended to `nowAt`. */
@@ -54,7 +55,10 @@ function assertDrivingPreserved(
   const isInterrupted = ({ id, startAt, endAt }: DrivingPeriod): boolean =>
     change.events.some(
       (event) =>
-        event.startAt >= startAt && event.startAt < endAt && !(event.status === 'D' && event.drivingPeriodId === id),
+        isDutyStatus(event.status) &&
+        event.startAt >= startAt &&
+        event.startAt < endAt &&
+        !(event.status === 'D' && event.drivingPeriodId === id),
     ) ||
     (addedPeriod !== undefined && addedPeriod.startAt < endAt && startAt < addedPeriod.endAt);
 

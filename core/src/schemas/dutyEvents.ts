@@ -33,12 +33,18 @@ export const EVENT_STATUSES = [
   'DIAGNOSTIC_CLEARED',
   // Dated at the last engine sample before samples stopped during D. It ends automatic driving, not the status.
   'ENGINE_DATA_GAP',
-  // The engine's totals at an instant of D for which no other event has them.
+  // The position and the engine's totals at an instant for which no other event has them.
   'ENGINE_READING',
   // The driver changed or confirmed the truck, the trailers or the shipping document.
   'EQUIPMENT_CHANGE',
   // The location that the driver typed later for the event of `annotatedEventId`. It has that event's `startAt`.
   'LOCATION_ENTRY',
+  // The other driver on this phone has logged in or out.
+  'CO_DRIVER_CHANGE',
+  // The trailers and the shipping document of the past day in which it is dated. Its note is the reason.
+  'LOAD_CORRECTION',
+  // The driver's statement that the unidentified drive of `annotatedEventId` is not theirs.
+  'DRIVE_DECLINED',
 ] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
@@ -151,7 +157,7 @@ export const dutyEventSchema = z.object({
   priorDuty: z.array(priorDutyDaySchema).max(7).nullable(),
   /** On the status that ends D after a stop: when the wheels stopped. */
   stoppedAt: timestampSchema.nullable().default(null),
-  /** On LOCATION_ENTRY events. */
+  /** On LOCATION_ENTRY and DRIVE_DECLINED events. */
   annotatedEventId: idSchema.nullable().default(null),
   /** On the events that an edit, a proposal or a claim adds. */
   edit: z

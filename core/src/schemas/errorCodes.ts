@@ -66,6 +66,8 @@ export const ERROR_CODES = [
   'edit_outdated',
   'edit_in_future',
   'edit_too_large',
+  'edit_adds_driving',
+  'driver_deactivated',
   'end_before_start',
   'day_not_certified',
   'drive_already_claimed',

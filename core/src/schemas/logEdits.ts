@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { DRIVING_ROLES, MANAGING_ROLES } from './accounts';
+import { ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES } from './accounts';
 import { annotationSchema, DUTY_STATUSES, dutyEventSchema, manualLocationSchema, noteSchema } from './dutyEvents';
-import { emptyObjectSchema, idSchema, timestampSchema } from './fields';
+import { emptyObjectSchema, idParamsSchema, idSchema, nextOffsetSchema, offsetSchema, timestampSchema } from './fields';
 import { defineRoute } from './routeContract';
 
 export const MAX_CHANGED_EVENTS = 500;
@@ -19,6 +19,8 @@ export const editIntentSchema = z
     manualLocation: z.string().trim(),
     note: noteSchema,
     annotation: annotationSchema,
+    /** Those of the change that the author reviewed. With it, the edit is refused if the log has changed since. */
+    expectedEventIds: z.array(idSchema).max(MAX_CHANGED_EVENTS).optional(),
   })
   .refine(({ startAt, endAt }) => endAt === null || startAt < endAt, { path: ['endAt'], error: 'end_before_start' })
   .refine(
@@ -34,6 +36,8 @@ export const logChangeSchema = z.object({
   endAt: timestampSchema,
   /** The status events that were in effect in that range. The change is outdated once they differ. */
   expectedEventIds: z.array(idSchema).max(MAX_CHANGED_EVENTS),
+  /** The status of the first expected event, if it started earlier and stays. Any event with that status will do. */
+  openingStatus: z.enum(DUTY_STATUSES).optional(),
   replacedEventIds: z.array(idSchema).max(MAX_CHANGED_EVENTS),
   events: z.array(dutyEventSchema).min(1).max(MAX_CHANGED_EVENTS),
 });
@@ -52,6 +56,8 @@ export const editRequestSchema = z.object({
   proposedAt: timestampSchema,
   proposed: logChangeSchema,
   annotation: z.string(),
+  /** For a reassignment: the proposer's rest continues through the drive, instead of ON. */
+  restoresRest: z.boolean().optional(),
   state: z.enum(['pending', 'accepted', 'rejected', 'outdated', 'withdrawn']),
 });
 export type EditRequest = z.infer<typeof editRequestSchema>;
@@ -63,7 +69,13 @@ export const logEditSchema = z.discriminatedUnion('kind', [
   recordSchema.extend({ kind: z.literal('edit'), change: logChangeSchema }),
   recordSchema.extend({ kind: z.literal('claim'), drivingPeriodId: idSchema, change: logChangeSchema }),
   recordSchema.extend({ kind: z.literal('answer'), requestId: idSchema, isAccepted: z.boolean() }),
-  recordSchema.extend({ kind: z.literal('reassignment'), eventId: idSchema, annotation: annotationSchema }),
+  recordSchema.extend({
+    kind: z.literal('reassignment'),
+    eventId: idSchema,
+    annotation: annotationSchema,
+    restoresRest: z.boolean().optional(),
+  }),
+  recordSchema.extend({ kind: z.literal('return'), eventId: idSchema, annotation: annotationSchema }),
 ]);
 export type LogEdit = z.infer<typeof logEditSchema>;
 
@@ -72,7 +84,7 @@ export const logEditRoutes = {
     method: 'POST',
     path: '/log/edits',
     summary:
-      "Edit the caller's log, claim unassigned driving, answer an edit request, or offer driving to the co-driver; idempotent by id",
+      "Edit the caller's log, claim or return unassigned driving, answer an edit request, or offer driving to the co-driver; idempotent by id",
     access: DRIVING_ROLES,
     allowsDeactivatedUser: true,
     body: logEditSchema,
@@ -85,5 +97,22 @@ export const logEditRoutes = {
     access: MANAGING_ROLES,
     body: z.object({ id: idSchema, driverId: idSchema, intent: editIntentSchema }),
     response: editRequestSchema,
+  }),
+  listPending: defineRoute({
+    method: 'GET',
+    path: '/edit-requests',
+    summary: 'List 50 pending requests, newest first; a driver gets those that they made',
+    access: ALL_ROLES,
+    query: z.object({ driverId: idSchema.optional(), drivingPeriodId: idSchema.optional(), offset: offsetSchema }),
+    response: z.object({ items: z.array(editRequestSchema.omit({ proposed: true })), nextOffset: nextOffsetSchema }),
+  }),
+  withdraw: defineRoute({
+    method: 'POST',
+    path: '/edit-requests/:id/withdrawal',
+    summary: 'Withdraw a pending request; a driver can withdraw only one that they made',
+    access: ALL_ROLES,
+    params: idParamsSchema,
+    body: emptyObjectSchema,
+    response: emptyObjectSchema,
   }),
 };

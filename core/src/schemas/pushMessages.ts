@@ -10,6 +10,7 @@ const SUBJECT_KINDS = [
   'ownViolation',
   'ownDefect',
   'ownSensor',
+  'ownTransfer',
   'editRequest',
   'driverLog',
   'violation',
@@ -17,6 +18,7 @@ const SUBJECT_KINDS = [
   'sensor',
   'safetyEvent',
   'malfunction',
+  'transfer',
 ] as const;
 
 /** What a notification is about. The id of `hours` and of a log is the driver's; a log also has its `date`. */

@@ -10,7 +10,7 @@ import { safetyEventSchema } from './safetyEvents';
 import { sensorStateSchema } from './sensors';
 import { supportChannelsSchema } from './support';
 import { eldRegistrationSchema } from './transfers';
-import { driveSchema } from './unassignedDriving';
+import { driveSchema, unidentifiedDriveSchema } from './unassignedDriving';
 import { vehicleSchema } from './vehicles';
 import { violationSchema } from './violations';
 
@@ -28,7 +28,7 @@ const equipmentStateSchema = z.object({
   /** Those that are open, or that wait for the next driver's review. */
   defects: z.array(defectSchema).default([]),
   /** For a driver: the unclaimed driving of the last 8 days. */
-  recentUnassignedDrives: z.array(driveSchema).default([]),
+  recentUnassignedDrives: z.array(unidentifiedDriveSchema).default([]),
   /** Lets the phone that recorded a drive learn that it was claimed. */
   claimedDriveIds: z.array(idSchema).default([]),
 });

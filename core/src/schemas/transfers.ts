@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { ALL_ROLES } from './accounts';
+import { ALL_ROLES, MANAGING_ROLES } from './accounts';
+import { dutyEventSchema } from './dutyEvents';
+import { dateRangeSchema } from './dutyLogRoutes';
 import {
   buildTextSchema,
   dateSchema,
@@ -10,6 +12,7 @@ import {
   timestampSchema,
 } from './fields';
 import { defineRoute } from './routeContract';
+import { unidentifiedDriveSchema } from './unassignedDriving';
 
 export const TRANSFER_METHODS = ['web', 'email'] as const;
 
@@ -20,10 +23,13 @@ export const transferFieldsSchema = z.object({ method: z.enum(TRANSFER_METHODS),
 
 export const transferSchema = transferFieldsSchema.extend({
   id: idSchema,
-  driverId: idSchema,
+  /** Null for the unidentified driving of `vehicleId`. */
+  driverId: idSchema.nullable(),
+  vehicleId: idSchema.nullish(),
   firstDate: dateSchema,
   lastDate: dateSchema,
   requestedAt: timestampSchema,
+  completedAt: timestampSchema.nullish(),
   state: z.enum(['queued', 'sent', 'failed']),
   /** The regulator's messages or the reason for a failure, in English. */
   response: z.string(),
@@ -39,18 +45,27 @@ export const eldRegistrationSchema = z.object({
 });
 export type EldRegistration = z.infer<typeof eldRegistrationSchema>;
 
+const outputFileQuerySchema = optionalRangeSchema.extend({ format: z.enum(['csv', 'json']).default('csv') });
+const outputFileSchema = z.object({ fileName: z.string(), text: z.string() });
+
 export const transferRoutes = {
   create: defineRoute({
     method: 'POST',
     path: '/transfers',
-    summary: "Send a driver's output file to the regulator; idempotent by id",
+    summary: "Send a driver's or a vehicle's output file to the regulator; idempotent by id",
     access: ALL_ROLES,
-    body: transferFieldsSchema.extend({
-      ...optionalRangeSchema.shape,
-      id: idSchema.optional(),
-      driverId: idSchema,
-      requestedAt: timestampSchema.optional(),
-    }),
+    body: transferFieldsSchema
+      .extend({
+        ...optionalRangeSchema.shape,
+        id: idSchema.optional(),
+        driverId: idSchema.nullish(),
+        vehicleId: idSchema.nullish(),
+        requestedAt: timestampSchema.optional(),
+      })
+      .refine(
+        ({ driverId, vehicleId }) => Boolean(driverId) !== Boolean(vehicleId),
+        'exactly one of driverId and vehicleId must be set',
+      ),
     response: transferSchema,
   }),
   list: defineRoute({
@@ -67,7 +82,41 @@ export const transferRoutes = {
     summary: "Download a driver's ELD output file; with format=json, its name and text",
     access: ALL_ROLES,
     params: idParamsSchema,
-    query: optionalRangeSchema.extend({ format: z.enum(['csv', 'json']).default('csv') }),
-    response: z.object({ fileName: z.string(), text: z.string() }),
+    query: outputFileQuerySchema,
+    response: outputFileSchema,
+  }),
+  getVehicleOutputFile: defineRoute({
+    method: 'GET',
+    path: '/vehicles/:id/output-file',
+    summary: "Download the ELD output file of a vehicle's unidentified driver profile",
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    query: outputFileQuerySchema,
+    response: outputFileSchema,
+  }),
+  getReportRecords: defineRoute({
+    method: 'GET',
+    path: '/drivers/:id/report-records',
+    summary: "Read what a driver's printed log is built from",
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    query: dateRangeSchema,
+    response: z.object({
+      events: z.array(dutyEventSchema),
+      vehicleEvents: z.array(dutyEventSchema),
+      drives: z.array(unidentifiedDriveSchema),
+    }),
+  }),
+  getAuditSubjects: defineRoute({
+    method: 'GET',
+    path: '/audit-subjects',
+    summary: 'List the drivers who have a log in a date range, and who used which vehicle in it',
+    access: MANAGING_ROLES,
+    query: dateRangeSchema,
+    response: z.object({
+      loggedDriverIds: z.array(idSchema),
+      /** `driverId` is null for the unidentified driver profile. */
+      vehicleUses: z.array(z.object({ vehicleId: idSchema, driverId: idSchema.nullable() })),
+    }),
   }),
 };

@@ -29,6 +29,13 @@ export type Drive = z.infer<typeof driveSchema>;
 /** `assigned` waits for a driver's answer, and `claimed` is in a driver's log. */
 export const UNASSIGNED_STATES = ['open', 'assigned', 'annotated', 'claimed'] as const;
 
+/** An unclaimed drive as a driver's phone has it. */
+export const unidentifiedDriveSchema = driveSchema.extend({
+  /** The manager's explanation of why it stays unassigned. */
+  explanation: z.string().default(''),
+});
+export type UnidentifiedDrive = z.infer<typeof unidentifiedDriveSchema>;
+
 export const unassignedDriveSchema = driveSchema.extend({
   state: z.enum(UNASSIGNED_STATES),
   driverId: idSchema.nullable(),
@@ -43,7 +50,10 @@ export const unassignedRoutes = {
     summary: 'List 50 periods of unassigned driving in one state, newest first',
     access: MANAGING_ROLES,
     query: z.object({ state: z.enum(UNASSIGNED_STATES).default('open'), offset: offsetSchema }),
-    response: z.object({ items: z.array(unassignedDriveSchema), nextOffset: nextOffsetSchema }),
+    response: z.object({
+      items: z.array(unassignedDriveSchema.extend({ declinedDriverIds: z.array(idSchema) })),
+      nextOffset: nextOffsetSchema,
+    }),
   }),
   resolve: defineRoute({
     method: 'POST',

@@ -9,6 +9,8 @@ export type NotificationPath =
   | '/driver/edit-requests'
   | `/driver/logs?date=${string}`
   | '/manager/violations'
+  | '/driver/export'
+  | '/manager/transfers'
   | '/manager/defects'
   | '/manager/malfunctions'
   | '/manager/fleet?section=sensors'
@@ -38,6 +40,10 @@ export function getNotificationPath({ kind, id, date = '' }: NotificationSubject
       return '/manager/defects';
     case 'malfunction':
       return '/manager/malfunctions';
+    case 'ownTransfer':
+      return '/driver/export';
+    case 'transfer':
+      return '/manager/transfers';
     case 'sensor':
       return '/manager/fleet?section=sensors';
     case 'safetyEvent':

@@ -1,1 +1,3 @@
 export * from './parseDecimal';
+export * from './translatePresetNote';
+export * from './listDistinctTexts';

@@ -1,34 +1,29 @@
-import { dateRangeSchema, getDateRangeInterval, getRoadsideRange, PAGE_SIZE } from '@dutyline/core';
+import { dateRangeSchema, getRoadsideRange, PAGE_SIZE } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DateRangeFields, ErrorNotice, ListCard, ListRow, ScreenLayout } from '../../src/components/common';
 import { TransferRow } from '../../src/components/transfers/TransferNotice';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
+import { useFleet } from '../../src/hooks/useCompanyState';
 import { useEnglishContext, useOwnTransfers } from '../../src/hooks/useInspection';
 import { useToday } from '../../src/hooks/useLogDate';
 import { useServices } from '../../src/hooks/useServices';
-import { readDriverLog } from '../../src/lib/duty-log/readDriverLog';
 import { renderLogPages, shareLogPdf } from '../../src/lib/inspection/logHtml';
+import { buildOwnReport, readOwnReportRecords } from '../../src/lib/inspection/ownReport';
 
 export default function DriverExportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { adapters, clock, database } = useServices();
+  const services = useServices();
+  const fleet = useFleet();
   const context = useEnglishContext();
-  const { user, company } = context.account;
+  const { account } = context;
   const [range, setRange] = useState(getRoadsideRange(useToday()));
   const transfers = useOwnTransfers();
 
   const sharing = useAsyncAction(async () => {
-    const { events } = await readDriverLog(
-      database,
-      user.id,
-      getDateRangeInterval(range.firstDate, range.lastDate, company.timezone),
-    );
-    await shareLogPdf(
-      adapters.documents,
-      range,
-      renderLogPages(range, { ...context, driver: user, events, nowMs: clock.now() }),
-    );
+    const records = await readOwnReportRecords(services.database, account, fleet, range, services.clock.now());
+    const report = buildOwnReport(services, account, range, records);
+    await shareLogPdf(services.adapters.documents, range, renderLogPages({ ...context, report }));
   });
 
   return (

@@ -1,3 +1,4 @@
+import { buildTimeline, getRoadsideRange, listDates } from '@dutyline/core';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { RoadsideTransferButton } from '../../src/components/transfers/RoadsideT
 import { PAPER_COLOR } from '../../src/constants/theme';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useExitAttempts } from '../../src/hooks/useExitAttempts';
-import { useRoadsideLog } from '../../src/hooks/useInspection';
+import { useRoadsideReport } from '../../src/hooks/useInspection';
 import { useToday } from '../../src/hooks/useLogDate';
 import { useServices } from '../../src/hooks/useServices';
 
@@ -22,8 +23,10 @@ export default function InspectionScreen(): ReactNode {
   const { t } = useTranslation();
   const { session, i18n } = useServices();
   const { user } = useAccount();
-  const { dates, query } = useRoadsideLog();
-  const [date, setDate] = useState(useToday());
+  const query = useRoadsideReport();
+  const { firstDate, lastDate } = getRoadsideRange(useToday());
+  const [date, setDate] = useState(lastDate);
+  const isLogEmpty = query.data !== undefined && buildTimeline(query.data.rangeEvents).length === 0;
   const [isAskingPin, setIsAskingPin] = useState(false);
   const askForPin = (): void => setIsAskingPin(true);
   const backSwipe = Gesture.Pan()
@@ -38,7 +41,11 @@ export default function InspectionScreen(): ReactNode {
     <GestureDetector gesture={backSwipe} touchAction="pan-y">
       <Column grows collapsable={false}>
         <StatusBar style="dark" />
-        <ScreenLayout scrolls={false} backgroundColor={PAPER_COLOR.background} footer={<RoadsideTransferButton />}>
+        <ScreenLayout
+          scrolls={false}
+          backgroundColor={PAPER_COLOR.background}
+          footer={<RoadsideTransferButton isLogEmpty={isLogEmpty} />}
+        >
           <Row>
             <Column grows>
               <PaperText variant="heading" role="heading">
@@ -50,8 +57,8 @@ export default function InspectionScreen(): ReactNode {
             </Column>
             <BadgeButton icon="lock-closed" color={PAPER_COLOR.text} label={t('common.back')} onPress={askForPin} />
           </Row>
-          <DayTabs dates={[...dates].reverse()} value={date} onChange={setDate} />
-          <QueryView query={query}>{({ events }) => <OfficerDayView events={events} date={date} />}</QueryView>
+          <DayTabs dates={listDates(firstDate, lastDate).reverse()} value={date} onChange={setDate} />
+          <QueryView query={query}>{(report) => <OfficerDayView report={report} date={date} />}</QueryView>
         </ScreenLayout>
         {isAskingPin && (
           <I18nextProvider i18n={i18n}>

@@ -1,8 +1,9 @@
-import { dateRangeSchema, dutyLogRoutes, getFullName, getRoadsideRange, transferRoutes } from '@dutyline/core';
+import { dateRangeSchema, getRoadsideRange } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Button,
   DateRangeFields,
   ErrorNotice,
@@ -11,83 +12,89 @@ import {
   RecordList,
   Row,
   ScreenLayout,
+  SegmentedControl,
   SwitchRow,
 } from '../../src/components/common';
 import { TransferSheet, type TransferFields } from '../../src/components/transfers/TransferSheet';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
+import { useAuditExport } from '../../src/hooks/useAuditExport';
 import { useFleet } from '../../src/hooks/useCompanyState';
-import { useEnglishContext } from '../../src/hooks/useInspection';
 import { useToday } from '../../src/hooks/useLogDate';
+import { useNames } from '../../src/hooks/useNames';
 import { useRequestSender } from '../../src/hooks/useServerQuery';
-import { useServices } from '../../src/hooks/useServices';
-import { renderLogPages, shareLogPdf } from '../../src/lib/inspection/logHtml';
-import type { Markup } from '../../src/lib/pdf/html';
+import { listAuditFiles, type AuditFiles, type AuditSelection } from '../../src/lib/inspection/auditFiles';
 
 export default function AuditExportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { adapters, clock } = useServices();
   const sendRequest = useRequestSender();
-  const context = useEnglishContext();
-  const { drivers } = useFleet();
+  const { drivers, vehicles } = useFleet();
+  const { getDriverName, getTruckName } = useNames();
   const [range, setRange] = useState(getRoadsideRange(useToday()));
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [isTransferring, setIsTransferring] = useState(false);
-  // A retry with the same values has the same id, so it sends no file twice. A corrected value makes a new transfer.
-  const [transferIdByRequest] = useState(() => new Map<string, string>());
-  const isReady = selectedIds.length > 0 && dateRangeSchema.safeParse(range).success;
+  const [selection, setSelection] = useState<AuditSelection>({ kind: 'drivers', ids: [] });
+  const [filesToTransfer, setFilesToTransfer] = useState<AuditFiles | null>(null);
+  const { sharePdf, shareFiles, transferFiles } = useAuditExport(range);
 
-  const sharePdf = async (): Promise<void> => {
-    const pages: Markup[] = [];
-    for (const driver of drivers.filter(({ id }) => selectedIds.includes(id))) {
-      const { events } = await sendRequest(dutyLogRoutes.listEvents, { params: driver, query: range });
-      pages.push(...renderLogPages(range, { ...context, driver, events, nowMs: clock.now() }));
-    }
-    await shareLogPdf(adapters.documents, range, pages);
-  };
-  const shareOutputFiles = async (): Promise<void> => {
-    for (const id of selectedIds) {
-      const { fileName, text } = await sendRequest(transferRoutes.getOutputFile, {
-        params: { id },
-        query: { ...range, format: 'json' },
-      });
-      await adapters.documents.shareCsv(`${fileName}.csv`, text);
-    }
-  };
-  const transferLogs = async (fields: TransferFields): Promise<void> => {
-    for (const driverId of selectedIds) {
-      const body = { ...fields, ...range, driverId };
-      const requestKey = JSON.stringify(body);
-      const id = transferIdByRequest.get(requestKey) ?? adapters.createUuid();
-      transferIdByRequest.set(requestKey, id);
-      await sendRequest(transferRoutes.create, { body: { ...body, id } });
-    }
-    transferIdByRequest.clear();
-    setIsTransferring(false);
+  const { kind, ids } = selection;
+  const allIds = (kind === 'drivers' ? drivers : vehicles).map(({ id }) => id);
+  const getName = kind === 'drivers' ? getDriverName : getTruckName;
+  const selectIds = (selectedIds: string[]): void => setSelection({ kind, ids: selectedIds });
+  const action = useAsyncAction(async (handleFiles: (files: AuditFiles) => unknown) =>
+    handleFiles(await listAuditFiles(sendRequest, selection, range)),
+  );
+  const isReady = ids.length > 0 && dateRangeSchema.safeParse(range).success && !action.isRunning;
+
+  const transferLogs = async (files: AuditFiles, fields: TransferFields): Promise<void> => {
+    await transferFiles(files, fields);
+    setFilesToTransfer(null);
     router.push('/manager/transfers');
   };
-  const sharing = useAsyncAction((share: () => Promise<void>) => share());
 
+  const header = (
+    <>
+      <DateRangeFields range={range} onChange={setRange} />
+      <SegmentedControl
+        options={[
+          { value: 'drivers', label: t('exports.byDriver') },
+          { value: 'vehicles', label: t('exports.byVehicle') },
+        ]}
+        value={kind}
+        onChange={(selectedKind) => setSelection({ kind: selectedKind, ids: [] })}
+      />
+      {kind === 'vehicles' && <AppText variant="detail">{t('exports.byVehicleText')}</AppText>}
+      <ListCard>
+        <SwitchRow
+          title={t(kind === 'drivers' ? 'drivers.all' : 'exports.allVehicles')}
+          value={ids.length > 0 && ids.length === allIds.length}
+          onChange={(isOn) => selectIds(isOn ? allIds : [])}
+        />
+      </ListCard>
+    </>
+  );
   const footer = (
     <>
-      <ErrorNotice error={sharing.error} />
+      <ErrorNotice error={action.error} />
       <Row>
         <Button
           grows
           variant="secondary"
           label={t('exports.pdf')}
           disabled={!isReady}
-          isBusy={sharing.isRunning}
-          onPress={() => sharing.run(sharePdf)}
+          onPress={() => action.run(sharePdf)}
         />
         <Button
           grows
           variant="secondary"
           label={t('exports.outputFiles')}
-          disabled={!isReady || sharing.isRunning}
-          onPress={() => sharing.run(shareOutputFiles)}
+          disabled={!isReady}
+          onPress={() => action.run(shareFiles)}
         />
       </Row>
-      <Button label={t('transfers.transfer')} disabled={!isReady} onPress={() => setIsTransferring(true)} />
+      <Button
+        label={t('transfers.transfer')}
+        disabled={!isReady}
+        isBusy={action.isRunning}
+        onPress={() => action.run(setFilesToTransfer)}
+      />
     </>
   );
 
@@ -105,32 +112,25 @@ export default function AuditExportScreen(): ReactNode {
       }
     >
       <RecordList
-        header={
-          <>
-            <DateRangeFields range={range} onChange={setRange} />
-            <ListCard>
-              <SwitchRow
-                title={t('drivers.all')}
-                value={drivers.length > 0 && selectedIds.length === drivers.length}
-                onChange={(isOn) => setSelectedIds(isOn ? drivers.map(({ id }) => id) : [])}
-              />
-            </ListCard>
-          </>
-        }
-        items={drivers}
-        getKey={({ id }) => id}
-        renderRow={(driver) => (
+        header={header}
+        items={allIds}
+        getKey={(id) => id}
+        renderRow={(id) => (
           <SwitchRow
-            title={getFullName(driver)}
-            value={selectedIds.includes(driver.id)}
-            onChange={(isOn) =>
-              setSelectedIds(isOn ? [...selectedIds, driver.id] : selectedIds.filter((id) => id !== driver.id))
-            }
+            title={getName(id)}
+            value={ids.includes(id)}
+            onChange={(isOn) => selectIds(isOn ? [...ids, id] : ids.filter((otherId) => otherId !== id))}
           />
         )}
-        emptyState={{ icon: 'people-outline', title: t('drivers.empty') }}
+        emptyState={{ icon: 'people-outline', title: t(`${kind}.empty`) }}
       />
-      {isTransferring && <TransferSheet onSubmit={transferLogs} onClose={() => setIsTransferring(false)} />}
+      {filesToTransfer && (
+        <TransferSheet
+          emptyNames={filesToTransfer.emptyIds.map(getName)}
+          onSubmit={(fields) => transferLogs(filesToTransfer, fields)}
+          onClose={() => setFilesToTransfer(null)}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -2,6 +2,7 @@ import { UNASSIGNED_STATES, unassignedRoutes, type Drive, type UnassignedDrive }
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow, ListRow, PagedRecordList, ScreenLayout } from '../../src/components/common';
+import { PendingRequestList } from '../../src/components/log-edits/PendingRequestList';
 import { describeDrive } from '../../src/components/unassigned/describeDrive';
 import { ResolveDriveSheet } from '../../src/components/unassigned/ResolveDriveSheet';
 import { useFormatter } from '../../src/hooks/useFormatter';
@@ -35,9 +36,14 @@ export default function UnassignedDrivingScreen(): ReactNode {
               drive.driverId && getDriverName(drive.driverId),
               drive.annotation,
             )}
-            detail={describeDrive(formatter, drive)}
+            detail={joinDetails(
+              describeDrive(formatter, drive),
+              ...drive.declinedDriverIds.map((id) => t('unassigned.declinedBy', { name: getDriverName(id) })),
+            )}
             onPress={drive.driverId ? undefined : () => setSelectedDrive(drive)}
-          />
+          >
+            {drive.state === 'assigned' && <PendingRequestList drivingPeriodId={drive.id} />}
+          </ListRow>
         )}
         emptyState={{ icon: 'checkmark-done-outline', title: t('alerts.allClear'), text: t('unassigned.emptyText') }}
       />

@@ -1,14 +1,15 @@
-import { getDateRangeInterval, getRoadsideRange, listDates, SECOND_MS } from '@dutyline/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { getRoadsideRange, SECOND_MS, type EldReport } from '@dutyline/core';
 import type { TFunction } from 'i18next';
-import type { DriverLog } from '../lib/duty-log/readDriverLog';
+import { DRIVER_LOG_TOPICS } from '../lib/duty-log/readDriverLog';
+import { buildOwnReport, readOwnReportRecords } from '../lib/inspection/ownReport';
 import type { DocumentContext } from '../lib/pdf/html';
 import { Formatter } from '../utils/formatters';
 import type { QueryState } from './types';
 import { useAccount } from './useAccount';
 import { useFleet, useServerInfo } from './useCompanyState';
-import { useDriverLog } from './useDriverLog';
+import { useLocalQuery } from './useLocalQuery';
 import { useToday } from './useLogDate';
+import { useNow } from './useNow';
 import { useOwnRecords, type OwnRecord } from './useOwnRecords';
 import { useServices } from './useServices';
 
@@ -26,12 +27,25 @@ export function useEnglishContext(): DocumentContext {
   return useDocumentContext(useServices().i18n.getFixedT('en'));
 }
 
-export function useRoadsideLog(): { dates: string[]; query: UseQueryResult<DriverLog> } {
-  const { firstDate, lastDate } = getRoadsideRange(useToday());
-  return {
-    dates: listDates(firstDate, lastDate),
-    query: useDriverLog(getDateRangeInterval(firstDate, lastDate, useAccount().company.timezone)),
-  };
+/** The signed-in driver's report of today and the previous 7 days, with the present values. */
+export function useRoadsideReport(): QueryState<EldReport> {
+  const services = useServices();
+  const account = useAccount();
+  const fleet = useFleet();
+  const nowMs = useNow();
+  const range = getRoadsideRange(useToday());
+  const key = [
+    'roadsideReport',
+    account.user.id,
+    account.company.timezone,
+    range,
+    fleet.recentUnassignedDrives,
+    fleet.claimedDriveIds,
+  ];
+  const query = useLocalQuery(key, DRIVER_LOG_TOPICS, (reader) =>
+    readOwnReportRecords(reader, account, fleet, range, nowMs),
+  );
+  return { ...query, data: query.data && buildOwnReport(services, account, range, query.data) };
 }
 
 export function useOwnTransfers(): QueryState<OwnRecord<'transfer'>[]> {

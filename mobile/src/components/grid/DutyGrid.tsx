@@ -3,6 +3,7 @@ import {
   getGridRow,
   GRID_ROWS,
   HOUR_MS,
+  roundGridTotals,
   sumByGridRow,
   type Interval,
   type StatusInterval,
@@ -99,7 +100,7 @@ export function DutyGrid({
     maxFontSizeMultiplier: 1.2,
   } as const;
 
-  const totalsMs = sumByGridRow(entries);
+  const totalsMs = roundGridTotals(sumByGridRow(entries));
   const formatHour = (hour: number): string => {
     if (!formatter.hasTwelveHourClock()) return String(hour);
     if (hour % 12 !== 0) return String(hour % 12);

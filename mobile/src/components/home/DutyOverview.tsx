@@ -51,7 +51,7 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
       <SpecialStatusNotice />
       <TeamCard />
       <UnsafeDefectNotice />
-      <UnassignedDrivePrompt />
+      <UnassignedDrivePrompt events={log.events} />
       {log.hasHistory && <ClockGrid hos={hos} />}
       <ExceptionBadges exceptions={hos.usage.exceptions} />
       {log.hasHistory && <TaskList />}

@@ -1,11 +1,8 @@
-import { buildDailyLog, type DutyEvent } from '@dutyline/core';
+import { buildReportDay, type EldReport } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CORNER, PAPER_COLOR, SPACING } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
 import { useEnglishContext } from '../../hooks/useInspection';
-import { useUnclaimedDrives } from '../../hooks/useLogEdits';
-import { useNow } from '../../hooks/useNow';
 import { listEventLines, listHeaderFacts, listUnidentifiedLines } from '../../lib/inspection/officerReport';
 import { Row } from '../common';
 import { DutyGrid } from '../grid/DutyGrid';
@@ -15,10 +12,9 @@ import { PaperText } from './PaperText';
 /** About two lines of one column. */
 const MAX_COLUMN_TEXT_LENGTH = 30;
 
-export function OfficerDayView({ events, date }: { events: DutyEvent[]; date: string }): ReactNode {
-  const account = useAccount();
-  const context = { ...useEnglishContext(), driver: account.user, events, nowMs: useNow() };
-  const day = buildDailyLog(events, date, account.company.timezone, context.nowMs);
+export function OfficerDayView({ report, date }: { report: EldReport; date: string }): ReactNode {
+  const context = { ...useEnglishContext(), report };
+  const day = buildReportDay(report, date);
 
   return (
     <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
@@ -39,7 +35,7 @@ export function OfficerDayView({ events, date }: { events: DutyEvent[]; date: st
       <PaperText variant="heading" role="heading">
         {context.t('officer.unidentifiedTitle')}
       </PaperText>
-      <EventTable lines={listUnidentifiedLines(useUnclaimedDrives(), context)} />
+      <EventTable lines={listUnidentifiedLines(context)} />
     </ScrollView>
   );
 }

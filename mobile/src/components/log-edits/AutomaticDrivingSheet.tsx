@@ -1,13 +1,12 @@
-import { annotationSchema, findClosingEvent, listDrives, listDrivingPeriods, type DutyEvent } from '@dutyline/core';
+import { findClosingEvent, listDrives, listDrivingPeriods, type DutyEvent } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
-import { offerDriveToCoDriver } from '../../lib/log-edits/recordLogEdit';
-import { AppText, Button, ModalSheet, NoteSheet, Notice, showToast } from '../common';
-import { EntryGuard } from '../status/EntryGuard';
+import { AppText, Button, ModalSheet, Notice } from '../common';
+import { DriveReturnSheet } from './DriveReturnSheet';
 import type { EditTarget } from './editTarget';
+import { ReassignmentSheet } from './ReassignmentSheet';
 
 interface AutomaticDrivingSheetProps {
   event: DutyEvent;
@@ -20,9 +19,8 @@ interface AutomaticDrivingSheetProps {
 export function AutomaticDrivingSheet({ event, events, onEdit, onClose }: AutomaticDrivingSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const services = useServices();
   const account = useAccount();
-  const [isReassigning, setIsReassigning] = useState(false);
+  const [step, setStep] = useState<'options' | 'reassignment' | 'return'>('options');
   const period = listDrivingPeriods(events).find(({ id }) => id === event.drivingPeriodId);
   const closingEvent = period && findClosingEvent(events, period);
   const gap = closingEvent?.status === 'ENGINE_DATA_GAP' ? closingEvent : undefined;
@@ -35,26 +33,13 @@ export function AutomaticDrivingSheet({ event, events, onEdit, onClose }: Automa
     onClose();
     onEdit(target);
   };
-  const offerDrive = (annotation: string): Promise<void> =>
-    offerDriveToCoDriver(services, account, event.id, annotation).then(() => showToast(t('team.offerSent')));
+  const isClaimed = events.some(
+    ({ drivingPeriodId, origin }) => drivingPeriodId === event.drivingPeriodId && origin === 'unassigned',
+  );
+  const canReturn = isClaimed && event.driverId === account.user.id;
 
-  if (isReassigning) {
-    return (
-      <EntryGuard onCancel={onClose}>
-        <NoteSheet
-          title={t('team.reassign')}
-          label={t('edits.annotation')}
-          submitLabel={t('team.confirmReassign')}
-          noteSchema={annotationSchema}
-          presets={[t('team.presets.forgot')]}
-          onSubmit={offerDrive}
-          onClose={onClose}
-        >
-          <AppText>{t('team.reassignText')}</AppText>
-        </NoteSheet>
-      </EntryGuard>
-    );
-  }
+  if (step === 'reassignment') return <ReassignmentSheet event={event} events={events} onClose={onClose} />;
+  if (step === 'return') return <DriveReturnSheet event={event} onClose={onClose} />;
 
   return (
     <ModalSheet title={t('edits.automatic.title')} onClose={onClose}>
@@ -73,7 +58,15 @@ export function AutomaticDrivingSheet({ event, events, onEdit, onClose }: Automa
           variant="secondary"
           icon="people-outline"
           label={t('team.reassign')}
-          onPress={() => setIsReassigning(true)}
+          onPress={() => setStep('reassignment')}
+        />
+      )}
+      {canReturn && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo-outline"
+          label={t('unassigned.return')}
+          onPress={() => setStep('return')}
         />
       )}
       <Button

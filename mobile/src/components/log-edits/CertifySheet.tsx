@@ -8,9 +8,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useLogDate';
 import { useServices } from '../../hooks/useServices';
 import { certifyDates } from '../../lib/duty-tracking/driverActions';
-import { AppText, Button, ErrorNotice, ModalSheet, Notice, QueryView, Row } from '../common';
+import { AppText, Button, Column, ErrorNotice, ModalSheet, Notice, QueryView, Row } from '../common';
 import { DayGrid } from '../grid/GridCard';
 import { EntryGuard } from '../status/EntryGuard';
+import { IncompleteLoadNotice } from './LoadCorrectionSheet';
 
 interface CertifySheetProps {
   /** In order. */
@@ -49,7 +50,12 @@ export function CertifySheet({ dates, reason, onClose, onCertified = onClose }: 
         {reason !== undefined && <Notice text={reason} />}
         <QueryView query={log}>
           {({ events }) =>
-            dates.map((date) => <DayGrid key={date} title={formatter.formatDate(date)} events={events} date={date} />)
+            dates.map((date) => (
+              <Column key={date} gap="sm">
+                <DayGrid title={formatter.formatDate(date)} events={events} date={date} />
+                <IncompleteLoadNotice events={events} date={date} />
+              </Column>
+            ))
           }
         </QueryView>
       </ModalSheet>

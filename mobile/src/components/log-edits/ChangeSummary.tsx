@@ -7,10 +7,7 @@ import { joinDetails } from '../../utils/formatters';
 import { AppText, Column, Row } from '../common';
 
 /** The replaced and the added statuses of one change, as text. */
-export function ChangeSummary({
-  replacedEvents,
-  addedEvents,
-}: Pick<EditHistoryEntry, 'replacedEvents' | 'addedEvents'>): ReactNode {
+export function ChangeSummary({ interruptedEvent, replacedEvents, addedEvents }: EditHistoryEntry): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const describeEvents = (events: DutyEvent[]): string =>
@@ -18,7 +15,7 @@ export function ChangeSummary({
       .filter(({ status }) => isDutyStatus(status))
       .map((event) =>
         joinDetails(
-          `${event.status} ${formatter.formatTime(event.startAt)}`,
+          `${event.status} ${formatter.formatDateTime(event.startAt)}`,
           formatter.formatEventLocation(event),
           event.note,
         ),
@@ -29,7 +26,9 @@ export function ChangeSummary({
     <Row gap="md" align="flex-start">
       <Column grows>
         <AppText variant="overline">{t('edits.before')}</AppText>
-        <AppText variant="detail">{describeEvents(replacedEvents)}</AppText>
+        <AppText variant="detail">
+          {describeEvents(interruptedEvent ? [interruptedEvent, ...replacedEvents] : replacedEvents)}
+        </AppText>
       </Column>
       <Column grows>
         <AppText variant="overline">{t('edits.after')}</AppText>

@@ -1,4 +1,11 @@
-import { listDatesToCertifyFirst, parseTimeRange, type DutyEvent, type EditRequest } from '@dutyline/core';
+import {
+  expandToLogDays,
+  listDatesToCertifyFirst,
+  listEditHistory,
+  parseTimeRange,
+  type DutyEvent,
+  type EditRequest,
+} from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -49,28 +56,36 @@ function AcceptanceSheet({
   );
 }
 
-function PendingRequest({ request }: { request: EditRequest }): ReactNode {
+interface EditRequestRowProps {
+  request: EditRequest;
+  canReject: boolean;
+  onRejected: () => void;
+}
+
+function PendingRequest({ request, canReject, onRejected }: EditRequestRowProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
   const [isAccepting, setIsAccepting] = useState(false);
-  const rejection = useAsyncAction(() => answerEditRequest(services, account, request, false));
+  const rejection = useAsyncAction(() => answerEditRequest(services, account, request, false).then(onRejected));
   const { proposed } = request;
 
   return (
     <QueryView query={usePreviewEvents(parseTimeRange(proposed))}>
       {(events) => (
         <>
-          <ChangeSummary
-            replacedEvents={events.filter(({ id }) => request.eventIds.includes(id))}
-            addedEvents={proposed.events}
-          />
+          {listEditHistory(events, expandToLogDays(proposed, account.company.timezone))
+            .filter(({ id }) => id === request.id)
+            .map((entry) => (
+              <ChangeSummary key={entry.id} {...entry} />
+            ))}
           <ErrorNotice error={rejection.error} />
           <Row>
             <Button
               grows
               variant="secondary"
               label={t('editRequests.reject')}
+              disabled={!canReject}
               isBusy={rejection.isRunning}
               onPress={rejection.run}
             />
@@ -83,7 +98,8 @@ function PendingRequest({ request }: { request: EditRequest }): ReactNode {
   );
 }
 
-export function EditRequestRow({ request }: { request: EditRequest }): ReactNode {
+export function EditRequestRow(props: EditRequestRowProps): ReactNode {
+  const { request } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { kind, state, proposed, proposerName, annotation } = request;
@@ -93,7 +109,7 @@ export function EditRequestRow({ request }: { request: EditRequest }): ReactNode
       detail={joinDetails(proposerName, annotation)}
       trailing={state !== 'pending' && <Badge label={t(`editRequests.states.${state}`)} />}
     >
-      {state === 'pending' && <PendingRequest key={request.id} request={request} />}
+      {state === 'pending' && <PendingRequest key={request.id} {...props} />}
     </ListRow>
   );
 }

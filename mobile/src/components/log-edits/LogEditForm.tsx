@@ -133,7 +133,7 @@ export function LogEditForm(props: LogEditFormProps): ReactNode {
           text={t(`edits.${mode}.text`)}
           confirmLabel={t(`edits.${mode}.confirm`)}
           cancelLabel={t('common.discard.cancel')}
-          onConfirm={() => saveEdit(review.intent)}
+          onConfirm={() => saveEdit({ ...review.intent, expectedEventIds: review.change.expectedEventIds })}
           onClose={() => setReview(null)}
         >
           <ChangePreviewView events={events} change={review.change} />

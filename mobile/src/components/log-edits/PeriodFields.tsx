@@ -38,10 +38,12 @@ export function PeriodFields({ form, events, log }: PeriodFieldsProps): ReactNod
   const setTime = (name: 'startAt' | 'endAt', atMs: number, stepMs: number, snapMs: number): void => {
     const roundedMs = Math.floor(atMs / stepMs) * stepMs;
     const snappedMs = findNearestBoundaryMs(events, roundedMs + stepMs / 2, snapMs) ?? roundedMs;
-    form.setValue(name, toTimestamp(Math.min(nowMs, snappedMs)), { shouldDirty: true });
+    form.setValue(name, toTimestamp(snappedMs), { shouldDirty: true });
     void form.trigger('endAt');
   };
-  const dragTime = (name: 'startAt' | 'endAt') => (atMs: number) => setTime(name, atMs, DRAG_STEP_MS, DRAG_SNAP_MS);
+  const dragTime = (name: 'startAt' | 'endAt') => (atMs: number) =>
+    setTime(name, Math.min(nowMs, atMs), DRAG_STEP_MS, DRAG_SNAP_MS);
+  // A picked time can be in the future until the date is picked too.
   const pickTime = (name: 'startAt' | 'endAt') => (atMs: number) => setTime(name, atMs, MINUTE_MS, MINUTE_MS / 2 - 1);
 
   return (

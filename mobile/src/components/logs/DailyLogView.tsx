@@ -22,6 +22,8 @@ import { EditHistoryButton } from '../log-edits/EditHistoryButton';
 import type { EditTarget } from '../log-edits/editTarget';
 import { RefusedEditNotice } from '../log-edits/RefusedEditNotice';
 import { DayNavigator } from './DayNavigator';
+import { ExceptionClaimNotice } from './ExceptionClaimNotice';
+import { LoadButton } from './LoadButton';
 import { LogEntryRow } from './LogEntryRow';
 
 interface DailyLogViewProps {
@@ -62,6 +64,9 @@ function DayView({
         highlight={selectedEntry}
         onSelectTime={(atMs) => setSelectedEventId(log.entries.findLast(({ startMs }) => startMs <= atMs)?.event.id)}
       />
+      {log.exceptionClaims.map((claim) => (
+        <ExceptionClaimNotice key={claim.id} claim={claim} />
+      ))}
       <Row wraps style={styles.actions}>
         {log.entries.length > 0 && (isCertified || !onCertify) && (
           <Badge
@@ -72,6 +77,7 @@ function DayView({
         )}
         <EditHistoryButton events={events} day={log} />
         <BadgeButton icon="add" color={COLOR.accent} label={t('edits.insertTitle')} onPress={() => onEdit({})} />
+        {onCertify && <LoadButton log={log} />}
       </Row>
     </>
   );

@@ -1,4 +1,4 @@
-import { HOUR_MS, toTimestamp } from '@dutyline/core';
+import { DAY_MS, getFullName, HOUR_MS, type Transfer } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -12,15 +12,21 @@ import { PaperText } from '../inspection/PaperText';
 import { TransferNotice } from './TransferNotice';
 import { TransferSheet } from './TransferSheet';
 
-export function RoadsideTransferButton(): ReactNode {
+/** How long the result stays on the screen. An old success could pass for the present officer's transfer. */
+const RESULT_DURATION_MS = { queued: Infinity, sent: HOUR_MS, failed: DAY_MS };
+
+function isResultShown({ state, requestedAt, completedAt }: Transfer, nowMs: number): boolean {
+  return nowMs - Date.parse(completedAt ?? requestedAt) < RESULT_DURATION_MS[state];
+}
+
+export function RoadsideTransferButton({ isLogEmpty }: { isLogEmpty: boolean }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
   const [step, setStep] = useState<'closed' | 'form' | 'result'>('closed');
-  const sinceAt = toTimestamp(useNow() - HOUR_MS);
-  const transfer = useOwnTransfers().data?.find(
-    ({ state, requestedAt }) => state === 'queued' || requestedAt > sinceAt,
-  );
+  const nowMs = useNow();
+  const [latestTransfer] = useOwnTransfers().data ?? [];
+  const transfer = latestTransfer && isResultShown(latestTransfer, nowMs) ? latestTransfer : undefined;
 
   return (
     <>
@@ -37,6 +43,7 @@ export function RoadsideTransferButton(): ReactNode {
       <Button variant="paper" label={t('transfers.transfer')} onPress={() => setStep('form')} />
       {step === 'form' && (
         <TransferSheet
+          emptyNames={isLogEmpty ? [getFullName(account.user)] : []}
           onSubmit={(fields) => requestTransfer(services, account, fields).then(() => setStep('result'))}
           onClose={() => setStep('closed')}
         />

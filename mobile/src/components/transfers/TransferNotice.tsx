@@ -34,11 +34,12 @@ export function TransferNotice({
 export function TransferRow({ transfer, syncState }: { transfer: Transfer; syncState?: SyncState }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { driverId, firstDate, lastDate, method, commentKey, requestedAt } = transfer;
+  const { getDriverName, getTruckName } = useNames();
+  const { driverId, vehicleId, firstDate, lastDate, method, commentKey, requestedAt } = transfer;
   return (
     <ListRow
       title={joinDetails(
-        useNames().getDriverName(driverId),
+        vehicleId ? getTruckName(vehicleId) : getDriverName(driverId),
         `${formatter.formatDate(firstDate)} – ${formatter.formatDate(lastDate)}`,
       )}
       detail={joinDetails(t(`transfers.methods.${method}`), commentKey, formatter.formatDateTime(requestedAt))}

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { FormSheet, FormTextField, SegmentedControl } from '../common';
+import { FormSheet, FormTextField, Notice, SegmentedControl } from '../common';
 
 export type TransferFields = z.infer<typeof transferFieldsSchema>;
 
 export function TransferSheet({
+  emptyNames,
   onSubmit,
   onClose,
 }: {
+  /** The drivers and trucks whose files would have no duty status. */
+  emptyNames: string[];
   onSubmit: (fields: TransferFields) => Promise<unknown>;
   onClose: () => void;
 }): ReactNode {
@@ -23,6 +26,9 @@ export function TransferSheet({
   });
   return (
     <FormSheet title={t('transfers.transfer')} form={form} submitLabel={t('transfers.send')} onClose={onClose}>
+      {emptyNames.length > 0 && (
+        <Notice tone="warning" text={t('transfers.emptyLog', { names: emptyNames.join(', ') })} />
+      )}
       <FormTextField
         control={form.control}
         name="commentKey"

@@ -1,8 +1,9 @@
-import { annotationSchema, unassignedRoutes, type Drive } from '@dutyline/core';
+import { annotationSchema, getFullName, unassignedRoutes, type Drive } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFleet } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useDriverOptions, useNames } from '../../hooks/useNames';
+import { useNames } from '../../hooks/useNames';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { AppText, NoteSheet, SelectField } from '../common';
 import { describeDrive } from './describeDrive';
@@ -13,7 +14,8 @@ export function ResolveDriveSheet({ drive, onClose }: { drive: Drive; onClose: (
   const { t } = useTranslation();
   const formatter = useFormatter();
   const sendMutation = useMutationSender();
-  const driverOptions = useDriverOptions();
+  const activeDrivers = useFleet().drivers.filter(({ active }) => active);
+  const driverOptions = activeDrivers.map((driver) => ({ value: driver.id, label: getFullName(driver) }));
   const [driverId, setDriverId] = useState<string | null>(null);
 
   return (

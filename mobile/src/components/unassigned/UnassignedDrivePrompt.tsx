@@ -1,4 +1,4 @@
-import { parseTimeRange, type Drive, type DutyEvent } from '@dutyline/core';
+import { hasDeclinedDrive, parseTimeRange, type Drive, type DutyEvent } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -7,6 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { usePreviewEvents, useUnclaimedDrives } from '../../hooks/useLogEdits';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { declineDrive } from '../../lib/duty-tracking/driverActions';
 import { buildValidChange, claimDrive, planClaim } from '../../lib/log-edits/recordLogEdit';
 import { getDeclinedDriveIds } from '../../lib/log-edits/unassignedDrives';
 import { catchRefusal } from '../../utils/catchRefusal';
@@ -68,17 +69,19 @@ export function DriveQuestion({ drive, onDecline }: { drive: Drive; onDecline?: 
   );
 }
 
-/** Asks about the selected vehicle's unassigned driving, one period at a time. */
-export function UnassignedDrivePrompt(): ReactNode {
+/** Asks about the selected vehicle's unassigned driving, one period at a time. `events` are the driver's recent ones. */
+export function UnassignedDrivePrompt({ events }: { events: DutyEvent[] }): ReactNode {
   const reportFailure = useFailureToast();
-  const [declinedIds, saveDeclinedIds] = useStoredValue(getDeclinedDriveIds(useAccount().user.id));
-  const drive = useUnclaimedDrives().find(({ id }) => !declinedIds?.includes(id));
+  const services = useServices();
+  const account = useAccount();
+  const [declinedIds] = useStoredValue(getDeclinedDriveIds(account.user.id));
+  const drive = useUnclaimedDrives().find(({ id }) => !declinedIds?.includes(id) && !hasDeclinedDrive(events, id));
   if (!drive || declinedIds === undefined) return null;
   return (
     <DriveQuestion
       key={drive.id}
       drive={drive}
-      onDecline={() => reportFailure(saveDeclinedIds([...(declinedIds ?? []), drive.id]))}
+      onDecline={() => reportFailure(declineDrive(services, account, drive))}
     />
   );
 }

@@ -11,6 +11,12 @@ import type { SqlReader, Transaction } from '../database/LocalDatabase';
 
 export const DUTY_EVENTS_TOPIC = 'duty_events';
 
+type EventRow = Pick<DutyEvent, 'recordState'> & { recorded: string };
+
+function convertRowToEvent({ recorded, recordState }: EventRow): DutyEvent {
+  return { ...readStoredEvent(JSON.parse(recorded)), recordState };
+}
+
 /** Inserts `event`, or advances its record state, which is the only field that can change. */
 export function saveEvent(transaction: Transaction, event: DutyEvent): Promise<void> {
   const { id, driverId, vehicleId, status, startAt, recordState, certification } = event;
@@ -50,15 +56,21 @@ export async function listStoredEvents(
   const startAt = toTimestamp((openingRow ? Date.parse(openingRow.startAt) : interval.startMs) - TIMELINE_MARGIN_MS);
   const endAt = toTimestamp(interval.endMs + TIMELINE_MARGIN_MS);
 
-  const rows = await reader.selectRows<Pick<DutyEvent, 'recordState'> & { recorded: string }>(
+  const rows = await reader.selectRows<EventRow>(
     `SELECT recorded, record_state AS recordState FROM duty_events WHERE driver_id IS ? AND start_at >= ? AND start_at < ?
      UNION ALL
      SELECT recorded, record_state FROM duty_events WHERE driver_id IS ? AND certified_date BETWEEN ? AND ? AND start_at >= ?`,
     [driverId, startAt, endAt, driverId, startAt, endAt, endAt],
   );
-  return rows
-    .map(({ recorded, recordState }): DutyEvent => ({ ...readStoredEvent(JSON.parse(recorded)), recordState }))
-    .sort(compareEvents);
+  return rows.map(convertRowToEvent).sort(compareEvents);
+}
+
+/** Lists the malfunction and diagnostic events of every user of this phone. */
+export async function listStoredFaultEvents(reader: SqlReader): Promise<DutyEvent[]> {
+  const rows = await reader.selectRows<EventRow>(
+    "SELECT recorded, record_state AS recordState FROM duty_events WHERE status LIKE 'MALFUNCTION%' OR status LIKE 'DIAGNOSTIC%'",
+  );
+  return rows.map(convertRowToEvent);
 }
 
 /** Undoes the `effects` of an edit that the server no longer has. */

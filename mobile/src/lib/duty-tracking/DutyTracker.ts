@@ -70,7 +70,17 @@ export class DutyTracker implements ClockObserver {
 
   /** Applies a user's action. It rejects, and has no effect, when a rule refuses it or it cannot be stored. */
   performAction(input: DutyInput): Promise<void> {
-    return this.queue.runTask(() => this.saveChanges(this.applyInput(this.current, input)));
+    return this.performStoredAction(async () => input);
+  }
+
+  /** Like `performAction`, for an input that depends on stored events. No event is recorded between the two. */
+  performStoredAction(readInput: () => Promise<DutyInput>): Promise<void> {
+    return this.queue.runTask(async () => this.saveChanges(this.applyInput(this.current, await readInput())));
+  }
+
+  /** Returns the events that `input` would record now, without recording them. */
+  previewEvents(input: DutyInput): PendingEvent[] {
+    return this.applyInput({ state: this.current.state, events: [] }, input).events;
   }
 
   /** Applies something that happened. It never rejects: events that cannot be stored wait in memory for a retry. */

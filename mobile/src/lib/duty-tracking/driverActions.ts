@@ -1,6 +1,5 @@
 import {
   assertStatusAllowed,
-  BLANK_ENGINE_VALUES,
   blocksDriving,
   buildCertification,
   buildTimeline,
@@ -9,15 +8,21 @@ import {
   getDayInterval,
   isMovingStatus,
   isRepeatedSelection,
+  isSameDayContent,
+  listCertifications,
   RefusalError,
+  SECOND_MS,
   toTimestamp,
   type Account,
+  type Certification,
+  type Drive,
   type DutyEvent,
   type Equipment,
   type HosException,
+  type LoadCorrection,
   type StatusSelection,
 } from '@dutyline/core';
-import type { LocalDatabase } from '../database/LocalDatabase';
+import type { LocalDatabase, SqlReader } from '../database/LocalDatabase';
 import { readVehicleDefects } from '../defects/defects';
 import { readDriverLog, readRecentLog } from '../duty-log/readDriverLog';
 import type { CompanyCache } from '../session/CompanyCache';
@@ -66,11 +71,9 @@ export function enterMissingLocation(
   manualLocation: string,
 ): Promise<void> {
   const draft = {
-    ...BLANK_ENGINE_VALUES,
     status: 'LOCATION_ENTRY' as const,
     annotatedEventId: id,
     startAt,
-    coordinates: undefined,
     manualLocation,
   };
   return dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [draft] });
@@ -89,20 +92,52 @@ export function selectEquipment(
   });
 }
 
-export async function certifyDates(
-  { database, dutyTracker }: ActionDependencies,
+async function readNewCertification(
+  reader: SqlReader,
   { user, company }: Account,
+  date: string,
+): Promise<Certification | undefined> {
+  const { events } = await readDriverLog(reader, user.id, getDayInterval(date, company.timezone));
+  const certification = buildCertification(events, date, company.timezone);
+  const isRepeat = listCertifications(events, date).some((previous) => isSameDayContent(previous, certification));
+  return isRepeat ? undefined : certification;
+}
+
+/** A day that is certified as it stands gets no second certification. */
+export function certifyDates(
+  { database, dutyTracker }: ActionDependencies,
+  account: Account,
   dates: string[],
 ): Promise<void> {
-  const drafts = await database.runTransaction((reader) =>
-    Promise.all(
-      dates.map(async (date) => {
-        const { events } = await readDriverLog(reader, user.id, getDayInterval(date, company.timezone));
-        return { status: 'CERTIFICATION' as const, certification: buildCertification(events, date, company.timezone) };
-      }),
-    ),
-  );
-  await dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts });
+  return dutyTracker.performStoredAction(async () => {
+    const certifications = await database.runTransaction((reader) =>
+      Promise.all(dates.map((date) => readNewCertification(reader, account, date))),
+    );
+    const drafts = certifications.flatMap((certification) =>
+      certification ? [{ status: 'CERTIFICATION' as const, certification }] : [],
+    );
+    return { type: 'eventsEntered', driverId: account.user.id, drafts };
+  });
+}
+
+/** Records the trailers and the shipping document of a past day, at that day's last second. */
+export function correctDayLoad(
+  { dutyTracker }: ActionDependencies,
+  { user, company }: Account,
+  date: string,
+  correction: LoadCorrection,
+): Promise<void> {
+  const startAt = toTimestamp(getDayInterval(date, company.timezone).endMs - SECOND_MS);
+  const draft = { ...correction, status: 'LOAD_CORRECTION' as const, startAt };
+  return dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [draft] });
+}
+
+export function declineDrive({ dutyTracker }: ActionDependencies, { user }: Account, { id }: Drive): Promise<void> {
+  return dutyTracker.performAction({
+    type: 'eventsEntered',
+    driverId: user.id,
+    drafts: [{ status: 'DRIVE_DECLINED', annotatedEventId: id }],
+  });
 }
 
 export async function claimException(

@@ -1,5 +1,6 @@
 import { getLogDate, getRoadsideRange, toTimestamp, type Account, type Transfer } from '@dutyline/core';
 import type { AppAdapters } from '../../adapters/types';
+import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import type { EnqueueDependencies } from '../records/enqueueNow';
 import { enqueueRecord } from '../records/queueRows';
 import type { Session } from '../session/Session';
@@ -15,11 +16,12 @@ export async function startInspection({
 }
 
 /** Queues a roadside transfer behind the events that it covers. It keeps today's date range however late it is sent. */
-export function requestTransfer(
-  { adapters, clock, database }: EnqueueDependencies,
+export async function requestTransfer(
+  { adapters, clock, database, dutyTracker }: EnqueueDependencies & { dutyTracker: DutyTracker },
   { user, company }: Account,
   fields: Pick<Transfer, 'method' | 'commentKey'>,
 ): Promise<void> {
+  await dutyTracker.performAction({ type: 'readingRequested', driverId: user.id });
   const transfer: Transfer = {
     ...fields,
     ...getRoadsideRange(getLogDate(clock.now(), company.timezone)),
@@ -30,7 +32,7 @@ export function requestTransfer(
     response: '',
     submissionId: null,
   };
-  return database.runTransaction((transaction) =>
+  await database.runTransaction((transaction) =>
     enqueueRecord(transaction, {
       kind: 'transfer',
       ownerId: user.id,

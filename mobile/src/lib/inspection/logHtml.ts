@@ -1,10 +1,11 @@
 import {
-  buildDailyLog,
+  buildReportDay,
   getFullName,
   GRID_ROWS,
   isSpecialStatus,
   listDates,
   RefusalError,
+  roundGridTotals,
   type DailyLog,
   type DateRange,
 } from '@dutyline/core';
@@ -14,6 +15,7 @@ import { formatClock, FULL_DATE, joinDetails } from '../../utils/formatters';
 import { buildGridGeometry } from '../duty-log/gridGeometry';
 import { listEventLines, listHeaderFacts, type ReportContext } from '../inspection/officerReport';
 import { markup, renderDocument, renderFacts, renderTable, type Markup } from '../pdf/html';
+import { listUnidentifiedLines, type EventLine } from './officerReport';
 
 // At the page's width this exceeds the 6 by 1.5 inches of 49 CFR 395 Appendix A 4.8.1.3(c).
 const GRID_WIDTH = 640;
@@ -42,7 +44,7 @@ function renderGrid(day: DailyLog, timezone: string): Markup {
     hourLines.map(({ x, hour }) => renderLabel(x, -5, hour)),
     GRID_ROWS.map((row, index) => [
       renderLabel(-18, getRowY(index), row),
-      renderLabel(GRID_WIDTH + 22, getRowY(index), formatClock(day.totalsMs[row])),
+      renderLabel(GRID_WIDTH + 22, getRowY(index), formatClock(roundGridTotals(day.totalsMs)[row])),
     ]),
     segments
       .filter(({ status }) => isSpecialStatus(status))
@@ -58,30 +60,36 @@ function renderGrid(day: DailyLog, timezone: string): Markup {
     </svg>`;
 }
 
-/** Renders one page for each day of `range` that has a log. */
-export function renderLogPages({ firstDate, lastDate }: DateRange, context: ReportContext): Markup[] {
-  const {
-    t,
-    formatter,
-    events,
-    nowMs,
-    driver,
-    account: { company },
-  } = context;
-  const days = listDates(firstDate, lastDate).map((date) => buildDailyLog(events, date, company.timezone, nowMs));
-  return days
+function renderEventTable(lines: EventLine[], { t }: ReportContext): Markup {
+  return renderTable(
+    COLUMNS.map((column) => t(`officer.columns.${column}`)),
+    lines.map((line) => COLUMNS.map((column) => line[column])),
+  );
+}
+
+/** Renders one page for each day of the report that has a log, and one for the unidentified driving. */
+export function renderLogPages(context: ReportContext): Markup[] {
+  const { t, formatter, report } = context;
+  const driverName = getFullName(report.driver);
+  const days = listDates(report.firstDate, report.lastDate).map((date) => buildReportDay(report, date));
+  const pages = days
     .filter(({ entries }) => entries.length > 0)
-    .map((day) => {
-      const table = renderTable(
-        COLUMNS.map((column) => t(`officer.columns.${column}`)),
-        listEventLines(day, context).map((line) => COLUMNS.map((column) => line[column])),
-      );
-      return markup`
+    .map(
+      (day) => markup`
       <section>
-        <h1>${joinDetails(t('officer.pdfTitle'), getFullName(driver), formatter.formatDate(day.date, FULL_DATE))}</h1>
-        ${renderFacts(listHeaderFacts(day, context))}${renderGrid(day, company.timezone)}${table}
-      </section>`;
-    });
+        <h1>${joinDetails(t('officer.pdfTitle'), driverName, formatter.formatDate(day.date, FULL_DATE))}</h1>
+        ${renderFacts(listHeaderFacts(day, context))}${renderGrid(day, report.company.timezone)}
+        ${renderEventTable(listEventLines(day, context), context)}
+      </section>`,
+    );
+  if (report.drives.length === 0) return pages;
+
+  const unidentifiedPage = markup`
+    <section>
+      <h1>${joinDetails(t('officer.unidentifiedPdfTitle'), driverName)}</h1>
+      ${renderEventTable(listUnidentifiedLines(context), context)}
+    </section>`;
+  return [...pages, unidentifiedPage];
 }
 
 export async function shareLogPdf(

@@ -1,32 +1,31 @@
 import {
+  DIAGNOSTIC,
   formatFileDateTime,
   formatFileEngineHours,
   formatFileMiles,
   formatGeoLocation,
   formatRecordName,
   formatSequenceId,
+  getCoordinates,
   getUtcOffsetMinutes,
+  hasDeclinedDrive,
   isDutyStatus,
-  isHosException,
+  isLoadEvent,
   isMalfunction,
-  planDriveAddition,
-  selectUncertifiedDates,
-  type DailyLog,
-  type Drive,
-  type DutyEvent,
+  listDistinctTexts,
+  roundGridTotals,
+  translatePresetNote,
+  type EldReport,
   type FaultCode,
-  type User,
+  type ReportDay,
+  type UnidentifiedDrive,
 } from '@dutyline/core';
 import { formatClock, FULL_DATE, joinDetails } from '../../utils/formatters';
 import type { DocumentContext, Fact } from '../pdf/html';
-import { translatePresetNote } from './presetNotes';
 
 /** What the officer's view and the log PDF show. `t` and `formatter` are English. */
 export interface ReportContext extends DocumentContext {
-  driver: User;
-  /** Those of the whole range. */
-  events: DutyEvent[];
-  nowMs: number;
+  report: EldReport;
 }
 
 export interface EventLine {
@@ -41,70 +40,55 @@ export interface EventLine {
   details: string;
 }
 
-/** Lists the faults that were active at any time of the day. */
-function listDayFaults(events: DutyEvent[], day: DailyLog): FaultCode[] {
-  const latestByCode = new Map(
-    events.filter(({ startAt }) => Date.parse(startAt) < day.startMs).map((event) => [event.faultCode, event]),
-  );
-  const faultEvents = [
-    ...[...latestByCode.values()].filter(({ status }) => !status.endsWith('_CLEARED')),
-    ...day.events,
-  ];
-  return [...new Set(faultEvents.flatMap(({ faultCode }) => (faultCode ? [faultCode as FaultCode] : [])))];
-}
-
 /** The daily header of 49 CFR 395 Appendix A 4.8.1.3(b). */
 export function listHeaderFacts(
-  day: DailyLog,
-  { t, formatter, account: { company }, eldRegistration, driver, events, nowMs }: ReportContext,
+  day: ReportDay,
+  { t, formatter, eldRegistration, report: { driver, company, nowMs } }: ReportContext,
 ): Fact[] {
-  const dayEvents = day.events.filter(({ recordState }) => recordState === 'active');
-  const sourceEvents = dayEvents.length > 0 ? dayEvents : day.entries.map(({ event }) => event);
-  const listValues = (field: 'unitNumber' | 'vin' | 'trailerNumbers' | 'shippingDocument' | 'coDriverName'): string =>
-    [...new Set(sourceEvents.map((event) => event[field]))].filter(Boolean).join(', ');
-  const formatReadings = (field: 'odometer' | 'engineHours', maximumFractionDigits: number): string => {
-    const readings = sourceEvents
-      .flatMap((event) => event[field] ?? [])
-      .map((value) => formatter.formatNumber(value, { maximumFractionDigits }));
-    return [...new Set([readings[0], readings.at(-1)])].join(' – ');
+  const { vehicles, faults } = day;
+  const formatRanges = (field: 'odometerRange' | 'engineHoursRange', maximumFractionDigits: number): string => {
+    const texts = vehicles.map((vehicle) => {
+      const rangeText = listDistinctTexts(
+        vehicle[field].map((value) => formatter.formatNumber(value, { maximumFractionDigits })),
+      ).join(' – ');
+      return vehicles.length > 1 && rangeText !== '' ? `${vehicle.unitNumber}: ${rangeText}` : rangeText;
+    });
+    return listDistinctTexts(texts).join('; ');
   };
-  const faults = listDayFaults(events, day);
   const formatFaults = (codes: FaultCode[]): string => codes.map((code) => t(`faults.${code}.title`)).join(', ');
   const formatBoolean = (value: boolean): string => t(value ? 'officer.yes' : 'officer.no');
+  const totalsMs = roundGridTotals(day.totalsMs);
 
   const valueByField = {
     driver: formatRecordName(driver),
     license: `${driver.licenseState} ${driver.licenseNumber}`,
-    coDriver: listValues('coDriverName'),
+    coDriver: day.coDriverNames.join('; '),
     carrier: company.name,
     dotNumber: company.dotNumber,
     dayStart: `00:00, UTC−${-getUtcOffsetMinutes(day.endMs - 1, company.timezone) / 60}`,
-    truck: listValues('unitNumber'),
-    trailer: listValues('trailerNumbers'),
-    shippingDocument: listValues('shippingDocument'),
-    odometer: formatReadings('odometer', 0),
-    engineHours: formatReadings('engineHours', 1),
+    truck: vehicles.map(({ unitNumber }) => unitNumber).join(', '),
+    trailer: day.trailerNumbers.join(', '),
+    shippingDocument: day.shippingDocuments.join(', '),
+    odometer: formatRanges('odometerRange', 0),
+    engineHours: formatRanges('engineHoursRange', 1),
     miles: formatter.formatNumber(day.drivenMiles),
-    onDuty: formatClock(day.totalsMs.D + day.totalsMs.ON),
-    certified: formatBoolean(
-      day.entries.length > 0 && selectUncertifiedDates(events, [day.date], company.timezone).length === 0,
-    ),
-    exempt: driver.exemptFlag ? joinDetails(formatBoolean(true), driver.exemptReason) : formatBoolean(false),
+    onDuty: formatClock(totalsMs.D + totalsMs.ON),
+    certified: formatBoolean(day.isCertified),
+    exempt: driver.exemptFlag
+      ? joinDetails(formatBoolean(true), translatePresetNote(driver.exemptReason ?? ''))
+      : formatBoolean(false),
     malfunctions: formatFaults(faults.filter(isMalfunction)),
     diagnostics: formatFaults(faults.filter((code) => !isMalfunction(code))),
-    unidentified: formatBoolean(faults.includes('5')),
-    exceptions: dayEvents
-      .filter(({ status }) => isHosException(status))
-      .map(({ status }) => t(`officer.events.${status}`))
-      .join(', '),
+    unidentified: formatBoolean(faults.includes(DIAGNOSTIC.unidentifiedDriving)),
+    exceptions: listDistinctTexts(day.exceptionClaims.map(({ status }) => t(`officer.events.${status}`))).join(', '),
     recordDate: formatter.formatDate(day.date, FULL_DATE),
     displayDate: formatter.formatDate(formatter.getLogDate(nowMs), FULL_DATE),
-    location: sourceEvents.findLast(({ locationText }) => locationText)?.locationText ?? '',
+    location: day.locationText,
     eldIdentifier: eldRegistration
       ? `${eldRegistration.identifier} (${eldRegistration.registrationId})`
       : t('officer.notRegistered'),
     provider: eldRegistration?.providerName ?? t('common.appName'),
-    vin: listValues('vin'),
+    vin: vehicles.map(({ vin }) => vin).join(', '),
   };
   return (Object.keys(valueByField) as (keyof typeof valueByField)[]).map((field) => [
     t(`officer.header.${field}`),
@@ -112,57 +96,67 @@ export function listHeaderFacts(
   ]);
 }
 
-function formatEventTime(event: Pick<DutyEvent, 'startAt' | 'utcOffsetMinutes'>): string {
-  const [, time] = formatFileDateTime(event);
+function formatEventTime(startAt: string, { company }: EldReport): string {
+  const [, time] = formatFileDateTime({
+    startAt,
+    utcOffsetMinutes: getUtcOffsetMinutes(Date.parse(startAt), company.timezone),
+  });
   return `${time.slice(0, 2)}:${time.slice(2, 4)}`;
 }
 
 /** The detail list of 4.8.1.3(b): values since power-up for duty events, and totals for the others. */
-export function listEventLines(day: DailyLog, { t }: ReportContext): EventLine[] {
-  return day.events
-    .filter(({ status, regulatoryRows }) => regulatoryRows.length > 0 || isHosException(status))
-    .map((event) => {
-      const { id, status, recordState, regulatoryRows, certification, faultCode, edit, note } = event;
-      const isDutyRecord = isDutyStatus(status) || status === 'INTERMEDIATE';
-      const rowTexts = regulatoryRows.map((row) =>
-        t('officer.row', { sequenceId: formatSequenceId(row), type: row.eventType, code: row.eventCode }),
-      );
-      return {
-        id,
-        time: formatEventTime(event),
-        name: t(`officer.events.${status}`),
-        location: status === 'INTERMEDIATE' ? '' : event.locationText,
-        miles: formatFileMiles(isDutyRecord ? event.accumulatedMiles : event.odometer),
-        engineHours: formatFileEngineHours(isDutyRecord ? event.elapsedEngineHours : event.engineHours),
-        origin: status === 'LOGIN' || status === 'LOGOUT' ? event.eldUsername : t(`officer.origins.${event.origin}`),
-        details: joinDetails(
-          ...rowTexts,
-          t(`officer.recordStates.${recordState}`),
-          certification?.date,
-          faultCode && t(`faults.${faultCode as FaultCode}.title`),
-          translatePresetNote(note),
-          edit && translatePresetNote(edit.annotation),
-        ),
-      };
-    });
+export function listEventLines(day: ReportDay, { t, formatter, report }: ReportContext): EventLine[] {
+  return day.listedEvents.map((event) => {
+    const { id, status, startAt, recordState, regulatoryRows, certification, faultCode, edit, note } = event;
+    const isDutyRecord = isDutyStatus(status) || status === 'INTERMEDIATE';
+    const eventDate = formatter.getLogDate(startAt);
+    const rowTexts = regulatoryRows.map((row) =>
+      t('officer.row', { sequenceId: formatSequenceId(row), type: row.eventType, code: row.eventCode }),
+    );
+    return {
+      id,
+      time: formatEventTime(startAt, report),
+      name: t(`officer.events.${status}`),
+      location: status === 'INTERMEDIATE' ? '' : event.locationText,
+      miles: formatFileMiles(isDutyRecord ? event.accumulatedMiles : event.odometer),
+      engineHours: formatFileEngineHours(isDutyRecord ? event.elapsedEngineHours : event.engineHours),
+      origin: status === 'LOGIN' || status === 'LOGOUT' ? event.eldUsername : t(`officer.origins.${event.origin}`),
+      details: joinDetails(
+        eventDate !== day.date && formatter.formatDate(eventDate),
+        ...rowTexts,
+        t(`officer.recordStates.${recordState}`),
+        certification?.date,
+        faultCode && t(`faults.${faultCode as FaultCode}.title`),
+        isLoadEvent(event) && joinDetails(event.trailerNumbers, event.shippingDocument),
+        translatePresetNote(note),
+        edit && translatePresetNote(edit.annotation),
+      ),
+    };
+  });
 }
 
-export function listUnidentifiedLines(drives: Drive[], { t, formatter, account }: ReportContext): EventLine[] {
-  return drives.flatMap((drive) =>
-    planDriveAddition([], drive, null, '').plannedEvents.map(
-      ({ status, startAt, coordinates, accumulatedMiles = null, elapsedEngineHours = null }) => ({
-        id: `${drive.id} ${startAt}`,
-        time: formatEventTime({
-          startAt,
-          utcOffsetMinutes: getUtcOffsetMinutes(Date.parse(startAt), account.company.timezone),
-        }),
-        name: startAt === drive.endAt ? t('officer.drivingEnded') : t(`officer.events.${status}`),
-        location: coordinates ? formatGeoLocation(coordinates) : '',
-        miles: formatFileMiles(accumulatedMiles),
-        engineHours: formatFileEngineHours(elapsedEngineHours),
-        origin: t('officer.origins.auto'),
-        details: formatter.formatDate(formatter.getLogDate(startAt)),
-      }),
-    ),
-  );
+function listDriveLines(drive: UnidentifiedDrive, { t, formatter, report }: ReportContext): EventLine[] {
+  const notes = [
+    translatePresetNote(drive.explanation),
+    hasDeclinedDrive(report.events, drive.id) && t('officer.declined'),
+  ];
+  return drive.points.map((point, index) => {
+    const coordinates = getCoordinates(point);
+    const isStart = index === 0;
+    const laterName = index === drive.points.length - 1 ? t('officer.drivingEnded') : t('officer.events.INTERMEDIATE');
+    return {
+      id: `${drive.id} ${index}`,
+      time: formatEventTime(point.startAt, report),
+      name: isStart ? t('officer.events.D') : laterName,
+      location: coordinates ? formatGeoLocation(coordinates) : '',
+      miles: formatFileMiles(point.accumulatedMiles),
+      engineHours: formatFileEngineHours(point.elapsedEngineHours),
+      origin: t('officer.origins.auto'),
+      details: joinDetails(formatter.formatDate(formatter.getLogDate(point.startAt)), ...(isStart ? notes : [])),
+    };
+  });
+}
+
+export function listUnidentifiedLines(context: ReportContext): EventLine[] {
+  return context.report.drives.flatMap((drive) => listDriveLines(drive, context));
 }

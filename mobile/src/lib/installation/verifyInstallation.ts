@@ -1,3 +1,4 @@
+import { createEventCounters } from '@dutyline/core';
 import type { AppAdapters } from '../../adapters/types';
 import type { LocalDatabase, Transaction } from '../database/LocalDatabase';
 import { StoredValue } from '../database/storedValues';
@@ -37,7 +38,7 @@ async function isCopiedDatabase(
 
 /** Keeps the records and the queues. Drops what described the other phone: its session, clock and engine state. */
 async function startNewInstallation(transaction: Transaction, createUuid: () => string): Promise<void> {
-  await storedEventCounters.write(transaction, { installationId: createUuid(), seq: 0, sequenceId: 0 });
+  await storedEventCounters.write(transaction, createEventCounters(createUuid()));
   await storedCheckpoint.write(transaction, null);
   await storedHasKeychainId.write(transaction, false);
   await resetSentRequestCounts(transaction);

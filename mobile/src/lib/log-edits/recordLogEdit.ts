@@ -8,8 +8,9 @@ import {
   listPreviewIntervals,
   mergeById,
   parseTimeRange,
-  planDriveAddition,
+  planDriveClaim,
   planEdit,
+  RefusalError,
   toTimestamp,
   type Account,
   type ChangePlan,
@@ -127,7 +128,7 @@ export function editLog(dependencies: EnqueueDependencies, account: Account, int
 
 export function planClaim({ vehicles }: Fleet, drive: Drive, annotation: string): PlanChange {
   return (events) =>
-    planDriveAddition(events, drive, vehicles.find(({ id }) => id === drive.vehicleId) ?? null, annotation);
+    planDriveClaim(events, drive, vehicles.find(({ id }) => id === drive.vehicleId) ?? null, annotation);
 }
 
 export function claimDrive(
@@ -153,6 +154,9 @@ export function answerEditRequest(
       request.driverId,
       expandToLogDays(request.proposed, company.timezone),
     );
+    const isRejected = events.some(({ edit, recordState }) => edit?.id === request.id && recordState === 'rejected');
+    if (isRejected && !isAccepted) return;
+    if (isRejected) throw new RefusalError('edit_outdated', `edit request ${request.id} is rejected`);
     const effects = listAnswerEffects(events, request, isAccepted, company.timezone, recordedAt);
     await enqueueLogEdit(
       transaction,
@@ -169,9 +173,28 @@ export function offerDriveToCoDriver(
   { user }: Account,
   eventId: string,
   annotation: string,
+  restoresRest = false,
 ): Promise<void> {
   const edit: LogEdit = {
     kind: 'reassignment',
+    restoresRest,
+    id: adapters.createUuid(),
+    recordedAt: toTimestamp(clock.now()),
+    eventId,
+    annotation,
+  };
+  return database.runTransaction((transaction) => enqueueLogEdit(transaction, user.id, edit, []));
+}
+
+/** The server makes the change, so the drive stays in the log until the phone has a signal. */
+export function requestDriveReturn(
+  { adapters, clock, database }: EnqueueDependencies,
+  { user }: Account,
+  eventId: string,
+  annotation: string,
+): Promise<void> {
+  const edit: LogEdit = {
+    kind: 'return',
     id: adapters.createUuid(),
     recordedAt: toTimestamp(clock.now()),
     eventId,

@@ -1,3 +1,4 @@
+import { addPresetNotes } from '../../utils/addPresetNotes';
 import accounts from './accounts.json';
 import articles from './articles.json';
 import common from './common.json';
@@ -12,7 +13,7 @@ import planning from './planning.json';
 import safety from './safety.json';
 import truck from './truck.json';
 
-export const en = {
+export const en = addPresetNotes('en', {
   ...accounts,
   ...articles,
   ...common,
@@ -26,4 +27,4 @@ export const en = {
   ...fleet,
   ...logbook,
   ...truck,
-};
+});

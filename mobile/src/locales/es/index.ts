@@ -1,3 +1,4 @@
+import { addPresetNotes } from '../../utils/addPresetNotes';
 import accounts from './accounts.json';
 import articles from './articles.json';
 import common from './common.json';
@@ -11,7 +12,7 @@ import planning from './planning.json';
 import safety from './safety.json';
 import truck from './truck.json';
 
-export const es = {
+export const es = addPresetNotes('es', {
   ...accounts,
   ...articles,
   ...common,
@@ -24,4 +25,4 @@ export const es = {
   ...planning,
   ...safety,
   ...truck,
-};
+});

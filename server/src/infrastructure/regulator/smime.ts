@@ -1,4 +1,5 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { formatFileDate } from '@dutyline/core';
 import { OctetString } from 'asn1js';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import {
@@ -13,18 +14,19 @@ import {
 import type { Mailer } from '../mail/mailer';
 import type { Regulator, Submission, SubmissionResult } from './regulator';
 
-const SIGNATURE_ALGORITHM = { name: 'RSASSA-PKCS1-v1_5', hash: 'SHA-256' };
+// RFC 4056
+const SIGNATURE_ALGORITHM = { name: 'RSA-PSS', hash: 'SHA-256' };
 const CONTENT_CIPHER = { name: 'AES-CBC', length: 256 };
 
 function parseCertificate(pem: string): Certificate {
   return Certificate.fromBER(new Uint8Array(new X509Certificate(pem).raw));
 }
 
-function buildMimeEntity(smimeType: string, content: ContentInfo): string {
+function buildMimeEntity(smimeType: string, fileName: string, content: ContentInfo): string {
   return [
-    `Content-Type: application/pkcs7-mime; smime-type=${smimeType}; name=smime.p7m`,
+    `Content-Type: application/pkcs7-mime; smime-type=${smimeType}; name=${fileName}`,
     'Content-Transfer-Encoding: base64',
-    'Content-Disposition: attachment; filename=smime.p7m',
+    `Content-Disposition: attachment; filename=${fileName}`,
     '',
     Buffer.from(content.toSchema().toBER())
       .toString('base64')
@@ -32,12 +34,13 @@ function buildMimeEntity(smimeType: string, content: ContentInfo): string {
   ].join('\r\n');
 }
 
-async function encryptEntity(entity: Buffer, recipientCertificate: string): Promise<string> {
+async function encryptEntity(entity: Buffer, fileName: string, recipientCertificate: string): Promise<string> {
   const envelope = new EnvelopedData();
   envelope.addRecipientByCertificate(parseCertificate(recipientCertificate), { oaepHashAlgorithm: 'SHA-256' });
   await envelope.encrypt(CONTENT_CIPHER, new Uint8Array(entity).buffer);
   return buildMimeEntity(
     'enveloped-data',
+    fileName,
     new ContentInfo({ contentType: ContentInfo.ENVELOPED_DATA, content: envelope.toSchema() }),
   );
 }
@@ -66,11 +69,12 @@ async function signEntity(entity: string, regulator: Regulator): Promise<string>
   );
   return buildMimeEntity(
     'signed-data',
+    'smime.p7m',
     new ContentInfo({ contentType: ContentInfo.SIGNED_DATA, content: signedData.toSchema(true) }),
   );
 }
 
-/** 49 CFR 395 Appendix A 4.10.1.2. The message is encrypted to FMCSA first, then signed. */
+/** 49 CFR 395 Appendix A 4.10.1.2. The file is encrypted to FMCSA as the `.aes` attachment, which is then signed. */
 export async function submitByEmail(
   regulator: Regulator,
   mailer: Mailer,
@@ -83,17 +87,22 @@ export async function submitByEmail(
   })
     .compile()
     .build();
+  const messageId = crypto.randomUUID();
+  const encryptedFileName = `${fileName}.${formatFileDate(new Date().toISOString())}.${messageId}.aes`;
   const headers = [
     `From: ${mailer.from}`,
     `To: ${to}`,
     `Subject: ${isTest ? 'TEST: ' : ''}ELD records from ${registration.registrationId}:${registration.identifier}`,
     `Date: ${new Date().toUTCString()}`,
-    `Message-ID: <${crypto.randomUUID()}.${mailer.from}>`,
+    `Message-ID: <${messageId}.${mailer.from}>`,
     'MIME-Version: 1.0',
   ];
   await mailer.sendMail({
     envelope: { from: mailer.from, to },
-    raw: [...headers, await signEntity(await encryptEntity(content, emailCertificate), regulator)].join('\r\n'),
+    raw: [
+      ...headers,
+      await signEntity(await encryptEntity(content, encryptedFileName, emailCertificate), regulator),
+    ].join('\r\n'),
   });
   return { state: 'sent', submissionId: null, response: 'The mail server accepted the e-mail for delivery to FMCSA.' };
 }

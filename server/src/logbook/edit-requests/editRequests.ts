@@ -5,6 +5,7 @@ import {
   getLogDate,
   isChangeOutdated,
   listRejectionEffects,
+  RefusalError,
   type ChangeContext,
   type ChangePlan,
   type DutyEvent,
@@ -22,8 +23,8 @@ interface Proposal extends Pick<ChangeContext, 'editId' | 'author'> {
   kind: EditRequest['kind'];
   events: DutyEvent[];
   plan: ChangePlan;
-  /** For a manager's edit. */
-  source?: Pick<EditRequestTable, 'proposalId' | 'intent'>;
+  /** What the proposer entered. */
+  source?: Partial<Pick<EditRequestTable, 'proposalId' | 'intent' | 'restoresRest'>>;
 }
 
 /** Stores a pending request in the driver's log, and notifies the driver. */
@@ -32,6 +33,7 @@ export async function createEditRequest(
   { kind, events, plan, source, ...authorship }: Proposal,
 ): Promise<EditRequest> {
   const { transaction, driver, company, revision } = log;
+  if (!driver.active) throw new RefusalError('driver_deactivated', `driver ${driver.id} cannot answer a request`);
   const { request } = await numberRecords(log, (context) =>
     buildEditRequest(kind, events, plan, { ...context, ...authorship }),
   );

@@ -1,5 +1,7 @@
-import { readStoredEditRequest, type EditIntent, type EditRequest } from '@dutyline/core';
+import { canManage, readStoredEditRequest, type EditIntent, type EditRequest } from '@dutyline/core';
 import type { Database } from '../../infrastructure/database/connection';
+import { readPage, type Page } from '../../infrastructure/database/pagination';
+import type { UserCaller } from '../../infrastructure/http/callers';
 
 const MAX_LISTED_REQUESTS = 200;
 
@@ -45,4 +47,33 @@ export async function listPendingRequests(
     .limit(MAX_LISTED_REQUESTS)
     .execute();
   return rows.map(readStoredEditRequest);
+}
+
+function getProposerFilter({ companyId, user }: UserCaller): { companyId: string; proposedBy?: string } {
+  return canManage(user.role) ? { companyId } : { companyId, proposedBy: user.id };
+}
+
+export function findVisibleRequest(
+  database: Database,
+  caller: UserCaller,
+  id: string,
+): Promise<{ driverId: string } | undefined> {
+  return database
+    .selectFrom('editRequests')
+    .select('driverId')
+    .where((where) => where.and({ ...getProposerFilter(caller), id }))
+    .executeTakeFirst();
+}
+
+export function listVisibleRequests(
+  database: Database,
+  caller: UserCaller,
+  filter: { driverId?: string; drivingPeriodId?: string },
+  offset: number,
+): Promise<Page<Omit<EditRequest, 'proposed'>>> {
+  const query = database
+    .selectFrom('editRequests')
+    .selectAll()
+    .where((where) => where.and({ ...filter, ...getProposerFilter(caller), state: 'pending' }));
+  return readPage(query.orderBy('proposedAt', 'desc').orderBy('id'), offset);
 }

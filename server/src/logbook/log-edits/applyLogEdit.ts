@@ -3,7 +3,6 @@ import {
   assertDriverAuthored,
   assertRecordedWhileActive,
   assertStatusesAllowed,
-  DUTY_STATUSES,
   getRequestedPeriod,
   listAnswerEffects,
   listChangeEffects,
@@ -21,8 +20,9 @@ import { insertChangeEvents, readEventsAround, saveRecordStates } from '../duty-
 import { lockDriverLog, type LogTransaction } from '../duty-log/changeDriverLog';
 import { cancelEditRequest, closeEditRequest } from '../edit-requests/editRequests';
 import { findEditRequest, listPendingRequests } from '../edit-requests/queries';
-import { lockUnassignedDrive } from '../unassigned-drives/queries';
+import { lockUnassignedDrive, saveDriveClaimant } from '../unassigned-drives/queries';
 import { removeReassignedDrive, requestReassignment } from './reassignment';
+import { returnClaimedDrive } from './returnClaimedDrive';
 
 /** Gives unassigned driving to the driver. The row lock lets only one of two concurrent claims succeed. */
 async function takeUnassignedDrive(
@@ -33,19 +33,7 @@ async function takeUnassignedDrive(
   if (drive.state === 'claimed')
     throw new RefusalError('drive_already_claimed', `unassigned drive ${driveId} is in a driver's log`);
 
-  await transaction
-    .updateTable('unassignedDrives')
-    .set({ state: 'claimed', driverId: driver.id })
-    .where('id', '=', driveId)
-    .execute();
-  await transaction
-    .updateTable('dutyEvents')
-    .set({ recordState: 'inactive_changed' })
-    .where('drivingPeriodId', '=', driveId)
-    .where('driverId', 'is', null)
-    .where('vehicleId', '=', drive.vehicleId)
-    .where('status', 'in', [...DUTY_STATUSES, 'INTERMEDIATE'])
-    .execute();
+  await saveDriveClaimant(transaction, drive, driver.id);
   for (const request of await listPendingRequests(transaction, { companyId: company.id, drivingPeriodId: driveId })) {
     await cancelEditRequest(await lockDriverLog(transaction, request.driverId, nowMs), request, 'outdated');
   }
@@ -107,6 +95,7 @@ export async function applyLogEdit(log: LogTransaction, caller: UserCaller, edit
     .executeTakeFirst();
   if (!isNew) return;
   if (edit.kind === 'reassignment') return requestReassignment(log, edit);
+  if (edit.kind === 'return') return returnClaimedDrive(log, edit);
 
   const effects = edit.kind === 'answer' ? await applyAnswer(log, edit) : await applyDriverChange(log, caller, edit);
   await saveRecordStates(log, effects);

@@ -1,7 +1,5 @@
 import {
-  buildLogChange,
   formatRecordName,
-  listChangeEffects,
   listDrives,
   planDriveAddition,
   planDriveRemoval,
@@ -12,17 +10,17 @@ import {
 } from '@dutyline/core';
 import { findUser } from '../../accounts/users/queries';
 import { requireRow } from '../../infrastructure/database/refusals';
-import { updateDerivedRecords } from '../derived-records/updateDerivedRecords';
-import { insertChangeEvents, numberRecords, readEventsAround, saveRecordStates } from '../duty-log/changedEvents';
+import { readEventsAround } from '../duty-log/changedEvents';
 import { lockDriverLog, type LogTransaction } from '../duty-log/changeDriverLog';
 import { findDriverEvent } from '../duty-log/eventQueries';
 import { createEditRequest } from '../edit-requests/editRequests';
 import { listPendingRequests } from '../edit-requests/queries';
+import { applyDriverPlan } from './applyDriverPlan';
 
 /** Records a driver's confirmation that their co-driver drove, as a request for the co-driver to confirm. */
 export async function requestReassignment(
   log: LogTransaction,
-  { id, eventId, annotation }: LogEdit & { kind: 'reassignment' },
+  { id, eventId, annotation, restoresRest }: LogEdit & { kind: 'reassignment' },
 ): Promise<void> {
   const { transaction, driver, company, nowMs } = log;
   const event = requireRow(await findDriverEvent(transaction, driver.id, eventId), `event ${eventId}`);
@@ -52,6 +50,7 @@ export async function requestReassignment(
     author: driver,
     events,
     plan: { ...plan, plannedEvents },
+    source: { restoresRest },
   });
 }
 
@@ -63,19 +62,10 @@ export async function removeReassignedDrive(
 ): Promise<void> {
   const log = await lockDriverLog(transaction, request.proposedBy, nowMs);
   const events = await readEventsAround(log, period);
-  const plan = planDriveRemoval(events, period, request.annotation);
-  const { change } = await numberRecords(log, (context) =>
-    buildLogChange(events, plan, {
-      ...context,
-      editId: request.id,
-      author: log.driver,
-      origin: 'driver',
-      recordState: 'active',
-    }),
+  await applyDriverPlan(
+    log,
+    request.id,
+    events,
+    planDriveRemoval(events, period, request.annotation, request.restoresRest),
   );
-
-  const effects = listChangeEffects(events, change);
-  await insertChangeEvents(log, change);
-  await saveRecordStates(log, effects);
-  await updateDerivedRecords(log, effects);
 }

@@ -1,4 +1,5 @@
 import {
+  canManage,
   getLogDate,
   RefusalError,
   resolveDateRange,
@@ -11,6 +12,7 @@ import {
 } from '@dutyline/core';
 import { getCompany } from '../../accounts/companies/queries';
 import { getAccessibleDriver } from '../../accounts/users/access';
+import { getVehicle } from '../../equipment/vehicles/queries';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
 import { enqueueJob } from '../../infrastructure/jobs/jobQueue';
@@ -38,26 +40,47 @@ export async function createTransfer(
   request: RouteBody<typeof transferRoutes.create>,
 ): Promise<Transfer> {
   const { database, clock } = dependencies;
-  const { id = crypto.randomUUID(), requestedAt = toTimestamp(clock.now()), ...fields } = request;
-  const { companyId } = await getAccessibleDriver(database, caller, fields.driverId);
+  const {
+    id = crypto.randomUUID(),
+    requestedAt = toTimestamp(clock.now()),
+    driverId = null,
+    vehicleId = null,
+    ...fields
+  } = request;
+  const { companyId, user } = caller;
+  if (driverId) await getAccessibleDriver(database, caller, driverId);
+  if (vehicleId && !canManage(user.role))
+    throw new RefusalError('forbidden', 'only a manager can transfer by vehicleId');
+  if (vehicleId) await getVehicle(database, companyId, vehicleId);
   await countAttempt(dependencies, `transfer-user:${caller.user.id}`, MAX_TRANSFERS_PER_USER);
   const range = await resolveCompanyDateRange(dependencies, companyId, fields);
 
   await database.transaction().execute(async (transaction) => {
     const isNew = await transaction
       .insertInto('transfers')
-      .values({ ...fields, ...range, id, companyId, requestedAt, state: 'queued', response: '' })
+      .values({
+        ...fields,
+        ...range,
+        id,
+        companyId,
+        driverId,
+        vehicleId,
+        requestedAt,
+        requestedBy: user.id,
+        state: 'queued',
+        response: '',
+      })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
     if (isNew) return enqueueJob(transaction, retryTransferJob, { id }, { delayMs: FIRST_RETRY_DELAY_MS });
-    const { driverId } = await transaction
+    const stored = await transaction
       .selectFrom('transfers')
-      .select('driverId')
+      .select(['driverId', 'vehicleId'])
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
-    if (driverId !== fields.driverId)
-      throw new RefusalError('id_in_use', `id ${id} belongs to another driver's transfer`);
+    if (stored.driverId !== driverId || stored.vehicleId !== vehicleId)
+      throw new RefusalError('id_in_use', `id ${id} belongs to the transfer of another driver or vehicle`);
   });
   return attemptTransfer(dependencies, id);
 }

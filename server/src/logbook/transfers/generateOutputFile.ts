@@ -2,24 +2,21 @@ import { createHash, sign } from 'node:crypto';
 import {
   buildOutputFile,
   getDateRangeInterval,
-  selectEventsWithin,
-  toTimeRange,
+  listDistinctTexts,
+  UNIDENTIFIED_DRIVER,
   type DateRange,
-  type DutyEvent,
-  type EventStatus,
-  type Interval,
   type OutputFile,
+  type ReportSource,
   type User,
+  type Vehicle,
 } from '@dutyline/core';
 import { getCompany } from '../../accounts/companies/queries';
-import type { Database } from '../../infrastructure/database/connection';
 import { matchAny } from '../../infrastructure/database/expressions';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import { convertRowToEvent, listDriverEvents } from '../duty-log/eventQueries';
+import { readDriverRecords, readVehicleRecords } from './readReportRecords';
 
 /** Keeps an exported file well-formed until the operator has registered with FMCSA. */
 const UNREGISTERED = { registrationId: '0000', identifier: 'DUTYLN' };
-const VEHICLE_EVENT_STATUSES: EventStatus[] = ['D', 'POWER_UP', 'SHUT_DOWN', 'MALFUNCTION', 'MALFUNCTION_CLEARED'];
 
 /** The ELD authentication value: an RSA signature with SHA-256 or, without a key, the bare digest. */
 function signRecords(text: string, privateKey: string | undefined): string {
@@ -27,61 +24,65 @@ function signRecords(text: string, privateKey: string | undefined): string {
   return bytes.toString('hex').toUpperCase();
 }
 
-async function listOtherVehicleEvents(
-  database: Database,
-  driverId: string,
-  events: DutyEvent[],
-  interval: Interval,
-): Promise<DutyEvent[]> {
-  const { startAt, endAt } = toTimeRange(interval);
-  const vehicleIds = new Set(selectEventsWithin(events, interval).flatMap(({ vehicleId }) => vehicleId ?? []));
-  const rows = await database
-    .selectFrom('dutyEvents')
-    .select(['recorded', 'recordState'])
-    .where('vehicleId', '=', matchAny([...vehicleIds]))
-    .where('startAt', '>=', startAt)
-    .where('startAt', '<', endAt)
-    .where((where) =>
-      where('driverId', 'is', null).or(where('driverId', '!=', driverId).and('status', 'in', VEHICLE_EVENT_STATUSES)),
-    )
-    .orderBy('startAt')
-    .execute();
-  return rows.map(convertRowToEvent);
-}
-
-export async function generateOutputFile(
+async function renderOutputFile(
   { database, clock, regulator }: ServerDependencies,
-  driver: User,
-  { firstDate, lastDate }: DateRange,
+  source: Omit<ReportSource, 'nowMs'>,
   comment: string,
 ): Promise<OutputFile> {
-  const company = await getCompany(database, driver.companyId);
-  const interval = getDateRangeInterval(firstDate, lastDate, company.timezone);
-  const events = await listDriverEvents(database, driver.id, interval);
-  const vehicleEvents = await listOtherVehicleEvents(database, driver.id, events, interval);
-  const userIds = new Set(
-    [...events, ...vehicleEvents].flatMap(({ driverId, authorId, coDriverId }) =>
-      [driverId, authorId, coDriverId].filter((id) => id !== null),
-    ),
-  );
+  const userIds = [...source.events, ...source.vehicleEvents].flatMap(({ driverId, authorId, coDriverId }) => [
+    driverId ?? '',
+    authorId ?? '',
+    coDriverId ?? '',
+  ]);
   const users = await database
     .selectFrom('users')
     .selectAll()
-    .where('companyId', '=', company.id)
-    .where('id', '=', matchAny([driver.id, ...userIds]))
+    .where('companyId', '=', source.company.id)
+    .where('id', '=', matchAny(listDistinctTexts(userIds)))
     .execute();
-
   return buildOutputFile({
-    driver,
-    company,
+    ...source,
     users,
-    events,
-    vehicleEvents,
-    firstDate,
-    lastDate,
     comment,
     nowMs: clock.now(),
     registration: regulator?.registration ?? UNREGISTERED,
     signRecords: (text) => signRecords(text, regulator?.privateKey),
   });
+}
+
+export async function generateOutputFile(
+  dependencies: ServerDependencies,
+  driver: User,
+  { firstDate, lastDate }: DateRange,
+  comment: string,
+): Promise<OutputFile> {
+  const company = await getCompany(dependencies.database, driver.companyId);
+  const records = await readDriverRecords(
+    dependencies.database,
+    driver,
+    getDateRangeInterval(firstDate, lastDate, company.timezone),
+  );
+  return renderOutputFile(dependencies, { ...records, driver, company, firstDate, lastDate }, comment);
+}
+
+/** 49 CFR 395 Appendix A 4.9.2(b). The file's driver is the vehicle's unidentified driver profile. */
+export async function generateVehicleOutputFile(
+  dependencies: ServerDependencies,
+  vehicle: Vehicle,
+  { firstDate, lastDate }: DateRange,
+  comment: string,
+): Promise<OutputFile> {
+  const company = await getCompany(dependencies.database, vehicle.companyId);
+  const records = await readVehicleRecords(
+    dependencies.database,
+    vehicle.id,
+    getDateRangeInterval(firstDate, lastDate, company.timezone),
+  );
+  // The header must have a licence. The end of the VIN also gives each vehicle's file its own name.
+  const driver = {
+    ...UNIDENTIFIED_DRIVER,
+    licenseState: vehicle.baseJurisdiction,
+    licenseNumber: vehicle.vin.slice(-6),
+  };
+  return renderOutputFile(dependencies, { ...records, driver, company, firstDate, lastDate }, comment);
 }

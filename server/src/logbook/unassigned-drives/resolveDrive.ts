@@ -1,5 +1,5 @@
 import {
-  planDriveAddition,
+  planDriveClaim,
   RefusalError,
   type Drive,
   type RouteBody,
@@ -24,7 +24,7 @@ async function requestAssignment(log: LogTransaction, manager: User, drive: Driv
     editId: crypto.randomUUID(),
     author: getSupportAuthor(manager),
     events,
-    plan: planDriveAddition(events, drive, vehicle, annotation),
+    plan: planDriveClaim(events, drive, vehicle, annotation),
   });
 }
 

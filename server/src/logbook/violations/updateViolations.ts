@@ -4,7 +4,9 @@ import {
   evaluateLog,
   findShiftStartMs,
   getFullName,
+  getLogDate,
   HOS_LOOKBACK_MS,
+  isHosException,
   listStopsInDriving,
   SECOND_MS,
   toTimestamp,
@@ -45,6 +47,23 @@ async function announceViolation({ transaction, driver }: LogTransaction, violat
   await notifyManagers(transaction, driver.companyId, { ...notice, subject: { kind: 'violation', id: violation.id } });
 }
 
+function announceExceptionClaim(
+  { transaction, driver, company }: LogTransaction,
+  claim: TimelineEvent,
+  withdrawnViolation: Violation,
+): Promise<void> {
+  return notifyManagers(transaction, company.id, {
+    key: 'exceptionClaimed',
+    values: { driverName: getFullName(driver) },
+    deduplicationKey: claim.id,
+    subject: {
+      kind: 'driverLog',
+      id: driver.id,
+      date: getLogDate(Date.parse(withdrawnViolation.startedAt), company.timezone),
+    },
+  });
+}
+
 /**
  * Returns the time from which a change at `changeMs` can affect violations, and the events that decide them.
  * A completed split sleeper pair or a claimed exception reaches back to the start of its shift.
@@ -77,6 +96,7 @@ export async function updateViolations(log: LogTransaction, changedEvents: Timel
   const { violations, currentEvent } = evaluateLog(events, company, nowMs + MAX_WATERMARK_LEAD_MS);
   if (!currentEvent) return;
   const completeUntil = await getCompleteUntil(log, currentEvent);
+  const claim = changedEvents.find(({ status }) => isHosException(status));
 
   for (const violation of diffViolations(
     driver.id,
@@ -88,6 +108,7 @@ export async function updateViolations(log: LogTransaction, changedEvents: Timel
     if (isNew && (driver.exemptFlag || violation.startedAt >= completeUntil)) continue;
     await saveViolation(transaction, { ...violation, companyId: company.id, revision });
     if (isNew) await announceViolation(log, violation);
+    else if (claim) await announceExceptionClaim(log, claim, violation);
   }
   await updateUser(transaction, driver.id, { violationsEvaluatedAt: completeUntil });
 }

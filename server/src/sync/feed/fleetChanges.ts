@@ -1,4 +1,11 @@
-import { canManage, DRIVING_ROLES, type FeedQuery, type FleetUpdate } from '@dutyline/core';
+import {
+  canManage,
+  DRIVING_ROLES,
+  toTimestamp,
+  UNASSIGNED_HISTORY_MS,
+  type FeedQuery,
+  type FleetUpdate,
+} from '@dutyline/core';
 import { listUsers } from '../../accounts/users/queries';
 import { listVehicles } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
@@ -9,7 +16,7 @@ import { readEquipmentState } from './sections';
 
 export type FleetChange = Pick<FleetChangeTable, 'kind' | 'subjectId' | 'revision'>;
 
-/** A driver's phone gets these for the whole company, and other kinds only for its own user and vehicle. */
+/** A driver's phone gets these for the whole company, and other kinds only for its own user and their recent vehicles. */
 const COMPANY_WIDE_KINDS: FleetChange['kind'][] = ['company', 'vehicle', 'unsafeDefect'];
 
 export async function readFleetRevision(database: Database, companyId: string): Promise<number> {
@@ -25,18 +32,27 @@ export async function readFleetRevision(database: Database, companyId: string): 
 
 /** Lists the oldest changes after the cursor that concern the caller. */
 export function listFleetChanges(
-  database: Database,
+  { database, clock }: ServerDependencies,
   { companyId, user }: UserCaller,
   { fleetRevision, vehicleId, limit }: FeedQuery,
 ): Promise<FleetChange[]> {
   const ownSubjectIds = vehicleId ? [user.id, vehicleId] : [user.id];
+  const recentVehicleIds = database
+    .selectFrom('dutyEvents')
+    .select('vehicleId')
+    .where('driverId', '=', user.id)
+    .where('startAt', '>', toTimestamp(clock.now() - UNASSIGNED_HISTORY_MS));
   return database
     .selectFrom('fleetChanges')
     .select(['kind', 'subjectId', 'revision'])
     .where('companyId', '=', companyId)
     .where('revision', '>', fleetRevision)
     .$if(!canManage(user.role), (query) =>
-      query.where((where) => where('kind', 'in', COMPANY_WIDE_KINDS).or('subjectId', 'in', ownSubjectIds)),
+      query.where((where) =>
+        where('kind', 'in', COMPANY_WIDE_KINDS)
+          .or('subjectId', 'in', ownSubjectIds)
+          .or('subjectId', 'in', recentVehicleIds),
+      ),
     )
     .orderBy('revision')
     .limit(limit)

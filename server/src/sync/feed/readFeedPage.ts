@@ -19,7 +19,7 @@ export async function readFeedPage(
   const query = { ...requestedQuery, vehicleId };
   if (canDrive(user.role)) await markUserSynced(database, user.id, toTimestamp(clock.now()));
 
-  const changes = await listFleetChanges(database, caller, query);
+  const changes = await listFleetChanges(dependencies, caller, query);
   const hasAccountChanged = changes.some(({ kind, subjectId }) => kind === 'company' || subjectId === user.id);
   const haveAlertsChanged = changes.some(({ kind }) => kind === 'alerts');
   const { log, cursor: logCursor } = await readLogPage(database, user, query);

@@ -18,7 +18,11 @@ import type { UserCaller } from '../../infrastructure/http/callers';
 import { listPendingRequests } from '../../logbook/edit-requests/queries';
 import { listActiveMalfunctions } from '../../logbook/malfunctions/queries';
 import { getSelfTestState } from '../../logbook/transfers/selfTest';
-import { listRecentUnassignedDrives, listUnassignedDrives } from '../../logbook/unassigned-drives/queries';
+import {
+  convertToUnidentifiedDrive,
+  listRecentUnassignedDrives,
+  listUnassignedDrives,
+} from '../../logbook/unassigned-drives/queries';
 import { listCompanyViolations } from '../../logbook/violations/queries';
 import { listUnreviewedDefects } from '../../safety/dvirs/queries';
 import { listSafetyEvents } from '../../safety/safety-events/queries';
@@ -67,7 +71,7 @@ export async function readEquipmentState(
     devices: await listPairedDevices(database, companyId, vehicleIds),
     sensorReadings: await listSensorStates(database, companyId, vehicleIds),
     defects: await listUnreviewedDefects(database, companyId, vehicleIds),
-    recentUnassignedDrives: drives.filter(({ state }) => state !== 'claimed'),
+    recentUnassignedDrives: drives.filter(({ state }) => state !== 'claimed').map(convertToUnidentifiedDrive),
     claimedDriveIds: drives.filter(({ state }) => state === 'claimed').map(({ id }) => id),
   };
 }

@@ -18,6 +18,7 @@ import { DriverStatusBadge, useLastSyncText } from '../../../../src/components/d
 import { ExemptSetting } from '../../../../src/components/drivers/ExemptSetting';
 import { ClockStrip } from '../../../../src/components/hos/ClockStrip';
 import { ExceptionBadges } from '../../../../src/components/hos/ExceptionBadges';
+import { PendingRequestList } from '../../../../src/components/log-edits/PendingRequestList';
 import { COLOR } from '../../../../src/constants/theme';
 import { useManagerAlerts } from '../../../../src/hooks/useCompanyState';
 import { useFormatter } from '../../../../src/hooks/useFormatter';
@@ -57,6 +58,7 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
           />
         )}
       </ListCard>
+      <PendingRequestList driverId={driver.id} />
       <ListCard>
         <ValueRow label={t('auth.email')} value={driver.email} />
         <ValueRow label={t('drivers.license')} value={`${driver.licenseState} ${driver.licenseNumber}`} />

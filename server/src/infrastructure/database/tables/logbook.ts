@@ -54,7 +54,10 @@ export interface UnassignedDriveTable extends Omit<UnassignedDrive, 'points'> {
   points: ColumnType<DrivingPoint[], string, never>;
 }
 
-export interface TransferTable extends Transfer {
+export interface TransferTable extends Omit<Transfer, 'vehicleId' | 'completedAt'> {
+  vehicleId: string | null;
+  completedAt: string | null;
+  requestedBy: string | null;
   companyId: string;
   leasedUntil: Generated<string>;
 }

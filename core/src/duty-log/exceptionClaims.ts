@@ -1,0 +1,12 @@
+import { isHosException, type DutyEvent } from '../schemas';
+import type { Interval } from '../time';
+import { findShiftStartMs } from './evaluateLog';
+
+/** Lists the claims that are dated within `interval`, or whose shift reaches back into it. */
+export function listExceptionClaims(events: DutyEvent[], interval: Interval): DutyEvent[] {
+  return events.filter(({ status, startAt }) => {
+    const claimMs = Date.parse(startAt);
+    if (!isHosException(status) || claimMs < interval.startMs) return false;
+    return claimMs < interval.endMs || findShiftStartMs(events, claimMs) < interval.endMs;
+  });
+}

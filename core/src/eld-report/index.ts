@@ -1,0 +1,4 @@
+export * from './buildEldReport';
+export * from './findReadinessProblems';
+export * from './reportDay';
+export * from './convertPositionToReading';

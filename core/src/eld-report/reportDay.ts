@@ -1,0 +1,93 @@
+import {
+  buildDailyLog,
+  compareEvents,
+  getDayLoad,
+  listDescribingEvents,
+  selectEventsWithin,
+  selectUncertifiedDates,
+  type DailyLog,
+  type DayLoad,
+} from '../duty-log';
+import type { FaultCode } from '../eld-fields';
+import type { DutyEvent } from '../schemas';
+import { listDistinctTexts } from '../text';
+import type { EldReport } from './buildEldReport';
+import { listDayFaults, listEldFaultEvents } from './dayFaults';
+
+export interface DayVehicle extends Pick<DutyEvent, 'unitNumber' | 'vin'> {
+  /** The day's first and last readings. Empty without one. */
+  odometerRange: number[];
+  engineHoursRange: number[];
+}
+
+/** One day of a report, with the daily header of 49 CFR 395 Appendix A 4.8.1.3(b). */
+export interface ReportDay extends DailyLog, DayLoad {
+  coDriverNames: string[];
+  vehicles: DayVehicle[];
+  locationText: string;
+  faults: FaultCode[];
+  isCertified: boolean;
+  /** The detail list: the driver's records, and the malfunctions of the ELD under other drivers. */
+  listedEvents: DutyEvent[];
+}
+
+function selectRange(readings: (number | null)[]): number[] {
+  const knownReadings = readings.filter((reading) => reading !== null);
+  return [...knownReadings.slice(0, 1), ...knownReadings.slice(-1)];
+}
+
+function listDayVehicles(day: DailyLog): DayVehicle[] {
+  const describingEvents = listDescribingEvents(day).filter(({ vehicleId }) => vehicleId !== null);
+  const latestByVehicleId = new Map(describingEvents.map((event) => [event.vehicleId, event]));
+  return [...latestByVehicleId.values()].map(({ vehicleId, unitNumber, vin }) => {
+    const events = selectEventsWithin(describingEvents, day).filter((event) => event.vehicleId === vehicleId);
+    return {
+      unitNumber,
+      vin,
+      odometerRange: selectRange(events.map(({ odometer }) => odometer)),
+      engineHoursRange: selectRange(events.map(({ engineHours }) => engineHours)),
+    };
+  });
+}
+
+/** Today's header has the present values, as the output file does. Its event list has the replaced ones. */
+function describeLoad(
+  { current: { load }, nowMs }: EldReport,
+  day: DailyLog,
+): Pick<ReportDay, 'coDriverNames' | keyof DayLoad> {
+  if (load && nowMs < day.endMs) {
+    return {
+      coDriverNames: listDistinctTexts([load.coDriverName]),
+      trailerNumbers: listDistinctTexts([load.trailerNumbers]),
+      shippingDocuments: listDistinctTexts([load.shippingDocument]),
+    };
+  }
+  return {
+    ...getDayLoad(day),
+    coDriverNames: listDistinctTexts(listDescribingEvents(day).map(({ coDriverName }) => coDriverName)),
+  };
+}
+
+export function isLoadEvent({ status, trailerNumbers, shippingDocument }: DutyEvent): boolean {
+  return status === 'LOAD_CORRECTION' || (status === 'EQUIPMENT_CHANGE' && trailerNumbers + shippingDocument !== '');
+}
+
+export function buildReportDay(report: EldReport, date: string): ReportDay {
+  const { driver, company, events, nowMs } = report;
+  const day = buildDailyLog(events, date, company.timezone, nowMs);
+  const faultEvents = listEldFaultEvents(report, day);
+  const otherMalfunctions = selectEventsWithin(faultEvents, day).filter(
+    ({ driverId, status }) => driverId !== driver.id && status.startsWith('MALFUNCTION'),
+  );
+  const ownRecords = day.events.filter((event) => event.regulatoryRows.length > 0 || isLoadEvent(event));
+
+  return {
+    ...day,
+    ...describeLoad(report, day),
+    vehicles: listDayVehicles(day),
+    locationText: listDescribingEvents(day).findLast(({ locationText }) => locationText !== '')?.locationText ?? '',
+    faults: listDayFaults(faultEvents, day, nowMs),
+    isCertified: day.entries.length > 0 && selectUncertifiedDates(events, [date], company.timezone).length === 0,
+    listedEvents: [...ownRecords, ...day.exceptionClaims, ...otherMalfunctions].sort(compareEvents),
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  buildDailyLog,
+  getDayLoad,
+  isLoadIncomplete,
+  loadCorrectionSchema,
+  MINUTE_MS,
+  type DailyLog,
+  type DutyEvent,
+} from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CODE_INPUT } from '../../constants/inputProps';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { correctDayLoad } from '../../lib/duty-tracking/driverActions';
+import { Button, FormSheet, FormTextField, Notice } from '../common';
+import { EntryGuard } from '../status/EntryGuard';
+
+export function LoadCorrectionSheet({ log, onClose }: { log: DailyLog; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const services = useServices();
+  const account = useAccount();
+  const { trailerNumbers, shippingDocuments } = getDayLoad(log);
+  const form = useSchemaForm({
+    schema: loadCorrectionSchema,
+    defaultValues: {
+      trailerNumbers: trailerNumbers.join(' '),
+      shippingDocument: shippingDocuments.join(', '),
+      note: '',
+    },
+    onSubmit: (correction) => correctDayLoad(services, account, log.date, correction).then(onClose),
+  });
+
+  return (
+    <EntryGuard onCancel={onClose}>
+      <FormSheet
+        title={t('equipment.loadOf', { date: formatter.formatDate(log.date) })}
+        form={form}
+        submitLabel={t('common.save')}
+        onClose={onClose}
+      >
+        <FormTextField
+          control={form.control}
+          name="trailerNumbers"
+          label={t('equipment.trailers')}
+          hint={t('equipment.trailersHint')}
+          {...CODE_INPUT}
+        />
+        <FormTextField
+          control={form.control}
+          name="shippingDocument"
+          label={t('equipment.shippingDocument')}
+          hint={t('equipment.shippingDocumentHint')}
+          {...CODE_INPUT}
+        />
+        <FormTextField control={form.control} name="note" label={t('edits.annotation')} />
+      </FormSheet>
+    </EntryGuard>
+  );
+}
+
+/** Renders nothing unless a past day has driving without a trailer or a shipping document. */
+export function IncompleteLoadNotice({ events, date }: { events: DutyEvent[]; date: string }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useNow(MINUTE_MS);
+  const log = buildDailyLog(events, date, useAccount().company.timezone, nowMs);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  if (nowMs < log.endMs || !isLoadIncomplete(log)) return null;
+
+  return (
+    <Notice tone="warning" text={t('equipment.incomplete', { date: formatter.formatDate(date) })}>
+      <Button variant="secondary" label={t('equipment.correct')} onPress={() => setIsCorrecting(true)} />
+      {isCorrecting && <LoadCorrectionSheet log={log} onClose={() => setIsCorrecting(false)} />}
+    </Notice>
+  );
+}

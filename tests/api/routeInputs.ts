@@ -1,0 +1,61 @@
+import { inviteRoutes, logEditRoutes } from '@dutyline/core';
+import { buildDutyEvent } from '../../core/src/testing/logBuilders';
+import { buildVin } from '../../dev/api/testAccounts';
+import { uploadEvents } from '../support/eventUploads';
+import { buildIntent } from '../support/logEdits';
+import { postReceipt } from '../support/positions';
+import { getTestTime, TEST_START_AT } from '../support/testClock';
+
+export const createId = () => crypto.randomUUID();
+export const getReceiptFields = (vehicleId) => ({
+  vehicleId,
+  date: '2027-01-05',
+  jurisdiction: 'IL',
+  gallons: 100,
+  amount: 380,
+  seller: 'Fuel stop',
+});
+export const addReceipt = ({ driver, vehicleId }) => postReceipt(driver, vehicleId, getReceiptFields(vehicleId));
+export const addInvite = ({ manager }) => manager.send(inviteRoutes.create, { body: { role: 'driver' } });
+
+let nextUnitNumber = 100_000;
+
+export function buildVehicleFields() {
+  const unitNumber = String(nextUnitNumber++);
+  return { unitNumber, vin: buildVin(unitNumber), plate: 'P1', baseJurisdiction: 'IL' };
+}
+
+export async function addUnassignedDrive({ eld, vehicle }) {
+  const drivingPeriodId = createId();
+  const events = [
+    ['D', -3000],
+    ['ON', -2990],
+  ].map(([status, minutes]) =>
+    buildDutyEvent(
+      { status, origin: 'auto', drivingPeriodId, startAt: getTestTime(minutes) },
+      { driver: null, vehicle },
+    ),
+  );
+  await uploadEvents(eld, events);
+  return { id: drivingPeriodId };
+}
+
+export function buildSupportRequest() {
+  return {
+    id: createId(),
+    language: 'en',
+    sender: '',
+    replyAddress: 'driver@example.com',
+    message: 'Help',
+    requestedAt: TEST_START_AT,
+  };
+}
+
+/** Adds a pending request whose proposer is the driver, as that of a reassignment is. */
+export async function addOwnRequest({ server, manager, driverId, lastEvent }) {
+  const { id } = await manager.send(logEditRoutes.propose, {
+    body: { id: createId(), driverId, intent: buildIntent(lastEvent, { status: 'SB' }) },
+  });
+  await server.database.updateTable('editRequests').set({ proposedBy: driverId }).where('id', '=', id).execute();
+  return { id };
+}
