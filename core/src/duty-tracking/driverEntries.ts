@@ -3,6 +3,7 @@ import { MALFUNCTION } from '../eld-fields';
 import type { Coordinates } from '../geo';
 import { isMovingStatus, RefusalError } from '../schemas';
 import { toTimestamp } from '../time';
+import { getOpenGap } from './engineState';
 import { setFault } from './faults';
 import type { DutyInput } from './inputs';
 import { confirmSpecialStatus } from './specialStatusRules';
@@ -91,6 +92,8 @@ export function applyEnteredTotals(
   engine.odometer = odometer;
   engine.odometerReading = null;
   engine.engineHours ??= engineHours;
+  const gap = getOpenGap(engine);
+  if (gap) gap.wasOdometerEntered = true;
 }
 
 export function recordReading(transition: Transition, driverId: string): void {

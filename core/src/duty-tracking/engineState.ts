@@ -26,6 +26,7 @@ export interface DataGap {
   /** True while the gap counts toward the engine synchronization malfunction. */
   isOutage: boolean;
   wasAppStopped: boolean;
+  wasOdometerEntered: boolean;
   moves: LoggedMove[];
   /** The miles that the unit's stored records account for. */
   storedMiles: number;
@@ -78,6 +79,7 @@ export function createDataGap(start: StoredEngineRecord): DataGap {
     wasEngineOn: false,
     isOutage: false,
     wasAppStopped: false,
+    wasOdometerEntered: false,
     moves: [],
     storedMiles: 0,
     isReviewed: false,

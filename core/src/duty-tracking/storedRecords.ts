@@ -64,6 +64,7 @@ function emitUnidentifiedDrive(gapImport: GapImport, legs: Leg[]): void {
   if (!firstLeg || !lastLeg) return;
   const profile = createDutyProfile(null);
   const drivingPeriodId = gapImport.transition.createId();
+  markPowerCycle(gapImport.transition.state, firstLeg.start.atMs);
   emitRecord(gapImport, profile, 'D', firstLeg.start, drivingPeriodId);
   emitIntermediates(gapImport, profile, legs, drivingPeriodId, firstLeg.start.atMs);
   emitRecord(gapImport, profile, 'ON', lastLeg.end, drivingPeriodId);

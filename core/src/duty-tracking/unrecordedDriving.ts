@@ -6,8 +6,9 @@ import { stopExpectingData } from './dataGaps';
 import type { DataGap } from './engineState';
 import { addOutage, setFault } from './faults';
 import { addEstimatedMiles, measureMiles } from './sampleValidation';
+import { getOperator } from './state';
 import { MAX_MILES_SINCE_FIX } from './thresholds';
-import { getValidFix, type Transition } from './transition';
+import { emitEvent, getValidFix, type Transition } from './transition';
 
 /** Converts unrecorded miles to an estimate of the missed driving time. */
 const ASSUMED_SPEED_MPH = 55;
@@ -49,8 +50,17 @@ function reportUnrecordedDriving(transition: Transition, gap: Interval, miles: n
     startMs: gap.endMs - missedMs,
     endMs: gap.endMs,
   });
+  // Each gap gets an event of its own, also while the diagnostic is still active from an earlier one.
+  setFault(transition, DIAGNOSTIC.power, false);
   setFault(transition, DIAGNOSTIC.power, true);
   if (limitReachedMs !== null) setFault(transition, MALFUNCTION.power, true);
+}
+
+function advanceDerivedOdometer(transition: Transition, miles: number): void {
+  const operator = getOperator(transition.state);
+  addEstimatedMiles(transition.state.engine, miles);
+  // The miles of the present drive count from this reading, not across the jump.
+  if (operator.status === 'D') emitEvent(transition, operator, 'ENGINE_READING', transition.nowMs);
 }
 
 function reviewGap(transition: Transition, gap: DataGap, end: StoredEngineRecord): void {
@@ -62,7 +72,7 @@ function reviewGap(transition: Transition, gap: DataGap, end: StoredEngineRecord
   const miles = measuredMiles ?? estimateMilesByPosition(transition, start, end.atMs);
   if (miles === null) return;
   gap.isReviewed = true;
-  if (end.odometer === undefined) addEstimatedMiles(engine, miles);
+  if (end.odometer === undefined && !gap.wasOdometerEntered && miles > 0) advanceDerivedOdometer(transition, miles);
 
   const isReportedAsLinkLoss = gap.isOutage && !gap.wasAppStopped;
   const unrecordedMiles = miles - gap.storedMiles;

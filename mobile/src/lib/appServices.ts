@@ -93,7 +93,7 @@ function createSync(services: RecordingServices): SyncEngine {
     if (reading) await shareVehicleReading(services, vehicleId, reading);
     await engineLink.reconcileUnit(userId, vehicleId);
   });
-  const sync = new SyncEngine({ ...services, feed });
+  const sync = new SyncEngine({ ...services, feed, getSelectedVehicleId });
 
   adapters.pushGateway.followVehicle(getSelectedVehicleId() ?? null);
   dutyTracker.store.subscribe(({ equipment }, previous) => {

@@ -1,4 +1,11 @@
-import { isRecordingDrive, SECOND_MS, toTimestamp, type Pairing } from '@dutyline/core';
+import {
+  isRecordingDrive,
+  SECOND_MS,
+  toTimestamp,
+  type EngineSample,
+  type Pairing,
+  type StoredEngineRecord,
+} from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters, Unsubscribe } from '../../adapters/types';
 import { runInBackground } from '../../utils/logging';
@@ -41,6 +48,7 @@ export class EngineLink {
   private units: PairedUnit[] = [];
   private closeConnection: Unsubscribe | undefined;
   private nextAttemptMs = 0;
+  private isImportPending = false;
 
   constructor(
     private readonly dependencies: LinkDependencies,
@@ -116,6 +124,17 @@ export class EngineLink {
     this.updateConnection();
   }
 
+  /** The unit dates its records by its own clock, so they fit into the log only once the app's clock is confirmed. */
+  private async importRecords(records: StoredEngineRecord[], sample: EngineSample): Promise<void> {
+    const { clock } = this.dependencies;
+    if (clock.isConfirmed()) return this.dutyTracker.performAction({ type: 'storedRecords', records, sample });
+
+    this.isImportPending = true;
+    await clock.waitUntilConfirmed();
+    this.isImportPending = false;
+    await this.dutyTracker.performAction({ type: 'storedRecords', records });
+  }
+
   private enqueuePairing(transaction: Transaction, unit: PairedUnit, userId: string): Promise<void> {
     const occurredAt = toTimestamp(this.dependencies.clock.now());
     return enqueueRecord(transaction, {
@@ -147,10 +166,10 @@ export class EngineLink {
       onSample: (sample) => {
         // A link that has worked reconnects without a delay.
         this.nextAttemptMs = 0;
-        void this.dutyTracker.observeInput({ type: 'engineSample', sample });
+        const isDownloading = sample.isDownloading === true || this.isImportPending;
+        void this.dutyTracker.observeInput({ type: 'engineSample', sample: { ...sample, isDownloading } });
       },
-      saveStoredRecords: (records, sample) =>
-        this.dutyTracker.performAction({ type: 'storedRecords', records, sample }),
+      saveStoredRecords: (records, sample) => this.importRecords(records, sample),
       onDisconnect: () => {
         this.closeConnection = undefined;
         if (this.store.getState().isConnected) this.store.setState({ isConnected: false });

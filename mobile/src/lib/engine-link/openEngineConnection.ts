@@ -40,6 +40,10 @@ export function openEngineConnection(
   const stopTicks = clock.subscribeToTicks(
     () => link && handleOutput(link.protocol.checkTimeouts(clock.readElapsedMs())),
   );
+  const closeLink = (): void => {
+    stopTicks();
+    link = undefined;
+  };
   const disconnect = bluetooth.connect(bleId, ELD_GATT_PROFILES, {
     onConnect(profile, writeBytes) {
       link = { protocol: profile.createProtocol(), writeBytes };
@@ -48,13 +52,13 @@ export function openEngineConnection(
     },
     onBytes: (bytes) => link && handleOutput(link.protocol.receiveBytes(bytes, clock.readElapsedMs())),
     onDisconnect() {
-      stopTicks();
+      closeLink();
       listener.onDisconnect();
     },
   });
 
   return () => {
-    stopTicks();
+    closeLink();
     disconnect();
   };
 }

@@ -1,4 +1,4 @@
-import { healthRoute, sumBy, timeRoute } from '@dutyline/core';
+import { healthRoute, sumBy } from '@dutyline/core';
 import { describeFailure } from '../../api/errors';
 import { sendRequest, type RequestSender } from '../../api/sendRequest';
 import { AdaptiveLimit } from '../../utils/AdaptiveLimit';
@@ -6,6 +6,7 @@ import { saveFailedAttempt, type QueueRow } from '../records/queueRows';
 import { getUpload } from '../records/recordKinds';
 import { ANONYMOUS_OWNER_ID, type QueueName } from '../records/types';
 import { createCheckedSender, HistoryLostError } from './checkpoints';
+import { confirmClock } from './confirmClock';
 import { listNextBatch, listPendingSequences, type RowSequence } from './pendingRows';
 import { uploadBatch, type UploadDependencies } from './uploadBatch';
 
@@ -65,7 +66,7 @@ export class QueueUploader {
       const [firstRow] = rows;
       if (!firstRow) break;
       if (!wasClockConfirmed && getUpload(firstRow.kind).correctTimes) {
-        await this.confirmClock();
+        await confirmClock(clock, this.dependencies.adapters.httpClient);
         continue;
       }
 
@@ -100,11 +101,6 @@ export class QueueUploader {
   private async createSender(ownerId: string): Promise<RequestSender> {
     if (this.queue === 'telemetry') return this.dependencies.tokens.createSender(ownerId);
     return createCheckedSender(this.dependencies, ownerId);
-  }
-
-  private async confirmClock(): Promise<void> {
-    const { adapters, clock } = this.dependencies;
-    await clock.synchronizeWith(() => sendRequest(adapters.httpClient, timeRoute, {}));
   }
 
   private async checkServerHealth(): Promise<boolean> {

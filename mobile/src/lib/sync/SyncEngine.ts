@@ -7,6 +7,7 @@ import { FAILED_ROWS_TOPIC, getQueueTopic } from '../records/queueRows';
 import { QUEUE_NAMES, type QueueName } from '../records/types';
 import type { Session } from '../session/Session';
 import { HistoryLostError } from './checkpoints';
+import { confirmClock } from './confirmClock';
 import { QueueUploader, RowUploadError } from './QueueUploader';
 import { recoverLostHistory } from './recoverLostHistory';
 import { deleteExpiredSentRecords } from './sentRecords';
@@ -26,6 +27,7 @@ interface SyncStatus {
 interface SyncDependencies extends Omit<UploadDependencies, 'adapters' | 'requestPull'> {
   adapters: Pick<AppAdapters, 'clock' | 'connectivity' | 'httpClient' | 'logger' | 'photoFiles' | 'pushGateway'>;
   session: Session;
+  getSelectedVehicleId(): string | undefined;
 }
 
 /** Schedules the four upload queues and the pull of the server's changes, each with its own backoff. */
@@ -130,6 +132,9 @@ export class SyncEngine {
   private async pullChanges(): Promise<void> {
     const { adapters, clock, database, feed, session } = this.dependencies;
     await feed.pullChanges();
+    // A phone in a truck also records with nobody signed in.
+    if (!clock.isConfirmed() && this.dependencies.getSelectedVehicleId())
+      await confirmClock(clock, adapters.httpClient);
     if (session.store.getState().account) this.store.setState({ isOnline: true, lastPulledAtMs: clock.now() });
     await session.deleteUnusedTokens();
     await deleteExpiredSentRecords(database, adapters.photoFiles, clock.now());

@@ -29,6 +29,7 @@ export interface ClockObserver {
 export class AppClock {
   private anchor: ClockAnchor;
   private observer: ClockObserver | undefined;
+  private readonly confirmationListeners: (() => void)[] = [];
   private readonly comparisons = new SerialQueue();
 
   constructor(
@@ -65,11 +66,16 @@ export class AppClock {
     return this.anchor.estimatedGaps.length === 0;
   }
 
+  waitUntilConfirmed(): Promise<void> {
+    return this.isConfirmed() ? Promise.resolve() : new Promise((resolve) => this.confirmationListeners.push(resolve));
+  }
+
   /** Runs `request`, and compares the app's time with the `serverTime` in its response. */
   async synchronizeWith<Response extends { serverTime: string }>(request: () => Promise<Response>): Promise<Response> {
     const sentElapsedMs = this.adapters.clock.readElapsedMs();
     const response = await request();
     await this.comparisons.runTask(() => this.compareWithServer(Date.parse(response.serverTime), sentElapsedMs));
+    if (this.isConfirmed()) this.confirmationListeners.splice(0).forEach((listener) => listener());
     return response;
   }
 

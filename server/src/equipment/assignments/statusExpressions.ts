@@ -25,7 +25,7 @@ export function selectOperatorAt(vehicleId: RawBuilder<unknown>, at: RawBuilder<
 
 /**
  * A subquery of the present status of a vehicle's driver. Of two drivers, it is that of the one at the wheel. It has no
- * row after the driver chose another vehicle, or after unidentified driving that followed their status.
+ * row after the driver chose another vehicle, or after unidentified driving that followed their last event.
  */
 export function selectVehicleDriver(vehicleId: RawBuilder<unknown>): RawBuilder<{ driverId: string }> {
   return sql`
@@ -42,7 +42,9 @@ export function selectVehicleDriver(vehicleId: RawBuilder<unknown>): RawBuilder<
     ) AS equipment
     WHERE equipment.vehicle_id = ${vehicleId} AND NOT EXISTS (
       SELECT FROM duty_events AS unidentified
-      WHERE unidentified.vehicle_id = ${vehicleId} AND driver_id IS NULL AND status = 'D' AND start_at > latest.start_at)
+      WHERE unidentified.vehicle_id = ${vehicleId} AND driver_id IS NULL AND status = 'D'
+        AND start_at >= (SELECT max(start_at) FROM duty_events WHERE driver_id = latest.driver_id)
+        AND start_at > latest.start_at)
     ORDER BY latest.status = ANY (${MOVING_STATUSES}) DESC, latest.start_at DESC LIMIT 1`;
 }
 
