@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@dutyline/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { driveAndPark, listActiveFaults, listPhoneEvents, readFirstDay } from '../support/drivingLog';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -99,6 +99,19 @@ describe('a drive after an offline reboot with the clock 12 hours ahead', () => 
 
     expect(positions).toEqual([]);
   });
+});
+
+it('ends a drive as the unit stored it after the phone died and came back with its clock set back', async () => {
+  await phone.driveAt(60, 10);
+  await phone.stop();
+  await server.clock.advanceBy(20 * MINUTE_MS);
+  phone.simulation.truck.stopEngine();
+  await server.clock.advanceBy(HOUR_MS);
+
+  await phone.reboot(-2 * HOUR_MS);
+  await phone.waitMinutes(1);
+
+  expect((await readFirstDay(phone)).drivingMinutes).toBe(36);
 });
 
 it('lets no status take effect that a wrong server clock had dated in the future', async () => {

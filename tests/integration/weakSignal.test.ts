@@ -9,10 +9,10 @@ import { setUpTestServer } from '../support/setUpTestServer';
 import { getTestTime } from '../support/testClock';
 
 const server = setUpTestServer();
-let manager, driver, vehicle, phone;
+let driver, vehicle, phone;
 
 beforeEach(async () => {
-  ({ manager, driver, vehicle } = await server.createFleet());
+  ({ driver, vehicle } = await server.createFleet());
   phone = await server.startPhone(driver);
   await phone.pairUnit();
 });

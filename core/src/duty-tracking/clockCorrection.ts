@@ -3,6 +3,7 @@ import { MALFUNCTION } from '../eld-fields';
 import { correctTime, type ClockCorrection } from '../time';
 import { stopExpectingData } from './dataGaps';
 import { setFault } from './faults';
+import { settleDeadlines } from './settleDeadlines';
 import type { DutyState, PendingEvent } from './state';
 import { changeStatus } from './statusRules';
 import { MAX_CLOCK_ERROR_MS } from './thresholds';
@@ -31,8 +32,9 @@ export function correctDutyState(
     name.endsWith('Ms') && typeof value === 'number' ? Math.min(correctTime(value, correction), context.nowMs) : value;
   const transition: Transition = { ...context, state: JSON.parse(JSON.stringify(state), correctField), events: [] };
 
-  if (Math.abs(correction.correctionMs) > MAX_CLOCK_ERROR_MS) setFault(transition, MALFUNCTION.timing, true);
   const jumpMs = correction.correctionMs - sumBy(correction.gaps, ({ changeMs }) => changeMs);
   if (jumpMs !== 0) applyClockJump(transition, jumpMs);
+  settleDeadlines(transition);
+  if (Math.abs(correction.correctionMs) > MAX_CLOCK_ERROR_MS) setFault(transition, MALFUNCTION.timing, true);
   return { state: transition.state, events: transition.events };
 }

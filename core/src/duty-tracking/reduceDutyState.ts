@@ -1,19 +1,14 @@
-import {
-  applyEngineOutage,
-  applyProcessStart,
-  applySampleTimeout,
-  stopExpectingData,
-  trackLoggedMove,
-} from './dataGaps';
+import { applyProcessStart, stopExpectingData, trackLoggedMove } from './dataGaps';
 import { applyEnteredEvents, applyEnteredTotals, applyFix, applyStatusSelection, recordReading } from './driverEntries';
 import { adoptLog, changeDrivers, completeLogouts } from './driverRules';
 import { applyEngineSample } from './engineRules';
 import { applyEquipmentSelection, applyVehicleUpdate } from './equipmentRules';
 import { clearEndedFaults, setFault } from './faults';
 import type { DutyInput } from './inputs';
+import { settleDeadlines } from './settleDeadlines';
 import { confirmSpecialStatus } from './specialStatusRules';
 import { getOperator, type DutyState, type PendingEvent } from './state';
-import { applyStopDeadlines, applyUnlinkedIntermediates, confirmDriving, resolveCompetingStatus } from './statusRules';
+import { applyUnlinkedIntermediates, confirmDriving, resolveCompetingStatus } from './statusRules';
 import { importStoredRecords } from './storedRecords';
 import type { Transition } from './transition';
 import { applySharedReading, reviewEndedGaps } from './unrecordedDriving';
@@ -64,7 +59,7 @@ function applyInput(transition: Transition, input: DutyInput): void {
 
 /**
  * Applies one input at `nowMs`, and returns the next state and the events to record. Every input first settles the
- * deadlines that have passed, dating each event at its deadline, so the result does not depend on timers.
+ * deadlines that have passed, so the result does not depend on timers.
  */
 export function reduceDutyState(
   state: DutyState,
@@ -72,14 +67,8 @@ export function reduceDutyState(
   context: Pick<Transition, 'nowMs' | 'createId'>,
 ): { state: DutyState; events: PendingEvent[] } {
   const transition: Transition = { ...context, state: JSON.parse(JSON.stringify(state)), events: [] };
-  applySampleTimeout(transition);
-  applyStopDeadlines(transition);
-  applyEngineOutage(transition);
-  trackLoggedMove(transition);
-  completeLogouts(transition);
-
+  settleDeadlines(transition);
   applyInput(transition, input);
-
   resolveCompetingStatus(transition);
   completeLogouts(transition);
   applyUnlinkedIntermediates(transition);
