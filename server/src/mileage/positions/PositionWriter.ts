@@ -8,6 +8,7 @@ import {
   type Position,
 } from '@dutyline/core';
 import { sql } from 'kysely';
+import { DatabaseError } from 'pg';
 import { createBatchedFunction, IMMEDIATE_BATCHING } from '../../infrastructure/database/batching';
 import type { Database } from '../../infrastructure/database/connection';
 import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
@@ -19,6 +20,7 @@ import { MILEAGE_JOB_DELAY_MS, updateMileageJob } from '../tracks/jobs';
 const MAX_POSITION_AGE_MS = 6 * 365 * DAY_MS;
 const MAX_POSITION_LEAD_MS = 10 * MINUTE_MS;
 const MAX_SMALL_UPLOAD_SIZE = 30;
+const NO_PARTITION_ERROR_CODE = '23514';
 
 type UploadedPosition = StoredPosition & { companyId: string };
 
@@ -34,6 +36,18 @@ async function insertPositions(database: Database, positions: UploadedPosition[]
       ON CONFLICT DO NOTHING
     )
     INSERT INTO pending_mileage SELECT "companyId", "vehicleId", min(at) FROM uploaded GROUP BY 1, 2`.execute(database);
+}
+
+/** A connection that read the list of partitions while one was being attached can keep the old list. */
+async function insertIntoPartitions(database: Database, positions: UploadedPosition[]): Promise<void> {
+  try {
+    await insertPositions(database, positions);
+  } catch (error) {
+    if (!(error instanceof DatabaseError) || error.code !== NO_PARTITION_ERROR_CODE) throw error;
+    // This changes nothing, but makes every connection read the table's definition again.
+    await sql`ALTER TABLE ONLY positions ALTER at SET STATISTICS -1`.execute(database);
+    await insertPositions(database, positions);
+  }
 }
 
 /** Stores positions. Small uploads that were authenticated together share one INSERT and one commit. */
@@ -74,7 +88,7 @@ export class PositionWriter {
     const datedPositions = positionsByValidity.get(true);
     if (!datedPositions) return;
     await this.createPartitions(datedPositions);
-    await insertPositions(database, datedPositions);
+    await insertIntoPartitions(database, datedPositions);
     await this.scheduleMileageJob();
   }
 
