@@ -1,5 +1,6 @@
 import { AppText } from '@dutyline/mobile/src/components/common';
 import { SPACING } from '@dutyline/mobile/src/constants/theme';
+import { ServicesContext } from '@dutyline/mobile/src/hooks/useServices';
 import { use, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
@@ -21,34 +22,36 @@ export function SimulatorDrawer({
   const startedPhone = use(phone);
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <I18nextProvider i18n={startedPhone.services.i18n}>
-      <SafeAreaView
-        edges={['bottom']}
-        role="complementary"
-        style={isSideBySide ? styles.sidePanel : isOpen && styles.openDrawer}
-      >
-        {!isSideBySide && (
-          <Pressable
-            role="button"
-            aria-label="Simulator"
-            aria-expanded={isOpen}
-            onPress={() => setIsOpen(!isOpen)}
-            style={styles.toggle}
-          >
-            <AppText variant="overline">{isOpen ? 'Hide simulator' : 'Simulator'}</AppText>
-          </Pressable>
-        )}
-        {(isOpen || isSideBySide) && (
-          <ScrollView contentContainerStyle={styles.content}>
-            <ClockControls {...startedPhone} />
-            <TruckControls {...startedPhone} />
-            <PhoneControls {...startedPhone} />
-            <SafetyControls {...startedPhone} />
-            <DistanceControls {...startedPhone} />
-          </ScrollView>
-        )}
-      </SafeAreaView>
-    </I18nextProvider>
+    <ServicesContext value={startedPhone.services}>
+      <I18nextProvider i18n={startedPhone.services.i18n}>
+        <SafeAreaView
+          edges={['bottom']}
+          role="complementary"
+          style={isSideBySide ? styles.sidePanel : isOpen && styles.openDrawer}
+        >
+          {!isSideBySide && (
+            <Pressable
+              role="button"
+              aria-label="Simulator"
+              aria-expanded={isOpen}
+              onPress={() => setIsOpen(!isOpen)}
+              style={styles.toggle}
+            >
+              <AppText variant="overline">{isOpen ? 'Hide simulator' : 'Simulator'}</AppText>
+            </Pressable>
+          )}
+          {(isOpen || isSideBySide) && (
+            <ScrollView contentContainerStyle={styles.content}>
+              <ClockControls {...startedPhone} />
+              <TruckControls {...startedPhone} />
+              <PhoneControls {...startedPhone} />
+              <SafetyControls {...startedPhone} />
+              <DistanceControls {...startedPhone} />
+            </ScrollView>
+          )}
+        </SafeAreaView>
+      </I18nextProvider>
+    </ServicesContext>
   );
 }
 
