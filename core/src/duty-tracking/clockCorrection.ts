@@ -1,12 +1,11 @@
 import { sumBy } from '../collections';
 import { MALFUNCTION } from '../eld-fields';
-import { correctTime, type ClockCorrection } from '../time';
+import { correctTime, MAX_CLOCK_ERROR_MS, type ClockCorrection } from '../time';
 import { stopExpectingData } from './dataGaps';
 import { setFault } from './faults';
 import { settleDeadlines } from './settleDeadlines';
 import type { DutyState, PendingEvent } from './state';
 import { changeStatus } from './statusRules';
-import { MAX_CLOCK_ERROR_MS } from './thresholds';
 import type { Transition } from './transition';
 
 /**

@@ -1,6 +1,7 @@
 import { sumBy } from '../collections';
 import type { EngineSample, StoredEngineRecord } from '../protocols';
 import { isSpecialStatus, type EventStatus } from '../schemas';
+import { MAX_CLOCK_ERROR_MS } from '../time';
 import { applyEngineSample } from './engineRules';
 import type { DataGap, LoggedMove } from './engineState';
 import { measureMiles, removeInvalidTotals } from './sampleValidation';
@@ -8,7 +9,7 @@ import { markPowerCycle } from './specialStatusRules';
 import { createDutyProfile, getOperator, type DutyProfile } from './state';
 import { enterStatus, resetStopTimer } from './statusRules';
 import { groupDrives, listLegs, listPowerChanges, splitLegs, type Leg, type PowerChange } from './storedLegs';
-import { INTERMEDIATE_INTERVAL_MS, MAX_CLOCK_ERROR_MS, STOP_DEADLINE_MS, STOP_THRESHOLD_MS } from './thresholds';
+import { INTERMEDIATE_INTERVAL_MS, STOP_DEADLINE_MS, STOP_THRESHOLD_MS } from './thresholds';
 import { emitEvent, subtractReadings, type Transition } from './transition';
 
 /** The import of the records of one gap. */

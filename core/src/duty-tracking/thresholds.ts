@@ -14,9 +14,6 @@ export const INTERMEDIATE_INTERVAL_MS = HOUR_MS;
 // 4.6.1.4: a position stays valid for 5 miles of driving.
 export const MAX_MILES_SINCE_FIX = 5;
 
-// 4.6.1.3
-export const MAX_CLOCK_ERROR_MS = 10 * MINUTE_MS;
-
 // 4.6.1.7: the first failed self-test is a diagnostic, and three more make it a malfunction.
 export const TRANSFER_MALFUNCTION_FAILURE_COUNT = 4;
 

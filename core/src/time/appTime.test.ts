@@ -40,6 +40,15 @@ describe('a confirmed anchor', () => {
     expect(result.anchor.appMs).toBe(START_MS - DAY_MS);
   });
 
+  it('does not go back for a correction of 6 minutes', () => {
+    const serverMs = START_MS - 6 * MINUTE_MS;
+
+    expect(applyServerTime({ ...anchor, wallMs: serverMs }, serverMs).anchor).toMatchObject({
+      appMs: START_MS,
+      pendingDriftMs: -6 * MINUTE_MS,
+    });
+  });
+
   it('keeps advancing while it loses a lead of 30 seconds', () => {
     const result = applyServerTime(anchor, START_MS - 30 * SECOND_MS);
 

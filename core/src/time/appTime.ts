@@ -1,4 +1,8 @@
+import { sumBy } from '../collections';
 import { getDurationMs, MINUTE_MS, SECOND_MS, toTimestamp, type Interval } from './durations';
+
+// 49 CFR 395 Appendix A 4.6.1.3
+export const MAX_CLOCK_ERROR_MS = 10 * MINUTE_MS;
 
 /** A smaller difference from the server is measurement noise. */
 const NOISE_MS = SECOND_MS;
@@ -76,7 +80,7 @@ export function resumeAnchor(stored: ClockAnchor, reading: ClockReading): ClockA
 }
 
 /** Attributes `correctionMs` to the latest gap. What would make its length negative goes to the gaps before it. */
-function distributeCorrection(estimatedGaps: Interval[], correctionMs: number): ClockCorrection {
+function distributeCorrection(estimatedGaps: Interval[], correctionMs: number): ClockCorrection['gaps'] {
   const gaps: ClockCorrection['gaps'] = [];
   let remainingMs = correctionMs;
   for (const gap of [...estimatedGaps].reverse()) {
@@ -84,7 +88,7 @@ function distributeCorrection(estimatedGaps: Interval[], correctionMs: number): 
     gaps.unshift({ ...gap, changeMs });
     remainingMs -= changeMs;
   }
-  return { correctionMs, gaps };
+  return gaps;
 }
 
 /**
@@ -104,9 +108,14 @@ export function applyServerTime(
 
   const doesWallClockAgree = Math.abs(serverMs - anchor.wallMs) <= MAX_DRIFT_MS;
   if (isConfirmed && !doesWallClockAgree) return null;
+
+  // What no gap explains makes time jump past recorded events, unless it is small enough to be applied gradually.
+  const gaps = distributeCorrection(anchor.estimatedGaps, correctionMs);
+  const unexplainedMs = correctionMs - sumBy(gaps, ({ changeMs }) => changeMs);
+  const pendingDriftMs = Math.abs(unexplainedMs) <= MAX_CLOCK_ERROR_MS ? unexplainedMs : 0;
   return {
-    anchor: { ...anchor, appMs: serverMs, pendingDriftMs: 0, estimatedGaps: [] },
-    correction: distributeCorrection(anchor.estimatedGaps, correctionMs),
+    anchor: { ...anchor, appMs: serverMs - pendingDriftMs, pendingDriftMs, estimatedGaps: [] },
+    correction: pendingDriftMs === correctionMs ? null : { correctionMs: correctionMs - pendingDriftMs, gaps },
   };
 }
 

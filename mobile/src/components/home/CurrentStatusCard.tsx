@@ -42,9 +42,9 @@ export function CurrentStatusCard({ hos }: { hos: LogEvaluation<DutyEvent> }): R
           ) : (
             <AppText variant="emphasis">{t('logs.empty')}</AppText>
           )}
+          <AppText variant="detail">{t('home.limitedBy', { clock: t(`hos.clocks.${limitingClock}`) })}</AppText>
         </Column>
       </Row>
-      <AppText variant="detail">{t('home.limitedBy', { clock: t(`hos.clocks.${limitingClock}`) })}</AppText>
     </Card>
   );
 }

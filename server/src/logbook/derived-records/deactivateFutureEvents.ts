@@ -17,7 +17,8 @@ export async function deactivateFutureEvents(
   if (!correction) return [];
   const rows = await transaction
     .updateTable('dutyEvents')
-    .set({ recordState: 'inactive_changed', revision })
+    // Unlike a replaced event, a rejected one no longer extends its driving period.
+    .set({ recordState: 'rejected', revision })
     .where('driverId', '=', driver.id)
     .where('recordState', '=', 'active')
     .where('startAt', '>', correction.startAt)
