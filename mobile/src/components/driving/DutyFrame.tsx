@@ -21,7 +21,9 @@ export function DutyFrame({ children }: { children: ReactNode }): ReactNode {
 
   const showsOperator = operatorAccount !== null && area !== 'inspection';
   const showsCountdown = showsOperator && operatorAccount !== sessionState.account && operatorStatus === 'D';
-  const showsMalfunction = activeFaults.some(isMalfunction) && sessionState.account?.user.role !== 'manager';
+  // The officer's view has the malfunctions in its header.
+  const showsMalfunction =
+    activeFaults.some(isMalfunction) && area !== 'inspection' && sessionState.account?.user.role !== 'manager';
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { DutyStatus } from '@dutyline/core';
+import { resolveEvents, type DutyStatus } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -29,7 +29,7 @@ import { TaskList } from './TaskList';
 export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const hos = useLogEvaluation(log.events);
+  const hos = useLogEvaluation(resolveEvents(log.events));
   const [requestedStatus, setRequestedStatus] = useState<DutyStatus | null>(null);
   return (
     <>

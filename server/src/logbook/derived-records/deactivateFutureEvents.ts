@@ -1,14 +1,14 @@
-import { MALFUNCTION, type DutyEvent } from '@dutyline/core';
+import { MALFUNCTION, toTimestamp, type DutyEvent } from '@dutyline/core';
 import { sql } from 'kysely';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
 import { convertRowToEvent } from '../duty-log/eventQueries';
 
 /**
- * A timing malfunction follows a correction of a phone's clock. What that phone uploaded before it with a later time
- * was dated in the future, and must not take effect when that time comes. Returns those events.
+ * A timing malfunction follows a correction of a phone's clock. What that phone uploaded before it with a time
+ * that is still in the future must not take effect when that time comes. Returns those events.
  */
 export async function deactivateFutureEvents(
-  { transaction, driver, revision }: LogTransaction,
+  { transaction, driver, revision, nowMs }: LogTransaction,
   newEvents: DutyEvent[],
 ): Promise<DutyEvent[]> {
   const correction = newEvents.findLast(
@@ -21,7 +21,7 @@ export async function deactivateFutureEvents(
     .set({ recordState: 'rejected', revision })
     .where('driverId', '=', driver.id)
     .where('recordState', '=', 'active')
-    .where('startAt', '>', correction.startAt)
+    .where('startAt', '>', toTimestamp(nowMs))
     .where('seq', '<', correction.seq)
     .where(sql<string>`recorded ->> 'installationId'`, '=', correction.installationId)
     .returning(['recorded', 'recordState'])

@@ -4,6 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { addDriver } from '../../../../dev/api/testAccounts';
 import { buildDriverEvent, uploadEvents } from '../../../../tests/support/eventUploads';
 import { setUpTestServer } from '../../../../tests/support/setUpTestServer';
+import { getTestTime } from '../../../../tests/support/testClock';
 
 const server = setUpTestServer();
 let manager, driver;
@@ -81,4 +82,18 @@ it('finds a status that began months before the requested day', async () => {
   await uploadEvents(driver, [buildDriverEvent(driver, { status: 'OFF', startAt: '2026-06-01T00:00:00.000Z' })]);
 
   expect(await server.readTimeline(driver)).toMatchObject([{ status: 'OFF' }]);
+});
+
+it('keeps the past statuses that precede a timing malfunction in sequence', async () => {
+  const status = buildDriverEvent(driver, { seq: 0, startAt: getTestTime(-10) });
+  const malfunction = buildDriverEvent(driver, {
+    seq: 1,
+    status: 'MALFUNCTION',
+    faultCode: 'T',
+    startAt: getTestTime(-60),
+  });
+
+  await uploadEvents(driver, [status, malfunction]);
+
+  expect(await server.readTimeline(driver)).toHaveLength(1);
 });
