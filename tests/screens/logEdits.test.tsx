@@ -55,3 +55,17 @@ it('extends the clocks on Home after a claim of adverse conditions', async () =>
 
   expect(screen.getByRole('button', { name: 'Window: 15:00 left of 16:00' })).toBeOnTheScreen();
 });
+
+it('keeps a time that is picked before its date, although it is then still in the future', async () => {
+  const { phone } = await createFleet();
+  await renderApp(phone, '/driver/edit-log');
+
+  await pressControl(/^Start:/);
+  await fillField('HH:MM', '18:00');
+  await pressControl('Set');
+  await pressControl(/^Start date:/);
+  await fillField('YYYY-MM-DD', '2027-01-07');
+  await pressControl('Set');
+
+  expect(screen.getByText(/^6:00.PM$/)).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildDutyEvent } from '../testing/logBuilders';
+import { createEventCounters } from './createDutyEvent';
 
 const vehicle = { id: crypto.randomUUID(), unitNumber: 'T204', vin: '1XXEXAMP8LE000123' };
 const listCodes = (event) => event.regulatoryRows.map(({ eventType, eventCode }) => `${eventType}/${eventCode}`);
@@ -43,4 +44,12 @@ it('keeps one decimal of the location during PC', () => {
 
 it('omits the odometer during PC', () => {
   expect(buildDutyEvent({ status: 'INTERMEDIATE', odometer: 1200 }, { previousStatus: 'PC' }).odometer).toBeNull();
+});
+
+it('starts two installations at different sequence ids', () => {
+  const sequenceIds = ['00000100-0000-4000-8000-000000000000', '00005000-0000-4000-8000-000000000000'].map(
+    (installationId) => createEventCounters(installationId).sequenceId,
+  );
+
+  expect(sequenceIds).toEqual([0x100, 0x5000]);
 });

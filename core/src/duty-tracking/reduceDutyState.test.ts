@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DutyRecorder } from '../testing/DutyRecorder';
 import { TEST_DRIVER } from '../testing/logBuilders';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import { getOperator } from './state';
 
 let recorder;
@@ -56,6 +56,19 @@ describe('automatic status', () => {
     recorder.driveAt(30, 1);
 
     expect(recorder.listEvents(/INTERMEDIATE/)).toEqual(['INTERMEDIATE@62']);
+  });
+
+  it.each([
+    [2, true],
+    [3, false],
+  ])('after %i seconds at 0 mph has isMoving %s', (seconds, isMoving) => {
+    recorder.driveAt(30, 1);
+    recorder.dispatchInput({ type: 'engineSample', sample: { speedMph: 0, engineRpm: 600 } });
+    recorder.nowMs += seconds * SECOND_MS;
+
+    recorder.dispatchInput({ type: 'engineSample', sample: { speedMph: 0, engineRpm: 600 } });
+
+    expect(recorder.state.engine.isMoving).toBe(isMoving);
   });
 
   it('refuses a status change at 3 mph', () => {
@@ -180,6 +193,18 @@ describe('loss of position', () => {
     recorder.driveAt(60, 1);
 
     expect(recorder.listEvents(/DIAGNOSTIC/)).toEqual(['3@0']);
+  });
+
+  it('records driving but no missing data for an exempt driver', () => {
+    recorder.dispatchInput({
+      type: 'driversChanged',
+      drivers: [{ ...TEST_DRIVER, exemptFlag: true, forbiddenStatuses: [] }],
+    });
+    recorder.hasGps = false;
+
+    recorder.driveAt(60, 1);
+
+    expect(recorder.listEvents(/^(D|DIAGNOSTIC)$/)).toEqual(['D@0']);
   });
 
   it('reports a malfunction after 60 minutes of driving beyond 5 miles from the last fix', () => {
