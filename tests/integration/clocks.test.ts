@@ -114,6 +114,16 @@ it('ends a drive as the unit stored it after the phone died and came back with i
   expect((await readFirstDay(phone)).drivingMinutes).toBe(36);
 });
 
+it('records no malfunction on a new phone whose clock is wrong', async () => {
+  const newPhone = await server.createPhone().start(({ store }) => store.setState({ clockErrorMs: 3 * HOUR_MS }));
+
+  await newPhone.signIn(driver);
+
+  expect(
+    (await newPhone.readLog()).events.filter(({ hasMalfunction, faultCode }) => hasMalfunction || faultCode),
+  ).toEqual([]);
+});
+
 it('lets no status take effect that a wrong server clock had dated in the future', async () => {
   setServerClockError(3 * HOUR_MS);
   const newPhone = await server.startPhone(driver);

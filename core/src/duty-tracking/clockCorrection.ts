@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import { MALFUNCTION } from '../eld-fields';
-import { correctTime, MAX_CLOCK_ERROR_MS, type ClockCorrection } from '../time';
+import { correctTime, isTimingMalfunction, type ClockCorrection } from '../time';
 import { stopExpectingData } from './dataGaps';
 import { setFault } from './faults';
 import { settleDeadlines } from './settleDeadlines';
@@ -34,6 +34,6 @@ export function correctDutyState(
   const jumpMs = correction.correctionMs - sumBy(correction.gaps, ({ changeMs }) => changeMs);
   if (jumpMs !== 0) applyClockJump(transition, jumpMs);
   settleDeadlines(transition);
-  if (Math.abs(correction.correctionMs) > MAX_CLOCK_ERROR_MS) setFault(transition, MALFUNCTION.timing, true);
+  if (isTimingMalfunction(correction)) setFault(transition, MALFUNCTION.timing, true);
   return { state: transition.state, events: transition.events };
 }

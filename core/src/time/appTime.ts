@@ -132,3 +132,8 @@ export function correctTime(atMs: number, { gaps }: ClockCorrection): number {
 export function correctTimestamp(timestamp: string, correction: ClockCorrection): string {
   return toTimestamp(correctTime(Date.parse(timestamp), correction));
 }
+
+/** The first correction after installing is none, because nothing was recorded before it. */
+export function isTimingMalfunction({ correctionMs, gaps }: ClockCorrection): boolean {
+  return Math.abs(correctionMs) > MAX_CLOCK_ERROR_MS && gaps[0]?.startMs !== 0;
+}

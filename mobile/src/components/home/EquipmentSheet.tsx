@@ -1,15 +1,15 @@
 import { equipmentSchema } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CODE_INPUT } from '../../constants/inputProps';
 import { useAccount } from '../../hooks/useAccount';
 import { useDutyView, useEquipment } from '../../hooks/useDutyView';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useVehicleOptions } from '../../hooks/useVehicles';
 import { selectEquipment } from '../../lib/duty-tracking/driverActions';
-import { FormSelectField, FormSheet, FormTextField } from '../common';
+import { FormSelectField, FormSheet } from '../common';
 import { EntryGuard } from '../status/EntryGuard';
+import { LoadFields } from '../vehicles/LoadFields';
 
 export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -39,20 +39,7 @@ export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode 
           options={[...vehicleOptions, { value: null, label: t('equipment.noTruck') }]}
           hint={vehicleOptions.length === 0 ? t('equipment.noVehicles') : undefined}
         />
-        <FormTextField
-          control={form.control}
-          name="trailerNumbers"
-          label={t('equipment.trailers')}
-          hint={t('equipment.trailersHint')}
-          {...CODE_INPUT}
-        />
-        <FormTextField
-          control={form.control}
-          name="shippingDocument"
-          label={t('equipment.shippingDocument')}
-          hint={t('equipment.shippingDocumentHint')}
-          {...CODE_INPUT}
-        />
+        <LoadFields control={form.control} />
       </FormSheet>
     </EntryGuard>
   );

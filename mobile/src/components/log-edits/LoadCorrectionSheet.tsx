@@ -9,7 +9,6 @@ import {
 } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CODE_INPUT } from '../../constants/inputProps';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
@@ -18,6 +17,7 @@ import { useServices } from '../../hooks/useServices';
 import { correctDayLoad } from '../../lib/duty-tracking/driverActions';
 import { Button, FormSheet, FormTextField, Notice } from '../common';
 import { EntryGuard } from '../status/EntryGuard';
+import { LoadFields } from '../vehicles/LoadFields';
 
 export function LoadCorrectionSheet({ log, onClose }: { log: DailyLog; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -43,20 +43,7 @@ export function LoadCorrectionSheet({ log, onClose }: { log: DailyLog; onClose: 
         submitLabel={t('common.save')}
         onClose={onClose}
       >
-        <FormTextField
-          control={form.control}
-          name="trailerNumbers"
-          label={t('equipment.trailers')}
-          hint={t('equipment.trailersHint')}
-          {...CODE_INPUT}
-        />
-        <FormTextField
-          control={form.control}
-          name="shippingDocument"
-          label={t('equipment.shippingDocument')}
-          hint={t('equipment.shippingDocumentHint')}
-          {...CODE_INPUT}
-        />
+        <LoadFields control={form.control} />
         <FormTextField control={form.control} name="note" label={t('edits.annotation')} />
       </FormSheet>
     </EntryGuard>
