@@ -114,6 +114,20 @@ it('ends a drive as the unit stored it after the phone died and came back with i
   expect((await readFirstDay(phone)).drivingMinutes).toBe(36);
 });
 
+it('locks no driving for the time that a dead phone spent with its clock reset', async () => {
+  phone.simulation.eld.store.setState({ model: 'J1939' });
+  await phone.setAirplaneMode(true);
+  await phone.driveAt(60, 10);
+  await phone.stop();
+  server.clock.offsetMs += 5 * HOUR_MS;
+  await phone.reboot(-DAY_MS);
+  await driveAndPark(phone, 10);
+
+  await phone.setAirplaneMode(false);
+
+  expect((await readFirstDay(phone)).periodCount).toBe(2);
+});
+
 it('records no malfunction on a new phone whose clock is wrong', async () => {
   const newPhone = await server.createPhone().start(({ store }) => store.setState({ clockErrorMs: 3 * HOUR_MS }));
 

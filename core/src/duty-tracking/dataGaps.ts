@@ -75,14 +75,18 @@ function openDataGap(transition: Transition): DataGap {
   return gap;
 }
 
-export function applySampleTimeout(transition: Transition): void {
-  const { engine } = transition.state;
-  const timeoutMs = engine.lastSampleMs + SAMPLE_TIMEOUT_MS;
-  if (!engine.hasData || transition.nowMs <= timeoutMs) return;
+function reportDataLoss(transition: Transition, atMs: number): void {
+  const { engine, profiles } = transition.state;
   // A driver who has signed out may take the phone out of an idling vehicle.
-  const isDataExpected = engine.isOn && (engine.isMoving || transition.state.profiles.length > 0);
+  const isDataExpected = engine.isOn && (engine.isMoving || profiles.length > 0);
   openDataGap(transition).isOutage = isDataExpected;
-  if (isDataExpected) setFault(transition, DIAGNOSTIC.engineSync, true, timeoutMs);
+  if (isDataExpected) setFault(transition, DIAGNOSTIC.engineSync, true, atMs);
+}
+
+export function applySampleTimeout(transition: Transition): void {
+  const { hasData, lastSampleMs } = transition.state.engine;
+  const timeoutMs = lastSampleMs + SAMPLE_TIMEOUT_MS;
+  if (hasData && transition.nowMs > timeoutMs) reportDataLoss(transition, timeoutMs);
 }
 
 /** Counts time without engine data while the engine was last known to be on. */
@@ -97,9 +101,10 @@ export function stopExpectingData(transition: Transition): void {
   setFault(transition, DIAGNOSTIC.engineSync, false);
 }
 
-export function applyProcessStart(transition: Transition): void {
+export function applyProcessStart(transition: Transition, isTimeEstimated: boolean): void {
   const { state, nowMs } = transition;
   state.processStartMs = nowMs;
+  if (isTimeEstimated && state.engine.hasData) reportDataLoss(transition, nowMs);
   // A restart in motion within the sample timeout has missed nothing.
   if (!state.engine.isMoving) markPowerCycle(state, nowMs);
 

@@ -21,7 +21,8 @@ export interface LoggedState {
 
 export type DutyInput =
   | { type: 'tick' }
-  | { type: 'processStarted' }
+  /** With `isTimeEstimated`, the app may have been stopped for longer than the clock says. */
+  | { type: 'processStarted'; isTimeEstimated?: boolean }
   | { type: 'engineSample'; sample: EngineSample }
   /** `sample` is the engine's state at the end of the download. */
   | { type: 'storedRecords'; records: StoredEngineRecord[]; sample?: EngineSample }

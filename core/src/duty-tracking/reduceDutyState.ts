@@ -19,7 +19,7 @@ function applyInput(transition: Transition, input: DutyInput): void {
     case 'tick':
       return;
     case 'processStarted':
-      return applyProcessStart(transition);
+      return applyProcessStart(transition, input.isTimeEstimated ?? false);
     case 'engineSample':
       return applyEngineSample(transition, input.sample);
     case 'storedRecords':

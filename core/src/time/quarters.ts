@@ -1,5 +1,4 @@
-import { toTimeRange, toTimestamp, type TimeRange } from './durations';
-import { getDateRangeInterval } from './logDays';
+import { toTimestamp } from './durations';
 
 /** Returns the quarter (YYYY-Qn) of `date`. */
 export function getQuarter(date: string): string {
@@ -13,9 +12,4 @@ export function getQuarterRange(quarter: string): { firstDate: string; lastDate:
     firstDate: toTimestamp(Date.UTC(year, number * 3 - 3, 1)).slice(0, 10),
     lastDate: toTimestamp(Date.UTC(year, number * 3, 0)).slice(0, 10),
   };
-}
-
-export function getQuarterTimeRange(quarter: string, timezone: string): TimeRange {
-  const { firstDate, lastDate } = getQuarterRange(quarter);
-  return toTimeRange(getDateRangeInterval(firstDate, lastDate, timezone));
 }

@@ -61,7 +61,7 @@ export class DutyTracker implements ClockObserver {
       this.current.state = stored.duty;
       this.timezone = stored.timezone;
     }
-    await this.observeInput({ type: 'processStarted' });
+    await this.observeInput({ type: 'processStarted', isTimeEstimated: !this.dependencies.clock.isConfirmed() });
   }
 
   getState(): DutyState {
@@ -75,7 +75,7 @@ export class DutyTracker implements ClockObserver {
 
   /** Like `performAction`, for an input that depends on stored events. No event is recorded between the two. */
   performStoredAction(readInput: () => Promise<DutyInput>): Promise<void> {
-    return this.queue.runTask(async () => this.saveChanges(this.applyInput(this.current, await readInput())));
+    return this.enqueueTask(async (nowMs) => this.saveChanges(this.applyInput(this.current, await readInput(), nowMs)));
   }
 
   /** Returns the events that `input` would record now, without recording them. */
@@ -85,19 +85,15 @@ export class DutyTracker implements ClockObserver {
 
   /** Applies something that happened. It never rejects: events that cannot be stored wait in memory for a retry. */
   observeInput(input: DutyInput): Promise<void> {
-    const { adapters, clock } = this.dependencies;
-    const elapsedMs = adapters.clock.readElapsedMs();
-    return this.queue.runTask(() => this.applyObservation(input, clock.convertElapsedTime(elapsedMs)));
+    return this.enqueueTask((nowMs) => this.applyObservation(input, nowMs));
   }
 
   /** Applies an input that is derived from stored events. No event is recorded between the read and its effect. */
   observeStoredEvents(readInput: () => Promise<DutyInput | undefined>): Promise<void> {
-    const { adapters, clock } = this.dependencies;
-    const elapsedMs = adapters.clock.readElapsedMs();
-    return this.queue.runTask(async () => {
+    return this.enqueueTask(async (nowMs) => {
       const hasUnsavedEvents = this.current.events.length > 0;
       const input = hasUnsavedEvents ? undefined : await readInput();
-      if (input) await this.applyObservation(input, clock.convertElapsedTime(elapsedMs));
+      if (input) await this.applyObservation(input, nowMs);
     });
   }
 
@@ -121,6 +117,13 @@ export class DutyTracker implements ClockObserver {
 
   confirmClock(): Promise<void> {
     return this.observeInput({ type: 'faultChanged', code: MALFUNCTION.timing, isActive: false });
+  }
+
+  /** `task` gets the time of this call, with any correction that is applied while it waits. */
+  private enqueueTask(task: (nowMs: number) => Promise<void>): Promise<void> {
+    const { adapters, clock } = this.dependencies;
+    const elapsedMs = adapters.clock.readElapsedMs();
+    return this.queue.runTask(() => task(clock.convertElapsedTime(elapsedMs)));
   }
 
   private async applyObservation(input: DutyInput, nowMs: number): Promise<void> {
