@@ -78,7 +78,9 @@ function restoreSpecialStatus(transition: Transition, profile: DutyProfile, log:
   const { state } = transition;
   const { status } = profile;
   const isDuringMotion =
-    profile === getOperator(state) && state.engine.isMoving && log.startMs >= state.engine.movingSinceMs;
+    profile === getOperator(state) &&
+    state.engine.isMoving &&
+    log.startMs >= Math.max(state.engine.movingSinceMs, profile.statusSinceMs);
   if (!status || !isSpecialStatus(status) || !isDuringMotion || log.isRecordedHere || log.status === status)
     return false;
   changeStatus(transition, profile, status, log.startMs + 1);
@@ -102,7 +104,8 @@ export function adoptLog(transition: Transition, log: LoggedState): void {
   const profile = findProfile(state, log.driverId);
   if (!profile) return;
   if (profile === getOperator(state)) adoptLoggedEquipment(transition, log.equipment);
-  profile.hasMissingData = log.hasMissingDataDiagnostic;
+  // Only after a login. Otherwise a diagnostic that is dated after the present time would be cleared without end.
+  if (profile.status === null) profile.hasMissingData = log.hasMissingDataDiagnostic;
   if (!log.hasMissingLocations) setMissingData(transition, profile, false);
   if (!restoreSpecialStatus(transition, profile, log)) adoptLoggedStatus(state, profile, log);
 }

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { DutyRecorder } from '../testing/DutyRecorder';
 import { TEST_DRIVER } from '../testing/logBuilders';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { getOperator } from './state';
+import { getOperator, NO_EQUIPMENT } from './state';
 
 let recorder;
 
@@ -205,6 +205,22 @@ describe('loss of position', () => {
     recorder.driveAt(60, 1);
 
     expect(recorder.listEvents(/^(D|DIAGNOSTIC)$/)).toEqual(['D@0']);
+  });
+
+  it('clears missing data once, even if the log goes on showing the diagnostic', () => {
+    const log = {
+      driverId: TEST_DRIVER.id,
+      status: 'ON',
+      startMs: recorder.nowMs,
+      equipment: NO_EQUIPMENT,
+      hasMissingDataDiagnostic: true,
+      hasMissingLocations: false,
+    };
+
+    recorder.dispatchInput({ type: 'logChanged', log });
+    recorder.dispatchInput({ type: 'logChanged', log });
+
+    expect(recorder.listEvents(/CLEARED/)).toEqual(['3@0']);
   });
 
   it('reports a malfunction after 60 minutes of driving beyond 5 miles from the last fix', () => {

@@ -57,6 +57,7 @@ export function readStoredDutyState(stored: StoredDutyState): DutyState {
   if ('otherEngines' in stored) return stored;
   const { equipment, hasSelectedEquipment, lastFix, milesSinceFix } = stored;
   const profiles = stored.profiles.map(convertProfile);
+  if (profiles[0]) profiles[0].hasMissingData = stored.activeFaults.includes(DIAGNOSTIC.missingData);
   return {
     ...createDutyState(),
     profiles,
@@ -67,7 +68,6 @@ export function readStoredDutyState(stored: StoredDutyState): DutyState {
     engine: convertEngine(stored),
     lastFix,
     milesSinceFix,
-    // Each profile takes the missing data diagnostic from its log.
     activeFaults: stored.activeFaults.filter((code) => code !== DIAGNOSTIC.missingData),
   };
 }
