@@ -34,7 +34,8 @@ export function trackLoggedMove({ state, nowMs }: Transition): void {
   const openMove = gap.moves.find(({ endMs }) => endMs === null);
   if (openMove) {
     const isSameDriver = openMove.driver.id === driver?.id;
-    if (isSameDriver && openMove.status === status && isAtWheel) {
+    const wasChosenAgain = isSpecialStatus(status) && statusSinceMs > openMove.startMs;
+    if (isSameDriver && openMove.status === status && isAtWheel && !wasChosenAgain) {
       openMove.lastLoggedMs = lastLoggedMs;
       return;
     }

@@ -123,3 +123,12 @@ export function isRecordingDrive(state: DutyState): boolean {
   const operator = getOperator(state);
   return state.engine.isMoving || (operator.status === 'D' && operator.isStatusRecordedHere);
 }
+
+/** Returns true while the driver is logged in, or the unit's stored records can still add to their log. */
+export function canRecordForDriver(state: DutyState, driverId: string): boolean {
+  const unsettledMoves = state.engine.gaps.filter(({ isReviewed }) => !isReviewed).flatMap(({ moves }) => moves);
+  return (
+    findProfile(state, driverId) !== undefined ||
+    unsettledMoves.some(({ driver, drivingPeriodId }) => driver.id === driverId && drivingPeriodId !== null)
+  );
+}

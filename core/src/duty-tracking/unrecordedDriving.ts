@@ -2,7 +2,7 @@ import { DIAGNOSTIC, MALFUNCTION } from '../eld-fields';
 import { getDistanceMiles, MAX_TRUCK_SPEED_MPH, ODOMETER_TOLERANCE_MILES } from '../geo';
 import type { StoredEngineRecord } from '../protocols';
 import { getDurationMs, HOUR_MS, MINUTE_MS, SECOND_MS, type Interval } from '../time';
-import { stopExpectingData } from './dataGaps';
+import { markUnseenPowerCycle, stopExpectingData } from './dataGaps';
 import type { DataGap } from './engineState';
 import { addOutage, setFault } from './faults';
 import { addEstimatedMiles, measureMiles } from './sampleValidation';
@@ -73,6 +73,10 @@ function reviewGap(transition: Transition, gap: DataGap, end: StoredEngineRecord
   if (miles === null) return;
   gap.isReviewed = true;
   if (end.odometer === undefined && !gap.wasOdometerEntered && miles > 0) advanceDerivedOdometer(transition, miles);
+
+  // Without engine hours, only the distance shows that an engine which was off has run since.
+  if (!gap.wasEngineOn && end.engineHours === undefined && miles > 0)
+    markUnseenPowerCycle(transition.state, gap, end.atMs);
 
   const isReportedAsLinkLoss = gap.isOutage && !gap.wasAppStopped;
   const unrecordedMiles = miles - gap.storedMiles;

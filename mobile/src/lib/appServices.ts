@@ -8,7 +8,7 @@ import { LocalDatabase } from './database/LocalDatabase';
 import { connectDutyTracker } from './duty-tracking/connectDutyTracker';
 import { DutyTracker } from './duty-tracking/DutyTracker';
 import { shareVehicleReading } from './duty-tracking/shareVehicleReading';
-import { isLoggedInToEld, isUserDriving } from './duty-tracking/storedDutyState';
+import { canRecordForUser, isUserDriving } from './duty-tracking/storedDutyState';
 import { EngineLink } from './engine-link/EngineLink';
 import { verifyInstallation } from './installation/verifyInstallation';
 import { createI18n, LANGUAGE_SETTING } from './language/i18n';
@@ -67,7 +67,7 @@ async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> 
     database,
     pins,
     tokens,
-    isLoggedInToEld: (userId) => isLoggedInToEld(database, userId),
+    canRecordForUser: (userId) => canRecordForUser(database, userId),
     isDriving: (userId) => isUserDriving(database, userId),
   });
   await session.restoreState();

@@ -1,6 +1,6 @@
 import {
+  canRecordForDriver,
   createDutyState,
-  findProfile,
   getOperator,
   isRecordingDrive,
   readStoredDutyState,
@@ -23,10 +23,9 @@ export const storedTrackerState = new StoredValue('dutyState', {
   }),
 });
 
-/** Returns true until the user's logout event is recorded. */
-export async function isLoggedInToEld(reader: SqlReader, userId: string): Promise<boolean> {
+export async function canRecordForUser(reader: SqlReader, userId: string): Promise<boolean> {
   const state = await storedTrackerState.read(reader);
-  return state !== null && findProfile(state.duty, userId) !== undefined;
+  return state !== null && canRecordForDriver(state.duty, userId);
 }
 
 export async function isUserDriving(reader: SqlReader, userId: string): Promise<boolean> {

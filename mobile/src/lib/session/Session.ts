@@ -52,8 +52,8 @@ interface SessionDependencies {
   database: LocalDatabase;
   pins: PinStore;
   tokens: TokenStore;
-  /** Resolves to true until the user's logout event is recorded. */
-  isLoggedInToEld(userId: string): Promise<boolean>;
+  /** Resolves to true while the ELD can still add events to the user's log. */
+  canRecordForUser(userId: string): Promise<boolean>;
   isDriving(userId: string): Promise<boolean>;
 }
 
@@ -137,11 +137,11 @@ export class Session {
 
   /** Deletes the token of each signed-out user who has nothing left to upload. */
   deleteUnusedTokens(): Promise<void> {
-    const { database, tokens, isLoggedInToEld } = this.dependencies;
+    const { database, tokens, canRecordForUser } = this.dependencies;
     return this.updateState(async (state) => {
       const uploadingUserIds: string[] = [];
       for (const userId of state.uploadingUserIds) {
-        const isRecording = await isLoggedInToEld(userId);
+        const isRecording = await canRecordForUser(userId);
         const { localCount } = await countQueueRows(database, userId);
         if (isRecording || localCount > 0) uploadingUserIds.push(userId);
         else await tokens.deleteToken(userId);
