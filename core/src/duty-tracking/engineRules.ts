@@ -6,7 +6,7 @@ import { continueOutage, setFault } from './faults';
 import { acceptSpeed, isOdometerLost, removeInvalidTotals, updateTotals } from './sampleValidation';
 import { applyPowerCycleRules, expireForbiddenStatus, markPowerCycle } from './specialStatusRules';
 import { getOperator } from './state';
-import { applyMotionRules } from './statusRules';
+import { applyMotionRules, resolveCompetingStatus } from './statusRules';
 import { MAX_MILES_SINCE_FIX, MOTION_THRESHOLD_MPH, SILENT_BUS_MS, STOP_THRESHOLD_MS } from './thresholds';
 import { emitEvent, type Transition } from './transition';
 
@@ -99,6 +99,7 @@ function applyValidSample(transition: Transition, sample: EngineSample): void {
     applyPowerCycleRules(transition);
   }
   if (sample.speedMph !== undefined) applySpeed(transition, engine.lastSpeedMph);
+  resolveCompetingStatus(transition);
   if (isIgnitionOff(transition, sample)) recordShutDown(transition);
 }
 

@@ -8,7 +8,7 @@ import type { DutyInput } from './inputs';
 import { settleDeadlines } from './settleDeadlines';
 import { confirmSpecialStatus } from './specialStatusRules';
 import { getOperator, type DutyState, type PendingEvent } from './state';
-import { applyUnlinkedIntermediates, confirmDriving, resolveCompetingStatus } from './statusRules';
+import { applyUnlinkedIntermediates, confirmDriving } from './statusRules';
 import { importStoredRecords } from './storedRecords';
 import type { Transition } from './transition';
 import { applySharedReading, reviewEndedGaps } from './unrecordedDriving';
@@ -69,7 +69,6 @@ export function reduceDutyState(
   const transition: Transition = { ...context, state: JSON.parse(JSON.stringify(state)), events: [] };
   settleDeadlines(transition);
   applyInput(transition, input);
-  resolveCompetingStatus(transition);
   completeLogouts(transition);
   applyUnlinkedIntermediates(transition);
   trackLoggedMove(transition);

@@ -10,7 +10,8 @@ export type StoredLogChange = Omit<LogChange, 'events'> & { events: StoredEvent[
 export type StoredDvir = z.input<typeof dvirSchema>;
 
 export function readStoredEvent(event: StoredEvent): DutyEvent {
-  return { ...EVENT_FIELD_DEFAULTS, ...event };
+  // Object.assign is several times faster than two spreads for an object of this size.
+  return Object.assign({}, EVENT_FIELD_DEFAULTS, event);
 }
 
 export function readStoredLogChange(change: StoredLogChange): LogChange {

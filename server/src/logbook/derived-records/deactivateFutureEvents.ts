@@ -22,6 +22,7 @@ export async function deactivateFutureEvents(
     .where('driverId', '=', driver.id)
     .where('recordState', '=', 'active')
     .where('startAt', '>', toTimestamp(nowMs))
+    .where('startAt', '>', correction.startAt)
     .where('seq', '<', correction.seq)
     .where(sql<string>`recorded ->> 'installationId'`, '=', correction.installationId)
     .returning(['recorded', 'recordState'])
