@@ -42,5 +42,7 @@ it('refuses a proposal over 510 statuses', async () => {
   );
   for (const batch of splitIntoChunks(events, 500)) await uploadEvents(driver, batch);
 
-  await expect(proposeEdit(manager, events[0], { status: 'SB' })).rejects.toMatchObject({ code: 'edit_too_large' });
+  await expect(proposeEdit(manager, events[0], { status: 'SB', endAt: events.at(-1).startAt })).rejects.toMatchObject({
+    code: 'edit_too_large',
+  });
 });
