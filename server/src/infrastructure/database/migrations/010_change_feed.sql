@@ -21,8 +21,10 @@ CREATE FUNCTION save_fleet_change(changed_company_id uuid, changed_kind text, ch
 RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM pg_advisory_xact_lock(hashtext('fleet changes'), hashtext(changed_company_id::text));
+  -- A transaction writes a subject's row once (xmin is the row's last writer), because each write scans its earlier ones.
   INSERT INTO fleet_changes VALUES (changed_company_id, changed_kind, changed_subject_id)
-  ON CONFLICT (kind, subject_id) DO UPDATE SET revision = excluded.revision;
+  ON CONFLICT (kind, subject_id) DO UPDATE SET revision = excluded.revision
+  WHERE fleet_changes.xmin <> pg_current_xact_id()::xid;
 END $$;
 
 -- The arguments are the kind of change, the column that has the subject's id, and the sockets to signal:
