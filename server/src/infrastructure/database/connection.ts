@@ -19,8 +19,19 @@ function buildTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
+/** PostgreSQL would compile a large fleet's index lookups, which takes ten times as long as running them. */
+async function disableQueryCompilation(client: pg.ClientBase): Promise<void> {
+  await client.query('SET jit = off');
+}
+
 export function connectDatabase(connectionString: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString, max: POOL_SIZE, types: buildTypeParsers() });
+  const pool = new pg.Pool({
+    connectionString,
+    max: POOL_SIZE,
+    types: buildTypeParsers(),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits this hook, although its type returns void.
+    onConnect: disableQueryCompilation,
+  });
   // Without these listeners, a lost connection ends the process. Its queries reject, and the pool reconnects.
   const logFailure = (error: Error): void => logger.warn({ error }, 'a PostgreSQL connection failed');
   pool.on('connect', (client) => client.on('error', logFailure));
