@@ -15,12 +15,12 @@ import {
   type VehicleFields,
 } from '@dutyline/core';
 import { sendRequest, type RequestSender } from '@dutyline/mobile/src/api/sendRequest';
-import { hashPin } from '@dutyline/mobile/src/lib/pin/pinHash';
 import type { AxiosInstance } from 'axios';
 
 export const TEST_PASSWORD = 'dutyline-dev';
 export const TEST_PIN = '2468';
-const TEST_PIN_HASH = hashPin(TEST_PIN, 'test-salt');
+/** The result of `hashPin(TEST_PIN, 'test-salt')`. */
+const TEST_PIN_HASH = '5000:test-salt:7a24be3d9d7efdb659557adb48e7eceb2256a2f6617ca3b290b5a6964fdddee0';
 
 /** A caller of the API, for seed data and tests. */
 export interface ApiCaller {

@@ -14,6 +14,7 @@ function downloadFile(fileName: string, text: string): void {
 /** A download stands in for the share sheet, and a PDF is saved as the HTML that a phone would print. */
 const browserDocuments: Documents = {
   shareCsv: async (fileName, text) => downloadFile(fileName, text),
+  shareJson: async (fileName, text) => downloadFile(fileName, text),
   sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, html),
   async pickFile() {
     const input = document.createElement('input');

@@ -81,7 +81,8 @@ export async function startDevPhone(): Promise<DevPhone> {
       logger: consoleLogger,
       pushGateway: new WebSocketPushGateway({
         apiUrl: API_URL,
-        clock: simulation.deviceClock,
+        // The server's heartbeats follow real time, however far the panel advances the clock.
+        clock: { ...simulation.deviceClock, readElapsedMs: Date.now },
         logger: consoleLogger,
         connectivity: createConnectivity(simulation),
         getPushToken: async () => null,

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@dutyline/core';
-import type { PermissionName, PermissionStatus } from '@dutyline/mobile/src/adapters/types';
+import { PERMISSION_NAMES, type PermissionName, type PermissionStatus } from '@dutyline/mobile/src/adapters/types';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { DevPhone } from './DevPhone';
@@ -9,16 +9,18 @@ const NEXT_PERMISSION_STATUS: Record<PermissionStatus, PermissionStatus> = {
   granted: 'denied',
   denied: 'undetermined',
   undetermined: 'granted',
+  unneeded: 'granted',
 };
 
 export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
   const { store } = simulation;
-  const { isAirplaneMode, permissions, hasGpsSignal, clockErrorMs, takesOversizedPhotos, outputs } = useStore(store);
+  const { isAirplaneMode, isInBackground, hasGpsSignal, clockErrorMs, takesOversizedPhotos, outputs } = useStore(store);
   const { delivered } = useStore(simulation.notifications.store);
-  const cyclePermission = (name: PermissionName): Promise<void> => {
-    simulation.setPermission(name, NEXT_PERMISSION_STATUS[permissions[name]]);
+  const cyclePermission = async (name: PermissionName): Promise<void> => {
+    simulation.setPermission(name, NEXT_PERMISSION_STATUS[simulation.getPermission(name)]);
     // A phone reads permissions again when the user returns from Settings.
-    return services.queryClient.invalidateQueries({ queryKey: ['permission'] });
+    await services.queryClient.invalidateQueries({ queryKey: ['permission'] });
+    await services.backgroundService.restartService();
   };
   return (
     <>
@@ -27,6 +29,11 @@ export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
           label="Airplane mode"
           isOn={isAirplaneMode}
           onPress={() => store.setState({ isAirplaneMode: !isAirplaneMode })}
+        />
+        <PanelButton
+          label="App in the background"
+          isOn={isInBackground}
+          onPress={() => store.setState({ isInBackground: !isInBackground })}
         />
         <PanelButton
           label="GPS signal"
@@ -45,11 +52,11 @@ export function PhoneControls({ simulation, services }: DevPhone): ReactNode {
         />
       </PanelSection>
       <PanelSection title="Permissions">
-        {(Object.keys(permissions) as PermissionName[]).map((name) => (
+        {PERMISSION_NAMES.map((name) => (
           <PanelButton
             key={name}
-            label={`${name}: ${permissions[name]}`}
-            isOn={permissions[name] === 'granted'}
+            label={`${name}: ${simulation.getPermission(name)}`}
+            isOn={simulation.getPermission(name) === 'granted'}
             onPress={() => cyclePermission(name)}
           />
         ))}

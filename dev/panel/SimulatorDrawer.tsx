@@ -14,11 +14,15 @@ import { TruckControls } from './TruckControls';
 
 export function SimulatorDrawer({
   phone,
-  isSideBySide,
+  sideWidth,
+  children,
 }: {
   phone: Promise<DevPhone>;
-  isSideBySide: boolean;
+  /** Without it, the panel is a drawer below the app. */
+  sideWidth: number | undefined;
+  children: ReactNode;
 }): ReactNode {
+  const isSideBySide = sideWidth !== undefined;
   const startedPhone = use(phone);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -27,7 +31,7 @@ export function SimulatorDrawer({
         <SafeAreaView
           edges={['bottom']}
           role="complementary"
-          style={isSideBySide ? styles.sidePanel : isOpen && styles.openDrawer}
+          style={isSideBySide ? { width: sideWidth } : isOpen && styles.openDrawer}
         >
           {!isSideBySide && (
             <Pressable
@@ -47,6 +51,7 @@ export function SimulatorDrawer({
               <PhoneControls {...startedPhone} />
               <SafetyControls {...startedPhone} />
               <DistanceControls {...startedPhone} />
+              {children}
             </ScrollView>
           )}
         </SafeAreaView>
@@ -56,7 +61,6 @@ export function SimulatorDrawer({
 }
 
 const styles = StyleSheet.create({
-  sidePanel: { width: 460 },
   openDrawer: { height: '42%' },
   toggle: { height: 28, alignItems: 'center', justifyContent: 'center' },
   content: { gap: SPACING.md, padding: SPACING.gutter },

@@ -48,6 +48,7 @@ function buildObdReplies({ speedMph, engineRpm, vin }: SimulatedSample): Record<
   return {
     'STP 42': ['?'],
     '0100': ['SEARCHING...', '7E8064100BE3FA813'],
+    ATDPN: ['A6'],
     '010D': [`7E803410D${formatHex(speedMph * KILOMETERS_PER_MILE, 1)}`],
     '010C': [`7E804410C${formatHex(engineRpm * 4, 2)}`],
     '0902': [

@@ -7,16 +7,22 @@ import type {
   Unsubscribe,
 } from '@dutyline/mobile/src/adapters/types';
 import { createStore } from 'zustand/vanilla';
+import type { SimulatedClock } from '../simulators/SimulatedClock';
 
 /** The phone's notification centre. */
 export class SimulatedNotifications implements LocalNotifications {
   /** Oldest first. As on a phone, a notification replaces an earlier one with its id. */
   readonly store = createStore<{ delivered: ScheduledNotification[] }>(() => ({ delivered: [] }));
   private scheduled: ScheduledNotification[] = [];
+  private readonly delayedById = new Map<string, { notification: LocalNotification; dueElapsedMs: number }>();
   private readonly tapListeners = new Set<(subject: NotificationSubject | undefined) => void>();
 
-  constructor(private readonly clock: DeviceClock) {
-    clock.subscribeToTicks(() => this.deliverDue());
+  /** The system delivers by `trueClock`, also while the app is suspended. */
+  constructor(
+    private readonly clock: DeviceClock,
+    trueClock: SimulatedClock,
+  ) {
+    trueClock.subscribeToTicks(() => this.deliverDue());
   }
 
   async createChannels(): Promise<void> {
@@ -32,6 +38,18 @@ export class SimulatedNotifications implements LocalNotifications {
   async replaceScheduled(notifications: ScheduledNotification[]): Promise<void> {
     this.deliverDue();
     this.scheduled = notifications;
+  }
+
+  async scheduleAfterDelay(notification: LocalNotification, delayMs: number): Promise<void> {
+    await this.cancel(notification.id);
+    this.delayedById.set(notification.id, { notification, dueElapsedMs: this.clock.readElapsedMs() + delayMs });
+  }
+
+  async cancel(cancelledId: string): Promise<void> {
+    const { delivered } = this.store.getState();
+    this.delayedById.delete(cancelledId);
+    if (delivered.some(({ id }) => id === cancelledId))
+      this.store.setState({ delivered: delivered.filter(({ id }) => id !== cancelledId) });
   }
 
   async dismissAll(): Promise<void> {
@@ -51,5 +69,11 @@ export class SimulatedNotifications implements LocalNotifications {
     const nowMs = this.clock.now();
     for (const notification of this.scheduled.filter(({ atMs }) => atMs <= nowMs)) void this.present(notification);
     this.scheduled = this.scheduled.filter(({ atMs }) => atMs > nowMs);
+
+    for (const { notification, dueElapsedMs } of this.delayedById.values()) {
+      if (dueElapsedMs > this.clock.readElapsedMs()) continue;
+      this.delayedById.delete(notification.id);
+      void this.present(notification);
+    }
   }
 }

@@ -14,9 +14,14 @@ interface PhoneState {
   clockErrorMs: number;
   bootedAtMs: number;
   takesOversizedPhotos: boolean;
+  /** A capture then never returns, and its photo waits for the next process. */
+  endsAppBehindCamera: boolean;
+  hasPendingPhoto: boolean;
   /** The photos in the phone's storage. */
   photoKeys: string[];
-  permissions: Record<PermissionName, PermissionStatus>;
+  isInBackground: boolean;
+  /** A permission without an entry is granted. */
+  permissions: Partial<Record<PermissionName, PermissionStatus>>;
   /** What the app handed to the system, such as shared text, oldest first. */
   outputs: string[];
 }
@@ -31,19 +36,18 @@ export class Simulation {
     clockErrorMs: 0,
     bootedAtMs: 0,
     takesOversizedPhotos: false,
+    endsAppBehindCamera: false,
+    hasPendingPhoto: false,
     photoKeys: [],
-    permissions: {
-      location: 'granted',
-      backgroundLocation: 'granted',
-      bluetooth: 'granted',
-      notifications: 'granted',
-      camera: 'granted',
-    },
+    isInBackground: false,
+    permissions: {},
     outputs: [],
   }));
   readonly sharedFiles: { name: string; text: string }[] = [];
   /** What the file picker returns. */
   pickedFileText: string | null = null;
+  isLocationServiceRunning = false;
+  hasWakeUps = false;
   readonly sensors = new SensorSimulator();
   readonly truck: TruckSimulator;
   readonly eld: EldSimulator;
@@ -51,11 +55,11 @@ export class Simulation {
   readonly deviceClock: DeviceClock = {
     now: () => this.clock.now() + this.store.getState().clockErrorMs,
     readElapsedMs: () => this.clock.now() - this.store.getState().bootedAtMs,
-    subscribeToTicks: (listener) => this.clock.subscribeToTicks(listener),
+    subscribeToTicks: (listener) => this.clock.subscribeToTicks(() => (this.isSuspended() ? undefined : listener())),
   };
 
   constructor(readonly clock: SimulatedClock) {
-    this.notifications = new SimulatedNotifications(this.deviceClock);
+    this.notifications = new SimulatedNotifications(this.deviceClock, clock);
     this.truck = new TruckSimulator(clock);
     this.eld = new EldSimulator(clock, this.truck);
   }
@@ -69,9 +73,18 @@ export class Simulation {
     return [this.eld.getAdvertisement() ?? [], this.sensors.listAdvertisements()].flat();
   }
 
+  /** In the background, the app gets ticks only from wake-ups, and those only while its location service runs. */
+  private isSuspended(): boolean {
+    return this.store.getState().isInBackground && !(this.isLocationServiceRunning && this.hasWakeUps);
+  }
+
+  getPermission(name: PermissionName): PermissionStatus {
+    return this.store.getState().permissions[name] ?? 'granted';
+  }
+
   setPermission(name: PermissionName, status: PermissionStatus): void {
     this.store.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status } }));
-    if (name === 'bluetooth') this.eld.store.setState({ isInRange: status === 'granted' });
+    if (name === 'bluetooth' || name === 'bluetoothPower') this.eld.store.setState({ isInRange: status === 'granted' });
   }
 
   async recordOutput(text: string): Promise<void> {

@@ -1,4 +1,12 @@
-import type { AppAdapters, Connectivity, Permission, PermissionName } from '@dutyline/mobile/src/adapters/types';
+import { RecentErrorLog } from '@dutyline/mobile/src/adapters/RecentErrorLog';
+import {
+  PERMISSION_NAMES,
+  type AppAdapters,
+  type AppLifecycle,
+  type Connectivity,
+  type Permission,
+  type PermissionName,
+} from '@dutyline/mobile/src/adapters/types';
 import { createSimulatedCamera, createSimulatedDocuments, createSimulatedPhotoFiles } from './simulatedFiles';
 import { createSimulatedBluetooth, createSimulatedLocation } from './simulatedRadios';
 import type { Simulation } from './Simulation';
@@ -12,7 +20,7 @@ export type PlatformAdapters = Pick<
 type HeadlessAdapters = Omit<AppAdapters, 'DateTimePicker' | 'Map' | 'VideoPlayer'>;
 
 function createPermission(simulation: Simulation, name: PermissionName): Permission {
-  const getStatus: Permission['getStatus'] = async () => simulation.store.getState().permissions[name];
+  const getStatus: Permission['getStatus'] = async () => simulation.getPermission(name);
   return {
     getStatus,
     async request() {
@@ -33,9 +41,24 @@ export function createConnectivity({ store }: Simulation): Connectivity {
   };
 }
 
+function createLifecycle(simulation: Simulation): AppLifecycle {
+  const { store } = simulation;
+  return {
+    isActive: () => !store.getState().isInBackground,
+    subscribeToActivations: (listener) =>
+      store.subscribe(({ isInBackground }, previous) => {
+        if (previous.isInBackground && !isInBackground) listener();
+      }),
+    setWakeUpsEnabled(isEnabled) {
+      simulation.hasWakeUps = isEnabled;
+    },
+  };
+}
+
 /** Creates every stand-in that needs no React Native, so that the phone's services also run under Node. */
 export function createSimulatedAdapters(simulation: Simulation, platform: PlatformAdapters): HeadlessAdapters {
   const { store } = simulation;
+  const logger = new RecentErrorLog(platform.logger, simulation.deviceClock, platform.settings);
   platform.httpClient.interceptors.request.use((request) => {
     if (store.getState().isAirplaneMode) throw new Error('airplane mode is on');
     return request;
@@ -45,13 +68,13 @@ export function createSimulatedAdapters(simulation: Simulation, platform: Platfo
     ...platform,
     clock: simulation.deviceClock,
     connectivity: createConnectivity(simulation),
-    permissions: {
-      location: createPermission(simulation, 'location'),
-      backgroundLocation: createPermission(simulation, 'backgroundLocation'),
-      bluetooth: createPermission(simulation, 'bluetooth'),
-      notifications: createPermission(simulation, 'notifications'),
-      camera: createPermission(simulation, 'camera'),
-    },
+    logger,
+    listRecentErrors: () => logger.listErrors(),
+    privacyPolicyUrl: 'https://example.com/privacy',
+    lifecycle: createLifecycle(simulation),
+    permissions: Object.fromEntries(
+      PERMISSION_NAMES.map((name) => [name, createPermission(simulation, name)]),
+    ) as AppAdapters['permissions'],
     location: createSimulatedLocation(simulation),
     bluetooth: createSimulatedBluetooth(simulation),
     notifications: simulation.notifications,
@@ -61,6 +84,8 @@ export function createSimulatedAdapters(simulation: Simulation, platform: Platfo
     system: {
       shareText: (text) => simulation.recordOutput(`Shared: ${text}`),
       openSettings: () => simulation.recordOutput('Opened Settings'),
+      openUrl: (url) => simulation.recordOutput(`Opened ${url}`),
+      describePlatform: () => 'simulator',
       dialNumber: (phoneNumber) => simulation.recordOutput(`Dialled ${phoneNumber}`),
       listLanguageCodes: () => [new Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2)],
     },

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from '@dutyline/core';
 import { decodeBase64 } from '@dutyline/mobile/src/adapters/bluetooth/base64';
-import type { Camera, Documents, PhotoFiles } from '@dutyline/mobile/src/adapters/types';
+import type { Camera, CapturedPhoto, Documents, PhotoFiles } from '@dutyline/mobile/src/adapters/types';
 import type { AxiosInstance } from 'axios';
 import { buildFileForm } from '../api/testRecords';
 import samplePhoto from '../samples/photo.json';
@@ -14,11 +14,21 @@ export function buildSamplePhotoForm(): FormData {
 
 /** Every photo is the same drawing of a cut tire. */
 export function createSimulatedCamera({ store }: Simulation): Camera {
+  const readPhoto = (): CapturedPhoto => ({
+    uri: SAMPLE_PHOTO_URI,
+    sizeBytes: store.getState().takesOversizedPhotos ? MAX_PHOTO_BYTES + 1 : samplePhoto.base64.length,
+  });
   return {
-    capturePhoto: async () => ({
-      uri: SAMPLE_PHOTO_URI,
-      sizeBytes: store.getState().takesOversizedPhotos ? MAX_PHOTO_BYTES + 1 : samplePhoto.base64.length,
-    }),
+    async capturePhoto() {
+      if (!store.getState().endsAppBehindCamera) return readPhoto();
+      store.setState({ hasPendingPhoto: true });
+      return new Promise(() => undefined);
+    },
+    async takePendingPhoto() {
+      if (!store.getState().hasPendingPhoto) return null;
+      store.setState({ hasPendingPhoto: false });
+      return readPhoto();
+    },
   };
 }
 
@@ -41,6 +51,7 @@ export function createSimulatedDocuments(simulation: Simulation): Documents {
     void simulation.sharedFiles.push({ name, text });
   return {
     shareCsv: shareFile,
+    shareJson: shareFile,
     sharePdf: shareFile,
     async pickFile() {
       const text = simulation.pickedFileText;

@@ -1,17 +1,23 @@
 import type { Bluetooth, LocationFix, LocationSource } from '@dutyline/mobile/src/adapters/types';
 import type { Simulation } from './Simulation';
 
-export function createSimulatedLocation({ store, clock, truck }: Simulation): LocationSource {
+export function createSimulatedLocation(simulation: Simulation): LocationSource {
+  const { store, deviceClock, truck } = simulation;
   const listeners = new Set<(fix: LocationFix) => void>();
-  let isUpdating = false;
 
+  const isAllowed = (): boolean =>
+    simulation.getPermission('location') === 'granted' && simulation.getPermission('locationServices') === 'granted';
   const readFix = (): LocationFix | null => {
-    const { hasGpsSignal, permissions } = store.getState();
-    if (!hasGpsSignal || permissions.location !== 'granted') return null;
-    return { ...truck.getPosition(), speedMph: truck.store.getState().speedMph, heading: null, atMs: clock.now() };
+    if (!store.getState().hasGpsSignal || !isAllowed()) return null;
+    return {
+      ...truck.getPosition(),
+      speedMph: truck.store.getState().speedMph,
+      heading: null,
+      atMs: deviceClock.now(),
+    };
   };
   const emitFix = (): void => {
-    const fix = isUpdating && readFix();
+    const fix = simulation.isLocationServiceRunning && readFix();
     if (fix) listeners.forEach((listener) => listener(fix));
   };
   truck.store.subscribe(emitFix);
@@ -20,18 +26,30 @@ export function createSimulatedLocation({ store, clock, truck }: Simulation): Lo
     getCurrentFix: async () => readFix(),
     subscribeToFixes: (listener) => void listeners.add(listener),
     async startUpdates() {
-      isUpdating = true;
+      if (!isAllowed()) throw new Error('location must be allowed and turned on');
+      if (store.getState().isInBackground) throw new Error('the location service cannot start in the background');
+      simulation.isLocationServiceRunning = true;
       emitFix();
     },
     async stopUpdates() {
-      isUpdating = false;
+      simulation.isLocationServiceRunning = false;
     },
+    // Every simulated fix is exact, and only the user starts the simulated app.
+    setHighAccuracy: async () => undefined,
+    setGeofence: async () => undefined,
   };
 }
 
 export function createSimulatedBluetooth(simulation: Simulation): Bluetooth {
   return {
     scan(listener) {
+      const switchName = (['bluetoothPower', 'locationServices'] as const).find(
+        (name) => simulation.getPermission(name) !== 'granted',
+      );
+      if (switchName) {
+        void Promise.resolve().then(() => listener.onFailure(switchName));
+        return () => undefined;
+      }
       const emitAdvertisements = (): void =>
         simulation.listAdvertisements().forEach((advertisement) => listener.onAdvertisement(advertisement));
       emitAdvertisements();

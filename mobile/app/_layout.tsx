@@ -6,6 +6,7 @@ import { ToastHost } from '../src/components/common';
 import { SheetHost } from '../src/components/common/SheetHost';
 import { DrivingLock } from '../src/components/driving/DrivingLock';
 import { DutyFrame } from '../src/components/driving/DutyFrame';
+import { usePhotoRecovery } from '../src/components/media/usePhotoRecovery';
 import { useAppArea } from '../src/hooks/useAppArea';
 import { useNotificationTaps } from '../src/hooks/useNotificationTaps';
 
@@ -14,6 +15,7 @@ export { RecoveryScreen as ErrorBoundary } from '../src/components/app/RecoveryS
 export default function RootLayout(): ReactNode {
   const area = useAppArea();
   useNotificationTaps(area);
+  usePhotoRecovery();
   return (
     <ThemeProvider value={DarkTheme}>
       <StatusBar style="light" />

@@ -4,6 +4,7 @@ import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerCompanyRoutes } from './accounts/companies/routes';
+import { registerAccountDeletionRoute } from './accounts/deletion/routes';
 import { registerInviteRoutes } from './accounts/invites/routes';
 import { registerAuthRoutes } from './accounts/sign-in/routes';
 import { registerUserRoutes } from './accounts/users/routes';
@@ -42,6 +43,7 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerInviteRoutes,
   registerCompanyRoutes,
   registerUserRoutes,
+  registerAccountDeletionRoute,
   registerVehicleRoutes,
   registerFeedRoutes,
   registerDutyLogRoutes,

@@ -88,6 +88,7 @@ export const ROUTE_TABLE = {
   'PUT /profile/password': describeRoute(USERS, 'none', () => ({
     body: { currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD },
   })),
+  'POST /profile/deletion': describeRoute(USERS, 'none', () => ({ body: { password: 'not the password' } }), 422),
   'PATCH /company': describeRoute(MANAGERS, 'none', () => ({
     body: { name: 'Prairie Freight', allowsYardMoves: true },
   })),

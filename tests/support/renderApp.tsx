@@ -79,7 +79,9 @@ export async function signReport() {
     ['responderMove', 90],
   ])
     await runAndSettle(() =>
-      fireEvent(screen.getByLabelText('Signature'), name, { nativeEvent: { locationX, locationY: 40 } }),
+      fireEvent(screen.getByLabelText('Signature'), name, {
+        nativeEvent: { locationX, locationY: 40, pageX: locationX + 16, pageY: 640 },
+      }),
     );
   await pressControl('Save report');
 }

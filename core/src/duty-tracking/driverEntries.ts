@@ -2,20 +2,27 @@ import type { EventDraft } from '../duty-log';
 import { MALFUNCTION } from '../eld-fields';
 import type { Coordinates } from '../geo';
 import { isMovingStatus, RefusalError } from '../schemas';
-import { toTimestamp } from '../time';
+import { HOUR_MS, toTimestamp } from '../time';
 import { getOpenGap } from './engineState';
 import { setFault } from './faults';
 import type { DutyInput } from './inputs';
 import { confirmSpecialStatus } from './specialStatusRules';
 import { findProfile, getOperator, type DutyProfile, type DutyState } from './state';
 import { changeStatus, confirmDriving } from './statusRules';
+import { ASSUMED_SPEED_MPH, MAX_FIX_AGE_MS } from './thresholds';
 import { emitEvent, type Transition } from './transition';
 
-export function applyFix(transition: Transition, { lat, lon }: Coordinates): void {
+/** A fix that arrives late is as far behind the vehicle as the vehicle has driven since it was measured. */
+export function applyFix(transition: Transition, { lat, lon }: Coordinates, ageMs = 0): void {
   const { state, nowMs } = transition;
+  const measuredMs = nowMs - ageMs;
+  const isSuperseded = ageMs > 0 && measuredMs < state.lastFixMs;
+  if (ageMs > MAX_FIX_AGE_MS || isSuperseded) return;
+
+  const motionSinceFixMs = Math.min(ageMs, Math.max(0, state.engine.lastMotionMs - measuredMs));
   state.lastFix = { lat, lon };
-  state.lastFixMs = nowMs;
-  state.milesSinceFix = 0;
+  state.lastFixMs = measuredMs;
+  state.milesSinceFix = (ASSUMED_SPEED_MPH * motionSinceFixMs) / HOUR_MS;
   setFault(transition, MALFUNCTION.positioning, false);
 }
 

@@ -28,7 +28,8 @@ export type DutyInput =
   | { type: 'storedRecords'; records: StoredEngineRecord[]; sample?: EngineSample }
   /** The latest totals of `vehicleId` that another phone has recorded. */
   | { type: 'readingShared'; vehicleId: string; reading: StoredEngineRecord }
-  | { type: 'locationFix'; coordinates: Coordinates }
+  /** `ageMs` is the time since the fix was measured. */
+  | { type: 'locationFix'; coordinates: Coordinates; ageMs?: number }
   /** The totals confirmed at pairing. They are the baseline for a vehicle that does not report them. */
   | { type: 'odometerEntered'; odometer: number; engineHours: number }
   | { type: 'unitUnpaired' }

@@ -27,7 +27,7 @@ function applyInput(transition: Transition, input: DutyInput): void {
     case 'readingShared':
       return applySharedReading(transition, input.vehicleId, input.reading);
     case 'locationFix':
-      return applyFix(transition, input.coordinates);
+      return applyFix(transition, input.coordinates, input.ageMs);
     case 'odometerEntered':
       return applyEnteredTotals(transition.state, input);
     case 'unitUnpaired':

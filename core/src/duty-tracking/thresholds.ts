@@ -28,3 +28,5 @@ export const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 
 /** Units count engine hours in tenths, so they do not show a shorter shut-down. */
 export const ENGINE_HOURS_RESOLUTION_MS = 6 * MINUTE_MS;
+/** Converts between miles and driving time where the speed is unknown. */
+export const ASSUMED_SPEED_MPH = 55;

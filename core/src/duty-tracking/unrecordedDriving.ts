@@ -7,11 +7,9 @@ import type { DataGap } from './engineState';
 import { addOutage, setFault } from './faults';
 import { addEstimatedMiles, measureMiles } from './sampleValidation';
 import { getOperator } from './state';
-import { MAX_MILES_SINCE_FIX } from './thresholds';
+import { ASSUMED_SPEED_MPH, MAX_MILES_SINCE_FIX } from './thresholds';
 import { emitEvent, getValidFix, type Transition } from './transition';
 
-/** Converts unrecorded miles to an estimate of the missed driving time. */
-const ASSUMED_SPEED_MPH = 55;
 /** The time for the server to say whether another phone has recorded those miles. */
 const REVIEW_DELAY_MS = 15 * SECOND_MS;
 const FIX_TIMEOUT_MS = 5 * MINUTE_MS;

@@ -18,7 +18,16 @@ export interface StoredEngineRecord extends EngineSample {
   coordinates?: Coordinates;
 }
 
+/** A vehicle bus on which an adapter has found the engine. */
+export interface VehicleBus {
+  name: 'J1939' | 'OBD-II';
+  /** The adapter commands that select its protocol and bit rate. */
+  commands: string[];
+}
+
 export interface ProtocolOutput {
+  /** Present when the engine has answered on a bus. Pass it to the next connection's protocol. */
+  detectedBus?: VehicleBus;
   samples: EngineSample[];
   /** Bytes to write to the unit, in order. */
   writes: Uint8Array[];

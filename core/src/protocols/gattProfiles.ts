@@ -1,5 +1,6 @@
 import { ElmProtocol } from './elm/ElmProtocol';
-import type { EngineProtocol } from './engineProtocol';
+import type { EngineProtocol, VehicleBus } from './engineProtocol';
+import { maskWhereQubePositions } from './whereqube/maskPositions';
 import { WhereQubeProtocol } from './whereqube/WhereQubeProtocol';
 
 /** What a Bluetooth device broadcasts. UUIDs are in their full lowercase form. */
@@ -17,7 +18,9 @@ export interface GattProfile {
   writeUuid: string;
   /** Written before notifications are enabled, if the write characteristic exists. */
   handshake?: Uint8Array;
-  createProtocol(): EngineProtocol;
+  createProtocol(knownBus?: VehicleBus): EngineProtocol;
+  /** Returns the unit's notifications without its positions. It is absent for a unit that has no GPS. */
+  maskPositions?(packets: number[][]): number[][];
 }
 
 export function expandBluetoothUuid(shortUuid: string): string {
@@ -36,13 +39,14 @@ function expandUuids(
   };
 }
 
-const createElmProtocol = (): EngineProtocol => new ElmProtocol();
+const createElmProtocol = (knownBus?: VehicleBus): EngineProtocol => new ElmProtocol(knownBus);
 const VLINKER_CHARACTERISTIC_UUID = 'bef8d6c9-9c21-4c9e-b632-bd58c1009f9f';
 
 export const WHEREQUBE_PROFILE: GattProfile = {
   ...expandUuids('1816', '2a5b', '2a57'),
   handshake: Uint8Array.of(1, 2),
   createProtocol: () => new WhereQubeProtocol(),
+  maskPositions: maskWhereQubePositions,
 };
 
 /** OBDLink CX and Veepeak. */

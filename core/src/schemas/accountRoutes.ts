@@ -81,6 +81,14 @@ export const authRoutes = {
 };
 
 export const profileRoutes = {
+  delete: defineRoute({
+    method: 'POST',
+    path: '/profile/deletion',
+    summary: "Delete the caller's account. The records that the carrier must keep stay, with the caller's name.",
+    access: ALL_ROLES,
+    body: z.object({ password: currentPasswordSchema }),
+    response: emptyObjectSchema,
+  }),
   changePassword: defineRoute({
     method: 'PUT',
     path: '/profile/password',

@@ -101,6 +101,8 @@ export const userSchema = userSettingsSchema.extend({
   licenseNumber: z.string().nullable(),
   licenseState: z.string().nullable(),
   language: z.enum(LANGUAGES),
+  /** A deleted user is not active, and has an empty `email`. */
+  isDeleted: z.boolean().optional(),
 });
 export type User = z.infer<typeof userSchema>;
 

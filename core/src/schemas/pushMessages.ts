@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SECOND_MS } from '../time';
 import { ALL_ROLES } from './accounts';
 import { dateSchema, emptyObjectSchema, idSchema } from './fields';
 import { defineRoute } from './routeContract';
@@ -53,9 +54,17 @@ export type PushToken = z.infer<typeof pushTokenSchema>;
 export const changeSignalSchema = z.object({ type: z.literal('changed') });
 export type ChangeSignal = z.infer<typeof changeSignalSchema>;
 
+/** Under the 60 s after which proxies close an idle connection by default. */
+export const HEARTBEAT_INTERVAL_MS = 55 * SECOND_MS;
+
+/** After `requestHeartbeats`, the server sends it with each ping, because a JavaScript client cannot see pings. */
+export const heartbeatSchema = z.object({ type: z.literal('heartbeat') });
+export type Heartbeat = z.infer<typeof heartbeatSchema>;
+
 /** What the app sends over the socket. */
 export const socketCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('confirmReceipt'), id: idSchema }),
+  z.object({ type: z.literal('requestHeartbeats') }),
   z.object({ type: z.literal('followChanges'), vehicleId: idSchema.nullable() }),
   pushTokenSchema.extend({ type: z.literal('addPushToken') }),
   pushTokenSchema.extend({ type: z.literal('removePushToken') }),

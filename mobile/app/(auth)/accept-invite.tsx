@@ -29,7 +29,7 @@ export default function AcceptInviteScreen(): ReactNode {
     fieldByErrorCode: { email_in_use: 'email', license_in_use: 'licenseNumber' },
     async onSubmit(user) {
       const { token } = await sendRequest(adapters.httpClient, authRoutes.acceptInvite, {
-        body: { ...buildNewUserBody(services, user), code },
+        body: { ...(await buildNewUserBody(services, user)), code },
       });
       await session.signIn(token);
     },

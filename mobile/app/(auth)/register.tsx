@@ -38,7 +38,7 @@ export default function RegisterScreen(): ReactNode {
     },
     fieldByErrorCode: { email_in_use: 'user.email' },
     async onSubmit({ company, user }) {
-      const body = { company, user: buildNewUserBody(services, user) };
+      const body = { company, user: await buildNewUserBody(services, user) };
       const { token } = await sendRequest(adapters.httpClient, authRoutes.register, { body });
       await session.setPreferences({ ownerMode: 'manage' });
       await session.signIn(token);

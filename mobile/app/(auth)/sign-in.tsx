@@ -6,6 +6,7 @@ import { sendRequest } from '../../src/api/sendRequest';
 import { LanguageButton } from '../../src/components/account/LanguageButton';
 import { WelcomeBanner } from '../../src/components/auth/WelcomeBanner';
 import { BadgeButton, Button, FormFooter, FormTextField, Notice, Row, ScreenLayout } from '../../src/components/common';
+import { BackgroundRecordingSwitch } from '../../src/components/recording/BackgroundRecordingSwitch';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../src/constants/inputProps';
 import { COLOR } from '../../src/constants/theme';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
@@ -62,6 +63,7 @@ export default function SignInScreen(): ReactNode {
         onPress={() => router.push('/join')}
       />
       <Button variant="link" label={t('auth.createCompany')} onPress={() => router.push('/register')} />
+      <BackgroundRecordingSwitch />
     </ScreenLayout>
   );
 }

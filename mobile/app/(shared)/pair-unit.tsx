@@ -2,10 +2,11 @@ import { ELD_GATT_PROFILES, type Advertisement } from '@dutyline/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, navigateBack, Notice, ScreenLayout, SelectField } from '../../src/components/common';
+import { Button, Notice, ScreenLayout, SelectField } from '../../src/components/common';
 import { DeviceScanList } from '../../src/components/devices/DeviceScanList';
 import { UnitPairingSheet } from '../../src/components/devices/UnitPairingSheet';
 import { useAppArea } from '../../src/hooks/useAppArea';
+import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useDefaultVehicleId, useVehicle, useVehicleOptions } from '../../src/hooks/useVehicles';
 
 function isEldUnit({ serviceUuids, name }: Advertisement): boolean {

@@ -1,11 +1,13 @@
 import { canDrive, getFullName } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteAccountSheet } from '../../src/components/account/DeleteAccountSheet';
 import { LanguageButton } from '../../src/components/account/LanguageButton';
 import { PasswordSheet } from '../../src/components/account/PasswordSheet';
 import { ProfileSheet } from '../../src/components/account/ProfileSheet';
-import { LinkRow, ListCard, ListRow, ScreenLayout, showToast } from '../../src/components/common';
+import { Button, LinkRow, ListCard, ListRow, ScreenLayout, showToast } from '../../src/components/common';
 import { NewPinSheet } from '../../src/components/pin/NewPinSheet';
+import { BackgroundRecordingSwitch } from '../../src/components/recording/BackgroundRecordingSwitch';
 import { ARTICLE_IDS } from '../../src/constants/articles';
 import { useAccount } from '../../src/hooks/useAccount';
 import { joinDetails } from '../../src/utils/formatters';
@@ -13,7 +15,7 @@ import { joinDetails } from '../../src/utils/formatters';
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const [sheet, setSheet] = useState<'profile' | 'password' | 'pin' | null>(null);
+  const [sheet, setSheet] = useState<'profile' | 'password' | 'pin' | 'deletion' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const confirmNewPin = (): void => {
     showToast(t('common.saved'));
@@ -35,11 +37,14 @@ export default function SettingsScreen(): ReactNode {
           <ListRow icon="keypad-outline" title={t('settings.changePin')} onPress={() => setSheet('pin')} />
         )}
       </ListCard>
+      <BackgroundRecordingSwitch />
       <ListCard title={t('help.sections.about')}>
         {ARTICLE_IDS.about.map((id) => (
           <LinkRow key={id} title={t(`articles.${id}.title`)} href={`/help/${id}`} />
         ))}
       </ListCard>
+      <Button variant="destructive" label={t('account.delete')} onPress={() => setSheet('deletion')} />
+      {sheet === 'deletion' && <DeleteAccountSheet onClose={closeSheet} />}
       {sheet === 'profile' && <ProfileSheet onClose={closeSheet} />}
       {sheet === 'password' && <PasswordSheet onClose={closeSheet} />}
       {sheet === 'pin' && <NewPinSheet user={user} needsPassword onSaved={confirmNewPin} onClose={closeSheet} />}

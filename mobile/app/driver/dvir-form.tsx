@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { navigateBack } from '../../src/components/common';
 import { DvirForm } from '../../src/components/dvir/DvirForm';
 import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useAccount } from '../../src/hooks/useAccount';
+import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useServices } from '../../src/hooks/useServices';
 import { useStoredValue } from '../../src/hooks/useStoredValue';
 import { useDefaultVehicleId } from '../../src/hooks/useVehicles';

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { navigateBack, QueryView, RecordList, ScreenLayout } from '../../src/components/common';
+import { QueryView, RecordList, ScreenLayout } from '../../src/components/common';
 import { EditRequestRow } from '../../src/components/log-edits/EditRequestRow';
 import { PendingRequestList } from '../../src/components/log-edits/PendingRequestList';
 import { RefusedEditNotice } from '../../src/components/log-edits/RefusedEditNotice';
 import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useAccount } from '../../src/hooks/useAccount';
+import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useEditRequests } from '../../src/hooks/useLogEdits';
 import { useServices } from '../../src/hooks/useServices';
 

@@ -8,7 +8,7 @@ import { useFleet } from '../../src/hooks/useCompanyState';
 import { useEnglishContext, useOwnTransfers } from '../../src/hooks/useInspection';
 import { useToday } from '../../src/hooks/useLogDate';
 import { useServices } from '../../src/hooks/useServices';
-import { renderLogPages, shareLogPdf } from '../../src/lib/inspection/logHtml';
+import { shareLogPdfs } from '../../src/lib/inspection/logHtml';
 import { buildOwnReport, readOwnReportRecords } from '../../src/lib/inspection/ownReport';
 
 export default function DriverExportScreen(): ReactNode {
@@ -23,7 +23,7 @@ export default function DriverExportScreen(): ReactNode {
   const sharing = useAsyncAction(async () => {
     const records = await readOwnReportRecords(services.database, account, fleet, range, services.clock.now());
     const report = buildOwnReport(services, account, range, records);
-    await shareLogPdf(services.adapters.documents, range, renderLogPages({ ...context, report }));
+    await shareLogPdfs(services.adapters.documents, context, [report]);
   });
 
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, ErrorNotice, ScreenLayout } from '../../src/components/common';
+import { AppText, Button, ErrorNotice, ScreenLayout, useFailureToast } from '../../src/components/common';
 import { ARTICLE_IDS } from '../../src/constants/articles';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
 import { useServices } from '../../src/hooks/useServices';
@@ -10,7 +10,8 @@ import { joinDetails } from '../../src/utils/formatters';
 
 export default function ArticleScreen(): ReactNode {
   const { t } = useTranslation();
-  const { documents } = useServices().adapters;
+  const reportFailure = useFailureToast();
+  const { documents, privacyPolicyUrl, system } = useServices().adapters;
   const params = useLocalSearchParams();
   const id =
     Object.values(ARTICLE_IDS)
@@ -35,6 +36,14 @@ export default function ArticleScreen(): ReactNode {
           {text}
         </AppText>
       ))}
+      {id === 'privacy' && privacyPolicyUrl && (
+        <Button
+          variant="secondary"
+          icon="open-outline"
+          label={t('settings.privacyPolicy')}
+          onPress={() => reportFailure(system.openUrl(privacyPolicyUrl))}
+        />
+      )}
       <ErrorNotice error={sharing.error} />
       {ARTICLE_IDS.cab.some((cabId) => cabId === id) && (
         <Button variant="secondary" icon="share-outline" label={t('common.sharePdf')} onPress={sharing.run} />

@@ -42,6 +42,7 @@ export default function InspectionScreen(): ReactNode {
       <Column grows collapsable={false}>
         <StatusBar style="dark" />
         <ScreenLayout
+          isFullWidth
           scrolls={false}
           backgroundColor={PAPER_COLOR.background}
           footer={<RoadsideTransferButton isLogEmpty={isLogEmpty} />}

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { AppText, FormScreen, ListCard, navigateBack, showToast, SwitchRow } from '../../src/components/common';
+import { AppText, FormScreen, ListCard, showToast, SwitchRow } from '../../src/components/common';
 import { CompanyFields } from '../../src/components/company/CompanyFields';
 import { SPECIAL_STATUS_SETTINGS } from '../../src/components/drivers/DriverPermissions';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useConcurrentEdit } from '../../src/hooks/useConcurrentEdit';
+import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useMutationSender } from '../../src/hooks/useServerQuery';
 

@@ -7,7 +7,6 @@ import {
   EmptyState,
   ErrorNotice,
   ListRow,
-  navigateBack,
   RecordList,
   ScreenLayout,
   SelectField,
@@ -17,6 +16,7 @@ import {
 import { ReceiptRow } from '../../src/components/fuel/ReceiptRow';
 import { COLOR } from '../../src/constants/theme';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
+import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useMutationSender, useRequestSender } from '../../src/hooks/useServerQuery';
 import { useServices } from '../../src/hooks/useServices';
 import { useVehicleOptions } from '../../src/hooks/useVehicles';

@@ -1,5 +1,7 @@
 import {
   changeSignalSchema,
+  HEARTBEAT_INTERVAL_MS,
+  heartbeatSchema,
   notificationSocketRoute,
   pushMessageSchema,
   SECOND_MS,
@@ -11,6 +13,8 @@ import { runInBackground, type Logger } from '../utils/logging';
 import type { Connectivity, DeviceClock, Unsubscribe } from './types';
 
 const MAX_RECONNECT_DELAY_MS = 20 * SECOND_MS;
+/** A gap in coverage ends a connection without any event, so a socket that is silent for this long is replaced. */
+const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 20 * SECOND_MS;
 
 export interface PushConnectionOptions {
   apiUrl: string;
@@ -81,11 +85,14 @@ export class PushConnection {
     this.closeSocket();
     const url = apiUrl.replace(/^http/, 'ws').replace(/\/$/, '') + notificationSocketRoute.path;
     this.socket = new WebSocket(url, ['bearer', this.token]);
+    this.reconnectAtMs = clock.readElapsedMs() + SILENCE_TIMEOUT_MS;
     this.socket.onopen = () => {
+      this.sendCommand({ type: 'requestHeartbeats' });
       this.followChanges();
       runInBackground(logger, 'registering the push token', this.sendPushToken());
     };
     this.socket.onmessage = ({ data }) => {
+      this.reconnectAtMs = clock.readElapsedMs() + SILENCE_TIMEOUT_MS;
       // An exception in an event handler ends a release build, and a newer server can send another format.
       try {
         this.handleMessage(JSON.parse(data));
@@ -102,6 +109,7 @@ export class PushConnection {
   }
 
   private handleMessage(data: unknown): void {
+    if (heartbeatSchema.safeParse(data).success) return;
     if (changeSignalSchema.safeParse(data).success) return this.owner.onChange();
     const message = pushMessageSchema.parse(data);
     this.owner.onMessage(message);

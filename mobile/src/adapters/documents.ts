@@ -6,13 +6,21 @@ import type { Documents } from './types';
 /** Half an inch, in points. Android takes its margins from the CSS. */
 const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
+async function shareTextFile(
+  fileName: string,
+  text: string,
+  fileType: { mimeType: string; UTI: string },
+): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, fileType);
+}
+
 export const nativeDocuments: Documents = {
-  async shareCsv(fileName, text) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
-  },
+  shareCsv: (fileName, text) =>
+    shareTextFile(fileName, text, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }),
+  shareJson: (fileName, text) => shareTextFile(fileName, text, { mimeType: 'application/json', UTI: 'public.json' }),
 
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS });

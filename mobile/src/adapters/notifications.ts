@@ -5,26 +5,48 @@ import type { DeviceClock, LocalNotification, LocalNotifications, ScheduledNotif
 
 const OVERDUE_MS = 5 * SECOND_MS;
 
-async function postNotification(
-  { id, title, body, subject, isSilent }: LocalNotification,
-  atMs?: number,
-): Promise<void> {
-  const channelId = isSilent ? 'silent' : 'alerts';
+function getChannelId({ isSilent }: LocalNotification): string {
+  return isSilent ? 'silent' : 'alerts';
+}
+
+/** Only the notifications of `replaceScheduled` have `atMs`. */
+function buildContent(
+  { title, body, subject, isSilent }: LocalNotification,
+  atMs = 0,
+): Notifications.NotificationContentInput {
+  return {
+    title,
+    body,
+    sound: !isSilent,
+    // At the default level, iOS withholds a notification during a Focus and for the scheduled summary.
+    interruptionLevel: isSilent ? 'passive' : 'timeSensitive',
+    data: { subject, isSilent: Boolean(isSilent), atMs },
+  };
+}
+
+async function postNotification(notification: LocalNotification, atMs?: number): Promise<void> {
+  const channelId = getChannelId(notification);
   await Notifications.scheduleNotificationAsync({
-    identifier: id,
-    content: {
-      title,
-      body,
-      sound: !isSilent,
-      // At the default level, iOS withholds a notification during a Focus and for the scheduled summary.
-      interruptionLevel: isSilent ? 'passive' : 'timeSensitive',
-      data: { subject, isSilent: Boolean(isSilent), atMs: atMs ?? 0 },
-    },
+    identifier: notification.id,
+    content: buildContent(notification, atMs),
     trigger:
       atMs === undefined
         ? { channelId }
         : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: atMs, channelId },
   });
+}
+
+async function scheduleAfterDelay(notification: LocalNotification, delayMs: number): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: notification.id,
+    content: buildContent(notification),
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds: delayMs / SECOND_MS,
+      channelId: getChannelId(notification),
+    },
+  });
+  await Notifications.dismissNotificationAsync(notification.id);
 }
 
 /** Without the exact alarm permission, Android can deliver a scheduled notification up to an hour late. */
@@ -80,6 +102,11 @@ export function createNativeNotifications(clock: DeviceClock, logger: Logger): L
       scheduled = [...scheduled.filter(({ atMs }) => atMs <= clock.now()), ...notifications];
       for (const notification of notifications)
         await postNotification(notification, Math.max(notification.atMs, clock.now() + 2 * SECOND_MS));
+    },
+    scheduleAfterDelay,
+    async cancel(id) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
     },
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
     subscribeToTaps(listener) {

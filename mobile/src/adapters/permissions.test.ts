@@ -4,6 +4,7 @@ import { nativePermissions } from './permissions';
 jest.mock('expo-location');
 jest.mock('expo-image-picker', () => ({}));
 jest.mock('expo-notifications', () => ({}));
+jest.mock('./systemSwitches', () => ({}));
 jest.mock('./bluetooth/bluetoothPermission', () => ({}));
 
 const GRANTED = {

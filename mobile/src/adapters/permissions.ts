@@ -2,6 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { bluetoothPermission } from './bluetooth/bluetoothPermission';
+import { nativeSystemSwitches } from './systemSwitches';
 import type { Permission, PermissionName, PermissionStatus } from './types';
 
 interface ExpoPermissionResponse {
@@ -42,6 +43,7 @@ export const nativePermissions: Record<PermissionName, Permission> = {
     () => Location.requestForegroundPermissionsAsync().then(requirePreciseLocation),
   ),
   backgroundLocation: wrapExpoPermission(Location.getBackgroundPermissionsAsync, requestBackgroundLocation),
+  ...nativeSystemSwitches,
   bluetooth: bluetoothPermission,
   notifications: wrapExpoPermission(Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync),
   camera: wrapExpoPermission(ImagePicker.getCameraPermissionsAsync, ImagePicker.requestCameraPermissionsAsync),

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { SystemActions } from './types';
 
 export const nativeSystemActions: SystemActions = {
@@ -7,6 +7,8 @@ export const nativeSystemActions: SystemActions = {
     await Share.share({ message });
   },
   openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
+  describePlatform: () => `${Platform.OS} ${Platform.Version}`,
   dialNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^+\d]/g, '')}`),
   listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
 };

@@ -24,8 +24,16 @@ export interface DeviceClock {
   now(): number;
   /** Returns whole milliseconds since boot, sleep included. Use it for every duration. */
   readElapsedMs(): number;
-  /** Calls `listener` about once a second. Ticks stop while the system suspends the app. */
+  /** Calls `listener` once a second on the screen, and otherwise only at wake-ups, fixes and bytes from the unit. */
   subscribeToTicks(listener: () => void | Promise<void>): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  /** Returns true while the app is on the screen. */
+  isActive(): boolean;
+  subscribeToActivations(listener: () => void): Unsubscribe;
+  /** Makes the clock tick every few seconds in the background, for as long as the process lives. */
+  setWakeUpsEnabled(isEnabled: boolean): void;
 }
 
 export interface Connectivity {
@@ -33,15 +41,27 @@ export interface Connectivity {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
-/** `denied` means that only the system's Settings can grant it. */
-export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+/** `denied` means that only the system's Settings can grant it, and `unneeded` that this platform has no such thing. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'unneeded';
 
 export interface Permission {
   getStatus(): Promise<PermissionStatus>;
   request(): Promise<PermissionStatus>;
 }
 
-export type PermissionName = 'location' | 'backgroundLocation' | 'bluetooth' | 'notifications' | 'camera';
+/** `bluetoothPower` and `locationServices` are switches of the whole phone, which the user grants by turning them on. */
+export const PERMISSION_NAMES = [
+  'bluetooth',
+  'bluetoothPower',
+  'locationServices',
+  'location',
+  'backgroundLocation',
+  'batteryExemption',
+  'notifications',
+  'exactAlarms',
+  'camera',
+] as const;
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 export interface LocationFix extends Coordinates {
   speedMph: number | null;
@@ -54,15 +74,24 @@ export interface LocationSource {
   /** Resolves to null without permission or without a valid fix. */
   getCurrentFix(): Promise<LocationFix | null>;
   subscribeToFixes(listener: (fix: LocationFix) => void): void;
-  /** Updates continue in the background. Android shows `notice` meanwhile. */
+  /**
+   * Starts low-power updates, which keep the process alive in the background. Android shows `notice` meanwhile.
+   * It rejects in the background, except on iOS with the background permission.
+   */
   startUpdates(notice: { title: string; body: string }): Promise<void>;
   stopUpdates(): Promise<void>;
+  /** Adds or removes GPS updates. It also works in the background. */
+  setHighAccuracy(isEnabled: boolean): Promise<void>;
+  /** The system starts the app, even after a force quit, when the phone enters or leaves a circle around `center`. */
+  setGeofence(center: Coordinates | null): Promise<void>;
 }
+
+export type ScanFailure = 'bluetoothPower' | 'locationServices' | 'other';
 
 export interface ScanListener {
   onAdvertisement(advertisement: Advertisement): void;
-  /** The scan has ended, usually because Bluetooth is off. */
-  onFailure(): void;
+  /** The scan has ended. `failure` names the switch that is off. */
+  onFailure(failure: ScanFailure): void;
 }
 
 export interface ConnectionListener {
@@ -95,8 +124,12 @@ export interface ScheduledNotification extends LocalNotification {
 export interface LocalNotifications {
   createChannels(names: { alerts: string; silent: string }): Promise<void>;
   present(notification: LocalNotification): Promise<void>;
-  /** Replaces every notification that is not yet due. `atMs` is by the device clock. */
+  /** Replaces those of the previous call that are not yet due. `atMs` is by the device clock. */
   replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  /** Shows `notification` after `delayMs`, also if the process has ended. A later call with its id removes and postpones it. */
+  scheduleAfterDelay(notification: LocalNotification, delayMs: number): Promise<void>;
+  /** Removes a notification, whether it is waiting or shown. */
+  cancel(id: string): Promise<void>;
   dismissAll(): Promise<void>;
   subscribeToTaps(listener: (subject: NotificationSubject | undefined) => void): Unsubscribe;
 }
@@ -113,9 +146,16 @@ export interface PushGateway {
 
 export type PhotoSource = 'camera' | 'library';
 
+export interface CapturedPhoto {
+  uri: string;
+  sizeBytes: number;
+}
+
 export interface Camera {
   /** Resolves to null when the user cancels. */
-  capturePhoto(source: PhotoSource): Promise<{ uri: string; sizeBytes: number } | null>;
+  capturePhoto(source: PhotoSource): Promise<CapturedPhoto | null>;
+  /** Returns, once, a photo that was taken after Android had ended the app behind the camera. */
+  takePendingPhoto(): Promise<CapturedPhoto | null>;
 }
 
 export interface MediaSource {
@@ -135,6 +175,7 @@ export interface PhotoFiles {
 
 export interface Documents {
   shareCsv(fileName: string, text: string): Promise<void>;
+  shareJson(fileName: string, text: string): Promise<void>;
   sharePdf(fileName: string, html: string): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<{ sizeBytes: number; readBytes(): Promise<Uint8Array> } | null>;
@@ -143,9 +184,12 @@ export interface Documents {
 export interface SystemActions {
   shareText(text: string): Promise<void>;
   openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
   dialNumber(phoneNumber: string): Promise<void>;
   /** The phone's languages in order of preference, such as `pa`. */
   listLanguageCodes(): (string | null)[];
+  /** Names the operating system and its version, such as `android 35`. */
+  describePlatform(): string;
 }
 
 export interface DateTimePickerProps {
@@ -184,6 +228,15 @@ export interface MapProps {
   onRegionChange?: (region: MapRegion) => void;
 }
 
+export interface LoggedError {
+  message: string;
+  /** The error's own text and stack, without tokens and coordinates. */
+  detail: string;
+  /** By the device clock. */
+  lastAt: string;
+  count: number;
+}
+
 /** Everything outside JavaScript that the app uses. */
 export interface AppAdapters {
   openDatabase(): Promise<SqlConnection>;
@@ -192,7 +245,12 @@ export interface AppAdapters {
   httpClient: AxiosInstance;
   connectivity: Connectivity;
   clock: DeviceClock;
+  lifecycle: AppLifecycle;
   logger: Logger;
+  /** Lists what `logger` has received lately, also in earlier processes. */
+  listRecentErrors(): Promise<LoggedError[]>;
+  /** Null in a build that has none. */
+  privacyPolicyUrl: string | null;
   createUuid(): string;
   permissions: Record<PermissionName, Permission>;
   location: LocationSource;

@@ -61,3 +61,8 @@ export const TYPOGRAPHY = {
 export function getTintStyle(color: string): { backgroundColor: string; borderColor: string } {
   return { backgroundColor: `${color}1F`, borderColor: `${color}70` };
 }
+
+/** From this width, screens have two columns or two panes. */
+export const WIDE_LAYOUT_WIDTH = 700;
+export const MAX_FORM_WIDTH = 640;
+export const LIST_PANE_WIDTH = 360;

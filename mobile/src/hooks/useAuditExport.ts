@@ -1,8 +1,7 @@
-import { buildEldReport, transferRoutes, type DateRange, type Transfer } from '@dutyline/core';
+import { buildEldReport, transferRoutes, type DateRange, type EldReport, type Transfer } from '@dutyline/core';
 import { useState } from 'react';
 import { shareOutputFiles, type AuditFiles } from '../lib/inspection/auditFiles';
-import { renderLogPages, shareLogPdf } from '../lib/inspection/logHtml';
-import type { Markup } from '../lib/pdf/html';
+import { shareLogPdfs } from '../lib/inspection/logHtml';
 import { useFleet } from './useCompanyState';
 import { useEnglishContext } from './useInspection';
 import { useRequestSender } from './useServerQuery';
@@ -24,7 +23,7 @@ export function useAuditExport(range: DateRange): AuditExport {
 
   return {
     async sharePdf({ driverIds }) {
-      const pages: Markup[] = [];
+      const reports: EldReport[] = [];
       for (const driver of drivers.filter(({ id }) => driverIds.includes(id))) {
         const records = await sendRequest(transferRoutes.getReportRecords, { params: driver, query: range });
         const report = buildEldReport({
@@ -34,9 +33,9 @@ export function useAuditExport(range: DateRange): AuditExport {
           company: context.account.company,
           nowMs: clock.now(),
         });
-        pages.push(...renderLogPages({ ...context, report }));
+        reports.push(report);
       }
-      await shareLogPdf(adapters.documents, range, pages);
+      await shareLogPdfs(adapters.documents, context, reports);
     },
     shareFiles: (files) => shareOutputFiles(sendRequest, adapters.documents, files, range),
     async transferFiles({ driverIds, vehicleIds }, fields) {

@@ -1,10 +1,11 @@
 import type { Advertisement } from '@dutyline/core';
 import { useEffect, useState } from 'react';
+import type { ScanFailure } from '../adapters/types';
 import { useServices } from './useServices';
 
 interface BluetoothScan {
   advertisements: Advertisement[];
-  hasFailed: boolean;
+  failure: ScanFailure | null;
   restartScan: () => void;
 }
 
@@ -12,10 +13,10 @@ interface BluetoothScan {
 export function useBluetoothScan(isMatch: (advertisement: Advertisement) => boolean): BluetoothScan {
   const { bluetooth } = useServices().adapters;
   const [advertisements, setAdvertisements] = useState<Advertisement[]>([]);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<ScanFailure | null>(null);
 
   useEffect(() => {
-    if (hasFailed) return;
+    if (failure) return;
     return bluetooth.scan({
       onAdvertisement(advertisement) {
         if (!isMatch(advertisement)) return;
@@ -23,9 +24,9 @@ export function useBluetoothScan(isMatch: (advertisement: Advertisement) => bool
           found.some(({ bleId }) => bleId === advertisement.bleId) ? found : [...found, advertisement],
         );
       },
-      onFailure: () => setHasFailed(true),
+      onFailure: setFailure,
     });
-  }, [bluetooth, isMatch, hasFailed]);
+  }, [bluetooth, isMatch, failure]);
 
-  return { advertisements, hasFailed, restartScan: () => setHasFailed(false) };
+  return { advertisements, failure, restartScan: () => setFailure(null) };
 }

@@ -4,12 +4,15 @@ import type { AppAdapters } from '../adapters/types';
 import { connectNotifications } from './alerts/connectNotifications';
 import { HosMonitor } from './alerts/HosMonitor';
 import { monitorTransfers } from './alerts/monitorTransfers';
+import { BackgroundService } from './background/BackgroundService';
+import { guardAgainstTermination } from './background/guardAgainstTermination';
 import { LocalDatabase } from './database/LocalDatabase';
 import { connectDutyTracker } from './duty-tracking/connectDutyTracker';
 import { DutyTracker } from './duty-tracking/DutyTracker';
 import { shareVehicleReading } from './duty-tracking/shareVehicleReading';
 import { canRecordForUser, isUserDriving } from './duty-tracking/storedDutyState';
 import { EngineLink } from './engine-link/EngineLink';
+import { TrafficLog } from './engine-link/TrafficLog';
 import { verifyInstallation } from './installation/verifyInstallation';
 import { createI18n, LANGUAGE_SETTING } from './language/i18n';
 import { LanguageSetting } from './language/LanguageSetting';
@@ -35,6 +38,7 @@ interface BaseServices {
   companyCache: CompanyCache;
   session: Session;
   i18n: I18n;
+  trafficLog: TrafficLog;
 }
 
 interface RecordingServices extends BaseServices {
@@ -44,6 +48,7 @@ interface RecordingServices extends BaseServices {
 
 /** The parts of the app that run without a screen, for the life of the process. */
 export interface AppServices extends RecordingServices {
+  backgroundService: BackgroundService;
   locationTracker: LocationTracker;
   hosMonitor: HosMonitor;
   languageSetting: LanguageSetting;
@@ -72,7 +77,17 @@ async function createBaseServices(adapters: AppAdapters): Promise<BaseServices> 
   });
   await session.restoreState();
   const i18n = createI18n([await adapters.settings.getItem(LANGUAGE_SETTING), ...adapters.system.listLanguageCodes()]);
-  return { adapters, database, clock, tokens, pins, companyCache, session, i18n };
+  return {
+    adapters,
+    database,
+    clock,
+    tokens,
+    pins,
+    companyCache,
+    session,
+    i18n,
+    trafficLog: new TrafficLog(adapters.clock),
+  };
 }
 
 async function startRecording(baseServices: BaseServices): Promise<RecordingServices> {
@@ -113,6 +128,7 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
   const recording = await startRecording(await createBaseServices(adapters));
   const services = {
     ...recording,
+    backgroundService: new BackgroundService(recording),
     locationTracker: new LocationTracker(recording),
     hosMonitor: new HosMonitor(recording),
     languageSetting: new LanguageSetting(recording),
@@ -120,7 +136,9 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
     sync: createSync(recording),
   };
   services.locationTracker.startTracking();
-  new PositionRecorder(recording).startRecording();
+  new PositionRecorder(services).startRecording();
+  await services.backgroundService.startService();
+  guardAgainstTermination(services);
   new SensorRecorder(recording).startRecording();
   reportHarshBraking(recording);
   services.hosMonitor.startMonitoring();

@@ -40,7 +40,7 @@ export class CabRadios {
     this.request = null;
   }
 
-  private createLocation({ clock }) {
+  private createLocation({ clock, deviceClock }) {
     const listeners = [];
     let isUpdating = false;
     clock.subscribeToTicks(() => {
@@ -50,7 +50,7 @@ export class CabRadios {
         ...simulator.getPosition(),
         speedMph: simulator.readEngine().speedMph,
         heading: null,
-        atMs: clock.now(),
+        atMs: deviceClock.now(),
       };
       listeners.forEach((listener) => listener(fix));
     });
@@ -59,6 +59,8 @@ export class CabRadios {
       subscribeToFixes: (listener) => listeners.push(listener),
       startUpdates: async () => (isUpdating = true),
       stopUpdates: async () => (isUpdating = false),
+      setHighAccuracy: async () => {},
+      setGeofence: async () => {},
     };
   }
 }

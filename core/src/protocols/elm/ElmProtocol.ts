@@ -1,20 +1,25 @@
 import { SECOND_MS } from '../../time';
 import { encodeAscii } from '../bytes';
-import type { EngineProtocol, ProtocolOutput } from '../engineProtocol';
+import type { EngineProtocol, ProtocolOutput, VehicleBus } from '../engineProtocol';
 import { ElmResponseReader } from './ElmResponseReader';
-import { runElmScript, type ElmScript } from './elmScript';
+import { runElmScript } from './elmScript';
+import type { ElmScript } from './types';
 
 const COMMAND_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** Runs the ELM327 and STN command script with one command in flight. */
 export class ElmProtocol implements EngineProtocol {
   private readonly reader = new ElmResponseReader();
-  private script: ElmScript = runElmScript();
+  private script: ElmScript;
   private phase: 'awaitingReply' | 'interrupting' | 'delaying' = 'delaying';
   private deadlineMs = Infinity;
 
+  constructor(private knownBus?: VehicleBus) {
+    this.script = runElmScript(knownBus);
+  }
+
   openSession(nowMs: number): ProtocolOutput {
-    this.script = runElmScript();
+    this.script = runElmScript(this.knownBus);
     return this.resumeScript([], nowMs);
   }
 
@@ -46,6 +51,11 @@ export class ElmProtocol implements EngineProtocol {
     if (!step) return output;
     if ('sample' in step) {
       output.samples.push(step.sample);
+      return this.resumeScript([], nowMs, output);
+    }
+    if ('detectedBus' in step) {
+      this.knownBus = step.detectedBus;
+      output.detectedBus = step.detectedBus;
       return this.resumeScript([], nowMs, output);
     }
     if ('command' in step) {

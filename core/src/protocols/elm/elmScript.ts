@@ -1,95 +1,22 @@
 import { MINUTE_MS, SECOND_MS } from '../../time';
-import { mergeSamples, type EngineSample } from '../engineProtocol';
-import { decodeJ1939Response, PGN } from './j1939';
-import { decodeObdResponse } from './obd2';
-
-export type ElmStep = { command: string; timeoutMs?: number } | { sample: EngineSample } | { delayMs: number };
-export interface ElmReply {
-  lines: string[];
-  nowMs: number;
-}
-
-/** A conversation with the adapter. Each `yield` of a command evaluates to the adapter's reply. */
-export type ElmScript<Result = void> = Generator<ElmStep, Result, ElmReply>;
-
-interface Query {
-  command: string;
-  decode(lines: string[]): EngineSample;
-}
-
-/** The queries of one vehicle bus. `odometer` lists alternatives, best first. */
-interface BusQueries {
-  speed: Query;
-  engineSpeed: Query;
-  odometer: Query[];
-  engineHours: Query;
-  vin: Query;
-}
+import { mergeSamples, type EngineSample, type VehicleBus } from '../engineProtocol';
+import { QUERIES_BY_BUS, type BusQueries, type BusQuery } from './busQueries';
+import { BIT_RATE_ERROR_PATTERN, detectBus, switchToBus } from './detectBus';
+import type { ElmScript } from './types';
 
 const SETUP_COMMANDS = ['ATE0', 'ATL0', 'ATS0', 'ATH1'];
-// Commands that select J1939 at 250 and at 500 kbit/s.
-const STN_BIT_RATE_COMMANDS = [['STP 42'], ['STP 42', 'STPBR 500000']];
-const ELM_BIT_RATE_COMMANDS = [['ATTPA'], ['ATPB4201', 'ATTPB']];
-
-const PROTOCOL_SEARCH_TIMEOUT_MS = 15 * SECOND_MS;
 const TOTALS_INTERVAL_MS = 10 * SECOND_MS;
-const SILENT_BUS_DELAY_MS = 2 * SECOND_MS;
-const RESTART_DELAY_MS = 5 * SECOND_MS;
 const UNSUPPORTED_TOTALS_INTERVAL_MS = MINUTE_MS;
+/** A bus that is silent for this long belongs to a parked vehicle. Until then no step waits for a timer. */
+const PARKED_AFTER_MS = MINUTE_MS;
+/** Short enough for the minute in which an ELD must notice a power-up (49 CFR 395 Appendix A 4.3.1.1). */
+const PARKED_POLL_INTERVAL_MS = 15 * SECOND_MS;
 /** Replies after which the adapter has lost its settings. */
-const ADAPTER_RESET_PATTERN = /LV RESET|ERR\d\d|ELM327/;
-/** Replies that show traffic at another bit rate. Transmitting then would disturb the truck's bus. */
-const BIT_RATE_ERROR_PATTERN = /CAN ERROR|RX ERROR/;
+const ADAPTER_RESET_PATTERN = /^\?$|LV RESET|ERR\d\d|ELM327/;
 
-const buildObdQuery = (command: string): Query => ({ command, decode: decodeObdResponse });
-
-const OBD_QUERIES: BusQueries = {
-  speed: buildObdQuery('010D'),
-  engineSpeed: buildObdQuery('010C'),
-  odometer: [buildObdQuery('01A6')],
-  engineHours: buildObdQuery('017F'),
-  vin: buildObdQuery('0902'),
-};
-
-/** Listens for `messageCount` broadcasts of `pgn`, or requests it when no count is given. */
-function buildJ1939Query(pgn: number, messageCount?: number): Query {
-  const hex = pgn.toString(16).toUpperCase();
-  return {
-    command: messageCount ? `ATMP ${hex} ${messageCount}` : `00${hex}`,
-    decode: (lines) => decodeJ1939Response(lines, pgn),
-  };
-}
-
-const J1939_QUERIES: BusQueries = {
-  // Several modules send the speed PGN, and often only one of them has a value.
-  speed: buildJ1939Query(PGN.speed, 8),
-  engineSpeed: buildJ1939Query(PGN.engineSpeed, 2),
-  odometer: [buildJ1939Query(PGN.highResolutionDistance, 2), buildJ1939Query(PGN.distance, 2)],
-  engineHours: buildJ1939Query(PGN.engineHours),
-  vin: buildJ1939Query(PGN.vin),
-};
-
-function* runQuery({ command, decode }: Query): ElmScript<EngineSample> {
+function* runQuery({ command, decode }: BusQuery): ElmScript<EngineSample> {
   const { lines } = yield { command };
   return decode(lines);
-}
-
-/** Listens for J1939 without transmitting, and searches for OBD-II only when nothing is heard. */
-function* detectBus(): ElmScript<BusQueries | null> {
-  const isStn = (yield { command: 'STP 42' }).lines.includes('OK');
-  const bitRateCommands = isStn ? STN_BIT_RATE_COMMANDS : ELM_BIT_RATE_COMMANDS;
-  let errorCount = 0;
-  for (const commands of bitRateCommands) {
-    for (const command of [...commands, 'ATJHF0']) yield { command };
-    const { lines } = yield { command: J1939_QUERIES.engineSpeed.command };
-    if (lines.some((line) => /^..F004[0-9A-F]+$/.test(line))) return J1939_QUERIES;
-    if (lines.some((line) => BIT_RATE_ERROR_PATTERN.test(line))) errorCount += 1;
-  }
-  if (errorCount === bitRateCommands.length) return null;
-
-  yield { command: 'ATSP0' };
-  const { lines } = yield { command: '0100', timeoutMs: PROTOCOL_SEARCH_TIMEOUT_MS };
-  return lines.some((line) => line.includes('4100')) ? OBD_QUERIES : null;
 }
 
 function* readTotals(queries: BusQueries, knownVin: string | undefined): ElmScript<EngineSample> {
@@ -104,23 +31,39 @@ function* readTotals(queries: BusQueries, knownVin: string | undefined): ElmScri
   ]);
 }
 
-/** Polls until the adapter resets. Each reply triggers the next command, because timers stop in the background. */
-function* pollEngine(queries: BusQueries): ElmScript {
-  let totals: EngineSample = {};
+/** Waits between two polls of a parked vehicle. On J1939, the first broadcast of a starting engine ends the wait. */
+function* waitWhileParked(bus: VehicleBus): ElmScript {
+  if (bus.name === 'OBD-II') yield { delayMs: PARKED_POLL_INTERVAL_MS };
+  else yield { command: QUERIES_BY_BUS.J1939.engineSpeed.command, timeoutMs: PARKED_POLL_INTERVAL_MS };
+}
+
+/** Polls until the adapter needs its setup again. Returns true if the engine answered meanwhile. */
+function* pollEngine(bus: VehicleBus): ElmScript<boolean> {
+  const queries = QUERIES_BY_BUS[bus.name];
+  let totals: EngineSample | undefined;
   let totalsDueMs = 0;
+  let silentSinceMs: number | null = null;
   for (;;) {
     const { lines, nowMs } = yield { command: queries.speed.command };
     const engineSpeedReply = yield { command: queries.engineSpeed.command };
-    if ([...lines, ...engineSpeedReply.lines].some((line) => line === '?' || ADAPTER_RESET_PATTERN.test(line))) return;
+    const replyLines = [...lines, ...engineSpeedReply.lines];
+    if (replyLines.some((line) => ADAPTER_RESET_PATTERN.test(line))) return totals !== undefined;
 
     const motion = mergeSamples([queries.speed.decode(lines), queries.engineSpeed.decode(engineSpeedReply.lines)]);
     if (motion.speedMph === undefined && motion.engineRpm === undefined) {
+      if (bus.name === 'J1939' && replyLines.some((line) => BIT_RATE_ERROR_PATTERN.test(line)))
+        return totals !== undefined;
+      silentSinceMs ??= nowMs;
       yield { sample: {} };
-      yield { delayMs: SILENT_BUS_DELAY_MS };
-    } else if (nowMs < totalsDueMs) {
+      if (nowMs - silentSinceMs >= PARKED_AFTER_MS) yield* waitWhileParked(bus);
+      continue;
+    }
+
+    silentSinceMs = null;
+    if (nowMs < totalsDueMs) {
       yield { sample: { ...totals, ...motion } };
     } else {
-      totals = yield* readTotals(queries, totals.vin);
+      totals = yield* readTotals(queries, totals?.vin);
       totalsDueMs = nowMs + (totals.odometer === undefined ? UNSUPPORTED_TOTALS_INTERVAL_MS : TOTALS_INTERVAL_MS);
       // Reading the totals takes seconds, so the speed is read again.
       yield { sample: { ...totals, ...motion, ...(yield* runQuery(queries.speed)) } };
@@ -128,16 +71,29 @@ function* pollEngine(queries: BusQueries): ElmScript {
   }
 }
 
-export function* runElmScript(): ElmScript {
+/** Returns false for a device that is not an adapter. */
+function* setUpAdapter(): ElmScript<boolean> {
+  // Receipt printers use the same Bluetooth services, so nothing more is sent without the banner.
+  const { lines } = yield { command: 'ATZ' };
+  if (!lines.some((line) => line.includes('ELM327'))) return false;
+  for (const command of SETUP_COMMANDS) yield { command };
+  return true;
+}
+
+/** A vehicle whose engine is off is polled on `initialBus`, so that it is not searched again and again. */
+export function* runElmScript(initialBus: VehicleBus | undefined): ElmScript {
+  let bus = initialBus;
   for (;;) {
-    // Receipt printers use the same Bluetooth services, so nothing more is sent without the banner.
-    const isAdapter = (yield { command: 'ATZ' }).lines.some((line) => line.includes('ELM327'));
-    if (isAdapter) {
-      for (const command of SETUP_COMMANDS) yield { command };
-      const queries = yield* detectBus();
-      if (queries) yield* pollEngine(queries);
+    let hasEngineAnswered = false;
+    if (yield* setUpAdapter()) {
+      const detectedBus = yield* detectBus(bus);
+      if (detectedBus) yield { detectedBus };
+      else if (bus) yield* switchToBus(bus);
+      bus = detectedBus ?? bus;
+
+      if (bus) hasEngineAnswered = yield* pollEngine(bus);
       else yield { sample: {} };
     }
-    yield { delayMs: RESTART_DELAY_MS };
+    if (!hasEngineAnswered) yield { delayMs: PARKED_POLL_INTERVAL_MS };
   }
 }

@@ -1,10 +1,9 @@
 import { SECOND_MS } from '../../time';
 import type { EngineProtocol, ProtocolOutput, StoredEngineRecord } from '../engineProtocol';
-import { decodeVersion0Message, decodeVersion1Message, type WhereQubeMessage } from './messages';
+import { decodeVersion0Message, decodeVersion1Message, VERSION_1_MARKER, type WhereQubeMessage } from './messages';
 
 export { WHEREQUBE_TAG } from './messages';
 
-const VERSION_1_MARKER = 0xcb;
 const VERSION_0_PACKET_COUNT = 7;
 /** Live samples wait this long for a download, so that an interrupted drive continues instead of starting again. */
 const MAX_SAMPLE_DELAY_MS = 15 * SECOND_MS;

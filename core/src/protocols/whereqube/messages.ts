@@ -10,6 +10,8 @@ export const WHEREQUBE_TAG = {
   speed: 0x05,
   serialNumber: 0x0f,
   engineHours: 0x11,
+  latitude: 0x13,
+  longitude: 0x14,
   storedTime: 0x17,
   storedEngineHours: 0x18,
   storedSpeed: 0x19,
@@ -19,6 +21,7 @@ export const WHEREQUBE_TAG = {
   storedCount: 0x1e,
 } as const;
 
+export const VERSION_1_MARKER = 0xcb;
 const LAST_KNOWN_TAG = 0x1f;
 const FIRST_ITEM_OFFSET = 2;
 // The maker states no units. Kilometres are assumed, and pairing asks the driver to confirm the odometer.
@@ -31,32 +34,57 @@ export interface WhereQubeMessage {
   storedRecord?: StoredEngineRecord;
 }
 
-/** Reads the tagged items of a version 1 message, up to the first unknown tag. */
-function readItems(bytes: number[]): { numberByTag: Map<number, number>; vin: string | undefined } {
-  const readWord = (offset: number): number => readUnsigned(bytes, offset, 2, 'little') ?? 0;
+interface Item {
+  tag: number;
+  startOffset: number;
+  endOffset: number;
+}
+
+export function getHeaderLength(packetIndex: number): number {
+  return packetIndex === 0 ? 5 : 1;
+}
+
+export function joinVersion1Payload(packets: number[][]): number[] {
+  return packets.flatMap((packet, index) => packet.slice(getHeaderLength(index)));
+}
+
+function readWord(payload: number[], offset: number): number {
+  return readUnsigned(payload, offset, 2, 'little') ?? 0;
+}
+
+/** Lists the tagged items of a version 1 message, up to the first unknown tag. */
+export function listItems(payload: number[]): Item[] {
+  const items: Item[] = [];
+  let startOffset = FIRST_ITEM_OFFSET;
+  while (startOffset + 6 <= payload.length) {
+    const tag = readWord(payload, startOffset);
+    if (tag === 0 || tag > LAST_KNOWN_TAG) break;
+    const isText = tag === WHEREQUBE_TAG.vin || tag === WHEREQUBE_TAG.serialNumber;
+    const endOffset = startOffset + (isText ? 4 + 2 * readWord(payload, startOffset + 2) : 6);
+    items.push({ tag, startOffset, endOffset });
+    startOffset = endOffset;
+  }
+  return items;
+}
+
+function readItems(payload: number[]): { numberByTag: Map<number, number>; vin: string | undefined } {
   const numberByTag = new Map<number, number>();
   let vin: string | undefined;
-  let offset = FIRST_ITEM_OFFSET;
-  while (offset + 6 <= bytes.length) {
-    const tag = readWord(offset);
-    if (tag === 0 || tag > LAST_KNOWN_TAG) break;
-    if (tag === WHEREQUBE_TAG.vin || tag === WHEREQUBE_TAG.serialNumber) {
-      const endOffset = offset + 4 + 2 * readWord(offset + 2);
-      const characters = bytes.slice(offset + 4, endOffset).filter((_byte, index) => index % 2 === 0);
-      if (tag === WHEREQUBE_TAG.vin) vin = parseVin(decodeAscii(characters));
-      offset = endOffset;
+  for (const { tag, startOffset, endOffset } of listItems(payload)) {
+    if (tag === WHEREQUBE_TAG.vin) {
+      const characters = payload.slice(startOffset + 4, endOffset).filter((_byte, index) => index % 2 === 0);
+      vin = parseVin(decodeAscii(characters));
     } else {
       // A signed 32-bit value with the high word first. -1 means "not available".
-      const value = (readWord(offset + 2) << 16) | readWord(offset + 4);
+      const value = (readWord(payload, startOffset + 2) << 16) | readWord(payload, startOffset + 4);
       if (value !== -1) numberByTag.set(tag, value);
-      offset += 6;
     }
   }
   return { numberByTag, vin };
 }
 
 export function decodeVersion1Message(packets: number[][]): WhereQubeMessage {
-  const { numberByTag, vin } = readItems(packets.flatMap((packet, index) => packet.slice(index === 0 ? 5 : 1)));
+  const { numberByTag, vin } = readItems(joinVersion1Payload(packets));
   const readValue = (name: keyof typeof WHEREQUBE_TAG, factor = 1): number | undefined =>
     scaleValue(numberByTag.get(WHEREQUBE_TAG[name]), factor);
 

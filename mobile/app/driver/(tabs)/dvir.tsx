@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DiscardSheet, PagedRecordList, Row, ScreenLayout } from '../../../src/components/common';
+import { Button, DiscardSheet, PagedRecordList, Row, ScreenLayout, SplitView } from '../../../src/components/common';
 import { DvirRow } from '../../../src/components/dvir/DvirRow';
 import { UnsafeDefectNotice } from '../../../src/components/dvir/UnsafeDefectNotice';
 import { useAccount } from '../../../src/hooks/useAccount';
@@ -51,14 +51,16 @@ export default function DvirListScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useOwnRecords('dvir');
   return (
-    <ScreenLayout isTab scrolls={false} title={t('dvir.title')} footer={<StartButtons />}>
-      <UnsafeDefectNotice />
-      <PagedRecordList
-        query={query}
-        getKey={({ id }) => id}
-        renderRow={(dvir) => <DvirRow dvir={dvir} syncState={dvir.syncState} />}
-        emptyState={{ icon: 'clipboard-outline', title: t('dvir.empty'), text: t('dvir.emptyText') }}
-      />
-    </ScreenLayout>
+    <SplitView placeholder={{ icon: 'clipboard-outline', title: t('common.chooseFromList') }}>
+      <ScreenLayout isTab scrolls={false} title={t('dvir.title')} footer={<StartButtons />}>
+        <UnsafeDefectNotice />
+        <PagedRecordList
+          query={query}
+          getKey={({ id }) => id}
+          renderRow={(dvir) => <DvirRow dvir={dvir} syncState={dvir.syncState} />}
+          emptyState={{ icon: 'clipboard-outline', title: t('dvir.empty'), text: t('dvir.emptyText') }}
+        />
+      </ScreenLayout>
+    </SplitView>
   );
 }

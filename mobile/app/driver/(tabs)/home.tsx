@@ -8,7 +8,7 @@ import { useServices } from '../../../src/hooks/useServices';
 export default function DriverHomeScreen(): ReactNode {
   const { sync } = useServices();
   return (
-    <ScreenLayout isTab onRefresh={() => sync.syncNow()}>
+    <ScreenLayout isTab isFullWidth onRefresh={() => sync.syncNow()}>
       <HomeHeader />
       <QueryView query={useRecentLog()}>{(log) => <DutyOverview log={log} />}</QueryView>
     </ScreenLayout>

@@ -28,7 +28,7 @@ export default function DriverLogsScreen(): ReactNode {
   const [isCertifying, setIsCertifying] = useState(false);
   const query = useDriverLog(getDayInterval(date, company.timezone));
   return (
-    <ScreenLayout isTab scrolls={false}>
+    <ScreenLayout isTab isFullWidth scrolls={false}>
       <DailyLogView
         date={date}
         query={query}

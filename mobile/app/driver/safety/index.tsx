@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedRecordList, ScreenLayout } from '../../../src/components/common';
@@ -12,7 +13,9 @@ export default function DriverSafetyScreen(): ReactNode {
       <PagedRecordList
         query={query}
         getKey={({ id }) => id}
-        renderRow={(event) => <SafetyEventRow event={event} href={`/driver/safety/${event.id}`} />}
+        renderRow={(event) => (
+          <SafetyEventRow event={event} onPress={() => router.push(`/driver/safety/${event.id}`)} />
+        )}
         emptyState={{ icon: 'shield-checkmark-outline', title: t('safety.emptyWeek'), text: t('safety.emptyText') }}
       />
     </ScreenLayout>

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeButton, ScreenLayout, SegmentedControl } from '../../../src/components/common';
+import { VehicleList } from '../../../src/components/assets/VehicleList';
+import { BadgeButton, ScreenLayout, SegmentedControl, SplitView } from '../../../src/components/common';
 import { DriverList } from '../../../src/components/drivers/DriverList';
 import { NewInviteSheet } from '../../../src/components/invites/NewInviteSheet';
 import { SensorList } from '../../../src/components/sensors/SensorList';
-import { VehicleList } from '../../../src/components/vehicles/VehicleList';
 import { COLOR } from '../../../src/constants/theme';
 
 const SECTIONS = ['drivers', 'vehicles', 'sensors'] as const;
@@ -31,16 +31,18 @@ export default function FleetScreen(): ReactNode {
     </>
   );
   return (
-    <ScreenLayout isTab scrolls={false} title={t('tabs.fleet')} headerAction={headerAction}>
-      <SegmentedControl
-        options={SECTIONS.map((value) => ({ value, label: t(`${value}.title`) }))}
-        value={section}
-        onChange={(value) => router.setParams({ section: value })}
-      />
-      {section === 'drivers' && <DriverList onInvite={() => setIsInviting(true)} />}
-      {section === 'vehicles' && <VehicleList />}
-      {section === 'sensors' && <SensorList />}
-      {isInviting && <NewInviteSheet initialRole="driver" onClose={() => setIsInviting(false)} />}
-    </ScreenLayout>
+    <SplitView key={section} placeholder={{ icon: 'people-outline', title: t('common.chooseFromList') }}>
+      <ScreenLayout isTab scrolls={false} title={t('tabs.fleet')} headerAction={headerAction}>
+        <SegmentedControl
+          options={SECTIONS.map((value) => ({ value, label: t(`${value}.title`) }))}
+          value={section}
+          onChange={(value) => router.setParams({ section: value })}
+        />
+        {section === 'drivers' && <DriverList onInvite={() => setIsInviting(true)} />}
+        {section === 'vehicles' && <VehicleList />}
+        {section === 'sensors' && <SensorList />}
+        {isInviting && <NewInviteSheet initialRole="driver" onClose={() => setIsInviting(false)} />}
+      </ScreenLayout>
+    </SplitView>
   );
 }

@@ -14,7 +14,7 @@ export default function FleetMapScreen(): ReactNode {
     setupSteps.some(({ isDone }) => !isDone) && query.data?.vehicles.every(({ position }) => !position);
 
   return (
-    <ScreenLayout isTab scrolls={isSettingUp === true} title={t('map.title')}>
+    <ScreenLayout isTab isFullWidth={!isSettingUp} scrolls={isSettingUp === true} title={t('map.title')}>
       {isSettingUp ? (
         <SetupChecklist steps={setupSteps} />
       ) : (

@@ -1,7 +1,7 @@
 import { vehicleRoutes } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VehicleForm } from '../../../src/components/vehicles/VehicleForm';
+import { VehicleForm } from '../../../src/components/assets/VehicleForm';
 import { useMutationSender } from '../../../src/hooks/useServerQuery';
 import { useServices } from '../../../src/hooks/useServices';
 import { useActiveVehicles } from '../../../src/hooks/useVehicles';

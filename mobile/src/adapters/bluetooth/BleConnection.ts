@@ -1,10 +1,21 @@
-import type { GattProfile } from '@dutyline/core';
-import type { Characteristic, Subscription } from 'react-native-ble-plx';
+import { MINUTE_MS, type GattProfile } from '@dutyline/core';
+import { Platform } from 'react-native';
+import type { Characteristic, Device } from 'react-native-ble-plx';
 import type { Logger } from '../../utils/logging';
 import { SerialQueue } from '../../utils/SerialQueue';
-import type { ConnectionListener } from '../types';
+import type { ConnectionListener, DeviceClock, Unsubscribe } from '../types';
 import { decodeBase64, encodeBase64 } from './base64';
 import { getBleManager, waitForPowerOn } from './bleManager';
+import type { BleScanner } from './BleScanner';
+
+/** For the discovery and the handshake. iOS can leave a write pending for ever. */
+const SETUP_TIMEOUT_MS = MINUTE_MS;
+
+interface ConnectionDependencies {
+  clock: DeviceClock;
+  logger: Logger;
+  scanner: BleScanner;
+}
 
 function writeCharacteristic(characteristic: Characteristic, bytes: Uint8Array): Promise<unknown> {
   const value = encodeBase64(bytes);
@@ -13,16 +24,16 @@ function writeCharacteristic(characteristic: Characteristic, bytes: Uint8Array):
     : characteristic.writeWithoutResponse(value);
 }
 
-/** One connection attempt. It has no timeout, so it completes whenever Bluetooth is on and the unit is in range. */
+/** One connection attempt. It waits without a timeout until Bluetooth is on and the unit is in range. */
 export class BleConnection {
-  private readonly subscriptions: Subscription[] = [];
+  private readonly unsubscribers: Unsubscribe[] = [];
   private readonly writeQueue = new SerialQueue();
   private isClosed = false;
 
   constructor(
     private readonly bleId: string,
     private readonly listener: ConnectionListener,
-    private readonly logger: Logger,
+    private readonly dependencies: ConnectionDependencies,
   ) {}
 
   async open(profiles: GattProfile[]): Promise<void> {
@@ -33,7 +44,7 @@ export class BleConnection {
     // The library cancels by device id, so a second cancellation could end a newer connection.
     if (this.isClosed) return;
     this.isClosed = true;
-    this.subscriptions.splice(0).forEach((subscription) => subscription.remove());
+    for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
     await this.cancelConnection();
   }
 
@@ -41,7 +52,54 @@ export class BleConnection {
     // It rejects when the device is already disconnected.
     await getBleManager()
       .cancelDeviceConnection(this.bleId)
-      .catch((error: unknown) => this.logger.logError('cancelling the Bluetooth connection failed', error));
+      .catch((error: unknown) =>
+        this.dependencies.logger.logError('cancelling the Bluetooth connection failed', error),
+      );
+  }
+
+  /** `sighting` resolves when a scan sees the unit. The scanner logs a failed scan and starts it again. */
+  private waitForAdvertisement(profiles: GattProfile[]): { sighting: Promise<null>; stopScan: Unsubscribe } {
+    let stopScan: Unsubscribe = () => undefined;
+    const sighting = new Promise<null>((resolve) => {
+      const serviceUuids = profiles.map(({ serviceUuid }) => serviceUuid);
+      stopScan = this.dependencies.scanner.addListener(
+        {
+          onAdvertisement: ({ bleId }) => bleId === this.bleId && resolve(null),
+          onFailure: () => undefined,
+        },
+        serviceUuids,
+      );
+    });
+    return { sighting, stopScan };
+  }
+
+  /**
+   * After a reboot or a Bluetooth toggle, Android has forgotten the address type of a unit that is not bonded, and
+   * an attempt by address never completes. A scan result restores it for the next attempt.
+   */
+  private async connectDevice(profiles: GattProfile[]): Promise<Device> {
+    const pendingConnection = getBleManager().connectToDevice(this.bleId, { autoConnect: true });
+    if (Platform.OS !== 'android') return pendingConnection;
+
+    const { sighting, stopScan } = this.waitForAdvertisement(profiles);
+    this.unsubscribers.push(stopScan);
+    const device = await Promise.race([pendingConnection, sighting]).finally(stopScan);
+    if (device) return device;
+
+    await this.cancelConnection();
+    if (this.isClosed) throw new Error(`the connection to ${this.bleId} was closed during its scan`);
+    return getBleManager().connectToDevice(this.bleId);
+  }
+
+  private startSetupTimeout(): Unsubscribe {
+    const { clock } = this.dependencies;
+    const deadlineMs = clock.readElapsedMs() + SETUP_TIMEOUT_MS;
+    const stopTimeout = clock.subscribeToTicks(() => {
+      if (clock.readElapsedMs() >= deadlineMs)
+        void this.handleFailure(new Error(`the setup took more than ${SETUP_TIMEOUT_MS} ms`));
+    });
+    this.unsubscribers.push(stopTimeout);
+    return stopTimeout;
   }
 
   private async subscribeToUnit(profiles: GattProfile[]): Promise<void> {
@@ -49,9 +107,10 @@ export class BleConnection {
     // A failed attempt is repeated at a later tick, which a suspended app does not get.
     await waitForPowerOn();
     if (this.isClosed) return;
-    const device = await getBleManager().connectToDevice(bleId, { autoConnect: true });
+    const device = await this.connectDevice(profiles);
     // On Android the library connects after an asynchronous check, and ignores a cancellation during that check.
     if (this.isClosed) return this.cancelConnection();
+    const stopSetupTimeout = this.startSetupTimeout();
     await device.discoverAllServicesAndCharacteristics();
     const serviceUuids = (await device.services()).map((service) => service.uuid);
     const profile = profiles.find(({ serviceUuid }) => serviceUuids.includes(serviceUuid));
@@ -63,13 +122,15 @@ export class BleConnection {
     if (writable && profile.handshake) await writeCharacteristic(writable, profile.handshake);
     if (this.isClosed) return;
 
-    this.subscriptions.push(
+    stopSetupTimeout();
+    const subscriptions = [
       device.onDisconnected((error) => void this.handleFailure(error)),
       device.monitorCharacteristicForService(profile.serviceUuid, profile.notifyUuid, (error, characteristic) => {
         if (error) void this.handleFailure(error);
         else if (characteristic?.value) listener.onBytes(decodeBase64(characteristic.value));
       }),
-    );
+    ];
+    this.unsubscribers.push(() => subscriptions.forEach((subscription) => subscription.remove()));
     listener.onConnect(profile, (bytes) => {
       if (writable)
         this.writeQueue
@@ -80,7 +141,7 @@ export class BleConnection {
 
   private async handleFailure(error: unknown): Promise<void> {
     if (this.isClosed) return;
-    this.logger.logError('the Bluetooth connection ended', error);
+    this.dependencies.logger.logError('the Bluetooth connection ended', error);
     await this.close();
     this.listener.onDisconnect();
   }

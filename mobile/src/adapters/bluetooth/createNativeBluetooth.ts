@@ -21,7 +21,7 @@ export function createNativeBluetooth(clock: NativeClock, logger: Logger): Bluet
             clock.emitTick();
           },
         },
-        logger,
+        { clock, logger, scanner },
       );
       void lastClose.then(() => connection.open(profiles));
       return () => {

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { COLOR, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { AccountContext } from '../../hooks/useAccount';
+import { useIsWide } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { Icon, type IconName } from '../common';
 
 const TAB_BAR_HEIGHT = 60;
+const TAB_RAIL_WIDTH = 88;
 
 export const STACK_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: COLOR.background } };
 
@@ -33,6 +35,10 @@ interface TabDefinition {
 
 export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const barStyle = isWide
+    ? [styles.tabRail, { width: TAB_RAIL_WIDTH + insets.left, paddingStart: insets.left }]
+    : [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }];
   return (
     <Tabs
       screenOptions={{
@@ -43,7 +49,10 @@ export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.tabLabel,
         tabBarBadgeStyle: styles.tabBadge,
-        tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        // A rail leaves the whole height to the screen.
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        tabBarVariant: isWide ? 'material' : 'uikit',
+        tabBarStyle: barStyle,
       }}
     >
       {tabs.map(({ name, label, icon, selectedIcon, badgeCount }) => (
@@ -65,6 +74,7 @@ export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: SPACING.xs, backgroundColor: COLOR.background, borderTopColor: COLOR.border },
+  tabRail: { minWidth: 0, paddingEnd: 0, backgroundColor: COLOR.background, borderColor: COLOR.border },
   tabLabel: { ...TYPOGRAPHY.overline, letterSpacing: 0 },
   tabBadge: { ...TYPOGRAPHY.axis, lineHeight: 17, backgroundColor: COLOR.error, color: COLOR.inverseText },
 });

@@ -11,14 +11,14 @@ export const EMPTY_NEW_USER = { firstName: '', lastName: '', email: '', password
 export const newDriverFormSchema = newDriverSchema.extend({ pin: pinSchema });
 
 /** Converts the form's user to the request's: the PIN as a hash, and the app's language. */
-export function buildNewUserBody<Fields extends NewUser>(
+export async function buildNewUserBody<Fields extends NewUser>(
   { adapters, i18n }: AppServices,
   fields: Fields & { pin?: string },
-): Fields {
+): Promise<Fields> {
   return {
     ...fields,
     pin: undefined,
-    inspectionPin: fields.pin && hashPin(fields.pin, adapters.createUuid()),
+    inspectionPin: fields.pin && (await hashPin(fields.pin, adapters.createUuid())),
     language: i18n.language,
   };
 }

@@ -14,9 +14,14 @@ import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
 interface FormProps {
   form: FormStatus;
   submitLabel: string;
+  isDestructive?: boolean;
 }
 
-export function FormFooter({ form: { submission, hasInvalidFields }, submitLabel }: FormProps): ReactNode {
+export function FormFooter({
+  form: { submission, hasInvalidFields },
+  submitLabel,
+  isDestructive,
+}: FormProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -26,7 +31,12 @@ export function FormFooter({ form: { submission, hasInvalidFields }, submitLabel
           {t('common.checkFields')}
         </AppText>
       )}
-      <Button label={submitLabel} isBusy={submission.isRunning} onPress={submission.run} />
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        isBusy={submission.isRunning}
+        onPress={submission.run}
+      />
     </>
   );
 }
@@ -70,6 +80,7 @@ export function FormScreen({
 export function FormSheet({
   form,
   submitLabel,
+  isDestructive,
   onClose,
   ...sheet
 }: FormProps & Omit<ModalSheetProps, 'footer'>): ReactNode {
@@ -79,7 +90,7 @@ export function FormSheet({
       <ModalSheet
         {...sheet}
         onClose={form.hasUnsavedInput ? () => setIsConfirmingDiscard(true) : onClose}
-        footer={<FormFooter form={form} submitLabel={submitLabel} />}
+        footer={<FormFooter form={form} submitLabel={submitLabel} isDestructive={isDestructive} />}
       />
       {isConfirmingDiscard && <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />}
     </>

@@ -12,7 +12,7 @@ import {
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLOR, CORNER, SPACING } from '../../constants/theme';
+import { COLOR, CORNER, MAX_FORM_WIDTH, SPACING } from '../../constants/theme';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -91,6 +91,9 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: COLOR.backdrop },
   sheet: {
     flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    alignSelf: 'center',
     backgroundColor: COLOR.card,
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,

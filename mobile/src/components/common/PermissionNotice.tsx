@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PermissionName } from '../../adapters/types';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { Button } from './Button';
@@ -8,7 +7,11 @@ import { Notice } from './Notice';
 import { useFailureToast } from './Toasts';
 
 /** Explains a permission before the system asks, and gives the steps after a denial. Renders nothing once granted. */
-export function PermissionNotice({ name }: { name: PermissionName }): ReactNode {
+export function PermissionNotice({
+  name,
+}: {
+  name: 'bluetooth' | 'location' | 'notifications' | 'exactAlarms';
+}): ReactNode {
   const { t } = useTranslation();
   const reportFailure = useFailureToast();
   const { adapters } = useServices();

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { COLOR, SPACING } from '../../constants/theme';
+import { COLOR, MAX_FORM_WIDTH, SPACING } from '../../constants/theme';
+import { useClosePage } from '../../hooks/useDetailPane';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Row';
@@ -22,22 +22,19 @@ export interface ScreenLayoutProps extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** Set it to false when a child is a list or a map. */
   scrolls?: boolean;
+  /** By default, the content is at most as wide as a form. */
+  isFullWidth?: boolean;
   backgroundColor?: string;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
-/** Leaves the screen, also when a deep link opened it with nothing behind it. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 function ScreenHeader({ title, subtitle, isTab, headerAction }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const closePage = useClosePage();
   return (
     <Row gap="xs" style={[styles.header, !isTab && styles.headerWithBack]}>
-      {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />}
+      {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={closePage} />}
       <Column grows>
         <AppText role="heading" variant={isTab ? 'title' : 'heading'}>
           {title}
@@ -54,28 +51,34 @@ export function ScreenLayout({
   title,
   footer,
   scrolls = true,
+  isFullWidth = false,
   backgroundColor = COLOR.background,
   onRefresh,
   children,
   ...header
 }: ScreenLayoutProps): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
+  const widthStyle = !isFullWidth && styles.limitedWidth;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
       <SafeAreaView edges={header.isTab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
-        {title !== undefined && <ScreenHeader title={title} {...header} />}
+        {title !== undefined && (
+          <View style={widthStyle}>
+            <ScreenHeader title={title} {...header} />
+          </View>
+        )}
         {scrolls ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, styles.scrollingContent]}
+            contentContainerStyle={[styles.content, styles.scrollingContent, widthStyle]}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, styles.content]}>{children}</View>
+          <View style={[styles.fill, styles.content, widthStyle]}>{children}</View>
         )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && <View style={[styles.footer, styles.limitedWidth]}>{footer}</View>}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -83,6 +86,7 @@ export function ScreenLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  limitedWidth: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
   header: { minHeight: 60, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   headerWithBack: { paddingLeft: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },

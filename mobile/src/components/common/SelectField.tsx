@@ -26,8 +26,8 @@ interface SelectProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function OptionSheet<Value>({
-  label,
+/** It is rendered inside the sheet's portal, so that a typed character and the search text change in one commit. */
+function OptionList<Value>({
   options,
   value,
   onChange,
@@ -43,7 +43,7 @@ export function OptionSheet<Value>({
     onChange(option.value);
   };
   return (
-    <ModalSheet title={label} onClose={onClose}>
+    <>
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
         <SearchField label={t('common.search')} value={search} onChange={setSearch} />
       )}
@@ -76,6 +76,14 @@ export function OptionSheet<Value>({
           {t('common.searchForMore')}
         </AppText>
       )}
+    </>
+  );
+}
+
+export function OptionSheet<Value>(props: SelectProps<Value> & { onClose: () => void }): ReactNode {
+  return (
+    <ModalSheet title={props.label} onClose={props.onClose}>
+      <OptionList {...props} />
     </ModalSheet>
   );
 }

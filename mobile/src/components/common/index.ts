@@ -28,3 +28,5 @@ export * from './NoteSheet';
 export * from './QueryScreen';
 export * from './DateRangeFields';
 export * from './PeriodNavigator';
+export * from './LayoutArea';
+export * from './SplitView';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBluetoothScan } from '../../hooks/useBluetoothScan';
 import { usePermission } from '../../hooks/usePermission';
 import { Button, ListCard, ListRow, Notice, PermissionNotice, ProgressText } from '../common';
+import { FixConditionButton } from '../recording/FixConditionButton';
 
 interface DeviceScanListProps {
   isMatch: (advertisement: Advertisement) => boolean;
@@ -12,10 +13,11 @@ interface DeviceScanListProps {
 
 function ScanResults({ isMatch, onSelect }: DeviceScanListProps): ReactNode {
   const { t } = useTranslation();
-  const { advertisements, hasFailed, restartScan } = useBluetoothScan(isMatch);
-  if (hasFailed) {
+  const { advertisements, failure, restartScan } = useBluetoothScan(isMatch);
+  if (failure) {
     return (
-      <Notice tone="warning" text={t('pairing.scanFailed')}>
+      <Notice tone="warning" text={t(`pairing.scanFailures.${failure}`)}>
+        {failure !== 'other' && <FixConditionButton name={failure} />}
         <Button variant="secondary" label={t('common.retry')} onPress={restartScan} />
       </Notice>
     );

@@ -9,7 +9,7 @@ import { UnitConfirmationSheet, type UnitPairingProps } from './UnitConfirmation
 /** Connects to a scanned unit, and asks for confirmation once it has delivered engine data. */
 export function UnitPairingSheet(props: UnitPairingProps): ReactNode {
   const { t } = useTranslation();
-  const { adapters } = useServices();
+  const services = useServices();
   const { bleId, name } = props.advertisement;
   const [sample, setSample] = useState<EngineSample>({});
   const [hasFailed, setHasFailed] = useState(false);
@@ -17,11 +17,15 @@ export function UnitPairingSheet(props: UnitPairingProps): ReactNode {
 
   useEffect(() => {
     if (hasFailed || hasEngineData) return;
-    return openEngineConnection(adapters, bleId, {
-      onSample: (next) => setSample((previous) => mergeSamples([previous, next])),
-      onDisconnect: () => setHasFailed(true),
-    });
-  }, [adapters, bleId, hasFailed, hasEngineData]);
+    return openEngineConnection(
+      services,
+      { bleId },
+      {
+        onSample: (next) => setSample((previous) => mergeSamples([previous, next])),
+        onDisconnect: () => setHasFailed(true),
+      },
+    );
+  }, [services, bleId, hasFailed, hasEngineData]);
 
   if (hasEngineData) return <UnitConfirmationSheet {...props} sample={sample} />;
   return (

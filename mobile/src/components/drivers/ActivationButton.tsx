@@ -11,13 +11,13 @@ interface ActivationButtonProps {
   lastSyncText?: string;
 }
 
-/** Deactivates or reactivates `user` after a confirmation. Renders nothing for the owner or the signed-in user. */
+/** Deactivates or reactivates `user` after a confirmation. Renders nothing where neither is possible. */
 export function ActivationButton({ user, status, lastSyncText }: ActivationButtonProps): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
   const signedInUser = useAccount().user;
   const [action, setAction] = useState<'deactivate' | 'reactivate' | null>(null);
-  if (user.id === signedInUser.id || user.role === 'owner') return null;
+  if (user.id === signedInUser.id || user.role === 'owner' || user.isDeleted) return null;
 
   const availableAction = user.active ? 'deactivate' : 'reactivate';
   return (

@@ -1,13 +1,13 @@
 import { driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
-import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFleet } from '../../hooks/useCompanyState';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { joinLines } from '../../utils/formatters';
-import { ListRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
+import { DetailRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
 import { ExceptionBadges } from '../hos/ExceptionBadges';
+import { DriverPage } from './DriverPage';
 import { DriverStatusBadge, useLastSyncText } from './DriverStatus';
 
 const MAX_DRIVERS_WITHOUT_SEARCH = 8;
@@ -16,18 +16,19 @@ function DriverRow({ summary }: { summary: DriverSummary }): ReactNode {
   const { t } = useTranslation();
   const { driver, remainingMs, uncertifiedDates, exceptions } = summary;
   return (
-    <ListRow
+    <DetailRow
       title={getFullName(driver)}
       detail={joinLines(
         useLastSyncText(summary),
         uncertifiedDates.length > 0 && t('certification.uncertifiedCount', { count: uncertifiedDates.length }),
       )}
       trailing={<DriverStatusBadge summary={summary} />}
-      onPress={() => router.push(`/manager/drivers/${driver.id}`)}
+      href={`/manager/drivers/${driver.id}`}
+      element={<DriverPage id={driver.id} />}
     >
       {driver.active && <ClockStrip remainingMs={remainingMs} />}
       <ExceptionBadges exceptions={exceptions} />
-    </ListRow>
+    </DetailRow>
   );
 }
 

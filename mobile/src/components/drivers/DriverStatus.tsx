@@ -17,6 +17,6 @@ export function useLastSyncText({ lastSyncedAt }: DriverSummary): string {
 
 export function DriverStatusBadge({ summary: { driver, currentStatus } }: { summary: DriverSummary }): ReactNode {
   const { t } = useTranslation();
-  if (!driver.active) return <Badge label={t('drivers.deactivated')} />;
+  if (!driver.active) return <Badge label={t(driver.isDeleted ? 'account.deleted' : 'drivers.deactivated')} />;
   return currentStatus ? <StatusBadge status={currentStatus.status} /> : <Badge label={t('drivers.noLogs')} />;
 }

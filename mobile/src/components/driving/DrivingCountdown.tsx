@@ -1,9 +1,11 @@
 import { CLOCK_NAMES, findLimitingClock, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation, useRecentLog } from '../../hooks/useDriverLog';
 import { useDutyView } from '../../hooks/useDutyView';
+import { useIsWide } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { Formatter } from '../../utils/formatters';
 import { AppText, Badge, Column, Row } from '../common';
@@ -17,24 +19,31 @@ import { AccessEndedNotice } from './AccessEndedNotice';
 
 const RING_SIZE = 288;
 
-function RemainingTime({ events }: { events: DutyEvent[] }): ReactNode {
+function TimeRing({ events }: { events: DutyEvent[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column align="center">
+      <AvailableTimeRing
+        hos={useLogEvaluation(events)}
+        size={RING_SIZE}
+        variant="hero"
+        getCaption={(clock) => t(`driving.until.${clock}`)}
+      />
+    </Column>
+  );
+}
+
+function Deadlines({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
   // The driver compares this time with the phone's and the dash's clocks, not with the home terminal's.
   const formatter = new Formatter(t, new Intl.DateTimeFormat().resolvedOptions().timeZone);
   const nowMs = useNow();
-  const { remainingMs, limitMs, currentEvent } = useLogEvaluation(events);
+  const { remainingMs, currentEvent } = useLogEvaluation(events);
   const limitingClock = findLimitingClock(remainingMs);
   const availableMs = remainingMs[limitingClock];
+
   return (
     <>
-      <Column align="center">
-        <AvailableTimeRing
-          hos={{ remainingMs, limitMs }}
-          size={RING_SIZE}
-          variant="hero"
-          getCaption={(clock) => t(`driving.until.${clock}`)}
-        />
-      </Column>
       {currentEvent?.status === 'D' && (
         <AppText variant="title" isCentered>
           {availableMs > 0
@@ -51,12 +60,16 @@ function RemainingTime({ events }: { events: DutyEvent[] }): ReactNode {
 export function DrivingCountdown(): ReactNode {
   const { operatorStatus } = useDutyView();
   const { user } = useAccount();
+  const isWide = useIsWide();
   const log = useRecentLog().data;
+  const events = log?.hasHistory && !user.exemptFlag ? log.events : undefined;
   const badges = [useMalfunctionBadge(), ...useEldBadges(), useSyncBadge()].filter((badge) => badge !== null);
-  return (
+
+  const statusBadge = <Column align="center">{operatorStatus && <StatusBadge status={operatorStatus} />}</Column>;
+  const ring = events && <TimeRing events={events} />;
+  const details = (
     <>
-      <Column align="center">{operatorStatus && <StatusBadge status={operatorStatus} />}</Column>
-      {log?.hasHistory && !user.exemptFlag && <RemainingTime events={log.events} />}
+      {events && <Deadlines events={events} />}
       <UnsafeDefectNotice />
       <AccessEndedNotice />
       <Row justify="center" wraps>
@@ -66,4 +79,24 @@ export function DrivingCountdown(): ReactNode {
       </Row>
     </>
   );
+
+  if (!isWide)
+    return (
+      <Column gap="lg">
+        {statusBadge}
+        {ring}
+        {details}
+      </Column>
+    );
+  return (
+    <Row gap="xl" justify="space-evenly">
+      {ring}
+      <Column gap="gutter" style={styles.details}>
+        {statusBadge}
+        {details}
+      </Column>
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({ details: { flexBasis: 400, flexShrink: 1 } });

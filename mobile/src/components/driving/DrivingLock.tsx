@@ -59,5 +59,5 @@ export function DrivingLock({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  overlay: { justifyContent: 'center', gap: SPACING.lg, padding: SPACING.gutter, backgroundColor: COLOR.background },
+  overlay: { justifyContent: 'center', padding: SPACING.gutter, backgroundColor: COLOR.background },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
+import { navigateBack } from '../../hooks/useDetailPane';
 import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useVehicleDefects } from '../../hooks/useVehicleDefects';
@@ -17,7 +18,6 @@ import {
   FormSelectField,
   FormTextField,
   ListCard,
-  navigateBack,
   ScreenLayout,
   SegmentedControl,
   showToast,
@@ -97,6 +97,7 @@ export function DvirForm({
         ))}
       </ListCard>
       <PhotoField
+        formName="dvir"
         photoKeys={photoKeys}
         maxCount={MAX_DVIR_PHOTOS}
         onChange={(keys) => form.setValue('photoKeys', keys)}

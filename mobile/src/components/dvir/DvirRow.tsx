@@ -6,8 +6,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { usePendingPhotoKeys } from '../../hooks/useMedia';
 import { useNames } from '../../hooks/useNames';
 import { joinDetails } from '../../utils/formatters';
-import { LinkRow } from '../common';
+import { DetailRow } from '../common';
 import { DefectBadge } from './DefectBadge';
+import { DvirPage } from './DvirPage';
 
 export function DvirRow({ dvir, syncState }: { dvir: DvirWithDefects; syncState?: SyncState }): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function DvirRow({ dvir, syncState }: { dvir: DvirWithDefects; syncState?
   const hasPendingPhoto = usePendingPhotoKeys().some((key) => dvir.photoKeys.includes(key));
   const isOwnReport = dvir.driverId === useAccount().user.id;
   return (
-    <LinkRow
+    <DetailRow
       title={joinDetails(t(`dvir.types.${dvir.type}`), useNames().getTruckName(dvir.vehicleId))}
       detail={joinDetails(
         formatter.formatDateTime(dvir.signedAt),
@@ -25,6 +26,7 @@ export function DvirRow({ dvir, syncState }: { dvir: DvirWithDefects; syncState?
       )}
       trailing={<DefectBadge state={dvir.defectState} isUnsafe={dvir.defects.some(blocksDriving)} />}
       href={`/dvirs/${dvir.id}`}
+      element={<DvirPage id={dvir.id} />}
     />
   );
 }

@@ -1,12 +1,12 @@
 import { isMalfunction } from '@dutyline/core';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAppArea } from '../../hooks/useAppArea';
 import { useActiveFaults, useDutyView } from '../../hooks/useDutyView';
 import { useServices } from '../../hooks/useServices';
-import { AppText, Button, ModalSheet, Notice, PermissionNotice } from '../common';
+import { AppText, Button, ModalSheet, Notice } from '../common';
 
 export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -17,25 +17,27 @@ export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode 
   } = useDutyView();
   const activeFaults = useActiveFaults();
   const canPair = useAppArea() === 'driver';
-  const openPairing = (): void => {
+  const openScreen = (href: Href): void => {
     onClose();
-    router.push('/pair-unit');
+    router.push(href);
   };
+  const footer = (
+    <>
+      <Button
+        variant={unit ? 'primary' : 'secondary'}
+        label={t('recording.title')}
+        onPress={() => openScreen('/driver/recording')}
+      />
+      <Button
+        variant={unit ? 'secondary' : 'primary'}
+        label={t(unit ? 'eld.pairAnother' : 'pairing.title')}
+        onPress={() => openScreen('/pair-unit')}
+      />
+    </>
+  );
 
   return (
-    <ModalSheet
-      title={t('eld.title')}
-      onClose={onClose}
-      footer={
-        canPair && (
-          <Button
-            variant={unit ? 'secondary' : 'primary'}
-            label={t(unit ? 'eld.pairAnother' : 'pairing.title')}
-            onPress={openPairing}
-          />
-        )
-      }
-    >
+    <ModalSheet title={t('eld.title')} onClose={onClose} footer={canPair && footer}>
       <AppText>
         {unit ? t(isConnected ? 'eld.connected' : 'eld.disconnected', { serial: unit.serial }) : t('eld.unpaired')}
       </AppText>
@@ -56,8 +58,6 @@ export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode 
           <AppText>{t('eld.duties')}</AppText>
         </>
       )}
-      {unit && <PermissionNotice name="bluetooth" />}
-      {unit && <PermissionNotice name="backgroundLocation" />}
     </ModalSheet>
   );
 }

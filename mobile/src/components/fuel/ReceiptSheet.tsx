@@ -124,6 +124,7 @@ export function ReceiptSheet({ receipt, onClose }: { receipt?: FuelReceipt; onCl
         options={FUEL_TYPES.map((value) => ({ value, label: t(`fuel.types.${value}`) }))}
       />
       <PhotoField
+        formName={`receipt ${receipt?.id ?? 'new'}`}
         photoKeys={photoKey ? [photoKey] : []}
         maxCount={1}
         onChange={([key]) => form.setValue('photoKey', key ?? null, { shouldDirty: true })}

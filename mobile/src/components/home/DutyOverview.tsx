@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation } from '../../hooks/useDriverLog';
+import { useIsWide } from '../../hooks/useLayout';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
-import { Notice } from '../common';
+import { Column, Notice, Row } from '../common';
 import { AccessEndedNotice } from '../driving/AccessEndedNotice';
 import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
 import { ClockGrid } from '../hos/ClockGrid';
@@ -12,6 +13,7 @@ import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { RestProgressCard } from '../hos/RestProgressCard';
 import { SplitGuidance } from '../hos/SplitGuidance';
 import { InspectionButton } from '../inspection/InspectionButton';
+import { RecordingWarning } from '../recording/RecordingWarning';
 import { StatusButtons } from '../status/StatusButtons';
 import { StatusSheet } from '../status/StatusSheet';
 import { SyncFailureNotice } from '../sync/SyncFailureNotice';
@@ -31,36 +33,56 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
   const { user } = useAccount();
   const hos = useLogEvaluation(resolveEvents(log.events));
   const [requestedStatus, setRequestedStatus] = useState<DutyStatus | null>(null);
-  return (
+  const isWide = useIsWide();
+
+  const statusCard = log.hasHistory ? (
+    <CurrentStatusCard hos={hos} />
+  ) : (
+    <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
+  );
+  const clocks = (
     <>
-      {user.exemptFlag && (
-        <Notice title={t('exempt.title')} text={t('exempt.driverText', { reason: user.exemptReason })} />
-      )}
-      {log.hasHistory ? (
-        <CurrentStatusCard hos={hos} />
-      ) : (
-        <Notice icon="cloud-download-outline" title={t('home.loadingHistory')} text={t('home.loadingHistoryText')} />
-      )}
-      <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
-      {log.hasHistory && <StoppedNearLimitNotice hos={hos} />}
-      <OpenViolationNotice />
-      <AccessEndedNotice />
-      <EquipmentPrompt />
-      <MissingLocationPrompt events={log.events} />
-      <SyncFailureNotice />
-      <SpecialStatusNotice />
-      <TeamCard />
-      <UnsafeDefectNotice />
-      <UnassignedDrivePrompt events={log.events} />
       {log.hasHistory && <ClockGrid hos={hos} />}
       <ExceptionBadges exceptions={hos.usage.exceptions} />
-      {log.hasHistory && <TaskList />}
-      <InspectionButton />
-      <SplitGuidance events={log.events} />
-      {log.hasHistory && hos.currentEvent && <RestProgressCard hos={hos} status={hos.currentEvent.status} />}
-      {log.hasHistory && <PriorDutyPrompt events={log.events} />}
-      <PermissionPrompt hasLog={hos.currentEvent !== undefined} />
-      {requestedStatus && <StatusSheet initialStatus={requestedStatus} onClose={() => setRequestedStatus(null)} />}
     </>
+  );
+
+  // The second column stays mounted when the phone turns, so that an open sheet keeps its typed text.
+  return (
+    <Row gap="gutter" align="flex-start">
+      {isWide && (
+        <Column grows gap="md">
+          {statusCard}
+          {clocks}
+          <InspectionButton />
+        </Column>
+      )}
+      <Column grows gap="md">
+        {user.exemptFlag && (
+          <Notice title={t('exempt.title')} text={t('exempt.driverText', { reason: user.exemptReason })} />
+        )}
+        {!isWide && statusCard}
+        <StatusButtons currentStatus={hos.currentEvent?.status} onSelect={setRequestedStatus} />
+        {log.hasHistory && <StoppedNearLimitNotice hos={hos} />}
+        <OpenViolationNotice />
+        <AccessEndedNotice />
+        <RecordingWarning />
+        <EquipmentPrompt />
+        <MissingLocationPrompt events={log.events} />
+        <SyncFailureNotice />
+        <SpecialStatusNotice />
+        <TeamCard />
+        <UnsafeDefectNotice />
+        <UnassignedDrivePrompt events={log.events} />
+        {!isWide && clocks}
+        {log.hasHistory && <TaskList />}
+        {!isWide && <InspectionButton />}
+        <SplitGuidance events={log.events} />
+        {log.hasHistory && hos.currentEvent && <RestProgressCard hos={hos} status={hos.currentEvent.status} />}
+        {log.hasHistory && <PriorDutyPrompt events={log.events} />}
+        {hos.currentEvent && <PermissionPrompt />}
+      </Column>
+      {requestedStatus && <StatusSheet initialStatus={requestedStatus} onClose={() => setRequestedStatus(null)} />}
+    </Row>
   );
 }

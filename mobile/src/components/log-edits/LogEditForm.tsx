@@ -18,12 +18,13 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
+import { navigateBack } from '../../hooks/useDetailPane';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { buildValidChange } from '../../lib/log-edits/recordLogEdit';
 import { catchRefusal } from '../../utils/catchRefusal';
-import { ConfirmSheet, FormScreen, FormTextField, navigateBack, PresetChips } from '../common';
+import { ConfirmSheet, FormScreen, FormTextField, PresetChips } from '../common';
 import { StatusPicker } from '../status/StatusPicker';
 import { ChangePreviewView } from './ChangePreviewView';
 import type { EditTarget } from './editTarget';

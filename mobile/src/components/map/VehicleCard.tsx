@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     left: SPACING.md,
     right: SPACING.md,
     bottom: SPACING.xl,
+    maxWidth: 420,
     gap: SPACING.sm,
     paddingTop: SPACING.xs,
   },

@@ -1,35 +1,54 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PhotoSource } from '../../adapters/types';
 import { COLOR, CORNER } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePendingPhotoKeys } from '../../hooks/useMedia';
+import { usePermissionRequest } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
-import { addPhoto } from '../../lib/media/photos';
-import { ErrorNotice, Icon, LabelledField, PermissionNotice, Row, Touchable } from '../common';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { addPhoto, storedCapture } from '../../lib/media/photos';
+import { runInBackground } from '../../utils/logging';
+import { ConfirmSheet, ErrorNotice, Icon, LabelledField, Row, Touchable } from '../common';
 import { PhotoThumbnail, THUMBNAIL_SIZE } from './PhotoThumbnail';
 
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'images-outline' } as const;
 
 interface PhotoFieldProps {
+  /** A photo that outlives the app returns to the form with this name. */
+  formName: string;
   photoKeys: string[];
   maxCount: number;
   onChange: (photoKeys: string[]) => void;
 }
 
-export function PhotoField({ photoKeys, maxCount, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField({ formName, photoKeys, maxCount, onChange }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { adapters } = useServices();
+  const services = useServices();
+  const { adapters } = services;
+  const userId = useAccount().user.id;
   const pendingKeys = usePendingPhotoKeys();
-  const [needsPermission, setNeedsPermission] = useState(false);
-
+  const requestPermission = usePermissionRequest();
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const capture = useAsyncAction(async (source: PhotoSource) => {
-    if (source === 'camera' && (await adapters.permissions.camera.getStatus()) !== 'granted')
-      return setNeedsPermission(true);
-    const key = await addPhoto(adapters, source);
+    const needsPermission = source === 'camera' && (await adapters.permissions.camera.getStatus()) !== 'granted';
+    if (needsPermission && (await requestPermission('camera')) !== 'granted') return setIsCameraDenied(true);
+    const key = await addPhoto(services, source, { userId, formName });
     if (key) onChange([...photoKeys, key]);
   });
+
+  const [interrupted, saveInterrupted] = useStoredValue(storedCapture);
+  const recoveredKey = interrupted?.userId === userId && interrupted.formName === formName ? interrupted.key : null;
+  const attachRecoveredPhoto = useEffectEvent((key: string) => {
+    if (!photoKeys.includes(key)) onChange([...photoKeys, key].slice(-maxCount));
+    runInBackground(adapters.logger, 'clearing the recovered photo', saveInterrupted(null));
+  });
+  useEffect(() => {
+    if (recoveredKey) attachRecoveredPhoto(recoveredKey);
+  }, [recoveredKey]);
+
   const removePhoto = (key: string): void => {
     onChange(photoKeys.filter((otherKey) => otherKey !== key));
     if (!pendingKeys.includes(key)) adapters.photoFiles.deletePhoto(key);
@@ -39,6 +58,7 @@ export function PhotoField({ photoKeys, maxCount, onChange }: PhotoFieldProps): 
     <LabelledField
       label={maxCount > 1 ? t('photos.count', { photoCount: photoKeys.length, maxCount }) : t('photos.title')}
     >
+      <ErrorNotice error={capture.error} />
       <Row wraps>
         {photoKeys.map((key) => (
           <PhotoThumbnail key={key} photoKey={key} onRemove={() => removePhoto(key)} />
@@ -55,8 +75,16 @@ export function PhotoField({ photoKeys, maxCount, onChange }: PhotoFieldProps): 
             </Touchable>
           ))}
       </Row>
-      {needsPermission && <PermissionNotice name="camera" />}
-      <ErrorNotice error={capture.error} />
+      {isCameraDenied && (
+        <ConfirmSheet
+          title={t('photos.cameraOff')}
+          text={t('permissions.camera.denied')}
+          confirmLabel={t('permissions.openSettings')}
+          cancelLabel={t('photos.continueWithout')}
+          onConfirm={() => adapters.system.openSettings()}
+          onClose={() => setIsCameraDenied(false)}
+        />
+      )}
     </LabelledField>
   );
 }

@@ -10,10 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
 import type { Option } from '../../hooks/types';
+import { useOpenDetail } from '../../hooks/useDetailPane';
 import { useDriverOptions } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { BadgeButton, OptionSheet, PagedRecordList, Row } from '../common';
 import { SafetyEventRow } from './SafetyEventRow';
+import { SafetyReviewPage } from './SafetyReviewPage';
 
 function FilterButton<Value>({
   label,
@@ -52,6 +54,7 @@ function FilterButton<Value>({
 
 export function SafetyEventList({ range }: { range: DateRange }): ReactNode {
   const { t } = useTranslation();
+  const openDetail = useOpenDetail();
   const [filter, setFilter] = useState<SafetyFilter>({});
   const query = usePagedServerQuery(safetyRoutes.list, (offset) => ({ query: { ...range, ...filter, offset } }));
 
@@ -80,7 +83,14 @@ export function SafetyEventList({ range }: { range: DateRange }): ReactNode {
       <PagedRecordList
         query={query}
         getKey={({ id }) => id}
-        renderRow={(event) => <SafetyEventRow event={event} href={`/manager/safety/${event.id}`} />}
+        renderRow={(event) => (
+          <SafetyEventRow
+            event={event}
+            onPress={() =>
+              openDetail({ href: `/manager/safety/${event.id}`, element: <SafetyReviewPage id={event.id} /> })
+            }
+          />
+        )}
         emptyState={{ icon: 'shield-checkmark-outline', title: t('safety.emptyWeek'), text: t('safety.emptyText') }}
       />
     </>

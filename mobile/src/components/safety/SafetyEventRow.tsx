@@ -1,12 +1,11 @@
 import type { SafetyEvent } from '@dutyline/core';
-import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { joinDetails } from '../../utils/formatters';
-import { Badge, LinkRow } from '../common';
+import { Badge, ListRow } from '../common';
 
 const COLOR_BY_STATE = { new: COLOR.warning, coached: COLOR.success, dismissed: COLOR.secondaryText };
 
@@ -15,18 +14,18 @@ export function SafetyStateBadge({ state }: Pick<SafetyEvent, 'state'>): ReactNo
   return <Badge color={COLOR_BY_STATE[state]} label={t(`safety.states.${state}`)} />;
 }
 
-export function SafetyEventRow({ event, href }: { event: SafetyEvent; href: Href }): ReactNode {
+export function SafetyEventRow({ event, onPress }: { event: SafetyEvent; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getDriverName } = useNames();
   return (
-    <LinkRow
+    <ListRow
       icon={event.hasClip ? 'videocam-outline' : 'speedometer-outline'}
       iconColor={event.type === 'collision' ? COLOR.error : COLOR.accent}
       title={t(`safety.types.${event.type}`)}
       detail={joinDetails(getDriverName(event.driverId), formatter.formatDateTime(event.at))}
       trailing={<SafetyStateBadge state={event.state} />}
-      href={href}
+      onPress={onPress}
     />
   );
 }

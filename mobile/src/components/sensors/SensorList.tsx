@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefreshedFleet } from '../../hooks/useCompanyState';
+import { useOpenDetail } from '../../hooks/useDetailPane';
 import { useServices } from '../../hooks/useServices';
 import { RecordList } from '../common';
 import { StaleDataNotice } from '../sync/StaleDataNotice';
+import { SensorPage } from './SensorPage';
 import { SensorRow } from './SensorRow';
 
 /** Every sensor for a manager, or those of `vehicleId` for a driver. Excursions come first. */
@@ -13,6 +15,7 @@ export function SensorList({ vehicleId }: { vehicleId?: string | null }): ReactN
   const { t } = useTranslation();
   const { sync } = useServices();
   const { devices, sensorReadings } = useRefreshedFleet();
+  const openDetail = useOpenDetail();
   const isManaging = vehicleId === undefined;
   const statesById = groupBy(sensorReadings, ({ deviceId }) => deviceId);
   const rows = devices
@@ -34,7 +37,15 @@ export function SensorList({ vehicleId }: { vehicleId?: string | null }): ReactN
           <SensorRow
             device={device}
             state={state}
-            onPress={isManaging ? () => router.push(`/manager/sensors/${device.id}?kind=${state?.kind}`) : undefined}
+            onPress={
+              isManaging && state
+                ? () =>
+                    openDetail({
+                      href: `/manager/sensors/${device.id}?kind=${state.kind}`,
+                      element: <SensorPage id={device.id} kind={state.kind} />,
+                    })
+                : undefined
+            }
           />
         )}
         emptyState={{

@@ -23,7 +23,7 @@ import type { AppClock } from '../time/AppClock';
 import { buildHosWarnings, buildViolationNotice, NEAR_LIMIT_MS } from './hosWarnings';
 
 interface MonitorDependencies {
-  adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'logger' | 'notifications'>;
+  adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'lifecycle' | 'logger' | 'notifications'>;
   clock: AppClock;
   database: LocalDatabase;
   dutyTracker: DutyTracker;
@@ -60,6 +60,8 @@ export class HosMonitor {
         Math.abs(adapters.clock.now() - clock.now() - this.wallOffsetMs) > MAX_WARNING_ERROR_MS;
       return hasWallClockChanged || clock.now() > this.nextLimitMs ? this.task.requestRun() : this.task.runIfDue();
     });
+    // A warning that was scheduled before the user allowed exact alarms stays inexact until it is scheduled again.
+    adapters.lifecycle.subscribeToActivations(() => void this.task.requestRun());
     database.subscribeToTopics(DRIVER_LOG_TOPICS, () => void this.task.requestRun());
     session.store.subscribe(() => void this.task.requestRun());
     dutyTracker.store.subscribe(({ isStoppedInDriving }, previous) => {

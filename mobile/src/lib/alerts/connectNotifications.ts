@@ -4,11 +4,11 @@ import type { i18n as I18n } from 'i18next';
 import type { AppAdapters, LocalNotification, Unsubscribe } from '../../adapters/types';
 import { runInBackground } from '../../utils/logging';
 import { RetryingTask } from '../../utils/RetryingTask';
+import type { BackgroundService } from '../background/BackgroundService';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { describeDefect, readVehicleDefects } from '../defects/defects';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import type { EngineLink } from '../engine-link/EngineLink';
-import type { LocationTracker } from '../location/LocationTracker';
 import type { CompanyCache } from '../session/CompanyCache';
 import type { Session } from '../session/Session';
 import { listAccounts } from '../session/sessionState';
@@ -17,7 +17,8 @@ import type { AppClock } from '../time/AppClock';
 import type { HosMonitor } from './HosMonitor';
 
 interface NotificationDependencies {
-  adapters: Pick<AppAdapters, 'clock' | 'logger' | 'notifications' | 'pushGateway'>;
+  adapters: Pick<AppAdapters, 'clock' | 'lifecycle' | 'logger' | 'notifications' | 'pushGateway'>;
+  backgroundService: BackgroundService;
   clock: AppClock;
   companyCache: CompanyCache;
   database: LocalDatabase;
@@ -25,7 +26,6 @@ interface NotificationDependencies {
   engineLink: EngineLink;
   hosMonitor: HosMonitor;
   i18n: I18n;
-  locationTracker: LocationTracker;
   queryClient: QueryClient;
   session: Session;
   tokens: TokenStore;
@@ -81,7 +81,7 @@ function registerPushUsers({ adapters, session, tokens }: NotificationDependenci
 
 /** Prompts the driver also when the app is not on the screen. */
 function announceDutyPrompts(
-  { dutyTracker, engineLink, locationTracker, session, i18n: { t } }: NotificationDependencies,
+  { adapters, backgroundService, dutyTracker, engineLink, session, i18n: { t } }: NotificationDependencies,
   presentNotification: PresentNotification,
 ): void {
   const announcePrompt = (
@@ -96,8 +96,10 @@ function announceDutyPrompts(
     if (endedSession && isRecordingDrive(dutyTracker.getState()))
       announcePrompt(endedSession.isDeactivated ? 'deactivated' : 'expired');
   });
-  locationTracker.store.subscribe(({ hasStartFailed }, previous) => {
-    if (hasStartFailed && !previous.hasStartFailed) announcePrompt('suspended');
+  backgroundService.store.subscribe(({ state }, previous) => {
+    // On the screen, Home shows the warning.
+    if (state === 'failed' && previous.state !== 'failed' && !adapters.lifecycle.isActive())
+      announcePrompt('suspended');
   });
   dutyTracker.store.subscribe((view, previous) => {
     if (view.operatorId === null && view.isMoving && !previous.isMoving) announcePrompt('unidentified');

@@ -18,6 +18,7 @@ export interface DutyView {
   operatorStatus: DutyStatus | null;
   /** True in D or YM, unless the driver's other phone has recorded that status. */
   isOperatingHere: boolean;
+  isEngineOn: boolean;
   isMoving: boolean;
   /** True at any speed above 0 mph. */
   isRolling: boolean;
@@ -45,6 +46,7 @@ export function buildDutyView(state: DutyState): DutyView {
     operatorId: driver?.id ?? null,
     operatorStatus: status,
     isOperatingHere: isStatusRecordedHere && (status === 'D' || status === 'YM'),
+    isEngineOn: state.engine.isOn,
     isMoving: state.engine.isMoving,
     isRolling: isVehicleRolling(state),
     isStoppedInDriving: stopTimerStartMs !== null,

@@ -5,6 +5,7 @@ import {
   type EngineSample,
   type Pairing,
   type StoredEngineRecord,
+  type VehicleBus,
 } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters, Unsubscribe } from '../../adapters/types';
@@ -17,6 +18,7 @@ import type { CompanyCache } from '../session/CompanyCache';
 import type { TokenStore } from '../session/TokenStore';
 import type { AppClock } from '../time/AppClock';
 import { openEngineConnection } from './openEngineConnection';
+import type { TrafficLog } from './TrafficLog';
 
 interface LinkDependencies {
   adapters: Pick<AppAdapters, 'bluetooth' | 'clock' | 'logger'>;
@@ -24,6 +26,7 @@ interface LinkDependencies {
   companyCache: CompanyCache;
   database: LocalDatabase;
   tokens: TokenStore;
+  trafficLog: TrafficLog;
 }
 
 const RECONNECT_DELAY_MS = 5 * SECOND_MS;
@@ -32,6 +35,8 @@ export interface PairedUnit extends Pairing {
   bleId: string;
   /** True after a manager has unpaired it. The link stays until the present drive is over. */
   isRevoked?: boolean;
+  /** Where an adapter last found the engine. */
+  bus?: VehicleBus;
 }
 
 interface LinkStatus {
@@ -118,6 +123,12 @@ export class EngineLink {
     }
   }
 
+  private async saveBus(unitId: string, bus: VehicleBus): Promise<void> {
+    // In memory first, so that a pairing during the write is not undone.
+    this.units = this.units.map((unit) => (unit.id === unitId ? { ...unit, bus } : unit));
+    await this.dependencies.database.runTransaction((transaction) => storedUnits.write(transaction, this.units));
+  }
+
   private async saveUnits(units: PairedUnit[]): Promise<void> {
     await this.dependencies.database.runTransaction((transaction) => storedUnits.write(transaction, units));
     this.units = units;
@@ -161,7 +172,9 @@ export class EngineLink {
     if (!unit || this.closeConnection || elapsedMs < this.nextAttemptMs) return;
 
     this.nextAttemptMs = elapsedMs + RECONNECT_DELAY_MS;
-    this.closeConnection = openEngineConnection(this.dependencies.adapters, unit.bleId, {
+    this.closeConnection = openEngineConnection(this.dependencies, unit, {
+      onBusDetected: (bus) =>
+        runInBackground(this.dependencies.adapters.logger, "storing the unit's bus", this.saveBus(unit.id, bus)),
       onConnect: () => this.store.setState({ isConnected: true }),
       onSample: (sample) => {
         // A link that has worked reconnects without a delay.

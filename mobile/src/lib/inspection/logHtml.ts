@@ -7,14 +7,14 @@ import {
   RefusalError,
   roundGridTotals,
   type DailyLog,
-  type DateRange,
+  type EldReport,
 } from '@dutyline/core';
 import type { Documents } from '../../adapters/types';
 import { PAPER_COLOR } from '../../constants/theme';
 import { formatClock, FULL_DATE, joinDetails } from '../../utils/formatters';
 import { buildGridGeometry } from '../duty-log/gridGeometry';
 import { listEventLines, listHeaderFacts, type ReportContext } from '../inspection/officerReport';
-import { markup, renderDocument, renderFacts, renderTable, type Markup } from '../pdf/html';
+import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Markup } from '../pdf/html';
 import { listUnidentifiedLines, type EventLine } from './officerReport';
 
 // At the page's width this exceeds the 6 by 1.5 inches of 49 CFR 395 Appendix A 4.8.1.3(c).
@@ -92,11 +92,21 @@ export function renderLogPages(context: ReportContext): Markup[] {
   return [...pages, unidentifiedPage];
 }
 
-export async function shareLogPdf(
+/** Shares one PDF for each report that has a log. A PDF of several drivers could exhaust the phone's memory. */
+export async function shareLogPdfs(
   documents: Documents,
-  { firstDate, lastDate }: DateRange,
-  pages: Markup[],
+  context: DocumentContext,
+  reports: EldReport[],
 ): Promise<void> {
-  if (pages.length === 0) throw new RefusalError('no_logs_in_range', `no log exists from ${firstDate} to ${lastDate}`);
-  await documents.sharePdf(`Logs-${firstDate}-to-${lastDate}.pdf`, renderDocument(pages));
+  let sharedCount = 0;
+  for (const report of reports) {
+    const pages = renderLogPages({ ...context, report });
+    if (pages.length === 0) continue;
+    await documents.sharePdf(
+      `Logs-${report.driver.eldUsername}-${report.firstDate}-to-${report.lastDate}.pdf`,
+      renderDocument(pages),
+    );
+    sharedCount += 1;
+  }
+  if (sharedCount === 0) throw new RefusalError('no_logs_in_range', 'no report has a log in its date range');
 }

@@ -1,70 +1,59 @@
-import { MINUTE_MS } from '@dutyline/core';
-import type { i18n as I18n } from 'i18next';
-import { createStore } from 'zustand/vanilla';
-import type { AppAdapters } from '../../adapters/types';
-import { RetryingTask } from '../../utils/RetryingTask';
+import { MAX_FIX_AGE_MS } from '@dutyline/core';
+import type { AppAdapters, LocationFix } from '../../adapters/types';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import type { EngineLink } from '../engine-link/EngineLink';
+import type { AppClock } from '../time/AppClock';
 
 interface LocationDependencies {
-  adapters: Pick<AppAdapters, 'clock' | 'location' | 'logger'>;
+  adapters: Pick<AppAdapters, 'clock' | 'location'>;
+  clock: AppClock;
   dutyTracker: DutyTracker;
   engineLink: EngineLink;
-  i18n: I18n;
 }
 
-/** Runs location updates, which also keep the app alive in the background, only while the phone works for a truck. */
+export interface MeasuredFix extends LocationFix {
+  /** The device's elapsed time when the fix was measured. */
+  elapsedMs: number;
+}
+
+/** Dates the phone's fixes, and passes them on only while the phone is with its truck. */
 export class LocationTracker {
-  readonly store = createStore(() => ({ hasStartFailed: false }));
-  private isTracking: boolean | undefined;
+  private withheldFix: MeasuredFix | undefined;
+  private readonly listeners = new Set<(fix: MeasuredFix) => void>();
 
-  private readonly task: RetryingTask;
-
-  constructor(private readonly dependencies: LocationDependencies) {
-    // Starting fails without permission, and on Android while the app is in the background.
-    this.task = new RetryingTask(dependencies.adapters, {
-      description: 'updating location tracking',
-      operation: () => this.updateTracking(),
-      intervalMs: MINUTE_MS,
-    });
-  }
+  constructor(private readonly dependencies: LocationDependencies) {}
 
   startTracking(): void {
     const { adapters, dutyTracker, engineLink } = this.dependencies;
-    adapters.location.subscribeToFixes(
-      (coordinates) => void dutyTracker.observeInput({ type: 'locationFix', coordinates }),
-    );
-    adapters.clock.subscribeToTicks(() => void this.task.runIfDue());
-    dutyTracker.store.subscribe(() => void this.retryNow());
-    engineLink.store.subscribe(() => void this.retryNow());
-    void this.retryNow();
+    adapters.location.subscribeToFixes((fix) => {
+      this.withheldFix = { ...fix, elapsedMs: adapters.clock.readElapsedMs() - this.getAgeMs(fix) };
+      this.publishFix();
+    });
+    dutyTracker.store.subscribe(() => this.publishFix());
+    engineLink.store.subscribe(() => this.publishFix());
   }
 
-  /** Call it when a permission may have changed. */
-  retryNow(): Promise<void> {
-    return this.task.forceRun();
+  subscribeToFixes(listener: (fix: MeasuredFix) => void): void {
+    this.listeners.add(listener);
   }
 
-  private async updateTracking(): Promise<void> {
+  /** A fix is dated by the wall clock or by the satellites, and the user can set the wall clock. */
+  private getAgeMs({ atMs }: LocationFix): number {
+    const { adapters, clock } = this.dependencies;
+    return Math.min(Math.abs(adapters.clock.now() - atMs), Math.abs(clock.now() - atMs));
+  }
+
+  private publishFix(): void {
     const { adapters, dutyTracker, engineLink } = this.dependencies;
     const { operatorStatus, isOperatingHere } = dutyTracker.store.getState();
-    const { unit, isConnected } = engineLink.store.getState();
-    // On duty with a paired unit, the process must stay alive to reconnect when the driver returns to the cab.
-    const shouldTrack = isConnected || isOperatingHere || (operatorStatus === 'ON' && unit !== undefined);
-    if (shouldTrack === this.isTracking) return;
-    if (shouldTrack) await this.startUpdates();
-    else await adapters.location.stopUpdates();
-    this.isTracking = shouldTrack;
-  }
+    const isWithTruck = engineLink.store.getState().isConnected || isOperatingHere || operatorStatus === 'ON';
+    const fix = this.withheldFix;
+    if (!fix || !isWithTruck) return;
 
-  private async startUpdates(): Promise<void> {
-    const { adapters, i18n } = this.dependencies;
-    try {
-      await adapters.location.startUpdates({ title: i18n.t('eld.service.title'), body: i18n.t('eld.service.body') });
-      this.store.setState({ hasStartFailed: false });
-    } catch (error) {
-      this.store.setState({ hasStartFailed: true });
-      throw error;
-    }
+    this.withheldFix = undefined;
+    const ageMs = adapters.clock.readElapsedMs() - fix.elapsedMs;
+    if (ageMs > MAX_FIX_AGE_MS) return;
+    void dutyTracker.observeInput({ type: 'locationFix', coordinates: fix, ageMs });
+    for (const listener of this.listeners) listener(fix);
   }
 }

@@ -1,39 +1,38 @@
 import { MINUTE_MS, MOTION_THRESHOLD_MPH, roundCoordinates, SECOND_MS, toTimestamp } from '@dutyline/core';
-import type { AppAdapters, LocationFix } from '../../adapters/types';
+import type { AppAdapters } from '../../adapters/types';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import { enqueueTelemetry } from '../duty-tracking/enqueueTelemetry';
 import type { EngineLink } from '../engine-link/EngineLink';
 import type { AppClock } from '../time/AppClock';
+import type { LocationTracker, MeasuredFix } from './LocationTracker';
 
 interface RecorderDependencies {
-  adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'location' | 'logger'>;
+  adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'logger'>;
   clock: AppClock;
   database: LocalDatabase;
   dutyTracker: DutyTracker;
   engineLink: EngineLink;
+  locationTracker: LocationTracker;
 }
 
 const MOVING_INTERVAL_MS = MINUTE_MS;
 /** Under the 10 minutes that IFTA requires while the engine runs. */
 const IDLING_INTERVAL_MS = 9 * MINUTE_MS;
 const PARKED_INTERVAL_MS = 15 * MINUTE_MS;
-const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+const MAX_MOTION_SINCE_FIX_MS = 30 * SECOND_MS;
 
 /** Queues the selected vehicle's position while the phone is linked to its unit, or its driver is in D or YM. */
 export class PositionRecorder {
-  private fix: LocationFix | undefined;
-  private fixElapsedMs = 0;
+  private fix: MeasuredFix | undefined;
+  private lastMotionElapsedMs = -Infinity;
   private lastRecord = { atMs: 0, isMoving: false };
 
   constructor(private readonly dependencies: RecorderDependencies) {}
 
   startRecording(): void {
-    const { location, clock, logger } = this.dependencies.adapters;
-    location.subscribeToFixes((fix) => {
-      this.fix = fix;
-      this.fixElapsedMs = clock.readElapsedMs();
-    });
+    const { clock, logger } = this.dependencies.adapters;
+    this.dependencies.locationTracker.subscribeToFixes((fix) => (this.fix = fix));
     clock.subscribeToTicks(() =>
       this.recordIfDue().catch((error: unknown) => logger.logError('queueing a position failed', error)),
     );
@@ -51,8 +50,9 @@ export class PositionRecorder {
 
     // A parked phone gets no new fixes, so an old one stays valid until the vehicle moves or the phone leaves it.
     const isWithVehicle = engineLink.store.getState().isConnected || isOperatingHere;
-    if (!isWithVehicle || (isMoving && adapters.clock.readElapsedMs() - this.fixElapsedMs > MAX_FIX_AGE_MS))
-      this.fix = undefined;
+    if (isMoving) this.lastMotionElapsedMs = adapters.clock.readElapsedMs();
+    const motionSinceFixMs = this.lastMotionElapsedMs - (this.fix?.elapsedMs ?? 0);
+    if (!isWithVehicle || motionSinceFixMs > MAX_MOTION_SINCE_FIX_MS) this.fix = undefined;
     if (!this.fix || !vehicle) return;
 
     const stoppedIntervalMs = engine.isOn ? IDLING_INTERVAL_MS : PARKED_INTERVAL_MS;

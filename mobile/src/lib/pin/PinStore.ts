@@ -28,7 +28,7 @@ export class PinStore {
 
   /** Takes effect at once on this phone, and on the driver's other phones after the upload. */
   async changePin(userId: string, pin: string): Promise<void> {
-    const hash = hashPin(pin, this.dependencies.adapters.createUuid());
+    const hash = await hashPin(pin, this.dependencies.adapters.createUuid());
     await enqueueNow(this.dependencies, 'profile', userId, { inspectionPin: hash });
     await this.writePin(userId, { hash, failureCount: 0, lockedUntilMs: 0 });
   }
@@ -53,7 +53,7 @@ export class PinStore {
     if (remainingDelayMs > 0 && remainingDelayMs <= MAX_DELAY_MS)
       throw new RefusalError('pin_locked', `the next attempt is allowed in ${remainingDelayMs} ms`);
 
-    const failureCount = isPinCorrect(pin, stored.hash) ? 0 : stored.failureCount + 1;
+    const failureCount = (await isPinCorrect(pin, stored.hash)) ? 0 : stored.failureCount + 1;
     const delayMs = Math.min(MAX_DELAY_MS, FIRST_DELAY_MS * 2 ** (failureCount - FREE_ATTEMPT_COUNT));
     if (failureCount !== stored.failureCount)
       await this.writePin(userId, {
@@ -62,6 +62,10 @@ export class PinStore {
         lockedUntilMs: failureCount < FREE_ATTEMPT_COUNT ? 0 : this.dependencies.clock.now() + delayMs,
       });
     if (failureCount > 0) throw new RefusalError('wrong_pin', 'the PIN is incorrect');
+  }
+
+  deletePin(userId: string): Promise<void> {
+    return this.dependencies.adapters.secureStorage.removeItem(`pin.${userId}`);
   }
 
   private async readPin(userId: string): Promise<StoredPin | null> {

@@ -25,7 +25,10 @@ interface SyncStatus {
 }
 
 interface SyncDependencies extends Omit<UploadDependencies, 'adapters' | 'requestPull'> {
-  adapters: Pick<AppAdapters, 'clock' | 'connectivity' | 'httpClient' | 'logger' | 'photoFiles' | 'pushGateway'>;
+  adapters: Pick<
+    AppAdapters,
+    'clock' | 'connectivity' | 'httpClient' | 'lifecycle' | 'logger' | 'photoFiles' | 'pushGateway'
+  >;
   session: Session;
   getSelectedVehicleId(): string | undefined;
 }
@@ -50,6 +53,7 @@ export class SyncEngine {
     const { adapters, database, session, tokens } = this.dependencies;
     adapters.clock.subscribeToTicks(() => void this.runDueTasks());
     adapters.connectivity.subscribe((isConnected) => this.handleNetworkChange(isConnected));
+    adapters.lifecycle.subscribeToActivations(() => void this.syncNow());
     adapters.pushGateway.onChange(() => void this.handleChangeSignal());
     for (const { queue, task } of this.uploads) {
       database.subscribeToTopics([getQueueTopic(queue)], () => void task.requestRun());

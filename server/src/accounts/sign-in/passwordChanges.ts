@@ -63,16 +63,24 @@ async function replacePassword(
   return { token: signUserToken(dependencies, user) };
 }
 
-export function changePassword(
+export function assertPasswordCorrect(
+  dependencies: ServerDependencies,
+  user: UserRow,
+  password: string,
+): Promise<void> {
+  return limitFailures(dependencies, { [`password-user:${user.id}`]: MAX_FAILURES_PER_ACCOUNT }, async () => {
+    if (!(await verifyPassword(user.passwordHash, password)))
+      throw new RefusalError('wrong_password', 'the password is incorrect');
+  });
+}
+
+export async function changePassword(
   dependencies: ServerDependencies,
   user: UserRow,
   { currentPassword, newPassword }: RouteBody<typeof profileRoutes.changePassword>,
 ): Promise<{ token: string }> {
-  return limitFailures(dependencies, { [`password-user:${user.id}`]: MAX_FAILURES_PER_ACCOUNT }, async () => {
-    if (!(await verifyPassword(user.passwordHash, currentPassword)))
-      throw new RefusalError('wrong_password', 'currentPassword is incorrect');
-    return replacePassword(dependencies, user, newPassword);
-  });
+  await assertPasswordCorrect(dependencies, user, currentPassword);
+  return replacePassword(dependencies, user, newPassword);
 }
 
 export async function requestPasswordReset(dependencies: ServerDependencies, email: string, ip: string): Promise<void> {

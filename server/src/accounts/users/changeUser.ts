@@ -32,6 +32,7 @@ export async function changeUserSettings(
 ): Promise<UserRow> {
   const user = requireRow(await findUser(database, caller.companyId, userId), `user ${userId}`);
   const { active = user.active, ...settings } = changes;
+  if (user.isDeleted) throw new RefusalError('account_deleted', `user ${userId} has deleted their account`);
   if (!active && user.id === caller.user.id)
     throw new RefusalError('cannot_deactivate_self', 'id must not be the id of the caller');
   if (!active && user.role === 'owner') throw new RefusalError('forbidden', 'an owner cannot be deactivated');

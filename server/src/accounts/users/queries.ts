@@ -15,7 +15,12 @@ export function findUser(database: Database, companyId: string, userId: string):
 }
 
 export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
-  return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .where('isDeleted', '=', false)
+    .executeTakeFirst();
 }
 
 export function listUsers(

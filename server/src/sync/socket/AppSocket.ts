@@ -1,4 +1,4 @@
-import { SECOND_MS, socketCommandSchema, type ChangeSignal } from '@dutyline/core';
+import { HEARTBEAT_INTERVAL_MS, socketCommandSchema, type ChangeSignal, type Heartbeat } from '@dutyline/core';
 import type { WebSocket } from 'ws';
 import { findUser } from '../../accounts/users/queries';
 import type { ChannelListener } from '../../infrastructure/database/ChannelListener';
@@ -13,15 +13,13 @@ import {
 } from '../../notifications/queries';
 import { ChangeSubscription } from './ChangeSubscription';
 
-/** Under the 60 s after which proxies close an idle connection by default. */
-const PING_INTERVAL_MS = 55 * SECOND_MS;
-
 /** One app's connection. It delivers each unreceived notification once, signals changes, and takes commands. */
 export class AppSocket {
   private readonly unconfirmedIds = new Set<string>();
   private lastTask = Promise.resolve();
   private changeSubscription: ChangeSubscription | undefined;
   private hasAnsweredPing = true;
+  private sendsHeartbeats = false;
 
   constructor(
     private readonly dependencies: Pick<ServerDependencies, 'database' | 'logger'>,
@@ -34,7 +32,7 @@ export class AppSocket {
     const { socket, listener, user } = this;
     const deliverNotifications = (): void => this.runTask(() => this.sendUnreceived());
     const unsubscribe = listener.subscribe(NOTIFICATION_CHANNEL, user.id, deliverNotifications);
-    const pingTimer = setInterval(() => this.sendPing(), PING_INTERVAL_MS);
+    const pingTimer = setInterval(() => this.sendPing(), HEARTBEAT_INTERVAL_MS);
     socket.on('pong', () => (this.hasAnsweredPing = true));
     socket.on('message', (data) => this.runTask(() => this.runCommand(String(data))));
     socket.on('close', () => {
@@ -49,6 +47,7 @@ export class AppSocket {
     if (!this.hasAnsweredPing) return this.socket.terminate();
     this.hasAnsweredPing = false;
     this.socket.ping();
+    if (this.sendsHeartbeats) this.socket.send(JSON.stringify({ type: 'heartbeat' } satisfies Heartbeat));
   }
 
   /** Runs tasks in order. After a failure the socket closes; the app reconnects and gets what it missed. */
@@ -94,6 +93,9 @@ export class AppSocket {
     switch (command.type) {
       case 'confirmReceipt':
         return this.confirmReceipt(command.id);
+      case 'requestHeartbeats':
+        this.sendsHeartbeats = true;
+        return;
       case 'followChanges':
         return this.followChanges(command.vehicleId);
       case 'addPushToken':

@@ -17,7 +17,7 @@ export default function ManagerLogsScreen(): ReactNode {
     query: { firstDate: date, lastDate: date },
   });
   return (
-    <ScreenLayout scrolls={false} title={driver ? getFullName(driver) : t('tabs.logs')}>
+    <ScreenLayout isFullWidth scrolls={false} title={driver ? getFullName(driver) : t('tabs.logs')}>
       <DailyLogView
         date={date}
         query={query}

@@ -2,7 +2,7 @@ import { vehicleRoutes, type Vehicle, type VehicleFields } from '@dutyline/core'
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VehicleForm } from '../../../../src/components/vehicles/VehicleForm';
+import { VehicleForm } from '../../../../src/components/assets/VehicleForm';
 import { useConcurrentEdit } from '../../../../src/hooks/useConcurrentEdit';
 import { useMutationSender } from '../../../../src/hooks/useServerQuery';
 import { useVehicle } from '../../../../src/hooks/useVehicles';

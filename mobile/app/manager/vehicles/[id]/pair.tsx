@@ -8,11 +8,11 @@ import {
   FormScreen,
   FormTextField,
   ModalSheet,
-  navigateBack,
   useFailureToast,
 } from '../../../../src/components/common';
 import { DeviceScanList } from '../../../../src/components/devices/DeviceScanList';
 import { CODE_INPUT } from '../../../../src/constants/inputProps';
+import { navigateBack } from '../../../../src/hooks/useDetailPane';
 import { useNames } from '../../../../src/hooks/useNames';
 import { useSchemaForm } from '../../../../src/hooks/useSchemaForm';
 import { useMutationSender } from '../../../../src/hooks/useServerQuery';

@@ -36,6 +36,7 @@ export interface UserTable {
   allowsPersonalConveyance: Generated<boolean>;
   allowsYardMoves: Generated<boolean>;
   deactivatedAt: string | null;
+  isDeleted: Generated<boolean>;
   active: GeneratedAlways<boolean>;
   logRevision: Generated<number>;
   backOfficeSequenceId: Generated<number>;

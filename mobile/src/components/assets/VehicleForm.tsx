@@ -2,6 +2,7 @@ import { FUEL_TYPES, hasValidCheckDigit, vehicleFieldsSchema, type VehicleFields
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
+import { navigateBack } from '../../hooks/useDetailPane';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
   ConfirmSheet,
@@ -10,7 +11,6 @@ import {
   FormTextField,
   JURISDICTION_OPTIONS,
   ListCard,
-  navigateBack,
   showToast,
   SwitchRow,
 } from '../common';

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { formatPlate, useActiveVehicles } from '../../hooks/useVehicles';
 import { joinDetails } from '../../utils/formatters';
-import { ListRow, RecordList } from '../common';
+import { DetailRow, RecordList } from '../common';
 import { StaleDataNotice } from '../sync/StaleDataNotice';
+import { VehiclePage } from './VehiclePage';
 
 export function VehicleList(): ReactNode {
   const { t } = useTranslation();
@@ -17,11 +18,12 @@ export function VehicleList(): ReactNode {
         items={useActiveVehicles()}
         getKey={(vehicle) => vehicle.id}
         renderRow={(vehicle) => (
-          <ListRow
+          <DetailRow
             icon="bus-outline"
             title={t('vehicles.truck', { unitNumber: vehicle.unitNumber })}
             detail={joinDetails(formatPlate(vehicle), vehicle.vin)}
-            onPress={() => router.push(`/manager/vehicles/${vehicle.id}`)}
+            href={`/manager/vehicles/${vehicle.id}`}
+            element={<VehiclePage id={vehicle.id} />}
           />
         )}
         emptyState={{

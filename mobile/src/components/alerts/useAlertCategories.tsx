@@ -1,15 +1,21 @@
-import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFleet, useManagerAlerts } from '../../hooks/useCompanyState';
+import type { Detail } from '../../hooks/useDetailPane';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useLogDate';
 import { useNames } from '../../hooks/useNames';
 import { describeDefect } from '../../lib/defects/defects';
 import { joinDetails } from '../../utils/formatters';
-import type { IconName } from '../common';
+import { ScreenLayout, type IconName } from '../common';
+import { DefectsPage } from '../dvir/DefectsPage';
 import { describeMalfunction } from '../eld/describeMalfunction';
+import { MalfunctionsPage } from '../eld/MalfunctionsPage';
+import { SafetyEventsPage } from '../safety/SafetyEventsPage';
+import { SensorList } from '../sensors/SensorList';
+import { UnassignedDrivingPage } from '../unassigned/UnassignedDrivingPage';
+import { ManagerViolationsPage } from '../violations/ManagerViolationsPage';
 
-interface AlertCategory {
-  path: Href;
+interface AlertCategory extends Detail {
   icon: IconName;
   title: string;
   count: number;
@@ -30,10 +36,13 @@ export function useAlertCategories(): AlertCategory[] {
   const { getDriverName, getTruckName } = useNames();
   const alerts = useManagerAlerts();
   const fleet = useFleet();
+  const today = useToday();
   const [latestEvent] = alerts.safetyEvents;
+  const safetyDate = latestEvent ? formatter.getLogDate(latestEvent.at) : today;
   return [
     {
-      path: '/manager/violations',
+      href: '/manager/violations',
+      element: <ManagerViolationsPage />,
       icon: 'warning-outline',
       title: t('violations.title'),
       ...summarizeItems(alerts.violations, ({ driverId, rule }) => [
@@ -42,7 +51,8 @@ export function useAlertCategories(): AlertCategory[] {
       ]),
     },
     {
-      path: '/manager/defects',
+      href: '/manager/defects',
+      element: <DefectsPage />,
       icon: 'construct-outline',
       title: t('dvir.defects'),
       ...summarizeItems(
@@ -51,7 +61,8 @@ export function useAlertCategories(): AlertCategory[] {
       ),
     },
     {
-      path: '/manager/unassigned',
+      href: '/manager/unassigned',
+      element: <UnassignedDrivingPage />,
       icon: 'help-circle-outline',
       title: t('unassigned.title'),
       ...summarizeItems(alerts.openUnassignedDrives, ({ vehicleId, startAt }) => [
@@ -60,7 +71,8 @@ export function useAlertCategories(): AlertCategory[] {
       ]),
     },
     {
-      path: '/manager/malfunctions',
+      href: '/manager/malfunctions',
+      element: <MalfunctionsPage />,
       icon: 'hardware-chip-outline',
       title: t('eld.malfunctions'),
       ...summarizeItems(alerts.activeMalfunctions, ({ vehicleId, driverId, faultCode }) => [
@@ -69,7 +81,8 @@ export function useAlertCategories(): AlertCategory[] {
       ]),
     },
     {
-      path: `/manager/safety?date=${latestEvent ? formatter.getLogDate(latestEvent.at) : ''}`,
+      href: `/manager/safety?date=${safetyDate}`,
+      element: <SafetyEventsPage initialDate={safetyDate} />,
       icon: 'videocam-outline',
       title: t('safety.title'),
       ...summarizeItems(alerts.safetyEvents, ({ driverId, type }) => [
@@ -78,7 +91,12 @@ export function useAlertCategories(): AlertCategory[] {
       ]),
     },
     {
-      path: '/manager/fleet?section=sensors',
+      href: '/manager/fleet?section=sensors',
+      element: (
+        <ScreenLayout scrolls={false} title={t('sensors.title')}>
+          <SensorList />
+        </ScreenLayout>
+      ),
       icon: 'thermometer-outline',
       title: t('sensors.title'),
       ...summarizeItems(

@@ -1,0 +1,72 @@
+import { driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { COLOR } from '../../constants/theme';
+import { useManagerAlerts } from '../../hooks/useCompanyState';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { joinDetails } from '../../utils/formatters';
+import { AppText, Card, LinkRow, ListCard, QueryView, Row, ScreenLayout, ValueRow } from '../common';
+import { ClockStrip } from '../hos/ClockStrip';
+import { ExceptionBadges } from '../hos/ExceptionBadges';
+import { PendingRequestList } from '../log-edits/PendingRequestList';
+import { ActivationButton } from './ActivationButton';
+import { DriverPermissions } from './DriverPermissions';
+import { DriverStatusBadge, useLastSyncText } from './DriverStatus';
+import { ExemptSetting } from './ExemptSetting';
+
+function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
+  const { t } = useTranslation();
+  const lastSyncText = useLastSyncText(summary);
+  const formatter = useFormatter();
+  const { driver, remainingMs, uncertifiedDates } = summary;
+  const requestCount = useManagerAlerts().editRequests.filter(({ driverId }) => driverId === driver.id).length;
+  return (
+    <>
+      <Card>
+        <Row justify="space-between" wraps>
+          <DriverStatusBadge summary={summary} />
+          <AppText variant="detail">{lastSyncText}</AppText>
+        </Row>
+        <ClockStrip remainingMs={remainingMs} />
+        <ExceptionBadges exceptions={summary.exceptions} />
+      </Card>
+      <ListCard>
+        <LinkRow
+          icon="reader-outline"
+          title={t('drivers.viewLogs')}
+          detail={requestCount > 0 ? t('editRequests.count', { count: requestCount }) : undefined}
+          href={`/manager/drivers/${driver.id}/logs`}
+        />
+        {uncertifiedDates[0] && (
+          <LinkRow
+            icon="create-outline"
+            iconColor={COLOR.warning}
+            title={t('certification.uncertifiedCount', { count: uncertifiedDates.length })}
+            detail={joinDetails(...uncertifiedDates.map((date) => formatter.formatDate(date)))}
+            href={`/manager/drivers/${driver.id}/logs?date=${uncertifiedDates[0]}`}
+          />
+        )}
+      </ListCard>
+      <PendingRequestList driverId={driver.id} />
+      <ListCard>
+        <ValueRow label={t('auth.email')} value={driver.email} />
+        <ValueRow label={t('drivers.license')} value={`${driver.licenseState} ${driver.licenseNumber}`} />
+        <ValueRow label={t('drivers.eldUsername')} value={driver.eldUsername} />
+      </ListCard>
+      <DriverPermissions driver={driver} />
+      <ExemptSetting driver={driver} />
+      <ActivationButton user={driver} status={summary.currentStatus?.status} lastSyncText={lastSyncText} />
+    </>
+  );
+}
+
+export function DriverPage({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useServerQuery(driverRoutes.get, { params: { id } });
+  return (
+    <ScreenLayout title={query.data ? getFullName(query.data.driver) : t('roles.driver')} onRefresh={query.refetch}>
+      <QueryView query={query}>{(summary) => <DriverDetails summary={summary} />}</QueryView>
+    </ScreenLayout>
+  );
+}
