@@ -39,7 +39,7 @@ module.exports = {
   // With an empty cache, the first screen test also compiles the app.
   testTimeout: 300_000,
   projects: [
-    buildProject('ios', ['mobile/src', 'tests/acceptance', 'tests/screens']),
-    buildProject('android', ['mobile/src', 'tests/acceptance']),
+    buildProject('ios', ['mobile/src', 'tests/acceptance', 'tests/background', 'tests/screens']),
+    buildProject('android', ['mobile/src', 'tests/acceptance', 'tests/background']),
   ],
 };

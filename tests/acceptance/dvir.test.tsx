@@ -46,6 +46,7 @@ describe('check 12: photo permission', () => {
 
     await pressControl('Take a photo');
     expect(screen.getByText(/The camera is turned off for Dutyline/)).toBeOnTheScreen();
+    await pressControl('Continue without a photo');
     await signReport();
 
     expect([...backend.store.dvirs.values()]).toMatchObject([{ photoKeys: [] }]);

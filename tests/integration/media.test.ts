@@ -6,7 +6,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { buildDvirReport, buildFileForm } from '../../dev/api/testRecords';
 import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
 import { saveDvir } from '../../mobile/src/lib/dvir/dvirDraft';
-import { addPhoto } from '../../mobile/src/lib/media/photos';
+import { takePhoto } from '../support/phoneActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { TEST_START_AT } from '../support/testClock';
 
@@ -49,7 +49,7 @@ function startUpload(contentLength) {
 
 it('syncs the DVIR when its photo upload fails, and the photo follows', async () => {
   const phone = await server.startPhone(driver);
-  const key = await addPhoto(phone.services.adapters, 'camera');
+  const key = await takePhoto(phone);
   phone.handleRequest = (request) =>
     request.url.startsWith('/media') ? Promise.reject(new Error('connection reset')) : server.handleRequest(request);
   await saveDvir(

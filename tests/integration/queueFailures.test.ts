@@ -5,9 +5,9 @@ import { certifyDates } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { saveReceipt } from '../../mobile/src/lib/ifta/saveReceipt';
 import { requestTransfer } from '../../mobile/src/lib/inspection/inspectionActions';
 import { offerDriveToCoDriver } from '../../mobile/src/lib/log-edits/recordLogEdit';
-import { addPhoto, enqueuePhotos } from '../../mobile/src/lib/media/photos';
+import { enqueuePhotos } from '../../mobile/src/lib/media/photos';
 import { enqueueNow } from '../../mobile/src/lib/records/enqueueNow';
-import { buildReceiptFields, listQueueRows, saveInspection } from '../support/phoneActions';
+import { buildReceiptFields, listQueueRows, saveInspection, takePhoto } from '../support/phoneActions';
 import { buildDrive, ILLINOIS } from '../support/positions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { TEST_START_AT } from '../support/testClock';
@@ -81,7 +81,7 @@ describe('a driver who is deactivated while offline', () => {
       }),
     pairing: () => pairSimulatedUnit(phone.services, phone.simulation),
     photo: async () => {
-      const key = await addPhoto(phone.services.adapters, 'camera');
+      const key = await takePhoto(phone);
       await phone.services.database.runTransaction((transaction) =>
         enqueuePhotos(transaction, driver.user.id, [key], TEST_START_AT),
       );

@@ -4,10 +4,9 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { requestTransfer } from '../../mobile/src/lib/inspection/inspectionActions';
 import { readEditRequests } from '../../mobile/src/lib/log-edits/readEditRequests';
 import { editLog } from '../../mobile/src/lib/log-edits/recordLogEdit';
-import { addPhoto } from '../../mobile/src/lib/media/photos';
 import { dumpDatabase, loadDump } from '../support/databaseDumps';
 import { buildIntent, proposeEdit } from '../support/logEdits';
-import { saveInspection } from '../support/phoneActions';
+import { saveInspection, takePhoto } from '../support/phoneActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -78,7 +77,7 @@ it('detects a restore after other writes have brought the log to the same revisi
 
 it('sends a lost report again with its photo', async () => {
   const dump = dumpDatabase(server.databaseUrl);
-  const key = await addPhoto(phone.services.adapters, 'camera');
+  const key = await takePhoto(phone);
   await saveInspection(phone, vehicle.id, { photoKeys: [key] });
   await phone.syncNow();
 
@@ -127,7 +126,7 @@ it('sends no file to the regulator a second time', async () => {
 });
 
 it('deletes a sent photo from the phone after 30 days', async () => {
-  await saveInspection(phone, vehicle.id, { photoKeys: [await addPhoto(phone.services.adapters, 'camera')] });
+  await saveInspection(phone, vehicle.id, { photoKeys: [await takePhoto(phone)] });
   await phone.syncNow();
 
   for (const dayCount of [15, 16]) {

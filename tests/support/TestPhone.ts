@@ -84,7 +84,6 @@ export class TestPhone {
       logger: { logError: (message, error) => this.loggedErrors.push({ message, error }) },
       createUuid: () => crypto.randomUUID(),
     });
-    signal.addEventListener('abort', () => adapters.location.stopUpdates());
     this.services = await createAppServices(adapters);
     signal.addEventListener(
       'abort',
@@ -110,6 +109,7 @@ export class TestPhone {
     if (!this.isRunning) return;
     this.process.abort();
     if (this.sqlite.inTransaction) this.sqlite.exec('ROLLBACK');
+    this.simulation.isLocationServiceRunning = false;
     this.simulation.eld.dropConnection();
     this.stopTruckTicks = this.backend.clock.subscribeToTicks(() => this.simulation.truck.updateState());
   }

@@ -1,5 +1,6 @@
 import { receiptFieldsSchema } from '@dutyline/core';
 import { createDraft, dvirFormSchema, saveDvir } from '../../mobile/src/lib/dvir/dvirDraft';
+import { addPhoto } from '../../mobile/src/lib/media/photos';
 
 /** Saves a pre-trip report on the phone, with `defect` as the finding for its first part. */
 export function saveInspection({ services, account }, vehicleId, { defect, photoKeys = [] } = {}) {
@@ -34,4 +35,8 @@ export function recordRequests(phone) {
     return recorded.response;
   };
   return requests;
+}
+
+export function takePhoto({ services, account }) {
+  return addPhoto(services, 'camera', { userId: account.user.id, formName: 'dvir' });
 }

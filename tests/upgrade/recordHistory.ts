@@ -15,9 +15,9 @@ import { createDraft, dvirFormSchema, saveDvir } from '../../mobile/src/lib/dvir
 import { saveReceipt } from '../../mobile/src/lib/ifta/saveReceipt';
 import { requestTransfer } from '../../mobile/src/lib/inspection/inspectionActions';
 import { editLog } from '../../mobile/src/lib/log-edits/recordLogEdit';
-import { addPhoto } from '../../mobile/src/lib/media/photos';
 import { enqueueRecord } from '../../mobile/src/lib/records/queueRows';
 import { buildIntent, proposeEdit } from '../support/logEdits';
+import { takePhoto } from '../support/phoneActions';
 import { buildDrive, ILLINOIS, INDIANA, postPositions, postReceipt } from '../support/positions';
 import { DRIVER_EMAIL, MANAGER_EMAIL } from './readRecords';
 
@@ -84,7 +84,7 @@ async function recordEveryKind(context, language) {
 
   const draft = createDraft(services.dutyTracker.getState(), 'post', vehicle.id);
   draft.items[3] = { ...draft.items[3], ok: false, note: 'Marker light is out' };
-  draft.photoKeys = [await addPhoto(services.adapters, 'camera')];
+  draft.photoKeys = [await takePhoto(phone)];
   await saveDvir(services, phone.account, dvirFormSchema.parse(draft), [], 'M1 1L9 9');
 
   const purchase = { date: '2027-01-09', jurisdiction: 'IL', gallons: 2.5, amount: 9.5, fuelType: 'diesel' };

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@dutyline/core';
+import { HEARTBEAT_INTERVAL_MS, MINUTE_MS } from '@dutyline/core';
 import { FakeClock } from './testing/FakeClock';
 import { FakeLogger } from './testing/FakeLogger';
 import { flushPromises } from './testing/flushPromises';
@@ -170,4 +170,23 @@ it('passes on a change signal', async () => {
   socket.receiveMessage({ type: 'changed' });
 
   expect(handleChange).toHaveBeenCalledTimes(1);
+});
+
+it('replaces a socket whose heartbeats have stopped', async () => {
+  await socket.completeHandshake();
+
+  clock.advanceTime(2 * HEARTBEAT_INTERVAL_MS);
+
+  expect(sockets).toHaveLength(2);
+});
+
+it('keeps a socket that receives heartbeats', async () => {
+  await socket.completeHandshake();
+
+  for (let index = 0; index < 3; index += 1) {
+    clock.advanceTime(HEARTBEAT_INTERVAL_MS);
+    socket.receiveMessage({ type: 'heartbeat' });
+  }
+
+  expect(sockets).toHaveLength(1);
 });

@@ -7,7 +7,11 @@ import { FakeLogger } from './testing/FakeLogger';
 import { flushPromises } from './testing/flushPromises';
 import type { LocationFix, LocationSource } from './types';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
+jest.mock('expo-task-manager', () => ({
+  defineTask: jest.fn(),
+  isTaskRegisteredAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 jest.mock('expo-location');
 
 const NOTICE = { title: 'Recording', body: 'Dutyline is recording your driving.' };
@@ -18,6 +22,7 @@ let fixes: LocationFix[];
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.mocked(Location.getBackgroundPermissionsAsync).mockResolvedValue({ granted: true });
   AppState.currentState = 'active';
   clock = new FakeClock();
   location = createNativeLocation(clock, new FakeLogger());
@@ -110,7 +115,7 @@ describe('updates', () => {
     await location.startUpdates(NOTICE);
 
     expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
-      jest.mocked(TaskManager.defineTask).mock.lastCall?.[0],
+      jest.mocked(TaskManager.defineTask).mock.calls[0]?.[0],
       expect.objectContaining({
         pausesUpdatesAutomatically: false,
         foregroundService: {
@@ -136,7 +141,7 @@ describe('updates', () => {
 
     await location.stopUpdates();
 
-    expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(expectedCallCount);
+    expect(TaskManager.unregisterTaskAsync).toHaveBeenCalledTimes(expectedCallCount);
   });
 });
 
