@@ -16,3 +16,4 @@ export * from './ifta';
 export * from './safety';
 export * from './sync';
 export * from './eld-report';
+export * from './equipment';

@@ -5,11 +5,14 @@ import {
   inviteRoutes,
   LANGUAGES,
   snapshotRoute,
+  trailerRoutes,
   vehicleRoutes,
   type Company,
   type Invite,
   type NewUser,
   type Pairing,
+  type Trailer,
+  type TrailerFields,
   type User,
   type Vehicle,
   type VehicleFields,
@@ -135,3 +138,7 @@ export const TEST_SUPPORT_CONTACTS = {
   emailAddress: 'support@example.com',
   phoneNumbers: Object.fromEntries(LANGUAGES.map((language, index) => [language, `+1 312 555 010${index}`])),
 };
+
+export function addTrailer(manager: ApiCaller, fields: Partial<TrailerFields> = {}): Promise<Trailer> {
+  return manager.send(trailerRoutes.create, { body: { id: crypto.randomUUID(), unitNumber: 'TR88', ...fields } });
+}

@@ -1,4 +1,11 @@
-import { DVIR_PARTS, type Defect, type DvirReport } from '@dutyline/core';
+import {
+  DVIR_PARTS,
+  type DvirItem,
+  type DvirReport,
+  type NewServiceRecord,
+  type ServicePoint,
+  type ServiceSchedule,
+} from '@dutyline/core';
 
 const SAMPLE_SIGNATURE =
   'M60 170L90 70L120 160L150 80L175 170L215 130L240 165L280 120L300 168L350 135L390 160L470 125L540 140';
@@ -7,7 +14,7 @@ const SAMPLE_SIGNATURE =
 export function buildDvirReport(
   vehicleId: string,
   signedAt: string,
-  defects: Pick<Defect, 'part' | 'note' | 'isUnsafe'>[] = [],
+  defects: Omit<DvirItem, 'ok'>[] = [],
   fields: Partial<DvirReport> = {},
 ): DvirReport {
   const items = DVIR_PARTS.map((part) => {
@@ -33,4 +40,42 @@ export function buildFileForm(bytes: Uint8Array, type: string): FormData {
   const form = new FormData();
   form.append('file', new Blob([bytes as BlobPart], { type }), 'sample');
   return form;
+}
+
+/** By default it has no interval. */
+export function buildServiceSchedule(
+  vehicleId: string,
+  fields: Partial<ServiceSchedule>,
+  lastService: Pick<ServicePoint, 'date'> & Partial<ServicePoint>,
+): ServiceSchedule {
+  return {
+    id: crypto.randomUUID(),
+    vehicleId,
+    name: 'Oil change',
+    intervalMiles: null,
+    intervalEngineHours: null,
+    intervalMonths: null,
+    lastService: { odometer: null, engineHours: null, ...lastService },
+    ...fields,
+  };
+}
+
+export function buildServiceRecord(
+  vehicleId: string,
+  date: string,
+  fields: Partial<NewServiceRecord> = {},
+): NewServiceRecord {
+  return {
+    id: crypto.randomUUID(),
+    vehicleId,
+    date,
+    scheduleId: null,
+    name: 'Oil change',
+    performedBy: 'Crossroads Truck Repair',
+    note: '',
+    cost: null,
+    odometer: null,
+    engineHours: null,
+    ...fields,
+  };
 }

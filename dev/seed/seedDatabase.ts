@@ -1,6 +1,6 @@
 import { companyRoutes, DAY_MS, HOUR_MS, type Vehicle } from '@dutyline/core';
 import type { AxiosInstance } from 'axios';
-import { addDriver, addVehicle, registerCompany, type TestAccount } from '../api/testAccounts';
+import { addDriver, addTrailer, addVehicle, registerCompany, type TestAccount } from '../api/testAccounts';
 import { HARJIT, LUC, MANAGER_EMAIL, MARIA, OWNER_OPERATOR, PAVEL, TASHA, type DriverProfile } from './drivers';
 import { recordSchedule } from './recordSchedule';
 import { buildSchedule } from './schedule';
@@ -16,6 +16,7 @@ import {
   seedUnassignedDrive,
   seedViolation,
 } from './seedLogHistory';
+import { seedMaintenance } from './seedMaintenance';
 import { countMileageDays, seedMileage } from './seedMileage';
 
 const SPECIAL_STATUSES_ON = { body: { allowsPersonalConveyance: true, allowsYardMoves: true } };
@@ -51,6 +52,12 @@ async function seedCarrier(httpClient: AxiosInstance, nowMs: number): Promise<Se
   const manager = await registerCompany(httpClient, {}, { email: MANAGER_EMAIL });
   await manager.send(companyRoutes.update, SPECIAL_STATUSES_ON);
   const spareVehicle = await addVehicle(manager, { unitNumber: '045' });
+  const reefer = await addTrailer(manager, {
+    unitNumber: MARIA.trailerNumbers,
+    description: '53 ft reefer, 2022, 295/75R22.5',
+  });
+  for (const unitNumber of [HARJIT, PAVEL, LUC, TASHA].map(({ trailerNumbers }) => trailerNumbers).concat('TR63'))
+    await addTrailer(manager, { unitNumber });
   const addSeededDriver = async (profile: DriverProfile, secondVehicle?: Vehicle): Promise<SeededDriver> =>
     seedDriver(manager, await addDriver(manager, profile.user), profile, nowMs, secondVehicle);
   const [maria, harjit, pavel, luc, tasha] = await Promise.all([
@@ -67,7 +74,10 @@ async function seedCarrier(httpClient: AxiosInstance, nowMs: number): Promise<Se
   await seedMalfunction(tasha);
   await seedViolation(tasha);
   await seedUnassignedDrive(luc);
-  await seedSensors(maria);
+  await seedSensors(maria, reefer);
+  await seedMaintenance(maria, 23_400, 140);
+  await seedMaintenance(harjit, 8000, 372);
+  await seedMaintenance(pavel, 12_500, 200);
   await seedDefect(harjit, { part: 'lights', note: 'Left rear marker light is out', isUnsafe: false });
   await seedDefect(
     { ...luc, vehicle: spareVehicle },

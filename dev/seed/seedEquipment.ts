@@ -11,6 +11,7 @@ import {
   type SafetyEvent,
   type SensorKind,
   type Thresholds,
+  type Trailer,
 } from '@dutyline/core';
 import { pairDevice } from '../api/testAccounts';
 import { buildDvirReport } from '../api/testRecords';
@@ -21,7 +22,9 @@ import { buildSamplePhotoForm } from '../stand-ins/simulatedFiles';
 import { CRUISE_SPEED_MPH, getOdometerAt } from './schedule';
 import type { SeededDriver } from './SeededDriver';
 
+const SENSOR_HISTORY_MS = 6 * DAY_MS;
 const READING_INTERVAL_MS = 5 * MINUTE_MS;
+const READINGS_PER_DAY = DAY_MS / READING_INTERVAL_MS;
 
 export async function seedInspections({ driver, vehicle, log }: SeededDriver): Promise<void> {
   for (const { note, startAt, odometer, trailerNumbers } of log.events
@@ -71,17 +74,21 @@ const SENSOR_HISTORIES: Record<SensorKind, Thresholds & { getValue(index: number
   temp: {
     minimum: -10,
     maximum: 10,
-    getValue: (index) => -0.4 + 1.5 * Math.sin(index / 4) + Math.max(0, 7 - Math.abs(index - 110)),
+    getValue: (index) => -0.4 + 1.5 * Math.sin(index / 4) + Math.max(0, 7 - Math.abs((index % READINGS_PER_DAY) - 110)),
   },
-  door: { minimum: null, maximum: null, getValue: (index) => Number(index >= 110 && index <= 117) },
+  door: {
+    minimum: null,
+    maximum: null,
+    getValue: (index) => Number(index % READINGS_PER_DAY >= 110 && index % READINGS_PER_DAY <= 117),
+  },
   tire_pressure: { minimum: 95, maximum: 125, getValue: (index) => 101.2 + 4 * Math.cos(index / 40) },
 };
 
-export async function seedSensors({ manager, vehicle, nowMs }: SeededDriver): Promise<void> {
+export async function seedSensors({ manager, nowMs }: SeededDriver, trailer: Trailer): Promise<void> {
   for (const kind of SENSOR_KINDS) {
-    const sensor = await pairDevice(manager, vehicle.id, { type: 'sensor', ...SIMULATED_SENSORS[kind] });
+    const sensor = await pairDevice(manager, trailer.id, { type: 'sensor', ...SIMULATED_SENSORS[kind] });
     const { getValue, ...thresholds } = SENSOR_HISTORIES[kind];
-    const readings = Array.from({ length: DAY_MS / READING_INTERVAL_MS }, (_, index) => ({
+    const readings = Array.from({ length: SENSOR_HISTORY_MS / READING_INTERVAL_MS }, (_, index) => ({
       deviceId: sensor.id,
       kind,
       at: toTimestamp(nowMs - index * READING_INTERVAL_MS),

@@ -10,6 +10,8 @@ import { registerAuthRoutes } from './accounts/sign-in/routes';
 import { registerUserRoutes } from './accounts/users/routes';
 import { registerAuthentication } from './authentication/registerAuthentication';
 import { registerDeviceRoutes } from './equipment/devices/routes';
+import { registerMaintenanceRoutes } from './equipment/maintenance/routes';
+import { registerTrailerRoutes } from './equipment/trailers/routes';
 import { registerVehicleRoutes } from './equipment/vehicles/routes';
 import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
 import { compileSerializer } from './infrastructure/http/compileSerializer';
@@ -45,6 +47,8 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerUserRoutes,
   registerAccountDeletionRoute,
   registerVehicleRoutes,
+  registerTrailerRoutes,
+  registerMaintenanceRoutes,
   registerFeedRoutes,
   registerDutyLogRoutes,
   registerDriverRoutes,

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@dutyline/core';
 import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
 import { sendResetCodeJob } from './accounts/sign-in/passwordChanges';
+import { reviewServicesJob } from './equipment/maintenance/reviewServices';
 import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
 import { releaseAbandonedJobsJob, type Job } from './infrastructure/jobs/jobQueue';
 import { deleteExpiredRateLimitsJob } from './infrastructure/rate-limits/rateLimit';
@@ -11,6 +12,7 @@ import { retryTransferJob } from './logbook/transfers/submitTransfer';
 import { deleteAbandonedUploadsJob } from './media/jobs';
 import { updateMileageJob } from './mileage/tracks/jobs';
 import { emailNotificationJob, relayNotificationJob } from './notifications/jobs';
+import { announceSilentSensorsJob } from './safety/sensors/sensorAlerts';
 import { forwardSupportRequestJob } from './support/supportRequests';
 
 const PERIODIC_JOBS = [
@@ -19,6 +21,8 @@ const PERIODIC_JOBS = [
   deleteAbandonedUploadsJob,
   transferSelfTestJob,
   updateMileageJob,
+  reviewServicesJob,
+  announceSilentSensorsJob,
 ];
 const JOBS: Job<unknown>[] = [
   ...PERIODIC_JOBS,

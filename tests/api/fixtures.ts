@@ -24,7 +24,9 @@ async function createDriverRecords(manager, driver, unitNumber) {
   const vehicle = await addVehicle(manager, { unitNumber });
   const vehicleId = vehicle.id;
   const [eld, dashcam, sensor] = await Promise.all(
-    ['eld', 'dashcam', 'sensor'].map((type) => pairDevice(manager, vehicleId, { type, serial: type })),
+    ['eld', 'dashcam', 'sensor'].map((type) =>
+      pairDevice(manager, vehicleId, { type, serial: `${type}-${unitNumber}` }),
+    ),
   );
   const events = [
     ['D', -600],

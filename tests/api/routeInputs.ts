@@ -1,6 +1,7 @@
-import { inviteRoutes, logEditRoutes } from '@dutyline/core';
+import { dvirRoutes, inviteRoutes, logEditRoutes, maintenanceRoutes } from '@dutyline/core';
 import { buildDutyEvent } from '../../core/src/testing/logBuilders';
 import { buildVin } from '../../dev/api/testAccounts';
+import { buildDvirReport, buildServiceRecord, buildServiceSchedule } from '../../dev/api/testRecords';
 import { uploadEvents } from '../support/eventUploads';
 import { buildIntent } from '../support/logEdits';
 import { postReceipt } from '../support/positions';
@@ -58,4 +59,21 @@ export async function addOwnRequest({ server, manager, driverId, lastEvent }) {
   });
   await server.database.updateTable('editRequests').set({ proposedBy: driverId }).where('id', '=', id).execute();
   return { id };
+}
+
+export async function addDefect({ driver, vehicleId }) {
+  const body = buildDvirReport(vehicleId, TEST_START_AT, [{ part: 'mirrors', note: 'Cracked', isUnsafe: false }]);
+  return (await driver.send(dvirRoutes.create, { body })).defects[0];
+}
+
+export async function addSchedule({ manager, vehicleId }) {
+  const body = buildServiceSchedule(vehicleId, { intervalMonths: 12 }, { date: '2026-06-01' });
+  await manager.send(maintenanceRoutes.saveSchedule, { body });
+  return body;
+}
+
+export async function addServiceRecord({ manager, vehicleId }) {
+  const body = buildServiceRecord(vehicleId, '2026-06-01');
+  await manager.send(maintenanceRoutes.saveRecord, { body });
+  return body;
 }

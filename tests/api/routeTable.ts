@@ -1,5 +1,5 @@
 import { iftaRoutes, supportRoutes } from '@dutyline/core';
-import { addVehicle, buildNewUser, pairDevice, TEST_PASSWORD } from '../../dev/api/testAccounts';
+import { addTrailer, addVehicle, buildNewUser, pairDevice, TEST_PASSWORD } from '../../dev/api/testAccounts';
 import { buildDvirReport } from '../../dev/api/testRecords';
 import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
 import { buildDriverEvent } from '../support/eventUploads';
@@ -7,9 +7,12 @@ import { buildIntent, proposeEdit } from '../support/logEdits';
 import { buildDrive, ILLINOIS } from '../support/positions';
 import { getTestTime, TEST_START_AT } from '../support/testClock';
 import {
+  addDefect,
   addInvite,
   addOwnRequest,
   addReceipt,
+  addSchedule,
+  addServiceRecord,
   addUnassignedDrive,
   buildSupportRequest,
   buildVehicleFields,
@@ -106,8 +109,37 @@ export const ROUTE_TABLE = {
   'DELETE /vehicles/:id': describeRoute(MANAGERS, 'company', async ({ manager }) => ({
     params: await addVehicle(manager, buildVehicleFields()),
   })),
+  'POST /vehicles/:id/restoration': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({
+    params: vehicle,
+    body: {},
+  })),
+  'POST /trailers': describeRoute(MANAGERS, 'none', () => ({ body: { ...buildVehicleFields(), id: createId() } })),
+  'PUT /trailers/:id': describeRoute(MANAGERS, 'company', async ({ manager }) => ({
+    params: await addTrailer(manager, buildVehicleFields()),
+    body: buildVehicleFields(),
+  })),
+  'GET /trailer-locations': describeRoute(MANAGERS, 'none'),
+  'GET /vehicles/:id/maintenance': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({ params: vehicle })),
+  'GET /vehicles/:id/former-sensors': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({ params: vehicle })),
+  'GET /due-services': describeRoute(MANAGERS, 'none'),
+  'POST /service-schedules': describeRoute(MANAGERS, 'company', async (records) => ({
+    body: await addSchedule(records),
+  })),
+  'DELETE /service-schedules/:id': describeRoute(MANAGERS, 'company', async (records) => ({
+    params: await addSchedule(records),
+  })),
+  'POST /service-records': describeRoute(MANAGERS, 'company', async (records) => ({
+    body: await addServiceRecord(records),
+  })),
+  'DELETE /service-records/:id': describeRoute(MANAGERS, 'company', async (records) => ({
+    params: await addServiceRecord(records),
+  })),
+  'PATCH /devices/:id': describeRoute(MANAGERS, 'company', ({ sensorId }) => ({
+    params: { id: sensorId },
+    body: { name: 'Reefer' },
+  })),
   'POST /devices': describeRoute(USERS, 'company', ({ vehicleId }) => ({
-    body: { id: createId(), vehicleId, type: 'eld', serial: 'eld' },
+    body: { id: createId(), vehicleId, type: 'eld', serial: vehicleId },
   })),
   'DELETE /devices/:id': describeRoute(MANAGERS, 'company', async ({ manager, vehicleId }) => ({
     params: await pairDevice(manager, vehicleId, { type: 'tracker', serial: 'tracker' }),
@@ -175,8 +207,8 @@ export const ROUTE_TABLE = {
   })),
   'GET /dvirs': describeRoute(USERS, 'none', ({ driverId, vehicleId }) => ({ query: { driverId, vehicleId } })),
   'GET /dvirs/:id': describeRoute(USERS, 'driver', ({ dvirId }) => ({ params: { id: dvirId } })),
-  'POST /defects/:id/sign-off': describeRoute(MANAGERS, 'company', ({ dvirId }) => ({
-    params: { id: `${dvirId}_horn` },
+  'POST /defects/:id/sign-off': describeRoute(MANAGERS, 'company', async (records) => ({
+    params: await addDefect(records),
     body: { state: 'repaired', note: 'New horn' },
   })),
   'POST /media': describeRoute([...USERS, 'dashcam'], 'none', () => ({
@@ -242,6 +274,10 @@ export const ROUTE_TABLE = {
   'PUT /safety-events/:id/review': describeRoute(MANAGERS, 'company', ({ safetyEventId }) => ({
     params: { id: safetyEventId },
     body: { state: 'coached', coachingNote: 'Discussed' },
+  })),
+  'PUT /safety-events/:id/driver': describeRoute(MANAGERS, 'company', ({ safetyEventId, driverId }) => ({
+    params: { id: safetyEventId },
+    body: { driverId },
   })),
   'PUT /safety-events/:id/comment': describeRoute(DRIVERS, 'driver', ({ safetyEventId }) => ({
     params: { id: safetyEventId },

@@ -1,8 +1,18 @@
-import { dvirRoutes } from '@dutyline/core';
+import {
+  dvirRoutes,
+  listDefectNotes,
+  maintenanceRoutes,
+  needsSignOff,
+  snapshotRoute,
+  vehicleRoutes,
+} from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addDriver } from '../../dev/api/testAccounts';
+import { addDriver, addUser, addVehicle, buildVin } from '../../dev/api/testAccounts';
 import { buildDvirReport } from '../../dev/api/testRecords';
 import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { createDraft, dvirFormSchema, saveDvir } from '../../mobile/src/lib/dvir/dvirDraft';
+import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
+import { saveInspection } from '../support/phoneActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { getTestTime, TEST_START_AT } from '../support/testClock';
 
@@ -89,4 +99,170 @@ it('applies the reports of a batch in order', async () => {
   await driver.send(dvirRoutes.createMany, { body: { reports: [firstReport, secondReport] } });
 
   expect(await manager.send(dvirRoutes.get, { params: firstReport })).toMatchObject({ defectState: 'repaired' });
+});
+
+const listAlertedDefects = async () => (await manager.send(snapshotRoute, {})).defects.filter(needsSignOff);
+const reportAgain = (minute, fields = {}) =>
+  driver.send(dvirRoutes.create, {
+    body: buildDvirReport(vehicle.id, getTestTime(minute), [{ ...UNSAFE_TIRE, ...fields }]),
+  });
+
+describe('the answer "still there"', () => {
+  it('puts the defect on that report', async () => {
+    expect(await reportAnswer('still_there')).toMatchObject({ defectState: 'open', defects: [{ id: defect.id }] });
+  });
+
+  it('reopens a defect that a manager signed off while the form was open', async () => {
+    const phone = await server.startPhone(driver);
+    const draft = createDraft(phone.services.dutyTracker.getState(), 'pre', vehicle.id);
+    draft.answerByDefectId[defect.id] = 'still_there';
+    await signOff();
+    await phone.syncNow();
+
+    await saveDvir(phone.services, phone.account, dvirFormSchema.parse(draft), phone.fleet.defects, 'M1 1L9 9');
+    await phone.syncNow();
+
+    expect(await readDefect()).toMatchObject({
+      state: 'open',
+      review: null,
+      earlierCertifications: [{ note: 'New tire' }],
+    });
+  });
+});
+
+describe('a defect that is reported again', () => {
+  it('is closed by one sign-off', async () => {
+    await reportAgain(-2);
+    await reportAgain(-1);
+
+    await signOff();
+
+    expect(await listAlertedDefects()).toEqual([]);
+  });
+
+  it('keeps each description', async () => {
+    await reportAgain(1, { note: 'Cord showing' });
+
+    expect(listDefectNotes((await listAlertedDefects())[0])).toEqual(['Sidewall cut', 'Cord showing']);
+  });
+
+  it('stays closed when the same report from before the sign-off arrives late', async () => {
+    await signOff();
+
+    await reportAgain(-1);
+
+    expect(await listAlertedDefects()).toEqual([]);
+  });
+
+  it('is a new defect when a late report describes something else', async () => {
+    await signOff();
+
+    await reportAgain(-1, { note: 'Right drive tire is flat' });
+
+    expect(await listAlertedDefects()).toMatchObject([{ note: 'Right drive tire is flat' }]);
+  });
+
+  it('can be answered by the id that an offline phone gave it', async () => {
+    const report = await reportAgain(1);
+    const defectAnswers = [{ defectId: `${report.id}_tires`, answer: 'repaired' }];
+
+    await driver.send(dvirRoutes.create, { body: buildDvirReport(vehicle.id, getTestTime(2), [], { defectAnswers }) });
+
+    expect(await readDefect()).toMatchObject({ state: 'repaired' });
+  });
+});
+
+describe('a driver\'s answer "repaired" to an unsafe defect', () => {
+  beforeEach(() => {
+    const defectAnswers = [{ defectId: defect.id, answer: 'repaired', repairedBy: 'Joe’s Tires' }];
+    return driver.send(dvirRoutes.create, { body: buildDvirReport(vehicle.id, TEST_START_AT, [], { defectAnswers }) });
+  });
+
+  it('stays in the alerts, with who repaired it', async () => {
+    expect(await listAlertedDefects()).toMatchObject([{ certification: { repairedBy: 'Joe’s Tires' } }]);
+  });
+
+  it('leaves the alerts when a manager signs it off', async () => {
+    await signOff();
+
+    expect(await listAlertedDefects()).toEqual([]);
+  });
+
+  it("is one repair in the history after the manager's sign-off", async () => {
+    await signOff();
+
+    const { records } = await manager.send(maintenanceRoutes.get, { params: vehicle });
+    expect(records).toMatchObject([{ part: 'tires', performedBy: 'Joe’s Tires', note: 'New tire' }]);
+  });
+});
+
+it("refuses a second manager's sign-off", async () => {
+  const secondManager = await addUser(manager, 'manager');
+  await signOff();
+
+  const signing = secondManager.send(dvirRoutes.signOff, {
+    params: defect,
+    body: { state: 'not_needed', note: 'Fine' },
+  });
+
+  await expect(signing).rejects.toMatchObject({ code: 'already_signed_off' });
+});
+
+it('accepts the repeat of a sign-off', async () => {
+  await signOff();
+
+  await expect(signOff()).resolves.toEqual({});
+});
+
+it("keeps a report's unit number and VIN when the truck's change", async () => {
+  await manager.send(vehicleRoutes.update, {
+    params: vehicle,
+    body: { ...vehicle, unitNumber: '999', vin: buildVin('999') },
+  });
+
+  const { header } = await manager.send(dvirRoutes.get, { params: { id: defect.dvirId } });
+
+  expect(header).toMatchObject({ unitNumber: '204', vin: vehicle.vin });
+});
+
+describe('choosing an unsafe truck during D', () => {
+  it('is refused', async () => {
+    const phone = await server.startPhone(driver);
+    await phone.selectStatus('D');
+
+    await expect(selectEquipment(phone.services, phone.account, { vehicleId: vehicle.id })).rejects.toMatchObject({
+      code: 'unsafe_defect',
+    });
+  });
+
+  it('alerts the manager when the phone did not know the defect', async () => {
+    await uploadEvents(driver, [
+      buildDriverEvent(driver, { status: 'D' }, { vehicle: null }),
+      buildDriverEvent(driver, { status: 'EQUIPMENT_CHANGE', startAt: getTestTime(1) }, { vehicle }),
+    ]);
+
+    expect((await server.listNotifications(manager)).at(-1).title).toBe('Truck 204 moved with an unsafe defect');
+  });
+});
+
+describe('a report for another truck than the linked one', () => {
+  let phone, otherVehicle;
+
+  beforeEach(async () => {
+    otherVehicle = await addVehicle(manager, { unitNumber: '205' });
+    phone = await server.startPhone(driver);
+    await phone.pairUnit();
+    await saveInspection(phone, otherVehicle.id);
+    await phone.syncNow();
+  });
+
+  it('keeps the link', () => {
+    expect(phone.services.engineLink.store.getState().isConnected).toBe(true);
+  });
+
+  it("does not get the linked truck's odometer", async () => {
+    const { items } = await manager.send(dvirRoutes.list, { query: { vehicleId: otherVehicle.id } });
+
+    expect(items).toMatchObject([{ odometer: null }]);
+  });
 });

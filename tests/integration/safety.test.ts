@@ -95,6 +95,88 @@ describe('a safety event', () => {
     ]);
   });
 
+  it('belongs to the driver who is on duty in the truck', async () => {
+    await uploadEvents(driver, [buildDriverEvent(driver, { status: 'ON', startAt: getTestTime(-20) }, { vehicle })]);
+
+    await camera.send(safetyRoutes.report, { body: buildReport({ type: 'collision' }) });
+
+    expect(await listEvents()).toMatchObject([{ driverId: driver.user.id }]);
+  });
+
+  it('does not take the speed of a position from a minute earlier', async () => {
+    await postPositions(driver, buildDrive(vehicle.id, ILLINOIS, 1, { startAt: getTestTime(-12) }));
+
+    await camera.send(safetyRoutes.report, { body: buildReport({ type: 'collision' }) });
+
+    expect(await listEvents()).toMatchObject([{ speedMph: null }]);
+  });
+
+  it("keeps a manager's correction of its driver when a log arrives", async () => {
+    const body = buildReport();
+    const { user } = await addDriver(manager);
+    await camera.send(safetyRoutes.report, { body });
+    await manager.send(safetyRoutes.correctDriver, { params: body, body: { driverId: user.id } });
+
+    await uploadDriving();
+
+    expect(await listEvents()).toMatchObject([{ driverId: user.id }]);
+  });
+
+  it('is one event when the camera and the engine report one hard brake', async () => {
+    const cameraReport = buildReport({ type: 'harsh_brake', at: getTestTime(-9.95), clipKey: crypto.randomUUID() });
+    await driver.send(safetyRoutes.report, { body: buildReport({ type: 'harsh_brake', speedMph: 50 }) });
+
+    await camera.send(safetyRoutes.report, { body: cameraReport });
+    await camera.send(safetyRoutes.report, { body: cameraReport });
+
+    expect(await listEvents()).toMatchObject([{ speedMph: 50, clipKey: cameraReport.clipKey }]);
+  });
+
+  describe('with a comment', () => {
+    let report;
+    const addComment = (driverComment) =>
+      driver.send(safetyRoutes.comment, { params: report, body: { driverComment } });
+
+    async function moveToOtherDriver() {
+      const otherDriver = await addDriver(manager);
+      await uploadEvents(otherDriver, [
+        buildDriverEvent(otherDriver, { status: 'D', startAt: getTestTime(-60) }, { vehicle }),
+      ]);
+      return otherDriver;
+    }
+
+    beforeEach(async () => {
+      report = buildReport();
+      await uploadDriving();
+      await camera.send(safetyRoutes.report, { body: report });
+      await addComment('It was my radio');
+    });
+
+    it('keeps it after a second one', async () => {
+      const { notes } = await addComment('See the clip');
+
+      expect(notes.map(({ text }) => text)).toEqual(['It was my radio', 'See the clip']);
+    });
+
+    it('hides it from the driver to whom a late log moves the event', async () => {
+      const otherDriver = await moveToOtherDriver();
+
+      expect(await listEvents(otherDriver)).toMatchObject([{ driverComment: '', notes: [] }]);
+    });
+
+    it('shows it to the managers with its author after that move', async () => {
+      await moveToOtherDriver();
+
+      expect(await listEvents()).toMatchObject([{ notes: [{ authorName: 'Maria Rivera', text: 'It was my radio' }] }]);
+    });
+
+    it("accepts the first driver's queued comment after that move", async () => {
+      await moveToOtherDriver();
+
+      expect((await addComment('Written offline')).notes).toHaveLength(2);
+    });
+  });
+
   it('cannot be posted after the camera is unpaired', async () => {
     await manager.send(deviceRoutes.unpair, { params: camera });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { listLocalPayloads } from '../../mobile/src/lib/records/queueRows';
-import { createFleet, pressControl, renderApp, runAndSettle } from '../support/renderApp';
+import { saveInspection } from '../support/phoneActions';
+import { createFleet, fillField, pressControl, renderApp, runAndSettle, signReport } from '../support/renderApp';
 
 let phone;
 
@@ -37,4 +38,78 @@ it('draws no line for the part of a signature stroke that is outside the pad', a
 
   const [report] = await listLocalPayloads(phone.services.database, null, 'dvir');
   expect(report.signature).toBe('M10 40L90 40M120 40');
+});
+
+it('ignores the over-long note of a part that was set back to OK', async () => {
+  await pressControl(/^Horn/);
+  await fillField('What’s wrong?', 'x'.repeat(301));
+  await pressControl(/^Horn/);
+
+  await signReport();
+
+  expect(await listLocalPayloads(phone.services.database, null, 'dvir')).toMatchObject([{ defectState: 'none' }]);
+});
+
+it('records a defect of one part on both the truck and the trailer', async () => {
+  await fillField('Trailers', 'x9');
+  await pressControl(/^Tires/);
+  await fillField('What’s wrong?', 'Steer tire');
+  await pressControl('Another defect: Trailer X9');
+  await runAndSettle(() => fireEvent.changeText(screen.getAllByLabelText('What’s wrong?')[1], 'Inner dual'));
+
+  await signReport();
+
+  const [{ defects }] = await listLocalPayloads(phone.services.database, null, 'dvir');
+  expect(defects).toMatchObject([
+    { note: 'Steer tire', trailerNumber: null },
+    { note: 'Inner dual', trailerNumber: 'X9' },
+  ]);
+});
+
+it('offers a driver who is off duty to go on duty', async () => {
+  await runAndSettle(() => phone.selectStatus('OFF'));
+
+  await pressControl('Go on duty');
+  await pressControl('Go on duty');
+
+  expect((await phone.readTimeline()).at(-1)).toMatchObject({ status: 'ON', note: 'Pre-trip' });
+});
+
+describe('with unsafe brakes from an earlier report', () => {
+  beforeEach(async () => {
+    await runAndSettle(() =>
+      saveInspection(phone, phone.fleet.vehicles[0].id, { defect: { note: 'Air leak', isUnsafe: true } }),
+    );
+  });
+
+  it('shows them in the PDF after the answer "Still there"', async () => {
+    await pressControl('Post-trip', 'radio');
+    await pressControl('Still there', 'radio');
+    await signReport();
+
+    await renderApp(phone, '/driver/dvir');
+    await pressControl(/^Post-trip · Truck 204/);
+    await pressControl('Share as PDF');
+
+    expect(phone.simulation.sharedFiles[0].text).toContain('<td>Service brakes</td><td>Unsafe · Defect</td>');
+  });
+
+  it('needs the name of who repaired them', async () => {
+    await pressControl('Repaired', 'radio');
+
+    await pressControl('Sign and save');
+
+    expect(screen.queryByLabelText('Signature')).toBeNull();
+    expect(screen.getByText('Check the fields marked in red.')).toBeOnTheScreen();
+  });
+
+  it('saves who repaired them', async () => {
+    await pressControl('Repaired', 'radio');
+    await fillField('Who repaired it?', 'TA Effingham');
+
+    await signReport();
+
+    const [, report] = await listLocalPayloads(phone.services.database, null, 'dvir');
+    expect(report.defectAnswers).toMatchObject([{ answer: 'repaired', repairedBy: 'TA Effingham' }]);
+  });
 });

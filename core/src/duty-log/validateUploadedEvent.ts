@@ -1,5 +1,5 @@
 import { dutyEventSchema, parseOrRefuse, RefusalError, type DutyEvent } from '../schemas';
-import { DAY_MS, toTimestamp } from '../time';
+import { DAY_MS, getLogDate, toTimestamp } from '../time';
 import { buildTimeline, findStatusAt } from './timeline';
 
 /** How far a record can be dated after the server's time. A phone's clock can be wrong while it is offline. */
@@ -19,6 +19,15 @@ interface UploadContext {
 export function assertNotInFuture(timestamp: string, nowMs: number, maxLeadMs = MAX_CLOCK_LEAD_MS): void {
   if (Date.parse(timestamp) > nowMs + maxLeadMs)
     throw new RefusalError('event_in_future', `time ${timestamp} is more than ${maxLeadMs} ms after the server time`);
+}
+
+/** Every supported time zone is behind UTC, so a date after UTC's has not begun anywhere. */
+export function isFutureDate(date: string, nowMs: number): boolean {
+  return date > getLogDate(nowMs, 'UTC');
+}
+
+export function assertDateNotInFuture(date: string, nowMs: number): void {
+  if (isFutureDate(date, nowMs)) throw new RefusalError('date_in_future', `date ${date} is after the server's date`);
 }
 
 /** Throws unless `recordedAt` precedes the caller's deactivation. */

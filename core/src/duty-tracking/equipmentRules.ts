@@ -1,3 +1,4 @@
+import type { Combination } from '../equipment';
 import { RefusalError } from '../schemas';
 import { stopExpectingData } from './dataGaps';
 import { createEngineState, getOpenGap } from './engineState';
@@ -81,4 +82,8 @@ export function adoptLoggedEquipment(transition: Transition, equipment: TrackedE
   } else if (state.unconfirmedTrailerNumbers !== null) {
     state.equipment = { ...state.equipment, shippingDocument: equipment.shippingDocument };
   }
+}
+
+export function getCombination({ vehicle, trailerNumbers }: TrackedEquipment): Combination {
+  return { vehicleId: vehicle?.id ?? null, trailerNumbers };
 }

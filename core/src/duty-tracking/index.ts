@@ -10,3 +10,4 @@ export * from './thresholds';
 export * from './trackedDriver';
 export { getValidFix } from './transition';
 export * from './transferTest';
+export { getCombination } from './equipmentRules';

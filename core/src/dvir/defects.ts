@@ -1,53 +1,45 @@
-import { mergeById } from '../collections';
-import type { Defect, DefectAnswer, Dvir, DvirWithDefects } from '../schemas';
+import { findTrailer, listAssetIds, splitTrailerNumbers, type Combination } from '../equipment';
+import type { Defect, Dvir, DvirItem, DvirWithDefects, Trailer } from '../schemas';
+import { listDistinctTexts } from '../text';
 
-function createDefect(
-  { id: dvirId, vehicleId, signedAt }: Dvir,
-  { part, note, isUnsafe }: Pick<Defect, 'part' | 'note' | 'isUnsafe'>,
-): Defect {
-  return {
-    id: `${dvirId}_${part}`,
-    dvirId,
-    vehicleId,
-    part,
-    note,
-    isUnsafe,
-    reportedAt: signedAt,
-    state: 'open',
-    certification: null,
-    review: null,
-  };
+/** Returns null for the truck. A part that only a trailer has belongs to the report's only trailer. */
+export function getItemTrailerNumber(
+  { part, trailerNumber }: Pick<DvirItem, 'part' | 'trailerNumber'>,
+  trailerNumbers: string[],
+): string | null {
+  const isOnOnlyTrailer = part === 'trailerBody' && trailerNumbers.length === 1;
+  return trailerNumber ?? (isOnOnlyTrailer ? trailerNumbers[0] : null) ?? null;
 }
 
-function applyAnswer(defect: Defect, answer: DefectAnswer, dvir: Dvir): Defect[] {
-  const signature = { signerId: dvir.driverId, signerName: dvir.driverName, signedAt: dvir.signedAt, note: '' };
-
-  if (defect.certification) {
-    if (dvir.signedAt < defect.certification.signedAt) return [];
-    // The driver's phone was offline at the sign-off, and the driver found the defect after it.
-    if (answer === 'still_there') return [createDefect(dvir, defect)];
-    return defect.review ? [] : [{ ...defect, review: signature }];
-  }
-
-  const isCleared = answer === 'repaired' || (answer === 'not_needed' && !defect.isUnsafe);
-  return isCleared ? [{ ...defect, state: answer, certification: signature, review: signature }] : [];
+export function listDefectNotes({ note, laterReports }: Defect): string[] {
+  return listDistinctTexts([note, ...laterReports.map((report) => report.note)]);
 }
 
-/** Lists the defects that `dvir` reports, and those of `defects` that its answers change. */
-export function listDefectChanges(defects: Defect[], dvir: Dvir): Defect[] {
-  const answeredDefects = dvir.defectAnswers.flatMap(({ defectId, answer }) => {
-    const defect = defects.find(({ id, vehicleId }) => id === defectId && vehicleId === dvir.vehicleId);
-    return defect ? applyAnswer(defect, answer, dvir) : [];
-  });
-  return mergeById(
-    answeredDefects,
-    dvir.items.filter(({ ok }) => !ok).map((item) => createDefect(dvir, item)),
+/** Returns the defects of the truck and of its trailers. A trailer that is not in the fleet is known by its number. */
+export function filterCombinationDefects(defects: Defect[], trailers: Trailer[], combination: Combination): Defect[] {
+  const assetIds = listAssetIds(trailers, combination);
+  const otherNumbers = splitTrailerNumbers(combination.trailerNumbers).filter(
+    (number) => !findTrailer(trailers, number),
+  );
+  return defects.filter(
+    ({ vehicleId, trailerNumber }) => assetIds.includes(vehicleId) || otherNumbers.includes(trailerNumber ?? ''),
   );
 }
 
-/** Adds to `dvir` those of `defects` that it reported, and their combined state. */
+/** Returns `defect` in its present state, with the id and the description that `dvir` gave it. */
+function findReportedDefect({ id: dvirId, signedAt }: Dvir, defect: Defect): Defect | undefined {
+  if (defect.dvirId === dvirId) return { ...defect, laterReports: [] };
+  const report = defect.laterReports.find((laterReport) => laterReport.dvirId === dvirId);
+  if (!report) return undefined;
+  const isConfirmation = report.defectId === defect.id;
+  return isConfirmation
+    ? defect
+    : { ...defect, id: report.defectId, dvirId, note: report.note, reportedAt: signedAt, laterReports: [] };
+}
+
+/** Adds to `dvir` the defects that it reported or found again, and their combined state. */
 export function attachDefects(dvir: Dvir, allDefects: Defect[]): DvirWithDefects {
-  const defects = allDefects.filter(({ dvirId }) => dvirId === dvir.id);
+  const defects = allDefects.flatMap((defect) => findReportedDefect(dvir, defect) ?? []);
   const defectState = (['open', 'repaired', 'not_needed'] as const).find((state) =>
     defects.some((defect) => defect.state === state),
   );
@@ -61,4 +53,8 @@ export function blocksDriving({ isUnsafe, state }: Defect): boolean {
 /** Shared by the phone's and the server's alert, so that the driver sees one a day. */
 export function getUnsafeDrivingKey(defectId: string, driverId: string | null, date: string): string {
   return `${defectId}_${driverId}_${date}`;
+}
+
+export function needsSignOff({ state, needsManagerCheck }: Defect): boolean {
+  return state === 'open' || needsManagerCheck;
 }

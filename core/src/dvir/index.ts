@@ -1,1 +1,3 @@
+export * from './buildDvirHeader';
+export * from './defectChanges';
 export * from './defects';

@@ -1,2 +1,3 @@
 export * from './HarshBrakeDetector';
 export * from './excursions';
+export * from './ReadingSummarizer';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { SECOND_MS } from '../time';
-import { isExcursion } from './excursions';
+import { advanceExcursion } from './excursions';
 import { HarshBrakeDetector } from './HarshBrakeDetector';
 
 function countHarshBrakes(speedsMph) {
@@ -19,5 +19,7 @@ it.each([
 });
 
 it('ends an excursion within a range that is narrower than the hysteresis', () => {
-  expect(isExcursion({ kind: 'temp', minimum: 34, maximum: 36, isInExcursion: true }, 35)).toBe(false);
+  const state = advanceExcursion({ isInExcursion: true }, { minimum: 34, maximum: 36 }, { kind: 'temp', value: 35 });
+
+  expect(state.isInExcursion).toBe(false);
 });

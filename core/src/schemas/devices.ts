@@ -13,6 +13,8 @@ import { defineRoute } from './routeContract';
 export const DEVICE_TYPES = ['eld', 'dashcam', 'sensor', 'tracker'] as const;
 export type DeviceType = (typeof DEVICE_TYPES)[number];
 
+export const TRAILER_DEVICE_TYPES: DeviceType[] = ['sensor', 'tracker'];
+
 export const pairingSchema = z.object({
   id: idSchema,
   vehicleId: idSchema,
@@ -42,8 +44,20 @@ export const deviceRoutes = {
     summary:
       'Pair a device and get its token. A driver can pair only an ELD unit. Pairing a serial again returns the existing device.',
     access: ALL_ROLES,
-    body: pairingSchema,
+    body: pairingSchema.extend({
+      /** A device that another vehicle has is moved. With false, it is refused as `device_in_use`. */
+      allowsMove: z.boolean().default(true),
+    }),
     response: z.object({ id: idSchema, token: z.string() }),
+  }),
+  rename: defineRoute({
+    method: 'PATCH',
+    path: '/devices/:id',
+    summary: 'Rename a device',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    body: z.object({ name: pairingSchema.shape.name.unwrap() }),
+    response: emptyObjectSchema,
   }),
   unpair: defineRoute({
     method: 'DELETE',

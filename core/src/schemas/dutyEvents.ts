@@ -173,18 +173,14 @@ export const dutyEventSchema = z.object({
 });
 export type DutyEvent = z.infer<typeof dutyEventSchema>;
 
+export const TRAILER_SEPARATOR_PATTERN = /[\s,;/]+/;
+
 /** What the driver is operating. */
 export const equipmentSchema = z.object({
   vehicleId: idSchema.nullable(),
   // Appendix A 7.42: up to three numbers of up to 10 characters, separated by spaces.
   trailerNumbers: buildTextSchema(0, 100)
-    .overwrite((text) =>
-      text
-        .split(/[\s,;/]+/)
-        .filter(Boolean)
-        .join(' ')
-        .toUpperCase(),
-    )
+    .overwrite((text) => text.split(TRAILER_SEPARATOR_PATTERN).filter(Boolean).join(' ').toUpperCase())
     .regex(/^(\S{1,10}( \S{1,10}){0,2})?$/, 'invalid_trailer_numbers'),
   shippingDocument: buildTextSchema(0, 40, 'shipping_document_length'),
 });

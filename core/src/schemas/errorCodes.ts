@@ -54,6 +54,14 @@ export const ERROR_CODES = [
   'serial_length',
   'maximum_below_minimum',
   'vehicle_moving',
+  'invalid_trailer_number',
+  'vin_archived',
+  'vehicle_archived',
+  'device_in_use',
+  'service_name_length',
+  'performer_length',
+  'interval_required',
+  'date_in_future',
 
   // Duty log
   'event_in_future',
@@ -82,6 +90,8 @@ export const ERROR_CODES = [
   // Inspections and media
   'unsafe_defect',
   'defect_unanswered',
+  'already_signed_off',
+  'defect_repeated',
   'defect_note_length',
   'signature_required',
   'photo_too_large',

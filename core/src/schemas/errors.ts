@@ -22,6 +22,8 @@ const HTTP_STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   unknown_vehicle: 404,
   route_not_found: 404,
   edit_conflict: 409,
+  already_signed_off: 409,
+  vin_archived: 409,
   history_lost: 409,
   payload_too_large: 413,
   upgrade_required: 426,

@@ -35,6 +35,7 @@ export const timestampSchema = z.iso
 export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
+export const serviceCostSchema = z.number().min(0).max(1_000_000);
 export const odometerSchema = z.number().min(0).max(9_999_999);
 
 /** A paginated route takes `offset` and returns `items` with the offset of the next page, or null after the last. */
@@ -48,6 +49,8 @@ export const quarterQuerySchema = z.object({
     .toUpperCase()
     .regex(/^20\d\d-Q[1-4]$/, 'quarter must match YYYY-Qn'),
 });
+
+export const formatQuerySchema = z.object({ format: z.enum(['json', 'csv']).default('json') });
 
 /** A captive portal's HTML page is not a CSV download. */
 export const csvTextSchema = z.stringFormat('csv', /^\w/);

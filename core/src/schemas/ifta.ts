@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { jurisdictionSchema, MANAGING_ROLES } from './accounts';
 import { annotationSchema } from './dutyEvents';
-import { dateSchema, emptyObjectSchema, idParamsSchema, idSchema, quarterQuerySchema, timestampSchema } from './fields';
+import {
+  dateSchema,
+  emptyObjectSchema,
+  formatQuerySchema,
+  idParamsSchema,
+  idSchema,
+  quarterQuerySchema,
+  timestampSchema,
+} from './fields';
 import { fuelReceiptSchema, MAX_IMPORT_LENGTH } from './fuelReceipts';
 import { defineRoute } from './routeContract';
 import { FUEL_TYPES } from './vehicles';
@@ -86,7 +94,7 @@ export const iftaRoutes = {
     path: '/ifta',
     summary: "Read a quarter's return, or download it with format=csv",
     access: MANAGING_ROLES,
-    query: quarterQuerySchema.extend({ format: z.enum(['json', 'csv']).default('json') }),
+    query: quarterQuerySchema.extend(formatQuerySchema.shape),
     response: iftaReportSchema,
   }),
   file: defineRoute({

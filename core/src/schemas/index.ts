@@ -27,3 +27,5 @@ export * from './feed';
 export * from './protocol';
 export * from './removeInputLimits';
 export * from './malfunctions';
+export * from './trailers';
+export * from './maintenance';

@@ -12,6 +12,7 @@ const SUBJECT_KINDS = [
   'ownDefect',
   'ownSensor',
   'ownTransfer',
+  'ownEquipment',
   'editRequest',
   'driverLog',
   'violation',
@@ -20,6 +21,7 @@ const SUBJECT_KINDS = [
   'safetyEvent',
   'malfunction',
   'transfer',
+  'service',
 ] as const;
 
 /** What a notification is about. The id of `hours` and of a log is the driver's; a log also has its `date`. */

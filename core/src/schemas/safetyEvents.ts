@@ -33,13 +33,25 @@ export const safetyReportSchema = z.object({
 });
 export type SafetyReport = z.infer<typeof safetyReportSchema>;
 
+const eventNoteSchema = z.object({
+  kind: z.enum(['comment', 'coaching']),
+  authorName: z.string(),
+  /** Null for a note from before notes were dated. */
+  writtenAt: timestampSchema.nullable(),
+  text: z.string(),
+});
+export type SafetyNote = z.infer<typeof eventNoteSchema>;
+
 export const safetyEventSchema = safetyReportSchema.omit({ lat: true, lon: true }).extend({
-  /** Whoever was at the wheel, by the logs. */
+  /** Whoever had the truck by the logs, unless a manager corrected it. */
   driverId: idSchema.nullable(),
   /** Only the town is disclosed, because the event can be during personal conveyance. */
   town: z.string().nullable(),
   hasClip: z.boolean(),
   state: z.enum(SAFETY_EVENT_STATES),
+  /** Oldest first. A driver gets only those that were written while the event was theirs. */
+  notes: z.array(eventNoteSchema).default([]),
+  /** The latest of `notes` of each kind. */
   coachingNote: z.string(),
   driverComment: z.string(),
 });
@@ -108,10 +120,19 @@ export const safetyRoutes = {
     ]),
     response: safetyEventSchema,
   }),
+  correctDriver: defineRoute({
+    method: 'PUT',
+    path: '/safety-events/:id/driver',
+    summary: 'Name the driver of an event. Later logs no longer change it.',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    body: z.object({ driverId: idSchema.nullable() }),
+    response: safetyEventSchema,
+  }),
   comment: defineRoute({
     method: 'PUT',
     path: '/safety-events/:id/comment',
-    summary: "Set the caller's comment on their own event",
+    summary: "Add a comment to the caller's own event; idempotent by its text",
     access: DRIVING_ROLES,
     params: idParamsSchema,
     body: z.object({ driverComment: safetyNoteSchema }),

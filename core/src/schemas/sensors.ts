@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { DRIVING_ROLES, MANAGING_ROLES } from './accounts';
-import { buildOriginalSchema, emptyObjectSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import {
+  buildOriginalSchema,
+  emptyObjectSchema,
+  formatQuerySchema,
+  idParamsSchema,
+  idSchema,
+  nextOffsetSchema,
+  timestampSchema,
+} from './fields';
 import { MAX_TELEMETRY_BATCH_SIZE } from './positions';
 import { defineRoute } from './routeContract';
 
@@ -29,8 +37,39 @@ export const thresholdsSchema = z
 export type Thresholds = z.infer<typeof thresholdsSchema>;
 
 /** The latest reading of one kind from one sensor. */
-export const sensorStateSchema = sensorReadingSchema.extend({ ...thresholdsSchema.shape, isInExcursion: z.boolean() });
+export const sensorStateSchema = sensorReadingSchema.extend({
+  ...thresholdsSchema.shape,
+  isInExcursion: z.boolean(),
+  /** True from the alert about its silence until its next reading. */
+  isSilent: z.boolean().default(false),
+});
 export type SensorState = z.infer<typeof sensorStateSchema>;
+
+export const sensorLimitsSchema = sensorStateSchema.pick({ deviceId: true, kind: true, minimum: true, maximum: true });
+export type SensorLimits = z.infer<typeof sensorLimitsSchema>;
+
+const periodSchema = z.object({ startAt: timestampSchema, endAt: timestampSchema });
+const datedValueSchema = sensorReadingSchema.pick({ at: true, value: true });
+
+const readingSummarySchema = z.object({
+  /** For a chart: at most one a minute in a day, and in a longer period the extremes of 500 equal parts. */
+  readings: z.array(datedValueSchema),
+  /** These describe every reading of the period. */
+  readingCount: z.int(),
+  lowest: datedValueSchema.nullable(),
+  highest: datedValueSchema.nullable(),
+  excursions: z.array(periodSchema.extend({ threshold: z.number(), peakValue: z.number() })),
+  gaps: z.array(periodSchema),
+});
+export type ReadingSummary = z.infer<typeof readingSummarySchema>;
+
+const sensorRecordSchema = readingSummarySchema.extend({
+  ...periodSchema.shape,
+  sensor: z.object({ vehicleId: idSchema, name: z.string(), serial: z.string() }),
+  /** Of this door or, for a temperature, of each door of the same truck or trailer. */
+  doorOpenings: z.array(periodSchema),
+});
+export type SensorRecord = z.infer<typeof sensorRecordSchema>;
 
 const sensorParamsSchema = idParamsSchema.extend({ kind: z.enum(SENSOR_KINDS) });
 
@@ -48,10 +87,22 @@ export const sensorRoutes = {
   listReadings: defineRoute({
     method: 'GET',
     path: '/sensors/:id/:kind/readings',
-    summary: 'Read the last 24 hours, with at most one reading a minute',
+    summary: 'Read the record of a period, by default the last 24 hours. With format=csv, it has every reading.',
     access: MANAGING_ROLES,
     params: sensorParamsSchema,
-    response: z.object({ readings: z.array(sensorReadingSchema.pick({ at: true, value: true })) }),
+    query: formatQuerySchema.extend(periodSchema.partial().shape),
+    response: sensorRecordSchema,
+  }),
+  listFormer: defineRoute({
+    method: 'GET',
+    path: '/vehicles/:id/former-sensors',
+    summary: 'List the unpaired sensors of a truck or a trailer that have readings',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    response: z.object({
+      items: z.array(sensorParamsSchema.extend({ name: z.string(), at: timestampSchema })),
+      nextOffset: nextOffsetSchema,
+    }),
   }),
   setThresholds: defineRoute({
     method: 'PUT',

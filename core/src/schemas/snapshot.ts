@@ -4,14 +4,15 @@ import { deviceSchema } from './devices';
 import { defectSchema } from './dvirs';
 import { idSchema, timestampSchema } from './fields';
 import { editRequestSchema } from './logEdits';
+import { dueServiceSchema } from './maintenance';
 import { malfunctionSchema } from './malfunctions';
 import { defineRoute } from './routeContract';
 import { safetyEventSchema } from './safetyEvents';
-import { sensorStateSchema } from './sensors';
+import { sensorLimitsSchema, sensorStateSchema } from './sensors';
 import { supportChannelsSchema } from './support';
 import { eldRegistrationSchema } from './transfers';
 import { driveSchema, unidentifiedDriveSchema } from './unassignedDriving';
-import { vehicleSchema } from './vehicles';
+import { trailerSchema, vehicleSchema } from './vehicles';
 import { violationSchema } from './violations';
 
 /** A signed-in user and their company's settings. */
@@ -25,7 +26,9 @@ export type AccountWithPin = z.infer<typeof accountWithPinSchema>;
 const equipmentStateSchema = z.object({
   devices: z.array(deviceSchema).default([]),
   sensorReadings: z.array(sensorStateSchema).default([]),
-  /** Those that are open, or that wait for the next driver's review. */
+  /** The limits of the sensors that have no reading yet. */
+  pendingSensorLimits: z.array(sensorLimitsSchema).default([]),
+  /** Those that are open, or that wait for the next driver's review or a manager's check. */
   defects: z.array(defectSchema).default([]),
   /** For a driver: the unclaimed driving of the last 8 days. */
   recentUnassignedDrives: z.array(unidentifiedDriveSchema).default([]),
@@ -38,6 +41,7 @@ export type EquipmentState = z.infer<typeof equipmentStateSchema>;
 export const fleetSchema = equipmentStateSchema.extend({
   /** Includes deleted vehicles, which old records still name. */
   vehicles: z.array(vehicleSchema).default([]),
+  trailers: z.array(trailerSchema).default([]),
   /** Every driver and owner for a manager; only the caller for a driver. */
   drivers: z.array(userSchema).default([]),
 });
@@ -51,6 +55,7 @@ export const managerAlertsSchema = z.object({
   editRequests: z.array(editRequestSchema.omit({ proposed: true })).default([]),
   safetyEvents: z.array(safetyEventSchema).default([]),
   openUnassignedDrives: z.array(driveSchema).default([]),
+  dueServices: z.array(dueServiceSchema).default([]),
   activeMalfunctions: z.array(malfunctionSchema).default([]),
 });
 export type ManagerAlerts = z.infer<typeof managerAlertsSchema>;

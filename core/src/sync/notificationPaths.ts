@@ -12,6 +12,7 @@ export type NotificationPath =
   | '/driver/export'
   | '/manager/transfers'
   | '/manager/defects'
+  | '/manager/maintenance'
   | '/manager/malfunctions'
   | '/manager/fleet?section=sensors'
   | `/manager/safety/${string}`
@@ -21,6 +22,7 @@ export type NotificationPath =
 export function getNotificationPath({ kind, id, date = '' }: NotificationSubject): NotificationPath {
   switch (kind) {
     case 'hours':
+    case 'ownEquipment':
       return '/driver/home';
     case 'ownLog':
       return `/driver/logs?date=${date}`;
@@ -38,6 +40,8 @@ export function getNotificationPath({ kind, id, date = '' }: NotificationSubject
       return '/manager/violations';
     case 'defect':
       return '/manager/defects';
+    case 'service':
+      return '/manager/maintenance';
     case 'malfunction':
       return '/manager/malfunctions';
     case 'ownTransfer':

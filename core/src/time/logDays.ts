@@ -23,6 +23,19 @@ export function addDays(date: string, dayCount: number): string {
   return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
 }
 
+/** A day that the later month does not have becomes that month's last day. */
+export function addMonths(date: string, monthCount: number): string {
+  const start = new Date(date);
+  const monthIndex = start.getUTCMonth() + monthCount;
+  const sameDayMs = Date.UTC(start.getUTCFullYear(), monthIndex, start.getUTCDate());
+  const lastDayMs = Date.UTC(start.getUTCFullYear(), monthIndex + 1, 0);
+  return toTimestamp(Math.min(sameDayMs, lastDayMs)).slice(0, 10);
+}
+
+export function countDaysBetween(earlierDate: string, laterDate: string): number {
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
+}
+
 function findMidnightMs(date: string, timezone: string): number {
   const utcMidnightMs = Date.parse(date);
   const estimateMs = utcMidnightMs - getUtcOffsetMinutes(utcMidnightMs, timezone) * MINUTE_MS;

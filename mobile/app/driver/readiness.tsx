@@ -2,7 +2,7 @@ import { findReadinessProblems, type EldReport } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Notice, QueryView, ScreenLayout } from '../../src/components/common';
-import { UnsafeDefectNotice } from '../../src/components/dvir/UnsafeDefectNotice';
+import { UnsafeDefectNotice } from '../../src/components/defects/UnsafeDefectNotice';
 import { EldStatusSheet } from '../../src/components/eld/EldStatusSheet';
 import { EquipmentSheet } from '../../src/components/home/EquipmentSheet';
 import { InspectionButton } from '../../src/components/inspection/InspectionButton';

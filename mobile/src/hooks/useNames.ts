@@ -7,6 +7,8 @@ interface Names {
   getDriverName(driverId: string | null): string;
   getUnitNumber(vehicleId: string): string;
   getTruckName(vehicleId: string): string;
+  /** Names a truck or a trailer. `trailerNumber` names a trailer that is not in the fleet. */
+  getAssetName(assetId: string, trailerNumber?: string | null): string;
 }
 
 // One index per list, shared by every row of every screen.
@@ -21,15 +23,20 @@ function findById<Item extends { id: string }>(items: Item[], id: string | null)
 /** Looks up display names in the fleet. */
 export function useNames(): Names {
   const { t } = useTranslation();
-  const { drivers, vehicles } = useFleet();
+  const { drivers, trailers, vehicles } = useFleet();
   const getUnitNumber = (vehicleId: string): string => findById(vehicles, vehicleId)?.unitNumber ?? '';
+  const getTruckName = (vehicleId: string): string => t('vehicles.truck', { unitNumber: getUnitNumber(vehicleId) });
   return {
     getDriverName(driverId) {
       const driver = findById(drivers, driverId);
       return driver ? getFullName(driver) : t('drivers.unknown');
     },
     getUnitNumber,
-    getTruckName: (vehicleId) => t('vehicles.truck', { unitNumber: getUnitNumber(vehicleId) }),
+    getTruckName,
+    getAssetName(assetId, trailerNumber) {
+      const trailerNumbers = findById(trailers, assetId)?.unitNumber ?? trailerNumber;
+      return trailerNumbers ? t('equipment.trailer', { trailerNumbers }) : getTruckName(assetId);
+    },
   };
 }
 

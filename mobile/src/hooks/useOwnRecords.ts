@@ -2,7 +2,7 @@ import { PAGE_SIZE, type SyncState } from '@dutyline/core';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { SqlReader } from '../lib/database/LocalDatabase';
-import { listPulledRecords, savePulledRecords } from '../lib/records/pulledRecords';
+import { listPulledRecords, savePulledPage } from '../lib/records/pulledRecords';
 import { getKindTopic, listUnsyncedRows } from '../lib/records/queueRows';
 import { getPull, type PayloadByKind } from '../lib/records/recordKinds';
 import type { PagedQueryState } from './types';
@@ -60,7 +60,7 @@ export function useOwnRecords<Kind extends OwnRecordKind>(
     async queryFn({ pageParam: offset }) {
       const page = await getPull(kind).fetchPage?.(sendRequest, ownerId, offset);
       if (page)
-        await database.runTransaction((transaction) => savePulledRecords(transaction, kind, ownerId, page.items));
+        await database.runTransaction((transaction) => savePulledPage(transaction, kind, ownerId, offset, page.items));
       return { nextOffset: page?.nextOffset };
     },
     getNextPageParam: ({ nextOffset }) => nextOffset,

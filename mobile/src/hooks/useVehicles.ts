@@ -1,4 +1,4 @@
-import type { Vehicle } from '@dutyline/core';
+import { listAssets, type Asset, type Vehicle } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
 import type { Option } from './types';
 import { useFleet } from './useCompanyState';
@@ -7,6 +7,10 @@ import { useEquipment } from './useDutyView';
 /** Also finds a deleted vehicle, which old records still name. */
 export function useVehicle(vehicleId: string | null | undefined): Vehicle | undefined {
   return useFleet().vehicles.find((vehicle) => vehicle.id === vehicleId);
+}
+
+export function useAsset(assetId: string): Asset | undefined {
+  return listAssets(useFleet()).find(({ id }) => id === assetId);
 }
 
 export function useActiveVehicles(): Vehicle[] {

@@ -53,6 +53,7 @@ export interface AppServices extends RecordingServices {
   hosMonitor: HosMonitor;
   languageSetting: LanguageSetting;
   queryClient: QueryClient;
+  sensorRecorder: SensorRecorder;
   sync: SyncEngine;
 }
 
@@ -133,13 +134,14 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
     hosMonitor: new HosMonitor(recording),
     languageSetting: new LanguageSetting(recording),
     queryClient: createQueryClient(recording.database, adapters.logger),
+    sensorRecorder: new SensorRecorder(recording),
     sync: createSync(recording),
   };
   services.locationTracker.startTracking();
   new PositionRecorder(services).startRecording();
   await services.backgroundService.startService();
   guardAgainstTermination(services);
-  new SensorRecorder(recording).startRecording();
+  services.sensorRecorder.startRecording();
   reportHarshBraking(recording);
   services.hosMonitor.startMonitoring();
   services.sync.startSyncing();

@@ -1,8 +1,8 @@
-import { safetyNoteSchema, type SafetyEvent } from '@dutyline/core';
+import { getFullName, safetyNoteSchema, toTimestamp, type SafetyEvent, type SafetyNote } from '@dutyline/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, LoadingPlaceholder, NoteSheet, ScreenLayout } from '../../../src/components/common';
+import { Button, LoadingPlaceholder, NoteSheet, Notice, ScreenLayout } from '../../../src/components/common';
 import { SafetyEventDetails } from '../../../src/components/safety/SafetyEventDetails';
 import { useAccount } from '../../../src/hooks/useAccount';
 import { useOwnRecords } from '../../../src/hooks/useOwnRecords';
@@ -11,14 +11,22 @@ import { enqueueRecord } from '../../../src/lib/records/queueRows';
 
 export default function DriverSafetyEventScreen(): ReactNode {
   const { t } = useTranslation();
-  const { database } = useServices();
+  const { clock, database } = useServices();
   const { user } = useAccount();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const event = useOwnRecords('safetyEvent', { id }).data?.[0];
+  const events = useOwnRecords('safetyEvent', { id }).data;
+  const event = events?.[0];
   const [isCommenting, setIsCommenting] = useState(false);
 
-  const saveComment = (payload: SafetyEvent): Promise<void> =>
-    database.runTransaction((transaction) =>
+  const saveComment = (commentedEvent: SafetyEvent, text: string): Promise<void> => {
+    const note: SafetyNote = {
+      kind: 'comment',
+      authorName: getFullName(user),
+      writtenAt: toTimestamp(clock.now()),
+      text,
+    };
+    const payload = { ...commentedEvent, driverComment: text, notes: [...commentedEvent.notes, note] };
+    return database.runTransaction((transaction) =>
       enqueueRecord(transaction, {
         kind: 'safetyEvent',
         ownerId: user.id,
@@ -27,20 +35,23 @@ export default function DriverSafetyEventScreen(): ReactNode {
         payload,
       }),
     );
+  };
 
   return (
     <ScreenLayout
       title={t('safety.event')}
       footer={event && <Button label={t('safety.comment')} onPress={() => setIsCommenting(true)} />}
     >
-      {event ? <SafetyEventDetails event={event} /> : <LoadingPlaceholder />}
+      {!events && <LoadingPlaceholder />}
+      {events && !event && <Notice text={t('safety.notYours')} />}
+      {event && <SafetyEventDetails event={event} />}
       {event && isCommenting && (
         <NoteSheet
           title={t('safety.comment')}
           label={t('exceptions.annotation')}
           submitLabel={t('common.save')}
           noteSchema={safetyNoteSchema}
-          onSubmit={(driverComment) => saveComment({ ...event, driverComment })}
+          onSubmit={(text) => saveComment(event, text)}
           onClose={() => setIsCommenting(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TrailerList } from '../../../src/components/assets/TrailerList';
 import { VehicleList } from '../../../src/components/assets/VehicleList';
 import { BadgeButton, ScreenLayout, SegmentedControl, SplitView } from '../../../src/components/common';
 import { DriverList } from '../../../src/components/drivers/DriverList';
@@ -8,7 +9,7 @@ import { NewInviteSheet } from '../../../src/components/invites/NewInviteSheet';
 import { SensorList } from '../../../src/components/sensors/SensorList';
 import { COLOR } from '../../../src/constants/theme';
 
-const SECTIONS = ['drivers', 'vehicles', 'sensors'] as const;
+const SECTIONS = ['drivers', 'vehicles', 'trailers', 'sensors'] as const;
 
 export default function FleetScreen(): ReactNode {
   const { t } = useTranslation();
@@ -20,12 +21,14 @@ export default function FleetScreen(): ReactNode {
       {section === 'drivers' && (
         <BadgeButton icon="add" color={COLOR.accent} label={t('invites.invite')} onPress={() => setIsInviting(true)} />
       )}
-      {section === 'vehicles' && (
+      {(section === 'vehicles' || section === 'trailers') && (
         <BadgeButton
           icon="add"
           color={COLOR.accent}
           label={t('common.add')}
-          onPress={() => router.push('/manager/vehicles/new')}
+          onPress={() =>
+            router.push(section === 'vehicles' ? '/manager/vehicles/new' : '/manager/vehicles/new-trailer')
+          }
         />
       )}
     </>
@@ -40,6 +43,7 @@ export default function FleetScreen(): ReactNode {
         />
         {section === 'drivers' && <DriverList onInvite={() => setIsInviting(true)} />}
         {section === 'vehicles' && <VehicleList />}
+        {section === 'trailers' && <TrailerList />}
         {section === 'sensors' && <SensorList />}
         {isInviting && <NewInviteSheet initialRole="driver" onClose={() => setIsInviting(false)} />}
       </ScreenLayout>

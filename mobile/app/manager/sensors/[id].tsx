@@ -4,6 +4,6 @@ import type { ReactNode } from 'react';
 import { SensorPage } from '../../../src/components/sensors/SensorPage';
 
 export default function SensorScreen(): ReactNode {
-  const { id, kind } = useLocalSearchParams<{ id: string; kind: SensorKind }>();
+  const { id, kind } = useLocalSearchParams<{ id: string; kind?: SensorKind }>();
   return <SensorPage id={id} kind={kind} />;
 }

@@ -1,3 +1,4 @@
+import { hasSensorAlert, needsSignOff } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
 import { useFleet, useManagerAlerts } from '../../hooks/useCompanyState';
 import type { Detail } from '../../hooks/useDetailPane';
@@ -10,6 +11,7 @@ import { ScreenLayout, type IconName } from '../common';
 import { DefectsPage } from '../dvir/DefectsPage';
 import { describeMalfunction } from '../eld/describeMalfunction';
 import { MalfunctionsPage } from '../eld/MalfunctionsPage';
+import { DueServicesPage } from '../maintenance/DueServicesPage';
 import { SafetyEventsPage } from '../safety/SafetyEventsPage';
 import { SensorList } from '../sensors/SensorList';
 import { UnassignedDrivingPage } from '../unassigned/UnassignedDrivingPage';
@@ -33,7 +35,7 @@ function summarizeItems<Item>(
 export function useAlertCategories(): AlertCategory[] {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { getDriverName, getTruckName } = useNames();
+  const { getAssetName, getDriverName, getTruckName } = useNames();
   const alerts = useManagerAlerts();
   const fleet = useFleet();
   const today = useToday();
@@ -55,10 +57,17 @@ export function useAlertCategories(): AlertCategory[] {
       element: <DefectsPage />,
       icon: 'construct-outline',
       title: t('dvir.defects'),
-      ...summarizeItems(
-        fleet.defects.filter(({ state }) => state === 'open'),
-        (defect) => [getTruckName(defect.vehicleId), describeDefect(t, defect)],
-      ),
+      ...summarizeItems(fleet.defects.filter(needsSignOff), (defect) => [
+        getAssetName(defect.vehicleId, defect.trailerNumber),
+        describeDefect(t, defect),
+      ]),
+    },
+    {
+      href: '/manager/maintenance',
+      element: <DueServicesPage />,
+      icon: 'build-outline',
+      title: t('maintenance.title'),
+      ...summarizeItems(alerts.dueServices, ({ vehicleId, name }) => [getAssetName(vehicleId), name]),
     },
     {
       href: '/manager/unassigned',
@@ -99,13 +108,10 @@ export function useAlertCategories(): AlertCategory[] {
       ),
       icon: 'thermometer-outline',
       title: t('sensors.title'),
-      ...summarizeItems(
-        fleet.sensorReadings.filter(({ isInExcursion }) => isInExcursion),
-        ({ deviceId, kind, value }) => [
-          fleet.devices.find(({ id }) => id === deviceId)?.name ?? '',
-          formatter.formatSensorValue(kind, value),
-        ],
-      ),
+      ...summarizeItems(fleet.sensorReadings.filter(hasSensorAlert), ({ deviceId, kind, value, isSilent }) => [
+        fleet.devices.find(({ id }) => id === deviceId)?.name ?? '',
+        isSilent ? t('sensors.silent') : formatter.formatSensorValue(kind, value),
+      ]),
     },
   ];
 }

@@ -1,7 +1,16 @@
-import { FUEL_TYPES, hasValidCheckDigit, vehicleFieldsSchema, type VehicleFields } from '@dutyline/core';
+import {
+  findArchivedAsset,
+  FUEL_TYPES,
+  hasValidCheckDigit,
+  listAssets,
+  vehicleFieldsSchema,
+  type Asset,
+  type VehicleFields,
+} from '@dutyline/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
+import { useFleet } from '../../hooks/useCompanyState';
 import { navigateBack } from '../../hooks/useDetailPane';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
@@ -14,6 +23,7 @@ import {
   showToast,
   SwitchRow,
 } from '../common';
+import { RestoreOfferSheet } from './RestoreOfferSheet';
 
 interface VehicleFormProps {
   title: string;
@@ -23,13 +33,17 @@ interface VehicleFormProps {
 
 export function VehicleForm({ title, defaultValues, onSave }: VehicleFormProps): ReactNode {
   const { t } = useTranslation();
+  const fleet = useFleet();
+  const [archivedAsset, setArchivedAsset] = useState<Asset | null>(null);
   const confirmedVin = useRef(defaultValues.vin);
   const [unconfirmedVin, setUnconfirmedVin] = useState<string | null>(null);
   const form = useSchemaForm({
     schema: vehicleFieldsSchema,
     defaultValues,
-    fieldByErrorCode: { unit_number_in_use: 'unitNumber', vin_in_use: 'vin' },
+    fieldByErrorCode: { unit_number_in_use: 'unitNumber', vin_in_use: 'vin', vin_archived: 'vin' },
     async onSubmit(fields) {
+      const archived = findArchivedAsset(listAssets(fleet), fields.vin);
+      if (archived && fields.vin !== defaultValues.vin) return setArchivedAsset(archived);
       if (!hasValidCheckDigit(fields.vin) && fields.vin !== confirmedVin.current) return setUnconfirmedVin(fields.vin);
       await onSave(fields);
       showToast(t('common.saved'));
@@ -71,6 +85,12 @@ export function VehicleForm({ title, defaultValues, onSave }: VehicleFormProps):
         label={t('fuel.type')}
         options={FUEL_TYPES.map((value) => ({ value, label: t(`fuel.types.${value}`) }))}
       />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label={t('vehicles.description')}
+        placeholder={t('common.optional')}
+      />
       <ListCard>
         <SwitchRow
           title={t('vehicles.iftaQualified')}
@@ -89,6 +109,7 @@ export function VehicleForm({ title, defaultValues, onSave }: VehicleFormProps):
           onClose={() => setUnconfirmedVin(null)}
         />
       )}
+      {archivedAsset && <RestoreOfferSheet asset={archivedAsset} onClose={() => setArchivedAsset(null)} />}
     </FormScreen>
   );
 }

@@ -6,7 +6,8 @@ import { formatPlate, useActiveVehicles } from '../../hooks/useVehicles';
 import { joinDetails } from '../../utils/formatters';
 import { DetailRow, RecordList } from '../common';
 import { StaleDataNotice } from '../sync/StaleDataNotice';
-import { VehiclePage } from './VehiclePage';
+import { AssetListFooter } from './AssetListFooter';
+import { AssetPage } from './AssetPage';
 
 export function VehicleList(): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function VehicleList(): ReactNode {
             title={t('vehicles.truck', { unitNumber: vehicle.unitNumber })}
             detail={joinDetails(formatPlate(vehicle), vehicle.vin)}
             href={`/manager/vehicles/${vehicle.id}`}
-            element={<VehiclePage id={vehicle.id} />}
+            element={<AssetPage id={vehicle.id} />}
           />
         )}
         emptyState={{
@@ -32,6 +33,7 @@ export function VehicleList(): ReactNode {
           text: t('vehicles.emptyText'),
           action: { label: t('vehicles.add'), onPress: () => router.push('/manager/vehicles/new') },
         }}
+        footer={<AssetListFooter kind="truck" />}
         onRefresh={() => sync.pullNow()}
       />
     </>

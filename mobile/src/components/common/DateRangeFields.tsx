@@ -6,12 +6,17 @@ import { FieldPair } from './Row';
 
 export function DateRangeFields({
   range,
+  isUnlimited = false,
   onChange,
 }: {
   range: DateRange;
+  /** By default, the range is at most as long as a log request's. */
+  isUnlimited?: boolean;
   onChange: (range: DateRange) => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const isValid = isUnlimited ? range.firstDate <= range.lastDate : dateRangeSchema.safeParse(range).success;
+  const errorCode = isUnlimited ? 'end_before_start' : 'invalid_date_range';
   return (
     <FieldPair>
       <DateField
@@ -22,7 +27,7 @@ export function DateRangeFields({
       <DateField
         label={t('exports.to')}
         date={range.lastDate}
-        errorCode={dateRangeSchema.safeParse(range).error?.issues[0]?.message}
+        errorCode={isValid ? undefined : errorCode}
         onChange={(lastDate) => onChange({ ...range, lastDate })}
       />
     </FieldPair>

@@ -4,8 +4,10 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { DateTimePickerProps } from '../../adapters/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useLogDate';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
+import { FULL_DATE } from '../../utils/formatters';
 import { FieldPair } from './Row';
 import { ValueField, type FormFieldProps } from './TextField';
 
@@ -20,8 +22,10 @@ function PickerField({ label, errorCode, ...picker }: PickerFieldProps): ReactNo
   const { timezone } = useAccount().company;
   const [isOpen, setIsOpen] = useState(false);
   const isDate = picker.mode === 'date';
+  const date = formatter.getLogDate(picker.valueMs);
+  const isThisYear = date.slice(0, 4) === useToday().slice(0, 4);
   const text = isDate
-    ? formatter.formatDate(formatter.getLogDate(picker.valueMs))
+    ? formatter.formatDate(date, isThisYear ? undefined : FULL_DATE)
     : formatter.formatTime(picker.valueMs);
 
   return (

@@ -10,6 +10,7 @@ interface NoteSheetProps {
   label: string;
   submitLabel: string;
   noteSchema: z.ZodType<string, string>;
+  initialNote?: string;
   presets?: string[];
   /** The sheet closes when it succeeds. */
   onSubmit: (note: string) => Promise<unknown>;
@@ -18,10 +19,18 @@ interface NoteSheetProps {
 }
 
 /** A sheet for an action that takes one line of text. */
-export function NoteSheet({ label, noteSchema, presets, onSubmit, children, ...sheet }: NoteSheetProps): ReactNode {
+export function NoteSheet({
+  label,
+  noteSchema,
+  initialNote = '',
+  presets,
+  onSubmit,
+  children,
+  ...sheet
+}: NoteSheetProps): ReactNode {
   const form = useSchemaForm({
     schema: z.object({ note: noteSchema }),
-    defaultValues: { note: '' },
+    defaultValues: { note: initialNote },
     onSubmit: ({ note }) => onSubmit(note).then(sheet.onClose),
   });
   return (

@@ -48,9 +48,9 @@ export function LabelledField({
   );
 }
 
-type InputProps = TextInputProps & { icon?: IconName; isInvalid?: boolean; ref?: Ref<TextInput> };
+type InputProps = TextInputProps & { icon?: IconName; trailing?: ReactNode; isInvalid?: boolean; ref?: Ref<TextInput> };
 
-function Input({ icon, isInvalid, secureTextEntry, ...input }: InputProps): ReactNode {
+function Input({ icon, trailing, isInvalid, secureTextEntry, ...input }: InputProps): ReactNode {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
@@ -60,7 +60,7 @@ function Input({ icon, isInvalid, secureTextEntry, ...input }: InputProps): Reac
         styles.box,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
-        secureTextEntry && styles.boxWithButton,
+        Boolean(secureTextEntry || trailing) && styles.boxWithButton,
       ]}
     >
       {icon && <Icon name={icon} />}
@@ -73,6 +73,7 @@ function Input({ icon, isInvalid, secureTextEntry, ...input }: InputProps): Reac
         style={[styles.input, input.multiline && styles.multiline]}
         {...input}
       />
+      {trailing}
       {secureTextEntry && (
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

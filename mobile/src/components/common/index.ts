@@ -30,3 +30,5 @@ export * from './DateRangeFields';
 export * from './PeriodNavigator';
 export * from './LayoutArea';
 export * from './SplitView';
+export * from './DeleteButton';
+export * from './ExportButtons';

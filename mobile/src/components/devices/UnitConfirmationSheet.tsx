@@ -1,8 +1,9 @@
 import { canDrive, deviceRoutes, type Advertisement, type EngineSample, type Vehicle } from '@dutyline/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAccount } from '../../hooks/useAccount';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMutationSender } from '../../hooks/useServerQuery';
@@ -11,8 +12,9 @@ import { selectEquipment } from '../../lib/duty-tracking/driverActions';
 import type { PairedUnit } from '../../lib/engine-link/EngineLink';
 import { typedEngineHoursSchema, typedOdometerSchema } from '../../utils/typedNumbers';
 import { AppText, FormSheet, FormTextField, ListCard, Notice, showToast, ValueRow } from '../common';
+import { useDeviceMove } from './useDeviceMove';
 
-const schema = z.object({ odometer: typedOdometerSchema, engineHours: typedEngineHoursSchema });
+const totalsSchema = z.object({ odometer: typedOdometerSchema, engineHours: typedEngineHoursSchema });
 
 export interface UnitPairingProps {
   advertisement: Advertisement;
@@ -34,35 +36,45 @@ export function UnitConfirmationSheet({
   const account = useAccount();
   const sendMutation = useMutationSender();
   const hasVinMismatch = sample.vin !== undefined && sample.vin !== vehicle.vin;
+  const isDriver = canDrive(account.user.role);
+  const { pairOrAsk, moveSheet } = useDeviceMove();
+  const [id] = useState(services.adapters.createUuid);
+  const unit: PairedUnit = {
+    id,
+    vehicleId: vehicle.id,
+    type: 'eld',
+    serial: (name ?? bleId).trim().toUpperCase(),
+    bleId,
+    name: '',
+  };
+
+  const finishPairing = (): void => {
+    showToast(t('pairing.paired'));
+    onPaired();
+  };
   const form = useSchemaForm({
-    schema,
+    schema: totalsSchema,
     defaultValues: { odometer: sample.odometer?.toFixed(1) ?? '', engineHours: sample.engineHours?.toFixed(1) ?? '' },
-    async onSubmit(totals) {
-      const unit: PairedUnit = {
-        id: services.adapters.createUuid(),
-        vehicleId: vehicle.id,
-        type: 'eld',
-        serial: (name ?? bleId).trim().toUpperCase(),
-        bleId,
-        name: '',
-      };
-      if (canDrive(account.user.role)) {
+    onSubmit: (totals) =>
+      pairOrAsk(unit, async () => {
         await selectEquipment(services, account, { vehicleId: vehicle.id });
         await services.dutyTracker.performAction({ type: 'odometerEntered', ...totals });
         await services.engineLink.pairUnit(unit, account.user.id);
-      } else {
-        // A unit accepts one phone, so a manager's phone registers it and leaves it free for the driver's.
-        await sendMutation(deviceRoutes.pair, { body: unit });
-      }
-      showToast(t('pairing.paired'));
-      onPaired();
-    },
+        finishPairing();
+      }),
   });
+  // A unit accepts one phone, so a manager's phone registers it and leaves it free for the driver's.
+  const registration = useAsyncAction(() =>
+    pairOrAsk(unit, async (allowsMove) => {
+      await sendMutation(deviceRoutes.pair, { body: { ...unit, allowsMove } });
+      finishPairing();
+    }),
+  );
 
   return (
     <FormSheet
       title={t('pairing.confirmTitle', { unitNumber: vehicle.unitNumber })}
-      form={form}
+      form={isDriver ? form : { ...form, submission: registration }}
       submitLabel={t(hasVinMismatch ? 'pairing.confirmMismatch' : 'pairing.confirm')}
       onClose={onClose}
     >
@@ -76,12 +88,11 @@ export function UnitConfirmationSheet({
       {hasVinMismatch && (
         <Notice tone="warning" text={t('eld.vinMismatch', { unitNumber: vehicle.unitNumber, vin: vehicle.vin })} />
       )}
-      {sample.odometer === undefined ? (
+      {sample.odometer !== undefined && <AppText variant="detail">{t('pairing.checkOdometer')}</AppText>}
+      {isDriver && sample.odometer === undefined && (
         <FormTextField control={form.control} name="odometer" label={t('pairing.dashOdometer')} inputMode="decimal" />
-      ) : (
-        <AppText variant="detail">{t('pairing.checkOdometer')}</AppText>
       )}
-      {sample.engineHours === undefined && (
+      {isDriver && sample.engineHours === undefined && (
         <FormTextField
           control={form.control}
           name="engineHours"
@@ -90,6 +101,7 @@ export function UnitConfirmationSheet({
           inputMode="decimal"
         />
       )}
+      {moveSheet}
     </FormSheet>
   );
 }

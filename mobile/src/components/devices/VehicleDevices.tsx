@@ -3,6 +3,8 @@ import {
   deviceRoutes,
   isMovingStatus,
   positionRoutes,
+  TRAILER_DEVICE_TYPES,
+  type Asset,
   type Device,
   type DeviceType,
 } from '@dutyline/core';
@@ -14,7 +16,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../utils/formatters';
-import { ConfirmSheet, IconButton, ListCard, ListRow, Notice, OptionSheet } from '../common';
+import { ConfirmSheet, IconButton, ListCard, ListRow, NoteSheet, Notice, OptionSheet, Row } from '../common';
 
 const ICON_BY_TYPE = {
   eld: 'hardware-chip-outline',
@@ -30,7 +32,7 @@ function VehicleInUseNotice({ vehicleId }: { vehicleId: string }): ReactNode {
   return isMovingStatus(status) && <Notice tone="warning" title={t('devices.inUse')} text={t('devices.inUseText')} />;
 }
 
-export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode {
+export function VehicleDevices({ asset: { id: vehicleId, kind, deleted } }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const sendMutation = useMutationSender();
@@ -42,7 +44,10 @@ export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode 
     (left, right) => DEVICE_TYPES.indexOf(left.type) - DEVICE_TYPES.indexOf(right.type),
   );
   const [isChoosingType, setIsChoosingType] = useState(false);
+  const [renamedDevice, setRenamedDevice] = useState<Device | null>(null);
   const [unpairedDevice, setUnpairedDevice] = useState<Device | null>(null);
+  if (deleted) return null;
+
   const openPairing = (type: DeviceType): void =>
     router.push(
       type === 'eld' ? `/pair-unit?vehicleId=${vehicleId}` : `/manager/vehicles/${vehicleId}/pair?type=${type}`,
@@ -62,7 +67,10 @@ export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode 
               : t('devices.neverSeen'),
           )}
           trailing={
-            <IconButton icon="unlink-outline" label={t('devices.unpair')} onPress={() => setUnpairedDevice(device)} />
+            <Row gap="xs">
+              <IconButton icon="create-outline" label={t('devices.rename')} onPress={() => setRenamedDevice(device)} />
+              <IconButton icon="unlink-outline" label={t('devices.unpair')} onPress={() => setUnpairedDevice(device)} />
+            </Row>
           }
         />
       ))}
@@ -70,10 +78,24 @@ export function VehicleDevices({ vehicleId }: { vehicleId: string }): ReactNode 
       {isChoosingType && (
         <OptionSheet
           label={t('devices.pair')}
-          options={DEVICE_TYPES.map((value) => ({ value, label: t(`devices.types.${value}`) }))}
+          options={(kind === 'truck' ? DEVICE_TYPES : TRAILER_DEVICE_TYPES).map((value) => ({
+            value,
+            label: t(`devices.types.${value}`),
+          }))}
           value={undefined}
           onChange={openPairing}
           onClose={() => setIsChoosingType(false)}
+        />
+      )}
+      {renamedDevice && (
+        <NoteSheet
+          title={t('devices.rename')}
+          label={t('devices.name')}
+          submitLabel={t('common.save')}
+          noteSchema={deviceRoutes.rename.body.shape.name}
+          initialNote={renamedDevice.name}
+          onSubmit={(name) => sendMutation(deviceRoutes.rename, { params: renamedDevice, body: { name } })}
+          onClose={() => setRenamedDevice(null)}
         />
       )}
       {unpairedDevice && (

@@ -9,7 +9,7 @@ import { useIsWide } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { Formatter } from '../../utils/formatters';
 import { AppText, Badge, Column, Row } from '../common';
-import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
+import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { useEldBadges, useMalfunctionBadge } from '../eld/EldIndicators';
 import { AvailableTimeRing } from '../hos/AvailableTimeRing';
 import { ClockStrip } from '../hos/ClockStrip';

@@ -1,45 +1,112 @@
+import { getItemTrailerNumber, splitTrailerNumbers, TRAILER_PARTS, type DvirPart } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
+import type { Option } from '../../hooks/types';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import type { DvirDraft, DvirFields } from '../../lib/dvir/dvirDraft';
-import { Badge, FormTextField, ListRow, SwitchRow } from '../common';
+import { Badge, Button, Column, FormTextField, LabelledField, ListRow, SegmentedControl, SwitchRow } from '../common';
 import { DefectBadge } from './DefectBadge';
 
-export function ChecklistRow({ form, index }: { form: SchemaForm<DvirDraft, DvirFields>; index: number }): ReactNode {
+interface FormProps {
+  form: SchemaForm<DvirDraft, DvirFields>;
+}
+
+function DefectFields({
+  form,
+  index,
+  assetOptions,
+}: FormProps & { index: number; assetOptions: Option<string | null>[] }): ReactNode {
   const { t } = useTranslation();
-  const { part, ok, isUnsafe = false } = form.watch(`items.${index}`);
+  const item = form.watch(`items.${index}`);
+  const errorCode = form.formState.errors.items?.[index]?.trailerNumber?.message;
+  return (
+    <>
+      <Column gap="md" style={styles.fields}>
+        {(assetOptions.length > 1 || errorCode !== undefined) && (
+          <LabelledField label={t('dvir.defectLocation')} errorCode={errorCode}>
+            <SegmentedControl
+              options={assetOptions}
+              value={getItemTrailerNumber(item, splitTrailerNumbers(form.watch('trailerNumbers')))}
+              onChange={(trailerNumber) =>
+                form.setValue(`items.${index}.trailerNumber`, trailerNumber, {
+                  shouldValidate: errorCode !== undefined,
+                })
+              }
+            />
+          </LabelledField>
+        )}
+        <FormTextField control={form.control} name={`items.${index}.note`} label={t('dvir.defectNote')} />
+      </Column>
+      <SwitchRow
+        title={t('dvir.unsafeSwitch')}
+        value={item.isUnsafe ?? false}
+        onChange={(value) => form.setValue(`items.${index}.isUnsafe`, value)}
+      />
+    </>
+  );
+}
+
+/** One part of the checklist. It can have a defect on the truck and on each trailer. */
+export function ChecklistRow({ form, part }: FormProps & { part: DvirPart }): ReactNode {
+  const { t } = useTranslation();
+  const [items, trailerNumbers] = form.watch(['items', 'trailerNumbers']);
+  const firstIndex = items.findIndex((item) => item.part === part);
+  const defects = [...items.entries()].filter(([, item]) => item.part === part && !item.ok);
+
+  const trailerOptions = TRAILER_PARTS.includes(part)
+    ? splitTrailerNumbers(trailerNumbers).map((value) => ({
+        value,
+        label: t('equipment.trailer', { trailerNumbers: value }),
+      }))
+    : [];
+  const isTrailerOnly = part === 'trailerBody' && trailerOptions.length > 0;
+  const assetOptions = isTrailerOnly
+    ? trailerOptions
+    : [{ value: null, label: t('equipment.truck') }, ...trailerOptions];
+  const nextAsset = assetOptions.find(
+    ({ value }) => !defects.some(([, item]) => (item.trailerNumber ?? null) === value),
+  );
+
+  const togglePart = (): void => {
+    form.setValue(
+      'items',
+      items.filter((item, index) => item.part !== part || index === firstIndex),
+    );
+    form.setValue(`items.${firstIndex}.trailerNumber`, assetOptions[0]?.value);
+    form.setValue(`items.${firstIndex}.ok`, defects.length > 0);
+    form.clearErrors('items');
+  };
+  const addDefect = (trailerNumber: string | null): void =>
+    form.setValue('items', [...items, { part, ok: false, note: '', isUnsafe: false, trailerNumber }]);
+
   return (
     <>
       <ListRow
         title={t(`dvir.parts.${part}`)}
         trailing={
-          ok ? (
+          defects.length === 0 ? (
             <Badge icon="checkmark" color={COLOR.success} label={t('dvir.ok')} />
           ) : (
-            <DefectBadge state="open" isUnsafe={isUnsafe} />
+            <DefectBadge state="open" isUnsafe={defects.some(([, item]) => item.isUnsafe)} />
           )
         }
-        onPress={() => {
-          form.setValue(`items.${index}.ok`, !ok);
-          form.clearErrors(`items.${index}`);
-        }}
+        onPress={togglePart}
       />
-      {!ok && (
-        <>
-          <View style={styles.note}>
-            <FormTextField control={form.control} name={`items.${index}.note`} label={t('dvir.defectNote')} />
-          </View>
-          <SwitchRow
-            title={t('dvir.unsafeSwitch')}
-            value={isUnsafe}
-            onChange={(value) => form.setValue(`items.${index}.isUnsafe`, value)}
-          />
-        </>
+      {defects.map(([index]) => (
+        <DefectFields key={index} form={form} index={index} assetOptions={assetOptions} />
+      ))}
+      {defects.length > 0 && defects.length < assetOptions.length && nextAsset && (
+        <Button
+          variant="link"
+          icon="add"
+          label={t('dvir.alsoOn', { name: nextAsset.label })}
+          onPress={() => addDefect(nextAsset.value)}
+        />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ fields: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md } });

@@ -1,5 +1,5 @@
-import type { DvirWithDefects } from '@dutyline/core';
-import type { ReactNode } from 'react';
+import { needsSignOff, type Defect, type DvirWithDefects } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppArea } from '../../hooks/useAppArea';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -8,11 +8,12 @@ import { useDocumentContext } from '../../hooks/useInspection';
 import { useServices } from '../../hooks/useServices';
 import { describeDefect } from '../../lib/defects/defects';
 import { buildDvirHtml, listDefectSignatures, listDvirFacts } from '../../lib/dvir/dvirHtml';
+import { joinLines } from '../../utils/formatters';
 import { Button, ErrorNotice, LabelledField, ListCard, ListRow, Notice, Row, ValueRow } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 import { DefectBadge } from './DefectBadge';
 import { SignatureImage } from './SignaturePad';
-import { SignOffButton } from './SignOffButton';
+import { SignOffSheet } from './SignOffSheet';
 
 export function DvirDetails({ dvir }: { dvir: DvirWithDefects }): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function DvirDetails({ dvir }: { dvir: DvirWithDefects }): ReactNode {
   const { adapters } = useServices();
   const isManaging = useAppArea() === 'manager';
   const context = useDocumentContext(t);
+  const [signedDefect, setSignedDefect] = useState<Defect | null>(null);
   const sharing = useAsyncAction(() =>
     adapters.documents.sharePdf(`DVIR-${formatter.getLogDate(dvir.signedAt)}.pdf`, buildDvirHtml(dvir, context)),
   );
@@ -39,12 +41,15 @@ export function DvirDetails({ dvir }: { dvir: DvirWithDefects }): ReactNode {
             <ListRow
               key={defect.id}
               title={describeDefect(t, defect)}
-              detail={listDefectSignatures(defect, context).join('\n')}
+              detail={joinLines(
+                defect.trailerNumber !== null && t('equipment.trailer', { trailerNumbers: defect.trailerNumber }),
+                ...listDefectSignatures(defect, context),
+              )}
               trailing={<DefectBadge {...defect} />}
             >
-              {isManaging && defect.state === 'open' && (
+              {isManaging && needsSignOff(defect) && (
                 <Row>
-                  <SignOffButton defect={defect} />
+                  <Button grows variant="secondary" label={t('dvir.signOff')} onPress={() => setSignedDefect(defect)} />
                 </Row>
               )}
             </ListRow>
@@ -61,6 +66,7 @@ export function DvirDetails({ dvir }: { dvir: DvirWithDefects }): ReactNode {
       <LabelledField label={t('dvir.signature')}>
         <SignatureImage path={dvir.signature} />
       </LabelledField>
+      {signedDefect && <SignOffSheet defect={signedDefect} onClose={() => setSignedDefect(null)} />}
       <ErrorNotice error={sharing.error} />
       <Button
         variant="secondary"

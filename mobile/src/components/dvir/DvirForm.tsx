@@ -1,29 +1,40 @@
-import { MAX_DVIR_PHOTOS, RefusalError } from '@dutyline/core';
+import { blocksDriving, DVIR_PARTS, MAX_DVIR_PHOTOS, RefusalError, type Combination } from '@dutyline/core';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CODE_INPUT } from '../../constants/inputProps';
 import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
+import { useCombinationDefects } from '../../hooks/useCombinationDefects';
 import { navigateBack } from '../../hooks/useDetailPane';
+import { useEquipment } from '../../hooks/useDutyView';
+import { useNames } from '../../hooks/useNames';
 import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
-import { useVehicleDefects } from '../../hooks/useVehicleDefects';
 import { useVehicleOptions } from '../../hooks/useVehicles';
-import { dvirFormSchema, saveDvir, type DvirDraft, type DvirFields } from '../../lib/dvir/dvirDraft';
+import { selectEquipment } from '../../lib/duty-tracking/driverActions';
+import {
+  dvirFormSchema,
+  formatKnownOdometer,
+  saveDvir,
+  type DvirDraft,
+  type DvirFields,
+} from '../../lib/dvir/dvirDraft';
 import { runInBackground } from '../../utils/logging';
 import {
   Badge,
+  ConfirmSheet,
   FieldPair,
   FormFooter,
-  FormSelectField,
   FormTextField,
   ListCard,
   ScreenLayout,
   SegmentedControl,
+  SelectField,
   showToast,
 } from '../common';
 import { PhotoField } from '../media/PhotoField';
+import { TrailerField } from '../vehicles/TrailerField';
 import { ChecklistRow } from './ChecklistRow';
+import { OnDutyOffer } from './OnDutyOffer';
 import { PreviousDefects } from './PreviousDefects';
 import { SignatureSheet } from './SignatureSheet';
 
@@ -38,6 +49,9 @@ export function DvirForm({
   const services = useServices();
   const account = useAccount();
   const vehicleOptions = useVehicleOptions();
+  const selectedVehicleId = useEquipment().vehicleId;
+  const { getTruckName } = useNames();
+  const [otherCombination, setOtherCombination] = useState<Combination | null>(null);
   const [unsignedFields, setUnsignedFields] = useState<DvirFields | null>(null);
 
   const form: SchemaForm<DvirDraft, DvirFields> = useSchemaForm({
@@ -46,12 +60,17 @@ export function DvirForm({
     async onSubmit(fields) {
       const unanswered = defects.find(({ id, state }) => state === 'open' && !fields.answerByDefectId[id]);
       if (unanswered) throw new RefusalError('defect_unanswered', `defect ${unanswered.id} needs an answer`);
+      const unexplained = defects
+        .filter(blocksDriving)
+        .find(({ id }) => fields.answerByDefectId[id] === 'repaired' && !fields.repairerByDefectId[id]);
+      if (unexplained)
+        return form.setError(`repairerByDefectId.${unexplained.id}`, { message: 'required' }, { shouldFocus: true });
       setUnsignedFields(fields);
     },
   });
   const { control, subscribe } = form;
-  const { vehicleId, type, items, photoKeys } = form.watch();
-  const defects = useVehicleDefects(vehicleId);
+  const { vehicleId, trailerNumbers, type, items, photoKeys } = form.watch();
+  const defects = useCombinationDefects({ vehicleId, trailerNumbers });
   const defectCount = items.filter(({ ok }) => !ok).length;
 
   const storeDraft = useEffectEvent((values: DvirDraft) =>
@@ -66,7 +85,15 @@ export function DvirForm({
     await saveDvir(services, account, fields, defects, signature);
     setUnsignedFields(null);
     showToast(t('common.saved'));
-    navigateBack();
+    const isOtherTruck = selectedVehicleId !== null && selectedVehicleId !== fields.vehicleId;
+    if (isOtherTruck) setOtherCombination({ vehicleId: fields.vehicleId, trailerNumbers: fields.trailerNumbers });
+    else navigateBack();
+  };
+
+  const changeTruck = (newVehicleId: string): void => {
+    form.setValue('vehicleId', newVehicleId, { shouldValidate: true });
+    if (newVehicleId !== vehicleId)
+      form.setValue('odometer', formatKnownOdometer(services.dutyTracker.getState(), newVehicleId));
   };
 
   return (
@@ -77,6 +104,7 @@ export function DvirForm({
       }
       footer={<FormFooter form={form} submitLabel={t('dvir.signAndSave')} />}
     >
+      <OnDutyOffer type={type} />
       <PreviousDefects form={form} defects={defects} />
       <SegmentedControl
         options={[
@@ -86,14 +114,20 @@ export function DvirForm({
         value={type}
         onChange={(value) => form.setValue('type', value)}
       />
-      <FormSelectField control={control} name="vehicleId" label={t('equipment.truck')} options={vehicleOptions} />
       <FieldPair>
-        <FormTextField control={control} name="trailerNumbers" label={t('equipment.trailers')} {...CODE_INPUT} />
+        <SelectField
+          label={t('equipment.truck')}
+          options={vehicleOptions}
+          value={vehicleId}
+          errorCode={form.formState.errors.vehicleId?.message}
+          onChange={changeTruck}
+        />
         <FormTextField control={control} name="odometer" label={t('pairing.odometer')} inputMode="decimal" />
       </FieldPair>
+      <TrailerField control={control} name="trailerNumbers" />
       <ListCard title={t('dvir.checklist')}>
-        {items.map(({ part }, index) => (
-          <ChecklistRow key={part} form={form} index={index} />
+        {DVIR_PARTS.map((part) => (
+          <ChecklistRow key={part} form={form} part={part} />
         ))}
       </ListCard>
       <PhotoField
@@ -107,6 +141,16 @@ export function DvirForm({
           defectCount={defectCount}
           onSign={(signature) => signReport(unsignedFields, signature)}
           onClose={() => setUnsignedFields(null)}
+        />
+      )}
+      {otherCombination && selectedVehicleId && (
+        <ConfirmSheet
+          title={t('dvir.switchTitle')}
+          text={t('dvir.switchText', { inspected: getTruckName(vehicleId), selected: getTruckName(selectedVehicleId) })}
+          confirmLabel={t('dvir.switch')}
+          cancelLabel={t('dvir.keepTruck')}
+          onConfirm={() => selectEquipment(services, account, otherCombination)}
+          onClose={navigateBack}
         />
       )}
     </ScreenLayout>

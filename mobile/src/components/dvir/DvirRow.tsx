@@ -14,12 +14,17 @@ export function DvirRow({ dvir, syncState }: { dvir: DvirWithDefects; syncState?
   const { t } = useTranslation();
   const formatter = useFormatter();
   const hasPendingPhoto = usePendingPhotoKeys().some((key) => dvir.photoKeys.includes(key));
+  const { getUnitNumber } = useNames();
   const isOwnReport = dvir.driverId === useAccount().user.id;
   return (
     <DetailRow
-      title={joinDetails(t(`dvir.types.${dvir.type}`), useNames().getTruckName(dvir.vehicleId))}
+      title={joinDetails(
+        t(`dvir.types.${dvir.type}`),
+        t('vehicles.truck', { unitNumber: dvir.header?.unitNumber ?? getUnitNumber(dvir.vehicleId) }),
+      )}
       detail={joinDetails(
         formatter.formatDateTime(dvir.signedAt),
+        dvir.trailerNumbers && t('equipment.trailer', { trailerNumbers: dvir.trailerNumbers }),
         !isOwnReport && dvir.driverName,
         syncState && syncState !== 'synced' && t(`sync.states.${syncState}`),
         hasPendingPhoto && t('photos.pending'),

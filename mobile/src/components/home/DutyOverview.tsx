@@ -6,8 +6,8 @@ import { useLogEvaluation } from '../../hooks/useDriverLog';
 import { useIsWide } from '../../hooks/useLayout';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
 import { Column, Notice, Row } from '../common';
+import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { AccessEndedNotice } from '../driving/AccessEndedNotice';
-import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
 import { ClockGrid } from '../hos/ClockGrid';
 import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { RestProgressCard } from '../hos/RestProgressCard';
@@ -20,6 +20,7 @@ import { SyncFailureNotice } from '../sync/SyncFailureNotice';
 import { TeamCard } from '../team/TeamCard';
 import { UnassignedDrivePrompt } from '../unassigned/UnassignedDrivePrompt';
 import { CurrentStatusCard } from './CurrentStatusCard';
+import { DropAndHookButton } from './DropAndHookButton';
 import { EquipmentPrompt } from './EquipmentPrompt';
 import { OpenViolationNotice, StoppedNearLimitNotice } from './LimitNotices';
 import { MissingLocationPrompt } from './MissingLocationPrompt';
@@ -77,6 +78,7 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
         {!isWide && clocks}
         {log.hasHistory && <TaskList />}
         {!isWide && <InspectionButton />}
+        <DropAndHookButton />
         <SplitGuidance events={log.events} />
         {log.hasHistory && hos.currentEvent && <RestProgressCard hos={hos} status={hos.currentEvent.status} />}
         {log.hasHistory && <PriorDutyPrompt events={log.events} />}

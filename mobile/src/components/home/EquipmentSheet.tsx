@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useVehicleOptions } from '../../hooks/useVehicles';
 import { selectEquipment } from '../../lib/duty-tracking/driverActions';
 import { FormSelectField, FormSheet } from '../common';
+import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { EntryGuard } from '../status/EntryGuard';
 import { LoadFields } from '../vehicles/LoadFields';
 
@@ -40,6 +41,7 @@ export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode 
           hint={vehicleOptions.length === 0 ? t('equipment.noVehicles') : undefined}
         />
         <LoadFields control={form.control} />
+        <UnsafeDefectNotice combination={form.watch()} />
       </FormSheet>
     </EntryGuard>
   );

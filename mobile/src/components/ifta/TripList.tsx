@@ -10,12 +10,12 @@ import { RouteMap } from '../map/RouteMap';
 
 const formatTripTitle = ({ origin, destination }: Trip): string => `${formatTown(origin)} → ${formatTown(destination)}`;
 
-export function TripList({ quarter }: { quarter: string }): ReactNode {
+export function TripList({ quarter, vehicleId }: { quarter: string; vehicleId?: string }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getDriverName, getTruckName } = useNames();
   const [openTrip, setOpenTrip] = useState<Trip | null>(null);
-  const query = usePagedServerQuery(tripRoutes.list, (offset) => ({ query: { quarter, offset } }));
+  const query = usePagedServerQuery(tripRoutes.list, (offset) => ({ query: { quarter, vehicleId, offset } }));
 
   return (
     <>

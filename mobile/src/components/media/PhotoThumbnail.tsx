@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { COLOR, CORNER } from '../../constants/theme';
-import { useMediaSource } from '../../hooks/useMedia';
+import { MEDIA_RETRY_INTERVAL_MS, useMediaSource } from '../../hooks/useMedia';
 import { Badge, Button, ModalSheet, Touchable } from '../common';
 
 export const THUMBNAIL_SIZE = 72;
@@ -16,6 +16,11 @@ export function PhotoThumbnail({ photoKey, onRemove }: { photoKey: string; onRem
   const { height } = useWindowDimensions();
   const [hasFailed, setHasFailed] = useState(false);
   const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    if (!hasFailed) return;
+    const timer = setTimeout(() => setHasFailed(false), MEDIA_RETRY_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [hasFailed]);
   if (isError || hasFailed) return <Badge icon="image-outline" label={t('photos.pending')} />;
 
   return (

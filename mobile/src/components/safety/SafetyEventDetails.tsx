@@ -5,7 +5,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useMediaSource } from '../../hooks/useMedia';
 import { useNames } from '../../hooks/useNames';
 import { useServices } from '../../hooks/useServices';
-import { ListCard, ListRow, Notice, QueryView, ValueRow } from '../common';
+import { joinDetails } from '../../utils/formatters';
+import { AppText, ListCard, ListRow, Notice, QueryView, ValueRow } from '../common';
 import { SafetyStateBadge } from './SafetyEventRow';
 
 function Clip({ clipKey }: { clipKey: string }): ReactNode {
@@ -17,7 +18,7 @@ export function SafetyEventDetails({ event }: { event: SafetyEvent }): ReactNode
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getDriverName, getUnitNumber } = useNames();
-  const { clipKey, hasClip, speedMph, coachingNote, driverComment } = event;
+  const { clipKey, hasClip, speedMph, notes } = event;
 
   return (
     <>
@@ -40,10 +41,18 @@ export function SafetyEventDetails({ event }: { event: SafetyEvent }): ReactNode
           value={speedMph === null ? t('pairing.notReported') : t('format.mph', { value: Math.round(speedMph) })}
         />
       </ListCard>
-      {coachingNote !== '' && <Notice icon="school-outline" title={t('safety.coachingNote')} text={coachingNote} />}
-      {driverComment !== '' && (
-        <Notice icon="chatbubble-outline" title={t('safety.driverComment')} text={driverComment} />
-      )}
+      {notes.map(({ kind, authorName, writtenAt, text }, index) => (
+        <Notice
+          key={index}
+          icon={kind === 'coaching' ? 'school-outline' : 'chatbubble-outline'}
+          title={t(kind === 'coaching' ? 'safety.coachingNote' : 'safety.driverComment')}
+          text={text}
+        >
+          {writtenAt && (
+            <AppText variant="detail">{joinDetails(authorName, formatter.formatDateTime(writtenAt))}</AppText>
+          )}
+        </Notice>
+      ))}
     </>
   );
 }

@@ -2,22 +2,28 @@ import { safetyNoteSchema, safetyRoutes } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDriverOptions } from '../../hooks/useNames';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
-import { Button, ErrorNotice, NoteSheet, QueryView, Row, ScreenLayout } from '../common';
+import { Button, ConfirmSheet, ErrorNotice, NoteSheet, OptionSheet, QueryView, Row, ScreenLayout } from '../common';
 import { SafetyEventDetails } from './SafetyEventDetails';
 
 export function SafetyReviewPage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
   const query = useServerQuery(safetyRoutes.get, { params: { id } });
-  const [isCoaching, setIsCoaching] = useState(false);
-  const dismissal = useAsyncAction(() =>
-    sendMutation(safetyRoutes.review, { params: { id }, body: { state: 'dismissed' } }),
+  const driverOptions = useDriverOptions();
+  const [sheet, setSheet] = useState<'coaching' | 'dismissal' | 'driver' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const dismissEvent = (): Promise<unknown> =>
+    sendMutation(safetyRoutes.review, { params: { id }, body: { state: 'dismissed' } });
+  const dismissal = useAsyncAction(dismissEvent);
+  const correction = useAsyncAction((driverId: string | null) =>
+    sendMutation(safetyRoutes.correctDriver, { params: { id }, body: { driverId } }),
   );
 
   const footer = query.data && (
     <>
-      <ErrorNotice error={dismissal.error} />
+      <ErrorNotice error={dismissal.error ?? correction.error} />
       <Row>
         <Button
           grows
@@ -25,9 +31,9 @@ export function SafetyReviewPage({ id }: { id: string }): ReactNode {
           label={t('safety.dismiss')}
           disabled={query.data.state === 'dismissed'}
           isBusy={dismissal.isRunning}
-          onPress={dismissal.run}
+          onPress={query.data.state === 'coached' ? () => setSheet('dismissal') : dismissal.run}
         />
-        <Button grows label={t('safety.markCoached')} onPress={() => setIsCoaching(true)} />
+        <Button grows label={t('safety.markCoached')} onPress={() => setSheet('coaching')} />
       </Row>
     </>
   );
@@ -35,7 +41,33 @@ export function SafetyReviewPage({ id }: { id: string }): ReactNode {
   return (
     <ScreenLayout title={t('safety.event')} footer={footer} onRefresh={query.refetch}>
       <QueryView query={query}>{(event) => <SafetyEventDetails event={event} />}</QueryView>
-      {isCoaching && (
+      {query.data && (
+        <Button
+          variant="link"
+          label={t('safety.changeDriver')}
+          isBusy={correction.isRunning}
+          onPress={() => setSheet('driver')}
+        />
+      )}
+      {sheet === 'driver' && (
+        <OptionSheet
+          label={t('safety.changeDriver')}
+          options={[{ value: null, label: t('drivers.unknown') }, ...driverOptions]}
+          value={query.data?.driverId}
+          onChange={correction.run}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'dismissal' && (
+        <ConfirmSheet
+          title={t('safety.dismissTitle')}
+          text={t('safety.dismissText')}
+          confirmLabel={t('safety.dismiss')}
+          onConfirm={dismissEvent}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'coaching' && (
         <NoteSheet
           title={t('safety.markCoached')}
           label={t('safety.coachingNote')}
@@ -44,7 +76,7 @@ export function SafetyReviewPage({ id }: { id: string }): ReactNode {
           onSubmit={(coachingNote) =>
             sendMutation(safetyRoutes.review, { params: { id }, body: { state: 'coached', coachingNote } })
           }
-          onClose={() => setIsCoaching(false)}
+          onClose={closeSheet}
         />
       )}
     </ScreenLayout>

@@ -1,31 +1,38 @@
-import { compareText, groupBy } from '@dutyline/core';
+import { compareText, groupBy, hasSensorAlert, type SensorKind } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefreshedFleet } from '../../hooks/useCompanyState';
+import { useFleet } from '../../hooks/useCompanyState';
 import { useOpenDetail } from '../../hooks/useDetailPane';
+import { useSensorStates } from '../../hooks/useSensorStates';
 import { useServices } from '../../hooks/useServices';
 import { RecordList } from '../common';
 import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { SensorPage } from './SensorPage';
 import { SensorRow } from './SensorRow';
 
-/** Every sensor for a manager, or those of `vehicleId` for a driver. Excursions come first. */
-export function SensorList({ vehicleId }: { vehicleId?: string | null }): ReactNode {
+/** Every sensor for a manager, or those of `assetIds` for a driver. Those with an alert come first. */
+export function SensorList({ assetIds }: { assetIds?: string[] }): ReactNode {
   const { t } = useTranslation();
   const { sync } = useServices();
-  const { devices, sensorReadings } = useRefreshedFleet();
+  const { devices } = useFleet();
   const openDetail = useOpenDetail();
-  const isManaging = vehicleId === undefined;
-  const statesById = groupBy(sensorReadings, ({ deviceId }) => deviceId);
+  const isManaging = assetIds === undefined;
+  const statesById = groupBy(useSensorStates(), ({ deviceId }) => deviceId);
   const rows = devices
-    .filter((device) => device.type === 'sensor' && (isManaging || device.vehicleId === vehicleId))
+    .filter((device) => device.type === 'sensor' && (isManaging || assetIds.includes(device.vehicleId)))
     .flatMap((device) => (statesById.get(device.id) ?? [undefined]).map((state) => ({ device, state })))
     .sort(
       (left, right) =>
-        Number(right.state?.isInExcursion ?? 0) - Number(left.state?.isInExcursion ?? 0) ||
+        Number(hasSensorAlert(right.state)) - Number(hasSensorAlert(left.state)) ||
         compareText(left.device.vehicleId + left.device.name, right.device.vehicleId + right.device.name),
     );
+
+  const openSensor = (id: string, kind: SensorKind | undefined): void =>
+    openDetail({
+      href: kind ? `/manager/sensors/${id}?kind=${kind}` : `/manager/sensors/${id}`,
+      element: <SensorPage id={id} kind={kind} />,
+    });
 
   return (
     <>
@@ -37,15 +44,7 @@ export function SensorList({ vehicleId }: { vehicleId?: string | null }): ReactN
           <SensorRow
             device={device}
             state={state}
-            onPress={
-              isManaging && state
-                ? () =>
-                    openDetail({
-                      href: `/manager/sensors/${device.id}?kind=${state.kind}`,
-                      element: <SensorPage id={device.id} kind={state.kind} />,
-                    })
-                : undefined
-            }
+            onPress={isManaging ? () => openSensor(device.id, state?.kind) : undefined}
           />
         )}
         emptyState={{

@@ -1,29 +1,43 @@
-import { sensorRoutes, type SensorKind } from '@dutyline/core';
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { findSensorLimits, SENSOR_KINDS, type SensorKind } from '@dutyline/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefreshedFleet } from '../../hooks/useCompanyState';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import { ListCard, QueryView, ScreenLayout } from '../common';
-import { SensorChart } from './SensorChart';
+import { useServices } from '../../hooks/useServices';
+import { ListCard, Notice, ScreenLayout, SegmentedControl } from '../common';
+import { SensorRecordView } from './SensorRecordView';
 import { SensorRow } from './SensorRow';
 import { ThresholdForm } from './ThresholdForm';
 
-export function SensorPage({ id, kind }: { id: string; kind: SensorKind }): ReactNode {
+/** Without `kind`, the sensor has no reading yet, and the user says what it measures. It also shows an unpaired sensor's record. */
+export function SensorPage({ id, kind: knownKind }: { id: string; kind?: SensorKind }): ReactNode {
   const { t } = useTranslation();
-  const { devices, sensorReadings } = useRefreshedFleet();
-  const query = useServerQuery(sensorRoutes.listReadings, { params: { id, kind } });
-  const device = devices.find((candidate) => candidate.id === id);
-  const state = sensorReadings.find((reading) => reading.deviceId === id && reading.kind === kind);
-  if (!device || !state) return <Redirect href="/" />;
-
+  const { sync } = useServices();
+  const fleet = useRefreshedFleet();
+  const [chosenKind, setChosenKind] = useState(
+    fleet.pendingSensorLimits.find(({ deviceId }) => deviceId === id)?.kind ?? 'temp',
+  );
+  const kind = knownKind ?? chosenKind;
+  const device = fleet.devices.find((candidate) => candidate.id === id);
+  const state = fleet.sensorReadings.find((reading) => reading.deviceId === id && reading.kind === kind);
   return (
-    <ScreenLayout title={t('devices.types.sensor')} onRefresh={query.refetch}>
-      <ListCard>
-        <SensorRow device={device} state={state} />
-      </ListCard>
-      <QueryView query={query}>{({ readings }) => <SensorChart state={state} readings={readings} />}</QueryView>
-      <ThresholdForm state={state} />
+    <ScreenLayout title={t('devices.types.sensor')} onRefresh={() => sync.pullNow()}>
+      {device ? (
+        <ListCard>
+          <SensorRow device={device} state={state} />
+        </ListCard>
+      ) : (
+        <Notice icon="unlink-outline" text={t('sensors.unpaired')} />
+      )}
+      {knownKind ? (
+        <SensorRecordView id={id} kind={kind} />
+      ) : (
+        <SegmentedControl
+          options={SENSOR_KINDS.map((value) => ({ value, label: t(`sensors.kinds.${value}`) }))}
+          value={kind}
+          onChange={setChosenKind}
+        />
+      )}
+      {device && <ThresholdForm key={kind} limits={{ deviceId: id, kind, ...findSensorLimits(fleet, id, kind) }} />}
     </ScreenLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { isExcursion, MINUTE_MS, type Device, type SensorState } from '@dutyline/core';
+import { findPassedThreshold, STALE_READING_MS, type Device, type SensorState } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -8,8 +8,6 @@ import { useNow } from '../../hooks/useNow';
 import { joinDetails, joinLines } from '../../utils/formatters';
 import { AppText, Column, ListRow } from '../common';
 
-/** Three missed uploads. */
-export const STALE_READING_MS = 15 * MINUTE_MS;
 const ICON_BY_KIND = {
   temp: 'thermometer-outline',
   door: 'lock-closed-outline',
@@ -28,14 +26,21 @@ export function SensorRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMs = useNow();
-  const truckName = useNames().getTruckName(device.vehicleId);
+  const assetName = useNames().getAssetName(device.vehicleId);
   const title = device.name || device.serial;
   if (!state)
-    return <ListRow icon="radio-outline" title={title} detail={joinDetails(truckName, t('sensors.noReading'))} />;
+    return (
+      <ListRow
+        icon="radio-outline"
+        title={title}
+        detail={joinDetails(assetName, t('sensors.noReading'))}
+        onPress={onPress}
+      />
+    );
 
   const { kind, value, at, minimum, maximum } = state;
   const isStale = nowMs - Date.parse(at) > STALE_READING_MS;
-  const isOutOfRange = isExcursion({ ...state, isInExcursion: false }, value);
+  const isOutOfRange = findPassedThreshold(state, value) !== null;
   const currentColor = isOutOfRange ? COLOR.error : COLOR.text;
   const describeLimit = (name: 'minimum' | 'maximum', limit: number | null): string | false =>
     limit !== null && kind !== 'door' && `${t(`sensors.${name}`)}\u00a0${formatter.formatSensorValue(kind, limit)}`;
@@ -45,7 +50,7 @@ export function SensorRow({
       icon={ICON_BY_KIND[kind]}
       title={title}
       detail={joinLines(
-        joinDetails(truckName, formatter.formatAge(at, nowMs)),
+        joinDetails(assetName, formatter.formatAge(at, nowMs)),
         joinDetails(describeLimit('minimum', minimum), describeLimit('maximum', maximum)),
       )}
       trailing={
@@ -55,7 +60,7 @@ export function SensorRow({
           </AppText>
           {isStale && (
             <AppText variant="badge" color={COLOR.warning}>
-              {t('sensors.stale')}
+              {t(state.isSilent ? 'sensors.silent' : 'sensors.stale')}
             </AppText>
           )}
           {isOutOfRange && kind !== 'door' && (

@@ -1,4 +1,4 @@
-import { SENSOR_UNITS, sensorRoutes, sensorValueSchema, thresholdsSchema, type SensorState } from '@dutyline/core';
+import { SENSOR_UNITS, sensorRoutes, sensorValueSchema, thresholdsSchema, type SensorLimits } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ import { AppText, FieldPair, FormFooter, FormTextField, ListCard, showToast, Swi
 const typedLimitSchema = allowEmptyText(buildTypedNumberSchema(sensorValueSchema, ','));
 const schema = z.object({ minimum: typedLimitSchema, maximum: typedLimitSchema }).pipe(thresholdsSchema);
 
-export function ThresholdForm({ state: { deviceId, kind, minimum, maximum } }: { state: SensorState }): ReactNode {
+export function ThresholdForm({ limits: { deviceId, kind, minimum, maximum } }: { limits: SensorLimits }): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
   const saveEdit = useConcurrentEdit({ minimum, maximum });

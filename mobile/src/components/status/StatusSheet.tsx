@@ -1,21 +1,15 @@
-import {
-  isSpecialStatus,
-  isStatusAllowed,
-  roundEventCoordinates,
-  statusSelectionSchema,
-  type DutyStatus,
-} from '@dutyline/core';
+import { isSpecialStatus, isStatusAllowed, statusSelectionSchema, type DutyStatus } from '@dutyline/core';
 import * as Haptics from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { selectStatus } from '../../lib/duty-tracking/driverActions';
-import { FormSheet, FormTextField, Notice, PermissionNotice, PresetChips, ValueField } from '../common';
-import { UnsafeDefectNotice } from '../dvir/UnsafeDefectNotice';
+import { FormSheet, FormTextField, Notice, PresetChips } from '../common';
+import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
+import { LocationField } from './LocationField';
 import { StatusPicker } from './StatusPicker';
 
 const NOTE_PRESETS = {
@@ -27,15 +21,21 @@ const NOTE_PRESETS = {
   YM: ['movingTrailer', 'toDock'],
 } as const;
 
-export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutyStatus; onClose: () => void }): ReactNode {
+interface StatusSheetProps {
+  initialStatus: DutyStatus;
+  initialNote?: string;
+  onClose: () => void;
+}
+
+export function StatusSheet({ initialStatus, initialNote = '', onClose }: StatusSheetProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
-  const formatter = useFormatter();
-  const { data: fix = null, isPending: isLocating } = useCurrentFix();
+  const fixQuery = useCurrentFix();
+  const fix = fixQuery.data ?? null;
   const form = useSchemaForm({
     schema: statusSelectionSchema,
-    defaultValues: { status: initialStatus, coordinates: null, manualLocation: '', note: '' },
+    defaultValues: { status: initialStatus, coordinates: null, manualLocation: '', note: initialNote },
     async onSubmit(selection) {
       await selectStatus(services, account, selection);
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
@@ -58,7 +58,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
   return (
     <FormSheet
       title={t('status.sheetTitle')}
-      form={{ ...form, hasUnsavedInput: Boolean(note || manualLocation) }}
+      form={{ ...form, hasUnsavedInput: (note !== '' && note !== initialNote) || manualLocation !== '' }}
       submitLabel={t(`status.actions.${status}`)}
       onClose={onClose}
     >
@@ -67,23 +67,7 @@ export function StatusSheet({ initialStatus, onClose }: { initialStatus: DutySta
         <Notice tone="warning" text={t('errors.status_not_allowed')} />
       )}
       {status === 'D' && <UnsafeDefectNotice />}
-      {fix ? (
-        <ValueField
-          label={t('status.location')}
-          icon="location"
-          text={formatter.formatCoordinates(roundEventCoordinates(fix, status === 'PC'))}
-        />
-      ) : (
-        <FormTextField
-          control={control}
-          name="manualLocation"
-          label={t('status.location')}
-          placeholder={t('status.locationPlaceholder')}
-          hint={t(isLocating ? 'status.locating' : 'status.noFix')}
-          autoCapitalize="words"
-        />
-      )}
-      <PermissionNotice name="location" />
+      <LocationField control={control} name="manualLocation" fixQuery={fixQuery} isPersonal={status === 'PC'} />
       <FormTextField
         control={control}
         name="note"

@@ -4,6 +4,7 @@ import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { FormTextField } from '../common';
+import { TrailerField } from './TrailerField';
 
 type Load = Omit<Equipment, 'vehicleId'>;
 
@@ -15,13 +16,7 @@ export function LoadFields<Values extends Load, Output>({
   const { t } = useTranslation();
   return (
     <>
-      <FormTextField
-        control={control}
-        name={'trailerNumbers' as FieldPath<Values>}
-        label={t('equipment.trailers')}
-        hint={t('equipment.trailersHint')}
-        {...CODE_INPUT}
-      />
+      <TrailerField control={control} name={'trailerNumbers' as FieldPath<Values>} />
       <FormTextField
         control={control}
         name={'shippingDocument' as FieldPath<Values>}

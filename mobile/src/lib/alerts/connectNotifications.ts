@@ -1,4 +1,11 @@
-import { blocksDriving, getLogDate, getUnsafeDrivingKey, HOUR_MS, isRecordingDrive } from '@dutyline/core';
+import {
+  blocksDriving,
+  getCombination,
+  getLogDate,
+  getUnsafeDrivingKey,
+  HOUR_MS,
+  isRecordingDrive,
+} from '@dutyline/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { AppAdapters, LocalNotification, Unsubscribe } from '../../adapters/types';
@@ -6,13 +13,15 @@ import { runInBackground } from '../../utils/logging';
 import { RetryingTask } from '../../utils/RetryingTask';
 import type { BackgroundService } from '../background/BackgroundService';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { describeDefect, readVehicleDefects } from '../defects/defects';
+import { describeDefect, describeUnsafeAsset, readCombinationDefects } from '../defects/defects';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import type { EngineLink } from '../engine-link/EngineLink';
+import type { SensorRecorder } from '../safety/SensorRecorder';
 import type { CompanyCache } from '../session/CompanyCache';
 import type { Session } from '../session/Session';
 import { listAccounts } from '../session/sessionState';
 import type { TokenStore } from '../session/TokenStore';
+import type { SyncEngine } from '../sync/SyncEngine';
 import type { AppClock } from '../time/AppClock';
 import type { HosMonitor } from './HosMonitor';
 
@@ -27,7 +36,9 @@ interface NotificationDependencies {
   hosMonitor: HosMonitor;
   i18n: I18n;
   queryClient: QueryClient;
+  sensorRecorder: SensorRecorder;
   session: Session;
+  sync: SyncEngine;
   tokens: TokenStore;
 }
 
@@ -116,13 +127,16 @@ async function announceUnsafeDefects(
   const { account } = session.store.getState();
   const { operatorId, equipment } = dutyTracker.store.getState();
   if (!account) return;
-  for (const defect of (
-    await readVehicleDefects(database, companyCache.getFleet(account.user.id), equipment.vehicle?.id)
-  ).filter(blocksDriving)) {
+  const defects = await readCombinationDefects(
+    database,
+    companyCache.getFleet(account.user.id),
+    getCombination(equipment),
+  );
+  for (const defect of defects.filter(blocksDriving)) {
     const id = getUnsafeDrivingKey(defect.id, operatorId, getLogDate(clock.now(), account.company.timezone));
     presentNotification({
       id,
-      title: t('dvir.unsafeTruck'),
+      title: describeUnsafeAsset(t, defect),
       body: describeDefect(t, defect),
       subject: { kind: 'ownDefect', id: defect.id },
     });
@@ -147,8 +161,11 @@ export function connectNotifications(dependencies: NotificationDependencies): vo
   adapters.pushGateway.onMessage(({ deduplicationKey, title, body, subject }) => {
     presentNotification({ id: deduplicationKey, title, body, subject });
     void queryClient.invalidateQueries({ queryKey: ['server'] });
+    // A trailer's changes are not signalled to its driver.
+    if (subject?.kind === 'ownDefect' || subject?.kind === 'ownSensor') void dependencies.sync.pullNow();
   });
   dependencies.hosMonitor.subscribeToNotices(presentNotification);
+  dependencies.sensorRecorder.subscribeToNotices(presentNotification);
   registerPushUsers(dependencies);
   announceDutyPrompts(dependencies, presentNotification);
   dependencies.dutyTracker.store.subscribe((view, previous) => {

@@ -1,4 +1,10 @@
-import { buildTrackedDriver, DIAGNOSTIC, hasUnassignedDiagnostic, type Account } from '@dutyline/core';
+import {
+  buildTrackedDriver,
+  DIAGNOSTIC,
+  hasUnassignedDiagnostic,
+  isRecordingDrive,
+  type Account,
+} from '@dutyline/core';
 import type { AppAdapters } from '../../adapters/types';
 import { runInBackground } from '../../utils/logging';
 import type { LocalDatabase } from '../database/LocalDatabase';
@@ -36,6 +42,17 @@ async function applySession({ companyCache, session, dutyTracker }: ConnectionDe
     type: 'driversChanged',
     drivers: listDriverAccounts(state).map(buildTrackedDriver),
   });
+}
+
+/** Deselects an archived truck once its drive is over. */
+function releaseArchivedVehicle({ adapters, companyCache, dutyTracker, session }: ConnectionDependencies): void {
+  const state = dutyTracker.getState();
+  const { account } = session.store.getState();
+  const vehicle =
+    account && companyCache.getFleet(account.user.id).vehicles.find(({ id }) => id === state.equipment.vehicle?.id);
+  if (!vehicle?.deleted || isRecordingDrive(state) || state.engine.isMoving) return;
+  const input = { type: 'equipmentSelected', equipment: { ...state.equipment, vehicle: null } } as const;
+  runInBackground(adapters.logger, 'deselecting the archived truck', dutyTracker.performAction(input));
 }
 
 function applyLog(
@@ -96,6 +113,7 @@ export async function connectDutyTracker(dependencies: ConnectionDependencies): 
   database.subscribeToTopics([storedTrackerState.topic], () =>
     runInBackground(adapters.logger, 'closing ended sessions', session.closeEndedSessions()),
   );
+  for (const { store } of [companyCache, dutyTracker]) store.subscribe(() => releaseArchivedVehicle(dependencies));
   session.store.subscribe(handleSessionChange);
   companyCache.store.subscribe(handleSessionChange);
   await applySessionAndLogs();

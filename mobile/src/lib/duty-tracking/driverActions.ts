@@ -5,6 +5,7 @@ import {
   buildTimeline,
   findExceptionRefusal,
   findStatusAt,
+  getCombination,
   getDayInterval,
   isMovingStatus,
   isRepeatedSelection,
@@ -15,6 +16,7 @@ import {
   toTimestamp,
   type Account,
   type Certification,
+  type Combination,
   type Drive,
   type DutyEvent,
   type Equipment,
@@ -23,7 +25,7 @@ import {
   type StatusSelection,
 } from '@dutyline/core';
 import type { LocalDatabase, SqlReader } from '../database/LocalDatabase';
-import { readVehicleDefects } from '../defects/defects';
+import { readCombinationDefects } from '../defects/defects';
 import { readDriverLog, readRecentLog } from '../duty-log/readDriverLog';
 import type { CompanyCache } from '../session/CompanyCache';
 import type { Session } from '../session/Session';
@@ -38,20 +40,28 @@ export interface ActionDependencies {
   session: Session;
 }
 
+async function assertSafeToDrive(
+  { companyCache, database }: ActionDependencies,
+  userId: string,
+  combination: Combination,
+): Promise<void> {
+  const defect = (await readCombinationDefects(database, companyCache.getFleet(userId), combination)).find(
+    blocksDriving,
+  );
+  if (defect) throw new RefusalError('unsafe_defect', `defect ${defect.id} is unsafe and open`);
+}
+
 /** A co-driver who selects D, PC or YM also takes the wheel. */
 export async function selectStatus(
   dependencies: ActionDependencies,
   account: Account,
   selection: StatusSelection,
 ): Promise<void> {
-  const { clock, companyCache, database, dutyTracker } = dependencies;
+  const { clock, database, dutyTracker } = dependencies;
   const { user, company } = account;
   assertStatusAllowed(selection.status, company, user);
-  const vehicleId = dutyTracker.getState().equipment.vehicle?.id;
-  if (selection.status === 'D') {
-    const defect = (await readVehicleDefects(database, companyCache.getFleet(user.id), vehicleId)).find(blocksDriving);
-    if (defect) throw new RefusalError('unsafe_defect', `defect ${defect.id} is unsafe and open`);
-  }
+  const combination = getCombination(dutyTracker.getState().equipment);
+  if (selection.status === 'D') await assertSafeToDrive(dependencies, user.id, combination);
   if (isMovingStatus(selection.status) && dutyTracker.store.getState().operatorId !== user.id)
     await selectOperator(dependencies, user.id);
 
@@ -59,7 +69,7 @@ export async function selectStatus(
     readDriverLog(reader, user.id, { startMs: clock.now(), endMs: clock.now() }),
   );
   const currentEvent = findStatusAt(buildTimeline(events), toTimestamp(clock.now()));
-  const isRepeat = currentEvent?.vehicleId === (vehicleId ?? null) && isRepeatedSelection(selection, currentEvent);
+  const isRepeat = currentEvent?.vehicleId === combination.vehicleId && isRepeatedSelection(selection, currentEvent);
   await dutyTracker.performAction({ type: 'statusSelected', driverId: user.id, selection, isRepeat });
 }
 
@@ -79,17 +89,23 @@ export function enterMissingLocation(
   return dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [draft] });
 }
 
-/** Changes the given fields of the equipment, and keeps the others. */
-export function selectEquipment(
-  { companyCache, dutyTracker }: ActionDependencies,
+/** Changes the given fields of the equipment, and keeps the others. In D, what is added must be safe. */
+export async function selectEquipment(
+  dependencies: ActionDependencies,
   { user }: Account,
   { vehicleId, ...load }: Pick<Equipment, 'vehicleId'> & Partial<Equipment>,
 ): Promise<void> {
+  const { companyCache, dutyTracker } = dependencies;
+  const { equipment: previous, operatorStatus } = dutyTracker.store.getState();
   const vehicle = companyCache.getFleet(user.id).vehicles.find(({ id }) => id === vehicleId) ?? null;
-  return dutyTracker.performAction({
-    type: 'equipmentSelected',
-    equipment: { ...dutyTracker.getState().equipment, ...load, vehicle },
-  });
+  const equipment = { ...previous, ...load, vehicle };
+  if (operatorStatus === 'D') {
+    await assertSafeToDrive(dependencies, user.id, {
+      vehicleId: vehicleId === previous.vehicle?.id ? null : vehicleId,
+      trailerNumbers: equipment.trailerNumbers === previous.trailerNumbers ? '' : equipment.trailerNumbers,
+    });
+  }
+  await dutyTracker.performAction({ type: 'equipmentSelected', equipment });
 }
 
 async function readNewCertification(

@@ -72,6 +72,10 @@ export class EngineLink {
     this.updateConnection();
   }
 
+  listUnits(): PairedUnit[] {
+    return this.units;
+  }
+
   /** Works offline. The queued pairing fetches the device token later. */
   async pairUnit(unit: PairedUnit, userId: string): Promise<void> {
     const { database } = this.dependencies;

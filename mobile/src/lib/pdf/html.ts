@@ -25,6 +25,7 @@ const STYLE = `
   @page { margin: 0.5in }
   body { font: 10pt sans-serif; color: ${PAPER_COLOR.text}; background: ${PAPER_COLOR.background} }
   h1 { font-size: 16pt; margin: 0 0 8pt }
+  h2 { font-size: 11pt; margin: 10pt 0 0 }
   section + section { break-before: page }
   table { width: 100%; border-collapse: collapse; margin: 10pt 0; font-size: 8.5pt }
   th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; border-bottom: 1px solid ${PAPER_COLOR.border} }

@@ -18,6 +18,19 @@ export async function savePulledRecords<Kind extends RecordKind>(
   }
 }
 
+/** Stores one page of a user's list. */
+export async function savePulledPage<Kind extends RecordKind>(
+  transaction: Transaction,
+  kind: Kind,
+  ownerId: string,
+  offset: number,
+  records: PayloadByKind[Kind][],
+): Promise<void> {
+  if (offset === 0 && getPull(kind).canChangeOwner)
+    await transaction.writeRows(kind, 'DELETE FROM pulled_records WHERE kind = ? AND owner_id = ?', [kind, ownerId]);
+  await savePulledRecords(transaction, kind, ownerId, records);
+}
+
 export function deletePulledRecords(transaction: Transaction, kind: RecordKind): Promise<void> {
   return transaction.writeRows(kind, 'DELETE FROM pulled_records WHERE kind = ?', [kind]);
 }

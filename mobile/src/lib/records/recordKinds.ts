@@ -196,6 +196,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind
     pull: {
       getId,
       getTime: ({ at }) => at,
+      canChangeOwner: true,
       fetchPage: (sendRequest, driverId, offset) => sendRequest(safetyRoutes.list, { query: { driverId, offset } }),
     },
   },

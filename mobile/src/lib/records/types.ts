@@ -53,6 +53,8 @@ export interface Pull<Payload> {
   getId(record: Payload): string;
   /** Lists are sorted by it, newest first. */
   getTime(record: Payload): string;
+  /** True when the server can move a record to another user. The first page then replaces the stored copies. */
+  canChangeOwner?: boolean;
   /** Reads a page of a user's own records. Without it, they arrive in the feed or in the upload's response. */
   fetchPage?(
     sendRequest: RequestSender,

@@ -1,10 +1,10 @@
-import { DUTY_STATUSES, MOVING_STATUSES } from '@dutyline/core';
+import { ASSIGNMENT_STATUSES, DUTY_STATUSES, EQUIPMENT_USE_STATUSES, MOVING_STATUSES } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 
 const IS_IN_EFFECT = sql`record_state = 'active' AND NOT EXISTS (SELECT FROM overridden_statuses WHERE event_id = id)`;
 
 /** A subquery of a driver's status event at an instant. */
-function selectStatusAt(driverId: RawBuilder<unknown>, at: RawBuilder<unknown>): RawBuilder<unknown> {
+export function selectStatusAt(driverId: RawBuilder<unknown>, at: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
     SELECT id, driver_id, vehicle_id, status, start_at FROM duty_events AS statuses
     WHERE statuses.driver_id = ${driverId} AND start_at <= ${at} AND ${IS_IN_EFFECT} AND status = ANY (${DUTY_STATUSES})
@@ -23,31 +23,54 @@ export function selectOperatorAt(vehicleId: RawBuilder<unknown>, at: RawBuilder<
     WHERE operator.vehicle_id = ${vehicleId} AND operator.status = ANY (${MOVING_STATUSES})`;
 }
 
+/** Of two drivers who sign in on one phone, the second is the co-driver. */
+const IS_EQUIPMENT_USE = sql`(status = ANY (${EQUIPMENT_USE_STATUSES}) OR (status = 'LOGIN' AND recorded ->> 'coDriverId' IS NULL))`;
+
 /**
- * A subquery of the present status of a vehicle's driver. Of two drivers, it is that of the one at the wheel. It has no
- * row after the driver chose another vehicle, or after unidentified driving that followed their last event.
+ * A subquery of the driver who had a truck at an instant, with their status and their last assignment event. It is the
+ * one at the wheel, or else the last to use it. It has no row after that driver signed out or chose another truck, or
+ * after unidentified driving that followed their last event.
  */
-export function selectVehicleDriver(vehicleId: RawBuilder<unknown>): RawBuilder<{ driverId: string }> {
+export function selectVehicleDriver(
+  vehicleId: RawBuilder<unknown>,
+  at: RawBuilder<unknown> = sql`'infinity'`,
+): RawBuilder<{ driverId: string }> {
   return sql`
-    SELECT latest.* FROM (
-      SELECT DISTINCT driver_id FROM (
-        SELECT driver_id FROM duty_events WHERE vehicle_id = ${vehicleId} ORDER BY start_at DESC LIMIT 10
-      ) AS recent_events
+    SELECT recent_drivers.driver_id, latest.status, latest.start_at, assignment.recorded FROM (
+      SELECT driver_id, max(start_at) AS last_event_at, max(start_at) FILTER (WHERE is_use) AS last_use_at FROM (
+        SELECT driver_id, start_at, ${IS_EQUIPMENT_USE} AS is_use FROM duty_events AS recent
+        WHERE recent.vehicle_id = ${vehicleId} AND recent.start_at <= ${at} AND record_state = 'active' AND driver_id IS NOT NULL
+        ORDER BY start_at DESC LIMIT 10
+      ) AS recent_events GROUP BY driver_id
     ) AS recent_drivers
-    CROSS JOIN LATERAL (${selectStatusAt(sql`recent_drivers.driver_id`, sql`'infinity'`)}) AS latest
+    LEFT JOIN LATERAL (${selectStatusAt(sql`recent_drivers.driver_id`, at)}) AS latest ON true
     CROSS JOIN LATERAL (
-      SELECT vehicle_id FROM duty_events
-      WHERE driver_id = latest.driver_id AND (id = latest.id OR status = 'EQUIPMENT_CHANGE') AND start_at >= latest.start_at
+      SELECT vehicle_id, status, recorded FROM duty_events AS events
+      WHERE driver_id = recent_drivers.driver_id AND events.start_at BETWEEN coalesce(latest.start_at, '-infinity') AND ${at}
+        AND status = ANY (${ASSIGNMENT_STATUSES}) AND (id = latest.id OR status != ALL (${DUTY_STATUSES}))
+        -- A sign-in on a second phone has no truck.
+        AND (vehicle_id IS NOT NULL OR status NOT IN ('LOGIN', 'LOGOUT'))
       ORDER BY start_at DESC, seq DESC LIMIT 1
-    ) AS equipment
-    WHERE equipment.vehicle_id = ${vehicleId} AND NOT EXISTS (
-      SELECT FROM duty_events AS unidentified
-      WHERE unidentified.vehicle_id = ${vehicleId} AND driver_id IS NULL AND status = 'D'
-        AND start_at >= (SELECT max(start_at) FROM duty_events WHERE driver_id = latest.driver_id)
-        AND start_at > latest.start_at)
-    ORDER BY latest.status = ANY (${MOVING_STATUSES}) DESC, latest.start_at DESC LIMIT 1`;
+    ) AS assignment
+    WHERE assignment.vehicle_id = ${vehicleId} AND assignment.status != 'LOGOUT'
+      AND (latest.status = 'D' OR NOT EXISTS (
+        SELECT FROM duty_events AS unidentified
+        WHERE unidentified.vehicle_id = ${vehicleId} AND driver_id IS NULL AND status = 'D'
+          AND unidentified.start_at BETWEEN last_event_at AND ${at}))
+    ORDER BY latest.status = ANY (${MOVING_STATUSES}) IS TRUE DESC, last_use_at DESC NULLS LAST, latest.status = 'ON' IS TRUE DESC, last_event_at DESC
+    LIMIT 1`;
 }
 
+const IS_TRUCK_IN_PERSONAL_USE = sql`EXISTS (
+  SELECT FROM (${selectOperatorAt(sql`positions.vehicle_id`, sql`positions.at`)}) AS operator WHERE status = 'PC')`;
+
+const IS_TRAILER_IN_PERSONAL_USE = sql`EXISTS (
+  SELECT FROM vehicles AS trailer
+  JOIN duty_events AS personal ON personal.company_id = trailer.company_id AND personal.status = 'PC'
+    AND personal.start_at BETWEEN positions.at - interval '3 days' AND positions.at
+  WHERE trailer.id = positions.vehicle_id AND kind = 'trailer'
+    AND unit_number = ANY (string_to_array(recorded ->> 'trailerNumbers', ' '))
+    AND personal.id = (SELECT id FROM (${selectStatusAt(sql`personal.driver_id`, sql`positions.at`)}) AS present))`;
+
 /** A wired tracker cannot flag its positions, so personal conveyance is read from the log. */
-export const IS_PERSONAL_POSITION = sql<boolean>`(is_personal OR (is_from_tracker AND EXISTS (
-  SELECT FROM (${selectOperatorAt(sql`positions.vehicle_id`, sql`positions.at`)}) AS operator WHERE status = 'PC')))`;
+export const IS_PERSONAL_POSITION = sql<boolean>`(is_personal OR (is_from_tracker AND (${IS_TRUCK_IN_PERSONAL_USE} OR ${IS_TRAILER_IN_PERSONAL_USE})))`;

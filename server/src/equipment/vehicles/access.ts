@@ -21,6 +21,7 @@ export async function filterWritableVehicleIds(
     .select('id')
     .where('id', 'in', vehicleIds)
     .where('companyId', '=', caller.companyId)
+    .where('kind', '=', 'truck')
     .execute();
   return new Set(rows.map((row) => row.id));
 }

@@ -1,4 +1,5 @@
 import { vehicleSchema, type Vehicle } from '@dutyline/core';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { isAmong } from '../../infrastructure/database/expressions';
 import { mapConstraintErrors, requireRow } from '../../infrastructure/database/refusals';
@@ -10,35 +11,41 @@ const CODE_BY_CONSTRAINT = {
   vehicles_vin: 'vin_in_use',
 } as const;
 
-export function findVehicle(
-  database: Database,
-  companyId: string,
-  vehicleId: string,
-): Promise<VehicleTable | undefined> {
+export type AssetRow = Selectable<VehicleTable>;
+
+export function findAsset(database: Database, companyId: string, assetId: string): Promise<AssetRow | undefined> {
   return database
     .selectFrom('vehicles')
     .selectAll()
-    .where('id', '=', vehicleId)
+    .where('id', '=', assetId)
     .where('companyId', '=', companyId)
     .executeTakeFirst();
 }
 
-export async function getVehicle(database: Database, companyId: string, vehicleId: string): Promise<Vehicle> {
-  return requireRow(await findVehicle(database, companyId, vehicleId), `vehicle ${vehicleId}`);
+/** Returns a truck or a trailer. */
+export async function getAsset(database: Database, companyId: string, assetId: string): Promise<AssetRow> {
+  return requireRow(await findAsset(database, companyId, assetId), `vehicle ${assetId}`);
 }
 
-/** Lists the company's vehicles, or those of `vehicleIds`. It includes deleted ones. */
+/** Returns a truck. */
+export async function getVehicle(database: Database, companyId: string, vehicleId: string): Promise<Vehicle> {
+  const asset = await findAsset(database, companyId, vehicleId);
+  return requireRow(asset?.kind === 'truck' ? asset : undefined, `vehicle ${vehicleId}`);
+}
+
+/** Lists the company's trucks, or those of `vehicleIds`. It includes deleted ones. */
 export function listVehicles(database: Database, companyId: string, vehicleIds?: string[]): Promise<Vehicle[]> {
   return database
     .selectFrom('vehicles')
     .select(vehicleSchema.keyof().options)
     .where(isAmong('id', vehicleIds))
     .where('companyId', '=', companyId)
+    .where('kind', '=', 'truck')
     .orderBy('unitNumber')
     .execute();
 }
 
-export function insertVehicle(database: Database, vehicle: VehicleTable): Promise<Vehicle> {
+export function insertVehicle(database: Database, vehicle: Insertable<VehicleTable>): Promise<AssetRow> {
   return mapConstraintErrors(
     database.insertInto('vehicles').values(vehicle).returningAll().executeTakeFirstOrThrow(),
     CODE_BY_CONSTRAINT,
@@ -54,7 +61,7 @@ export async function countVehicles(database: Database, companyId: string): Prom
   return vehicleCount;
 }
 
-export async function lockVehicle(transaction: Database, companyId: string, vehicleId: string): Promise<Vehicle> {
+export async function lockVehicle(transaction: Database, companyId: string, vehicleId: string): Promise<AssetRow> {
   const vehicle = await transaction
     .selectFrom('vehicles')
     .selectAll()
@@ -69,8 +76,8 @@ export async function updateVehicle(
   database: Database,
   companyId: string,
   vehicleId: string,
-  changes: Partial<VehicleTable>,
-): Promise<Vehicle> {
+  changes: Updateable<VehicleTable>,
+): Promise<AssetRow> {
   const update = database
     .updateTable('vehicles')
     .set(changes)

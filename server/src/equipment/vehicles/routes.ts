@@ -2,6 +2,7 @@ import { vehicleRoutes } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerCommand, registerRoute } from '../../infrastructure/http/registerRoute';
+import { archiveAsset } from './archiveAsset';
 import { updateVehicle } from './queries';
 import { createVehicle, editVehicle } from './saveVehicle';
 
@@ -10,7 +11,11 @@ export function registerVehicleRoutes(app: FastifyInstance, { database }: Server
   registerRoute(app, vehicleRoutes.update, ({ caller, params, body }) =>
     editVehicle(database, caller.companyId, params.id, body),
   );
-  registerCommand(app, vehicleRoutes.delete, async ({ caller, params }) => {
-    await updateVehicle(database, caller.companyId, params.id, { deleted: true });
+  registerCommand(app, vehicleRoutes.delete, ({ caller, params }) =>
+    database.transaction().execute((transaction) => archiveAsset(transaction, caller.companyId, params.id)),
+  );
+
+  registerCommand(app, vehicleRoutes.restore, async ({ caller, params }) => {
+    await updateVehicle(database, caller.companyId, params.id, { deleted: false });
   });
 }

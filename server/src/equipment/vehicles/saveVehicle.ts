@@ -1,6 +1,26 @@
-import { isEmptyObject, resolveEdit, type RouteBody, type Vehicle, type vehicleRoutes } from '@dutyline/core';
+import {
+  findArchivedAsset,
+  isEmptyObject,
+  RefusalError,
+  resolveEdit,
+  type RouteBody,
+  type Vehicle,
+  type vehicleRoutes,
+} from '@dutyline/core';
 import type { Database } from '../../infrastructure/database/connection';
-import { findVehicle, insertVehicle, lockVehicle, updateVehicle } from './queries';
+import { findAsset, getVehicle, insertVehicle, lockVehicle, updateVehicle } from './queries';
+
+/** A second copy would have none of the archived one's defects and history. */
+export async function assertVinNotArchived(database: Database, companyId: string, vin: string): Promise<void> {
+  const assets = await database
+    .selectFrom('vehicles')
+    .select(['id', 'vin', 'deleted'])
+    .where((where) => where.and({ companyId, vin }))
+    .execute();
+  const archived = findArchivedAsset(assets, vin);
+  if (archived)
+    throw new RefusalError('vin_archived', `vin belongs to the archived vehicle ${archived.id}; restore that one`);
+}
 
 export function editVehicle(
   database: Database,
@@ -9,7 +29,8 @@ export function editVehicle(
   { original, ...fields }: RouteBody<typeof vehicleRoutes.update>,
 ): Promise<Vehicle> {
   return database.transaction().execute(async (transaction) => {
-    const vehicle = await lockVehicle(transaction, companyId, vehicleId);
+    await lockVehicle(transaction, companyId, vehicleId);
+    const vehicle = await getVehicle(transaction, companyId, vehicleId);
     const changes = resolveEdit(vehicle, original, fields);
     return isEmptyObject(changes) ? vehicle : updateVehicle(transaction, companyId, vehicleId, changes);
   });
@@ -21,8 +42,11 @@ export async function createVehicle(
   companyId: string,
   { id, ...fields }: RouteBody<typeof vehicleRoutes.create>,
 ): Promise<Vehicle> {
-  const vehicle = await findVehicle(database, companyId, id);
-  if (!vehicle) return insertVehicle(database, { ...fields, id, companyId, deleted: false, createdFields: fields });
+  const vehicle = await findAsset(database, companyId, id);
+  if (!vehicle) {
+    await assertVinNotArchived(database, companyId, fields.vin);
+    return insertVehicle(database, { ...fields, id, companyId, deleted: false, createdFields: fields });
+  }
   await editVehicle(database, companyId, id, { ...fields, original: vehicle.createdFields ?? fields });
   return updateVehicle(database, companyId, id, { createdFields: fields });
 }

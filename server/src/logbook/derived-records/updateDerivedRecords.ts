@@ -1,6 +1,6 @@
-import { compareEvents, isDutyStatus, type DutyEvent } from '@dutyline/core';
+import { ASSIGNMENT_STATUSES, compareEvents, isDutyStatus, type DutyEvent } from '@dutyline/core';
 import { updateCompany } from '../../accounts/companies/queries';
-import { attributeSafetyEvents } from '../../safety/safety-events/queries';
+import { attributeSafetyEvents } from '../../safety/safety-events/eventDrivers';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
 import { markOutdatedRequests } from '../edit-requests/editRequests';
 import { markViolationsDuringStops, updateViolations } from '../violations/updateViolations';
@@ -15,7 +15,8 @@ export async function updateDerivedRecords(log: LogTransaction, changedEvents: D
 
   const statusEvents = changedEvents.filter(({ status }) => isDutyStatus(status));
   if (statusEvents.length > 0) await markOutdatedRequests(log);
-  const [firstChange] = [...statusEvents, ...overriddenEvents].sort(compareEvents);
+  const assignmentEvents = changedEvents.filter(({ status }) => ASSIGNMENT_STATUSES.includes(status));
+  const [firstChange] = [...assignmentEvents, ...overriddenEvents].sort(compareEvents);
   const vehicleIds = changedEvents.flatMap(({ vehicleId }) => vehicleId ?? []);
   if (firstChange) await attributeSafetyEvents(transaction, vehicleIds, firstChange.startAt);
   if (!company.isTimezoneLocked && changedEvents.some(({ certification }) => certification))

@@ -11,11 +11,12 @@ import {
 } from '@dutyline/core';
 import { sql } from 'kysely';
 import { markUserSynced } from '../../accounts/users/queries';
+import { updateTrailerUses } from '../../equipment/assignments/updateTrailerUses';
 import { filterWritableVehicleIds } from '../../equipment/vehicles/access';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { assertDeviceType, type Caller } from '../../infrastructure/http/callers';
-import { announceUnsafeDriving } from '../../safety/dvirs/announceUnsafeDriving';
+import { checkNewDrives } from '../../safety/dvirs/announceUnsafeDriving';
 import { deactivateFutureEvents } from '../derived-records/deactivateFutureEvents';
 import { updateDerivedRecords } from '../derived-records/updateDerivedRecords';
 import { changeDriverLog, type LogTransaction } from '../duty-log/changeDriverLog';
@@ -49,11 +50,8 @@ async function storeDriverEvents(log: LogTransaction, batch: EventBatch, events:
   await markUserSynced(transaction, driver.id, toTimestamp(nowMs));
   await updateDerivedRecords(log, [...newEvents, ...(await deactivateFutureEvents(log, newEvents))]);
   await announceMalfunctions(transaction, driver.companyId, newEvents);
-  await announceUnsafeDriving(
-    transaction,
-    driver.companyId,
-    newEvents.filter(({ status }) => status === 'D'),
-  );
+  await updateTrailerUses(transaction, driver, newEvents);
+  await checkNewDrives(transaction, driver.companyId, newEvents);
 }
 
 async function partitionByDeactivation(

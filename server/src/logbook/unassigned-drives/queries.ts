@@ -1,6 +1,5 @@
 import {
   DUTY_STATUSES,
-  isAutomaticDriving,
   listDrives,
   toTimestamp,
   UNASSIGNED_HISTORY_MS,
@@ -15,7 +14,7 @@ import type { Database } from '../../infrastructure/database/connection';
 import { isAmong, matchAny } from '../../infrastructure/database/expressions';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
 import { requireRow } from '../../infrastructure/database/refusals';
-import { announceUnsafeDriving } from '../../safety/dvirs/announceUnsafeDriving';
+import { checkNewDrives } from '../../safety/dvirs/announceUnsafeDriving';
 import { convertRowToEvent, insertEvents } from '../duty-log/eventQueries';
 import { announceMalfunctions } from '../malfunctions/announceMalfunctions';
 
@@ -28,7 +27,7 @@ export async function storeUnassignedEvents(
   events: DutyEvent[],
 ): Promise<void> {
   const newEvents = await insertEvents(transaction, companyId, 0, events);
-  await announceUnsafeDriving(transaction, companyId, newEvents.filter(isAutomaticDriving));
+  await checkNewDrives(transaction, companyId, newEvents);
   await announceMalfunctions(transaction, companyId, newEvents);
 
   const periodIds = events.flatMap(({ drivingPeriodId }) => drivingPeriodId ?? []);

@@ -12,7 +12,7 @@ export async function listVehicleLocations(database: Database, companyId: string
     SELECT vehicles.id AS vehicle_id, current.driver_id, current.status
     FROM vehicles
     LEFT JOIN LATERAL (${selectVehicleDriver(sql`vehicles.id`)}) AS current ON true
-    WHERE company_id = ${companyId} AND NOT deleted`.execute(database);
+    WHERE company_id = ${companyId} AND kind = 'truck' AND NOT deleted`.execute(database);
   const positions = await database
     .selectFrom('latestPositions')
     .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
@@ -66,6 +66,9 @@ export async function listTrips(
     .selectFrom('trips')
     .select('trip')
     .where((where) => where.and(filter))
+    .$if(!filter.vehicleId, (trips) =>
+      trips.where(sql<boolean>`(SELECT kind FROM vehicles WHERE id = vehicle_id) = 'truck'`),
+    )
     .where('startAt', '>=', startAt)
     .where('startAt', '<', endAt)
     .orderBy('startAt', 'desc')

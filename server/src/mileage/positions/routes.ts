@@ -1,7 +1,7 @@
 import { getQuarterRange, positionRoutes, tripRoutes, type TimeRange } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import { getCompanyTimeRange } from '../../accounts/companies/queries';
-import { getVehicle } from '../../equipment/vehicles/queries';
+import { getAsset, getVehicle } from '../../equipment/vehicles/queries';
 import { createCsvStream } from '../../infrastructure/csv/writeCsv';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerRoute } from '../../infrastructure/http/registerRoute';
@@ -23,7 +23,7 @@ export function registerPositionRoutes(app: FastifyInstance, dependencies: Serve
     return { vehicles: await listVehicleLocations(database, companyId) };
   });
   registerRoute(app, positionRoutes.getRoute, async ({ caller: { companyId }, params, query }) => {
-    const vehicle = await getVehicle(database, companyId, params.id);
+    const vehicle = await getAsset(database, companyId, params.id);
     await updateMileage(database, companyId);
     return { lines: await readRouteLines(database, vehicle.id, query) };
   });

@@ -1,4 +1,5 @@
 import { attachDefects, readStoredDvir, type Defect, type DvirWithDefects } from '@dutyline/core';
+import { sql } from 'kysely';
 import { getOwnershipFilter } from '../../accounts/users/access';
 import type { Database } from '../../infrastructure/database/connection';
 import { isAmong, matchAny } from '../../infrastructure/database/expressions';
@@ -7,13 +8,14 @@ import type { UserCaller } from '../../infrastructure/http/callers';
 
 const MAX_SNAPSHOT_DEFECTS = 2000;
 
-/** Lists the defects that are open or that wait for the next driver's review, unsafe ones first. */
+/** Lists the defects that wait for a repair, a driver's review or a manager's check, unsafe ones first. */
 export function listUnreviewedDefects(database: Database, companyId: string, vehicleIds?: string[]): Promise<Defect[]> {
   return database
     .selectFrom('defects')
     .selectAll()
     .where('companyId', '=', companyId)
-    .where('review', 'is', null)
+    .where((where) => where('review', 'is', null).or('needsManagerCheck', '=', true))
+    .where(sql<boolean>`NOT (SELECT deleted FROM vehicles WHERE vehicles.id = vehicle_id)`)
     .where(isAmong('vehicleId', vehicleIds))
     .orderBy('isUnsafe', 'desc')
     .orderBy('reportedAt', 'desc')
@@ -25,13 +27,16 @@ export function listUnreviewedDefects(database: Database, companyId: string, veh
 export async function listDvirs(
   database: Database,
   caller: UserCaller,
-  filter: { id?: string; vehicleId?: string; driverId?: string },
+  { vehicleId, ...filter }: { id?: string; vehicleId?: string; driverId?: string },
   offset = 0,
 ): Promise<Page<DvirWithDefects>> {
   const { items, nextOffset } = await readPage(
     database
       .selectFrom('dvirs')
-      .select('recorded')
+      .select(['recorded', 'header', 'vehicleId', 'trailerIds'])
+      .$if(vehicleId !== undefined, (query) =>
+        query.where(sql<boolean>`(vehicle_id = ${vehicleId} OR trailer_ids @> ARRAY[${vehicleId}::uuid])`),
+      )
       .where((where) => where.and({ ...filter, ...getOwnershipFilter(caller) }))
       .orderBy('signedAt', 'desc')
       .orderBy('id'),
@@ -40,8 +45,12 @@ export async function listDvirs(
   const defects = await database
     .selectFrom('defects')
     .selectAll()
-    .where('dvirId', '=', matchAny(items.map(({ recorded }) => recorded.id)))
+    .where('vehicleId', '=', matchAny(items.flatMap((item) => [item.vehicleId, ...item.trailerIds])))
+    .where(sql<boolean>`(dvir_id = ${matchAny(items.map(({ recorded }) => recorded.id))} OR later_reports != '[]')`)
     .orderBy('id')
     .execute();
-  return { items: items.map(({ recorded }) => attachDefects(readStoredDvir(recorded), defects)), nextOffset };
+  return {
+    items: items.map(({ recorded, header }) => attachDefects({ ...readStoredDvir(recorded), header }, defects)),
+    nextOffset,
+  };
 }

@@ -1,65 +1,88 @@
-import { formatTown, type SafetyEvent, type SafetyFilter, type SafetyRate, type TimeRange } from '@dutyline/core';
-import { sql, type RawBuilder, type Updateable } from 'kysely';
-import { selectOperatorAt } from '../../equipment/assignments/statusExpressions';
+import {
+  formatTown,
+  MINUTE_MS,
+  SECOND_MS,
+  type SafetyEvent,
+  type SafetyFilter,
+  type SafetyNote,
+  type SafetyRate,
+  type TimeRange,
+} from '@dutyline/core';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { matchAny } from '../../infrastructure/database/expressions';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
 import { requireRow } from '../../infrastructure/database/refusals';
-import type { SafetyEventTable } from '../../infrastructure/database/tables/safety';
 
 /** A rate over fewer miles is mostly chance. */
 const MIN_RATE_MILES = 10;
 const MAX_RATE_COUNT = 20;
 
-/** Where the camera sent no location or speed, those of the vehicle's last position before the event apply. */
+/** A town changes slowly, but a speed from before a hard brake says nothing about it. */
+const MAX_LOCATION_AGE_MS = 2 * MINUTE_MS;
+const MAX_SPEED_AGE_MS = 5 * SECOND_MS;
+
+/** The event's own value or, where the camera sent none, that of the vehicle's last position before it. */
+function selectWithFallback(column: string, maxAgeMs: number): RawBuilder<number | null> {
+  return sql`coalesce(${sql.ref(`safetyEvents.${column}`)}, (
+    SELECT ${sql.ref(`positions.${column}`)} FROM positions
+    WHERE vehicle_id = safety_events.vehicle_id AND NOT is_implausible
+      AND at BETWEEN safety_events.at - ${maxAgeMs} * interval '1 millisecond' AND safety_events.at
+    ORDER BY at DESC LIMIT 1))`;
+}
+
+function findLatestText(notes: SafetyNote[], kind: SafetyNote['kind']): string {
+  return notes.findLast((note) => note.kind === kind)?.text ?? '';
+}
+
+/** Whose records the caller may read: the company's, or one driver's. */
+interface Reader {
+  companyId: string;
+  driverId?: string;
+}
+
 export async function listSafetyEvents(
   database: Database,
-  filter: SafetyFilter & { companyId: string; id?: string },
+  reader: Reader,
+  filter: SafetyFilter & { id?: string },
   offset = 0,
   range?: TimeRange,
 ): Promise<Page<SafetyEvent>> {
-  const withFallback = (
-    column: string,
-  ): RawBuilder<number | null> => sql`coalesce(${sql.ref(`safetyEvents.${column}`)}, (
-    SELECT ${sql.ref(`positions.${column}`)} FROM positions
-    WHERE vehicle_id = safety_events.vehicle_id AND NOT is_implausible
-      AND at BETWEEN safety_events.at - interval '2 minutes' AND safety_events.at
-    ORDER BY at DESC LIMIT 1))`;
-
   let query = database
     .selectFrom('safetyEvents')
-    .select(['id', 'vehicleId', 'driverId', 'type', 'at', 'clipKey', 'state', 'coachingNote', 'driverComment'])
-    .select([withFallback('lat').as('lat'), withFallback('lon').as('lon'), withFallback('speedMph').as('speedMph')])
-    .select(
+    .select(['id', 'vehicleId', 'driverId', 'type', 'at', 'clipKey', 'state'])
+    .select([
+      selectWithFallback('lat', MAX_LOCATION_AGE_MS).as('lat'),
+      selectWithFallback('lon', MAX_LOCATION_AGE_MS).as('lon'),
+      selectWithFallback('speedMph', MAX_SPEED_AGE_MS).as('speedMph'),
       sql<boolean>`EXISTS (SELECT FROM media WHERE company_id = safety_events.company_id AND key = clip_key)`.as(
         'hasClip',
       ),
-    )
-    .where((where) => where.and(filter));
+    ])
+    .where((where) => where.and({ ...filter, companyId: reader.companyId }));
   if (range) query = query.where('at', '>=', range.startAt).where('at', '<', range.endAt);
-
   const { items, nextOffset } = await readPage(query.orderBy('at', 'desc').orderBy('id'), offset);
+  const allNotes = await database
+    .selectFrom('safetyNotes')
+    .selectAll()
+    .where((where) => where.and({ ...reader }))
+    .where('eventId', '=', matchAny(items.map(({ id }) => id)))
+    .orderBy('seq')
+    .execute();
   return {
     nextOffset,
-    items: items.map(({ lat, lon, ...event }) => ({
-      ...event,
-      town: lat === null || lon === null ? null : formatTown({ lat, lon }),
-    })),
+    items: items.map(({ lat, lon, ...event }) => {
+      const notes = allNotes.filter(({ eventId }) => eventId === event.id);
+      const town = lat === null || lon === null ? null : formatTown({ lat, lon });
+      return {
+        ...event,
+        town,
+        notes,
+        coachingNote: findLatestText(notes, 'coaching'),
+        driverComment: findLatestText(notes, 'comment'),
+      };
+    }),
   };
-}
-
-/** Attributes the vehicles' events from `sinceAt` on. It runs again when a log arrives later than the camera's report. */
-export async function attributeSafetyEvents(database: Database, vehicleIds: string[], sinceAt: string): Promise<void> {
-  const driverId = sql<
-    string | null
-  >`(SELECT driver_id FROM (${selectOperatorAt(sql`safety_events.vehicle_id`, sql`safety_events.at`)}) AS operator)`;
-  await database
-    .updateTable('safetyEvents')
-    .set({ driverId })
-    .where('vehicleId', '=', matchAny(vehicleIds))
-    .where('at', '>=', sinceAt)
-    .where('driverId', 'is distinct from', driverId)
-    .execute();
 }
 
 export async function listSafetyRates(
@@ -82,26 +105,11 @@ export async function listSafetyRates(
   return rows;
 }
 
-interface EventFilter {
-  companyId: string;
-  id: string;
-  driverId?: string;
-}
-
-export async function getSafetyEvent(database: Database, filter: EventFilter): Promise<SafetyEvent> {
-  const { items } = await listSafetyEvents(database, filter);
-  return requireRow(items[0], `safety event ${filter.id}`);
-}
-
-export async function updateSafetyEvent(
+export async function getSafetyEvent(
   database: Database,
-  filter: EventFilter,
-  changes: Updateable<SafetyEventTable>,
+  reader: Reader,
+  filter: { id: string; driverId?: string },
 ): Promise<SafetyEvent> {
-  await database
-    .updateTable('safetyEvents')
-    .set(changes)
-    .where((where) => where.and(filter))
-    .execute();
-  return getSafetyEvent(database, filter);
+  const { items } = await listSafetyEvents(database, reader, filter);
+  return requireRow(items[0], `safety event ${filter.id}`);
 }

@@ -4,7 +4,9 @@ import { getCompanyTimeRange } from '../../accounts/companies/queries';
 import { getOwnershipFilter } from '../../accounts/users/access';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerCommand, registerRoute } from '../../infrastructure/http/registerRoute';
-import { getSafetyEvent, listSafetyEvents, listSafetyRates, updateSafetyEvent } from './queries';
+import { correctEventDriver } from './eventDrivers';
+import { addDriverComment, reviewSafetyEvent } from './eventNotes';
+import { getSafetyEvent, listSafetyEvents, listSafetyRates } from './queries';
 import { storeSafetyReport } from './storeSafetyReport';
 
 export function registerSafetyEventRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
@@ -12,18 +14,26 @@ export function registerSafetyEventRoutes(app: FastifyInstance, dependencies: Se
   registerCommand(app, safetyRoutes.report, ({ caller, body }) => storeSafetyReport(dependencies, caller, body));
   registerRoute(app, safetyRoutes.list, async ({ caller, query: { offset, firstDate, lastDate, ...filter } }) => {
     const range = await getCompanyTimeRange(database, caller.companyId, { firstDate, lastDate });
-    return listSafetyEvents(database, { ...filter, ...getOwnershipFilter(caller) }, offset, range);
+    const reader = getOwnershipFilter(caller);
+    return listSafetyEvents(database, reader, { ...filter, ...reader }, offset, range);
   });
   registerRoute(app, safetyRoutes.listRates, async ({ caller: { companyId }, query }) => ({
     rates: await listSafetyRates(database, companyId, await getCompanyTimeRange(database, companyId, query)),
   }));
-  registerRoute(app, safetyRoutes.get, ({ caller, params }) =>
-    getSafetyEvent(database, { ...params, ...getOwnershipFilter(caller) }),
+  registerRoute(app, safetyRoutes.get, ({ caller, params }) => {
+    const reader = getOwnershipFilter(caller);
+    return getSafetyEvent(database, reader, { ...params, ...reader });
+  });
+
+  registerRoute(app, safetyRoutes.review, ({ caller, params, body }) =>
+    reviewSafetyEvent(dependencies, caller.user, params.id, body),
   );
-  registerRoute(app, safetyRoutes.review, ({ caller: { companyId }, params, body }) =>
-    updateSafetyEvent(database, { ...params, companyId }, body),
+
+  registerRoute(app, safetyRoutes.correctDriver, ({ caller, params, body }) =>
+    correctEventDriver(database, caller, params.id, body.driverId),
   );
-  registerRoute(app, safetyRoutes.comment, ({ caller: { companyId, user }, params, body }) =>
-    updateSafetyEvent(database, { ...params, companyId, driverId: user.id }, body),
+
+  registerRoute(app, safetyRoutes.comment, ({ caller, params, body }) =>
+    addDriverComment(dependencies, caller.user, params.id, body.driverComment),
   );
 }

@@ -1,25 +1,28 @@
 import {
-  parseOrRefuse,
-  resolveEdit,
-  thresholdsSchema,
-  type RouteBody,
+  sensorStateSchema,
+  toTimestamp,
+  type RouteResponse,
   type SensorKind,
-  type SensorReading,
+  type SensorLimits,
   type sensorRoutes,
   type SensorState,
 } from '@dutyline/core';
-import { sql } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { isAmong } from '../../infrastructure/database/expressions';
 import { requireRow } from '../../infrastructure/database/refusals';
 import type { DeviceRow } from '../../infrastructure/database/tables/equipment';
+import type { SensorStateTable } from '../../infrastructure/database/tables/safety';
 import type { Caller } from '../../infrastructure/http/callers';
+
+/** The time of a sensor's state until its first reading. */
+export const NO_READING_AT = toTimestamp(0);
 
 export function listSensorStates(database: Database, companyId: string, vehicleIds?: string[]): Promise<SensorState[]> {
   return database
     .selectFrom('sensorStates')
     .innerJoin('devices', 'devices.id', 'deviceId')
-    .selectAll('sensorStates')
+    .select(sensorStateSchema.keyof().options)
     .where('companyId', '=', companyId)
     .where('isPaired', '=', true)
     .where(isAmong('vehicleId', vehicleIds))
@@ -39,45 +42,42 @@ export async function getSensor(database: Database, caller: Caller, id: string):
   return requireRow(sensor, `sensor ${id}`);
 }
 
-/** Lists the last reading of each minute from `sinceAt` on. */
-export function listReadingsSince(
+export function listFormerSensors(
   database: Database,
-  deviceId: string,
-  kind: SensorKind,
-  sinceAt: string,
-): Promise<Pick<SensorReading, 'at' | 'value'>[]> {
-  const minute = sql`date_trunc('minute', at)`;
+  vehicleId: string,
+): Promise<RouteResponse<typeof sensorRoutes.listFormer>['items']> {
   return database
-    .selectFrom('sensorReadings')
-    .distinctOn(minute)
-    .select(['at', 'value'])
-    .where('deviceId', '=', deviceId)
-    .where('kind', '=', kind)
-    .where('at', '>=', sinceAt)
-    .orderBy(minute)
+    .selectFrom('sensorStates')
+    .innerJoin('devices', 'devices.id', 'deviceId')
+    .select(['id', 'kind', 'at', sql<string>`coalesce(nullif(name, ''), serial)`.as('name')])
+    .where((where) => where.and({ vehicleId, isPaired: false }))
+    .where('at', '>', NO_READING_AT)
     .orderBy('at', 'desc')
     .execute();
 }
 
-export function saveThresholds(
-  database: Database,
+/** Creates the state if it is missing. The update changes nothing; it locks the existing row and returns it. */
+export function lockSensorState(
+  transaction: Database,
   deviceId: string,
   kind: SensorKind,
-  { original, ...thresholds }: RouteBody<typeof sensorRoutes.setThresholds>,
+): Promise<Selectable<SensorStateTable>> {
+  return transaction
+    .insertInto('sensorStates')
+    .values({ deviceId, kind, at: NO_READING_AT, value: 0, isInExcursion: false })
+    .onConflict((conflict) => conflict.columns(['deviceId', 'kind']).doUpdateSet({ kind }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateSensorState(
+  transaction: Database,
+  { deviceId, kind }: SensorLimits,
+  changes: Updateable<SensorStateTable>,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const row = await transaction
-      .selectFrom('sensorStates')
-      .selectAll()
-      .where((where) => where.and({ deviceId, kind }))
-      .forUpdate()
-      .executeTakeFirst();
-    const state = requireRow(row, `a ${kind} reading of sensor ${deviceId}`);
-    const merged = parseOrRefuse(thresholdsSchema, { ...state, ...resolveEdit(state, original, thresholds) });
-    await transaction
-      .updateTable('sensorStates')
-      .set(merged)
-      .where((where) => where.and({ deviceId, kind }))
-      .execute();
-  });
+  await transaction
+    .updateTable('sensorStates')
+    .set(changes)
+    .where((where) => where.and({ deviceId, kind }))
+    .execute();
 }

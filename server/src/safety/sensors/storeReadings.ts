@@ -1,49 +1,33 @@
 import {
+  advanceExcursion,
   assertNotInFuture,
   assertRecordedWhileActive,
   compareText,
+  findPassedThreshold,
   groupBy,
-  isExcursion,
   MINUTE_MS,
-  SENSOR_UNITS,
-  toTimestamp,
   type SensorKind,
   type SensorReading,
-  type SensorState,
+  type Thresholds,
 } from '@dutyline/core';
-import { sql } from 'kysely';
-import { selectVehicleDriver } from '../../equipment/assignments/statusExpressions';
 import { markDeviceSeen } from '../../equipment/devices/queries';
-import { getVehicle } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import type { DeviceRow } from '../../infrastructure/database/tables/equipment';
+import type { LimitChange } from '../../infrastructure/database/tables/safety';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { getDeactivatedAt, type Caller } from '../../infrastructure/http/callers';
-import { notifyManagers, notifyUserById } from '../../notifications/notifyUsers';
-import { getSensor } from './queries';
+import { getSensor, lockSensorState, updateSensorState } from './queries';
+import { announceExcursion } from './sensorAlerts';
 
 /** A reading dated further ahead would stay the latest one, so it is refused. */
 const MAX_READING_LEAD_MS = 10 * MINUTE_MS;
 
-async function announceExcursion(
-  transaction: Database,
-  { companyId, vehicleId, name, serial }: DeviceRow,
-  { deviceId, kind, at, value, isInExcursion }: SensorState,
-): Promise<void> {
-  const { unitNumber } = await getVehicle(transaction, companyId, vehicleId);
-  const keys =
-    kind === 'door' ? (['doorClosed', 'doorOpened'] as const) : (['excursionEnded', 'excursionStarted'] as const);
-  const notice = {
-    key: isInExcursion ? keys[1] : keys[0],
-    values: { unitNumber, sensorName: name || serial, value: Number(value.toFixed(1)), unit: SENSOR_UNITS[kind] },
-    deduplicationKey: `${deviceId}_${kind}_${at}`,
-  };
-  const { rows } = await selectVehicleDriver(sql`${vehicleId}::uuid`).execute(transaction);
-  await notifyUserById(transaction, companyId, rows[0]?.driverId ?? null, {
-    ...notice,
-    subject: { kind: 'ownSensor', id: deviceId },
-  });
-  await notifyManagers(transaction, companyId, { ...notice, subject: { kind: 'sensor', id: deviceId } });
+/** A sensor's first limits also apply to earlier readings that arrive after them. */
+function findLimitsAt(state: Thresholds & { limitChanges: LimitChange[] }, at: string): Thresholds {
+  const nextChange = state.limitChanges.find(
+    ({ changedAt, previous }) => changedAt > at && (previous.minimum ?? previous.maximum) !== null,
+  );
+  return nextChange?.previous ?? state;
 }
 
 /** Stores one sensor's readings of one kind. Only those after its latest reading change its state. */
@@ -53,37 +37,27 @@ async function storeSensorReadings(
   kind: SensorKind,
   readings: SensorReading[],
 ): Promise<void> {
-  // The update changes nothing. It locks the existing row and returns it.
-  let state = await transaction
-    .insertInto('sensorStates')
-    .values({ deviceId: device.id, kind, at: toTimestamp(0), value: 0, isInExcursion: false })
-    .onConflict((conflict) => conflict.columns(['deviceId', 'kind']).doUpdateSet({ kind }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-
-  const getPassedThreshold = (value: number): number | null => {
-    const nearestAllowed = Math.min(state.maximum ?? Infinity, Math.max(state.minimum ?? -Infinity, value));
-    return nearestAllowed === value ? null : nearestAllowed;
-  };
+  let state = await lockSensorState(transaction, device.id, kind);
   await transaction
     .insertInto('sensorReadings')
-    .values(readings.map((reading) => ({ ...reading, threshold: getPassedThreshold(reading.value) })))
+    .values(
+      readings.map((reading) => ({
+        ...reading,
+        threshold: findPassedThreshold(findLimitsAt(state, reading.at), reading.value),
+      })),
+    )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
   for (const reading of [...readings].sort((left, right) => compareText(left.at, right.at))) {
     if (reading.at <= state.at) continue;
     const wasInExcursion = state.isInExcursion;
-    state = { ...state, ...reading, isInExcursion: isExcursion(state, reading.value) };
+    state = { ...state, ...reading, ...advanceExcursion(state, state, reading), isSilent: false };
     if (state.isInExcursion !== wasInExcursion) await announceExcursion(transaction, device, state);
   }
-  await transaction
-    .updateTable('sensorStates')
-    .set(state)
-    .where('deviceId', '=', device.id)
-    .where('kind', '=', kind)
-    .execute();
-  await markDeviceSeen(transaction, device.id, state.at);
+  const { at, value, isInExcursion, inRangeSince, isSilent } = state;
+  await updateSensorState(transaction, state, { at, value, isInExcursion, inRangeSince, isSilent });
+  await markDeviceSeen(transaction, device.id, at);
 }
 
 export function storeReadings(

@@ -7,6 +7,7 @@ import {
   type FleetUpdate,
 } from '@dutyline/core';
 import { listUsers } from '../../accounts/users/queries';
+import { listTrailers, selectHookedTrailerIds } from '../../equipment/trailers/queries';
 import { listVehicles } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import type { FleetChangeTable } from '../../infrastructure/database/tables/sync';
@@ -17,7 +18,7 @@ import { readEquipmentState } from './sections';
 export type FleetChange = Pick<FleetChangeTable, 'kind' | 'subjectId' | 'revision'>;
 
 /** A driver's phone gets these for the whole company, and other kinds only for its own user and their recent vehicles. */
-const COMPANY_WIDE_KINDS: FleetChange['kind'][] = ['company', 'vehicle', 'unsafeDefect'];
+const COMPANY_WIDE_KINDS: FleetChange['kind'][] = ['company', 'vehicle', 'unsafeDefect', 'sharedEquipment'];
 
 export async function readFleetRevision(database: Database, companyId: string): Promise<number> {
   const row = await database
@@ -51,7 +52,8 @@ export function listFleetChanges(
       query.where((where) =>
         where('kind', 'in', COMPANY_WIDE_KINDS)
           .or('subjectId', 'in', ownSubjectIds)
-          .or('subjectId', 'in', recentVehicleIds),
+          .or('subjectId', 'in', recentVehicleIds)
+          .or('subjectId', 'in', selectHookedTrailerIds(user.id)),
       ),
     )
     .orderBy('revision')
@@ -73,7 +75,7 @@ export async function readFleetUpdate(
   const { database } = dependencies;
   const vehicleIds = listSubjectIds(changes, 'vehicle');
   const userIds = listSubjectIds(changes, 'user');
-  const equipmentVehicleIds = listSubjectIds(changes, 'equipment', 'unsafeDefect');
+  const equipmentVehicleIds = listSubjectIds(changes, 'equipment', 'unsafeDefect', 'sharedEquipment');
   if (vehicleId && vehicleId !== pulledVehicleId) {
     vehicleIds.push(vehicleId);
     equipmentVehicleIds.push(vehicleId);
@@ -83,6 +85,7 @@ export async function readFleetUpdate(
     ...(await readEquipmentState(dependencies, caller, equipmentVehicleIds)),
     equipmentVehicleIds,
     vehicles: await listVehicles(database, caller.companyId, vehicleIds),
+    trailers: await listTrailers(database, caller.companyId, vehicleIds),
     drivers: await listUsers(database, caller.companyId, DRIVING_ROLES, userIds),
   };
 }

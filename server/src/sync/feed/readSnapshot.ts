@@ -8,6 +8,7 @@ import {
   type Snapshot,
 } from '@dutyline/core';
 import { listUsers } from '../../accounts/users/queries';
+import { listTrailers } from '../../equipment/trailers/queries';
 import { countVehicles, listVehicles } from '../../equipment/vehicles/queries';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
@@ -20,6 +21,7 @@ async function readWholeFleet(dependencies: ServerDependencies, caller: UserCall
   return {
     ...(await readEquipmentState(dependencies, caller)),
     vehicles: await listVehicles(database, companyId),
+    trailers: await listTrailers(database, companyId),
     drivers: canManage(user.role) ? await listUsers(database, companyId, DRIVING_ROLES) : [user],
   };
 }

@@ -11,6 +11,7 @@ import { getCompany } from '../../accounts/companies/queries';
 import { signUserToken } from '../../accounts/credentials/tokens';
 import { findUser } from '../../accounts/users/queries';
 import { listPairedDevices } from '../../equipment/devices/queries';
+import { listDueServices } from '../../equipment/maintenance/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import { requireRow } from '../../infrastructure/database/refusals';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
@@ -26,7 +27,7 @@ import {
 import { listCompanyViolations } from '../../logbook/violations/queries';
 import { listUnreviewedDefects } from '../../safety/dvirs/queries';
 import { listSafetyEvents } from '../../safety/safety-events/queries';
-import { listSensorStates } from '../../safety/sensors/queries';
+import { listSensorStates, NO_READING_AT } from '../../safety/sensors/queries';
 import { getSupportChannels } from '../../support/channels';
 
 const TOKEN_RENEWAL_AGE_MS = DAY_MS;
@@ -67,9 +68,11 @@ export async function readEquipmentState(
   const drives = canDrive(user.role)
     ? await listRecentUnassignedDrives(database, companyId, clock.now(), vehicleIds)
     : [];
+  const sensorStates = await listSensorStates(database, companyId, vehicleIds);
   return {
     devices: await listPairedDevices(database, companyId, vehicleIds),
-    sensorReadings: await listSensorStates(database, companyId, vehicleIds),
+    sensorReadings: sensorStates.filter(({ at }) => at !== NO_READING_AT),
+    pendingSensorLimits: sensorStates.filter(({ at }) => at === NO_READING_AT),
     defects: await listUnreviewedDefects(database, companyId, vehicleIds),
     recentUnassignedDrives: drives.filter(({ state }) => state !== 'claimed').map(convertToUnidentifiedDrive),
     claimedDriveIds: drives.filter(({ state }) => state === 'claimed').map(({ id }) => id),
@@ -83,8 +86,9 @@ export async function readManagerAlerts(
   return {
     violations: (await listCompanyViolations(database, companyId, 'open', 0)).items,
     editRequests: await listPendingRequests(database, { companyId }),
-    safetyEvents: (await listSafetyEvents(database, { companyId, state: 'new' })).items,
+    safetyEvents: (await listSafetyEvents(database, { companyId }, { state: 'new' })).items,
     openUnassignedDrives: (await listUnassignedDrives(database, companyId, 'open', 0)).items,
+    dueServices: await listDueServices(database, companyId),
     activeMalfunctions: await listActiveMalfunctions(database, companyId, clock.now()),
   };
 }

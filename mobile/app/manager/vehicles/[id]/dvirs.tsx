@@ -13,7 +13,7 @@ export default function VehicleDvirsScreen(): ReactNode {
   const query = usePagedServerQuery(dvirRoutes.list, (offset) => ({ query: { vehicleId, offset } }));
   return (
     <SplitView placeholder={{ icon: 'clipboard-outline', title: t('common.chooseFromList') }}>
-      <ScreenLayout scrolls={false} title={t('dvir.title')} subtitle={useNames().getTruckName(vehicleId)}>
+      <ScreenLayout scrolls={false} title={t('dvir.title')} subtitle={useNames().getAssetName(vehicleId)}>
         <PagedRecordList
           query={query}
           getKey={({ id }) => id}

@@ -1,11 +1,19 @@
-import { vehicleRoutes, type Vehicle, type VehicleFields } from '@dutyline/core';
+import {
+  trailerRoutes,
+  vehicleRoutes,
+  type Trailer,
+  type TrailerFields,
+  type Vehicle,
+  type VehicleFields,
+} from '@dutyline/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TrailerForm } from '../../../../src/components/assets/TrailerForm';
 import { VehicleForm } from '../../../../src/components/assets/VehicleForm';
 import { useConcurrentEdit } from '../../../../src/hooks/useConcurrentEdit';
 import { useMutationSender } from '../../../../src/hooks/useServerQuery';
-import { useVehicle } from '../../../../src/hooks/useVehicles';
+import { useAsset, useVehicle } from '../../../../src/hooks/useVehicles';
 
 function EditVehicleForm({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +28,23 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }): ReactNode {
   );
 }
 
-export default function EditVehicleScreen(): ReactNode {
-  const vehicle = useVehicle(useLocalSearchParams<{ id: string }>().id);
-  return vehicle ? <EditVehicleForm vehicle={vehicle} /> : <Redirect href="/" />;
+function EditTrailerForm({ trailer }: { trailer: Trailer }): ReactNode {
+  const { t } = useTranslation();
+  const sendMutation = useMutationSender();
+  const saveEdit = useConcurrentEdit<TrailerFields>(trailer);
+  return (
+    <TrailerForm
+      title={t('trailers.edit')}
+      defaultValues={trailer}
+      onSave={(fields) => saveEdit(fields, (body) => sendMutation(trailerRoutes.update, { params: trailer, body }))}
+    />
+  );
+}
+
+export default function EditAssetScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const vehicle = useVehicle(id);
+  const asset = useAsset(id);
+  if (!asset) return <Redirect href="/" />;
+  return vehicle ? <EditVehicleForm vehicle={vehicle} /> : <EditTrailerForm trailer={asset} />;
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { VehiclePage } from '../../../../src/components/assets/VehiclePage';
+import { AssetPage } from '../../../../src/components/assets/AssetPage';
 
 export default function VehicleScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <VehiclePage id={id} />;
+  return <AssetPage id={id} />;
 }

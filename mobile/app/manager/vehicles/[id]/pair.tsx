@@ -11,6 +11,7 @@ import {
   useFailureToast,
 } from '../../../../src/components/common';
 import { DeviceScanList } from '../../../../src/components/devices/DeviceScanList';
+import { useDeviceMove } from '../../../../src/components/devices/useDeviceMove';
 import { CODE_INPUT } from '../../../../src/constants/inputProps';
 import { navigateBack } from '../../../../src/hooks/useDetailPane';
 import { useNames } from '../../../../src/hooks/useNames';
@@ -31,10 +32,14 @@ export default function PairDeviceScreen(): ReactNode {
   const { id: vehicleId, type = 'sensor' } = useLocalSearchParams<{ id: string; type?: DeviceType }>();
   const [credentials, setCredentials] = useState<{ id: string; token: string } | null>(null);
 
+  const { pairOrAsk, moveSheet } = useDeviceMove();
   const form = useSchemaForm({
     schema: pairingSchema,
     defaultValues: { id: adapters.createUuid(), vehicleId, type, serial: '', name: '', bleId: null },
-    onSubmit: async (body) => setCredentials(await sendMutation(deviceRoutes.pair, { body })),
+    onSubmit: (pairing) =>
+      pairOrAsk(pairing, async (allowsMove) =>
+        setCredentials(await sendMutation(deviceRoutes.pair, { body: { ...pairing, allowsMove } })),
+      ),
   });
   const selectDevice = (advertisement: Advertisement): void => {
     form.setValue('serial', decodeSensor(advertisement)?.serial ?? advertisement.name ?? '', { shouldValidate: true });
@@ -48,7 +53,7 @@ export default function PairDeviceScreen(): ReactNode {
   return (
     <FormScreen
       title={t('devices.pair')}
-      subtitle={joinDetails(t(`devices.types.${type}`), useNames().getTruckName(vehicleId))}
+      subtitle={joinDetails(t(`devices.types.${type}`), useNames().getAssetName(vehicleId))}
       form={form}
       submitLabel={t('devices.confirmPair')}
     >
@@ -61,6 +66,7 @@ export default function PairDeviceScreen(): ReactNode {
       />
       <FormTextField control={form.control} name="name" label={t('devices.name')} />
       <DeviceScanList isMatch={type === 'sensor' ? isSensor : isOtherNamedDevice} onSelect={selectDevice} />
+      {moveSheet}
       {credentials && (
         <ModalSheet
           title={t('pairing.paired')}

@@ -1,6 +1,6 @@
-import type { SensorState, SupportRequest } from '@dutyline/core';
+import type { SupportRequest } from '@dutyline/core';
 import type { CompanyTable, InviteTable, RateLimitTable, UserTable } from './accounts';
-import type { DeviceTable, VehicleTable } from './equipment';
+import type { DeviceTable, ServiceRecordTable, ServiceScheduleTable, TrailerUseTable, VehicleTable } from './equipment';
 import type {
   DutyEventTable,
   EditRequestTable,
@@ -22,7 +22,15 @@ import type {
   PositionTable,
   TripTable,
 } from './mileage';
-import type { DefectTable, DvirTable, MediaTable, SafetyEventTable, SensorReadingTable } from './safety';
+import type {
+  DefectTable,
+  DvirTable,
+  MediaTable,
+  SafetyEventTable,
+  SafetyNoteTable,
+  SensorReadingTable,
+  SensorStateTable,
+} from './safety';
 import type { FleetChangeTable, NotificationTable, PushTokenTable, SyncCheckpointTable } from './sync';
 
 /** Names are camelCase here and snake_case in SQL. */
@@ -43,7 +51,11 @@ export interface Tables {
   supportRequests: SupportRequest;
   safetyEvents: SafetyEventTable;
   sensorReadings: SensorReadingTable;
-  sensorStates: SensorState;
+  sensorStates: SensorStateTable;
+  safetyNotes: SafetyNoteTable;
+  trailerUses: TrailerUseTable;
+  serviceSchedules: ServiceScheduleTable;
+  serviceRecords: ServiceRecordTable;
   positions: PositionTable;
   misdatedPositions: PositionTable;
   pendingMileage: PendingMileageTable;

@@ -1,21 +1,59 @@
-import type { Defect, Dvir, SafetyEvent, SafetyReport, SensorReading, StoredDvir } from '@dutyline/core';
-import type { Generated } from 'kysely';
+import type {
+  Defect,
+  DefectSignature,
+  Dvir,
+  DvirHeader,
+  ExcursionState,
+  SafetyEvent,
+  SafetyNote,
+  SafetyReport,
+  SensorReading,
+  SensorState,
+  StoredDvir,
+  Thresholds,
+} from '@dutyline/core';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 export interface DvirTable extends Pick<Dvir, 'id' | 'vehicleId' | 'driverId' | 'signedAt'> {
   companyId: string;
   recorded: StoredDvir;
+  header: DvirHeader;
+  trailerIds: string[];
 }
 
-export interface DefectTable extends Defect {
+export interface DefectTable extends Omit<Defect, 'laterReports' | 'earlierCertifications'> {
   companyId: string;
+  laterReports: ColumnType<Defect['laterReports'], string, string>;
+  earlierCertifications: ColumnType<DefectSignature[], string, string>;
 }
 
 export interface SafetyEventTable extends SafetyReport {
   companyId: string;
   driverId: string | null;
   state: Generated<SafetyEvent['state']>;
-  coachingNote: Generated<string>;
-  driverComment: Generated<string>;
+  isDriverCorrected: Generated<boolean>;
+  formerDriverIds: Generated<string[]>;
+  isFromCamera: Generated<boolean>;
+  mergedId: string | null;
+}
+
+export interface SafetyNoteTable extends SafetyNote {
+  seq: GeneratedAlways<number>;
+  companyId: string;
+  eventId: string;
+  driverId: string | null;
+}
+
+export interface LimitChange {
+  changedAt: string;
+  authorId: string;
+  previous: Thresholds;
+}
+
+/** Until the first reading, `at` is the epoch. */
+export interface SensorStateTable extends Omit<SensorState, 'isSilent'>, ExcursionState {
+  isSilent: Generated<boolean>;
+  limitChanges: ColumnType<LimitChange[], never, string>;
 }
 
 export interface SensorReadingTable extends SensorReading {

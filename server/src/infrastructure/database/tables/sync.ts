@@ -17,7 +17,7 @@ export interface PushTokenTable extends PushToken {
 export interface FleetChangeTable {
   companyId: string;
   /** The subject of `company` and `alerts` is the company, that of `user` a user, and that of the others a vehicle. */
-  kind: 'company' | 'alerts' | 'user' | 'vehicle' | 'equipment' | 'unsafeDefect';
+  kind: 'company' | 'alerts' | 'user' | 'vehicle' | 'equipment' | 'unsafeDefect' | 'sharedEquipment';
   subjectId: string;
   revision: number;
 }

@@ -1,0 +1,4 @@
+export * from './assets';
+export * from './isSameDevice';
+export * from './serviceStatus';
+export * from './trailerUses';

@@ -1,0 +1,1 @@
+export { DueServicesPage as default } from '../../src/components/maintenance/DueServicesPage';
