@@ -12,17 +12,16 @@ export function formatCsvNumber(value: number | null | undefined, decimalCount: 
   return { digits: value?.toFixed(decimalCount) ?? '' };
 }
 
-/** Only a negative number gets options of its own, because the library validates them for each cell. */
-function castDigits(digits: string): string | { value: string; escape_formulas: false } {
-  return digits.startsWith('-') ? { value: digits, escape_formulas: false } : digits;
+/** Only text that starts with a symbol gets options of its own, because the library validates them for each cell. */
+function castText(text: string): string | { value: string; escape_formulas: true } {
+  return /^[^a-z0-9]/i.test(text) ? { value: text, escape_formulas: true } : text;
 }
 
 /** Text that a spreadsheet would run as a formula gets a leading apostrophe. */
 export function createCsvStream(rows: Iterable<CsvRow> | AsyncIterable<CsvRow>): Readable {
   const writer = stringify({
-    escape_formulas: true,
     record_delimiter: 'windows',
-    cast: { object: ({ digits }) => castDigits(String(digits)) },
+    cast: { string: castText, object: ({ digits }) => String(digits) },
   });
   // A failure destroys `writer`, which reports it to the reader.
   return pipeline(Readable.from(rows), writer, () => undefined);
