@@ -17,3 +17,4 @@ export * from './safety';
 export * from './sync';
 export * from './eld-report';
 export * from './equipment';
+export * from './log-imports';

@@ -24,7 +24,9 @@ const browserDocuments: Documents = {
       input.click();
     });
     const file = input.files?.[0];
-    return file ? { sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) } : null;
+    return file
+      ? { name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) }
+      : null;
   },
 };
 

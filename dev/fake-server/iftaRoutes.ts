@@ -2,6 +2,7 @@ import {
   compareText,
   computeIftaReturn,
   getQuarter,
+  iftaReportSchema,
   iftaRoutes,
   positionRoutes,
   receiptRoutes,
@@ -63,7 +64,7 @@ export function addIftaRoutes(router: FakeRouter, store: FakeStore): void {
       activities.filter(({ date }) => getQuarter(date) === quarter),
       listPublishedRates(quarter),
     );
-    return {
+    return iftaReportSchema.parse({
       ...iftaReturn,
       quarter,
       unallocatedMiles: [],
@@ -71,6 +72,6 @@ export function addIftaRoutes(router: FakeRouter, store: FakeStore): void {
       adjustments: [],
       filedAt: null,
       differences: [],
-    };
+    });
   });
 }

@@ -55,7 +55,9 @@ export function createSimulatedDocuments(simulation: Simulation): Documents {
     sharePdf: shareFile,
     async pickFile() {
       const text = simulation.pickedFileText;
-      return text === null ? null : { sizeBytes: text.length, readBytes: async () => new TextEncoder().encode(text) };
+      return text === null
+        ? null
+        : { name: 'picked.csv', sizeBytes: text.length, readBytes: async () => new TextEncoder().encode(text) };
     },
   };
 }

@@ -13,13 +13,16 @@ import { registerDeviceRoutes } from './equipment/devices/routes';
 import { registerMaintenanceRoutes } from './equipment/maintenance/routes';
 import { registerTrailerRoutes } from './equipment/trailers/routes';
 import { registerVehicleRoutes } from './equipment/vehicles/routes';
+import { registerImportRoutes } from './imports/routes';
 import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
 import { compileSerializer } from './infrastructure/http/compileSerializer';
 import { registerErrorHandlers } from './infrastructure/http/errorHandlers';
 import { registerVersionCheck } from './infrastructure/http/versionCheck';
 import { registerDriverRoutes } from './logbook/drivers/routes';
 import { registerDutyLogRoutes } from './logbook/events/routes';
+import { registerHoursReportRoute } from './logbook/hours-report/routes';
 import { registerLogEditRoutes } from './logbook/log-edits/routes';
+import { registerLogImportRoutes } from './logbook/log-imports/routes';
 import { registerMalfunctionRoutes } from './logbook/malfunctions/routes';
 import { registerTransferRoutes } from './logbook/transfers/routes';
 import { registerUnassignedDriveRoutes } from './logbook/unassigned-drives/routes';
@@ -64,6 +67,9 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerPositionRoutes,
   registerFuelReceiptRoutes,
   registerIftaRoutes,
+  registerImportRoutes,
+  registerLogImportRoutes,
+  registerHoursReportRoute,
   registerSafetyEventRoutes,
   registerSensorRoutes,
   registerSupportRoutes,

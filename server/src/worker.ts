@@ -2,6 +2,7 @@ import { addAbortListener } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@dutyline/core';
 import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { sendInviteJob } from './accounts/invites/sendInviteJob';
 import { sendResetCodeJob } from './accounts/sign-in/passwordChanges';
 import { reviewServicesJob } from './equipment/maintenance/reviewServices';
 import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
@@ -30,6 +31,7 @@ const JOBS: Job<unknown>[] = [
   relayNotificationJob,
   retryTransferJob,
   sendResetCodeJob,
+  sendInviteJob,
   forwardSupportRequestJob,
 ];
 const CRONTAB = PERIODIC_JOBS.map(({ name }) => `*/5 * * * * ${name} ?max=1`).join('\n');

@@ -1,5 +1,6 @@
 import { isDutyStatus, type Certification, type DateRange } from '../schemas';
 import { addDays, getDayInterval, listDates, toTimestamp } from '../time';
+import { isOwnEvent, listImportedDates } from './importedEvents';
 import { buildTimeline, compareEvents, selectEventsWithin, type StatusEvent, type TimelineEvent } from './timeline';
 
 /** 49 CFR 395.8(a)(2)(ii) gives a driver 13 days to submit a log, so the app reminds for two weeks. */
@@ -7,9 +8,12 @@ const REMINDER_DAY_COUNT = 14;
 
 type DayContent = Pick<Certification, 'openingStatus' | 'eventIds'>;
 
-/** Lists what a certification covers: the timeline, then the corrections of the load. */
+/** Lists what a certification covers: this ELD's own timeline, then the corrections of the load. */
 export function listCertifiedEvents(events: TimelineEvent[]): TimelineEvent[] {
-  return [...buildTimeline(events), ...events.filter(({ status }) => status === 'LOAD_CORRECTION').sort(compareEvents)];
+  return [
+    ...buildTimeline(events.filter(isOwnEvent)),
+    ...events.filter(({ status }) => status === 'LOAD_CORRECTION').sort(compareEvents),
+  ];
 }
 
 export function getDayContent(certifiedEvents: TimelineEvent[], date: string, timezone: string): DayContent {
@@ -44,9 +48,10 @@ export function buildCertification(events: TimelineEvent[], date: string, timezo
 export function selectUncertifiedDates(events: TimelineEvent[], dates: string[], timezone: string): string[] {
   const certifiedEvents = listCertifiedEvents(events);
   const certificationEvents = events.filter(({ certification }) => certification);
+  const importedDates = listImportedDates(events, timezone);
   return dates.filter((date) => {
     const content = getDayContent(certifiedEvents, date, timezone);
-    const hasLog = content.openingStatus !== null || content.eventIds.length > 0;
+    const hasLog = content.eventIds.length > 0 || (content.openingStatus !== null && !importedDates.includes(date));
     return (
       hasLog &&
       !listCertifications(certificationEvents, date).some((certification) => isSameDayContent(certification, content))

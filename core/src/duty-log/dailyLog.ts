@@ -1,11 +1,19 @@
 import { sumBy } from '../collections';
 import { isPlausibleDistance } from '../geo';
 import type { StatusInterval } from '../hos/types';
-import type { DutyEvent, DutyStatus } from '../schemas';
-import { getDayInterval, getDurationMs, MINUTE_MS, type Interval } from '../time';
+import type { DayHours, DutyEvent, DutyStatus } from '../schemas';
+import { getDayInterval, getDurationMs, MINUTE_MS, toTimeRange, type Interval } from '../time';
 import { listExceptionClaims } from './exceptionClaims';
+import { isOwnEvent } from './importedEvents';
 import { resolveEvents } from './resolveEvents';
-import { buildTimeline, compareEvents, listOverriddenStatuses, selectEventsWithin, type StatusEvent } from './timeline';
+import {
+  buildTimeline,
+  compareEvents,
+  listOverriddenStatuses,
+  selectEventsWithin,
+  selectStatusesInRange,
+  type StatusEvent,
+} from './timeline';
 
 /** The rows of the 24-hour grid, from the top. */
 export const GRID_ROWS = ['OFF', 'SB', 'D', 'ON'] as const;
@@ -28,6 +36,8 @@ export interface DailyLog extends Interval {
   exceptionClaims: DutyEvent[];
   totalsMs: Record<GridRow, number>;
   drivenMiles: number;
+  /** Set when the day, or its first part, comes from another ELD. */
+  importedDay: DutyEvent['importedDay'];
 }
 
 export function getGridRow(status: DutyStatus): GridRow {
@@ -59,7 +69,8 @@ function listEntries(timeline: StatusEvent[], day: Interval, nowMs: number): Log
     const startMs = Date.parse(event.startAt);
     const endMs = Math.min(nextEvent ? Date.parse(nextEvent.startAt) : Infinity, Math.max(nowMs, startMs));
     const overlapsDay = startMs < day.endMs && (endMs > day.startMs || startMs === day.startMs);
-    return overlapsDay
+    const isPlaceholder = event.importEnd === 'gap' || (event.importEnd === 'resumption' && endMs === startMs);
+    return overlapsDay && !isPlaceholder
       ? [{ event, status: event.status, startMs: Math.max(startMs, day.startMs), endMs: Math.min(endMs, day.endMs) }]
       : [];
   });
@@ -71,8 +82,13 @@ function sumEntryMiles(entry: LogEntry, timeline: StatusEvent[], events: DutyEve
   const endAt = timeline[timeline.indexOf(entry.event) + 1]?.startAt;
   const readings = events
     .filter((event) => event.startAt >= startAt && (!endAt || event.startAt <= endAt) && event.vehicleId === vehicleId)
+    .filter((event) => event.importId === entry.event.importId)
     .sort(compareEvents)
-    .flatMap((event) => (event.odometer === null ? [] : [{ atMs: Date.parse(event.startAt), miles: event.odometer }]));
+    .flatMap((event) => {
+      // A file without power-up records has only the miles since a power-up.
+      const miles = isOwnEvent(event) ? event.odometer : (event.odometer ?? event.accumulatedMiles);
+      return miles === null ? [] : [{ atMs: Date.parse(event.startAt), miles }];
+    });
 
   return readings.reduce((totalMiles, reading, index) => {
     const next = readings[index + 1];
@@ -84,25 +100,53 @@ function sumEntryMiles(entry: LogEntry, timeline: StatusEvent[], events: DutyEve
   }, 0);
 }
 
+function sumDrivenMiles(entries: LogEntry[], timeline: StatusEvent[], events: DutyEvent[]): number {
+  const drivingEntries = entries.filter(({ status }) => status === 'D');
+  return Math.round(sumBy(drivingEntries, (entry) => sumEntryMiles(entry, timeline, events)));
+}
+
 /** Builds the log of `date` up to `nowMs`. `events` must include the last status before that day. */
 export function buildDailyLog(storedEvents: DutyEvent[], date: string, timezone: string, nowMs: number): DailyLog {
   const events = resolveEvents(storedEvents);
   const day = getDayInterval(date, timezone);
   const timeline = buildTimeline(events);
   const entries = listEntries(timeline, day, nowMs);
-
-  const drivenMiles = entries
-    .filter(({ status }) => status === 'D')
-    .reduce((totalMiles, entry) => totalMiles + sumEntryMiles(entry, timeline, events), 0);
+  const dayEvents = selectEventsWithin(events, day).sort(compareEvents);
 
   return {
     date,
     ...day,
     entries,
-    events: selectEventsWithin(events, day).sort(compareEvents),
+    events: dayEvents,
     overriddenStatuses: selectEventsWithin(listOverriddenStatuses(storedEvents), day),
     exceptionClaims: listExceptionClaims(events, day),
     totalsMs: sumByGridRow(entries),
-    drivenMiles: Math.round(drivenMiles),
+    drivenMiles: sumDrivenMiles(entries, timeline, events),
+    importedDay: dayEvents.find(({ importedDay, recordState }) => importedDay && recordState === 'active')?.importedDay,
   };
+}
+
+/** True when none of the day's entries was recorded here. */
+export function isWhollyImported({ importedDay, entries }: DailyLog): boolean {
+  return (
+    importedDay !== undefined &&
+    !entries.some(({ event, startMs }) => isOwnEvent(event) && Date.parse(event.startAt) === startMs)
+  );
+}
+
+/** Lists the totals of `buildDailyLog` for those of `dates` that have a log. */
+export function listDayHours(events: DutyEvent[], dates: string[], timezone: string, nowMs: number): DayHours[] {
+  const timeline = buildTimeline(events);
+  return dates.flatMap((date) => {
+    const day = getDayInterval(date, timezone);
+    const entries = listEntries(selectStatusesInRange(timeline, toTimeRange(day)), day, nowMs);
+    if (entries.length === 0) return [];
+    const totalsMs = roundGridTotals(sumByGridRow(entries));
+    return {
+      date,
+      drivingMinutes: totalsMs.D / MINUTE_MS,
+      onDutyMinutes: (totalsMs.D + totalsMs.ON) / MINUTE_MS,
+      miles: sumDrivenMiles(entries, timeline, events),
+    };
+  });
 }

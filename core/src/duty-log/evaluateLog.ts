@@ -6,6 +6,7 @@ import type { HosInput, HosResult, HosSettings } from '../hos/types';
 import { isHosException, type DriverSummary } from '../schemas';
 import { DAY_MS, getLogDate, toTimestamp } from '../time';
 import { listWaitingDates } from './certification';
+import { listImportedDates } from './importedEvents';
 import { buildTimeline, compareEvents, findStatusAt, type StatusEvent, type TimelineEvent } from './timeline';
 
 /** The history that the clocks depend on: the 8 days of a cycle, and a restart that ends within them. */
@@ -22,6 +23,11 @@ export function buildHosInput<Event extends TimelineEvent>(
   settings: HosSettings,
   atMs: number,
 ): Omit<HosInput, 'events'> & { events: StatusEvent<Event>[] } {
+  const priorDutyEvent = events
+    .filter(({ priorDuty }) => priorDuty)
+    .sort(compareEvents)
+    .at(-1);
+  const importedDates = listImportedDates(events, settings.timezone);
   return {
     ...settings,
     events: buildTimeline(events),
@@ -29,11 +35,7 @@ export function buildHosInput<Event extends TimelineEvent>(
     exceptionClaims: events.flatMap(({ status, startAt }) =>
       isHosException(status) ? [{ exception: status, claimedAt: startAt }] : [],
     ),
-    priorDuty:
-      events
-        .filter(({ priorDuty }) => priorDuty)
-        .sort(compareEvents)
-        .at(-1)?.priorDuty ?? [],
+    priorDuty: (priorDutyEvent?.priorDuty ?? []).filter(({ date }) => !importedDates.includes(date)),
   };
 }
 
@@ -43,7 +45,10 @@ export function evaluateLog<Event extends TimelineEvent>(
   atMs: number,
 ): LogEvaluation<Event> {
   const input = buildHosInput(events, settings, atMs);
-  return { ...evaluateHos(input), currentEvent: findStatusAt(input.events, input.evaluatedAt) };
+  const result = evaluateHos(input);
+  // What happened under another ELD was reported there.
+  const violations = result.violations.filter(({ startedAt }) => !findStatusAt(input.events, startedAt)?.importId);
+  return { ...result, violations, currentEvent: findStatusAt(input.events, input.evaluatedAt) };
 }
 
 /** Returns the start of the shift at `atMs` or, during a rest, of the shift before that rest. */

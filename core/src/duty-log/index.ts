@@ -10,3 +10,4 @@ export * from './exceptionEligibility';
 export * from './resolveEvents';
 export * from './dayLoad';
 export * from './exceptionClaims';
+export * from './importedEvents';

@@ -1,4 +1,5 @@
 import type { DutyEvent } from '../schemas';
+import { isOwnEvent } from './importedEvents';
 import { buildTimeline, listOverriddenStatuses, type StatusEvent } from './timeline';
 
 /**
@@ -19,6 +20,6 @@ export function resolveEvents(events: DutyEvent[]): DutyEvent[] {
 /** Lists the automatic status changes whose location the driver still has to enter (49 CFR 395 Appendix A 4.6.1.4(d)). */
 export function listMissingLocations(events: DutyEvent[]): StatusEvent[] {
   return buildTimeline(resolveEvents(events)).filter(
-    ({ origin, locationText }) => origin === 'auto' && locationText === '',
+    (event) => event.origin === 'auto' && event.locationText === '' && isOwnEvent(event),
   );
 }

@@ -1,5 +1,6 @@
 import { dutyEventSchema, parseOrRefuse, RefusalError, type DutyEvent } from '../schemas';
 import { DAY_MS, getLogDate, toTimestamp } from '../time';
+import { assertNotImported } from './importedEvents';
 import { buildTimeline, findStatusAt } from './timeline';
 
 /** How far a record can be dated after the server's time. A phone's clock can be wrong while it is offline. */
@@ -66,6 +67,7 @@ export function validateUploadedEvent(record: unknown, context: UploadContext): 
       'recordState must be active, edit must be null, and origin must be auto or driver',
     );
   }
+  assertNotImported(event);
   const isVehicleValid = event.vehicleId === null ? event.driverId !== null : context.vehicleIds.has(event.vehicleId);
   if (!isVehicleValid) {
     throw new RefusalError('unknown_vehicle', `vehicleId ${event.vehicleId} is not available to the caller`);

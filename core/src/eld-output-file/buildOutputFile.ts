@@ -1,4 +1,5 @@
 import { sumBy } from '../collections';
+import { isOwnEvent } from '../duty-log';
 import {
   computeFileCheckValue,
   computeLineCheckValue,
@@ -45,7 +46,7 @@ function renderSegments(segments: FileSegment[]): { text: string; checkValues: s
 }
 
 export function buildOutputFile(input: OutputFileInput): OutputFile {
-  const report = buildEldReport(input);
+  const report = buildEldReport({ ...input, events: input.events.filter(isOwnEvent) });
   const records = selectFileRecords(report, input.users);
   const body = renderSegments(buildRecordSegments(report, records));
   const header = renderSegments([

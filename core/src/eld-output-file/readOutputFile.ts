@@ -1,5 +1,5 @@
 import { computeFileCheckValue, computeLineCheckValue } from '../eld-fields';
-import { RefusalError } from '../schemas';
+import { RefusalError, type ErrorCode } from '../schemas';
 import { SEGMENT_TITLES } from './segmentTitles';
 
 const DUTY_FIELDS = [
@@ -65,8 +65,8 @@ interface DataLine {
   checkValue: string;
 }
 
-function refuseLine(lineNumber: number, problem: string): never {
-  throw new RefusalError('invalid_request', `line ${lineNumber} of the output file ${problem}`);
+function refuseLine(lineNumber: number, problem: string, code: ErrorCode = 'invalid_log_file'): never {
+  throw new RefusalError(code, `line ${lineNumber} of the output file ${problem}`);
 }
 
 function splitSegments(text: string): Map<string, DataLine[]> {
@@ -99,7 +99,7 @@ function readLine<Name extends string>(
     refuseLine(lineNumber, `must have ${names.length + 1} fields, received ${fields.length + 1}`);
   const expectedCheckValue = computeLineCheckValue(fields.join(','));
   if (checkValue !== expectedCheckValue)
-    refuseLine(lineNumber, `must have check value ${expectedCheckValue}, received ${checkValue}`);
+    refuseLine(lineNumber, `must have check value ${expectedCheckValue}, received ${checkValue}`, 'log_file_altered');
   return Object.fromEntries(names.map((name, index) => [name, fields[index]])) as Record<Name, string>;
 }
 
@@ -107,13 +107,13 @@ function assertFileCheckValue(linesByTitle: Map<string, DataLine[]>): void {
   const [endLine] = linesByTitle.get(SEGMENT_TITLES.end) ?? [];
   if (!endLine)
     throw new RefusalError(
-      'invalid_request',
+      'invalid_log_file',
       `the output file must end with "${SEGMENT_TITLES.end}" and a check value`,
     );
   const dataLines = [...linesByTitle.values()].flat().filter((line) => line !== endLine);
   const expectedCheckValue = computeFileCheckValue(dataLines.map(({ checkValue }) => checkValue));
   if (endLine.checkValue !== expectedCheckValue)
-    refuseLine(endLine.lineNumber, `must be ${expectedCheckValue}, received ${endLine.checkValue}`);
+    refuseLine(endLine.lineNumber, `must be ${expectedCheckValue}, received ${endLine.checkValue}`, 'log_file_altered');
 }
 
 /** Parses an ELD output file. Throws a RefusalError that names the line when its layout or a check value is wrong. */

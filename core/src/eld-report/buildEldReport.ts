@@ -5,6 +5,7 @@ import {
   compareEvents,
   convertEventTimezone,
   findStatusAt,
+  isOwnEvent,
   listExceptionClaims,
   resolveEvents,
   selectEventsWithin,
@@ -118,6 +119,6 @@ export function buildEldReport(source: ReportSource): EldReport {
     drives: drives
       .filter((drive) => getOverlapMs(parseTimeRange(drive), interval) > 0)
       .sort((left, right) => compareText(left.startAt, right.startAt)),
-    current: findCurrentValues(driver.id === null ? vehicleEvents : rangeEvents, interval),
+    current: findCurrentValues(driver.id === null ? vehicleEvents : rangeEvents.filter(isOwnEvent), interval),
   };
 }

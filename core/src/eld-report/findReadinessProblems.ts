@@ -1,4 +1,4 @@
-import { isLoadIncomplete } from '../duty-log';
+import { isLoadIncomplete, isWhollyImported } from '../duty-log';
 import type { FaultCode } from '../eld-fields';
 import type { UnidentifiedDrive } from '../schemas';
 import { addDays, listDates } from '../time';
@@ -18,7 +18,9 @@ export interface ReadinessProblems {
 export function findReadinessProblems(report: EldReport): ReadinessProblems {
   const { firstDate, lastDate, current, drives } = report;
   const today = buildReportDay(report, lastDate);
-  const pastDays = listDates(firstDate, addDays(lastDate, -1)).map((date) => buildReportDay(report, date));
+  const pastDays = listDates(firstDate, addDays(lastDate, -1))
+    .map((date) => buildReportDay(report, date))
+    .filter((day) => !isWhollyImported(day));
 
   const missingFields: ReadinessProblems['missingFields'] = [];
   if (!current.load?.vehicleId) missingFields.push('truck');

@@ -2,6 +2,8 @@ import {
   buildDailyLog,
   compareEvents,
   getDayLoad,
+  isForeignRecord,
+  isWhollyImported,
   listDescribingEvents,
   selectEventsWithin,
   selectUncertifiedDates,
@@ -37,10 +39,12 @@ function selectRange(readings: (number | null)[]): number[] {
 }
 
 function listDayVehicles(day: DailyLog): DayVehicle[] {
-  const describingEvents = listDescribingEvents(day).filter(({ vehicleId }) => vehicleId !== null);
-  const latestByVehicleId = new Map(describingEvents.map((event) => [event.vehicleId, event]));
-  return [...latestByVehicleId.values()].map(({ vehicleId, unitNumber, vin }) => {
-    const events = selectEventsWithin(describingEvents, day).filter((event) => event.vehicleId === vehicleId);
+  // An imported event names its truck only by number.
+  const getVehicleKey = ({ vehicleId, unitNumber }: DutyEvent): string => vehicleId ?? unitNumber;
+  const describingEvents = listDescribingEvents(day).filter((event) => getVehicleKey(event) !== '');
+  const latestByKey = new Map(describingEvents.map((event) => [getVehicleKey(event), event]));
+  return [...latestByKey].map(([key, { unitNumber, vin }]) => {
+    const events = selectEventsWithin(describingEvents, day).filter((event) => getVehicleKey(event) === key);
     return {
       unitNumber,
       vin,
@@ -48,6 +52,11 @@ function listDayVehicles(day: DailyLog): DayVehicle[] {
       engineHoursRange: selectRange(events.map(({ engineHours }) => engineHours)),
     };
   });
+}
+
+function isDayCertified({ events, company }: EldReport, day: DailyLog): boolean {
+  if (day.importedDay && isWhollyImported(day)) return day.importedDay.isCertified;
+  return day.entries.length > 0 && selectUncertifiedDates(events, [day.date], company.timezone).length === 0;
 }
 
 /** Today's header has the present values, as the output file does. Its event list has the replaced ones. */
@@ -79,6 +88,7 @@ export function buildReportDay(report: EldReport, date: string): ReportDay {
   const otherMalfunctions = selectEventsWithin(faultEvents, day).filter(
     ({ driverId, status }) => driverId !== driver.id && status.startsWith('MALFUNCTION'),
   );
+  const importedRecords = day.events.filter((event) => isForeignRecord(event) && event.recordState === 'active');
   const ownRecords = day.events.filter((event) => event.regulatoryRows.length > 0 || isLoadEvent(event));
 
   return {
@@ -87,7 +97,7 @@ export function buildReportDay(report: EldReport, date: string): ReportDay {
     vehicles: listDayVehicles(day),
     locationText: listDescribingEvents(day).findLast(({ locationText }) => locationText !== '')?.locationText ?? '',
     faults: listDayFaults(faultEvents, day, nowMs),
-    isCertified: day.entries.length > 0 && selectUncertifiedDates(events, [date], company.timezone).length === 0,
-    listedEvents: [...ownRecords, ...day.exceptionClaims, ...otherMalfunctions].sort(compareEvents),
+    isCertified: isDayCertified(report, day),
+    listedEvents: [...ownRecords, ...importedRecords, ...day.exceptionClaims, ...otherMalfunctions].sort(compareEvents),
   };
 }

@@ -3,7 +3,6 @@ import { compareText, groupBy, sumBy } from '../collections';
 import { JURISDICTION_NAMES } from '../geo';
 import type { FuelType, IftaLine, IftaRate, IftaReturn } from '../schemas';
 
-export const LITRES_PER_GALLON = 3.785411784;
 const NON_MEMBER_CODES = ['AK', 'DC', 'HI', 'MX', 'NT', 'NU', 'PR', 'YT'];
 
 /** Miles or fuel of one day. A null jurisdiction holds miles without GPS, which count only toward the MPG. */
@@ -27,6 +26,12 @@ function sumRounded(activities: IftaActivity[], field: 'miles' | 'exemptMiles' |
 
 export function sumDollars(amounts: number[]): number {
   return roundDecimal(Decimal.sum(0, ...amounts), 2);
+}
+
+/** Returns null without miles or without fuel. */
+export function computeMpg(miles: number, gallons: number): number | null {
+  const mpg = gallons > 0 ? roundDecimal(Decimal.div(miles, gallons), 2) : 0;
+  return mpg > 0 ? mpg : null;
 }
 
 function findRate(rates: IftaRate[], date: string): IftaRate | null {
@@ -89,7 +94,7 @@ export function computeIftaReturn(activities: IftaActivity[], rates: IftaRate[])
           'miles',
         );
       const totalGallons = sumRounded(fuelActivities, 'gallons');
-      const mpg = (totalGallons > 0 && roundDecimal(Decimal.div(totalMiles, totalGallons), 2)) || null;
+      const mpg = computeMpg(totalMiles, totalGallons);
       const getSortKey = ({ code, rate }: IftaLine): string =>
         `${JURISDICTION_NAMES[code]} ${rate?.effectiveFrom ?? ''}`;
       const lines = quantities

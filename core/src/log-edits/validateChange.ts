@@ -1,7 +1,9 @@
 import { assertStatusAllowed } from '../accounts';
 import {
+  assertNotImported,
   assertNotInFuture,
   buildTimeline,
+  isForeignRecord,
   listDrivingPeriods,
   selectStatusesInRange,
   type DrivingPeriod,
@@ -70,7 +72,26 @@ function assertDrivingPreserved(
   }
 }
 
-/** Throws unless `change` fits the log `events` and leaves its automatic driving as it is, apart from `addedPeriod`. */
+/** Returns the end of each status that another ELD recorded. */
+function mapImportedEnds(events: DutyEvent[]): Map<string, string | undefined> {
+  const timeline = buildTimeline(events);
+  return new Map(
+    timeline.flatMap((event, index) => (isForeignRecord(event) ? [[event.id, timeline[index + 1]?.startAt]] : [])),
+  );
+}
+
+function assertImportsPreserved(events: DutyEvent[], change: LogChange): void {
+  const endsAfter = mapImportedEnds(applyChange(events, change));
+  for (const [id, endAt] of mapImportedEnds(events)) {
+    if (!endsAfter.has(id) || endsAfter.get(id) !== endAt)
+      throw new RefusalError(
+        'imported_log_protected',
+        `the change from ${change.startAt} to ${change.endAt} alters imported event ${id}`,
+      );
+  }
+}
+
+/** Throws unless `change` fits the log `events` and leaves its imports and automatic driving as they are, apart from `addedPeriod`. */
 export function assertChangeValid(
   events: DutyEvent[],
   change: LogChange,
@@ -81,6 +102,7 @@ export function assertChangeValid(
     throw new RefusalError('edit_outdated', `the log from ${change.startAt} to ${change.endAt} has changed`);
   if (!change.replacedEventIds.every((id) => change.expectedEventIds.includes(id)))
     throw new RefusalError('invalid_request', 'replacedEventIds must be among expectedEventIds');
+  assertImportsPreserved(events, change);
   assertDrivingPreserved(events, change, nowAt, addedPeriod);
 }
 
@@ -108,6 +130,7 @@ export function assertDriverAuthored(
     if (event.driverId !== driverId || event.authorId !== driverId)
       throw new RefusalError('forbidden', `driverId and authorId must be ${driverId}`);
 
+    assertNotImported(event);
     const isDrivePoint = kind === 'claim' && (event.status === 'INTERMEDIATE' || event.status === 'ENGINE_DATA_GAP');
     const isInRange = event.startAt >= change.startAt && event.startAt <= change.endAt;
     const hasEditRecord =

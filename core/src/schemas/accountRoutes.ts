@@ -68,7 +68,7 @@ export const authRoutes = {
     summary: 'Look up the company and role of an invite code',
     access: 'public',
     body: z.object({ code: inviteCodeSchema }),
-    response: z.object({ companyName: z.string(), role: inviteSchema.shape.role }),
+    response: inviteSchema.pick({ role: true, invitee: true }).extend({ companyName: z.string() }),
   }),
   acceptInvite: defineRoute({
     method: 'POST',

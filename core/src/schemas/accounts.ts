@@ -103,6 +103,8 @@ export const userSchema = userSettingsSchema.extend({
   language: z.enum(LANGUAGES),
   /** A deleted user is not active, and has an empty `email`. */
   isDeleted: z.boolean().optional(),
+  /** True while a manager's import of logs waits for this driver's answer. */
+  hasPendingLogImport: z.boolean().optional(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -127,6 +129,10 @@ export type Profile = z.infer<typeof profileSchema>;
 
 export const newDriverSchema = newUserSchema.required({ licenseNumber: true, licenseState: true });
 
+/** What a manager's file says about a driver. It fills in the form with which the driver joins. */
+export const inviteeSchema = newUserSchema.omit({ password: true, inspectionPin: true }).partial({ email: true });
+export type Invitee = z.infer<typeof inviteeSchema>;
+
 export const inviteSchema = z.object({
   id: idSchema,
   code: z.string(),
@@ -134,6 +140,9 @@ export const inviteSchema = z.object({
   /** Tells pending invites apart in the manager's list. */
   inviteeName: buildTextSchema(0, 60),
   expiresAt: timestampSchema,
+  invitee: inviteeSchema.nullish(),
+  /** Null when no e-mail is sent. */
+  emailState: z.enum(['queued', 'sent', 'failed']).nullish(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 

@@ -45,6 +45,8 @@ export const EVENT_STATUSES = [
   'LOAD_CORRECTION',
   // The driver's statement that the unidentified drive of `annotatedEventId` is not theirs.
   'DRIVE_DECLINED',
+  // The start of a day that comes from another ELD's file.
+  'IMPORTED_DAY',
 ] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
@@ -100,6 +102,15 @@ export type Certification = z.infer<typeof certificationSchema>;
 /** On-duty time of a day before the driver's log began. */
 const priorDutyDaySchema = z.object({ date: dateSchema, onDutyMs: z.int().min(0).max(DAY_MS) });
 export type PriorDutyDay = z.infer<typeof priorDutyDaySchema>;
+
+/** The ELD and the carrier in the header of an imported file. */
+export const logSourceSchema = z.object({
+  eldIdentifier: z.string(),
+  registrationId: z.string(),
+  carrierName: z.string(),
+  dotNumber: z.string(),
+});
+export type LogSource = z.infer<typeof logSourceSchema>;
 
 /** Every field except `recordState` is immutable. Names and numbers are copies taken at recording time. */
 export const dutyEventSchema = z.object({
@@ -170,6 +181,12 @@ export const dutyEventSchema = z.object({
     })
     .nullable(),
   regulatoryRows: z.array(regulatoryRowSchema).max(2),
+  /** On each event that the import of another ELD's file adds. Only the server sets it and the next two. */
+  importId: idSchema.nullish(),
+  /** On IMPORTED_DAY events. */
+  importedDay: logSourceSchema.extend({ isCertified: z.boolean() }).optional(),
+  /** On the status after imported time: the log's own status again, or OFF for time that has no record. */
+  importEnd: z.enum(['resumption', 'gap']).optional(),
 });
 export type DutyEvent = z.infer<typeof dutyEventSchema>;
 

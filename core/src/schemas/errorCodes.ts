@@ -110,6 +110,16 @@ export const ERROR_CODES = [
   'unknown_fuel_file',
   'invalid_rate_matrix',
   'import_too_large',
+  'unreadable_workbook',
+  'column_chosen_twice',
+  'columns_not_chosen',
+  'import_outdated',
+  'exempt_miles_too_high',
+  'invalid_log_file',
+  'log_file_altered',
+  'log_file_too_long',
+  'license_mismatch',
+  'imported_log_protected',
   'date_outside_quarter',
 ] as const;
 

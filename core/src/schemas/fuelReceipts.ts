@@ -11,10 +11,10 @@ import {
   quarterQuerySchema,
   timestampSchema,
 } from './fields';
+import { MAX_IMPORT_LENGTH, skippedRowSchema } from './importFiles';
 import { defineRoute } from './routeContract';
 import { FUEL_TYPES } from './vehicles';
 
-export const MAX_IMPORT_LENGTH = 1_500_000;
 export const gallonsSchema = z.number().min(0.001).max(2000);
 export const amountSchema = z.number().min(0).max(100_000);
 
@@ -43,35 +43,21 @@ export const fuelReceiptSchema = receiptFieldsSchema.extend({
 });
 export type FuelReceipt = z.infer<typeof fuelReceiptSchema>;
 
-const SKIP_REASONS = [
-  'not_fuel',
-  'cancelled',
-  'already_imported',
-  'missing_unit',
-  'unknown_unit',
-  'invalid_date',
-  'ambiguous_date',
-  'unknown_jurisdiction',
-  'invalid_quantity',
-  'invalid_amount',
-  'unknown_product',
-  'column_count',
-] as const;
-export type SkipReason = (typeof SKIP_REASONS)[number];
-
-const importOptionsSchema = z.object({
+export const fuelFileOptionsSchema = z.object({
   /** For rows that name no unit. */
   defaultVehicleId: idSchema.optional(),
   /** For a file in which every date fits both orders. */
   dateOrder: z.enum(['monthFirst', 'dayFirst']).optional(),
 });
-export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
 const importResultSchema = z.object({
   receipts: z.array(receiptFieldsSchema),
-  skippedRows: z.array(z.object({ lineNumber: z.int(), reason: z.enum(SKIP_REASONS) })),
+  /** The stored receipts that the file's refunds remove. */
+  refundedReceipts: z.array(receiptFieldsSchema),
+  /** About rows that are imported. */
+  warnings: z.array(z.object({ lineNumber: z.int(), reason: z.string() })),
+  skippedRows: z.array(skippedRowSchema.omit({ text: true })),
 });
-export type ImportResult = z.infer<typeof importResultSchema>;
 
 export const receiptRoutes = {
   save: defineRoute({
@@ -116,7 +102,7 @@ export const receiptRoutes = {
     path: '/fuel-receipts/import',
     summary: 'Preview or import a fuel card CSV file',
     access: MANAGING_ROLES,
-    body: importOptionsSchema.extend({ text: z.string().max(MAX_IMPORT_LENGTH), isPreview: z.boolean() }),
+    body: fuelFileOptionsSchema.extend({ text: z.string().max(MAX_IMPORT_LENGTH), isPreview: z.boolean() }),
     response: importResultSchema,
   }),
 };

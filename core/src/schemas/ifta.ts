@@ -7,10 +7,12 @@ import {
   formatQuerySchema,
   idParamsSchema,
   idSchema,
+  nextOffsetSchema,
   quarterQuerySchema,
   timestampSchema,
 } from './fields';
-import { fuelReceiptSchema, MAX_IMPORT_LENGTH } from './fuelReceipts';
+import { fuelReceiptSchema } from './fuelReceipts';
+import { MAX_IMPORT_LENGTH } from './importFiles';
 import { defineRoute } from './routeContract';
 import { FUEL_TYPES } from './vehicles';
 
@@ -51,7 +53,8 @@ const iftaLineSchema = z.object({
   taxableGallons: z.number().nullable(),
   purchasedGallons: z.number(),
   netGallons: z.number().nullable(),
-  rate: iftaRateSchema.nullable(),
+  /** An estimated rate is that of another quarter. Only a report's `estimate` has one. */
+  rate: iftaRateSchema.extend({ isEstimated: z.boolean().optional() }).nullable(),
   surchargeDue: z.number().nullable(),
   /** Includes the surcharge. Negative for a credit. */
   taxDue: z.number().nullable(),
@@ -77,11 +80,44 @@ const differenceSchema = z.object({
 });
 export type IftaDifference = z.infer<typeof differenceSchema>;
 
+const vehicleMilesSchema = z.object({ vehicleId: idSchema, miles: z.number() });
+
+const unallocatedMilesSchema = vehicleMilesSchema.extend({
+  date: dateSchema,
+  /** What is left of a gap that crosses the end of a quarter. An allocation in any of its quarters reduces it. */
+  sharedGap: z.object({ firstDate: dateSchema, lastDate: dateSchema, miles: z.number() }).optional(),
+});
+export type UnallocatedMiles = z.infer<typeof unallocatedMilesSchema>;
+
+const milesAndFuelSchema = z.object({ miles: z.number(), gallons: z.number() });
+
+const monthlySummarySchema = milesAndFuelSchema.extend({
+  vehicleId: idSchema,
+  unitNumber: z.string(),
+  /** YYYY-MM */
+  month: z.string(),
+  mpg: z.number().nullable(),
+  /** A null code holds the miles without GPS. */
+  jurisdictions: z.array(milesAndFuelSchema.extend({ code: z.string().nullable() })),
+});
+export type MonthlySummary = z.infer<typeof monthlySummarySchema>;
+
 export const iftaReportSchema = iftaReturnSchema.extend({
   quarter: z.string(),
-  unallocatedMiles: z.array(z.object({ vehicleId: idSchema, miles: z.number(), date: dateSchema })),
+  /** While a rate is missing: the return with the latest known rates. It cannot be filed. */
+  estimate: iftaReturnSchema.nullable().default(null),
+  unallocatedMiles: z.array(unallocatedMilesSchema),
+  /** Miles from GPS alone. */
+  estimatedMiles: z.array(vehicleMilesSchema).default([]),
+  odometerJumps: z.array(vehicleMilesSchema.extend({ date: dateSchema })).default([]),
   duplicateReceipts: z.array(fuelReceiptSchema),
-  adjustments: z.array(adjustmentSchema),
+  /** Receipts with an unlikely price per gallon. */
+  implausibleReceipts: z.array(fuelReceiptSchema).default([]),
+  /** Receipts with neither a seller nor a photo. */
+  undocumentedReceipts: z.array(fuelReceiptSchema).default([]),
+  adjustments: z.array(adjustmentSchema.extend({ isLocked: z.boolean() })),
+  /** The company's own rates that start after the quarter's first day. */
+  midQuarterRates: z.array(iftaRateSchema).default([]),
   /** When it is set, the return's figures are the filed ones, and `differences` holds what has arrived since. */
   filedAt: timestampSchema.nullable(),
   differences: z.array(differenceSchema),
@@ -97,10 +133,19 @@ export const iftaRoutes = {
     query: quarterQuerySchema.extend(formatQuerySchema.shape),
     response: iftaReportSchema,
   }),
+  listMonths: defineRoute({
+    method: 'GET',
+    path: '/ifta/months',
+    summary:
+      "List a quarter's miles, fuel and MPG by vehicle, month and jurisdiction, or download them with format=csv",
+    access: MANAGING_ROLES,
+    query: quarterQuerySchema.extend(formatQuerySchema.shape),
+    response: z.object({ items: z.array(monthlySummarySchema), nextOffset: nextOffsetSchema }),
+  }),
   file: defineRoute({
     method: 'POST',
     path: '/ifta/filings',
-    summary: "Freeze an ended quarter's return and lock its receipts",
+    summary: "Freeze an ended quarter's return and lock its receipts and adjustments",
     access: MANAGING_ROLES,
     body: quarterQuerySchema,
     response: emptyObjectSchema,
@@ -110,7 +155,18 @@ export const iftaRoutes = {
     path: '/ifta/rates',
     summary: "Set one rate for the caller's company",
     access: MANAGING_ROLES,
-    body: iftaRateSchema,
+    body: iftaRateSchema.extend({
+      /** The date of the company's rate that this one replaces. */
+      previousEffectiveFrom: dateSchema.optional(),
+    }),
+    response: emptyObjectSchema,
+  }),
+  deleteRate: defineRoute({
+    method: 'DELETE',
+    path: '/ifta/rates',
+    summary: "Remove one of the company's own rates",
+    access: MANAGING_ROLES,
+    query: iftaRateSchema.pick({ jurisdiction: true, fuelType: true, effectiveFrom: true }),
     response: emptyObjectSchema,
   }),
   importRates: defineRoute({
@@ -132,7 +188,7 @@ export const iftaRoutes = {
   deleteAdjustment: defineRoute({
     method: 'DELETE',
     path: '/ifta/adjustments/:id',
-    summary: 'Remove an adjustment',
+    summary: 'Remove an adjustment that is not part of a filed return',
     access: MANAGING_ROLES,
     params: idParamsSchema,
     response: emptyObjectSchema,

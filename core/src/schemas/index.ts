@@ -29,3 +29,7 @@ export * from './removeInputLimits';
 export * from './malfunctions';
 export * from './trailers';
 export * from './maintenance';
+export * from './importFiles';
+export * from './tableImports';
+export * from './logImports';
+export * from './reports';

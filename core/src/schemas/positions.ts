@@ -36,6 +36,8 @@ const vehicleLocationSchema = z.object({
   vehicleId: idSchema,
   driverId: idSchema.nullable(),
   status: z.enum(DUTY_STATUSES).nullable(),
+  trailerNumbers: z.string().optional(),
+  shippingDocument: z.string().optional(),
   /** The last plausible position, rounded to one decimal during personal conveyance. */
   position: positionSchema.pick({ at: true, lat: true, lon: true, speedMph: true, isPersonal: true }).nullable(),
 });
@@ -50,6 +52,8 @@ export const tripSchema = z.object({
   origin: coordinatesSchema,
   destination: coordinatesSchema,
   miles: z.number(),
+  /** The part of `miles` that no odometer confirms. */
+  estimatedMiles: z.number().optional(),
   /** A null code holds the miles without GPS. */
   byJurisdiction: z.array(z.object({ code: z.string().nullable(), miles: z.number() })),
 });

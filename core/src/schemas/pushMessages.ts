@@ -13,6 +13,7 @@ const SUBJECT_KINDS = [
   'ownSensor',
   'ownTransfer',
   'ownEquipment',
+  'ownLogImport',
   'editRequest',
   'driverLog',
   'violation',
@@ -22,6 +23,7 @@ const SUBJECT_KINDS = [
   'malfunction',
   'transfer',
   'service',
+  'logImport',
 ] as const;
 
 /** What a notification is about. The id of `hours` and of a log is the driver's; a log also has its `date`. */

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { jurisdictionSchema, MANAGING_ROLES } from './accounts';
-import { buildOriginalSchema, buildTextSchema, emptyObjectSchema, idParamsSchema, idSchema } from './fields';
+import {
+  buildOriginalSchema,
+  buildTextSchema,
+  dateSchema,
+  emptyObjectSchema,
+  idParamsSchema,
+  idSchema,
+} from './fields';
 import { defineRoute } from './routeContract';
 
 /** Printable ASCII without a comma, because the unit number is part of each event's check value. */
@@ -83,7 +90,11 @@ export const vehicleRoutes = {
     summary: 'Edit a vehicle',
     access: MANAGING_ROLES,
     params: idParamsSchema,
-    body: vehicleFieldsSchema.extend({ original: buildOriginalSchema(vehicleFieldsSchema) }),
+    body: vehicleFieldsSchema.extend({
+      original: buildOriginalSchema(vehicleFieldsSchema),
+      /** The first date to which a changed `isIftaQualified` applies. By default it is today. */
+      iftaEffectiveFrom: dateSchema.optional(),
+    }),
     response: vehicleSchema,
   }),
   delete: defineRoute({

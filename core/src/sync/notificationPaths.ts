@@ -10,6 +10,8 @@ export type NotificationPath =
   | `/driver/logs?date=${string}`
   | '/manager/violations'
   | '/driver/export'
+  | '/driver/log-imports'
+  | '/manager/log-imports'
   | '/manager/transfers'
   | '/manager/defects'
   | '/manager/maintenance'
@@ -44,6 +46,10 @@ export function getNotificationPath({ kind, id, date = '' }: NotificationSubject
       return '/manager/maintenance';
     case 'malfunction':
       return '/manager/malfunctions';
+    case 'ownLogImport':
+      return '/driver/log-imports';
+    case 'logImport':
+      return '/manager/log-imports';
     case 'ownTransfer':
       return '/driver/export';
     case 'transfer':

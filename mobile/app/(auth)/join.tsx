@@ -1,5 +1,5 @@
 import { authRoutes } from '@dutyline/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendRequest } from '../../src/api/sendRequest';
@@ -13,11 +13,11 @@ export default function InviteCodeScreen(): ReactNode {
   const { adapters } = useServices();
   const form = useSchemaForm({
     schema: authRoutes.previewInvite.body,
-    defaultValues: { code: '' },
+    defaultValues: { code: useLocalSearchParams<{ code?: string }>().code ?? '' },
     fieldByErrorCode: { invalid_invite: 'code' },
     async onSubmit(body) {
-      const invite = await sendRequest(adapters.httpClient, authRoutes.previewInvite, { body });
-      router.push({ pathname: '/accept-invite', params: { ...body, ...invite } });
+      const { invitee, ...invite } = await sendRequest(adapters.httpClient, authRoutes.previewInvite, { body });
+      router.push({ pathname: '/accept-invite', params: { ...body, ...invite, ...invitee } });
     },
   });
   return (

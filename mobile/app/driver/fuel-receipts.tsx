@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, PagedRecordList, ScreenLayout } from '../../src/components/common';
 import { ReceiptRow } from '../../src/components/fuel/ReceiptRow';
-import { ReceiptSheet } from '../../src/components/fuel/ReceiptSheet';
+import { LocalReceiptSheet, ReceiptSheet } from '../../src/components/fuel/ReceiptSheet';
 import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useOwnRecords } from '../../src/hooks/useOwnRecords';
 
@@ -29,7 +29,11 @@ export default function DriverReceiptsScreen(): ReactNode {
       />
       {sheet && (
         <EntryGuard onCancel={() => setSheet(null)}>
-          <ReceiptSheet receipt={sheet.receipt} onClose={() => setSheet(null)} />
+          {sheet.receipt ? (
+            <ReceiptSheet receipt={sheet.receipt} onClose={() => setSheet(null)} />
+          ) : (
+            <LocalReceiptSheet onClose={() => setSheet(null)} />
+          )}
         </EntryGuard>
       )}
     </ScreenLayout>

@@ -1,4 +1,5 @@
 import { inviteRoutes, type Invite } from '@dutyline/core';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, QueryView, RecordList, ScreenLayout } from '../../src/components/common';
@@ -31,12 +32,21 @@ export default function InvitesScreen(): ReactNode {
                 title={joinDetails(formatInviteCode(invite.code), invite.inviteeName)}
                 detail={joinDetails(
                   t(`roles.${invite.role}`),
+                  invite.emailState && t(`invites.emailStates.${invite.emailState}`, { email: invite.invitee?.email }),
                   t('invites.expires', { time: formatter.formatDateTime(invite.expiresAt) }),
                 )}
                 onPress={() => setOpenInvite(invite)}
               />
             )}
             emptyState={{ icon: 'ticket-outline', title: t('invites.empty'), text: t('invites.explanation') }}
+            footer={
+              <Button
+                variant="link"
+                icon="download-outline"
+                label={t('imports.kinds.drivers.title')}
+                onPress={() => router.push('/manager/imports/drivers')}
+              />
+            }
             onRefresh={query.refetch}
           />
         )}

@@ -31,6 +31,6 @@ export const nativeDocuments: Documents = {
 
   async pickFile() {
     const { result: file } = await File.pickFileAsync({});
-    return file && { sizeBytes: file.size, readBytes: () => file.bytes() };
+    return file && { name: file.name, sizeBytes: file.size, readBytes: () => file.bytes() };
   },
 };

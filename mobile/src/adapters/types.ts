@@ -178,7 +178,7 @@ export interface Documents {
   shareJson(fileName: string, text: string): Promise<void>;
   sharePdf(fileName: string, html: string): Promise<void>;
   /** Resolves to null when the user cancels. */
-  pickFile(): Promise<{ sizeBytes: number; readBytes(): Promise<Uint8Array> } | null>;
+  pickFile(): Promise<{ name: string; sizeBytes: number; readBytes(): Promise<Uint8Array> } | null>;
 }
 
 export interface SystemActions {

@@ -38,9 +38,14 @@ function useServerQueryOptions(
 export function useServerQuery<Route extends RouteContract>(
   route: Route,
   input: RouteInput<Route>,
+  { isEnabled = true } = {},
 ): UseQueryResult<RouteResponse<Route>> {
   const sendRequest = useRequestSender();
-  return useQuery({ ...useServerQueryOptions(route.path, input), queryFn: () => sendRequest(route, input) });
+  return useQuery({
+    ...useServerQueryOptions(route.path, input),
+    queryFn: () => sendRequest(route, input),
+    enabled: isEnabled,
+  });
 }
 
 type PagedRoute = RouteContract & { response: z.ZodType<{ items: unknown[]; nextOffset: number | null }> };

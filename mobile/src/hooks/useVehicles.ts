@@ -1,5 +1,6 @@
 import { listAssets, type Asset, type Vehicle } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../utils/formatters';
 import type { Option } from './types';
 import { useFleet } from './useCompanyState';
 import { useEquipment } from './useDutyView';
@@ -28,6 +29,19 @@ export function useVehicleOptions(): Option<string>[] {
     label: t('vehicles.truck', { unitNumber: vehicle.unitNumber }),
     detail: formatPlate(vehicle),
   }));
+}
+
+/** Adds the archived trucks, whose fuel and miles can still belong on a return. */
+export function useAllVehicleOptions(): Option<string>[] {
+  const { t } = useTranslation();
+  const archivedOptions = useFleet()
+    .vehicles.filter(({ deleted }) => deleted)
+    .map(({ id, unitNumber, vin }) => ({
+      value: id,
+      label: joinDetails(t('vehicles.truck', { unitNumber }), t('vehicles.archive')),
+      detail: vin,
+    }));
+  return [...useVehicleOptions(), ...archivedOptions];
 }
 
 /** Returns the selected truck, or the company's only one. */

@@ -6,6 +6,7 @@ import {
   MINUTE_MS,
   SENSOR_UNITS,
   type Coordinates,
+  type DayHours,
   type DecimalSeparator,
   type DutyEvent,
   type SensorKind,
@@ -63,6 +64,20 @@ export class Formatter {
 
   formatGallons(gallons: number): string {
     return this.t('format.gallons', { value: this.formatNumber(gallons, { maximumFractionDigits: 2 }) });
+  }
+
+  formatMpg(mpg: number): string {
+    return this.t('ifta.mpg', {
+      value: this.formatNumber(mpg, { minimumFractionDigits: 1, maximumFractionDigits: 2 }),
+    });
+  }
+
+  formatDayHours({ drivingMinutes, onDutyMinutes, miles }: Omit<DayHours, 'date'>): string {
+    return this.t('hoursReport.totals', {
+      driving: formatClock(drivingMinutes * MINUTE_MS),
+      onDuty: formatClock(onDutyMinutes * MINUTE_MS),
+      miles: this.formatMiles(miles),
+    });
   }
 
   formatSensorValue(kind: SensorKind, value: number): string {

@@ -29,6 +29,7 @@ export default function DriverMoreScreen(): ReactNode {
       <ListCard title={t('more.records')}>
         <LinkRow icon="shield-checkmark-outline" title={t('inspection.readiness')} href="/driver/readiness" />
         <LinkRow icon="share-outline" title={t('exports.driverTitle')} href="/driver/export" />
+        <LinkRow icon="download-outline" title={t('logImports.title')} href="/driver/log-imports" />
         <LinkRow icon="receipt-outline" title={t('fuel.title')} href="/driver/fuel-receipts" />
         <LinkRow icon="videocam-outline" title={t('safety.title')} href="/driver/safety" />
         <LinkRow icon="thermometer-outline" title={t('sensors.title')} href="/driver/sensors" />

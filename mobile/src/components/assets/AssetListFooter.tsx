@@ -10,6 +10,12 @@ export function AssetListFooter({ kind }: Pick<Asset, 'kind'>): ReactNode {
   const hasArchive = listAssets(useFleet()).some((asset) => asset.deleted && asset.kind === kind);
   return (
     <Row wraps justify="center">
+      <Button
+        variant="link"
+        icon="download-outline"
+        label={t(`imports.kinds.${kind}s.title`)}
+        onPress={() => router.push(`/manager/imports/${kind}s`)}
+      />
       {hasArchive && (
         <Button
           variant="link"

@@ -1,4 +1,5 @@
 import {
+  dateSchema,
   findArchivedAsset,
   FUEL_TYPES,
   hasValidCheckDigit,
@@ -12,9 +13,11 @@ import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { useFleet } from '../../hooks/useCompanyState';
 import { navigateBack } from '../../hooks/useDetailPane';
+import { useToday } from '../../hooks/useLogDate';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
   ConfirmSheet,
+  FormDateField,
   FormScreen,
   FormSelectField,
   FormTextField,
@@ -28,18 +31,20 @@ import { RestoreOfferSheet } from './RestoreOfferSheet';
 interface VehicleFormProps {
   title: string;
   defaultValues: VehicleFields;
-  onSave: (fields: VehicleFields) => Promise<unknown>;
+  /** False for a new truck, which has no earlier IFTA membership. */
+  hasHistory?: boolean;
+  onSave: (fields: VehicleFields & { iftaEffectiveFrom: string }) => Promise<unknown>;
 }
 
-export function VehicleForm({ title, defaultValues, onSave }: VehicleFormProps): ReactNode {
+export function VehicleForm({ title, defaultValues, hasHistory = false, onSave }: VehicleFormProps): ReactNode {
   const { t } = useTranslation();
   const fleet = useFleet();
   const [archivedAsset, setArchivedAsset] = useState<Asset | null>(null);
   const confirmedVin = useRef(defaultValues.vin);
   const [unconfirmedVin, setUnconfirmedVin] = useState<string | null>(null);
   const form = useSchemaForm({
-    schema: vehicleFieldsSchema,
-    defaultValues,
+    schema: vehicleFieldsSchema.extend({ iftaEffectiveFrom: dateSchema }),
+    defaultValues: { ...defaultValues, iftaEffectiveFrom: useToday() },
     fieldByErrorCode: { unit_number_in_use: 'unitNumber', vin_in_use: 'vin', vin_archived: 'vin' },
     async onSubmit(fields) {
       const archived = findArchivedAsset(listAssets(fleet), fields.vin);
@@ -99,6 +104,9 @@ export function VehicleForm({ title, defaultValues, onSave }: VehicleFormProps):
           onChange={(value) => form.setValue('isIftaQualified', value, { shouldDirty: true })}
         />
       </ListCard>
+      {hasHistory && form.watch('isIftaQualified') !== defaultValues.isIftaQualified && (
+        <FormDateField control={form.control} name="iftaEffectiveFrom" label={t('ifta.effectiveFrom')} />
+      )}
       {unconfirmedVin !== null && (
         <ConfirmSheet
           title={t('vehicles.checkVin.title')}

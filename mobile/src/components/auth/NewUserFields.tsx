@@ -68,13 +68,11 @@ export function IdentityFields({ role, namePrefix = '' }: UserFieldsProps): Reac
   );
 }
 
-export function NewUserFields({ role, namePrefix = '' }: UserFieldsProps): ReactNode {
+export function CredentialFields({ role, namePrefix = '' }: UserFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext();
   return (
     <>
-      <IdentityFields role={role} namePrefix={namePrefix} />
-      <FormTextField control={control} name={`${namePrefix}email`} label={t('auth.email')} {...EMAIL_INPUT} />
       <FormTextField
         control={control}
         name={`${namePrefix}password`}
@@ -91,6 +89,18 @@ export function NewUserFields({ role, namePrefix = '' }: UserFieldsProps): React
           {...PIN_INPUT}
         />
       )}
+    </>
+  );
+}
+
+export function NewUserFields({ role, namePrefix = '' }: UserFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext();
+  return (
+    <>
+      <IdentityFields role={role} namePrefix={namePrefix} />
+      <FormTextField control={control} name={`${namePrefix}email`} label={t('auth.email')} {...EMAIL_INPUT} />
+      <CredentialFields role={role} namePrefix={namePrefix} />
     </>
   );
 }

@@ -14,9 +14,11 @@ import { ValueField, type FormFieldProps } from './TextField';
 interface PickerFieldProps extends Pick<DateTimePickerProps, 'mode' | 'valueMs' | 'maximumMs' | 'onSelect'> {
   label: string;
   errorCode?: string;
+  /** Nothing is chosen yet, and `valueMs` is only where the picker opens. */
+  isEmpty?: boolean;
 }
 
-function PickerField({ label, errorCode, ...picker }: PickerFieldProps): ReactNode {
+function PickerField({ label, errorCode, isEmpty, ...picker }: PickerFieldProps): ReactNode {
   const formatter = useFormatter();
   const { DateTimePicker } = useServices().adapters;
   const { timezone } = useAccount().company;
@@ -32,7 +34,7 @@ function PickerField({ label, errorCode, ...picker }: PickerFieldProps): ReactNo
     <>
       <ValueField
         label={label}
-        text={text}
+        text={isEmpty ? undefined : text}
         icon={isDate ? 'calendar-outline' : 'time-outline'}
         errorCode={errorCode}
         onPress={() => setIsOpen(true)}
@@ -45,20 +47,25 @@ function PickerField({ label, errorCode, ...picker }: PickerFieldProps): ReactNo
 /** Picks a date up to today. */
 export function DateField({
   date,
+  initialDate,
   onChange,
   ...field
 }: {
   label: string;
   errorCode?: string;
   date: string;
+  /** Where the picker opens while `date` is empty. */
+  initialDate?: string;
   onChange: (date: string) => void;
 }): ReactNode {
   const { timezone } = useAccount().company;
+  const today = useToday();
   return (
     <PickerField
       {...field}
       mode="date"
-      valueMs={getDayStartMs(date, timezone)}
+      isEmpty={date === ''}
+      valueMs={getDayStartMs(date || initialDate || today, timezone)}
       maximumMs={useNow(MINUTE_MS)}
       onSelect={(valueMs) => onChange(getLogDate(valueMs, timezone))}
     />
@@ -84,8 +91,8 @@ export function DateTimeField({
 export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
-  label,
-}: FormFieldProps<Values, Output> & { label: string }): ReactNode {
+  ...props
+}: FormFieldProps<Values, Output> & { label: string; initialDate?: string }): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  return <DateField label={label} date={field.value} errorCode={fieldState.error?.message} onChange={field.onChange} />;
+  return <DateField {...props} date={field.value} errorCode={fieldState.error?.message} onChange={field.onChange} />;
 }

@@ -113,10 +113,18 @@ export function SelectField<Value>({
 export function FormSelectField<Values extends FieldValues, Output>({
   control,
   name,
+  onChange,
   ...select
-}: FormFieldProps<Values, Output> & { label: string; hint?: string; options: Option<unknown>[] }): ReactNode {
+}: FormFieldProps<Values, Output> & {
+  label: string;
+  hint?: string;
+  options: Option<unknown>[];
+  onChange?: (value: unknown) => void;
+}): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  return (
-    <SelectField {...select} value={field.value} onChange={field.onChange} errorCode={fieldState.error?.message} />
-  );
+  const changeValue = (value: unknown): void => {
+    field.onChange(value);
+    onChange?.(value);
+  };
+  return <SelectField {...select} value={field.value} onChange={changeValue} errorCode={fieldState.error?.message} />;
 }

@@ -5,7 +5,7 @@ import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFleet } from '../../hooks/useCompanyState';
 import { useActiveVehicles } from '../../hooks/useVehicles';
-import { EmptyState, ListCard, ListRow, Notice } from '../common';
+import { EmptyState, LinkRow, ListCard, ListRow, Notice } from '../common';
 import { NewInviteSheet } from '../invites/NewInviteSheet';
 
 interface SetupStep {
@@ -48,6 +48,14 @@ export function SetupChecklist({ steps }: { steps: SetupStep[] }): ReactNode {
               onPress={isDone ? undefined : actions[name]}
             />
           ))}
+      </ListCard>
+      <ListCard>
+        <LinkRow
+          icon="download-outline"
+          title={t('imports.title')}
+          detail={t('imports.setupText')}
+          href="/manager/imports"
+        />
       </ListCard>
       {isOwner && <Notice text={t('setup.ownerHint')} />}
       {isInviting && <NewInviteSheet initialRole="driver" onClose={() => setIsInviting(false)} />}

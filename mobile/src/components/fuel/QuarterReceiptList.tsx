@@ -1,4 +1,4 @@
-import { mergeById, receiptRoutes, type FuelReceipt } from '@dutyline/core';
+import { getQuarter, mergeById, receiptRoutes, type FuelReceipt } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode 
   const receipts = [
     ...unsent,
     ...(query.data ?? []).filter((stored) => !unsent.some(({ id }) => id === stored.id)),
-  ].filter(({ deleted }) => !deleted);
+  ].filter(({ deleted, date }) => !deleted && getQuarter(date) === quarter);
 
   return (
     <>
@@ -35,8 +35,8 @@ export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode 
         <BadgeButton
           icon="download-outline"
           color={COLOR.accent}
-          label={t('fuel.import.title')}
-          onPress={() => router.push('/manager/fuel-import')}
+          label={t('imports.kinds.fuel.title')}
+          onPress={() => router.push('/manager/imports/fuel')}
         />
       </Row>
       <PagedRecordList
@@ -51,7 +51,7 @@ export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode 
         )}
         emptyState={{ icon: 'receipt-outline', title: t('fuel.empty'), text: t('fuel.emptyText') }}
       />
-      {sheet && <ReceiptSheet receipt={sheet.receipt} onClose={() => setSheet(null)} />}
+      {sheet && <ReceiptSheet receipt={sheet.receipt} quarter={quarter} onClose={() => setSheet(null)} />}
     </>
   );
 }

@@ -10,25 +10,30 @@ export function ReceiptRow({
   receipt,
   syncState = 'synced',
   onPress,
+  children,
 }: {
   receipt: ReceiptFields;
   syncState?: SyncState;
   onPress?: () => void;
+  children?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { gallons, jurisdiction, date, vehicleId, seller, amount } = receipt;
+  const { gallons, jurisdiction, date, vehicleId, seller, amount, fuelType } = receipt;
   return (
     <ListRow
       title={joinDetails(formatter.formatGallons(gallons), JURISDICTION_NAMES[jurisdiction])}
       detail={joinDetails(
         formatter.formatDate(date, FULL_DATE),
         useNames().getTruckName(vehicleId),
+        t(`fuel.types.${fuelType}`),
         seller,
         syncState !== 'synced' && t(`sync.states.${syncState}`),
       )}
       trailing={<AppText variant="emphasis">{formatter.formatDollars(amount)}</AppText>}
       onPress={onPress}
-    />
+    >
+      {children}
+    </ListRow>
   );
 }

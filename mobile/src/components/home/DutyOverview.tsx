@@ -8,6 +8,7 @@ import type { DriverLog } from '../../lib/duty-log/readDriverLog';
 import { Column, Notice, Row } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { AccessEndedNotice } from '../driving/AccessEndedNotice';
+import { isFuelStop, ReceiptOffer } from '../fuel/ReceiptOffer';
 import { ClockGrid } from '../hos/ClockGrid';
 import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { RestProgressCard } from '../hos/RestProgressCard';
@@ -72,6 +73,7 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
         <MissingLocationPrompt events={log.events} />
         <SyncFailureNotice />
         <SpecialStatusNotice />
+        {hos.currentEvent && isFuelStop(hos.currentEvent) && <ReceiptOffer startAt={hos.currentEvent.startAt} />}
         <TeamCard />
         <UnsafeDefectNotice />
         <UnassignedDrivePrompt events={log.events} />

@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../utils/formatters';
-import { ConfirmSheet, IconButton, ListCard, ListRow } from '../common';
+import { Badge, ConfirmSheet, IconButton, ListCard, ListRow } from '../common';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 export function AdjustmentList({ report: { quarter, adjustments } }: { report: IftaReport }): ReactNode {
@@ -18,12 +18,18 @@ export function AdjustmentList({ report: { quarter, adjustments } }: { report: I
 
   return (
     <ListCard title={t('planner.miles')}>
-      {adjustments.map(({ id, kind, miles, jurisdiction, vehicleId, reason }) => (
+      {adjustments.map(({ id, kind, miles, jurisdiction, vehicleId, reason, isLocked }) => (
         <ListRow
           key={id}
           title={joinDetails(t(`ifta.adjustments.${kind}.title`), formatter.formatMiles(miles))}
           detail={joinDetails(jurisdiction, getTruckName(vehicleId), reason)}
-          trailing={<IconButton icon="trash-outline" label={t('common.delete')} onPress={() => setDeletedId(id)} />}
+          trailing={
+            isLocked ? (
+              <Badge icon="lock-closed-outline" label={t('ifta.locked')} />
+            ) : (
+              <IconButton icon="trash-outline" label={t('common.delete')} onPress={() => setDeletedId(id)} />
+            )
+          }
         />
       ))}
       {(['exemption', 'addition'] as const).map((kind) => (

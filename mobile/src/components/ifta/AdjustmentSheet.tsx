@@ -1,11 +1,18 @@
-import { adjustmentSchema, getQuarter, getQuarterRange, iftaRoutes, type MileageAdjustment } from '@dutyline/core';
+import {
+  adjustmentSchema,
+  getQuarter,
+  getQuarterRange,
+  iftaRoutes,
+  type MileageAdjustment,
+  type MileageGap,
+} from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { useServices } from '../../hooks/useServices';
-import { useVehicleOptions } from '../../hooks/useVehicles';
+import { useAllVehicleOptions } from '../../hooks/useVehicles';
 import { buildTypedNumberSchema } from '../../utils/typedNumbers';
 import {
   AppText,
@@ -21,21 +28,28 @@ interface AdjustmentSheetProps {
   quarter: string;
   /** The kind, and any known fields. */
   initial: Pick<MileageAdjustment, 'kind'> & Partial<MileageAdjustment>;
+  /** Its miles can be allocated in any of its quarters. */
+  sharedGap?: MileageGap;
   onClose: () => void;
 }
 
-export function AdjustmentSheet({ quarter, initial, onClose }: AdjustmentSheetProps): ReactNode {
+export function AdjustmentSheet({ quarter, initial, sharedGap, onClose }: AdjustmentSheetProps): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
   const { createUuid } = useServices().adapters;
   const miles = buildTypedNumberSchema(
-    adjustmentSchema.shape.miles.max(initial.miles ?? Infinity),
+    adjustmentSchema.shape.miles.max(sharedGap?.miles ?? initial.miles ?? Infinity),
     useFormatter().getDecimalSeparator(),
   );
+  const isInSharedGap = (date: string): boolean =>
+    sharedGap !== undefined && date >= sharedGap.firstDate && date <= sharedGap.lastDate;
   const form = useSchemaForm({
     schema: adjustmentSchema
       .extend({ miles })
-      .refine(({ date }) => getQuarter(date) === quarter, { path: ['date'], error: 'date_outside_quarter' }),
+      .refine(({ date }) => getQuarter(date) === quarter || isInSharedGap(date), {
+        path: ['date'],
+        error: 'date_outside_quarter',
+      }),
     defaultValues: {
       id: createUuid(),
       date: getQuarterRange(quarter).firstDate,
@@ -59,7 +73,7 @@ export function AdjustmentSheet({ quarter, initial, onClose }: AdjustmentSheetPr
         control={form.control}
         name="vehicleId"
         label={t('equipment.truck')}
-        options={useVehicleOptions()}
+        options={useAllVehicleOptions()}
       />
       <FormSelectField
         control={form.control}

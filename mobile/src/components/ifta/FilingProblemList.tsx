@@ -1,75 +1,74 @@
-import { countFilingProblems, listLinesWithoutRate, listMpgProblems, type IftaReport } from '@dutyline/core';
+import { listFilingProblems, type FilingProblem, type IftaReport } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
-import { describeFuelTotals, describeLineName } from '../../lib/ifta/lineText';
-import { joinDetails } from '../../utils/formatters';
-import { ListCard, ListRow } from '../common';
+import { describeFilingProblem } from '../../lib/ifta/problemText';
+import { ListCard, ListRow, type IconName } from '../common';
 import { ReceiptSheet } from '../fuel/ReceiptSheet';
 import { AdjustmentSheet } from './AdjustmentSheet';
-import { RateSheet } from './RateSheet';
+
+const PROBLEM_ICONS: Record<FilingProblem['kind'], IconName> = {
+  unallocated: 'navigate-outline',
+  mpg: 'speedometer-outline',
+  missingRates: 'pricetag-outline',
+  provisionalRates: 'pricetag-outline',
+  odometerJump: 'speedometer-outline',
+  estimatedMiles: 'navigate-outline',
+  duplicateReceipt: 'copy-outline',
+  implausibleReceipt: 'cash-outline',
+  undocumentedReceipt: 'receipt-outline',
+};
+
+/** Returns the sheet in which `problem` is corrected, if it has one. */
+function renderCorrection(problem: FilingProblem, quarter: string, onClose: () => void): ReactNode {
+  if ('receipt' in problem) return <ReceiptSheet receipt={problem.receipt} quarter={quarter} onClose={onClose} />;
+  if (problem.kind === 'odometerJump')
+    return (
+      <AdjustmentSheet
+        quarter={quarter}
+        initial={{ kind: 'addition', vehicleId: problem.vehicleId }}
+        onClose={onClose}
+      />
+    );
+  if (problem.kind !== 'unallocated') return null;
+  const { sharedGap, ...fields } = problem.gap;
+  return (
+    <AdjustmentSheet
+      quarter={quarter}
+      initial={{ ...fields, kind: 'allocation' }}
+      sharedGap={sharedGap}
+      onClose={onClose}
+    />
+  );
+}
 
 export function FilingProblemList({ report }: { report: IftaReport }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getTruckName } = useNames();
   const [sheet, setSheet] = useState<ReactNode>(null);
-  const onClose = (): void => setSheet(null);
-  const { quarter } = report;
+  const problems = listFilingProblems(report);
 
   return (
     <>
       <ListCard title={t('ifta.beforeFiling')}>
-        {countFilingProblems(report) === 0 && (
+        {problems.length === 0 && (
           <ListRow icon="checkmark-circle-outline" iconColor={COLOR.success} title={t('alerts.allClear')} />
         )}
-        {report.unallocatedMiles.map((gap) => (
-          <ListRow
-            key={gap.vehicleId}
-            icon="navigate-outline"
-            iconColor={COLOR.warning}
-            title={t('ifta.withoutGps', { miles: formatter.formatMiles(gap.miles) })}
-            detail={getTruckName(gap.vehicleId)}
-            onPress={() =>
-              setSheet(<AdjustmentSheet quarter={quarter} initial={{ ...gap, kind: 'allocation' }} onClose={onClose} />)
-            }
-          />
-        ))}
-        {report.duplicateReceipts.map((receipt) => (
-          <ListRow
-            key={receipt.id}
-            icon="copy-outline"
-            iconColor={COLOR.warning}
-            title={t('ifta.duplicateReceipt')}
-            detail={joinDetails(
-              getTruckName(receipt.vehicleId),
-              formatter.formatDate(receipt.date),
-              formatter.formatGallons(receipt.gallons),
-            )}
-            onPress={() => setSheet(<ReceiptSheet receipt={receipt} onClose={onClose} />)}
-          />
-        ))}
-        {listMpgProblems(report).map((totals) => (
-          <ListRow
-            key={totals.fuelType}
-            icon="speedometer-outline"
-            iconColor={COLOR.warning}
-            title={describeFuelTotals(totals, { t, formatter })}
-            detail={t(totals.mpg === null ? 'ifta.noMpg' : 'ifta.implausibleMpg')}
-          />
-        ))}
-        {listLinesWithoutRate(report).map((line) => (
-          <ListRow
-            key={line.code + line.fuelType}
-            icon="pricetag-outline"
-            iconColor={COLOR.warning}
-            title={describeLineName(t, line)}
-            detail={t('ifta.rateMissing')}
-            onPress={() => setSheet(<RateSheet quarter={quarter} line={line} onClose={onClose} />)}
-          />
-        ))}
+        {problems.map((problem, index) => {
+          const correction = renderCorrection(problem, report.quarter, () => setSheet(null));
+          return (
+            <ListRow
+              key={index}
+              {...describeFilingProblem(problem, { t, formatter }, getTruckName)}
+              icon={PROBLEM_ICONS[problem.kind]}
+              iconColor={COLOR.warning}
+              onPress={correction ? () => setSheet(correction) : undefined}
+            />
+          );
+        })}
       </ListCard>
       {sheet}
     </>

@@ -1,58 +1,37 @@
 import {
-  countFilingProblems,
   getQuarter,
   iftaRoutes,
+  listFilingProblems,
   type IftaDifference,
   type IftaLine,
   type IftaReport,
 } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { COLOR, SPACING } from '../../constants/theme';
+import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useLogDate';
-import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
-import { describeFuelTotals, describeLineName } from '../../lib/ifta/lineText';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { describeLineName } from '../../lib/ifta/lineText';
 import { joinDetails } from '../../utils/formatters';
-import { AppText, Button, Card, ConfirmSheet, LinkRow, ListCard, Notice, QueryView, RecordList, Row } from '../common';
+import { Button, LinkRow, ListCard, Notice, QueryView, RecordList, Row } from '../common';
+import { FileReturnSheet } from './FileReturnSheet';
 import { IftaExportSheet } from './IftaExportSheet';
 import { JurisdictionRow } from './JurisdictionRow';
 import { RateSheet } from './RateSheet';
+import { TotalCard } from './TotalCard';
 
 function ReportHeader({ report }: { report: IftaReport }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { quarter, totalTax, fuelTypes, filedAt, differences, jurisdictions } = report;
-  const problemCount = filedAt ? 0 : countFilingProblems(report);
+  const { quarter, fuelTypes, filedAt, differences } = report;
+  const problemCount = filedAt ? 0 : listFilingProblems(report).length;
   const describeDifference = (line: IftaDifference): string =>
     `${describeLineName(t, line)}: ${joinDetails(t('format.miles', { value: formatter.formatSigned(line.miles) }), t('format.gallons', { value: formatter.formatSigned(line.purchasedGallons) }), formatter.formatDollars(line.taxDue))}`;
 
   return (
     <>
-      {fuelTypes.length > 0 && (
-        <Card style={styles.total}>
-          <AppText variant="overline">{t(totalTax !== null && totalTax < 0 ? 'ifta.credit' : 'ifta.taxDue')}</AppText>
-          <AppText variant={totalTax === null ? 'heading' : 'total'}>
-            {totalTax === null ? t('ifta.taxMissing') : formatter.formatDollars(Math.abs(totalTax))}
-          </AppText>
-          {fuelTypes.map((totals) => (
-            <AppText key={totals.fuelType} variant="detail">
-              {describeFuelTotals(totals, { t, formatter })}
-            </AppText>
-          ))}
-          {fuelTypes.some(({ mpg }) => mpg === null) && (
-            <AppText variant="detail" color={COLOR.warning}>
-              {t('ifta.noMpg')}
-            </AppText>
-          )}
-          {jurisdictions.some(({ rate }) => rate?.isProvisional) && (
-            <AppText variant="detail" color={COLOR.warning}>
-              {t('ifta.provisionalText')}
-            </AppText>
-          )}
-        </Card>
-      )}
+      {fuelTypes.length > 0 && <TotalCard report={report} />}
       {filedAt && (
         <Notice
           tone="success"
@@ -70,6 +49,9 @@ function ReportHeader({ report }: { report: IftaReport }): ReactNode {
           title={problemCount > 0 ? t('ifta.problemCount', { count: problemCount }) : t('ifta.review')}
           href={`/manager/ifta-review?quarter=${quarter}`}
         />
+        {fuelTypes.length > 0 && (
+          <LinkRow icon="calendar-outline" title={t('ifta.months')} href={`/manager/ifta-months?quarter=${quarter}`} />
+        )}
       </ListCard>
     </>
   );
@@ -77,7 +59,6 @@ function ReportHeader({ report }: { report: IftaReport }): ReactNode {
 
 export function ReportView({ quarter }: { quarter: string }): ReactNode {
   const { t } = useTranslation();
-  const sendMutation = useMutationSender();
   const hasEnded = quarter < getQuarter(useToday());
   const query = useServerQuery(iftaRoutes.getReport, { query: { quarter } });
   const [sheet, setSheet] = useState<'export' | 'file' | null>(null);
@@ -89,7 +70,7 @@ export function ReportView({ quarter }: { quarter: string }): ReactNode {
         <>
           <RecordList
             header={<ReportHeader report={report} />}
-            items={report.jurisdictions}
+            items={(report.estimate ?? report).jurisdictions}
             getKey={({ code, fuelType, rate }) => `${code} ${fuelType} ${rate?.effectiveFrom}`}
             renderRow={(line) => (
               <JurisdictionRow
@@ -102,32 +83,18 @@ export function ReportView({ quarter }: { quarter: string }): ReactNode {
             footer={
               <Row>
                 <Button grows variant="secondary" label={t('ifta.export')} onPress={() => setSheet('export')} />
-                {hasEnded && !report.filedAt && (
+                {hasEnded && !report.filedAt && !report.estimate && (
                   <Button grows label={t('ifta.markFiled')} onPress={() => setSheet('file')} />
                 )}
               </Row>
             }
             onRefresh={query.refetch}
           />
-          {editedLine && <RateSheet quarter={quarter} line={editedLine} onClose={() => setEditedLine(null)} />}
+          {editedLine && <RateSheet report={report} line={editedLine} onClose={() => setEditedLine(null)} />}
           {sheet === 'export' && <IftaExportSheet report={report} onClose={() => setSheet(null)} />}
-          {sheet === 'file' && (
-            <ConfirmSheet
-              title={t('ifta.markFiled')}
-              text={t('ifta.fileText')}
-              confirmLabel={t('ifta.confirmFile')}
-              onConfirm={() => sendMutation(iftaRoutes.file, { body: { quarter } })}
-              onClose={() => setSheet(null)}
-            >
-              {countFilingProblems(report) > 0 && (
-                <Notice tone="warning" text={t('ifta.problemCount', { count: countFilingProblems(report) })} />
-              )}
-            </ConfirmSheet>
-          )}
+          {sheet === 'file' && <FileReturnSheet report={report} onClose={() => setSheet(null)} />}
         </>
       )}
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({ total: { gap: SPACING.xs } });

@@ -29,6 +29,8 @@ export function TripList({ quarter, vehicleId }: { quarter: string; vehicleId?: 
               formatter.formatDateTime(trip.startAt),
               getTruckName(trip.vehicleId),
               getDriverName(trip.driverId),
+              trip.byJurisdiction.some(({ code }) => code === null) && t('ifta.noGps'),
+              (trip.estimatedMiles ?? 0) > 1 && t('ifta.estimated'),
             )}
             trailing={<AppText variant="emphasis">{formatter.formatMiles(trip.miles)}</AppText>}
             onPress={() => setOpenTrip(trip)}

@@ -1,6 +1,7 @@
 import {
   buildDailyLog,
   isAutomaticDriving,
+  isWhollyImported,
   listCertifications,
   selectEventsWithin,
   selectUncertifiedDates,
@@ -15,7 +16,17 @@ import type { QueryState } from '../../hooks/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
-import { Badge, BadgeButton, Button, EmptyState, QueryView, RecordList, Row, type EmptyStateProps } from '../common';
+import {
+  Badge,
+  BadgeButton,
+  Button,
+  EmptyState,
+  Notice,
+  QueryView,
+  RecordList,
+  Row,
+  type EmptyStateProps,
+} from '../common';
 import { GridCard } from '../grid/GridCard';
 import { AutomaticDrivingSheet } from '../log-edits/AutomaticDrivingSheet';
 import { EditHistoryButton } from '../log-edits/EditHistoryButton';
@@ -67,18 +78,21 @@ function DayView({
       {log.exceptionClaims.map((claim) => (
         <ExceptionClaimNotice key={claim.id} claim={claim} />
       ))}
-      <Row wraps style={styles.actions}>
-        {log.entries.length > 0 && (isCertified || !onCertify) && (
-          <Badge
-            icon={isCertified ? 'checkmark' : undefined}
-            color={isCertified ? COLOR.success : COLOR.warning}
-            label={t(isCertified ? 'certification.certified' : 'certification.uncertified')}
-          />
-        )}
-        <EditHistoryButton events={events} day={log} />
-        <BadgeButton icon="add" color={COLOR.accent} label={t('edits.insertTitle')} onPress={() => onEdit({})} />
-        {onCertify && <LoadButton log={log} />}
-      </Row>
+      {log.importedDay && <Notice icon="download-outline" text={t('logImports.importedDay', log.importedDay)} />}
+      {!isWhollyImported(log) && (
+        <Row wraps style={styles.actions}>
+          {log.entries.length > 0 && (isCertified || !onCertify) && (
+            <Badge
+              icon={isCertified ? 'checkmark' : undefined}
+              color={isCertified ? COLOR.success : COLOR.warning}
+              label={t(isCertified ? 'certification.certified' : 'certification.uncertified')}
+            />
+          )}
+          <EditHistoryButton events={events} day={log} />
+          <BadgeButton icon="add" color={COLOR.accent} label={t('edits.insertTitle')} onPress={() => onEdit({})} />
+          {onCertify && <LoadButton log={log} />}
+        </Row>
+      )}
     </>
   );
 

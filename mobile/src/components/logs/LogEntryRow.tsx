@@ -1,4 +1,11 @@
-import { getDurationMs, isAutomaticDriving, type LogEntry, type StatusEvent, type SyncState } from '@dutyline/core';
+import {
+  getDurationMs,
+  isAutomaticDriving,
+  isForeignRecord,
+  type LogEntry,
+  type StatusEvent,
+  type SyncState,
+} from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -27,6 +34,7 @@ export function LogEntryRow({
   const overriddenTexts = overriddenStatuses.map(({ status, startAt }) =>
     t('logs.overridden', { status, time: formatter.formatTime(startAt) }),
   );
+  const isImported = isForeignRecord(entry.event);
   return (
     <ListRow
       leading={<StatusTag status={entry.status} />}
@@ -34,12 +42,15 @@ export function LogEntryRow({
       detail={joinDetails(formatter.formatEventLocation(entry.event), entry.event.note, ...overriddenTexts)}
       trailing={
         <Row>
-          <Icon name={isAutomaticDriving(entry.event) ? 'lock-closed-outline' : 'create-outline'} size="small" />
+          <Icon
+            name={isImported || isAutomaticDriving(entry.event) ? 'lock-closed-outline' : 'create-outline'}
+            size="small"
+          />
           <SyncStateIcon state={syncState} />
         </Row>
       }
       isSelected={isSelected}
-      onPress={onPress}
+      onPress={isImported ? undefined : onPress}
     />
   );
 }

@@ -1,19 +1,14 @@
 import type { VehicleLocation } from '@dutyline/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { MapPin } from '../../adapters/types';
-import { COLOR, SPACING, STATUS_COLOR } from '../../constants/theme';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useNames } from '../../hooks/useNames';
-import { useNow } from '../../hooks/useNow';
-import { joinDetails } from '../../utils/formatters';
-import { BadgeButton, ChipRow, Column, OptionSheet, Row } from '../common';
-import { clusterPins } from './clusterPins';
-import { MapFrame } from './MapFrame';
-import { getRegionAround } from './mapRegions';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { COLOR, LIST_PANE_WIDTH, STATUS_COLOR } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useLayout';
+import { BadgeButton, ChipRow, Column, Row } from '../common';
+import { LocationList } from './LocationList';
+import { PinMap } from './PinMap';
 import { VehicleCard } from './VehicleCard';
-import { describeMotion, getPinColor, MAP_FILTERS, matchesFilter, type MapFilter } from './vehicleState';
+import { MAP_FILTERS, matchesFilter, type MapFilter } from './vehicleState';
 
 const FILTER_COLORS = {
   all: COLOR.accent,
@@ -23,70 +18,71 @@ const FILTER_COLORS = {
   noDriver: COLOR.secondaryText,
 };
 
+/** The selected truck's card is beside or below the map, never over it. */
 export function FleetMap({ locations }: { locations: VehicleLocation[] }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const nowMs = useNow();
-  const { getDriverName, getTruckName, getUnitNumber } = useNames();
+  const isWide = useIsWide();
   const [filter, setFilter] = useState<MapFilter>('all');
-  const [focusRegion, setFocusRegion] = useState(() =>
-    getRegionAround(locations.flatMap(({ position }) => position ?? [])),
-  );
-  const [visibleRegion, setVisibleRegion] = useState(focusRegion);
   const [selectedId, setSelectedId] = useState<string>();
-  const [listedIds, setListedIds] = useState<Set<string> | null>(null);
+  const [openList, setOpenList] = useState<{ vehicleIds?: string[] } | null>(null);
 
-  const matches = locations.filter((location) => matchesFilter(location, filter));
   const selected = locations.find(({ vehicleId }) => vehicleId === selectedId);
-  const unlocatedIds = matches.filter(({ position }) => !position).map(({ vehicleId }) => vehicleId);
-  const describeVehicle = (location: VehicleLocation): string =>
-    joinDetails(
-      location.status && t(`status.names.${location.status}`),
-      getDriverName(location.driverId),
-      describeMotion(t, formatter, location, nowMs),
-    );
-
-  const vehiclePins = matches.flatMap((location): MapPin[] => {
-    const { vehicleId: id, position, status } = location;
-    return position
-      ? [
-          {
-            ...position,
-            id,
-            label: joinDetails(getUnitNumber(id), status),
-            description: getTruckName(id),
-            color: getPinColor(location, nowMs),
-            onPress: () => setSelectedId(id),
-          },
-        ]
-      : [];
-  });
-
-  // Trucks in one yard never separate, so a group that zooming cannot split opens as a list.
-  const buildGroupPin = (group: MapPin[]): MapPin => {
-    const region = getRegionAround(group);
-    const label = t('map.truckCount', { count: group.length });
-    const openGroup = (): void =>
-      region.longitudeDelta * 4 < visibleRegion.longitudeDelta
-        ? setFocusRegion(region)
-        : setListedIds(new Set(group.map(({ id }) => id)));
-    return {
-      id: `group ${group[0]?.id}`,
-      lat: region.latitude,
-      lon: region.longitude,
-      label: `×${group.length}`,
-      description: label,
-      color: COLOR.accent,
-      onPress: openGroup,
-    };
-  };
-
+  const unlocatedIds = locations
+    .filter((location) => !location.position && matchesFilter(location, filter))
+    .map(({ vehicleId }) => vehicleId);
+  const listedLocations = useMemo(
+    () =>
+      locations.filter(
+        (location) => matchesFilter(location, filter) && (openList?.vehicleIds?.includes(location.vehicleId) ?? true),
+      ),
+    [locations, filter, openList],
+  );
   const showVehicle = (vehicleId: string): void => {
-    const position = locations.find((location) => location.vehicleId === vehicleId)?.position;
     setSelectedId(vehicleId);
-    if (position)
-      setFocusRegion({ latitude: position.lat - 0.4, longitude: position.lon, latitudeDelta: 2, longitudeDelta: 2 });
+    setOpenList(null);
   };
+  const showList = (vehicleIds?: string[]): void => {
+    setSelectedId(undefined);
+    setOpenList({ vehicleIds });
+  };
+
+  const card = selected && <VehicleCard location={selected} onClose={() => setSelectedId(undefined)} />;
+  const list = (
+    <Column grows>
+      {openList && (
+        <Row>
+          <BadgeButton
+            icon="chevron-back"
+            color={COLOR.accent}
+            label={t(isWide ? 'exports.allVehicles' : 'map.backToMap')}
+            onPress={() => setOpenList(null)}
+          />
+        </Row>
+      )}
+      <LocationList locations={listedLocations} onSelect={showVehicle} />
+    </Column>
+  );
+  const map = (
+    <Column grows>
+      <PinMap
+        locations={locations}
+        filter={filter}
+        selectedId={selectedId}
+        onSelect={showVehicle}
+        onOpenGroup={showList}
+      />
+      <Row wraps style={styles.listButtons}>
+        {!isWide && <BadgeButton isFilled icon="list" label={t('map.list')} onPress={() => showList()} />}
+        {unlocatedIds.length > 0 && (
+          <BadgeButton
+            isFilled
+            label={t('map.unlocatedCount', { vehicleCount: unlocatedIds.length })}
+            onPress={() => showList(unlocatedIds)}
+          />
+        )}
+      </Row>
+    </Column>
+  );
 
   return (
     <>
@@ -99,52 +95,19 @@ export function FleetMap({ locations }: { locations: VehicleLocation[] }): React
         value={filter}
         onSelect={setFilter}
       />
-      <Column grows>
-        <MapFrame
-          focusRegion={focusRegion}
-          pins={clusterPins(vehiclePins, visibleRegion).flatMap((group) =>
-            group.length > 1 ? buildGroupPin(group) : group,
-          )}
-          onRegionChange={setVisibleRegion}
-          style={styles.map}
-        />
-        <Row wraps style={styles.listButtons}>
-          <BadgeButton
-            isFilled
-            icon="list"
-            label={t('map.list')}
-            onPress={() => setListedIds(new Set(matches.map(({ vehicleId }) => vehicleId)))}
-          />
-          {unlocatedIds.length > 0 && (
-            <BadgeButton
-              isFilled
-              label={t('map.unlocatedCount', { vehicleCount: unlocatedIds.length })}
-              onPress={() => setListedIds(new Set(unlocatedIds))}
-            />
-          )}
+      {isWide ? (
+        <Row grows gap="md" align="stretch">
+          <View style={styles.listPane}>{card ? <ScrollView>{card}</ScrollView> : list}</View>
+          {map}
         </Row>
-      </Column>
-      {selected && <VehicleCard location={selected} onClose={() => setSelectedId(undefined)} />}
-      {listedIds && (
-        <OptionSheet
-          label={t('vehicles.title')}
-          options={locations
-            .filter(({ vehicleId }) => listedIds.has(vehicleId))
-            .map((location) => ({
-              value: location.vehicleId,
-              label: getTruckName(location.vehicleId),
-              detail: describeVehicle(location),
-            }))}
-          value={selectedId}
-          onChange={showVehicle}
-          onClose={() => setListedIds(null)}
-        />
+      ) : (
+        <>
+          {openList ? list : map}
+          {card}
+        </>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { flex: 1, marginHorizontal: -SPACING.gutter },
-  listButtons: { position: 'absolute' },
-});
+const styles = StyleSheet.create({ listPane: { width: LIST_PANE_WIDTH }, listButtons: { position: 'absolute' } });

@@ -72,11 +72,7 @@ export function VehicleCard({ location, onClose }: { location: VehicleLocation; 
 
 const styles = StyleSheet.create({
   card: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    bottom: SPACING.xl,
-    maxWidth: 420,
+    marginBottom: SPACING.sm,
     gap: SPACING.sm,
     paddingTop: SPACING.xs,
   },

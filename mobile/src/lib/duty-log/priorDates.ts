@@ -1,10 +1,21 @@
-import { addDays, buildTimeline, getLogDate, listDates, type DutyEvent } from '@dutyline/core';
+import {
+  addDays,
+  buildTimeline,
+  getLogDate,
+  isOwnEvent,
+  listDates,
+  listImportedDates,
+  type DutyEvent,
+} from '@dutyline/core';
 
 const PRIOR_DAY_COUNT = 7;
 
-/** Lists those of the 7 days before `today` that precede the driver's first status, newest first. */
+/** Lists those of the 7 days before `today` that precede the driver's first status and are not imported, newest first. */
 export function listPriorDates(events: DutyEvent[], today: string, timezone: string): string[] {
-  const [firstStatus] = buildTimeline(events);
+  const [firstStatus] = buildTimeline(events.filter(isOwnEvent));
   const firstLogDate = firstStatus ? getLogDate(Date.parse(firstStatus.startAt), timezone) : today;
-  return listDates(addDays(today, -PRIOR_DAY_COUNT), addDays(firstLogDate, -1)).reverse();
+  const importedDates = listImportedDates(events, timezone);
+  return listDates(addDays(today, -PRIOR_DAY_COUNT), addDays(firstLogDate, -1))
+    .filter((date) => !importedDates.includes(date))
+    .reverse();
 }

@@ -1,6 +1,8 @@
 import type { IftaReport } from '@dutyline/core';
+import { joinDetails } from '../../utils/formatters';
 import { describeFuelTotals, describeLineName, describeLineNotes, listLineQuantityFacts } from '../ifta/lineText';
 import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact } from '../pdf/html';
+import { listReportCaveats } from './lineText';
 
 export function buildIftaHtml(report: IftaReport, context: DocumentContext): string {
   const {
@@ -19,7 +21,8 @@ export function buildIftaHtml(report: IftaReport, context: DocumentContext): str
     t('ifta.rate'),
     t('ifta.taxDue'),
   ];
-  const rows = report.jurisdictions.map((line) => [
+  const { jurisdictions, totalTax } = report.estimate ?? report;
+  const rows = jurisdictions.map((line) => [
     describeLineName(t, line),
     ...listLineQuantityFacts(line, context).map(([, value]) => value),
     describeLineNotes(line, context),
@@ -28,10 +31,11 @@ export function buildIftaHtml(report: IftaReport, context: DocumentContext): str
   const facts: Fact[] = [
     [t('company.name'), company.name],
     [t('company.dotNumber'), company.dotNumber],
-    [t('ifta.taxDue'), formatTax(report.totalTax)],
+    [t('ifta.taxDue'), joinDetails(formatTax(totalTax), report.estimate && t('ifta.estimated'))],
   ];
   const summaries = [
     ...report.fuelTypes.map((totals) => describeFuelTotals(totals, context)),
+    ...listReportCaveats(report, context),
     report.filedAt ? t('ifta.filed', { time: formatter.formatFullDateTime(report.filedAt) }) : '',
   ];
 

@@ -1,12 +1,27 @@
-import { getQuarter, getQuarterRange, JURISDICTION_NAMES, type IftaLine, type IftaReturn } from '@dutyline/core';
+import {
+  JURISDICTION_NAMES,
+  startsMidQuarter,
+  sumBy,
+  type IftaLine,
+  type IftaRate,
+  type IftaReport,
+  type IftaReturn,
+} from '@dutyline/core';
 import type { TFunction } from 'i18next';
 import { joinDetails } from '../../utils/formatters';
 import type { DocumentContext, Fact } from '../pdf/html';
 
-type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
+export type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
 
 export function describeLineName(t: TFunction, { code, fuelType }: Pick<IftaLine, 'code' | 'fuelType'>): string {
   return joinDetails(JURISDICTION_NAMES[code], fuelType !== 'diesel' && t(`fuel.types.${fuelType}`));
+}
+
+export function describeRate(rate: IftaRate, { t, formatter }: TextContext): string {
+  return joinDetails(
+    t('ifta.ratePerGallon', { rate: formatter.formatDollars(rate.ratePerGallon, 4) }),
+    startsMidQuarter(rate) && t('ifta.rateFrom', { date: formatter.formatDate(rate.effectiveFrom) }),
+  );
 }
 
 export function describeLineNotes(
@@ -15,10 +30,9 @@ export function describeLineNotes(
 ): string {
   if (!isMember) return t('ifta.nonMember');
   if (!rate) return t('ifta.rateMissing');
-  const startsMidQuarter = rate.effectiveFrom !== getQuarterRange(getQuarter(rate.effectiveFrom)).firstDate;
   return joinDetails(
-    t('ifta.ratePerGallon', { rate: formatter.formatDollars(rate.ratePerGallon, 4) }),
-    startsMidQuarter && t('ifta.rateFrom', { date: formatter.formatDate(rate.effectiveFrom) }),
+    describeRate(rate, { t, formatter }),
+    rate.isEstimated && t('ifta.estimated'),
     rate.isProvisional && t('ifta.provisional'),
     surchargeDue ? t('ifta.includesSurcharge', { amount: formatter.formatDollars(surchargeDue) }) : null,
     taxableMiles < miles && t('ifta.exemptMiles', { miles: formatter.formatMiles(miles - taxableMiles) }),
@@ -41,13 +55,25 @@ export function describeFuelTotals(
   { fuelType, totalMiles, totalGallons, mpg }: IftaReturn['fuelTypes'][number],
   { t, formatter }: TextContext,
 ): string {
-  const mpgText =
-    mpg !== null &&
-    t('ifta.mpg', { value: formatter.formatNumber(mpg, { minimumFractionDigits: 1, maximumFractionDigits: 2 }) });
+  const mpgText = mpg !== null && formatter.formatMpg(mpg);
   return joinDetails(
     t(`fuel.types.${fuelType}`),
     formatter.formatMiles(totalMiles),
     formatter.formatGallons(totalGallons),
     mpgText,
   );
+}
+
+/** Lists what makes the total uncertain. */
+export function listReportCaveats(
+  { fuelTypes, jurisdictions, estimate, estimatedMiles }: IftaReport,
+  { t, formatter }: TextContext,
+): string[] {
+  const caveats: string[] = [];
+  if (fuelTypes.some(({ mpg }) => mpg === null)) caveats.push(t('ifta.noMpg'));
+  if (estimate) caveats.push(t('ifta.estimateText'));
+  if (jurisdictions.some(({ rate }) => rate?.isProvisional)) caveats.push(t('ifta.provisionalText'));
+  const gpsMiles = sumBy(estimatedMiles, ({ miles }) => miles);
+  if (gpsMiles > 0) caveats.push(joinDetails(t('ifta.problems.estimatedMiles'), formatter.formatMiles(gpsMiles)));
+  return caveats;
 }

@@ -10,8 +10,10 @@ import {
   getUtcOffsetMinutes,
   hasDeclinedDrive,
   isDutyStatus,
+  isForeignRecord,
   isLoadEvent,
   isMalfunction,
+  isWhollyImported,
   listDistinctTexts,
   roundGridTotals,
   translatePresetNote,
@@ -59,12 +61,18 @@ export function listHeaderFacts(
   const formatBoolean = (value: boolean): string => t(value ? 'officer.yes' : 'officer.no');
   const totalsMs = roundGridTotals(day.totalsMs);
 
+  const { importedDay } = day;
+  const ownEldText = eldRegistration
+    ? `${eldRegistration.identifier} (${eldRegistration.registrationId})`
+    : t('officer.notRegistered');
+  const combineSources = (importedText: string | undefined, ownText: string): string =>
+    listDistinctTexts([importedText ?? '', isWhollyImported(day) ? '' : ownText]).join('; ');
   const valueByField = {
     driver: formatRecordName(driver),
     license: `${driver.licenseState} ${driver.licenseNumber}`,
     coDriver: day.coDriverNames.join('; '),
-    carrier: company.name,
-    dotNumber: company.dotNumber,
+    carrier: combineSources(importedDay?.carrierName, company.name),
+    dotNumber: combineSources(importedDay?.dotNumber, company.dotNumber),
     dayStart: `00:00, UTC−${-getUtcOffsetMinutes(day.endMs - 1, company.timezone) / 60}`,
     truck: vehicles.map(({ unitNumber }) => unitNumber).join(', '),
     trailer: day.trailerNumbers.join(', '),
@@ -84,10 +92,14 @@ export function listHeaderFacts(
     recordDate: formatter.formatDate(day.date, FULL_DATE),
     displayDate: formatter.formatDate(formatter.getLogDate(nowMs), FULL_DATE),
     location: day.locationText,
-    eldIdentifier: eldRegistration
-      ? `${eldRegistration.identifier} (${eldRegistration.registrationId})`
-      : t('officer.notRegistered'),
-    provider: eldRegistration?.providerName ?? t('common.appName'),
+    eldIdentifier: combineSources(
+      importedDay && `${importedDay.eldIdentifier} (${importedDay.registrationId})`,
+      ownEldText,
+    ),
+    provider: combineSources(
+      importedDay && t('officer.importedFrom', importedDay),
+      eldRegistration?.providerName ?? t('common.appName'),
+    ),
     vin: vehicles.map(({ vin }) => vin).join(', '),
   };
   return (Object.keys(valueByField) as (keyof typeof valueByField)[]).map((field) => [
@@ -124,6 +136,7 @@ export function listEventLines(day: ReportDay, { t, formatter, report }: ReportC
       details: joinDetails(
         eventDate !== day.date && formatter.formatDate(eventDate),
         ...rowTexts,
+        isForeignRecord(event) && day.importedDay && t('officer.importedFrom', day.importedDay),
         t(`officer.recordStates.${recordState}`),
         certification?.date,
         faultCode && t(`faults.${faultCode as FaultCode}.title`),

@@ -6,6 +6,7 @@ import edits from './edits.json';
 import errors from './errors.json';
 import fleet from './fleet.json';
 import ifta from './ifta.json';
+import imports from './imports.json';
 import inspections from './inspections.json';
 import logbook from './logbook.json';
 import officer from './officer.json';
@@ -21,6 +22,7 @@ export const en = addPresetNotes('en', {
   ...errors,
   ...safety,
   ...ifta,
+  ...imports,
   ...officer,
   ...inspections,
   ...planning,

@@ -6,6 +6,7 @@ import edits from './edits.json';
 import errors from './errors.json';
 import fleet from './fleet.json';
 import ifta from './ifta.json';
+import imports from './imports.json';
 import inspections from './inspections.json';
 import logbook from './logbook.json';
 import planning from './planning.json';
@@ -20,6 +21,7 @@ export const es = addPresetNotes('es', {
   ...errors,
   ...fleet,
   ...ifta,
+  ...imports,
   ...inspections,
   ...logbook,
   ...planning,

@@ -1,23 +1,31 @@
 import {
   DAY_MS,
+  getFullName,
   toTimestamp,
   type authRoutes,
   type Invite,
-  type inviteRoutes,
+  type Invitee,
   type RouteBody,
   type RouteResponse,
 } from '@dutyline/core';
+import type { Insertable } from 'kysely';
+import type { InviteTable } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import { limitFailures } from '../../infrastructure/rate-limits/rateLimit';
+import type { UserCaller } from '../../infrastructure/http/callers';
+import { enqueueJob } from '../../infrastructure/jobs/jobQueue';
+import { countAttempt, limitFailures } from '../../infrastructure/rate-limits/rateLimit';
 import { getCompany } from '../companies/queries';
 import { generateCode } from '../credentials/generateCode';
 import { signUserToken } from '../credentials/tokens';
 import { createUser } from '../users/createUser';
 import { deleteInvite, getPendingInvite, insertInvite } from './queries';
+import { sendInviteJob } from './sendInviteJob';
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
 const MAX_FAILURES_PER_ADDRESS = 20;
+/** In 15 minutes. */
+const MAX_EMAILS_PER_COMPANY = 1000;
 
 function limitCodeAttempts<Result>(
   dependencies: ServerDependencies,
@@ -30,10 +38,32 @@ function limitCodeAttempts<Result>(
 export function createInvite(
   { database, clock }: ServerDependencies,
   companyId: string,
-  body: RouteBody<typeof inviteRoutes.create>,
+  fields: Omit<Insertable<InviteTable>, 'companyId' | 'code' | 'expiresAt'>,
 ): Promise<Invite> {
   const expiresAt = toTimestamp(clock.now() + INVITE_LIFETIME_MS);
-  return insertInvite(database, { ...body, companyId, code: generateCode(), expiresAt });
+  return insertInvite(database, { ...fields, companyId, code: generateCode(), expiresAt });
+}
+
+export async function inviteImportedDriver(
+  dependencies: ServerDependencies,
+  { companyId, user }: UserCaller,
+  invitee: Invitee,
+  importId: string,
+): Promise<void> {
+  const isEmailed = Boolean(invitee.email && dependencies.mailer);
+  const invite = await createInvite(dependencies, companyId, {
+    role: 'driver',
+    inviteeName: getFullName(invitee),
+    invitee,
+    importId,
+    emailState: isEmailed ? 'queued' : null,
+  });
+  if (!isEmailed) return;
+  await countAttempt(dependencies, `invite-email-company:${companyId}`, MAX_EMAILS_PER_COMPANY);
+  await enqueueJob(dependencies.database, sendInviteJob, {
+    inviteId: invite.id,
+    language: invitee.language ?? user.language,
+  });
 }
 
 export function previewInvite(
@@ -43,9 +73,9 @@ export function previewInvite(
 ): Promise<RouteResponse<typeof authRoutes.previewInvite>> {
   const { database, clock } = dependencies;
   return limitCodeAttempts(dependencies, ip, async () => {
-    const { companyId, role } = await getPendingInvite(database, code, toTimestamp(clock.now()));
+    const { companyId, role, invitee } = await getPendingInvite(database, code, toTimestamp(clock.now()));
     const company = await getCompany(database, companyId);
-    return { companyName: company.name, role };
+    return { companyName: company.name, role, invitee };
   });
 }
 

@@ -3,7 +3,7 @@ import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import type { InviteTable } from '../../infrastructure/database/tables/accounts';
 
-const MAX_LISTED_INVITES = 500;
+export const MAX_LISTED_INVITES = 500;
 
 export function insertInvite(database: Database, invite: Insertable<InviteTable>): Promise<Invite> {
   return database.insertInto('invites').values(invite).returningAll().executeTakeFirstOrThrow();

@@ -37,6 +37,7 @@ export function listUsers(
     .where(isAmong('id', userIds))
     .orderBy('firstName')
     .orderBy('lastName')
+    .orderBy('id')
     .execute();
 }
 

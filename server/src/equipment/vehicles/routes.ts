@@ -6,10 +6,12 @@ import { archiveAsset } from './archiveAsset';
 import { updateVehicle } from './queries';
 import { createVehicle, editVehicle } from './saveVehicle';
 
-export function registerVehicleRoutes(app: FastifyInstance, { database }: ServerDependencies): void {
-  registerRoute(app, vehicleRoutes.create, ({ caller, body }) => createVehicle(database, caller.companyId, body));
+export function registerVehicleRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  registerRoute(app, vehicleRoutes.create, ({ caller, body }) => createVehicle(dependencies, caller, body));
   registerRoute(app, vehicleRoutes.update, ({ caller, params, body }) =>
-    editVehicle(database, caller.companyId, params.id, body),
+    editVehicle(dependencies, caller, params.id, body),
   );
   registerCommand(app, vehicleRoutes.delete, ({ caller, params }) =>
     database.transaction().execute((transaction) => archiveAsset(transaction, caller.companyId, params.id)),

@@ -43,6 +43,7 @@ export async function insertEvents(
       revision,
       certification: event.certification && JSON.stringify(event.certification),
       priorDuty: event.priorDuty && JSON.stringify(event.priorDuty),
+      importId: event.importId ?? null,
       recorded: JSON.stringify(event),
     };
   });
@@ -122,7 +123,7 @@ export async function listTimelineEvents(
 ): Promise<Map<string, TimelineEvent[]>> {
   // PostgreSQL formats the time, which is faster than parsing it into a Date for each of some 10,000 rows.
   const startAt = sql`to_char(start_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS start_at`;
-  const columns = sql`driver_id, id, seq, status, ${startAt}, record_state, driving_period_id, certification, prior_duty`;
+  const columns = sql`driver_id, id, seq, status, ${startAt}, record_state, driving_period_id, certification, prior_duty, import_id`;
   const { rows } = await selectEventsAround<TimelineEvent & { driverId: string }>(columns, driverIds, interval).execute(
     database,
   );

@@ -21,6 +21,7 @@ import { deactivateFutureEvents } from '../derived-records/deactivateFutureEvent
 import { updateDerivedRecords } from '../derived-records/updateDerivedRecords';
 import { changeDriverLog, type LogTransaction } from '../duty-log/changeDriverLog';
 import { filterStoredEventIds, insertEvents, listDriverEvents } from '../duty-log/eventQueries';
+import { replanImportsAround } from '../log-imports/importedEvents';
 import { announceMalfunctions } from '../malfunctions/announceMalfunctions';
 import { storeUnassignedEvents } from '../unassigned-drives/queries';
 import { MAX_WATERMARK_LEAD_MS } from '../violations/updateViolations';
@@ -48,7 +49,9 @@ async function storeDriverEvents(log: LogTransaction, batch: EventBatch, events:
   const newEvents = await insertEvents(transaction, driver.companyId, revision, events);
   await advanceWatermark(log, batch);
   await markUserSynced(transaction, driver.id, toTimestamp(nowMs));
-  await updateDerivedRecords(log, [...newEvents, ...(await deactivateFutureEvents(log, newEvents))]);
+  const futureEvents = await deactivateFutureEvents(log, newEvents);
+  const reimportedEvents = await replanImportsAround(log, newEvents);
+  await updateDerivedRecords(log, [...newEvents, ...futureEvents, ...reimportedEvents]);
   await announceMalfunctions(transaction, driver.companyId, newEvents);
   await updateTrailerUses(transaction, driver, newEvents);
   await checkNewDrives(transaction, driver.companyId, newEvents);

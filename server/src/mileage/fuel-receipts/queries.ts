@@ -1,11 +1,18 @@
-import { canManage, getQuarterRange, type FuelReceipt } from '@dutyline/core';
+import {
+  canManage,
+  getQuarterRange,
+  PLAUSIBLE_PRICE_PER_GALLON,
+  type FuelReceipt,
+  type IftaReport,
+} from '@dutyline/core';
 import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
+import { isOnIftaDate } from '../../equipment/vehicles/iftaMembership';
 import type { Database } from '../../infrastructure/database/connection';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
 import type { FuelReceiptTable } from '../../infrastructure/database/tables/mileage';
 import type { UserCaller } from '../../infrastructure/http/callers';
 
-const MAX_LISTED_DUPLICATES = 100;
+const MAX_LISTED_RECEIPTS = 100;
 
 /** Locks a receipt that the caller may change: any of the company's for a manager, and their own for a driver. */
 export function lockReceipt(
@@ -26,18 +33,34 @@ export function isReceiptInQuarter(companyId: string, quarter: string): RawBuild
   return sql`fuel_receipts.company_id = ${companyId} AND date BETWEEN ${firstDate} AND ${lastDate} AND NOT fuel_receipts.deleted`;
 }
 
-/** Lists the receipts that repeat an earlier one's vehicle, date, jurisdiction and gallons. */
-export async function listDuplicateReceipts(
+export function isReceiptOnReturn(companyId: string, quarter: string): RawBuilder<boolean> {
+  return sql`${isReceiptInQuarter(companyId, quarter)} AND ${isOnIftaDate('fuel_receipts', companyId)}`;
+}
+
+/** Lists the receipts to check before filing. A duplicate repeats an earlier one's vehicle, date, jurisdiction and gallons. */
+export async function listDoubtfulReceipts(
   database: Database,
   companyId: string,
   quarter: string,
-): Promise<FuelReceipt[]> {
-  const { rows } = await sql<FuelReceipt>`
-    SELECT * FROM fuel_receipts WHERE id IN (
+): Promise<Pick<IftaReport, 'duplicateReceipts' | 'implausibleReceipts' | 'undocumentedReceipts'>> {
+  const listReceipts = (condition: RawBuilder<boolean>): Promise<FuelReceipt[]> =>
+    database
+      .selectFrom('fuelReceipts')
+      .selectAll()
+      .where(isReceiptOnReturn(companyId, quarter))
+      .where(condition)
+      .orderBy('date')
+      .limit(MAX_LISTED_RECEIPTS)
+      .execute();
+  const { min, max } = PLAUSIBLE_PRICE_PER_GALLON;
+
+  return {
+    duplicateReceipts: await listReceipts(sql`id IN (
       SELECT unnest((array_agg(id ORDER BY updated_at, id))[2:]) FROM fuel_receipts WHERE ${isReceiptInQuarter(companyId, quarter)}
-      GROUP BY vehicle_id, date, jurisdiction, round(gallons, 1) HAVING count(*) > 1
-    ) ORDER BY date LIMIT ${MAX_LISTED_DUPLICATES}`.execute(database);
-  return rows;
+      GROUP BY vehicle_id, date, jurisdiction, round(gallons, 1) HAVING count(*) > 1)`),
+    implausibleReceipts: await listReceipts(sql`amount NOT BETWEEN gallons * ${min} AND gallons * ${max}`),
+    undocumentedReceipts: await listReceipts(sql`seller = '' AND photo_key IS NULL`),
+  };
 }
 
 /** Resolves to undefined if the id exists. */

@@ -2,7 +2,6 @@ import { receiptRoutes } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerRoute } from '../../infrastructure/http/registerRoute';
-import { importReceipts } from './importReceipts';
 import { listPurchaserReceipts, listQuarterReceipts } from './queries';
 import { deleteReceipt, storeReceipt } from './storeReceipt';
 
@@ -16,5 +15,4 @@ export function registerFuelReceiptRoutes(app: FastifyInstance, dependencies: Se
   registerRoute(app, receiptRoutes.listOwn, ({ caller, query }) =>
     listPurchaserReceipts(database, caller.user.id, query.offset),
   );
-  registerRoute(app, receiptRoutes.import, ({ caller, body }) => importReceipts(dependencies, caller, body));
 }

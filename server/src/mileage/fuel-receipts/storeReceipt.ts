@@ -1,7 +1,9 @@
 import {
+  assertDateNotInFuture,
   assertNotInFuture,
   assertRecordedWhileActive,
   isEmptyObject,
+  MAX_CLOCK_LEAD_MS,
   RefusalError,
   resolveEdit,
   toTimestamp,
@@ -55,6 +57,7 @@ export function storeReceipt(
   const { companyId, user } = caller;
   return database.transaction().execute(async (transaction) => {
     assertNotInFuture(updatedAt, clock.now());
+    assertDateNotInFuture(body.date, clock.now() + MAX_CLOCK_LEAD_MS);
     assertRecordedWhileActive(updatedAt, user.deactivatedAt);
     const vehicle = await getVehicle(transaction, companyId, body.vehicleId);
     const fields = roundQuantities({ ...body, fuelType: body.fuelType ?? vehicle.fuelType });

@@ -2,101 +2,92 @@ import {
   computeIftaReturn,
   diffReturns,
   getQuarterRange,
-  groupBy,
-  sumBy,
+  listLinesWithoutRate,
+  startsMidQuarter,
+  type FuelType,
   type IftaActivity,
   type IftaReport,
-  type MileageAdjustment,
-  type Vehicle,
+  type IftaReturn,
+  type UnallocatedMiles,
 } from '@dutyline/core';
 import { sql } from 'kysely';
+import { isOnIftaDate } from '../../equipment/vehicles/iftaMembership';
 import { listVehicles } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
-import { isReceiptInQuarter, listDuplicateReceipts } from '../fuel-receipts/queries';
-import { listRates } from './rates';
-
-type Unallocated = IftaReport['unallocatedMiles'][number];
+import { requireRow } from '../../infrastructure/database/refusals';
+import { isReceiptOnReturn, listDoubtfulReceipts } from '../fuel-receipts/queries';
+import { readAdjustedMiles } from './adjustedMiles';
+import { listAdjustments } from './adjustments';
+import { listEstimatedMiles, listOdometerJumps } from './mileageWarnings';
+import { listEstimatedRates, listOwnRates, listPublishedRates, mergeRates } from './rates';
 
 async function listRecordedActivities(database: Database, companyId: string, quarter: string): Promise<IftaActivity[]> {
   const { firstDate, lastDate } = getQuarterRange(quarter);
   const { rows } = await sql<IftaActivity>`
     SELECT fuel_type, jurisdiction, date, round(sum(miles)::numeric, 6) AS miles, 0 AS gallons
     FROM daily_mileage JOIN vehicles ON vehicles.id = vehicle_id
-    WHERE company_id = ${companyId} AND is_ifta_qualified AND date BETWEEN ${firstDate} AND ${lastDate} AND jurisdiction != ''
+    WHERE company_id = ${companyId} AND date BETWEEN ${firstDate} AND ${lastDate} AND jurisdiction != ''
+      AND ${isOnIftaDate('daily_mileage', companyId)}
     GROUP BY 1, 2, 3
     UNION ALL
-    SELECT fuel_receipts.fuel_type, jurisdiction, date, 0, sum(gallons)
-    FROM fuel_receipts JOIN vehicles ON vehicles.id = vehicle_id
-    WHERE ${isReceiptInQuarter(companyId, quarter)} AND is_ifta_qualified
+    SELECT fuel_type, jurisdiction, date, 0, sum(gallons) FROM fuel_receipts
+    WHERE ${isReceiptOnReturn(companyId, quarter)}
     GROUP BY 1, 2, 3`.execute(database);
   return rows;
 }
 
-/** Returns the activities of one vehicle's adjustments, and the miles without GPS that are still not allocated. */
-function applyAdjustments(
-  { fuelType }: Vehicle,
-  adjustments: MileageAdjustment[],
-  milesWithoutGps: number,
-): { activities: IftaActivity[]; remainingMiles: number } {
-  const allocatedMiles = sumBy(
-    adjustments.filter(({ kind }) => kind === 'allocation'),
-    ({ miles }) => miles,
-  );
-  // Positions that arrive after an allocation reduce the miles without GPS, and the allocation shrinks with them.
-  const allocationFactor = Math.min(1, milesWithoutGps / allocatedMiles);
-  const activities = adjustments.map(({ kind, jurisdiction, date, miles }) => ({
-    fuelType,
-    jurisdiction,
-    date,
-    ...(kind === 'exemption'
-      ? { exemptMiles: miles }
-      : { miles: kind === 'allocation' ? miles * allocationFactor : miles }),
-  }));
-  return { activities, remainingMiles: Math.max(0, milesWithoutGps - allocatedMiles) };
+async function readActivities(
+  database: Database,
+  companyId: string,
+  quarter: string,
+): Promise<{ activities: IftaActivity[]; unallocatedMiles: UnallocatedMiles[] }> {
+  const [activities, vehicles, { adjustments, unallocatedMiles }] = await Promise.all([
+    listRecordedActivities(database, companyId, quarter),
+    listVehicles(database, companyId),
+    readAdjustedMiles(database, companyId, quarter),
+  ]);
+  const fuelTypeById = new Map(vehicles.map(({ id, fuelType }) => [id, fuelType]));
+  const getFuelType = (vehicleId: string): FuelType => requireRow(fuelTypeById.get(vehicleId), `vehicle ${vehicleId}`);
+
+  for (const { vehicleId, kind, jurisdiction, date, miles } of adjustments) {
+    const quantity = kind === 'exemption' ? { exemptMiles: miles } : { miles };
+    activities.push({ fuelType: getFuelType(vehicleId), jurisdiction, date, ...quantity });
+  }
+  for (const { vehicleId, date, miles } of unallocatedMiles)
+    activities.push({ fuelType: getFuelType(vehicleId), jurisdiction: null, date, miles });
+  return { activities, unallocatedMiles };
 }
 
 /** Builds the report from everything that is stored now, whether or not the quarter is filed. */
 async function buildCurrentReport(database: Database, companyId: string, quarter: string): Promise<IftaReport> {
-  const { firstDate, lastDate } = getQuarterRange(quarter);
-  const isInQuarter = sql<boolean>`company_id = ${companyId} AND date BETWEEN ${firstDate} AND ${lastDate}`;
-  const [activities, vehicles, adjustments, gaps, rates, duplicateReceipts] = await Promise.all([
-    listRecordedActivities(database, companyId, quarter),
-    listVehicles(database, companyId),
-    database.selectFrom('mileageAdjustments').selectAll().where(isInQuarter).orderBy('date').execute(),
-    database
-      .selectFrom('dailyMileage')
-      .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
-      .select(({ fn }) => ['vehicleId', fn.sum<number>('miles').as('miles'), fn.max('date').as('date')])
-      .where(isInQuarter)
-      .where('jurisdiction', '=', '')
-      .groupBy('vehicleId')
-      .execute(),
-    listRates(database, companyId, quarter),
-    listDuplicateReceipts(database, companyId, quarter),
-  ]);
+  const [{ activities, unallocatedMiles }, ownRates, adjustments, doubtfulReceipts, estimatedMiles, odometerJumps] =
+    await Promise.all([
+      readActivities(database, companyId, quarter),
+      listOwnRates(database, companyId, quarter),
+      listAdjustments(database, companyId, quarter),
+      listDoubtfulReceipts(database, companyId, quarter),
+      listEstimatedMiles(database, companyId, quarter),
+      listOdometerJumps(database, companyId, quarter),
+    ]);
+  const rates = mergeRates(listPublishedRates(quarter), ownRates);
+  const iftaReturn = computeIftaReturn(activities, rates);
 
-  const adjustmentsById = groupBy(adjustments, ({ vehicleId }) => vehicleId);
-  const gapById = new Map(gaps.map((gap) => [gap.vehicleId, gap]));
-  const unallocatedMiles: Unallocated[] = [];
-  for (const vehicle of vehicles.filter(({ isIftaQualified }) => isIftaQualified)) {
-    const gap = gapById.get(vehicle.id);
-    const { activities: adjusted, remainingMiles: miles } = applyAdjustments(
-      vehicle,
-      adjustmentsById.get(vehicle.id) ?? [],
-      gap?.miles ?? 0,
-    );
-    activities.push(...adjusted);
-    if (!gap || Math.round(miles) === 0) continue;
-    activities.push({ fuelType: vehicle.fuelType, jurisdiction: null, date: gap.date, miles });
-    unallocatedMiles.push({ ...gap, miles: Math.round(miles) });
+  let estimate: IftaReturn | null = null;
+  if (listLinesWithoutRate(iftaReturn).length > 0) {
+    const estimatedRates = await listEstimatedRates(database, companyId, quarter);
+    estimate = computeIftaReturn(activities, mergeRates(estimatedRates, rates));
   }
 
   return {
-    ...computeIftaReturn(activities, rates),
+    ...iftaReturn,
+    ...doubtfulReceipts,
     quarter,
-    unallocatedMiles,
-    duplicateReceipts,
+    estimate,
+    unallocatedMiles: unallocatedMiles.map((gap) => ({ ...gap, miles: Math.round(gap.miles) })),
+    estimatedMiles,
+    odometerJumps,
     adjustments,
+    midQuarterRates: ownRates.filter(startsMidQuarter),
     filedAt: null,
     differences: [],
   };
@@ -110,12 +101,7 @@ export async function buildReport(database: Database, companyId: string, quarter
     .where('companyId', '=', companyId)
     .where('quarter', '=', quarter)
     .executeTakeFirst();
-  return filing
-    ? {
-        ...current,
-        ...filing.filedReturn,
-        filedAt: filing.filedAt,
-        differences: diffReturns(filing.filedReturn, current),
-      }
-    : current;
+  if (!filing) return current;
+  const { filedReturn, filedAt } = filing;
+  return { ...current, ...filedReturn, estimate: null, filedAt, differences: diffReturns(filedReturn, current) };
 }

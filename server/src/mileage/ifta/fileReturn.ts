@@ -1,9 +1,17 @@
-import { getLogDate, getQuarterRange, iftaReturnSchema, RefusalError, toTimestamp } from '@dutyline/core';
+import {
+  canFileReturn,
+  getLogDate,
+  getQuarterRange,
+  iftaReturnSchema,
+  RefusalError,
+  toTimestamp,
+} from '@dutyline/core';
 import { getCompany } from '../../accounts/companies/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import { isReceiptInQuarter } from '../fuel-receipts/queries';
+import { isReceiptOnReturn } from '../fuel-receipts/queries';
 import { updateMileage } from '../tracks/updateMileage';
+import { isAdjustmentInQuarter } from './adjustments';
 import { buildReport } from './buildReport';
 
 async function freezeReturn(transaction: Database, companyId: string, quarter: string, nowMs: number): Promise<void> {
@@ -13,7 +21,7 @@ async function freezeReturn(transaction: Database, companyId: string, quarter: s
 
   const report = await buildReport(transaction, companyId, quarter);
   if (report.filedAt) return;
-  if (report.totalTax === null || report.unallocatedMiles.length > 0)
+  if (!canFileReturn(report))
     throw new RefusalError('return_incomplete', `${quarter} has a missing rate, no MPG, or unallocated miles`);
   await transaction
     .insertInto('iftaFilings')
@@ -22,7 +30,12 @@ async function freezeReturn(transaction: Database, companyId: string, quarter: s
   await transaction
     .updateTable('fuelReceipts')
     .set({ isLocked: true })
-    .where(isReceiptInQuarter(companyId, quarter))
+    .where(isReceiptOnReturn(companyId, quarter))
+    .execute();
+  await transaction
+    .updateTable('mileageAdjustments')
+    .set({ isLocked: true })
+    .where(isAdjustmentInQuarter(companyId, quarter))
     .execute();
 }
 

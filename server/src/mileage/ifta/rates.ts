@@ -1,5 +1,12 @@
 // The figures are those published by IFTA, Inc. (https://www.iftach.org), in US dollars per gallon.
-import { FUEL_TYPES, getQuarterRange, type IftaRate } from '@dutyline/core';
+import {
+  compareText,
+  FUEL_TYPES,
+  getQuarterRange,
+  type IftaRate,
+  type iftaRoutes,
+  type RouteBody,
+} from '@dutyline/core';
 import type { Database } from '../../infrastructure/database/connection';
 import publishedRates from './publishedRates.json';
 
@@ -28,24 +35,56 @@ export function listPublishedRates(quarter: string): IftaRate[] {
   );
 }
 
-/** Lists the quarter's published rates, each replaced by the company's own if it has one. */
-export async function listRates(database: Database, companyId: string, quarter: string): Promise<IftaRate[]> {
+export function listOwnRates(database: Database, companyId: string, quarter: string): Promise<IftaRate[]> {
   const { firstDate, lastDate } = getQuarterRange(quarter);
-  const ownRates = await database
+  return database
     .selectFrom('iftaRates')
     .selectAll()
     .where('companyId', '=', companyId)
     .where('effectiveFrom', '>=', firstDate)
     .where('effectiveFrom', '<=', lastDate)
+    .orderBy('jurisdiction')
+    .orderBy('effectiveFrom')
     .execute();
-  return [
-    ...new Map(
-      [...listPublishedRates(quarter), ...ownRates].map((rate) => [
-        `${rate.jurisdiction} ${rate.fuelType} ${rate.effectiveFrom}`,
-        rate,
-      ]),
-    ).values(),
-  ];
+}
+
+/** Of the rates with one jurisdiction, fuel type and date, keeps the last. */
+export function mergeRates(...rateLists: IftaRate[][]): IftaRate[] {
+  const rateByKey = new Map(
+    rateLists.flat().map((rate) => [`${rate.jurisdiction} ${rate.fuelType} ${rate.effectiveFrom}`, rate]),
+  );
+  return [...rateByKey.values()];
+}
+
+/** Lists the latest rates before `quarter`, dated at its first day. A quarter before all published ones gets the first. */
+export async function listEstimatedRates(database: Database, companyId: string, quarter: string): Promise<IftaRate[]> {
+  const { firstDate } = getQuarterRange(quarter);
+  const publishedQuarters = Object.keys(PUBLISHED_RATES).sort();
+  const usedQuarters = publishedQuarters.filter((published, index) => index === 0 || published < quarter);
+  const ownRates = await database
+    .selectFrom('iftaRates')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('effectiveFrom', '<', firstDate)
+    .execute();
+
+  const oldestFirst = [...usedQuarters.flatMap(listPublishedRates), ...ownRates].sort((left, right) =>
+    compareText(left.effectiveFrom, right.effectiveFrom),
+  );
+  return mergeRates(
+    oldestFirst.map((rate) => ({ ...rate, effectiveFrom: firstDate, isProvisional: false, isEstimated: true })),
+  );
+}
+
+export async function deleteRate(
+  database: Database,
+  companyId: string,
+  { jurisdiction, fuelType, effectiveFrom }: Pick<IftaRate, 'jurisdiction' | 'fuelType' | 'effectiveFrom'>,
+): Promise<void> {
+  await database
+    .deleteFrom('iftaRates')
+    .where((where) => where.and({ companyId, jurisdiction, fuelType, effectiveFrom }))
+    .execute();
 }
 
 export async function saveRates(database: Database, companyId: string, rates: IftaRate[]): Promise<void> {
@@ -60,4 +99,16 @@ export async function saveRates(database: Database, companyId: string, rates: If
       })),
     )
     .execute();
+}
+
+export function saveRate(
+  database: Database,
+  companyId: string,
+  { previousEffectiveFrom, ...rate }: RouteBody<typeof iftaRoutes.saveRate>,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    if (previousEffectiveFrom)
+      await deleteRate(transaction, companyId, { ...rate, effectiveFrom: previousEffectiveFrom });
+    await saveRates(transaction, companyId, [rate]);
+  });
 }

@@ -1,4 +1,5 @@
-import { getFullName, type IftaLine, type IftaReport } from '@dutyline/core';
+import { getFullName, sumBy, type IftaLine, type IftaReport } from '@dutyline/core';
+import { isOnIftaDate } from '../../equipment/vehicles/iftaMembership';
 import { formatCsvNumber, type CsvRow } from '../../infrastructure/csv/writeCsv';
 import type { Database } from '../../infrastructure/database/connection';
 import { isReceiptInQuarter } from '../fuel-receipts/queries';
@@ -57,6 +58,9 @@ export async function* listReportRows(
   for (const { fuelType, totalMiles, totalGallons, mpg } of report.fuelTypes)
     yield [report.quarter, fuelType, totalMiles, totalGallons, formatCsvNumber(mpg, 2)];
   yield ['Total tax due', formatTax(report.totalTax)];
+  if (report.estimate) yield ['Tax estimated from the latest rates', formatTax(report.estimate.totalTax)];
+  if (report.estimatedMiles.length > 0)
+    yield ['Miles estimated from GPS alone', sumBy(report.estimatedMiles, ({ miles }) => miles)];
 
   yield* [[], ['Receipt date', 'Unit', 'Jurisdiction', 'Fuel type', 'Gallons', 'Amount', 'Seller', 'Entered by']];
   const receipts = await database
@@ -75,8 +79,7 @@ export async function* listReportRows(
       'lastName',
     ])
     .where(isReceiptInQuarter(companyId, report.quarter))
-    .where('isIftaQualified', '=', true)
-    .where('isLocked', '=', report.filedAt !== null)
+    .where((where) => (report.filedAt ? where('isLocked', '=', true) : isOnIftaDate('fuel_receipts', companyId)))
     .orderBy('date')
     .execute();
   for (const receipt of receipts)

@@ -1,4 +1,4 @@
-import { FUEL_TYPES, getLogDate, iftaRoutes } from '@dutyline/core';
+import { getLogDate, iftaRoutes } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import { createCsvStream } from '../../infrastructure/csv/writeCsv';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
@@ -8,7 +8,8 @@ import { updateMileage } from '../tracks/updateMileage';
 import { deleteAdjustment, saveAdjustment } from './adjustments';
 import { buildReport } from './buildReport';
 import { fileReturn } from './fileReturn';
-import { saveRates } from './rates';
+import { listMonthlyRows, listMonthlySummaries } from './monthlySummaries';
+import { deleteRate, saveRate, saveRates } from './rates';
 import { readRateMatrix } from './readRateMatrix';
 import { listReportRows } from './reportCsv';
 
@@ -20,12 +21,21 @@ export function registerIftaRoutes(app: FastifyInstance, dependencies: ServerDep
     if (format === 'json') return report;
     return sendCsv(reply, `ifta-${quarter}.csv`, createCsvStream(listReportRows(database, companyId, report)));
   });
+  registerRoute(app, iftaRoutes.listMonths, async ({ caller: { companyId }, query: { quarter, format } }, reply) => {
+    await updateMileage(database, companyId);
+    const items = await listMonthlySummaries(database, companyId, quarter);
+    if (format === 'json') return { items, nextOffset: null };
+    return sendCsv(reply, `ifta-months-${quarter}.csv`, createCsvStream(listMonthlyRows(items)));
+  });
+
   registerCommand(app, iftaRoutes.file, ({ caller, body }) => fileReturn(dependencies, caller.companyId, body.quarter));
-  registerCommand(app, iftaRoutes.saveRate, ({ caller, body }) => saveRates(database, caller.companyId, [body]));
+  registerCommand(app, iftaRoutes.saveRate, ({ caller, body }) => saveRate(database, caller.companyId, body));
+
+  registerCommand(app, iftaRoutes.deleteRate, ({ caller, query }) => deleteRate(database, caller.companyId, query));
   registerRoute(app, iftaRoutes.importRates, async ({ caller, body }) => {
     const { quarter, rates } = readRateMatrix(body.text, getLogDate(clock.now(), 'UTC'));
     await saveRates(database, caller.companyId, rates);
-    return { quarter, jurisdictionCount: rates.length / FUEL_TYPES.length };
+    return { quarter, jurisdictionCount: new Set(rates.map(({ jurisdiction }) => jurisdiction)).size };
   });
   registerCommand(app, iftaRoutes.addAdjustment, ({ caller, body }) =>
     saveAdjustment(database, caller.companyId, body),

@@ -14,6 +14,7 @@ import { listVehicles } from '../../equipment/vehicles/queries';
 import { formatCsvNumber, type CsvRow } from '../../infrastructure/csv/writeCsv';
 import type { Database } from '../../infrastructure/database/connection';
 import { findJurisdiction } from '../jurisdictions/jurisdictions';
+import { buildTripQuery } from './tripQueries';
 
 /** The fields of IFTA's Procedures Manual, P540.200, at full precision. */
 export async function* listPositionRows(
@@ -70,11 +71,7 @@ function createTownFormatter(): (point: Coordinates) => string {
   };
 }
 
-export async function* listTripRows(
-  database: Database,
-  companyId: string,
-  { startAt, endAt }: TimeRange,
-): AsyncIterable<CsvRow> {
+export async function* listTripRows(database: Database, companyId: string, range: TimeRange): AsyncIterable<CsvRow> {
   yield [
     'Unit',
     'VIN',
@@ -86,25 +83,19 @@ export async function* listTripRows(
     'Trip miles',
     'Jurisdiction',
     'Jurisdiction miles',
+    'Trip miles estimated from GPS',
   ];
   const nameById = new Map(
     (await listUsers(database, companyId, DRIVING_ROLES)).map((driver) => [driver.id, getFullName(driver)]),
   );
   for (const { id, unitNumber, vin } of await listVehicles(database, companyId)) {
-    const rows = await database
-      .selectFrom('trips')
-      .select('trip')
-      .where('vehicleId', '=', id)
-      .where('startAt', '>=', startAt)
-      .where('startAt', '<', endAt)
-      .orderBy('startAt')
-      .execute();
+    const rows = await buildTripQuery(database, { companyId, vehicleId: id }, range).orderBy('startAt').execute();
     const formatStop = createTownFormatter();
-    for (const { trip } of rows) {
+    for (const { trip, driverId } of rows) {
       const tripFields = [
         unitNumber,
         vin,
-        nameById.get(trip.driverId ?? ''),
+        nameById.get(driverId ?? ''),
         trip.startAt,
         trip.endAt,
         formatStop(trip.origin),
@@ -112,7 +103,7 @@ export async function* listTripRows(
         formatCsvNumber(trip.miles, 1),
       ];
       for (const { code, miles } of trip.byJurisdiction)
-        yield [...tripFields, code ?? 'No GPS', formatCsvNumber(miles, 1)];
+        yield [...tripFields, code ?? 'No GPS', formatCsvNumber(miles, 1), Math.round(trip.estimatedMiles ?? 0)];
     }
   }
 }

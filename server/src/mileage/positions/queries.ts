@@ -1,15 +1,16 @@
-import type { Coordinates, TimeRange, Trip, VehicleLocation } from '@dutyline/core';
+import { MOTION_THRESHOLD_MPH, type Coordinates, type TimeRange, type VehicleLocation } from '@dutyline/core';
 import { sql } from 'kysely';
 import { IS_PERSONAL_POSITION, selectVehicleDriver } from '../../equipment/assignments/statusExpressions';
 import type { Database } from '../../infrastructure/database/connection';
-import { readPage, type Page } from '../../infrastructure/database/pagination';
 import { getDisclosedCoordinates } from '../tracks/extendTrip';
 
 const MAX_ROUTE_POINTS = 1000;
 
 export async function listVehicleLocations(database: Database, companyId: string): Promise<VehicleLocation[]> {
-  const { rows } = await sql<Omit<VehicleLocation, 'position'>>`
-    SELECT vehicles.id AS vehicle_id, current.driver_id, current.status
+  const { rows } = await sql<Omit<VehicleLocation, 'position'> & { statusAt: string | null }>`
+    SELECT vehicles.id AS vehicle_id, current.driver_id, current.status, current.start_at AS status_at,
+      coalesce(current.recorded ->> 'trailerNumbers', '') AS trailer_numbers,
+      coalesce(current.recorded ->> 'shippingDocument', '') AS shipping_document
     FROM vehicles
     LEFT JOIN LATERAL (${selectVehicleDriver(sql`vehicles.id`)}) AS current ON true
     WHERE company_id = ${companyId} AND kind = 'truck' AND NOT deleted`.execute(database);
@@ -20,11 +21,16 @@ export async function listVehicleLocations(database: Database, companyId: string
     .where('companyId', '=', companyId)
     .execute();
   const positionByVehicleId = new Map(positions.map((position) => [position.vehicleId, position]));
-  return rows.map((row) => {
-    const position = positionByVehicleId.get(row.vehicleId);
-    if (!position) return { ...row, position: null };
-    const isPersonal = position.isPersonal || row.status === 'PC';
-    return { ...row, position: { ...position, ...getDisclosedCoordinates({ ...position, isPersonal }), isPersonal } };
+  return rows.map(({ statusAt, ...row }) => {
+    const latest = positionByVehicleId.get(row.vehicleId);
+    if (!latest) return { ...row, position: null };
+    const isPersonal = latest.isPersonal || row.status === 'PC';
+    const position = { ...latest, ...getDisclosedCoordinates({ ...latest, isPersonal }), isPersonal };
+
+    const isResting = row.status === 'OFF' || row.status === 'SB';
+    const hasMovedSince = latest.speedMph >= MOTION_THRESHOLD_MPH && latest.at > (statusAt ?? '');
+    if (isResting && hasMovedSince) return { vehicleId: row.vehicleId, driverId: null, status: null, position };
+    return { ...row, position };
   });
 }
 
@@ -53,26 +59,4 @@ export async function readRouteLines(
   return lines
     .filter((line) => line.length > 1)
     .map((line) => line.filter((_point, index) => index % stride === 0 || index === line.length - 1));
-}
-
-/** Lists the trips that started within a range, newest first. */
-export async function listTrips(
-  database: Database,
-  filter: { companyId: string; vehicleId?: string },
-  { startAt, endAt }: TimeRange,
-  offset: number,
-): Promise<Page<Trip>> {
-  const query = database
-    .selectFrom('trips')
-    .select('trip')
-    .where((where) => where.and(filter))
-    .$if(!filter.vehicleId, (trips) =>
-      trips.where(sql<boolean>`(SELECT kind FROM vehicles WHERE id = vehicle_id) = 'truck'`),
-    )
-    .where('startAt', '>=', startAt)
-    .where('startAt', '<', endAt)
-    .orderBy('startAt', 'desc')
-    .orderBy('vehicleId');
-  const { items, nextOffset } = await readPage(query, offset);
-  return { items: items.map(({ trip }) => trip), nextOffset };
 }

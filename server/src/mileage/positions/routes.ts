@@ -9,7 +9,8 @@ import { sendCsv } from '../../infrastructure/http/sendCsv';
 import { updateMileage } from '../tracks/updateMileage';
 import { createPositionAcceptor } from './acceptPositions';
 import { listPositionRows, listTripRows } from './auditExports';
-import { listTrips, listVehicleLocations, readRouteLines } from './queries';
+import { listVehicleLocations, readRouteLines } from './queries';
+import { listTrips } from './tripQueries';
 
 export function registerPositionRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database } = dependencies;

@@ -1,6 +1,6 @@
 import { groupBy, HOUR_MS, MINUTE_MS, roundCoordinates, sumBy, type Coordinates, type Trip } from '@dutyline/core';
 import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
-import type { MileageEntry } from './splitLeg';
+import { sumMiles, type MileageEntry } from './mileageEntries';
 
 /** A longer stop ends a trip. */
 const MAX_STOP_MS = 30 * MINUTE_MS;
@@ -12,36 +12,50 @@ export function getDisclosedCoordinates(position: Coordinates & { isPersonal: bo
   return roundCoordinates(position, position.isPersonal ? 1 : 5);
 }
 
-/** Adds a leg to `trip`, or starts the next trip after a stop or a change of driver. */
+function addEntries(trip: Trip, entries: MileageEntry[]): Trip {
+  const parts = [...trip.byJurisdiction, ...entries.map(({ jurisdiction: code, miles }) => ({ code, miles }))];
+  return {
+    ...trip,
+    miles: sumBy(parts, ({ miles }) => miles),
+    estimatedMiles: (trip.estimatedMiles ?? 0) + sumBy(entries, ({ estimatedMiles }) => estimatedMiles),
+    byJurisdiction: [...groupBy(parts, ({ code }) => code)].map(([code, group]) => ({
+      code,
+      miles: sumBy(group, ({ miles }) => miles),
+    })),
+  };
+}
+
+/** Adds a leg to `trip`, or starts the next trip after a stop or a change of driver. Miles without GPS are a trip of their own. */
 export function extendTrip(
   trip: Trip | undefined,
   from: StoredPosition,
   to: StoredPosition,
   entries: MileageEntry[],
 ): Trip {
-  const hasOtherDriver = Boolean(trip?.driverId && to.driverId && trip.driverId !== to.driverId);
-  const hasStopped = (sinceAt: string): boolean =>
-    Date.parse(to.at) - Date.parse(sinceAt) >
-    MAX_STOP_MS + (sumBy(entries, ({ miles }) => miles) / SLOW_TRAFFIC_MPH) * HOUR_MS;
-  const continued = trip && !hasOtherDriver && !hasStopped(trip.endAt) ? trip : undefined;
-  const startAt = continued?.startAt ?? (hasStopped(from.at) || from.at === trip?.startAt ? to.at : from.at);
+  const legMiles = sumMiles(entries);
+  const end = { endAt: to.at, destination: getDisclosedCoordinates(to) };
+  // Negative miles correct those that the trip has already.
+  if (trip && legMiles < 0) return addEntries({ ...trip, destination: end.destination }, entries);
 
-  const parts = [
-    ...(continued?.byJurisdiction ?? []),
-    ...entries.map(({ jurisdiction: code, miles }) => ({ code, miles })),
-  ];
-  return {
+  const hasStopped = (sinceAt: string): boolean =>
+    Date.parse(to.at) - Date.parse(sinceAt) > MAX_STOP_MS + (legMiles / SLOW_TRAFFIC_MPH) * HOUR_MS;
+  const isGap = entries.some(({ jurisdiction }) => jurisdiction === null);
+  const followsGap = trip?.byJurisdiction.some(({ code }) => code === null);
+  const hasOtherDriver = Boolean(trip?.driverId && to.driverId && trip.driverId !== to.driverId);
+  if (trip && !isGap && !followsGap && !hasOtherDriver && !hasStopped(trip.endAt))
+    return addEntries({ ...trip, ...end, driverId: trip.driverId ?? to.driverId }, entries);
+
+  const startsAtLegEnd = (!isGap && hasStopped(from.at)) || from.at === trip?.startAt;
+  const startAt = startsAtLegEnd ? to.at : from.at;
+  const nextTrip = {
     id: `${to.vehicleId}_${Date.parse(startAt)}`,
     vehicleId: to.vehicleId,
-    driverId: continued?.driverId ?? to.driverId,
+    driverId: isGap ? null : to.driverId,
     startAt,
-    endAt: to.at,
-    origin: continued?.origin ?? getDisclosedCoordinates(from),
-    destination: getDisclosedCoordinates(to),
-    miles: sumBy(parts, ({ miles }) => miles),
-    byJurisdiction: [...groupBy(parts, ({ code }) => code)].map(([code, group]) => ({
-      code,
-      miles: sumBy(group, ({ miles }) => miles),
-    })),
+    origin: getDisclosedCoordinates(from),
+    ...end,
+    miles: 0,
+    byJurisdiction: [],
   };
+  return addEntries(nextTrip, entries);
 }

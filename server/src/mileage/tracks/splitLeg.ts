@@ -1,5 +1,6 @@
 import { getDayStartMs, getDistanceMiles, getLogDate, toTimestamp, type Coordinates } from '@dutyline/core';
 import { findJurisdiction } from '../jurisdictions/jurisdictions';
+import { mergeEntries, type MileageEntry } from './mileageEntries';
 
 const BORDER_PRECISION_MILES = 0.01;
 /** A longer line is checked in the middle too, because it can cross a third jurisdiction or leave and return. */
@@ -9,13 +10,6 @@ export interface Fix extends Coordinates {
   at: string;
   /** Null outside every jurisdiction. */
   jurisdiction: string | null;
-}
-
-export interface MileageEntry {
-  date: string;
-  /** Null for miles without GPS. */
-  jurisdiction: string | null;
-  miles: number;
 }
 
 function findMidpoint(from: Fix, to: Fix): Fix {
@@ -35,18 +29,9 @@ export function splitLeg(from: Fix, to: Fix, timezone: string): MileageEntry[] {
     from.jurisdiction === to.jurisdiction &&
     miles <= MAX_UNCHECKED_MILES &&
     Date.parse(from.at) >= getDayStartMs(date, timezone);
-  if (isUniform || miles <= BORDER_PRECISION_MILES) return [{ date, jurisdiction: to.jurisdiction, miles }];
+  if (isUniform || miles <= BORDER_PRECISION_MILES)
+    return [{ date, jurisdiction: to.jurisdiction, miles, estimatedMiles: miles }];
 
   const midpoint = findMidpoint(from, to);
   return mergeEntries([...splitLeg(from, midpoint, timezone), ...splitLeg(midpoint, to, timezone)]);
-}
-
-/** Sums the entries of each day and jurisdiction. */
-export function mergeEntries(entries: MileageEntry[]): MileageEntry[] {
-  const totals = new Map<string, MileageEntry>();
-  for (const entry of entries) {
-    const key = `${entry.date} ${entry.jurisdiction}`;
-    totals.set(key, { ...entry, miles: entry.miles + (totals.get(key)?.miles ?? 0) });
-  }
-  return [...totals.values()];
 }

@@ -7,6 +7,7 @@ import { requireRow } from '../../infrastructure/database/refusals';
 import type {
   DailyMileageTable,
   LatestPositionTable,
+  MileageNoteTable,
   StoredPosition,
   TripTable,
 } from '../../infrastructure/database/tables/mileage';
@@ -24,6 +25,7 @@ export interface Track {
 export interface TrackChanges {
   checkpoints: (Track & { date: string })[];
   mileage: DailyMileageTable[];
+  notes: MileageNoteTable[];
   trips: TripTable[];
   latestPositions: LatestPositionTable[];
   implausiblePositions: Pick<Position, 'vehicleId' | 'at'>[];
@@ -61,6 +63,11 @@ export async function rewindTrack(transaction: Database, vehicleId: string, from
     .where('at', '>', track.lastAt)
     .where('isImplausible', '=', true)
     .execute();
+  await transaction
+    .deleteFrom('mileageNotes')
+    .where('vehicleId', '=', vehicleId)
+    .where('at', '>', track.lastAt)
+    .execute();
   return track;
 }
 
@@ -83,7 +90,7 @@ export async function readNextPositions(
 
 export async function saveTrackChanges(
   transaction: Database,
-  { checkpoints, mileage, trips, latestPositions, implausiblePositions }: TrackChanges,
+  { checkpoints, mileage, notes, trips, latestPositions, implausiblePositions }: TrackChanges,
 ): Promise<void> {
   await sql`
     WITH saved_checkpoints AS (
@@ -99,8 +106,9 @@ export async function saveTrackChanges(
     ), saved_mileage AS (
       INSERT INTO daily_mileage
       SELECT * FROM json_to_recordset(${JSON.stringify(mileage)})
-        AS ("vehicleId" uuid, date date, jurisdiction text, "checkpointDate" date, miles float8)
-      ON CONFLICT (vehicle_id, date, jurisdiction, checkpoint_date) DO UPDATE SET miles = daily_mileage.miles + excluded.miles
+        AS ("vehicleId" uuid, date date, jurisdiction text, "checkpointDate" date, miles float8, "estimatedMiles" float8)
+      ON CONFLICT (vehicle_id, date, jurisdiction, checkpoint_date) DO UPDATE
+      SET miles = daily_mileage.miles + excluded.miles, estimated_miles = daily_mileage.estimated_miles + excluded.estimated_miles
     )
     INSERT INTO trips
     SELECT * FROM json_to_recordset(${JSON.stringify(trips)})
@@ -109,6 +117,7 @@ export async function saveTrackChanges(
     transaction,
   );
 
+  if (notes.length > 0) await transaction.insertInto('mileageNotes').values(notes).execute();
   for (const [vehicleId, positions] of groupBy(implausiblePositions, (position) => position.vehicleId)) {
     await transaction
       .updateTable('positions')

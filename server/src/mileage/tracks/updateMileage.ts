@@ -4,7 +4,7 @@ import type { Database } from '../../infrastructure/database/connection';
 import { matchAny } from '../../infrastructure/database/expressions';
 import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
 import { advanceTrack } from './advanceTrack';
-import { mergeEntries, type MileageEntry } from './splitLeg';
+import { mergeEntries, type MileageEntry } from './mileageEntries';
 import {
   readNextPositions,
   readTracks,
@@ -27,8 +27,10 @@ function foldPositions(track: Track, positions: StoredPosition[], changes: Track
   for (const [date, dayPositions] of groupBy(positions, ({ at }) => getLogDate(Date.parse(at), timezone))) {
     const dayEntries: MileageEntry[] = [];
     for (const position of dayPositions) {
-      const { state, entries, isImplausible } = advanceTrack(track.state, position, timezone);
-      Object.assign(track, { state, lastAt: position.at });
+      const { state, entries, note, isImplausible } = advanceTrack(track.state, position, timezone);
+      track.state = state;
+      track.lastAt = position.at;
+      if (note) changes.notes.push(note);
       dayEntries.push(...entries);
       if (state.trip) trips.push(state.trip);
       if (isImplausible) changes.implausiblePositions.push(position);
@@ -91,6 +93,7 @@ async function updateVehicles(transaction: Database, vehicleIds: string[]): Prom
     const changes: TrackChanges = {
       checkpoints: [],
       mileage: [],
+      notes: [],
       trips: [],
       latestPositions: [],
       implausiblePositions: [],

@@ -21,9 +21,14 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const saveEdit = useConcurrentEdit<VehicleFields>(vehicle);
   return (
     <VehicleForm
+      hasHistory
       title={t('vehicles.edit')}
       defaultValues={vehicle}
-      onSave={(fields) => saveEdit(fields, (body) => sendMutation(vehicleRoutes.update, { params: vehicle, body }))}
+      onSave={({ iftaEffectiveFrom, ...fields }) =>
+        saveEdit(fields, (body) =>
+          sendMutation(vehicleRoutes.update, { params: vehicle, body: { ...body, iftaEffectiveFrom } }),
+        )
+      }
     />
   );
 }

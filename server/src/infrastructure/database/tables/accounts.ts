@@ -1,4 +1,4 @@
-import type { CycleRule, Invite, Language, PreviousCycleRule, Role, Timezone } from '@dutyline/core';
+import type { CycleRule, Invite, Invitee, Language, PreviousCycleRule, Role, Timezone } from '@dutyline/core';
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface CompanyTable {
@@ -41,15 +41,19 @@ export interface UserTable {
   logRevision: Generated<number>;
   backOfficeSequenceId: Generated<number>;
   lastSyncedAt: string | null;
+  hasPendingLogImport: Generated<boolean>;
   violationsEvaluatedAt: string | null;
 }
 
 /** A superset of `User`. Response schemas remove the other columns. */
 export type UserRow = Selectable<UserTable>;
 
-export interface InviteTable extends Omit<Invite, 'id'> {
+export interface InviteTable extends Omit<Invite, 'id' | 'invitee' | 'emailState'> {
   id: Generated<string>;
   companyId: string;
+  importId: string | null;
+  invitee: Invitee | null;
+  emailState: NonNullable<Invite['emailState']> | null;
 }
 
 export interface RateLimitTable {

@@ -18,6 +18,7 @@ export interface VehicleTable extends Omit<Vehicle, 'description'> {
   isInFleet: Generated<boolean>;
   /** The body of the request that created it. A repeat of that request is compared with it. */
   createdFields: VehicleFields | null;
+  importId: string | null;
 }
 
 export interface DeviceTable extends Device {

@@ -1,6 +1,7 @@
 import type { SupportRequest } from '@dutyline/core';
 import type { CompanyTable, InviteTable, RateLimitTable, UserTable } from './accounts';
 import type { DeviceTable, ServiceRecordTable, ServiceScheduleTable, TrailerUseTable, VehicleTable } from './equipment';
+import type { ImportLayoutTable, LogImportTable, TableImportTable } from './imports';
 import type {
   DutyEventTable,
   EditRequestTable,
@@ -18,6 +19,8 @@ import type {
   IftaRateTable,
   LatestPositionTable,
   MileageAdjustmentTable,
+  MileageNoteTable,
+  PastIftaPeriodTable,
   PendingMileageTable,
   PositionTable,
   TripTable,
@@ -60,6 +63,8 @@ export interface Tables {
   misdatedPositions: PositionTable;
   pendingMileage: PendingMileageTable;
   dailyMileage: DailyMileageTable;
+  mileageNotes: MileageNoteTable;
+  pastIftaPeriods: PastIftaPeriodTable;
   trips: TripTable;
   overriddenStatuses: { eventId: string };
   latestPositions: LatestPositionTable;
@@ -67,6 +72,9 @@ export interface Tables {
   iftaRates: IftaRateTable;
   mileageAdjustments: MileageAdjustmentTable;
   iftaFilings: IftaFilingTable;
+  tableImports: TableImportTable;
+  importLayouts: ImportLayoutTable;
+  logImports: LogImportTable;
   transfers: TransferTable;
   transferSelfTest: TransferSelfTestTable;
   dvirs: DvirTable;

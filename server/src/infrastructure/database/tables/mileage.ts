@@ -1,4 +1,4 @@
-import type { FuelReceipt, IftaRate, IftaReturn, MileageAdjustment, Position, Trip } from '@dutyline/core';
+import type { FuelReceipt, IftaRate, IftaReturn, MileageAdjustment, MileageGap, Position, Trip } from '@dutyline/core';
 import type { Generated } from 'kysely';
 
 export interface StoredPosition extends Position {
@@ -24,6 +24,25 @@ export interface DailyMileageTable {
   jurisdiction: string;
   checkpointDate: string;
   miles: number;
+  /** The part of `miles` that no odometer confirms. */
+  estimatedMiles: number;
+}
+
+/** What an odometer did between two readings. The mileage job writes it. */
+export interface MileageNoteTable extends MileageGap {
+  vehicleId: string;
+  at: string;
+  /** A shared gap holds miles without GPS from more than one quarter. A jump's miles do not count. */
+  kind: 'sharedGap' | 'odometerJump';
+}
+
+export interface PastIftaPeriodTable {
+  vehicleId: string;
+  firstDate: string;
+  /** The first date after the period. */
+  endDate: string;
+  wasQualified: boolean;
+  endedBy: string;
 }
 
 export interface TripTable extends Pick<Trip, 'vehicleId' | 'driverId' | 'startAt' | 'miles'> {
@@ -43,6 +62,10 @@ export interface LatestPositionTable extends Pick<
 export interface FuelReceiptTable extends Omit<FuelReceipt, 'isLocked' | 'deleted'> {
   companyId: string;
   importKey: string | null;
+  importId: string | null;
+  /** The key and the import of the row that refunded it. */
+  refundKey: string | null;
+  refundImportId: string | null;
   isLocked: Generated<boolean>;
   deleted: Generated<boolean>;
 }
@@ -53,6 +76,7 @@ export interface IftaRateTable extends IftaRate {
 
 export interface MileageAdjustmentTable extends MileageAdjustment {
   companyId: string;
+  isLocked: Generated<boolean>;
 }
 
 export interface IftaFilingTable {

@@ -1,0 +1,2 @@
+export * from './planLogImport';
+export * from './readForeignLog';

@@ -1,0 +1,51 @@
+import type { TimeRange, Trip } from '@dutyline/core';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { selectOperatorAt } from '../../equipment/assignments/statusExpressions';
+import type { Database } from '../../infrastructure/database/connection';
+import { readPage, type Page } from '../../infrastructure/database/pagination';
+import type { Tables } from '../../infrastructure/database/tables';
+
+/** What is left of a trip whose miles turned out to be GPS faults is shorter. */
+const MIN_TRIP_MILES = 0.05;
+
+/** The log says who drove, because a claim or a reassignment can come after the positions. */
+const TRIP_DRIVER_ID = sql<string | null>`coalesce(
+  (SELECT driver_id FROM (${selectOperatorAt(
+    sql`trips.vehicle_id`,
+    sql`trips.start_at + ((trips.trip ->> 'endAt')::timestamptz - trips.start_at) / 2`,
+  )}) AS operator_at_midpoint),
+  (SELECT driver_id FROM unassigned_drives AS drives
+    WHERE drives.vehicle_id = trips.vehicle_id AND state = 'claimed' AND drives.end_at > trips.start_at
+      AND drives.start_at + (drives.end_at - drives.start_at) / 2 BETWEEN trips.start_at AND (trips.trip ->> 'endAt')::timestamptz
+    ORDER BY drives.end_at LIMIT 1),
+  trips.driver_id)`;
+
+/** Builds the query of the trips that started within a range. Without `vehicleId`, it leaves out those of trailers. */
+export function buildTripQuery(
+  database: Database,
+  filter: { companyId: string; vehicleId?: string },
+  { startAt, endAt }: TimeRange,
+): SelectQueryBuilder<Tables, 'trips', { trip: Trip; driverId: string | null }> {
+  return database
+    .selectFrom('trips')
+    .select(['trip', TRIP_DRIVER_ID.as('driverId')])
+    .where((where) => where.and(filter))
+    .$if(!filter.vehicleId, (trips) =>
+      trips.where(sql<boolean>`(SELECT kind FROM vehicles WHERE id = vehicle_id) = 'truck'`),
+    )
+    .where('miles', '>=', MIN_TRIP_MILES)
+    .where('startAt', '>=', startAt)
+    .where('startAt', '<', endAt);
+}
+
+/** Lists trips, newest first. */
+export async function listTrips(
+  database: Database,
+  filter: { companyId: string; vehicleId?: string },
+  range: TimeRange,
+  offset: number,
+): Promise<Page<Trip>> {
+  const query = buildTripQuery(database, filter, range).orderBy('startAt', 'desc').orderBy('vehicleId');
+  const { items, nextOffset } = await readPage(query, offset);
+  return { items: items.map(({ trip, driverId }) => ({ ...trip, driverId })), nextOffset };
+}
