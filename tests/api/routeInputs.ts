@@ -3,6 +3,7 @@ import { buildDutyEvent } from '../../core/src/testing/logBuilders';
 import { buildVin } from '../../dev/api/testAccounts';
 import { buildDvirReport, buildServiceRecord, buildServiceSchedule } from '../../dev/api/testRecords';
 import { uploadEvents } from '../support/eventUploads';
+import { buildForeignFile, importLog } from '../support/importFiles';
 import { buildIntent } from '../support/logEdits';
 import { postReceipt } from '../support/positions';
 import { getTestTime, TEST_START_AT } from '../support/testClock';
@@ -77,3 +78,6 @@ export async function addServiceRecord({ manager, vehicleId }) {
   await manager.send(maintenanceRoutes.saveRecord, { body });
   return body;
 }
+
+export const buildOldLogFile = (driver) => buildForeignFile(driver, ['2026-02-02']);
+export const addLogImport = ({ manager, driver }) => importLog(manager, driver, buildOldLogFile(driver));

@@ -3,17 +3,20 @@ import { addTrailer, addVehicle, buildNewUser, pairDevice, TEST_PASSWORD } from 
 import { buildDvirReport } from '../../dev/api/testRecords';
 import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
 import { buildDriverEvent } from '../support/eventUploads';
+import { encodeFile, importTable } from '../support/importFiles';
 import { buildIntent, proposeEdit } from '../support/logEdits';
 import { buildDrive, ILLINOIS } from '../support/positions';
 import { getTestTime, TEST_START_AT } from '../support/testClock';
 import {
   addDefect,
   addInvite,
+  addLogImport,
   addOwnRequest,
   addReceipt,
   addSchedule,
   addServiceRecord,
   addUnassignedDrive,
+  buildOldLogFile,
   buildSupportRequest,
   buildVehicleFields,
   createId,
@@ -244,6 +247,37 @@ export const ROUTE_TABLE = {
   'POST /fuel-receipts/import': describeRoute(MANAGERS, 'company', ({ vehicleId }) => ({
     body: { text: FUEL_FILE_TEXT, defaultVehicleId: vehicleId, isPreview: false },
   })),
+  'POST /imports/preview': describeRoute(MANAGERS, 'company', ({ vehicleId }) => ({
+    body: buildFuelImport(vehicleId),
+  })),
+  'POST /imports': describeRoute(MANAGERS, 'company', ({ vehicleId }) => ({ body: buildFuelImport(vehicleId) })),
+  'GET /imports': describeRoute(MANAGERS, 'none', () => ({ query: { offset: 0 } })),
+  'DELETE /imports/:id': describeRoute(MANAGERS, 'company', async ({ manager }) => ({
+    params: await importTable(manager, 'trailers', 'Trailer\nT77'),
+  })),
+  'POST /log-imports/preview': describeRoute(USERS, 'none', ({ driver }) => ({
+    body: { text: buildOldLogFile(driver), timezone: 'America/Chicago' },
+  })),
+  'POST /drivers/:id/log-imports': describeRoute(USERS, 'driver', ({ driver }) => ({
+    params: driver.user,
+    body: { id: createId(), text: buildOldLogFile(driver) },
+  })),
+  'GET /log-imports': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { driverId, offset: 0 } })),
+  'GET /log-imports/:id/file': describeRoute(USERS, 'driver', async (records) => ({
+    params: await addLogImport(records),
+  })),
+  'POST /log-imports/:id/answer': describeRoute(DRIVERS, 'driver', async (records) => ({
+    params: await addLogImport(records),
+    body: { isAccepted: true },
+  })),
+  'DELETE /log-imports/:id': describeRoute(USERS, 'driver', async (records) => ({
+    params: await addLogImport(records),
+  })),
+  'GET /reports/hours': describeRoute(MANAGERS, 'none', () => ({ query: { ...DATES, offset: 0, format: 'json' } })),
+  'GET /ifta/months': describeRoute(MANAGERS, 'none', () => ({ query: { ...QUARTER, format: 'json' } })),
+  'DELETE /ifta/rates': describeRoute(MANAGERS, 'none', () => ({
+    query: { jurisdiction: 'IL', fuelType: 'diesel', effectiveFrom: '2027-01-05' },
+  })),
   'GET /ifta': describeRoute(MANAGERS, 'none', () => ({ query: { ...QUARTER, format: 'json' } })),
   'POST /ifta/filings': describeRoute(MANAGERS, 'none', () => ({ body: { quarter: '2026-Q1' } })),
   'PUT /ifta/rates': describeRoute(MANAGERS, 'none', () => ({
@@ -304,5 +338,15 @@ function buildAdjustment(vehicleId) {
     jurisdiction: 'IL',
     miles: 10,
     reason: 'Before setup',
+  };
+}
+
+function buildFuelImport(defaultVehicleId) {
+  return {
+    id: createId(),
+    kind: 'fuel',
+    fileName: 'fuel.csv',
+    base64: encodeFile(FUEL_FILE_TEXT),
+    options: { defaultVehicleId, columns: { 0: 'date' }, products: { D2X: 'diesel' } },
   };
 }

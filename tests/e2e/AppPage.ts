@@ -37,6 +37,12 @@ class AppPage {
     await this.pressControl(option);
   }
 
+  async chooseFile(name: string, buffer: Buffer) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressControl('Choose a file');
+    await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  }
+
   /** Presses buttons of the simulator panel, each after the previous one has finished. */
   async runSimulator(...labels: string[]) {
     await this.pressControl('Simulator');

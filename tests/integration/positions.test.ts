@@ -2,6 +2,7 @@ import { iftaRoutes, MINUTE_MS, positionRoutes, splitIntoChunks, toTimestamp, tr
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addVehicle } from '../../dev/api/testAccounts';
 import { updateMileage } from '../../server/src/mileage/tracks/updateMileage';
+import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { buildDrive, ILLINOIS, postPositions } from '../support/positions';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -119,7 +120,46 @@ describe('miles', () => {
   });
 });
 
+function logStatuses(...statuses: [string, number][]) {
+  return uploadEvents(
+    driver,
+    statuses.map(([status, minute]) =>
+      buildDriverEvent(driver, { status, startAt: buildPosition(minute).at }, { vehicle }),
+    ),
+  );
+}
+
+describe('a drive without a driver after 300 miles without GPS', () => {
+  const startAt = '2026-08-04T12:00:00.000Z';
+  const getLastTrip = async () => (await manager.send(tripRoutes.list, { query: { quarter: '2026-Q3' } })).items[0];
+
+  beforeEach(() =>
+    postPositions(manager, [
+      ...buildDrive(vehicle.id, ILLINOIS, 200),
+      ...buildDrive(vehicle.id, ILLINOIS, 134, { startAt, odometer: 1500 }),
+    ]),
+  );
+
+  it('is a trip of its own miles', async () => {
+    expect(await getLastTrip()).toMatchObject({ startAt, miles: expect.closeTo(134) });
+  });
+
+  it('names the driver whose log gets it', async () => {
+    await logStatuses(['D', 1440], ['OFF', 1574]);
+
+    expect((await getLastTrip()).driverId).toBe(driver.user.id);
+  });
+});
+
 describe('the map', () => {
+  it('does not name an off-duty driver on a truck that moves', async () => {
+    await logStatuses(['OFF', -60]);
+
+    await postPositions(manager, [buildPosition(0)]);
+
+    expect(await getPin()).toMatchObject({ driverId: null, status: null });
+  });
+
   it('ignores a position dated ten years ahead, whose batch succeeds', async () => {
     await postPositions(driver, [buildPosition(0), buildPosition(10 * 366 * 1440, ILLINOIS)]);
     await postPositions(driver, [buildPosition(1, { speedMph: 12 })]);

@@ -51,13 +51,16 @@ export function sumByGridRow(intervals: StatusInterval[]): Record<GridRow, numbe
   return totalsMs;
 }
 
-/** Rounds to whole minutes that add up to the rounded sum. The rows with the largest remainders are rounded up. */
+/** Rounds to whole minutes that add up to the rounded sum. Driving is rounded to the nearest, and the rest by remainder. */
 export function roundGridTotals(totalsMs: Record<GridRow, number>): Record<GridRow, number> {
   const getRemainderMs = (row: GridRow): number => totalsMs[row] % MINUTE_MS;
   const roundedUpCount = Math.floor(sumBy([...GRID_ROWS], getRemainderMs) / MINUTE_MS);
-  const rowsByRemainder = [...GRID_ROWS].sort((left, right) => getRemainderMs(right) - getRemainderMs(left));
+  const otherRows = GRID_ROWS.filter((row) => row !== 'D').sort(
+    (left, right) => getRemainderMs(right) - getRemainderMs(left),
+  );
+  const roundingOrder: GridRow[] = getRemainderMs('D') >= MINUTE_MS / 2 ? ['D', ...otherRows] : [...otherRows, 'D'];
   const roundedTotalsMs = { ...totalsMs };
-  rowsByRemainder.forEach((row, index) => {
+  roundingOrder.forEach((row, index) => {
     roundedTotalsMs[row] += (index < roundedUpCount ? MINUTE_MS : 0) - getRemainderMs(row);
   });
   return roundedTotalsMs;

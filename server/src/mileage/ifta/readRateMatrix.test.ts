@@ -26,5 +26,17 @@ it("marks a matrix from before the quarter's last month as provisional", () => {
 });
 
 it('names the line of an unknown jurisdiction', () => {
-  expect(() => readRateMatrix(MATRIX.replace('OREGON', 'OREGON 02/01'), '2027-04-02')).toThrow('line 4');
+  expect(() => readRateMatrix(MATRIX.replace('OREGON', 'OREGANO'), '2027-04-02')).toThrow('line 4');
 });
+
+it.each(['VIRGINIA 02/01/27', 'VIRGINIA (02/01 - 03/31)'])(
+  'reads "%s" as a second rate that keeps the surcharge',
+  (label) => {
+    const { rates } = readRateMatrix(`${MATRIX}\r\n${label},U.S.,$-,$ 0.5000,$-,$-,$-`, '2027-04-02');
+
+    expect(rates.filter(({ jurisdiction, fuelType }) => jurisdiction === 'VA' && fuelType === 'diesel')).toMatchObject([
+      { effectiveFrom: '2027-01-01', ratePerGallon: 0.34 },
+      { effectiveFrom: '2027-02-01', ratePerGallon: 0.5, surchargePerGallon: 0.15 },
+    ]);
+  },
+);

@@ -48,14 +48,24 @@ function traceGpsLeg(lastLeg: GpsLeg | undefined, origin: TrackFix, fix: TrackFi
   return { entries, lastLeg: isSilence(origin, fix) ? undefined : { origin, entries } };
 }
 
+/** Finds the fix from which the vehicle can have come to `fix`. */
+function findOrigin({ lastFix, anchor, lastLeg, outlier }: TrackState, fix: TrackFix): TrackFix | undefined {
+  if (!lastFix) return fix;
+  if (anchor && isReachable(anchor, fix)) return anchor;
+  if (isReachable(lastFix, fix)) return lastFix;
+  const followsSpike = !anchor && lastLeg && isReachable(lastLeg.origin, fix) && isSpike(lastLeg.origin, lastFix, fix);
+  if (followsSpike) return lastFix;
+  // Two consecutive fixes that agree with each other replace `lastFix`. The jump to them is not a distance.
+  return outlier && isReachable(outlier, fix) ? outlier : undefined;
+}
+
 /** Adds the next position in time. Folding a vehicle's positions with it gives the same result however they arrived. */
 export function advanceTrack(state: TrackState, position: StoredPosition, timezone: string): TrackStep {
   const fix = { ...position, jurisdiction: findJurisdiction(position) ?? null };
   if (fix.jurisdiction === null) return { state, entries: [], isImplausible: true };
 
-  // Two consecutive fixes that agree with each other replace `lastFix`. The jump to them is not a distance.
   const { lastFix = fix, anchor, outlier } = state;
-  const origin = [anchor, lastFix, outlier].find((candidate) => candidate && isReachable(candidate, fix));
+  const origin = findOrigin(state, fix);
   if (!origin) return { state: { ...state, outlier: fix }, entries: [], isImplausible: true };
 
   const isContinuous = origin === (anchor ?? lastFix);
