@@ -167,6 +167,7 @@ describe('trucks', () => {
     ['already_exists', `204,${buildVin('204')},IL,`],
     ['number_in_use', `204,${buildVin('9')},IL,`],
     ['vin_in_use', `9,${buildVin('204')},IL,`],
+    ['invalid_unit_number', `#REF!,${buildVin('9')},IL,`],
     ['invalid_vin', '9,123,IL,'],
     ['missing_jurisdiction', `9,${buildVin('9')},,`],
     ['inactive', `9,${buildVin('9')},IL,Sold`],

@@ -20,6 +20,7 @@ describe('the reader', () => {
     ['CRLF', text.replaceAll('\r', '\r\n')],
     ['LF', text.replaceAll('\r', '\n')],
     ['a byte order mark', `\uFEFF${text}`],
+    ['spaces and trailing commas', text.replaceAll(',', ', ').replaceAll('\r', ',,\r')],
     ['empty lines', text.replaceAll('\r', '\r\r')],
   ])('gives the same result with %s', (_variant, variantText) => {
     expect(readOutputFile(variantText)).toEqual(readOutputFile(text));

@@ -74,13 +74,14 @@ function splitSegments(text: string): Map<string, DataLine[]> {
   const linesByTitle = new Map<string, DataLine[]>();
   let segmentLines: DataLine[] | undefined;
   for (const [index, paddedLine] of text.split(/\r\n|\r|\n/).entries()) {
-    const line = paddedLine.trim();
+    const fields = paddedLine.split(',').map((field) => field.trim());
+    while (fields.at(-1) === '') fields.pop();
+    const line = fields.join(',');
     if (titles.includes(line)) {
       segmentLines = [];
       linesByTitle.set(line, segmentLines);
     } else if (line !== '') {
       if (!segmentLines) refuseLine(index + 1, `must be "${SEGMENT_TITLES.header}"`);
-      const fields = line.split(',');
       segmentLines.push({
         lineNumber: index + 1,
         fields: fields.slice(0, -1),

@@ -7,10 +7,10 @@ import { navigateBack } from '../../hooks/useDetailPane';
 import { useMutationSender, useRequestSender } from '../../hooks/useServerQuery';
 import type { PickedTableFile } from '../../lib/imports/pickImportFile';
 import { getRefusalCode } from '../../utils/errorText';
-import { AppText, Button, ErrorNotice, QueryView, RecordList, ScreenLayout, showToast } from '../common';
+import { AppText, Button, ErrorNotice, Notice, QueryView, RecordList, ScreenLayout, showToast } from '../common';
 import { ColumnList } from './ColumnList';
 import { ImportQuestions } from './ImportQuestions';
-import { orderPreviewRows, ReadyPreviewRow, SkippedPreviewRow } from './PreviewRow';
+import { listDoubtfulRows, orderPreviewRows, ReadyPreviewRow, SkippedPreviewRow } from './PreviewRow';
 
 interface ImportPreviewPageProps {
   kind: ImportKind;
@@ -59,6 +59,7 @@ export function ImportPreviewPage({ kind, file, filePicker }: ImportPreviewPageP
     </>
   );
   const renderHeader = (preview: ImportPreview): ReactNode => {
+    const doubtfulCount = listDoubtfulRows(preview).length;
     const questionProps = {
       kind,
       preview,
@@ -72,6 +73,7 @@ export function ImportPreviewPage({ kind, file, filePicker }: ImportPreviewPageP
             {t('imports.summary', { readyCount: rowCount, skippedCount: preview.skippedRows.length })}
           </AppText>
         )}
+        {doubtfulCount > 0 && <Notice tone="warning" text={t('imports.doubtfulRows', { doubtfulCount })} />}
         <ImportQuestions {...questionProps} />
         {preview.columns.length > 0 && <ColumnList {...questionProps} />}
       </>

@@ -20,13 +20,19 @@ const EXPECTED_REASONS: SkipReason[] = [
   'other_kind',
 ];
 
-/** Lists what needs attention first. */
-export function orderPreviewRows({ rows, skippedRows }: ImportPreview): (ImportRow | SkippedRow)[] {
+export function listDoubtfulRows({ rows, skippedRows }: ImportPreview): (ImportRow | SkippedRow)[] {
   return [
     ...skippedRows.filter(({ reason }) => !EXPECTED_REASONS.includes(reason)),
     ...rows.filter(({ warnings }) => warnings.length > 0),
-    ...rows.filter(({ warnings }) => warnings.length === 0),
-    ...skippedRows.filter(({ reason }) => EXPECTED_REASONS.includes(reason)),
+  ];
+}
+
+/** Lists what needs attention first. */
+export function orderPreviewRows(preview: ImportPreview): (ImportRow | SkippedRow)[] {
+  return [
+    ...listDoubtfulRows(preview),
+    ...preview.rows.filter(({ warnings }) => warnings.length === 0),
+    ...preview.skippedRows.filter(({ reason }) => EXPECTED_REASONS.includes(reason)),
   ];
 }
 

@@ -33,11 +33,11 @@ export function useMapRegion(locations: VehicleLocation[], selectedId: string | 
   if (previous.locations !== locations || previous.selectedId !== selectedId) {
     setPrevious({ locations, selectedId });
     const positions = listPositions(locations, selectedId);
-    const isNewlySelected = selectedId !== undefined && selectedId !== previous.selectedId;
+    const hasSelectionChanged = selectedId !== previous.selectedId;
     const hasLeftView =
       containsPoints(visibleRegion, listPositions(previous.locations, selectedId)) &&
       !containsPoints(visibleRegion, positions);
-    if (positions.length > 0 && (isNewlySelected || hasLeftView))
+    if (positions.length > 0 && (hasSelectionChanged || hasLeftView))
       showRegion(getRegionAround(positions, MIN_FLEET_SPAN_DEGREES));
   }
   return { focusRegion, visibleRegion, showRegion, onRegionChange: setVisibleRegion };

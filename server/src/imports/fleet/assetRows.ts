@@ -6,6 +6,8 @@ import { isInactiveRow, parseAssetKind } from './fleetWords';
 
 const REASON_BY_FIELD = { unitNumber: 'invalid_unit_number', vin: 'invalid_vin', plate: 'invalid_plate' } as const;
 const MAX_DESCRIPTION_LENGTH = 80;
+/** Punctuation alone, or what a spreadsheet shows for an error or a long number. */
+const NO_NUMBER_PATTERN = /^\W*$|^#(N\/A|.*[!?])$|\dE\+\d/i;
 
 /** The headers that lists of trucks and of trailers share. */
 export const ASSET_HEADERS = {
@@ -25,6 +27,7 @@ export function readAssetFields(
 ): TrailerFields | SkippedRow {
   if ((parseAssetKind(row.getText('assetType')) ?? kind) !== kind) return row.buildSkip('other_kind');
   if (isInactiveRow(row)) return row.buildSkip('inactive');
+  if (NO_NUMBER_PATTERN.test(row.getText('unitNumber'))) return row.buildSkip('invalid_unit_number', 'unitNumber');
 
   const result = schema.safeParse({
     unitNumber: parseUnitNumber(row.getText('unitNumber')),

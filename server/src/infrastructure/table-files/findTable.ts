@@ -30,6 +30,10 @@ function scoreRow(cells: string[], scoreHeader: HeaderScorer): number {
   return knownCount > 1 ? MAX_COLUMN_COUNT + knownCount : textCount + knownCount / 2;
 }
 
+function cleanCell(cell: string): string {
+  return cell.replace(/\s+/g, ' ').trim();
+}
+
 export function refuseLargeTable(): never {
   throw new RefusalError(
     'import_too_large',
@@ -39,12 +43,13 @@ export function refuseLargeTable(): never {
 
 /** Finds the header among `records`, and drops the titles above it and its repeats on later pages. */
 export function findTable(
-  records: TableRecord[],
+  rawRecords: TableRecord[],
   decimalSeparator: DecimalSeparator,
   scoreHeader: HeaderScorer,
 ): Table {
-  if (records.length > MAX_ROW_COUNT || records.some(({ cells }) => cells.length > MAX_COLUMN_COUNT))
+  if (rawRecords.length > MAX_ROW_COUNT || rawRecords.some(({ cells }) => cells.length > MAX_COLUMN_COUNT))
     refuseLargeTable();
+  const records = rawRecords.map(({ lineNumber, cells }) => ({ lineNumber, cells: cells.map(cleanCell) }));
 
   const scores = records.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => scoreRow(cells, scoreHeader));
   const score = Math.max(0, ...scores);

@@ -27,7 +27,7 @@ function parseRecords(text: string, delimiter: string, maxRecordCount: number): 
       ltrim: delimiter !== '\t',
       to: maxRecordCount,
       on_record(cells: string[], { lines }) {
-        records.push({ lineNumber: lines, cells: cells.map((cell) => cell.trim()) });
+        records.push({ lineNumber: lines, cells });
         return cells;
       },
     });
@@ -35,7 +35,7 @@ function parseRecords(text: string, delimiter: string, maxRecordCount: number): 
     throw error instanceof CsvError ? new RefusalError('malformed_csv', error.message) : error;
   }
   if (records.length > MAX_ROW_COUNT) refuseLargeTable();
-  return records.filter(({ cells }) => cells.some((cell) => cell !== ''));
+  return records.filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
 }
 
 /** Parses `text` with the delimiter that gives the best header. */

@@ -11,6 +11,11 @@ CREATE TABLE past_ifta_periods (
 ALTER TABLE daily_mileage ADD estimated_miles double precision NOT NULL DEFAULT 0;
 CREATE INDEX ON daily_mileage (vehicle_id) WHERE jurisdiction = '';
 
+UPDATE track_checkpoints SET state = jsonb_set(state::jsonb, '{baseline,unscaledEntries}', (
+  SELECT jsonb_agg(entry || '{"estimatedMiles": 0}')
+  FROM jsonb_array_elements(state::jsonb #> '{baseline,unscaledEntries}') AS entry))
+WHERE json_array_length(state #> '{baseline,unscaledEntries}') > 0;
+
 CREATE TABLE mileage_notes (
   vehicle_id uuid NOT NULL,
   at timestamptz NOT NULL,
