@@ -22,7 +22,7 @@ export function createEventCounters(installationId: string): EventCounters {
 
 type LocationFields = Pick<DutyEvent, 'lat' | 'lon' | 'locationSource' | 'locationText'>;
 
-/** A field that is added to events needs a value here, which events that were stored without it also get. */
+/** A required field that is added to events needs a value here, which events that were stored without it also get. */
 export const EVENT_FIELD_DEFAULTS = {
   recordState: 'active',
   coDriverId: null,

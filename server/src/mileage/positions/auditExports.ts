@@ -10,11 +10,10 @@ import {
   type Vehicle,
 } from '@dutyline/core';
 import { listUsers } from '../../accounts/users/queries';
-import { listVehicles } from '../../equipment/vehicles/queries';
 import { formatCsvNumber, type CsvRow } from '../../infrastructure/csv/writeCsv';
 import type { Database } from '../../infrastructure/database/connection';
 import { findJurisdiction } from '../jurisdictions/jurisdictions';
-import { buildTripQuery } from './tripQueries';
+import { readTripsByVehicle } from './tripQueries';
 
 /** The fields of IFTA's Procedures Manual, P540.200, at full precision. */
 export async function* listPositionRows(
@@ -88,8 +87,10 @@ export async function* listTripRows(database: Database, companyId: string, range
   const nameById = new Map(
     (await listUsers(database, companyId, DRIVING_ROLES)).map((driver) => [driver.id, getFullName(driver)]),
   );
-  for (const { id, unitNumber, vin } of await listVehicles(database, companyId)) {
-    const rows = await buildTripQuery(database, { companyId, vehicleId: id }, range).orderBy('startAt').execute();
+  for await (const {
+    vehicle: { unitNumber, vin },
+    rows,
+  } of readTripsByVehicle(database, companyId, range)) {
     const formatStop = createTownFormatter();
     for (const { trip, driverId } of rows) {
       const tripFields = [

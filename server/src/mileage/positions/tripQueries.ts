@@ -1,12 +1,19 @@
-import type { TimeRange, Trip } from '@dutyline/core';
+import { splitIntoChunks, type TimeRange, type Trip, type Vehicle } from '@dutyline/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { selectOperatorAt } from '../../equipment/assignments/statusExpressions';
+import { listVehicles } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
 import type { Tables } from '../../infrastructure/database/tables';
 
 /** What is left of a trip whose miles turned out to be GPS faults is shorter. */
 const MIN_TRIP_MILES = 0.05;
+const CONCURRENT_QUERY_COUNT = 3;
+
+interface TripRow {
+  trip: Trip;
+  driverId: string | null;
+}
 
 /** The log says who drove, because a claim or a reassignment can come after the positions. */
 const TRIP_DRIVER_ID = sql<string | null>`coalesce(
@@ -25,7 +32,7 @@ export function buildTripQuery(
   database: Database,
   filter: { companyId: string; vehicleId?: string },
   { startAt, endAt }: TimeRange,
-): SelectQueryBuilder<Tables, 'trips', { trip: Trip; driverId: string | null }> {
+): SelectQueryBuilder<Tables, 'trips', TripRow> {
   return database
     .selectFrom('trips')
     .select(['trip', TRIP_DRIVER_ID.as('driverId')])
@@ -48,4 +55,16 @@ export async function listTrips(
   const query = buildTripQuery(database, filter, range).orderBy('startAt', 'desc').orderBy('vehicleId');
   const { items, nextOffset } = await readPage(query, offset);
   return { items: items.map(({ trip, driverId }) => ({ ...trip, driverId })), nextOffset };
+}
+
+/** Yields each truck with its trips, oldest first. */
+export async function* readTripsByVehicle(
+  database: Database,
+  companyId: string,
+  range: TimeRange,
+): AsyncIterable<{ vehicle: Vehicle; rows: TripRow[] }> {
+  const readRows = (vehicleId: string): Promise<TripRow[]> =>
+    buildTripQuery(database, { companyId, vehicleId }, range).orderBy('startAt').execute();
+  for (const vehicles of splitIntoChunks(await listVehicles(database, companyId), CONCURRENT_QUERY_COUNT))
+    yield* await Promise.all(vehicles.map(async (vehicle) => ({ vehicle, rows: await readRows(vehicle.id) })));
 }
