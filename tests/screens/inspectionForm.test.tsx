@@ -1,7 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { listLocalPayloads } from '../../mobile/src/lib/records/queueRows';
 import { saveInspection } from '../support/phoneActions';
-import { createFleet, fillField, pressControl, renderApp, runAndSettle, signReport } from '../support/renderApp';
+import {
+  createFleet,
+  fillField,
+  pressControl,
+  renderApp,
+  runAndSettle,
+  saveWithSignature,
+  signReport,
+} from '../support/renderApp';
 
 let phone;
 
@@ -20,6 +28,21 @@ it('gets back a photo that was taken after Android had ended the app', async () 
   await renderApp(phone, '/driver/dvir-form');
 
   expect(await screen.findByRole('button', { name: 'View photo' })).toBeOnTheScreen();
+});
+
+it('includes a photo that was still being resized when the driver began to sign', async () => {
+  const { camera } = phone.services.adapters;
+  const photo = await camera.capturePhoto('camera');
+  let finishCapture;
+  camera.capturePhoto = () => new Promise((resolve) => (finishCapture = resolve));
+  await pressControl('Take a photo');
+
+  await pressControl('Sign and save');
+  await runAndSettle(() => finishCapture(photo));
+  await saveWithSignature();
+
+  const [report] = await listLocalPayloads(phone.services.database, null, 'dvir');
+  expect(report.photoKeys).toHaveLength(1);
 });
 
 it('draws no line for the part of a signature stroke that is outside the pad', async () => {

@@ -74,6 +74,10 @@ export async function toggleSwitch(label: string) {
 
 export async function signReport() {
   await pressControl('Sign and save');
+  await saveWithSignature();
+}
+
+export async function saveWithSignature() {
   for (const [name, locationX] of [
     ['responderGrant', 10],
     ['responderMove', 90],

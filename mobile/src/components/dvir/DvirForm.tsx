@@ -82,7 +82,8 @@ export function DvirForm({
   );
 
   const signReport = async (fields: DvirFields, signature: string): Promise<void> => {
-    await saveDvir(services, account, fields, defects, signature);
+    // A photo can finish resizing after the signature sheet has opened.
+    await saveDvir(services, account, { ...fields, photoKeys }, defects, signature);
     setUnsignedFields(null);
     showToast(t('common.saved'));
     const isOtherTruck = selectedVehicleId !== null && selectedVehicleId !== fields.vehicleId;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { PhotoSource } from '../../adapters/types';
 import { COLOR, CORNER } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
@@ -71,7 +71,11 @@ export function PhotoField({ formName, photoKeys, maxCount, onChange }: PhotoFie
               onPress={() => capture.run(source)}
               style={styles.addButton}
             >
-              <Icon name={SOURCE_ICONS[source]} color={COLOR.accent} />
+              {capture.isRunning ? (
+                <ActivityIndicator color={COLOR.accent} />
+              ) : (
+                <Icon name={SOURCE_ICONS[source]} color={COLOR.accent} />
+              )}
             </Touchable>
           ))}
       </Row>
