@@ -23,7 +23,7 @@ export function assertNotInFuture(timestamp: string, nowMs: number, maxLeadMs = 
 }
 
 /** Every supported time zone is behind UTC, so a date after UTC's has not begun anywhere. */
-export function isFutureDate(date: string, nowMs: number): boolean {
+function isFutureDate(date: string, nowMs: number): boolean {
   return date > getLogDate(nowMs, 'UTC');
 }
 

@@ -2,7 +2,7 @@ import { RefusalError, type DecimalSeparator } from '@dutyline/core';
 
 /** The most non-empty rows that a file can have. */
 export const MAX_ROW_COUNT = 20_000;
-export const MAX_COLUMN_COUNT = 500;
+const MAX_COLUMN_COUNT = 500;
 /** The header is among the first non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 20;
 

@@ -28,7 +28,7 @@ const TRIP_DRIVER_ID = sql<string | null>`coalesce(
   trips.driver_id)`;
 
 /** Builds the query of the trips that started within a range. Without `vehicleId`, it leaves out those of trailers. */
-export function buildTripQuery(
+function buildTripQuery(
   database: Database,
   filter: { companyId: string; vehicleId?: string },
   { startAt, endAt }: TimeRange,
