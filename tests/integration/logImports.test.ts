@@ -186,6 +186,16 @@ it('fills the morning of the day on which the driver changed over', async () => 
   expect(await getDrivingMinutesByDay()).toMatchObject({ 7: 540 });
 });
 
+it('stores no imported event again for a later status on the day of the changeover', async () => {
+  await uploadStatuses(['ON', '07T16']);
+  await importLog(driver, driver);
+  const eventCount = (await server.readEvents(driver)).length;
+
+  await uploadStatuses(['OFF', '07T17']);
+
+  expect(await server.readEvents(driver)).toHaveLength(eventCount + 1);
+});
+
 it("alerts nobody to the other ELD's violations", async () => {
   const dates = ['2026-12-30', '2026-12-31', ...[1, 2, 3, 4, 5, 6, 7].map((day) => `2027-01-0${day}`)];
 

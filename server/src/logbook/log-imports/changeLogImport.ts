@@ -22,7 +22,13 @@ import { countAttempt } from '../../infrastructure/rate-limits/rateLimit';
 import { notifyManagers, notifyUser } from '../../notifications/notifyUsers';
 import { updateDerivedRecords } from '../derived-records/updateDerivedRecords';
 import { changeDriverLog, type LogTransaction } from '../duty-log/changeDriverLog';
-import { deactivateImportedEvents, insertImportedEvents, planFileImport, planStoredImport } from './importedEvents';
+import {
+  insertImportedEvents,
+  listImportedEvents,
+  planFileImport,
+  planStoredImport,
+  rejectEvents,
+} from './importedEvents';
 import { findLogImport, getLogImport, insertLogImport, updateLogImport } from './queries';
 
 /** In 15 minutes. */
@@ -151,7 +157,8 @@ export async function undoLogImport(
     if (logImport.state === 'undone' || logImport.state === 'rejected') return logImport;
     if (logImport.state === 'accepted' && caller.user.id !== driverId)
       throw new RefusalError('import_outdated', `log import ${id} has been accepted, so only its driver can undo it`);
-    await updateDerivedRecords(log, await deactivateImportedEvents(log, id));
+    const rejectedEvents = await rejectEvents(log, await listImportedEvents(log, id));
+    await updateDerivedRecords(log, rejectedEvents);
     if (!canManage(caller.user.role)) await announceRemoval(log, id);
     return updateLogImport(log.transaction, id, { state: 'undone' });
   });

@@ -15,6 +15,7 @@ import {
   type ParsedOutputFile,
   type Timezone,
 } from '@dutyline/core';
+import { saveRecordStates } from '../duty-log/changedEvents';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
 import { convertRowToEvent, insertEvents, listTimelineEvents } from '../duty-log/eventQueries';
 import { listAcceptedImports, readOriginalFile, updateLogImport } from './queries';
@@ -35,7 +36,8 @@ export async function planFileImport(
   const coverage = getFileCoverage(foreignLog, timezone, Date.parse(importedAt));
   const logDays = expandToLogDays(toTimeRange({ ...coverage, endMs: coverage.endMs - 1 }), timezone);
   const events = (await listTimelineEvents(transaction, [driver.id], logDays)).get(driver.id) ?? [];
-  const plan = planLogImport(foreignLog, coverage, events, {
+  const otherEvents = events.filter(({ importId }) => importId !== id);
+  const plan = planLogImport(foreignLog, coverage, otherEvents, {
     importId: id,
     driver,
     timezone,
@@ -65,18 +67,30 @@ export async function planStoredImport(log: LogTransaction, logImport: LogImport
   return planFileImport(log, readOutputFile(await readOriginalFile(log.transaction, logImport.id)), logImport);
 }
 
-/** Takes an import's events out of the log, and returns them. They stay stored. */
-export async function deactivateImportedEvents(
-  { transaction, driver, revision }: LogTransaction,
+export async function listImportedEvents(
+  { transaction, driver }: LogTransaction,
   importId: string,
 ): Promise<DutyEvent[]> {
   const rows = await transaction
-    .updateTable('dutyEvents')
-    .set({ recordState: 'rejected', revision })
+    .selectFrom('dutyEvents')
+    .select(['recorded', 'recordState'])
     .where((where) => where.and({ driverId: driver.id, importId, recordState: 'active' }))
-    .returning(['recorded', 'recordState'])
     .execute();
   return rows.map(convertRowToEvent);
+}
+
+/** Takes `events` out of the log, and returns them in their new state. They stay stored. */
+export async function rejectEvents(log: LogTransaction, events: DutyEvent[]): Promise<DutyEvent[]> {
+  const rejectedEvents = events.map((event): DutyEvent => ({ ...event, recordState: 'rejected' }));
+  await saveRecordStates(log, rejectedEvents);
+  return rejectedEvents;
+}
+
+/** Compares by content, because each plan gives its events new ids. */
+function subtractEvents(events: DutyEvent[], others: DutyEvent[]): DutyEvent[] {
+  const getKey = ({ status, startAt, importEnd }: DutyEvent): string => `${status} ${startAt} ${importEnd}`;
+  const otherKeys = new Set(others.map(getKey));
+  return events.filter((event) => !otherKeys.has(getKey(event)));
 }
 
 /**
@@ -88,10 +102,12 @@ export async function replanImportsAround(log: LogTransaction, newEvents: DutyEv
   if (!firstStatus) return [];
   const changedEvents: DutyEvent[][] = [];
   for (const logImport of await listAcceptedImports(log.transaction, log.driver.id, firstStatus.startAt)) {
-    const formerEvents = await deactivateImportedEvents(log, logImport.id);
+    const storedEvents = await listImportedEvents(log, logImport.id);
     const plan = await planStoredImport(log, logImport);
-    await insertImportedEvents(log, logImport.id, plan);
-    changedEvents.push(formerEvents, plan.events);
+    const rejectedEvents = await rejectEvents(log, subtractEvents(storedEvents, plan.events));
+    const addedEvents = subtractEvents(plan.events, storedEvents);
+    await insertImportedEvents(log, logImport.id, { ...plan, events: addedEvents });
+    changedEvents.push(rejectedEvents, addedEvents);
   }
   return changedEvents.flat();
 }
