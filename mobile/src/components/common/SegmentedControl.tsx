@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: CORNER.pill,
     borderWidth: SPACING.xs,
     borderColor: COLOR.card,
