@@ -5,6 +5,7 @@ import {
   DAY_MS,
   deviceRoutes,
   inviteRoutes,
+  NEW_DRIVER_SETTINGS,
   profileRoutes,
   RefusalError,
   toTimestamp,
@@ -31,11 +32,8 @@ function createUser(store: FakeStore, companyId: string, role: Role, newUser: Ne
     role,
     eldUsername,
     supportUsername: canManage(role) ? eldUsername : null,
-    exemptFlag: false,
-    exemptReason: null,
     active: true,
-    allowsPersonalConveyance: true,
-    allowsYardMoves: true,
+    ...NEW_DRIVER_SETTINGS,
   });
   return { token: createUnsignedToken({ sub: id, companyId, role }) };
 }
@@ -48,6 +46,8 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
       id,
       createdAt: toTimestamp(store.clock.now()),
       previousCycleRules: [],
+      settingChanges: [],
+      terminals: [],
       isTimezoneLocked: false,
       allowsPersonalConveyance: false,
       allowsYardMoves: false,

@@ -2,31 +2,34 @@ import {
   buildPushMessage,
   canDrive,
   canManage,
+  CLOCK_BY_RULE,
   diffViolations,
   driverRoutes,
   dutyLogRoutes,
   evaluateLog,
   getFullName,
+  getLogSettings,
   partitionRecords,
   summarizeLog,
   validateUploadedEvent,
   violationRoutes,
   type DriverSummary,
+  type LogSettings,
   type User,
 } from '@dutyline/core';
 import { formatMessage } from '@dutyline/server/src/locales';
 import type { FakeRouter } from './FakeRouter';
 import { getRow, listCompanyRows, listDriverRows, type FakeStore } from './FakeStore';
 
+function getDriverSettings(store: FakeStore, user: User): LogSettings {
+  return getLogSettings({ user, company: getRow(store.companies, user.companyId) });
+}
+
 function summarizeDriver(store: FakeStore, driver: User): DriverSummary {
   return {
     driver,
     lastSyncedAt: null,
-    ...summarizeLog(
-      listDriverRows(store.events, driver.id),
-      getRow(store.companies, driver.companyId),
-      store.clock.now(),
-    ),
+    ...summarizeLog(listDriverRows(store.events, driver.id), getDriverSettings(store, driver), store.clock.now()),
   };
 }
 
@@ -34,14 +37,14 @@ function updateViolations(store: FakeStore, driver: User, untilAt: string): void
   const { companyId } = driver;
   const { violations } = evaluateLog(
     listDriverRows(store.events, driver.id),
-    getRow(store.companies, companyId),
+    getDriverSettings(store, driver),
     Date.parse(untilAt),
   );
   for (const violation of diffViolations(driver.id, listDriverRows(store.violations, driver.id), violations, '')) {
     store.violations.set(violation.id, { ...violation, companyId });
     if (violation.state !== 'open') continue;
     for (const manager of listCompanyRows(store.users, companyId).filter(({ role }) => canManage(role))) {
-      const text = formatMessage(manager.language, violation.rule, { driverName: getFullName(driver) });
+      const text = formatMessage(manager.language, CLOCK_BY_RULE[violation.rule], { driverName: getFullName(driver) });
       const message = buildPushMessage({
         ...text,
         id: crypto.randomUUID(),

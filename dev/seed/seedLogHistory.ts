@@ -12,10 +12,11 @@ import {
   getLogDate,
   getReminderRange,
   HOUR_MS,
-  listWaitingDates,
+  listDates,
   logEditRoutes,
   MINUTE_MS,
   planEdit,
+  selectUncertifiedDates,
   toTimestamp,
   type DutyEvent,
   type EditIntent,
@@ -177,12 +178,13 @@ export async function seedUnassignedDrive(seeded: SeededDriver): Promise<void> {
 
 /** Certifies each day at the first pre-trip after it, except yesterday, which is left for the driver. */
 export async function seedCertifications({ driver, log, nowMs }: SeededDriver): Promise<void> {
-  const today = getLogDate(nowMs, SEED_TIMEZONE);
+  const range = getReminderRange(getLogDate(nowMs, SEED_TIMEZONE));
   const { events } = await driver.send(dutyLogRoutes.listEvents, {
     params: driver.user,
-    query: getReminderRange(today),
+    query: range,
   });
-  for (const date of listWaitingDates(events, today, SEED_TIMEZONE).slice(0, -1)) {
+  const waitingDates = selectUncertifiedDates(events, listDates(range.firstDate, range.lastDate), SEED_TIMEZONE);
+  for (const date of waitingDates.slice(0, -1)) {
     const preTrip = log.events.find(
       ({ note, startAt }) => note === 'Pre-trip' && Date.parse(startAt) > getDayInterval(date, SEED_TIMEZONE).endMs,
     );

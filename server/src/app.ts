@@ -7,6 +7,7 @@ import { registerCompanyRoutes } from './accounts/companies/routes';
 import { registerAccountDeletionRoute } from './accounts/deletion/routes';
 import { registerInviteRoutes } from './accounts/invites/routes';
 import { registerAuthRoutes } from './accounts/sign-in/routes';
+import { registerTerminalRoutes } from './accounts/terminals/routes';
 import { registerUserRoutes } from './accounts/users/routes';
 import { registerAuthentication } from './authentication/registerAuthentication';
 import { registerDeviceRoutes } from './equipment/devices/routes';
@@ -20,7 +21,7 @@ import { registerErrorHandlers } from './infrastructure/http/errorHandlers';
 import { registerVersionCheck } from './infrastructure/http/versionCheck';
 import { registerDriverRoutes } from './logbook/drivers/routes';
 import { registerDutyLogRoutes } from './logbook/events/routes';
-import { registerHoursReportRoute } from './logbook/hours-report/routes';
+import { registerHoursReportRoutes } from './logbook/hours-report/routes';
 import { registerLogEditRoutes } from './logbook/log-edits/routes';
 import { registerLogImportRoutes } from './logbook/log-imports/routes';
 import { registerMalfunctionRoutes } from './logbook/malfunctions/routes';
@@ -47,6 +48,7 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerAuthRoutes,
   registerInviteRoutes,
   registerCompanyRoutes,
+  registerTerminalRoutes,
   registerUserRoutes,
   registerAccountDeletionRoute,
   registerVehicleRoutes,
@@ -69,7 +71,7 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerIftaRoutes,
   registerImportRoutes,
   registerLogImportRoutes,
-  registerHoursReportRoute,
+  registerHoursReportRoutes,
   registerSafetyEventRoutes,
   registerSensorRoutes,
   registerSupportRoutes,

@@ -1,4 +1,4 @@
-import { dvirRoutes, inviteRoutes, logEditRoutes, maintenanceRoutes } from '@dutyline/core';
+import { dvirRoutes, inviteRoutes, logEditRoutes, maintenanceRoutes, terminalRoutes } from '@dutyline/core';
 import { buildDutyEvent } from '../../core/src/testing/logBuilders';
 import { buildVin } from '../../dev/api/testAccounts';
 import { buildDvirReport, buildServiceRecord, buildServiceSchedule } from '../../dev/api/testRecords';
@@ -81,3 +81,10 @@ export async function addServiceRecord({ manager, vehicleId }) {
 
 export const buildOldLogFile = (driver) => buildForeignFile(driver, ['2026-02-02']);
 export const addLogImport = ({ manager, driver }) => importLog(manager, driver, buildOldLogFile(driver));
+
+export async function addTerminal({ manager }) {
+  const id = crypto.randomUUID();
+  const body = { id, name: id, address: '', timezone: 'America/Denver', dayStartMinute: 720 };
+  await manager.send(terminalRoutes.save, { body });
+  return body;
+}

@@ -15,6 +15,7 @@ import {
   addReceipt,
   addSchedule,
   addServiceRecord,
+  addTerminal,
   addUnassignedDrive,
   buildOldLogFile,
   buildSupportRequest,
@@ -98,6 +99,11 @@ export const ROUTE_TABLE = {
   'PATCH /company': describeRoute(MANAGERS, 'none', () => ({
     body: { name: 'Prairie Freight', allowsYardMoves: true },
   })),
+  'POST /terminals': describeRoute(MANAGERS, 'company', async (records) => ({ body: await addTerminal(records) })),
+  'DELETE /terminals/:id': describeRoute(MANAGERS, 'company', async (records) => ({
+    params: await addTerminal(records),
+  })),
+  'GET /reports/time-cards': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { ...DATES, driverId } })),
   'GET /managers': describeRoute(MANAGERS, 'none'),
   'PATCH /users/:id': describeRoute(MANAGERS, 'company', ({ driver }) => ({
     params: driver.user,

@@ -9,12 +9,8 @@ import {
 } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addDriver, addVehicle } from '../../dev/api/testAccounts';
-import {
-  certifyDates,
-  claimException,
-  declineDrive,
-  selectEquipment,
-} from '../../mobile/src/lib/duty-tracking/driverActions';
+import { certifyDates, declineDrive, selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { claimException } from '../../mobile/src/lib/duty-tracking/ruleActions';
 import { readOwnReportRecords } from '../../mobile/src/lib/inspection/ownReport';
 import { readEditRequests } from '../../mobile/src/lib/log-edits/readEditRequests';
 import {

@@ -1,4 +1,4 @@
-import { authRoutes, buildTimeline, evaluateLog, MINUTE_MS, type DutyStatus } from '@dutyline/core';
+import { authRoutes, buildTimeline, evaluateLog, getLogSettings, MINUTE_MS, type DutyStatus } from '@dutyline/core';
 import Sqlite from 'better-sqlite3';
 import { createInProcessHttpClient, type RequestHandler } from '../../dev/api/inProcessHttpClient';
 import { TEST_PASSWORD } from '../../dev/api/testAccounts';
@@ -217,6 +217,6 @@ export class TestPhone {
 
   async evaluateHos() {
     const { events } = await this.readLog();
-    return evaluateLog(events, this.account.company, this.services.clock.now());
+    return evaluateLog(events, getLogSettings(this.account), this.services.clock.now());
   }
 }

@@ -23,14 +23,10 @@ export function canManage(role: Role): boolean {
   return role !== 'driver';
 }
 
-/** PC and YM need both the company's setting and the driver's. */
-export function isStatusAllowed(
-  status: DutyStatus,
-  company: SpecialStatusSettings,
-  driver: SpecialStatusSettings,
-): boolean {
-  if (status === 'PC') return company.allowsPersonalConveyance && driver.allowsPersonalConveyance;
-  if (status === 'YM') return company.allowsYardMoves && driver.allowsYardMoves;
+/** PC and YM need each of `settings`, such as the company's and the driver's, to allow them. */
+export function isStatusAllowed(status: DutyStatus, ...settings: SpecialStatusSettings[]): boolean {
+  if (status === 'PC') return settings.every(({ allowsPersonalConveyance }) => allowsPersonalConveyance);
+  if (status === 'YM') return settings.every(({ allowsYardMoves }) => allowsYardMoves);
   return true;
 }
 

@@ -29,3 +29,13 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function getLastItem<Item>(items: [Item, ...Item[]]): Item {
+  return items[items.length - 1] ?? items[0];
+}
+
+/** Returns `items` with or without `item`. */
+export function setMembership<Item>(items: Item[], item: Item, isMember: boolean): Item[] {
+  const otherItems = items.filter((other) => other !== item);
+  return isMember ? [...otherItems, item] : otherItems;
+}

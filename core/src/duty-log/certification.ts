@@ -1,6 +1,8 @@
 import { isDutyStatus, type Certification, type DateRange } from '../schemas';
-import { addDays, getDayInterval, listDates, toTimestamp } from '../time';
+import type { LogSettings } from '../settings';
+import { addDays, getDayInterval, getLogDate, listDates, toTimestamp, type Calendar } from '../time';
 import { isOwnEvent, listImportedDates } from './importedEvents';
+import { filterLogRequiredDates } from './shortHaul';
 import { buildTimeline, compareEvents, selectEventsWithin, type StatusEvent, type TimelineEvent } from './timeline';
 
 /** 49 CFR 395.8(a)(2)(ii) gives a driver 13 days to submit a log, so the app reminds for two weeks. */
@@ -16,8 +18,8 @@ export function listCertifiedEvents(events: TimelineEvent[]): TimelineEvent[] {
   ];
 }
 
-export function getDayContent(certifiedEvents: TimelineEvent[], date: string, timezone: string): DayContent {
-  const day = getDayInterval(date, timezone);
+export function getDayContent(certifiedEvents: TimelineEvent[], date: string, calendar: Calendar): DayContent {
+  const day = getDayInterval(date, calendar);
   const dayStartAt = toTimestamp(day.startMs);
   const openingEvent = certifiedEvents.findLast(
     (event): event is StatusEvent<TimelineEvent> => event.startAt <= dayStartAt && isDutyStatus(event.status),
@@ -36,21 +38,21 @@ export function listCertifications(events: TimelineEvent[], date: string): Certi
   return events.flatMap(({ certification }) => (certification?.date === date ? certification : []));
 }
 
-export function buildCertification(events: TimelineEvent[], date: string, timezone: string): Certification {
+export function buildCertification(events: TimelineEvent[], date: string, calendar: Calendar): Certification {
   return {
     date,
     count: listCertifications(events, date).length + 1,
-    ...getDayContent(listCertifiedEvents(events), date, timezone),
+    ...getDayContent(listCertifiedEvents(events), date, calendar),
   };
 }
 
 /** A certification holds while the day still has the content that the driver agreed to. */
-export function selectUncertifiedDates(events: TimelineEvent[], dates: string[], timezone: string): string[] {
+export function selectUncertifiedDates(events: TimelineEvent[], dates: string[], calendar: Calendar): string[] {
   const certifiedEvents = listCertifiedEvents(events);
   const certificationEvents = events.filter(({ certification }) => certification);
-  const importedDates = listImportedDates(events, timezone);
+  const importedDates = listImportedDates(events, calendar);
   return dates.filter((date) => {
-    const content = getDayContent(certifiedEvents, date, timezone);
+    const content = getDayContent(certifiedEvents, date, calendar);
     const hasLog = content.eventIds.length > 0 || (content.openingStatus !== null && !importedDates.includes(date));
     return (
       hasLog &&
@@ -65,7 +67,8 @@ export function getReminderRange(today: string): DateRange {
 }
 
 /** `events` must cover `getReminderRange`. */
-export function listWaitingDates(events: TimelineEvent[], today: string, timezone: string): string[] {
-  const { firstDate, lastDate } = getReminderRange(today);
-  return selectUncertifiedDates(events, listDates(firstDate, lastDate), timezone);
+export function listWaitingDates(events: TimelineEvent[], settings: LogSettings, nowMs: number): string[] {
+  const { firstDate, lastDate } = getReminderRange(getLogDate(nowMs, settings));
+  const dates = filterLogRequiredDates(events, listDates(firstDate, lastDate), settings, nowMs);
+  return selectUncertifiedDates(events, dates, settings);
 }

@@ -1,7 +1,15 @@
 import { UNIDENTIFIED_USERNAME } from '../accounts';
 import { formatGeoLocation, roundCoordinates, type Coordinates } from '../geo';
 import { isDutyStatus, type DutyEvent, type DutyStatus, type User, type Vehicle } from '../schemas';
-import { correctTime, correctTimestamp, getUtcOffsetMinutes, toTimestamp, type ClockCorrection } from '../time';
+import {
+  correctTime,
+  correctTimestamp,
+  getTimezoneAt,
+  getUtcOffsetMinutes,
+  toTimestamp,
+  type Calendar,
+  type ClockCorrection,
+} from '../time';
 import { addCheckValue, buildRegulatoryRows, SEQUENCE_ID_COUNT } from './regulatoryRows';
 
 /** The next record numbers of one installation. */
@@ -59,7 +67,7 @@ const BLANK_ENGINE_VALUES = {
 export interface EventDraft
   extends
     Pick<DutyEvent, 'id' | 'status' | 'origin' | 'startAt'>,
-    Partial<Pick<DutyEvent, keyof typeof EVENT_FIELD_DEFAULTS | 'authorId' | 'recordedAt'>> {
+    Partial<Pick<DutyEvent, keyof typeof EVENT_FIELD_DEFAULTS | 'authorId' | 'recordedAt' | 'claim'>> {
   coordinates?: Coordinates;
   /** Used when there are no `coordinates`. */
   manualLocation?: string;
@@ -70,7 +78,8 @@ export interface EventContext {
   /** Null for unassigned driving. */
   driver: Pick<User, 'id' | 'eldUsername'> | null;
   vehicle: Pick<Vehicle, 'id' | 'unitNumber' | 'vin'> | null;
-  timezone: string;
+  /** The home terminal's. */
+  timezone: Calendar;
   /** The duty status in effect just before the event. */
   previousStatus: DutyStatus | undefined;
   counters: EventCounters;
@@ -102,6 +111,7 @@ export function createDutyEvent(
   const isPersonalConveyance = (isDutyStatus(draft.status) ? draft.status : previousStatus) === 'PC';
   // Appendix A 4.7.3(b)(2): during PC, only power events have miles and engine hours.
   const hidesEngineValues = isPersonalConveyance && draft.status !== 'POWER_UP' && draft.status !== 'SHUT_DOWN';
+  const startMs = Date.parse(draft.startAt);
   const roundedCoordinates = coordinates && roundEventCoordinates(coordinates, isPersonalConveyance);
 
   const fields: Omit<DutyEvent, 'regulatoryRows'> = {
@@ -118,7 +128,7 @@ export function createDutyEvent(
     vehicleId: vehicle?.id ?? null,
     unitNumber: vehicle?.unitNumber ?? '',
     vin: vehicle?.vin ?? '',
-    utcOffsetMinutes: getUtcOffsetMinutes(Date.parse(draft.startAt), timezone),
+    utcOffsetMinutes: getUtcOffsetMinutes(startMs, getTimezoneAt(startMs, timezone)),
   };
   const regulatoryRows = buildRegulatoryRows(fields, previousStatus, counters.sequenceId);
   return {
@@ -149,7 +159,7 @@ export function correctEventTimes(event: DutyEvent, correction: ClockCorrection,
   });
 }
 
-/** Returns `event` with the UTC offset of `timezone`, so that a change of the company's zone distorts no duration. */
+/** Returns `event` with the UTC offset of `timezone`, so that a change of the terminal's zone distorts no duration. */
 export function convertEventTimezone(event: DutyEvent, timezone: string): DutyEvent {
   const utcOffsetMinutes = getUtcOffsetMinutes(Date.parse(event.startAt), timezone);
   return utcOffsetMinutes === event.utcOffsetMinutes ? event : updateCheckValues({ ...event, utcOffsetMinutes });

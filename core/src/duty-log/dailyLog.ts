@@ -2,8 +2,7 @@ import { sumBy } from '../collections';
 import { isPlausibleDistance } from '../geo';
 import type { StatusInterval } from '../hos/types';
 import type { DayHours, DutyEvent, DutyStatus } from '../schemas';
-import { getDayInterval, getDurationMs, MINUTE_MS, toTimeRange, type Interval } from '../time';
-import { listExceptionClaims } from './exceptionClaims';
+import { getDayInterval, getDurationMs, MINUTE_MS, toTimeRange, type Calendar, type Interval } from '../time';
 import { isOwnEvent } from './importedEvents';
 import { resolveEvents } from './resolveEvents';
 import {
@@ -32,8 +31,7 @@ export interface DailyLog extends Interval {
   events: DutyEvent[];
   /** The statuses that were chosen on another phone while the truck was moving. */
   overriddenStatuses: StatusEvent[];
-  /** The exceptions that were claimed on this day, or later for a shift of this day. */
-  exceptionClaims: DutyEvent[];
+
   totalsMs: Record<GridRow, number>;
   drivenMiles: number;
   /** Set when the day, or its first part, comes from another ELD. */
@@ -79,7 +77,7 @@ function listEntries(timeline: StatusEvent[], day: Interval, nowMs: number): Log
   });
 }
 
-/** Sums the odometer increases during a D entry. An increase across midnight is divided in proportion to time. */
+/** Sums the odometer increases during a D entry. An increase across a day's end is divided in proportion to time. */
 function sumEntryMiles(entry: LogEntry, timeline: StatusEvent[], events: DutyEvent[]): number {
   const { vehicleId, startAt } = entry.event;
   const endAt = timeline[timeline.indexOf(entry.event) + 1]?.startAt;
@@ -109,9 +107,9 @@ function sumDrivenMiles(entries: LogEntry[], timeline: StatusEvent[], events: Du
 }
 
 /** Builds the log of `date` up to `nowMs`. `events` must include the last status before that day. */
-export function buildDailyLog(storedEvents: DutyEvent[], date: string, timezone: string, nowMs: number): DailyLog {
+export function buildDailyLog(storedEvents: DutyEvent[], date: string, calendar: Calendar, nowMs: number): DailyLog {
   const events = resolveEvents(storedEvents);
-  const day = getDayInterval(date, timezone);
+  const day = getDayInterval(date, calendar);
   const timeline = buildTimeline(events);
   const entries = listEntries(timeline, day, nowMs);
   const dayEvents = selectEventsWithin(events, day).sort(compareEvents);
@@ -122,7 +120,7 @@ export function buildDailyLog(storedEvents: DutyEvent[], date: string, timezone:
     entries,
     events: dayEvents,
     overriddenStatuses: selectEventsWithin(listOverriddenStatuses(storedEvents), day),
-    exceptionClaims: listExceptionClaims(events, day),
+
     totalsMs: sumByGridRow(entries),
     drivenMiles: sumDrivenMiles(entries, timeline, events),
     importedDay: dayEvents.find(({ importedDay, recordState }) => importedDay && recordState === 'active')?.importedDay,
@@ -138,10 +136,10 @@ export function isWhollyImported({ importedDay, entries }: DailyLog): boolean {
 }
 
 /** Lists the totals of `buildDailyLog` for those of `dates` that have a log. */
-export function listDayHours(events: DutyEvent[], dates: string[], timezone: string, nowMs: number): DayHours[] {
+export function listDayHours(events: DutyEvent[], dates: string[], calendar: Calendar, nowMs: number): DayHours[] {
   const timeline = buildTimeline(events);
   return dates.flatMap((date) => {
-    const day = getDayInterval(date, timezone);
+    const day = getDayInterval(date, calendar);
     const entries = listEntries(selectStatusesInRange(timeline, toTimeRange(day)), day, nowMs);
     if (entries.length === 0) return [];
     const totalsMs = roundGridTotals(sumByGridRow(entries));

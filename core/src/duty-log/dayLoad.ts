@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 import { compareText } from '../collections';
-import { isRestStatus } from '../hos';
-import { annotationSchema, equipmentSchema, type DutyEvent } from '../schemas';
+import { annotationSchema, equipmentSchema, isRestStatus, type DutyEvent } from '../schemas';
 import { listDistinctTexts } from '../text';
 import type { DailyLog } from './dailyLog';
 

@@ -1,11 +1,9 @@
 import { getCoordinates, getDistanceMiles, type Coordinates } from '../geo';
-import { isRestStatus } from '../hos';
-import { isReset, listRests } from '../hos/rests';
-import { buildSegments } from '../hos/segments';
-import type { HosSettings } from '../hos/types';
-import type { DutyEvent, ErrorCode, HosException } from '../schemas';
+import { isRestStatus, type DutyEvent, type ErrorCode, type HosException } from '../schemas';
+import type { LogSettings } from '../settings';
 import { addDays, getDayStartMs, getLogDate, toTimestamp } from '../time';
 import { evaluateLog } from './evaluateLog';
+import { listShifts } from './shifts';
 import { buildTimeline, findStatusAt } from './timeline';
 
 // 49 CFR 395.1(o)
@@ -15,17 +13,17 @@ const RETURN_TOUR_COUNT = 5;
 const REPORTING_LOCATION_RADIUS_MILES = 15;
 
 /** Returns true when GPS shows that one of the last five duty tours ended away from where the present one began. */
-function wasReleasedElsewhere(events: DutyEvent[], shiftStartMs: number): boolean {
+function wasReleasedElsewhere(events: DutyEvent[], settings: LogSettings, shiftStartMs: number): boolean {
   const timeline = buildTimeline(events);
   const getLocationAt = (atMs: number): Coordinates | undefined => {
     const event = findStatusAt(timeline, toTimestamp(atMs));
     return event && getCoordinates(event);
   };
   const reportingLocation = getLocationAt(shiftStartMs);
-  return listRests(buildSegments(timeline, shiftStartMs))
-    .filter(isReset)
+  return listShifts(events, settings, shiftStartMs)
+    .filter(({ hasEnded }) => hasEnded)
     .slice(-RETURN_TOUR_COUNT)
-    .flatMap(({ startMs }) => getLocationAt(startMs) ?? [])
+    .flatMap(({ endMs }) => getLocationAt(endMs) ?? [])
     .some(
       (releaseLocation) =>
         reportingLocation && getDistanceMiles(reportingLocation, releaseLocation) > REPORTING_LOCATION_RADIUS_MILES,
@@ -36,18 +34,19 @@ function wasReleasedElsewhere(events: DutyEvent[], shiftStartMs: number): boolea
 export function findExceptionRefusal(
   events: DutyEvent[],
   exception: HosException,
-  settings: HosSettings,
+  settings: LogSettings,
   nowMs: number,
 ): ErrorCode | undefined {
   const { usage, currentEvent } = evaluateLog(events, settings, nowMs);
+  if (!usage.rules.ruleSet.extendedClocks[exception]) return 'rule_not_allowed';
   if (!currentEvent || (usage.shift.resetEndMs === nowMs && isRestStatus(currentEvent.status)))
     return 'shift_not_started';
   if (usage.exceptions.includes(exception)) return 'exception_already_claimed';
   if (exception === 'ADVERSE_CONDITIONS') return undefined;
 
-  const firstDate = addDays(getLogDate(nowMs, settings.timezone), -SIXTEEN_HOUR_INTERVAL_DAY_COUNT);
-  const sinceAt = toTimestamp(Math.max(getDayStartMs(firstDate, settings.timezone), usage.cycle.startMs));
+  const firstDate = addDays(getLogDate(nowMs, settings), -SIXTEEN_HOUR_INTERVAL_DAY_COUNT);
+  const sinceAt = toTimestamp(Math.max(getDayStartMs(firstDate, settings), usage.cycle.startMs));
   if (events.some(({ status, startAt }) => status === exception && startAt >= sinceAt))
     return 'exception_used_this_week';
-  return wasReleasedElsewhere(events, usage.shift.resetEndMs) ? 'not_released_at_terminal' : undefined;
+  return wasReleasedElsewhere(events, settings, usage.shift.resetEndMs) ? 'not_released_at_terminal' : undefined;
 }

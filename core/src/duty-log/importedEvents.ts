@@ -1,5 +1,5 @@
 import { RefusalError, type DutyEvent } from '../schemas';
-import { getLogDate } from '../time';
+import { getLogDate, type Calendar } from '../time';
 import type { TimelineEvent } from './timeline';
 
 /** False for every event that the import of another ELD's file has added. */
@@ -13,10 +13,10 @@ export function isForeignRecord(event: DutyEvent): boolean {
 }
 
 /** Lists the days that come from another ELD, in whole or in part. */
-export function listImportedDates(events: TimelineEvent[], timezone: string): string[] {
+export function listImportedDates(events: TimelineEvent[], calendar: Calendar): string[] {
   return events
     .filter(({ status, recordState }) => status === 'IMPORTED_DAY' && recordState === 'active')
-    .map(({ startAt }) => getLogDate(Date.parse(startAt), timezone));
+    .map(({ startAt }) => getLogDate(Date.parse(startAt), calendar));
 }
 
 export function assertNotImported({ importId, importedDay, importEnd, status }: DutyEvent): void {

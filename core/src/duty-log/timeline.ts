@@ -5,7 +5,16 @@ import { DAY_MS, toTimeRange, type Interval, type TimeRange } from '../time';
 /** The fields of an event that decide its effect on the timeline, the clocks and certification. */
 export type TimelineEvent = Pick<
   DutyEvent,
-  'id' | 'seq' | 'status' | 'startAt' | 'recordState' | 'drivingPeriodId' | 'certification' | 'priorDuty' | 'importId'
+  | 'id'
+  | 'seq'
+  | 'status'
+  | 'startAt'
+  | 'recordState'
+  | 'drivingPeriodId'
+  | 'certification'
+  | 'priorDuty'
+  | 'importId'
+  | 'claim'
 >;
 
 export type StatusEvent<Event extends TimelineEvent = DutyEvent> = Event & { status: DutyStatus };

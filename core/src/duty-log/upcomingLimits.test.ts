@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildLog, buildStatusEvents } from '../testing/logBuilders';
+import { buildLog, buildLogSettings, buildStatusEvents } from '../testing/logBuilders';
 import { MINUTE_MS } from '../time';
 import { listUpcomingLimits } from './upcomingLimits';
 
@@ -7,7 +7,7 @@ function getMinutesToLimits(segments) {
   const log = buildLog(segments);
   const nowMs = Date.parse(log.evaluatedAt);
   return Object.fromEntries(
-    listUpcomingLimits(buildStatusEvents(segments), log, nowMs).map(({ clock, atMs }) => [
+    listUpcomingLimits(buildStatusEvents(segments), buildLogSettings(), nowMs).map(({ clock, atMs }) => [
       clock,
       (atMs - nowMs) / MINUTE_MS,
     ]),

@@ -107,3 +107,11 @@ export function recordReading(transition: Transition, driverId: string): void {
   const profile = findProfile(transition.state, driverId);
   if (profile) emitEvent(transition, profile, 'ENGINE_READING', transition.nowMs);
 }
+
+export function recordRadiusExit(
+  transition: Transition,
+  { driverId, exemption }: DutyInput & { type: 'radiusLeft' },
+): void {
+  const profile = findProfile(transition.state, driverId);
+  if (profile) emitEvent(transition, profile, 'EXEMPTION_END', transition.nowMs, { claim: exemption });
+}

@@ -2,7 +2,7 @@ import type { EventDraft } from '../duty-log';
 import type { FaultCode } from '../eld-fields';
 import type { Coordinates } from '../geo';
 import type { EngineSample, StoredEngineRecord } from '../protocols';
-import type { DutyStatus } from '../schemas';
+import type { DutyStatus, HosExemption } from '../schemas';
 import type { TrackedEquipment } from './state';
 import type { StatusSelection } from './statusChange';
 import type { TrackedDriver } from './trackedDriver';
@@ -44,6 +44,8 @@ export type DutyInput =
   | { type: 'statusSelected'; driverId: string; selection: StatusSelection; isRepeat?: boolean }
   /** Records the present position, totals and equipment, for a report. */
   | { type: 'readingRequested'; driverId: string }
+  /** The vehicle has left the area in which the driver's exemption holds. */
+  | { type: 'radiusLeft'; driverId: string; exemption: HosExemption }
   | { type: 'drivingConfirmed' }
   | { type: 'personalConveyanceConfirmed' }
   /** Events that change no duty state, such as certifications. */

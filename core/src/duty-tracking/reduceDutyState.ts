@@ -1,5 +1,12 @@
 import { applyProcessStart, stopExpectingData, trackLoggedMove } from './dataGaps';
-import { applyEnteredEvents, applyEnteredTotals, applyFix, applyStatusSelection, recordReading } from './driverEntries';
+import {
+  applyEnteredEvents,
+  applyEnteredTotals,
+  applyFix,
+  applyStatusSelection,
+  recordRadiusExit,
+  recordReading,
+} from './driverEntries';
 import { adoptLog, changeDrivers, completeLogouts } from './driverRules';
 import { applyEngineSample } from './engineRules';
 import { applyEquipmentSelection, applyVehicleUpdate } from './equipmentRules';
@@ -44,6 +51,8 @@ function applyInput(transition: Transition, input: DutyInput): void {
       return adoptLog(transition, input.log);
     case 'statusSelected':
       return applyStatusSelection(transition, input);
+    case 'radiusLeft':
+      return recordRadiusExit(transition, input);
     case 'readingRequested':
       return recordReading(transition, input.driverId);
     case 'drivingConfirmed':

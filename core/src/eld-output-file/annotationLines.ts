@@ -5,12 +5,7 @@ import { isLoadEvent, type EldReport } from '../eld-report';
 import { isSpecialStatus, type DutyEvent } from '../schemas';
 import { listDistinctTexts, translatePresetNote } from '../text';
 import { getAuthorUsername, type FileLine, type FileRecords, type FileRow } from './fileRecords';
-
-/** What has no event type of its own, and so annotates the status that was in effect (49 CFR 395.28(c)). */
-interface Remark {
-  startAt: string;
-  texts: string[];
-}
+import { listRuleRemarks, type Remark } from './ruleRemarks';
 
 function describeEvent(event: DutyEvent): string[] {
   const { status, trailerNumbers, shippingDocument } = event;
@@ -52,6 +47,7 @@ export function listAnnotationLines(report: EldReport, { driverRows, unidentifie
   const timeline = buildTimeline(report.rangeEvents);
   const explainedDrives = listExplainedDrives(report, unidentifiedRows);
   const remarks: Remark[] = [
+    ...listRuleRemarks(report),
     ...report.rangeEvents
       .map((event) => ({ startAt: event.startAt, texts: describeEvent(event) }))
       .filter(({ texts }) => texts.length > 0),

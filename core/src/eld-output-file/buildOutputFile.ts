@@ -21,14 +21,14 @@ export interface OutputFile {
 }
 
 /** 49 CFR 395 Appendix A 4.8.2.2 */
-function buildFileName({ driver, company, nowMs }: OutputFileInput): string {
+function buildFileName({ driver, settings, nowMs }: OutputFileInput): string {
   const letters = formatFileText(driver.lastName, 30)
     .replace(/[^A-Za-z]/g, '')
     .slice(0, 5)
     .padEnd(5, '_');
   const digits = (driver.licenseNumber ?? '').replace(/\D/g, '');
   const digitSum = String(sumBy([...digits], Number) % 100).padStart(2, '0');
-  return `${letters}${digits.slice(-2).padStart(2, '0')}${digitSum}${formatFileDate(getLogDate(nowMs, company.timezone))}-000000000`;
+  return `${letters}${digits.slice(-2).padStart(2, '0')}${digitSum}${formatFileDate(getLogDate(nowMs, settings))}-000000000`;
 }
 
 function renderSegments(segments: FileSegment[]): { text: string; checkValues: string[] } {

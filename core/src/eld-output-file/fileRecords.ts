@@ -3,7 +3,6 @@ import { compareEvents, selectEventsWithin } from '../duty-log';
 import { EVENT_TYPE, hasRowCodes, isDutyRow, ROW_CODES } from '../eld-fields';
 import { UNIDENTIFIED_DRIVER, type EldReport, type ReportDriver, type ReportSource } from '../eld-report';
 import type { DutyEvent, EldRegistration, RegulatoryRow, User } from '../schemas';
-import { getDateRangeInterval } from '../time';
 
 export interface OutputFileInput extends ReportSource {
   /** The users whom the events name. */
@@ -104,11 +103,8 @@ function listFileVehicles({ current }: EldReport, rows: FileRow[]): DutyEvent[] 
 
 /** 49 CFR 395 Appendix A 4.8.2.1 */
 export function selectFileRecords(report: EldReport, users: User[]): FileRecords {
-  const { driver, company, firstDate, lastDate, rangeEvents } = report;
-  const vehicleEvents = selectEventsWithin(
-    report.vehicleEvents,
-    getDateRangeInterval(firstDate, lastDate, company.timezone),
-  );
+  const { driver, interval, rangeEvents } = report;
+  const vehicleEvents = selectEventsWithin(report.vehicleEvents, interval);
   const allRows = listRows([...rangeEvents, ...vehicleEvents]);
   const driverRows = listRows(rangeEvents);
   // A malfunction concerns every driver of the ELD; a diagnostic only its own.

@@ -10,21 +10,24 @@ import {
   formatFileVehicle,
 } from '../eld-fields';
 import type { EldReport } from '../eld-report';
-import { CYCLE_LIMITS } from '../hos';
-import { getUtcOffsetMinutes, toTimestamp } from '../time';
+import { RULE_SETS } from '../hos';
+import { getRulesAt } from '../settings';
+import { formatDayStart, getUtcOffsetMinutes, toTimestamp } from '../time';
 import type { FileLine, FileRecords, OutputFileInput } from './fileRecords';
 
 /** Returns the fields of the seven header lines (49 CFR 395 Appendix A 4.8.2.1.1). */
 export function buildHeaderLines(
   { driver, company, users, comment, nowMs, registration }: OutputFileInput,
-  { rangeEvents, current: { load, location, totals } }: EldReport,
+  { rangeEvents, settings, interval, dayRule, appliedRules, current: { load, location, totals } }: EldReport,
   { vehicles }: FileRecords,
   authenticationValue: string,
 ): FileLine[] {
   const coDriver = users.find(({ id }) => id === load?.coDriverId);
   const vehicle = vehicles.find(({ vehicleId }) => vehicleId !== null);
   const isPersonalConveyance = buildTimeline(rangeEvents).at(-1)?.status === 'PC';
-  const utcOffsetMinutes = getUtcOffsetMinutes(nowMs, company.timezone);
+  const utcOffsetMinutes = getUtcOffsetMinutes(nowMs, dayRule.timezone);
+  const rules = getRulesAt(settings, Math.min(nowMs, interval.endMs - 1));
+  const { cycleRule } = appliedRules.cycleRules.at(-1) ?? rules;
 
   return [
     [...formatFileNames(driver), driver.eldUsername, driver.licenseState ?? '', driver.licenseNumber ?? ''],
@@ -33,11 +36,11 @@ export function buildHeaderLines(
     [
       company.dotNumber,
       formatFileText(company.name, 120, 4),
-      CYCLE_LIMITS[company.cycleRule].dayCount,
-      '000000',
+      RULE_SETS[cycleRule].dayCount,
+      `${formatDayStart(dayRule).replace(':', '')}00`,
       String(-utcOffsetMinutes / 60).padStart(2, '0'),
     ],
-    [formatFileText(load?.shippingDocument ?? '', 40), driver.exemptFlag ? 'E' : '0'],
+    [formatFileText(load?.shippingDocument ?? '', 40), rules.exemptFlag ? 'E' : '0'],
     [
       ...formatFileDateTime({ startAt: toTimestamp(nowMs), utcOffsetMinutes }),
       ...formatFileCoordinates(

@@ -1,4 +1,5 @@
 export * from './buildOutputFile';
-export * from './roadsideRange';
 export * from './readFileTimeline';
 export * from './readOutputFile';
+export * from './roadsideRange';
+export * from './ruleRemarks';

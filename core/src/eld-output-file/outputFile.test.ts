@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
 import { computeFileCheckValue, computeLineCheckValue } from '../eld-fields';
-import { buildDutyEvent, buildStatusEvents, getMinuteTimestamp, TEST_DRIVER } from '../testing/logBuilders';
+import {
+  buildDutyEvent,
+  buildLogSettings,
+  buildStatusEvents,
+  getMinuteTimestamp,
+  TEST_DRIVER,
+} from '../testing/logBuilders';
 import { PRESET_NOTES } from '../text';
 import { buildOutputFile } from './buildOutputFile';
 
@@ -23,6 +29,7 @@ function buildFile(events, firstDate = '2027-01-04') {
   return buildOutputFile({
     driver,
     company,
+    settings: buildLogSettings(),
     users: [driver],
     events,
     vehicleEvents: [],

@@ -6,7 +6,7 @@ import { buildEldReport, buildReportDay } from '../eld-report';
 import { planDriveClaim, planEdit } from '../log-edits';
 import { DUTY_STATUSES, RefusalError } from '../schemas';
 import { applyPlan, buildShift } from '../testing/editBuilders';
-import { buildDutyEvent, getMinuteTimestamp } from '../testing/logBuilders';
+import { buildDutyEvent, buildLogSettings, getMinuteTimestamp } from '../testing/logBuilders';
 import { buildFileInput, REPORT_CO_DRIVER, REPORT_TRUCKS } from '../testing/reportBuilders';
 import { listDates, MINUTE_MS } from '../time';
 import { buildOutputFile } from './buildOutputFile';
@@ -124,7 +124,7 @@ describe('a random log that is read back from its file', () => {
         events = catchRefusal(() => applyRandomChange(events, change, range, nowAt)).result ?? events;
 
       const input = buildFileInput({ ...range, events, nowMs: Date.parse(nowAt) });
-      input.company.timezone = timezone;
+      input.settings = buildLogSettings({}, { timezone });
       const statuses = readFileTimeline(readOutputFile(buildOutputFile(input).text), timezone);
       const fileEvents = statuses.map((status, seq) => buildDutyEvent({ ...status, seq }));
       for (const date of listDates(range.firstDate, range.lastDate))

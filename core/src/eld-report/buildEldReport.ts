@@ -5,10 +5,12 @@ import {
   compareEvents,
   convertEventTimezone,
   findStatusAt,
+  getAppliedRules,
   isOwnEvent,
   listExceptionClaims,
   resolveEvents,
   selectEventsWithin,
+  type AppliedRules,
 } from '../duty-log';
 import {
   isDutyStatus,
@@ -18,12 +20,22 @@ import {
   type UnidentifiedDrive,
   type User,
 } from '../schemas';
-import { getDateRangeInterval, getOverlapMs, parseTimeRange, toTimestamp, type Interval } from '../time';
+import type { LogSettings } from '../settings';
+import {
+  getDateRangeInterval,
+  getDayRule,
+  getLogDate,
+  getOverlapMs,
+  parseTimeRange,
+  toTimestamp,
+  type DayRule,
+  type Interval,
+} from '../time';
 
 /** With a null `id`, the unidentified driver profile. */
 export interface ReportDriver extends Pick<
   User,
-  'firstName' | 'lastName' | 'eldUsername' | 'licenseState' | 'licenseNumber' | 'exemptFlag' | 'exemptReason'
+  'firstName' | 'lastName' | 'eldUsername' | 'licenseState' | 'licenseNumber'
 > {
   id: string | null;
 }
@@ -40,6 +52,7 @@ export interface ReportRecords {
 export interface ReportSource extends ReportRecords, DateRange {
   driver: ReportDriver;
   company: Company;
+  settings: LogSettings;
   nowMs: number;
 }
 
@@ -57,6 +70,10 @@ export interface EldReport extends Required<ReportSource> {
   /** Those of `events` that belong to the range, as the views present them. */
   rangeEvents: DutyEvent[];
   current: CurrentValues;
+  interval: Interval;
+  /** That of the last day. A file has one time zone, so every event is converted to this one. */
+  dayRule: DayRule;
+  appliedRules: AppliedRules;
 }
 
 export const UNIDENTIFIED_DRIVER: ReportDriver = {
@@ -66,16 +83,18 @@ export const UNIDENTIFIED_DRIVER: ReportDriver = {
   eldUsername: UNIDENTIFIED_USERNAME,
   licenseState: null,
   licenseNumber: null,
-  exemptFlag: false,
-  exemptReason: null,
 };
 
-function selectRangeEvents(events: DutyEvent[], { firstDate, lastDate }: DateRange, interval: Interval): DutyEvent[] {
+function selectRangeEvents(
+  events: DutyEvent[],
+  { firstDate, lastDate, settings }: ReportSource,
+  interval: Interval,
+): DutyEvent[] {
   const openingEvent = findStatusAt(buildTimeline(events), toTimestamp(interval.startMs));
   const includedEvents = new Set([
     openingEvent,
     ...selectEventsWithin(events, interval),
-    ...listExceptionClaims(events, interval),
+    ...listExceptionClaims(events, settings, interval),
   ]);
   const certifiesRange = ({ certification }: DutyEvent): boolean =>
     certification !== null && certification.date >= firstDate && certification.date <= lastDate;
@@ -99,10 +118,11 @@ function findCurrentValues(events: DutyEvent[], { endMs }: Interval): CurrentVal
 }
 
 export function buildEldReport(source: ReportSource): EldReport {
-  const { driver, company, firstDate, lastDate, nowMs, drives = [] } = source;
-  const interval = getDateRangeInterval(firstDate, lastDate, company.timezone);
+  const { driver, company, settings, firstDate, lastDate, nowMs, drives = [] } = source;
+  const interval = getDateRangeInterval(firstDate, lastDate, settings);
+  const dayRule = getDayRule(getLogDate(Math.min(nowMs, interval.endMs - 1), settings), settings);
   const convertEvents = (storedEvents: DutyEvent[]): DutyEvent[] =>
-    storedEvents.map((event) => convertEventTimezone(event, company.timezone)).sort(compareEvents);
+    storedEvents.map((event) => convertEventTimezone(event, dayRule.timezone)).sort(compareEvents);
   const events = convertEvents(source.events);
   const vehicleEvents = convertEvents(source.vehicleEvents);
   const rangeEvents = selectRangeEvents(resolveEvents(events), source, interval);
@@ -110,6 +130,10 @@ export function buildEldReport(source: ReportSource): EldReport {
   return {
     driver,
     company,
+    settings,
+    interval,
+    dayRule,
+    appliedRules: getAppliedRules(events, settings, interval, nowMs),
     firstDate,
     lastDate,
     nowMs,

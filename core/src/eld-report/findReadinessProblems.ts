@@ -1,4 +1,4 @@
-import { isLoadIncomplete, isWhollyImported } from '../duty-log';
+import { filterLogRequiredDates, isLoadIncomplete, isWhollyImported } from '../duty-log';
 import type { FaultCode } from '../eld-fields';
 import type { UnidentifiedDrive } from '../schemas';
 import { addDays, listDates } from '../time';
@@ -16,16 +16,17 @@ export interface ReadinessProblems {
 }
 
 export function findReadinessProblems(report: EldReport): ReadinessProblems {
-  const { firstDate, lastDate, current, drives } = report;
+  const { firstDate, lastDate, current, drives, events, settings, nowMs } = report;
   const today = buildReportDay(report, lastDate);
-  const pastDays = listDates(firstDate, addDays(lastDate, -1))
+  const pastDays = filterLogRequiredDates(events, listDates(firstDate, addDays(lastDate, -1)), settings, nowMs)
     .map((date) => buildReportDay(report, date))
     .filter((day) => !isWhollyImported(day));
 
   const missingFields: ReadinessProblems['missingFields'] = [];
   if (!current.load?.vehicleId) missingFields.push('truck');
-  if (today.trailerNumbers.length === 0) missingFields.push('trailers');
-  if (today.shippingDocuments.length === 0) missingFields.push('shippingDocument');
+  const needsLogToday = filterLogRequiredDates(events, [lastDate], settings, nowMs).length > 0;
+  if (needsLogToday && today.trailerNumbers.length === 0) missingFields.push('trailers');
+  if (needsLogToday && today.shippingDocuments.length === 0) missingFields.push('shippingDocument');
   return {
     uncertifiedDates: pastDays
       .filter(({ entries, isCertified }) => entries.length > 0 && !isCertified)

@@ -1,12 +1,15 @@
 import {
   buildDailyLog,
   compareEvents,
+  getAppliedRules,
   getDayLoad,
   isForeignRecord,
   isWhollyImported,
   listDescribingEvents,
+  listExceptionClaims,
   selectEventsWithin,
   selectUncertifiedDates,
+  type AppliedRules,
   type DailyLog,
   type DayLoad,
 } from '../duty-log';
@@ -25,6 +28,9 @@ export interface DayVehicle extends Pick<DutyEvent, 'unitNumber' | 'vin'> {
 /** One day of a report, with the daily header of 49 CFR 395 Appendix A 4.8.1.3(b). */
 export interface ReportDay extends DailyLog, DayLoad {
   coDriverNames: string[];
+  appliedRules: AppliedRules;
+  /** The exceptions that were claimed on this day, or later for a shift of this day. */
+  exceptionClaims: DutyEvent[];
   vehicles: DayVehicle[];
   locationText: string;
   faults: FaultCode[];
@@ -54,9 +60,9 @@ function listDayVehicles(day: DailyLog): DayVehicle[] {
   });
 }
 
-function isDayCertified({ events, company }: EldReport, day: DailyLog): boolean {
+function isDayCertified({ events, settings }: EldReport, day: DailyLog): boolean {
   if (day.importedDay && isWhollyImported(day)) return day.importedDay.isCertified;
-  return day.entries.length > 0 && selectUncertifiedDates(events, [day.date], company.timezone).length === 0;
+  return day.entries.length > 0 && selectUncertifiedDates(events, [day.date], settings).length === 0;
 }
 
 /** Today's header has the present values, as the output file does. Its event list has the replaced ones. */
@@ -82,22 +88,25 @@ export function isLoadEvent({ status, trailerNumbers, shippingDocument }: DutyEv
 }
 
 export function buildReportDay(report: EldReport, date: string): ReportDay {
-  const { driver, company, events, nowMs } = report;
-  const day = buildDailyLog(events, date, company.timezone, nowMs);
+  const { driver, settings, events, nowMs } = report;
+  const day = buildDailyLog(events, date, settings, nowMs);
   const faultEvents = listEldFaultEvents(report, day);
   const otherMalfunctions = selectEventsWithin(faultEvents, day).filter(
     ({ driverId, status }) => driverId !== driver.id && status.startsWith('MALFUNCTION'),
   );
   const importedRecords = day.events.filter((event) => isForeignRecord(event) && event.recordState === 'active');
-  const ownRecords = day.events.filter((event) => event.regulatoryRows.length > 0 || isLoadEvent(event));
+  const ownRecords = day.events.filter((event) => event.regulatoryRows.length > 0 || isLoadEvent(event) || event.claim);
+  const exceptionClaims = listExceptionClaims(events, settings, day);
 
   return {
     ...day,
     ...describeLoad(report, day),
+    appliedRules: getAppliedRules(events, settings, day, nowMs),
+    exceptionClaims,
     vehicles: listDayVehicles(day),
     locationText: listDescribingEvents(day).findLast(({ locationText }) => locationText !== '')?.locationText ?? '',
     faults: listDayFaults(faultEvents, day, nowMs),
     isCertified: isDayCertified(report, day),
-    listedEvents: [...ownRecords, ...importedRecords, ...day.exceptionClaims, ...otherMalfunctions].sort(compareEvents),
+    listedEvents: [...ownRecords, ...importedRecords, ...exceptionClaims, ...otherMalfunctions].sort(compareEvents),
   };
 }

@@ -1,5 +1,8 @@
+import anyAscii from 'any-ascii';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
+import { compareText } from '../collections';
+import type { NamedLocation } from '../schemas';
 import { getBearingDegrees, getDistanceMiles, type Coordinates } from './coordinates';
 // Contains data from GeoNames (https://www.geonames.org), licensed under CC BY 4.0; filtered and reformatted.
 import townRows from './towns-over-5000.json';
@@ -44,9 +47,10 @@ const townIndex = new KDBush(towns.length);
 for (const [, , lat, lon] of towns) townIndex.add(lon, lat);
 townIndex.finish();
 
-/** Returns the nearest US or Canadian town of more than 5,000 people. */
-export function findNearestTown(point: Coordinates): NearestTown {
-  const [nearestIndex = -1] = around(townIndex, point.lon, point.lat, 1);
+/** Returns the nearest US or Canadian town of more than 5,000 people, anywhere or in `onlyJurisdiction`. */
+export function findNearestTown(point: Coordinates, onlyJurisdiction?: string): NearestTown {
+  const isCandidate = (index: number): boolean => !onlyJurisdiction || towns[index]?.[1] === onlyJurisdiction;
+  const [nearestIndex = -1] = around(townIndex, point.lon, point.lat, 1, Infinity, isCandidate);
   const town = towns[nearestIndex];
   if (!town) throw new RangeError('point must have a finite lat and lon');
   const [name, jurisdiction, lat, lon] = town;
@@ -71,4 +75,25 @@ export function formatGeoLocation(point: Coordinates): string {
 export function formatTown(point: Coordinates): string {
   const { name, jurisdiction } = findNearestTown(point);
   return `${name}, ${jurisdiction}`;
+}
+
+function normalizeTownName(text: string): string {
+  return anyAscii(text)
+    .toLowerCase()
+    .replace(/\bsaint\b/g, 'st')
+    .replace(/\bft\b/g, 'fort')
+    .replace(/[^a-z]/g, '');
+}
+
+let townSearchKeys: string[] | undefined;
+
+/** Lists the towns whose name, followed by their state's code, starts with `text`. Shorter names are first. */
+export function searchTowns(text: string): NamedLocation[] {
+  const searchKey = normalizeTownName(text);
+  if (searchKey === '') return [];
+  const keys = (townSearchKeys ??= towns.map(([name, jurisdiction]) => normalizeTownName(`${name} ${jurisdiction}`)));
+  return towns
+    .filter((_town, index) => keys[index]?.startsWith(searchKey))
+    .map(([name, jurisdiction, lat, lon]) => ({ name: `${name}, ${jurisdiction}`, lat, lon }))
+    .sort((left, right) => left.name.length - right.name.length || compareText(left.name, right.name));
 }

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { findExceptionRefusal } from '../duty-log';
-import { buildDutyEvent, buildLog, buildStatusEvents, getMinuteTimestamp } from '../testing/logBuilders';
+import {
+  buildDutyEvent,
+  buildLog,
+  buildLogSettings,
+  buildStatusEvents,
+  getMinuteTimestamp,
+} from '../testing/logBuilders';
 import { HOUR_MS } from '../time';
 import { evaluateHos } from './evaluateHos';
 
@@ -78,7 +84,7 @@ describe('the 16-hour exception', () => {
     return findExceptionRefusal(
       [...buildStatusEvents(segments), ...otherEvents],
       'SIXTEEN_HOUR',
-      log,
+      buildLogSettings(),
       Date.parse(log.evaluatedAt),
     );
   }

@@ -1,6 +1,11 @@
+export * from './clocks';
 export * from './evaluateHos';
-export * from './limits';
-export * from './restProgress';
-export type * from './types';
+export * from './hosLog';
 export * from './planTrip';
+export * from './restProgress';
+export * from './rulePeriods';
+export * from './ruleSets';
+export * from './searchTrip';
 export * from './splitGuidance';
+export * from './types';
+export * from './usage';

@@ -1,96 +1,94 @@
-import type { DutyStatus } from '../schemas';
-import { getDayInterval, getLogDate } from '../time';
-import { evaluateHos } from './evaluateHos';
-import { isRestStatus, SHORT_SPLIT_MS } from './limits';
-import { listPendingRests, type PendingRest } from './restProgress';
-import { extendLog, findSecondSplitRest } from './splitGuidance';
-import type { HosInput, HosResult, StatusInterval } from './types';
+import { getLastItem } from '../collections';
+import type { DutyStatus, HosExemption } from '../schemas';
+import { findIntervalIndex } from '../time';
+import { getAvailableMs } from './clocks';
+import { buildHosLog, extendLog, type HosLog } from './hosLog';
+import { SHORT_HAUL_SHIFT_MS } from './ruleSets';
+import { searchTrip, type RestKinds, type TripRequest } from './searchTrip';
+import type { HosInput, StatusInterval } from './types';
+import { getHosState } from './usage';
 
-const REST_STRATEGIES = ['reset', 'split', 'restart'] as const;
-export type RestStrategy = (typeof REST_STRATEGIES)[number];
+/** Simplest first. */
+const REST_STRATEGIES = [
+  { strategy: 'reset', hasSplit: false, hasRestart: false },
+  { strategy: 'restart', hasSplit: false, hasRestart: true },
+  { strategy: 'split', hasSplit: true, hasRestart: false },
+  { strategy: 'splitAndRestart', hasSplit: true, hasRestart: true },
+] as const;
+export type RestStrategy = (typeof REST_STRATEGIES)[number]['strategy'];
 
-export interface TripRequest {
-  drivingMs: number;
-  /** On-duty time for stops. It is planned before the driving, where it costs the most. */
-  stopsMs: number;
-}
+/** These hold only near one location or for one load, so a plan does not rely on them. */
+const LOCAL_EXEMPTIONS: HosExemption[] = ['AGRICULTURAL', 'EMERGENCY', 'WELL_WAITING'];
 
 export interface TripPlan {
   strategy: RestStrategy;
+  /** The length of the strategy's restart, or else of a reset. */
+  longRestMs: number;
   steps: StatusInterval[];
   arrivalMs: number;
 }
 
-type Step = [status: DutyStatus, durationMs: number];
-
-function completeRest(hos: HosResult, kind: PendingRest['kind']): Step {
-  return ['OFF', listPendingRests(hos, 'OFF').find((rest) => rest.kind === kind)?.remainingMs ?? 0];
-}
-
-/** Chooses how to rest when a clock is at 0. `evaluateHos` then decides what that rest restores. */
-function chooseRest(log: HosInput, hos: HosResult, strategy: RestStrategy, drivingLeftMs: number): Step {
-  const { remainingMs, limitMs } = hos;
-  const shiftLeftMs = Math.min(remainingMs.drive, remainingMs.window, remainingMs.cycle);
-  if (shiftLeftMs >= drivingLeftMs || (shiftLeftMs > 0 && strategy !== 'split')) return completeRest(hos, 'break');
-
-  const restart = listPendingRests(hos, 'OFF').find(({ kind }) => kind === 'restart');
-  if (restart && strategy === 'restart' && remainingMs.cycle < Math.min(drivingLeftMs, limitMs.drive))
-    return ['OFF', restart.remainingMs];
-
-  if (remainingMs.cycle === 0) {
-    const nowMs = Date.parse(log.evaluatedAt);
-    const untilRecapMs = getDayInterval(getLogDate(nowMs, log.timezone), log.timezone).endMs - nowMs;
-    return ['OFF', Math.min(untilRecapMs, restart?.remainingMs ?? Infinity)];
-  }
-
-  const secondRest = strategy === 'split' && findSecondSplitRest(log);
-  if (secondRest) return [secondRest.status, secondRest.remainingMs];
-  return shiftLeftMs > 0 ? ['OFF', SHORT_SPLIT_MS - hos.currentRestMs] : completeRest(hos, 'reset');
-}
-
-function simulateTrip(
-  history: HosInput,
-  { drivingMs, stopsMs }: TripRequest,
-  strategy: RestStrategy,
-  firstSteps: Step[],
-): TripPlan {
-  const steps: StatusInterval[] = [];
-  let log = history;
-  const addStep = ([status, durationMs]: Step): void => {
-    if (durationMs === 0) return;
-    const continuedStep = steps.at(-1)?.status === status ? steps.pop() : undefined;
-    const startMs = continuedStep?.startMs ?? Date.parse(log.evaluatedAt);
-    log = extendLog(log, status, durationMs);
-    steps.push({ status, startMs, endMs: Date.parse(log.evaluatedAt) });
+function endExemptions(input: HosInput, exemptions: HosExemption[]): HosInput {
+  const { exemptionPeriods = [], evaluatedAt } = input;
+  return {
+    ...input,
+    exemptionPeriods: exemptionPeriods.map((period) => {
+      const isOpen = period.endAt === undefined || period.endAt > evaluatedAt;
+      return isOpen && exemptions.includes(period.exemption) ? { ...period, endAt: evaluatedAt } : period;
+    }),
   };
-
-  firstSteps.forEach(addStep);
-  addStep(['ON', stopsMs]);
-  for (let drivingLeftMs = drivingMs; drivingLeftMs > 0;) {
-    const hos = evaluateHos(log, { skipsViolations: true });
-    const availableMs = Math.min(drivingLeftMs, ...Object.values(hos.remainingMs));
-    addStep(availableMs > 0 ? ['D', availableMs] : chooseRest(log, hos, strategy, drivingLeftMs));
-    drivingLeftMs -= availableMs;
-  }
-  return { strategy, steps, arrivalMs: Date.parse(log.evaluatedAt) };
 }
 
-/** Plans a trip from the end of `log` under each rest strategy that makes a difference, earliest arrival first. */
-export function planTrip(log: HosInput, request: TripRequest): TripPlan[] {
-  const hos = evaluateHos(log, { skipsViolations: true });
-  const plans = REST_STRATEGIES.map((strategy) => {
-    const immediatePlan = simulateTrip(log, request, strategy, []);
-    const presentRest = completeRest(hos, strategy === 'restart' ? 'restart' : 'reset');
-    const needsRest = immediatePlan.steps.some(({ status }) => isRestStatus(status));
-    if (!needsRest || hos.currentRestMs === 0 || presentRest[1] === 0) return immediatePlan;
+/** Builds the log that a trip of `onDutyMs` continues. Short haul stays only if the trip can end by its 14th hour. */
+export function buildPlanningLog(input: HosInput, onDutyMs: number, departureMs = 0): HosLog {
+  const buildLogWithout = (exemptions: HosExemption[]): HosLog => {
+    const log = buildHosLog(endExemptions(input, exemptions));
+    return departureMs > log.endMs ? extendLog(log, getWaitingStatus(log), departureMs - log.endMs) : log;
+  };
+  const log = buildLogWithout(LOCAL_EXEMPTIONS);
+  const { usage, remainingMs } = getHosState(log);
+  const fitsShift =
+    onDutyMs <= getAvailableMs(remainingMs) && log.endMs + onDutyMs <= usage.shift.resetEndMs + SHORT_HAUL_SHIFT_MS;
+  return fitsShift || !usage.rules.exemptions.includes('SHORT_HAUL')
+    ? log
+    : buildLogWithout([...LOCAL_EXEMPTIONS, 'SHORT_HAUL']);
+}
 
-    // Finishing a rest before leaving can arrive sooner than leaving at once.
-    const restedPlan = simulateTrip(log, request, strategy, [presentRest]);
-    return restedPlan.arrivalMs < immediatePlan.arrivalMs ? restedPlan : immediatePlan;
-  });
+/** A driver who waits stays in the sleeper berth, or else goes off duty. */
+export function getWaitingStatus(log: HosLog): DutyStatus {
+  return getLastItem(log.segments).status === 'SB' ? 'SB' : 'OFF';
+}
 
-  const stepLists = plans.map(({ steps }) => JSON.stringify(steps));
-  return plans
-    .filter(({ steps }, index) => stepLists.indexOf(JSON.stringify(steps)) === index)
-    .sort((left, right) => left.arrivalMs - right.arrivalMs);
+/** Lists the statuses of `log` from `startMs` on. */
+export function listPlanSteps(log: HosLog, startMs: number): StatusInterval[] {
+  const steps: StatusInterval[] = [];
+  for (const segment of log.segments.slice(findIntervalIndex(log.segments, startMs - 1) + 1)) {
+    const previousStep = steps.at(-1);
+    if (previousStep?.status === segment.status) previousStep.endMs = segment.endMs;
+    else steps.push({ status: segment.status, startMs: segment.startMs, endMs: segment.endMs });
+  }
+  return steps;
+}
+
+/** Plans a trip from the end of `log`. A split or a restart is offered only where it arrives sooner than the plan without it. */
+export function listTripPlans(log: HosLog, request: TripRequest): TripPlan[] {
+  const {
+    remainingMs,
+    usage: { rules },
+  } = getHosState(log);
+  const isCycleShort = remainingMs.cycle < request.drivingMs + request.stopsMs;
+  const plans: (TripPlan & RestKinds)[] = [];
+  for (const strategy of REST_STRATEGIES.filter(({ hasRestart }) => isCycleShort || !hasRestart)) {
+    const simplerPlans = plans.filter(({ hasRestart }) => !hasRestart || strategy.hasRestart);
+    const plan = searchTrip(log, request, strategy, Math.min(...simplerPlans.map(({ arrivalMs }) => arrivalMs)));
+    if (!plan || plan.hasRestart !== strategy.hasRestart) continue;
+    const longRestMs = (strategy.hasRestart ? rules.restartMs : null) ?? rules.ruleSet.resetMs;
+    plans.push({ ...strategy, longRestMs, steps: listPlanSteps(plan.log, log.endMs), arrivalMs: plan.log.endMs });
+  }
+  return plans.sort((left, right) => left.arrivalMs - right.arrivalMs);
+}
+
+/** Plans a trip from the end of `input`, or from a later `departureMs`, earliest arrival first. */
+export function planTrip(input: HosInput, request: TripRequest, departureMs?: number): TripPlan[] {
+  return listTripPlans(buildPlanningLog(input, request.drivingMs + request.stopsMs, departureMs), request);
 }

@@ -1,6 +1,7 @@
-import type { DutyStatus } from '../schemas';
-import { BREAK_MS, isRestStatus, RESET_MS, RESTART_MS } from './limits';
-import type { HosResult } from './types';
+import { isRestStatus, type DutyStatus } from '../schemas';
+import { roundUpToMinute } from '../time';
+import { BREAK_MS } from './ruleSets';
+import type { HosState } from './types';
 
 export interface PendingRest {
   kind: 'break' | 'reset' | 'restart';
@@ -9,14 +10,21 @@ export interface PendingRest {
 }
 
 /** Lists the rests that restore time if the driver stays in `currentStatus`, shortest first. */
-export function listPendingRests(hos: HosResult, currentStatus: DutyStatus): PendingRest[] {
+export function listPendingRests(hos: HosState, currentStatus: DutyStatus): PendingRest[] {
+  const { ruleSet, restartMs } = hos.usage.rules;
   const rests: PendingRest[] = [];
-  if (currentStatus !== 'D' && hos.usage.break.drivingMs > 0) {
+  if (currentStatus !== 'D' && hos.limitMs.break !== undefined && hos.usage.break.drivingMs > 0) {
     rests.push({ kind: 'break', requiredMs: BREAK_MS, remainingMs: BREAK_MS - hos.currentNonDrivingMs });
   }
   if (isRestStatus(currentStatus)) {
-    rests.push({ kind: 'reset', requiredMs: RESET_MS, remainingMs: RESET_MS - hos.currentRestMs });
-    rests.push({ kind: 'restart', requiredMs: RESTART_MS, remainingMs: RESTART_MS - hos.currentRestMs });
+    rests.push({ kind: 'reset', requiredMs: ruleSet.resetMs, remainingMs: ruleSet.resetMs - hos.currentRestMs });
+    if (restartMs !== null)
+      rests.push({ kind: 'restart', requiredMs: restartMs, remainingMs: restartMs - hos.currentRestartMs });
   }
   return rests.filter(({ remainingMs }) => remainingMs > 0);
+}
+
+/** Rounds up, so that a driver who leaves at the time shown has completed the rest. */
+export function getRestEndMs(nowMs: number, remainingMs: number): number {
+  return roundUpToMinute(nowMs + remainingMs);
 }

@@ -1,13 +1,13 @@
-import type { DutyStatus } from '../schemas';
-import { getDurationMs, toTimestamp, type Interval } from '../time';
-import { LONG_SPLIT_MS, RESET_MS, SHORT_SPLIT_MS } from './limits';
-import { isReset, listRests } from './rests';
-import { buildSegments, getSegmentAt, getTotalsAt } from './segments';
-import type { HosInput } from './types';
+import { getDurationMs } from '../time';
+import type { HosLog } from './hosLog';
+import { getSecondPeriodRule, listSleepers, type SplitPeriod } from './rests';
+import { MIN_SPLIT_PERIOD_MS, type SplitRule } from './ruleSets';
+import { listShiftPeriods } from './shiftUsage';
+import type { HosUsage, RulePeriod } from './types';
+import { getUsageAt } from './usage';
 
-/** The rest that completes a split sleeper pair. */
-interface SecondSplitRest {
-  firstRest: Interval;
+/** A rest that is one period of a split sleeper pair. */
+interface SplitRest {
   /** OFF means that any rest status counts. */
   status: 'SB' | 'OFF';
   requiredMs: number;
@@ -15,28 +15,50 @@ interface SecondSplitRest {
   remainingMs: number;
 }
 
-/** Returns the shortest rest that pairs with the shift's last completed rest, if that one can be half of a pair. */
-export function findSecondSplitRest({ events, evaluatedAt }: HosInput): SecondSplitRest | undefined {
-  const nowMs = Date.parse(evaluatedAt);
-  const segments = buildSegments(events, nowMs);
-  const lastRest = listRests(segments).findLast(({ endMs }) => endMs < nowMs);
-  const restedMs = nowMs - getTotalsAt(segments, nowMs).lastOnDutyEndMs;
-  if (!lastRest || isReset(lastRest) || restedMs >= RESET_MS) return undefined;
-
-  const current = getSegmentAt(segments, nowMs);
-  const elapsedMs = { OFF: restedMs, SB: current.status === 'SB' ? getDurationMs(current) : 0 };
-  const firstRest = lastRest.longSleeper ?? lastRest;
-  const status = lastRest.longSleeper ? 'OFF' : 'SB';
-  const requiredMs = Math.max(status === 'SB' ? LONG_SPLIT_MS : SHORT_SPLIT_MS, RESET_MS - getDurationMs(firstRest));
-  const remainingMs = requiredMs - elapsedMs[status];
-  return remainingMs > 0 ? { firstRest, status, requiredMs, remainingMs } : undefined;
+interface SecondSplitRest extends SplitRest {
+  firstRest: SplitPeriod;
 }
 
-/** Returns `log` continued by `durationMs` of `status`. */
-export function extendLog(log: HosInput, status: DutyStatus, durationMs: number): HosInput {
-  return {
-    ...log,
-    events: [...log.events, { status, startAt: log.evaluatedAt }],
-    evaluatedAt: toTimestamp(Date.parse(log.evaluatedAt) + durationMs),
-  };
+/** Returns how long the driver has rested, up to the end of `log`, in a way that counts as `status`. */
+function getRestedMs({ rests, endMs }: HosLog, split: SplitRule, status: SplitRest['status']): number {
+  const rest = rests.at(-1);
+  const interval = rest && status === 'SB' ? listSleepers(rest, split).at(-1) : rest;
+  return interval?.endMs === endMs ? getDurationMs(interval) : 0;
+}
+
+/** Lists the shortest rests that can start a pair. */
+export function listFirstSplitRests(log: HosLog, { splits }: RulePeriod): SplitRest[] {
+  return splits.flatMap((split) => {
+    const buildRest = (status: SplitRest['status'], requiredMs: number): SplitRest => ({
+      status,
+      requiredMs,
+      remainingMs: requiredMs - getRestedMs(log, split, status),
+    });
+    if (split.longSleeperMs === undefined) return [buildRest('SB', MIN_SPLIT_PERIOD_MS)];
+    return [buildRest('OFF', MIN_SPLIT_PERIOD_MS), buildRest('SB', split.longSleeperMs)];
+  });
+}
+
+/** Lists the shortest rest that pairs with each completed period of the shift. */
+export function listSecondSplitRests(log: HosLog, { rules, shift }: HosUsage): SecondSplitRest[] {
+  return rules.splits.flatMap((split) =>
+    listShiftPeriods(log.rests, split, rules.ruleSet.resetMs, log.endMs)
+      .filter(({ startMs, endMs }) => startMs >= shift.resetEndMs && endMs < log.endMs)
+      .flatMap((firstRest) => {
+        const { status, requiredMs } = getSecondPeriodRule(firstRest, split);
+        const restedMs = getRestedMs(log, split, status);
+        const isSeparateRest = firstRest.endMs < log.endMs - restedMs;
+        return isSeparateRest ? [{ firstRest, status, requiredMs, remainingMs: requiredMs - restedMs }] : [];
+      }),
+  );
+}
+
+/** Returns the shortest rest that pairs with the shift's last completed period, unless that pair is complete. */
+export function findSecondSplitRest(log: HosLog): SecondSplitRest | undefined {
+  const secondRests = listSecondSplitRests(log, getUsageAt(log, log.endMs));
+  const lastStartMs = Math.max(...secondRests.map(({ firstRest }) => firstRest.startMs));
+  const [shortestRest] = secondRests
+    .filter(({ firstRest }) => firstRest.endMs > lastStartMs)
+    .sort((left, right) => left.remainingMs - right.remainingMs);
+  return shortestRest && shortestRest.remainingMs > 0 ? shortestRest : undefined;
 }

@@ -1,9 +1,15 @@
-import type { CycleRule, DutyStatus, HosException, PreviousCycleRule, PriorDutyDay } from '../schemas';
-import type { Interval } from '../time';
-
-export type ClockName = 'drive' | 'window' | 'break' | 'cycle';
-export type ClockValues = Record<ClockName, number>;
-export type HosRule = 'drive11' | 'window14' | 'break30' | 'cycle';
+import type {
+  ClockValues,
+  CycleRule,
+  DutyStatus,
+  HosException,
+  HosExemption,
+  HosRule,
+  PreviousCycleRule,
+  PriorDutyDay,
+} from '../schemas';
+import type { Interval, LogCalendar } from '../time';
+import type { RuleSet, SplitRule } from './ruleSets';
 
 export interface StatusChange {
   status: DutyStatus;
@@ -14,11 +20,38 @@ export interface StatusInterval extends Interval {
   status: DutyStatus;
 }
 
-/** The company settings that the clocks depend on. */
-export interface HosSettings {
+/** Without `endAt`, it has not ended. */
+export interface OpenTimeRange {
+  startAt: string;
+  endAt?: string;
+}
+
+export interface ExemptionPeriod extends OpenTimeRange {
+  exemption: HosExemption;
+}
+
+/** One driver's settings that the clocks depend on. */
+export interface HosSettings extends LogCalendar {
   cycleRule: CycleRule;
-  timezone: string;
+  /** Oldest first. */
   previousCycleRules?: PreviousCycleRule[];
+  exemptionPeriods?: ExemptionPeriod[];
+  /** The driver was exempt from using an ELD. The time counts, but driving in it is no violation. */
+  eldExemptPeriods?: OpenTimeRange[];
+}
+
+/** An interval in which the rule set and the exemptions stay the same. */
+export interface RulePeriod extends Interval {
+  cycleRule: CycleRule;
+  ruleSet: RuleSet;
+  /** Those that are claimed and that the rule set has. */
+  exemptions: HosExemption[];
+  splits: SplitRule[];
+  restartMs: number | null;
+  /** True under the agricultural and emergency exemptions. */
+  areLimitsWaived: boolean;
+  /** True when the limits are waived, or the driver is exempt from using an ELD. No violation is then reported. */
+  isSuspended: boolean;
 }
 
 export interface HosInput extends HosSettings {
@@ -34,16 +67,19 @@ export interface HosViolation {
   startedAt: string;
 }
 
-/** The basis of the drive and window clocks. */
+/** The basis of the drive, window and on-duty clocks. */
 export interface ShiftUsage {
-  /** The end of the last 10-hour reset, or of the first period of a split sleeper pair. */
+  /** The end of the last reset, or of the first period of a split sleeper pair. */
   calculationPointMs: number;
-  /** The end of the last 10-hour reset. */
+  /** The end of the last reset. */
   resetEndMs: number;
   drivingMs: number;
+  onDutyMs: number;
   windowMs: number;
   /** The split sleeper period that does not count against the window. */
   excludedRest: Interval | null;
+  /** When the pair that set the calculation point was completed. */
+  pairedAtMs: number | null;
 }
 
 export interface BreakUsage {
@@ -52,7 +88,7 @@ export interface BreakUsage {
 }
 
 export interface CycleUsage {
-  /** The end of the last 34-hour restart or the start of the cycle's oldest day, whichever is later. */
+  /** The end of the last restart or the start of the cycle's oldest day, whichever is later. */
   startMs: number;
   onDutyMs: number;
   limitMs: number;
@@ -66,22 +102,30 @@ export interface RecapDay {
 }
 
 export interface HosUsage {
+  rules: RulePeriod;
   shift: ShiftUsage;
   break: BreakUsage;
   cycle: CycleUsage;
   /** The exceptions that are claimed for this shift. */
   exceptions: HosException[];
+  isBreakWaived: boolean;
 }
 
-export interface HosResult {
+/** The clocks at the end of a log. */
+export interface HosState {
   /** Each floored at 0. */
   remainingMs: ClockValues;
   limitMs: ClockValues;
-  violations: HosViolation[];
   usage: HosUsage;
-  recap: RecapDay[];
-  /** Consecutive OFF, SB and PC time up to `evaluatedAt`. */
+  /** Consecutive OFF, SB and PC time. */
   currentRestMs: number;
-  /** Consecutive time in any status but D up to `evaluatedAt`. */
+  /** Consecutive time in any status but D. */
   currentNonDrivingMs: number;
+  /** The part of `currentRestMs` that follows the days of `priorDuty`. */
+  currentRestartMs: number;
+}
+
+export interface HosResult extends HosState {
+  violations: HosViolation[];
+  recap: RecapDay[];
 }

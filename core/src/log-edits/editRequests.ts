@@ -1,6 +1,7 @@
 import { getFullName } from '../accounts';
 import { listDrivingPeriods, selectUncertifiedDates, type DrivingPeriod, type EventCounters } from '../duty-log';
 import { RefusalError, type DutyEvent, type EditRequest, type User } from '../schemas';
+import type { Calendar } from '../time';
 import { buildLogChange, type ChangeContext, type ChangePlan } from './buildLogChange';
 import { listChangeEffects, listRejectionEffects } from './changeEffects';
 import { listChangedDates } from './previewChange';
@@ -48,9 +49,9 @@ export function buildEditRequest(
 export function listDatesToCertifyFirst(
   events: DutyEvent[],
   { kind, proposed }: EditRequest,
-  timezone: string,
+  calendar: Calendar,
 ): string[] {
-  return kind === 'edit' ? selectUncertifiedDates(events, listChangedDates(events, proposed, timezone), timezone) : [];
+  return kind === 'edit' ? selectUncertifiedDates(events, listChangedDates(events, proposed, calendar), calendar) : [];
 }
 
 /** Returns the events that the driver's answer changes, or throws when the request cannot be answered that way. */
@@ -58,7 +59,7 @@ export function listAnswerEffects(
   events: DutyEvent[],
   request: EditRequest,
   isAccepted: boolean,
-  timezone: string,
+  calendar: Calendar,
   nowAt: string,
 ): DutyEvent[] {
   const isAnswerable = isAccepted ? request.state === 'pending' : request.state !== 'accepted';
@@ -66,7 +67,7 @@ export function listAnswerEffects(
   if (!isAccepted) return listRejectionEffects(request.proposed);
 
   assertRequestValid(events, request, nowAt);
-  const uncertifiedDates = listDatesToCertifyFirst(events, request, timezone);
+  const uncertifiedDates = listDatesToCertifyFirst(events, request, calendar);
   if (uncertifiedDates.length > 0)
     throw new RefusalError('day_not_certified', `${uncertifiedDates.join(', ')} must be certified first`);
   return listChangeEffects(events, request.proposed);

@@ -6,9 +6,10 @@ import {
   isSameDayContent,
   selectUncertifiedDates,
 } from '../duty-log';
-import type { ClockValues, HosSettings, HosViolation } from '../hos/types';
-import type { DutyEvent, LogChange } from '../schemas';
-import { getLogDate, listDates, parseTimeRange, type Interval } from '../time';
+import type { HosViolation } from '../hos/types';
+import type { ClockValues, DutyEvent, LogChange } from '../schemas';
+import type { LogSettings } from '../settings';
+import { getLogDate, listDates, parseTimeRange, type Calendar, type Interval } from '../time';
 import { applyChange } from './changeEffects';
 
 interface ChangePreview {
@@ -29,12 +30,12 @@ export function listPreviewIntervals(changed: Interval, nowMs: number): Interval
   return surroundings.endMs < recent.startMs ? [surroundings, recent] : [{ ...surroundings, endMs: nowMs }];
 }
 
-export function listChangedDates(events: DutyEvent[], change: LogChange, timezone: string): string[] {
+export function listChangedDates(events: DutyEvent[], change: LogChange, calendar: Calendar): string[] {
   const { startMs, endMs } = parseTimeRange(change);
   const before = buildTimeline(events);
   const after = buildTimeline(applyChange(events, change));
-  return listDates(getLogDate(startMs, timezone), getLogDate(endMs, timezone)).filter(
-    (date) => !isSameDayContent(getDayContent(before, date, timezone), getDayContent(after, date, timezone)),
+  return listDates(getLogDate(startMs, calendar), getLogDate(endMs, calendar)).filter(
+    (date) => !isSameDayContent(getDayContent(before, date, calendar), getDayContent(after, date, calendar)),
   );
 }
 
@@ -48,14 +49,14 @@ function subtractViolations(violations: HosViolation[], others: HosViolation[]):
 export function previewChange(
   events: DutyEvent[],
   change: LogChange,
-  settings: HosSettings,
+  settings: LogSettings,
   nowMs: number,
 ): ChangePreview {
   const eventsAfter = applyChange(events, change);
   const before = evaluateLog(events, settings, nowMs);
   const after = evaluateLog(eventsAfter, settings, nowMs);
-  const changedDates = listChangedDates(events, change, settings.timezone);
-  const uncertifiedDates = selectUncertifiedDates(events, changedDates, settings.timezone);
+  const changedDates = listChangedDates(events, change, settings);
+  const uncertifiedDates = selectUncertifiedDates(events, changedDates, settings);
   return {
     eventsAfter,
     changedDates,

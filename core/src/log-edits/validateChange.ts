@@ -1,4 +1,4 @@
-import { assertStatusAllowed } from '../accounts';
+import { assertStatusAllowed, isStatusAllowed } from '../accounts';
 import {
   assertNotImported,
   assertNotInFuture,
@@ -12,11 +12,13 @@ import {
 import {
   isDutyStatus,
   RefusalError,
+  type Company,
   type DutyEvent,
   type LogChange,
   type LogEdit,
-  type SpecialStatusSettings,
+  type User,
 } from '../schemas';
+import { getLogSettings, getRulesAt } from '../settings';
 import { applyChange } from './changeEffects';
 import { findClosingEvent } from './drives';
 
@@ -106,16 +108,14 @@ export function assertChangeValid(
   assertDrivingPreserved(events, change, nowAt, addedPeriod);
 }
 
-/** Throws when `change` introduces PC or YM for a driver who may not use it. */
-export function assertStatusesAllowed(
-  events: DutyEvent[],
-  change: LogChange,
-  company: SpecialStatusSettings,
-  driver: SpecialStatusSettings,
-): void {
+/** A change can add PC or YM for a time at which the carrier allowed it, or while the carrier allows it. */
+export function assertStatusesAllowed(events: DutyEvent[], change: LogChange, company: Company, driver: User): void {
+  const settings = getLogSettings({ user: driver, company });
   const existingStatuses = selectStatusesInRange(buildTimeline(events), change).map(({ status }) => status);
-  for (const { status } of change.events) {
-    if (isDutyStatus(status) && !existingStatuses.includes(status)) assertStatusAllowed(status, company, driver);
+  for (const { status, startAt } of change.events) {
+    if (!isDutyStatus(status) || existingStatuses.includes(status)) continue;
+    const wasAllowed = isStatusAllowed(status, getRulesAt(settings, Date.parse(startAt)));
+    if (!wasAllowed) assertStatusAllowed(status, company, driver);
   }
 }
 

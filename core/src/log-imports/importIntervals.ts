@@ -7,17 +7,17 @@ import {
   type StatusEvent,
   type TimelineEvent,
 } from '../duty-log';
-import { isRestStatus } from '../hos';
-import { getDayInterval, getLogDate, listDates, type Interval } from '../time';
+import { isRestStatus } from '../schemas';
+import { getDayInterval, getLogDate, listDates, type Calendar, type Interval } from '../time';
 
 /** True when the driver has logged, certified or imported anything for `date`, or worked through it. */
 function isDayInLog(
   events: TimelineEvent[],
   ownTimeline: StatusEvent<TimelineEvent>[],
   date: string,
-  timezone: string,
+  calendar: Calendar,
 ): boolean {
-  const { openingStatus, eventIds } = getDayContent(ownTimeline, date, timezone);
+  const { openingStatus, eventIds } = getDayContent(ownTimeline, date, calendar);
   const isWorking = openingStatus !== null && !isRestStatus(openingStatus);
   return eventIds.length > 0 || isWorking || listCertifications(events, date).length > 0;
 }
@@ -29,19 +29,19 @@ function isDayInLog(
 export function listImportableDays(
   events: TimelineEvent[],
   coverage: Interval,
-  timezone: string,
+  calendar: Calendar,
 ): (Interval & { date: string })[] {
   const ownTimeline = buildTimeline(events.filter(isOwnEvent));
   const certificationEvents = events.filter(({ certification }) => certification);
-  const importedDates = listImportedDates(events, timezone);
-  const lastDate = getLogDate(coverage.endMs - 1, timezone);
+  const importedDates = listImportedDates(events, calendar);
+  const lastDate = getLogDate(coverage.endMs - 1, calendar);
 
-  return listDates(getLogDate(coverage.startMs, timezone), lastDate).flatMap((date) => {
+  return listDates(getLogDate(coverage.startMs, calendar), lastDate).flatMap((date) => {
     if (importedDates.includes(date)) return [];
-    const day = getDayInterval(date, timezone);
+    const day = getDayInterval(date, calendar);
     const startMs = Math.max(day.startMs, coverage.startMs);
     let endMs = Math.min(day.endMs, coverage.endMs);
-    if (isDayInLog(certificationEvents, ownTimeline, date, timezone)) {
+    if (isDayInLog(certificationEvents, ownTimeline, date, calendar)) {
       const [firstOwnStatus] = ownTimeline;
       if (date !== lastDate || !firstOwnStatus) return [];
       endMs = Math.min(endMs, Date.parse(firstOwnStatus.startAt));

@@ -18,6 +18,7 @@ import {
   SECOND_MS,
   toTimeRange,
   toTimestamp,
+  type Calendar,
   type Interval,
 } from '../time';
 import { joinAdjacentIntervals, listImportableDays } from './importIntervals';
@@ -28,7 +29,7 @@ const MAX_DAY_COUNT = 400;
 interface LogImportContext {
   importId: string;
   driver: User;
-  timezone: string;
+  calendar: Calendar;
   nowMs: number;
   createId: () => string;
 }
@@ -36,7 +37,7 @@ interface LogImportContext {
 /** Returns the time that a file accounts for: from its first status to the end of its last day, or to its creation. */
 export function getFileCoverage(
   { records, createdAtMs }: ForeignLog,
-  timezone: string,
+  calendar: Calendar,
   importedAtMs: number,
 ): Interval {
   const firstStatus = records.find(({ status }) => isDutyStatus(status));
@@ -45,7 +46,7 @@ export function getFileCoverage(
 
   const startMs = Date.parse(firstStatus.startAt);
   const lastRecordMs = Date.parse(lastRecord.startAt);
-  const lastDayEndMs = getDayInterval(getLogDate(lastRecordMs, timezone), timezone).endMs;
+  const lastDayEndMs = getDayInterval(getLogDate(lastRecordMs, calendar), calendar).endMs;
   const endMs = Math.min(lastDayEndMs, Math.max(createdAtMs, lastRecordMs + SECOND_MS), importedAtMs);
   if (endMs <= startMs) throw new RefusalError('date_in_future', `the file starts at ${firstStatus.startAt}`);
   if (endMs - startMs > MAX_DAY_COUNT * DAY_MS)
@@ -89,12 +90,12 @@ function buildImportedEvent(
   index: number,
   context: LogImportContext,
 ): DutyEvent {
-  const { importId, driver, timezone, nowMs, createId } = context;
+  const { importId, driver, calendar, nowMs, createId } = context;
   // Where one import ends at the instant at which another starts, the end sorts first.
   const counters = { installationId: importId, seq: importEnd ? 0 : index + 1, sequenceId: 0 };
   const { event } = createDutyEvent(
     { ...draft, id: createId(), recordedAt: toTimestamp(nowMs) },
-    { driver, vehicle: null, timezone, previousStatus: undefined, counters },
+    { driver, vehicle: null, timezone: calendar, previousStatus: undefined, counters },
   );
   return { ...event, unitNumber, vin, regulatoryRows: [], importId, importedDay, importEnd };
 }
@@ -106,9 +107,9 @@ export function planLogImport(
   events: TimelineEvent[],
   context: LogImportContext,
 ): { events: DutyEvent[]; days: LogImportPreview['days'] } {
-  const { timezone, nowMs } = context;
+  const { calendar, nowMs } = context;
   const ownTimeline = buildTimeline(events.filter(isOwnEvent));
-  const importableDays = listImportableDays(events, coverage, timezone);
+  const importableDays = listImportableDays(events, coverage, calendar);
 
   const dayMarkers = importableDays.map(({ date, startMs }): ForeignRecord => ({
     status: 'IMPORTED_DAY',
@@ -121,9 +122,9 @@ export function planLogImport(
   );
   const newEvents = [...dayMarkers, ...records].map((record, index) => buildImportedEvent(record, index, context));
 
-  const dates = listDates(getLogDate(coverage.startMs, timezone), getLogDate(coverage.endMs - 1, timezone));
+  const dates = listDates(getLogDate(coverage.startMs, calendar), getLogDate(coverage.endMs - 1, calendar));
   const importedDates = importableDays.map(({ date }) => date);
-  const importedHours = listDayHours(newEvents, importedDates, timezone, importableDays.at(-1)?.endMs ?? nowMs);
+  const importedHours = listDayHours(newEvents, importedDates, calendar, importableDays.at(-1)?.endMs ?? nowMs);
   const days = dates.map((date) => {
     const hours = importedHours.find((day) => day.date === date);
     return { date, drivingMinutes: 0, onDutyMinutes: 0, miles: 0, ...hours, isSkipped: !hours };

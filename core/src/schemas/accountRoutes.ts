@@ -16,8 +16,9 @@ import {
   userSchema,
   userSettingsSchema,
 } from './accounts';
-import { buildOriginalSchema, emptyObjectSchema, idParamsSchema } from './fields';
+import { buildOriginalSchema, emptyObjectSchema, idParamsSchema, idSchema } from './fields';
 import { defineRoute } from './routeContract';
+import { terminalFieldsSchema, terminalSchema } from './terminals';
 
 export const tokenResponseSchema = z.object({ token: z.string() });
 
@@ -152,10 +153,30 @@ export const companyRoutes = {
   updateUser: defineRoute({
     method: 'PATCH',
     path: '/users/:id',
-    summary: 'Deactivate or reactivate a user, or change their PC, YM and exempt settings',
+    summary: 'Deactivate or reactivate a user, or change their terminal, rules and exemptions from now on',
     access: MANAGING_ROLES,
     params: idParamsSchema,
     body: userSettingsSchema.partial(),
     response: userSchema,
+  }),
+};
+
+export const terminalRoutes = {
+  save: defineRoute({
+    method: 'POST',
+    path: '/terminals',
+    summary:
+      "Add a terminal, or edit the one with this id. The main terminal has the company's id. Log days change from the next one.",
+    access: MANAGING_ROLES,
+    body: terminalFieldsSchema.extend({ id: idSchema, original: buildOriginalSchema(terminalFieldsSchema) }),
+    response: terminalSchema,
+  }),
+  delete: defineRoute({
+    method: 'DELETE',
+    path: '/terminals/:id',
+    summary: 'Remove a terminal that no active driver has. Past days still follow it.',
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    response: emptyObjectSchema,
   }),
 };

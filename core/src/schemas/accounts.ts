@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { JURISDICTION_NAMES } from '../geo/jurisdictionNames';
 import { annotationSchema } from './dutyEvents';
-import { buildTextSchema, idSchema, timestampSchema } from './fields';
+import { buildTextSchema, idSchema, namedLocationSchema, timestampSchema } from './fields';
+import { ALLOWABLE_EXEMPTIONS, CYCLE_RULES } from './hosRules';
+import { buildSettingChangesSchema } from './settingChanges';
+import { terminalSchema, TIMEZONES } from './terminals';
 
 export const ALL_ROLES = ['driver', 'owner', 'manager'] as const;
 export const DRIVING_ROLES = ['driver', 'owner'] as const;
@@ -10,22 +13,6 @@ export type Role = (typeof ALL_ROLES)[number];
 
 export const LANGUAGES = ['en', 'es', 'fr', 'pa', 'ru'] as const;
 export type Language = (typeof LANGUAGES)[number];
-
-export const CYCLE_RULES = ['US70_8', 'US60_7'] as const;
-export type CycleRule = (typeof CYCLE_RULES)[number];
-
-/** Home terminal time zones. 49 CFR 395 Appendix A 7.41 allows offsets of 4 to 11 hours behind UTC. */
-export const TIMEZONES = [
-  'America/Puerto_Rico',
-  'America/New_York',
-  'America/Chicago',
-  'America/Denver',
-  'America/Phoenix',
-  'America/Los_Angeles',
-  'America/Anchorage',
-  'Pacific/Honolulu',
-] as const;
-export type Timezone = (typeof TIMEZONES)[number];
 
 export const emailSchema = z
   .string()
@@ -66,29 +53,70 @@ const specialStatusSettingsSchema = z.object({ allowsPersonalConveyance: z.boole
 export type SpecialStatusSettings = z.infer<typeof specialStatusSettingsSchema>;
 
 export const companySettingsSchema = companyProfileSchema.extend(specialStatusSettingsSchema.shape);
+export type CompanySettings = z.infer<typeof companySettingsSchema>;
 
-const previousCycleRuleSchema = z.object({ cycleRule: z.enum(CYCLE_RULES), endedAt: timestampSchema });
+const previousCycleRuleSchema = z.object({
+  cycleRule: z.enum(CYCLE_RULES),
+  endedAt: timestampSchema,
+  authorName: z.string().optional(),
+});
 export type PreviousCycleRule = z.infer<typeof previousCycleRuleSchema>;
 
 export const companySchema = companySettingsSchema.extend({
   id: idSchema,
   /** Oldest first. Past time is judged by the rule that applied then. */
   previousCycleRules: z.array(previousCycleRuleSchema),
+  /** The changes of every other setting. */
+  settingChanges: buildSettingChangesSchema<CompanySettings>(companySettingsSchema.partial()),
+  /** Includes deleted ones, which past days still follow. The main terminal is absent until it is edited. */
+  terminals: z.array(terminalSchema).default([]),
   isTimezoneLocked: z.boolean(),
   createdAt: timestampSchema,
 });
 export type Company = z.infer<typeof companySchema>;
 
-/** The fields of a user that a manager sets. */
-export const userSettingsSchema = specialStatusSettingsSchema.extend({
-  active: z.boolean(),
+/** 49 CFR 395.1(e)(1) and (k) measure it in nautical miles. */
+export const MAX_RADIUS_AIR_MILES = 150;
+
+export const shortHaulSchema = z.object({
+  /** Where the driver reports for work. */
+  location: namedLocationSchema,
+  radiusAirMiles: z.int().min(1).max(MAX_RADIUS_AIR_MILES),
+});
+
+/** A declaration under 49 CFR 390.23. */
+export const emergencySchema = z.object({ reference: annotationSchema, endAt: timestampSchema });
+
+/** The settings that a manager makes for one driver. Each change is dated. */
+const driverSettingsSchema = specialStatusSettingsSchema.extend({
   exemptFlag: z.boolean(),
   /** Required while `exemptFlag` is set. */
   exemptReason: annotationSchema.nullable(),
+  /** Null is the main terminal. */
+  terminalId: idSchema.nullable(),
+  /** Null is the company's rule set. */
+  cycleRule: z.enum(CYCLE_RULES).nullable(),
+  /** The rule sets to which the driver may switch. */
+  otherCycleRules: z.array(z.enum(CYCLE_RULES)).max(CYCLE_RULES.length),
+  shortHaul: shortHaulSchema.nullable(),
+  allowedExemptions: z.array(z.enum(ALLOWABLE_EXEMPTIONS)).max(ALLOWABLE_EXEMPTIONS.length),
+  emergency: emergencySchema.nullable(),
 });
+export type DriverSettings = z.infer<typeof driverSettingsSchema>;
+
+export const userSettingsSchema = driverSettingsSchema.extend({ active: z.boolean() });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
 export const userSchema = userSettingsSchema.extend({
+  // The phone stores users, so a field that a released version lacks needs a default.
+  terminalId: driverSettingsSchema.shape.terminalId.default(null),
+  cycleRule: driverSettingsSchema.shape.cycleRule.default(null),
+  otherCycleRules: driverSettingsSchema.shape.otherCycleRules.default([]),
+  shortHaul: driverSettingsSchema.shape.shortHaul.default(null),
+  allowedExemptions: driverSettingsSchema.shape.allowedExemptions.default([]),
+  emergency: driverSettingsSchema.shape.emergency.default(null),
+  settingChanges: buildSettingChangesSchema<UserSettings>(userSettingsSchema.partial()),
+
   id: idSchema,
   companyId: idSchema,
   role: z.enum(ALL_ROLES),

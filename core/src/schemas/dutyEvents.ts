@@ -9,6 +9,7 @@ import {
   odometerSchema,
   timestampSchema,
 } from './fields';
+import { CYCLE_RULES, HOS_EXEMPTIONS } from './hosRules';
 
 export const DUTY_STATUSES = ['OFF', 'SB', 'D', 'ON', 'PC', 'YM'] as const;
 export type DutyStatus = (typeof DUTY_STATUSES)[number];
@@ -17,9 +18,13 @@ export type DutyStatus = (typeof DUTY_STATUSES)[number];
 export const HOS_EXCEPTIONS = ['ADVERSE_CONDITIONS', 'SIXTEEN_HOUR'] as const;
 export type HosException = (typeof HOS_EXCEPTIONS)[number];
 
+/** Such an event names a rule set or an exemption in `claim`, and stays in effect until the next one about it. */
+export const CLAIM_STATUSES = ['RULE_SET_CHANGE', 'EXEMPTION_START', 'EXEMPTION_END'] as const;
+
 export const EVENT_STATUSES = [
   ...DUTY_STATUSES,
   ...HOS_EXCEPTIONS,
+  ...CLAIM_STATUSES,
   'PRIOR_DUTY',
   'INTERMEDIATE',
   'LOGIN',
@@ -52,6 +57,10 @@ export type EventStatus = (typeof EVENT_STATUSES)[number];
 
 export function isDutyStatus(status: string): status is DutyStatus {
   return (DUTY_STATUSES as readonly string[]).includes(status);
+}
+
+export function isRestStatus(status: DutyStatus): boolean {
+  return status === 'OFF' || status === 'SB' || status === 'PC';
 }
 
 export function isSpecialStatus(status: string | null | undefined): boolean {
@@ -133,7 +142,7 @@ export const dutyEventSchema = z.object({
   recordedAt: timestampSchema,
   /** What was added to `startAt` before the upload, when the server corrected the clock of a rebooted phone. */
   clockCorrectionMs: z.int().default(0),
-  /** Offset of the company's time zone at `startAt`. */
+  /** Offset of the home terminal's time zone at `startAt`. */
   utcOffsetMinutes: z.int().min(-720).max(840),
   /** Shared by an automatic D, the events recorded during it, and the event that ends it. */
   drivingPeriodId: idSchema.nullable(),
@@ -166,6 +175,8 @@ export const dutyEventSchema = z.object({
   certification: certificationSchema.nullable(),
   /** On PRIOR_DUTY events. The latest such event applies. */
   priorDuty: z.array(priorDutyDaySchema).max(7).nullable(),
+  /** On events with one of CLAIM_STATUSES. An end of SHORT_HAUL means that its shift has left the radius. */
+  claim: z.enum([...CYCLE_RULES, ...HOS_EXEMPTIONS]).nullish(),
   /** On the status that ends D after a stop: when the wheels stopped. */
   stoppedAt: timestampSchema.nullable().default(null),
   /** On LOCATION_ENTRY and DRIVE_DECLINED events. */

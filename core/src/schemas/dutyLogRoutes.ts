@@ -12,6 +12,7 @@ import {
   offsetSchema,
   timestampSchema,
 } from './fields';
+import { clockValuesSchema, CYCLE_RULES, HOS_EXEMPTIONS } from './hosRules';
 import { editRequestSchema } from './logEdits';
 import { defineRoute } from './routeContract';
 import { violationSchema } from './violations';
@@ -30,17 +31,13 @@ export const dateRangeSchema = z
   );
 export type DateRange = z.infer<typeof dateRangeSchema>;
 
-const remainingMsSchema = z.object({
-  drive: z.number(),
-  window: z.number(),
-  break: z.number(),
-  cycle: z.number(),
-});
-
 export const driverSummarySchema = z.object({
   driver: userSchema,
   currentStatus: z.object({ status: z.enum(DUTY_STATUSES), startAt: timestampSchema }).nullable(),
-  remainingMs: remainingMsSchema,
+  remainingMs: clockValuesSchema,
+  /** The rule set and the exemptions in effect. */
+  cycleRule: z.enum(CYCLE_RULES),
+  exemptions: z.array(z.enum(HOS_EXEMPTIONS)),
   exceptions: z.array(z.enum(HOS_EXCEPTIONS)),
   /** Among the last 14 completed days. */
   uncertifiedDates: z.array(dateSchema),

@@ -35,6 +35,13 @@ export const timestampSchema = z.iso
 export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
+export const namedLocationSchema = z.object({
+  name: buildTextSchema(1, 80, 'required'),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+});
+export type NamedLocation = z.infer<typeof namedLocationSchema>;
+
 export const serviceCostSchema = z.number().min(0).max(1_000_000);
 export const odometerSchema = z.number().min(0).max(9_999_999);
 

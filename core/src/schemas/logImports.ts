@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { ALL_ROLES, DRIVING_ROLES, TIMEZONES } from './accounts';
+import { ALL_ROLES, DRIVING_ROLES } from './accounts';
 import { logSourceSchema } from './dutyEvents';
 import { idParamsSchema, idSchema, nextOffsetSchema, offsetSchema, timestampSchema } from './fields';
 import { MAX_IMPORT_LENGTH } from './importFiles';
 import { dayHoursSchema } from './reports';
 import { defineRoute } from './routeContract';
+import { TIMEZONES } from './terminals';
 
 const logImportPreviewSchema = z.object({
   driverId: idSchema,

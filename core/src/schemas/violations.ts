@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ALL_ROLES, MANAGING_ROLES } from './accounts';
 import { emptyObjectSchema, idSchema, nextOffsetSchema, offsetSchema, timestampSchema } from './fields';
+import { HOS_RULES } from './hosRules';
 import { defineRoute } from './routeContract';
 
 export const VIOLATION_STATES = ['open', 'acknowledged', 'withdrawn'] as const;
@@ -9,7 +10,7 @@ export const violationSchema = z.object({
   /** Derived from the driver, the rule and `startedAt`, so the phone and the server agree on it. */
   id: z.string().regex(/^[\w-]{1,80}$/),
   driverId: idSchema,
-  rule: z.enum(['drive11', 'window14', 'break30', 'cycle']),
+  rule: z.enum(HOS_RULES),
   startedAt: timestampSchema,
   /** True when the limit passed after the wheels had stopped, before the status changed. */
   startedWhileStopped: z.boolean().optional(),

@@ -1,6 +1,7 @@
 import { createDutyEvent, type EventContext, type EventDraft } from '../duty-log';
 import type { HosInput } from '../hos/types';
 import type { DutyEvent, DutyStatus } from '../schemas';
+import { getLogSettings, NEW_DRIVER_SETTINGS } from '../settings';
 import { MINUTE_MS, toTimestamp } from '../time';
 
 export type LogSegment = [status: DutyStatus, minutes: number];
@@ -50,4 +51,27 @@ export function buildDutyEvent(
 
 export function buildStatusEvents(segments: LogSegment[], startAt = LOG_START_AT): DutyEvent[] {
   return buildLog(segments, startAt).events.map((change, seq) => buildDutyEvent({ ...change, seq }));
+}
+
+export const TEST_COMPANY = {
+  id: '00000000-0000-4000-8000-000000000003',
+  name: 'Prairie Freight, LLC',
+  dotNumber: '9999999',
+  timezone: 'America/Chicago',
+  cycleRule: 'US70_8',
+  previousCycleRules: [],
+  settingChanges: [],
+  terminals: [],
+};
+
+export function buildLogSettings(user = {}, company = {}) {
+  return getLogSettings({ user: { ...NEW_DRIVER_SETTINGS, ...user }, company: { ...TEST_COMPANY, ...company } });
+}
+
+export function buildChangeAt(minute: number, previous) {
+  return { changedAt: getMinuteTimestamp(minute), authorName: 'Dana Okafor', previous };
+}
+
+export function buildClaimEvent(status, claim, minute: number, draft = {}) {
+  return buildDutyEvent({ status, claim, startAt: getMinuteTimestamp(minute), seq: 100 + Math.abs(minute), ...draft });
 }

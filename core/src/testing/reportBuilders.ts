@@ -1,4 +1,4 @@
-import { TEST_DRIVER } from './logBuilders';
+import { buildLogSettings, TEST_COMPANY, TEST_DRIVER } from './logBuilders';
 
 export const REPORT_DRIVER = {
   ...TEST_DRIVER,
@@ -31,7 +31,8 @@ export const REPORT_TRUCKS = [
 export function buildFileInput(fields) {
   return {
     driver: REPORT_DRIVER,
-    company: { name: 'Prairie Freight, LLC', dotNumber: '9999999', timezone: 'America/Chicago', cycleRule: 'US70_8' },
+    company: TEST_COMPANY,
+    settings: buildLogSettings({}, fields.company),
     users: [REPORT_DRIVER, REPORT_CO_DRIVER, REPORT_MANAGER],
     events: [],
     vehicleEvents: [],

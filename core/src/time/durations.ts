@@ -43,3 +43,26 @@ export function parseTimeRange({ startAt, endAt }: TimeRange): Interval {
 export function toTimeRange({ startMs, endMs }: Interval): TimeRange {
   return { startAt: toTimestamp(startMs), endAt: toTimestamp(endMs) };
 }
+
+export function parseInstant(parameterName: string, timestamp: string): number {
+  const epochMs = Date.parse(timestamp);
+  if (Number.isNaN(epochMs)) throw new RangeError(`${parameterName} must be an ISO 8601 time, received "${timestamp}"`);
+  return epochMs;
+}
+
+/** Returns the index of the last of the ordered `intervals` that starts at or before `atMs`, or -1. */
+export function findIntervalIndex(intervals: Interval[], atMs: number): number {
+  let low = 0;
+  let high = intervals.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((intervals[middle]?.startMs ?? Infinity) <= atMs) low = middle + 1;
+    else high = middle;
+  }
+  return low - 1;
+}
+
+/** Returns the one of the contiguous `intervals` that contains `atMs`, or else the nearest. */
+export function getIntervalAt<Item extends Interval>(intervals: [Item, ...Item[]], atMs: number): Item {
+  return intervals[findIntervalIndex(intervals, atMs)] ?? intervals[0];
+}

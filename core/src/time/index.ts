@@ -1,5 +1,5 @@
 export * from './appTime';
-
+export * from './dates';
 export * from './durations';
 export * from './logDays';
 export * from './quarters';

@@ -1,5 +1,25 @@
 import { tzOffset } from '@date-fns/tz';
-import { DAY_MS, MINUTE_MS, parseTimeRange, toTimestamp, type Interval, type TimeRange } from './durations';
+import { addDays, countDaysBetween } from './dates';
+import { MINUTE_MS, parseTimeRange, toTimestamp, type Interval, type TimeRange } from './durations';
+
+export interface DayRule {
+  timezone: string;
+  /** The local time at which a day starts. By default it is midnight. */
+  dayStartMinute?: number;
+}
+
+/** The days of one driver's log. A day has the date on which it starts. */
+export interface LogCalendar extends DayRule {
+  /** Oldest first. The day after `lastDate` is longer or shorter than usual, so that no time is lost or repeated. */
+  previousDayRules?: (DayRule & { lastDate: string })[];
+}
+
+/** The name of a time zone stands for its days from midnight. */
+export type Calendar = LogCalendar | string;
+
+export interface LogDay extends Interval {
+  date: string;
+}
 
 // Memoized because each offset lookup calls Intl, which is slow on Hermes.
 const dayCache = new Map<string, Interval>();
@@ -11,72 +31,80 @@ export function getUtcOffsetMinutes(epochMs: number, timezone: string): number {
   return offsetMinutes;
 }
 
-/** Returns the calendar date (YYYY-MM-DD) of `epochMs` in `timezone`. */
-export function getLogDate(epochMs: number, timezone: string): string {
-  const utcDate = toTimestamp(epochMs).slice(0, 10);
-  const { startMs, endMs } = getDayInterval(utcDate, timezone);
-  if (epochMs < startMs) return addDays(utcDate, -1);
-  return epochMs < endMs ? utcDate : addDays(utcDate, 1);
+function findDayStartMs(date: string, { timezone, dayStartMinute = 0 }: DayRule): number {
+  const localMs = Date.parse(date) + dayStartMinute * MINUTE_MS;
+  const estimateMs = localMs - getUtcOffsetMinutes(localMs, timezone) * MINUTE_MS;
+  return localMs - getUtcOffsetMinutes(estimateMs, timezone) * MINUTE_MS;
 }
 
-export function addDays(date: string, dayCount: number): string {
-  return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
-}
-
-/** A day that the later month does not have becomes that month's last day. */
-export function addMonths(date: string, monthCount: number): string {
-  const start = new Date(date);
-  const monthIndex = start.getUTCMonth() + monthCount;
-  const sameDayMs = Date.UTC(start.getUTCFullYear(), monthIndex, start.getUTCDate());
-  const lastDayMs = Date.UTC(start.getUTCFullYear(), monthIndex + 1, 0);
-  return toTimestamp(Math.min(sameDayMs, lastDayMs)).slice(0, 10);
-}
-
-export function countDaysBetween(earlierDate: string, laterDate: string): number {
-  return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
-}
-
-function findMidnightMs(date: string, timezone: string): number {
-  const utcMidnightMs = Date.parse(date);
-  const estimateMs = utcMidnightMs - getUtcOffsetMinutes(utcMidnightMs, timezone) * MINUTE_MS;
-  return utcMidnightMs - getUtcOffsetMinutes(estimateMs, timezone) * MINUTE_MS;
-}
-
-export function getDayStartMs(date: string, timezone: string): number {
-  return getDayInterval(date, timezone).startMs;
-}
-
-/** Returns the interval from the start of `firstDate` to the end of `lastDate`. */
-export function getDateRangeInterval(firstDate: string, lastDate: string, timezone: string): Interval {
-  return { startMs: getDayStartMs(firstDate, timezone), endMs: getDayInterval(lastDate, timezone).endMs };
-}
-
-/** Returns the whole log days that `range` touches. A check of their certification needs all of their events. */
-export function expandToLogDays(range: TimeRange, timezone: string): Interval {
-  const { startMs, endMs } = parseTimeRange(range);
-  return getDateRangeInterval(getLogDate(startMs, timezone), getLogDate(endMs, timezone), timezone);
-}
-
-/** Returns the log day of `date`. It lasts 23 or 25 hours when daylight saving starts or ends. */
-export function getDayInterval(date: string, timezone: string): Readonly<Interval> {
-  const cacheKey = `${timezone} ${date}`;
-  const day = dayCache.get(cacheKey) ?? {
-    startMs: findMidnightMs(date, timezone),
-    endMs: findMidnightMs(addDays(date, 1), timezone),
-  };
-  dayCache.set(cacheKey, day);
+function getRegularDay(date: string, rule: DayRule): Interval {
+  const cacheKey = `${rule.timezone} ${rule.dayStartMinute ?? 0} ${date}`;
+  let day = dayCache.get(cacheKey);
+  if (!day) {
+    day = { startMs: findDayStartMs(date, rule), endMs: findDayStartMs(addDays(date, 1), rule) };
+    dayCache.set(cacheKey, day);
+  }
   return day;
 }
 
-/** Lists the dates from `firstDate` to `lastDate`, inclusive. */
-export function listDates(firstDate: string, lastDate: string): string[] {
-  const dates: string[] = [];
-  for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) dates.push(date);
-  return dates;
+export function getDayRule(date: string, calendar: Calendar): DayRule {
+  if (typeof calendar === 'string') return { timezone: calendar };
+  return calendar.previousDayRules?.find(({ lastDate }) => date <= lastDate) ?? calendar;
 }
 
-/** Returns the Monday and the Sunday of the week of `date`. */
-export function getWeekRange(date: string): { firstDate: string; lastDate: string } {
-  const firstDate = addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
-  return { firstDate, lastDate: addDays(firstDate, 6) };
+/** Returns the log day of `date`. It lasts 23 or 25 hours when daylight saving starts or ends. */
+export function getDayInterval(date: string, calendar: Calendar): Readonly<Interval> {
+  const day = getRegularDay(date, getDayRule(date, calendar));
+  const endedRule =
+    typeof calendar === 'string' ? undefined : calendar.previousDayRules?.findLast(({ lastDate }) => lastDate < date);
+  if (!endedRule) return day;
+
+  const changeMs = getDayInterval(endedRule.lastDate, calendar).endMs;
+  const isFirstDay = countDaysBetween(endedRule.lastDate, date) === 1;
+  return { startMs: isFirstDay ? changeMs : Math.max(day.startMs, changeMs), endMs: Math.max(day.endMs, changeMs) };
+}
+
+export function getLogDayAt(epochMs: number, calendar: Calendar): LogDay {
+  let date = toTimestamp(epochMs).slice(0, 10);
+  let day = getDayInterval(date, calendar);
+  while (epochMs < day.startMs || epochMs >= day.endMs) {
+    date = addDays(date, epochMs < day.startMs ? -1 : 1);
+    day = getDayInterval(date, calendar);
+  }
+  return { date, startMs: day.startMs, endMs: day.endMs };
+}
+
+/** Returns the date (YYYY-MM-DD) of the day that contains `epochMs`. */
+export function getLogDate(epochMs: number, calendar: Calendar): string {
+  return getLogDayAt(epochMs, calendar).date;
+}
+
+export function getTimezoneAt(epochMs: number, calendar: Calendar): string {
+  return typeof calendar === 'string' ? calendar : getDayRule(getLogDate(epochMs, calendar), calendar).timezone;
+}
+
+/** Formats `epochMs` as "YYYY-MM-DD HH:MM" in the time zone of that instant. */
+export function formatLocalTime(epochMs: number, calendar: Calendar): string {
+  const localMs = epochMs + getUtcOffsetMinutes(epochMs, getTimezoneAt(epochMs, calendar)) * MINUTE_MS;
+  return toTimestamp(localMs).slice(0, 16).replace('T', ' ');
+}
+
+/** Formats the start of the day as HH:MM. */
+export function formatDayStart({ dayStartMinute = 0 }: DayRule): string {
+  return toTimestamp(dayStartMinute * MINUTE_MS).slice(11, 16);
+}
+
+export function getDayStartMs(date: string, calendar: Calendar): number {
+  return getDayInterval(date, calendar).startMs;
+}
+
+/** Returns the interval from the start of `firstDate` to the end of `lastDate`. */
+export function getDateRangeInterval(firstDate: string, lastDate: string, calendar: Calendar): Interval {
+  return { startMs: getDayStartMs(firstDate, calendar), endMs: getDayInterval(lastDate, calendar).endMs };
+}
+
+/** Returns the whole log days that `range` touches. A check of their certification needs all of their events. */
+export function expandToLogDays(range: TimeRange, calendar: Calendar): Interval {
+  const { startMs, endMs } = parseTimeRange(range);
+  return getDateRangeInterval(getLogDate(startMs, calendar), getLogDate(endMs, calendar), calendar);
 }

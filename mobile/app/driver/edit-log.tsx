@@ -10,6 +10,7 @@ import { useAccount } from '../../src/hooks/useAccount';
 import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useLogDate } from '../../src/hooks/useLogDate';
 import { usePreviewEvents } from '../../src/hooks/useLogEdits';
+import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useServices } from '../../src/hooks/useServices';
 import { editLog } from '../../src/lib/log-edits/recordLogEdit';
 
@@ -22,10 +23,7 @@ export default function EditLogScreen(): ReactNode {
 
   return (
     <EntryGuard onCancel={navigateBack}>
-      <QueryScreen
-        title={t('edits.changeTitle')}
-        query={usePreviewEvents(getDayInterval(date, account.company.timezone))}
-      >
+      <QueryScreen title={t('edits.changeTitle')} query={usePreviewEvents(getDayInterval(date, useLogSettings()))}>
         {(events) => (
           <LogEditForm
             mode="edit"

@@ -1,7 +1,10 @@
 import {
   annotationSchema,
+  EXCEPTION_EXTENSION_MS,
   findExceptionRefusal,
   HOS_EXCEPTIONS,
+  HOUR_MS,
+  listClocks,
   type DutyEvent,
   type HosException,
 } from '@dutyline/core';
@@ -10,10 +13,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, NoteSheet, Notice, QueryView, ScreenLayout } from '../../src/components/common';
 import { EntryGuard } from '../../src/components/status/EntryGuard';
 import { useAccount } from '../../src/hooks/useAccount';
-import { useRecentLog } from '../../src/hooks/useDriverLog';
+import { useLogEvaluation, useRecentLog } from '../../src/hooks/useDriverLog';
+import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useNow } from '../../src/hooks/useNow';
 import { useServices } from '../../src/hooks/useServices';
-import { claimException } from '../../src/lib/duty-tracking/driverActions';
+import { claimException } from '../../src/lib/duty-tracking/ruleActions';
+import { joinLines } from '../../src/utils/formatters';
 
 const PRESETS = { ADVERSE_CONDITIONS: ['snow', 'fog', 'closure'], SIXTEEN_HOUR: ['delay'] } as const;
 
@@ -22,15 +27,25 @@ function ExceptionCard({ exception, events }: { exception: HosException; events:
   const services = useServices();
   const account = useAccount();
   const [isClaiming, setIsClaiming] = useState(false);
-  const refusal = findExceptionRefusal(events, exception, account.company, useNow());
+  const refusal = findExceptionRefusal(events, exception, useLogSettings(), useNow());
   const title = t(`exceptions.${exception}.title`);
+  const { extendedClocks, limitMs } = useLogEvaluation(events).usage.rules.ruleSet;
+  const extendedLimits = listClocks(limitMs)
+    .filter(({ clock }) => extendedClocks[exception]?.includes(clock))
+    .map(({ clock, durationMs }) =>
+      t('exceptions.extendedLimit', {
+        name: t(`hos.clockTitles.${clock}`),
+        hours: (durationMs + EXCEPTION_EXTENSION_MS) / HOUR_MS,
+      }),
+    );
+  if (extendedLimits.length === 0) return <Notice title={title} text={t('exemptions.notInRuleSet')} />;
 
   return (
     <Card>
       <AppText variant="heading" role="heading">
         {title}
       </AppText>
-      <AppText>{t(`exceptions.${exception}.effect`)}</AppText>
+      <AppText>{joinLines(...extendedLimits)}</AppText>
       <AppText variant="detail">{t(`exceptions.${exception}.conditions`)}</AppText>
       {refusal ? (
         <Notice tone={refusal === 'exception_already_claimed' ? 'success' : 'info'} text={t(`errors.${refusal}`)} />

@@ -6,7 +6,7 @@ import { TransferRow } from '../../src/components/transfers/TransferNotice';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
 import { useFleet } from '../../src/hooks/useCompanyState';
 import { useEnglishContext, useOwnTransfers } from '../../src/hooks/useInspection';
-import { useToday } from '../../src/hooks/useLogDate';
+import { useLogToday } from '../../src/hooks/useLogDate';
 import { useServices } from '../../src/hooks/useServices';
 import { shareLogPdfs } from '../../src/lib/inspection/logHtml';
 import { buildOwnReport, readOwnReportRecords } from '../../src/lib/inspection/ownReport';
@@ -17,7 +17,7 @@ export default function DriverExportScreen(): ReactNode {
   const fleet = useFleet();
   const context = useEnglishContext();
   const { account } = context;
-  const [range, setRange] = useState(getRoadsideRange(useToday()));
+  const [range, setRange] = useState(getRoadsideRange(useLogToday()));
   const transfers = useOwnTransfers();
 
   const sharing = useAsyncAction(async () => {

@@ -24,6 +24,7 @@ import {
 } from '../../src/components/common';
 import { TripPlanList } from '../../src/components/planner/TripPlanList';
 import { useAccount } from '../../src/hooks/useAccount';
+import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
 import { readRecentLog } from '../../src/lib/duty-log/readDriverLog';
@@ -59,7 +60,8 @@ const schema = z
 export default function PlannerScreen(): ReactNode {
   const { t } = useTranslation();
   const { clock, database } = useServices();
-  const { user, company } = useAccount();
+  const { user } = useAccount();
+  const settings = useLogSettings();
   const [deadlineMs, setDeadlineMs] = useState<number | null>(null);
   const [plans, setPlans] = useState<TripPlan[] | null>(null);
   const form = useSchemaForm({
@@ -67,7 +69,7 @@ export default function PlannerScreen(): ReactNode {
     defaultValues: { basis: 'miles', hours: '', miles: '', speedMph: '55', stopsMs: '' },
     async onSubmit(request) {
       const { events } = await readRecentLog(database, user.id, clock.now());
-      setPlans(planTrip(buildHosInput(events, company, roundUpToMinute(clock.now())), request));
+      setPlans(planTrip(buildHosInput(events, settings, roundUpToMinute(clock.now())), request));
     },
   });
   const { control } = form;

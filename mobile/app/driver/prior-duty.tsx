@@ -1,4 +1,4 @@
-import { buildHosInput, DAY_MS, type DutyEvent } from '@dutyline/core';
+import { DAY_MS, listPriorDutyDays, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,7 +8,8 @@ import { useAccount } from '../../src/hooks/useAccount';
 import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useRecentLog } from '../../src/hooks/useDriverLog';
 import { useFormatter } from '../../src/hooks/useFormatter';
-import { useToday } from '../../src/hooks/useLogDate';
+import { useLogToday } from '../../src/hooks/useLogDate';
+import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
 import { listPriorDates } from '../../src/lib/duty-log/priorDates';
@@ -22,10 +23,11 @@ const schema = z.object({
 function PriorDutyForm({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { dutyTracker, clock } = useServices();
-  const { user, company } = useAccount();
-  const dates = listPriorDates(events, useToday(), company.timezone);
-  const { priorDuty = [] } = buildHosInput(events, company, clock.now());
+  const { dutyTracker } = useServices();
+  const { user } = useAccount();
+  const settings = useLogSettings();
+  const dates = listPriorDates(events, useLogToday(), settings);
+  const priorDuty = listPriorDutyDays(events, settings);
   const textByDate = Object.fromEntries(priorDuty.map(({ date, onDutyMs }) => [date, formatClock(onDutyMs)]));
 
   const form = useSchemaForm({

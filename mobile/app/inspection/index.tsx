@@ -14,7 +14,7 @@ import { PAPER_COLOR } from '../../src/constants/theme';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useExitAttempts } from '../../src/hooks/useExitAttempts';
 import { useRoadsideReport } from '../../src/hooks/useInspection';
-import { useToday } from '../../src/hooks/useLogDate';
+import { useLogToday } from '../../src/hooks/useLogDate';
 import { useServices } from '../../src/hooks/useServices';
 
 const SWIPE_EDGE_WIDTH = 32;
@@ -24,7 +24,7 @@ export default function InspectionScreen(): ReactNode {
   const { session, i18n } = useServices();
   const { user } = useAccount();
   const query = useRoadsideReport();
-  const { firstDate, lastDate } = getRoadsideRange(useToday());
+  const { firstDate, lastDate } = getRoadsideRange(useLogToday());
   const [date, setDate] = useState(lastDate);
   const isLogEmpty = query.data !== undefined && buildTimeline(query.data.rangeEvents).length === 0;
   const [isAskingPin, setIsAskingPin] = useState(false);

@@ -1,4 +1,11 @@
-import { buildEldReport, transferRoutes, type DateRange, type EldReport, type Transfer } from '@dutyline/core';
+import {
+  buildEldReport,
+  getLogSettings,
+  transferRoutes,
+  type DateRange,
+  type EldReport,
+  type Transfer,
+} from '@dutyline/core';
 import { useState } from 'react';
 import { shareOutputFiles, type AuditFiles } from '../lib/inspection/auditFiles';
 import { shareLogPdfs } from '../lib/inspection/logHtml';
@@ -30,6 +37,7 @@ export function useAuditExport(range: DateRange): AuditExport {
           ...records,
           ...range,
           driver,
+          settings: getLogSettings({ user: driver, company: context.account.company }),
           company: context.account.company,
           nowMs: clock.now(),
         });

@@ -36,3 +36,10 @@ export function useRefreshedFleet(): Fleet {
   });
   return useFleet();
 }
+
+/** True for an owner who is the company's only active driver, and so has no use for an office's features. */
+export function useIsOwnerOperator(): boolean {
+  const { user } = useAccount();
+  const { drivers } = useFleet();
+  return user.role === 'owner' && !drivers.some(({ id, active }) => active && id !== user.id);
+}

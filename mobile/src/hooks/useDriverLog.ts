@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { DRIVER_LOG_TOPICS, readDriverLog, readRecentLog, type DriverLog } from '../lib/duty-log/readDriverLog';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
+import { useLogSettings } from './useLogSettings';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 
@@ -23,5 +24,5 @@ export function useRecentLog(): UseQueryResult<DriverLog> {
 
 /** Evaluates `events` at the present time, and again as time passes. */
 export function useLogEvaluation(events: DutyEvent[]): LogEvaluation<DutyEvent> {
-  return evaluateLog(events, useAccount().company, useNow());
+  return evaluateLog(events, useLogSettings(), useNow());
 }

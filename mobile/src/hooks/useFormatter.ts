@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Formatter } from '../utils/formatters';
-import { useAccount } from './useAccount';
+import { useLogSettings } from './useLogSettings';
 
 export function useFormatter(): Formatter {
   const { t } = useTranslation();
-  return new Formatter(t, useAccount().company.timezone);
+  return new Formatter(t, useLogSettings());
+}
+
+/** A driver compares a deadline with the phone's and the dash's clocks, not with the home terminal's. */
+export function useDeadlineFormatter(): Formatter {
+  const { t } = useTranslation();
+  return new Formatter(t, new Intl.DateTimeFormat().resolvedOptions().timeZone);
 }

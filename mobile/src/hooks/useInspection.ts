@@ -1,4 +1,4 @@
-import { getRoadsideRange, SECOND_MS, type EldReport } from '@dutyline/core';
+import { getDateRangeInterval, getRoadsideRange, SECOND_MS, type EldReport } from '@dutyline/core';
 import type { TFunction } from 'i18next';
 import { DRIVER_LOG_TOPICS } from '../lib/duty-log/readDriverLog';
 import { buildOwnReport, readOwnReportRecords } from '../lib/inspection/ownReport';
@@ -8,7 +8,8 @@ import type { QueryState } from './types';
 import { useAccount } from './useAccount';
 import { useFleet, useServerInfo } from './useCompanyState';
 import { useLocalQuery } from './useLocalQuery';
-import { useToday } from './useLogDate';
+import { useLogToday } from './useLogDate';
+import { useLogSettings } from './useLogSettings';
 import { useNow } from './useNow';
 import { useOwnRecords, type OwnRecord } from './useOwnRecords';
 import { useServices } from './useServices';
@@ -19,7 +20,7 @@ export function useDocumentContext(t: TFunction): DocumentContext {
   const account = useAccount();
   const { vehicles } = useFleet();
   const { eldRegistration } = useServerInfo();
-  return { t, account, vehicles, eldRegistration, formatter: new Formatter(t, account.company.timezone) };
+  return { t, account, vehicles, eldRegistration, formatter: new Formatter(t, useLogSettings()) };
 }
 
 /** Returns the context of a regulatory document, which is in English whatever the user's language. */
@@ -33,12 +34,11 @@ export function useRoadsideReport(): QueryState<EldReport> {
   const account = useAccount();
   const fleet = useFleet();
   const nowMs = useNow();
-  const range = getRoadsideRange(useToday());
+  const range = getRoadsideRange(useLogToday());
   const key = [
     'roadsideReport',
     account.user.id,
-    account.company.timezone,
-    range,
+    getDateRangeInterval(range.firstDate, range.lastDate, useLogSettings()),
     fleet.recentUnassignedDrives,
     fleet.claimedDriveIds,
   ];

@@ -2,6 +2,8 @@ import {
   getDateRangeInterval,
   getReminderRange,
   listWaitingDates,
+  MINUTE_MS,
+  roundUpToMinute,
   type Drive,
   type DutyEvent,
   type EditRequest,
@@ -18,7 +20,9 @@ import { useFleet } from './useCompanyState';
 import { useDriverLog } from './useDriverLog';
 import { useEquipment } from './useDutyView';
 import { useLocalQuery } from './useLocalQuery';
-import { useToday } from './useLogDate';
+import { useLogToday } from './useLogDate';
+import { useLogSettings } from './useLogSettings';
+import { useNow } from './useNow';
 import { useServices } from './useServices';
 
 export function useEditRequests(): UseQueryResult<EditRequest[]> {
@@ -36,11 +40,11 @@ export function usePreviewEvents(range: Interval): UseQueryResult<DutyEvent[]> {
 }
 
 export function useWaitingDates(): string[] {
-  const { timezone } = useAccount().company;
-  const today = useToday();
-  const { firstDate, lastDate } = getReminderRange(today);
-  const events = useDriverLog(getDateRangeInterval(firstDate, lastDate, timezone)).data?.events;
-  return useMemo(() => listWaitingDates(events ?? [], today, timezone), [events, today, timezone]);
+  const settings = useLogSettings();
+  const minuteEndMs = roundUpToMinute(useNow(MINUTE_MS) + 1) - 1;
+  const { firstDate, lastDate } = getReminderRange(useLogToday());
+  const events = useDriverLog(getDateRangeInterval(firstDate, lastDate, settings)).data?.events;
+  return useMemo(() => listWaitingDates(events ?? [], settings, minuteEndMs), [events, settings, minuteEndMs]);
 }
 
 /** The selected vehicle's unclaimed driving of the last 8 days. */

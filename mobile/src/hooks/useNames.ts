@@ -1,9 +1,10 @@
-import { getFullName } from '@dutyline/core';
+import { getFullName, type User } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
 import type { Option } from './types';
 import { useFleet } from './useCompanyState';
 
 interface Names {
+  findDriver(driverId: string | null): User | undefined;
   getDriverName(driverId: string | null): string;
   getUnitNumber(vehicleId: string): string;
   getTruckName(vehicleId: string): string;
@@ -27,6 +28,7 @@ export function useNames(): Names {
   const getUnitNumber = (vehicleId: string): string => findById(vehicles, vehicleId)?.unitNumber ?? '';
   const getTruckName = (vehicleId: string): string => t('vehicles.truck', { unitNumber: getUnitNumber(vehicleId) });
   return {
+    findDriver: (driverId) => findById(drivers, driverId),
     getDriverName(driverId) {
       const driver = findById(drivers, driverId);
       return driver ? getFullName(driver) : t('drivers.unknown');

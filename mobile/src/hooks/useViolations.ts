@@ -15,7 +15,7 @@ export function useViolations(): QueryState<Violation[]> {
   const stored = useLocalQuery(['violations', user.id], VIOLATION_TOPICS, (reader) =>
     readStoredViolations(reader, user.id),
   );
-  if (!stored.data || !log?.hasHistory || user.exemptFlag) return stored;
+  if (!stored.data || !log?.hasHistory) return stored;
 
   const stops = listStopsInDriving(log.events);
   const data = mergeViolations(user.id, stored.data, violations, nowMs).map((violation) => {

@@ -17,6 +17,7 @@ import { verifyInstallation } from './installation/verifyInstallation';
 import { createI18n, LANGUAGE_SETTING } from './language/i18n';
 import { LanguageSetting } from './language/LanguageSetting';
 import { LocationTracker } from './location/LocationTracker';
+import { monitorRadii } from './location/monitorRadii';
 import { PositionRecorder } from './location/PositionRecorder';
 import { PinStore } from './pin/PinStore';
 import { createQueryClient } from './queries/queryClient';
@@ -139,6 +140,7 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
   };
   services.locationTracker.startTracking();
   new PositionRecorder(services).startRecording();
+  monitorRadii(services);
   await services.backgroundService.startService();
   guardAgainstTermination(services);
   services.sensorRecorder.startRecording();

@@ -2,9 +2,11 @@ import {
   DAY_MS,
   findNearestTown,
   getLogDate,
+  getTimezoneAt,
   HOUR_MS,
   MINUTE_MS,
   SENSOR_UNITS,
+  type Calendar,
   type Coordinates,
   type DayHours,
   type DecimalSeparator,
@@ -34,11 +36,11 @@ export function formatClock(durationMs: number): string {
   return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
 }
 
-/** Formats values in one language, with times in the company's time zone. */
+/** Formats values in one language, with times in the home terminal's time zone. */
 export class Formatter {
   constructor(
     private readonly t: TFunction,
-    private readonly timezone: string,
+    private readonly calendar: Calendar,
   ) {}
 
   formatNumber(value: number, options: Intl.NumberFormatOptions = { maximumFractionDigits: 0 }): string {
@@ -95,7 +97,20 @@ export class Formatter {
   }
 
   getLogDate(instant: Instant): string {
-    return getLogDate(new Date(instant).getTime(), this.timezone);
+    return getLogDate(new Date(instant).getTime(), this.calendar);
+  }
+
+  getTimezone(instant: Instant): string {
+    return getTimezoneAt(new Date(instant).getTime(), this.calendar);
+  }
+
+  /** Unlike a log day, a calendar day always starts at midnight. */
+  getCalendarDate(instant: Instant): string {
+    return getLogDate(new Date(instant).getTime(), this.getTimezone(instant));
+  }
+
+  formatTimeOfDay(minute: number): string {
+    return this.formatInstant(minute * MINUTE_MS, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
   }
 
   hasTwelveHourClock(): boolean {
@@ -156,7 +171,7 @@ export class Formatter {
 
   private formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
     const locale = this.t('format.locale');
-    const zonedOptions = { timeZone: this.timezone, ...options };
+    const zonedOptions = { timeZone: this.getTimezone(instant), ...options };
     const format = getCachedFormat(
       dateFormatCache,
       [locale, zonedOptions],

@@ -7,12 +7,13 @@ import { CertifySheet } from '../../../src/components/log-edits/CertifySheet';
 import { DailyLogView } from '../../../src/components/logs/DailyLogView';
 import { useAccount } from '../../../src/hooks/useAccount';
 import { useDriverLog } from '../../../src/hooks/useDriverLog';
-import { useLogDate, useToday } from '../../../src/hooks/useLogDate';
+import { useLogDate, useLogToday } from '../../../src/hooks/useLogDate';
+import { useLogSettings } from '../../../src/hooks/useLogSettings';
 import { useServices } from '../../../src/hooks/useServices';
 
 function useEmptyState(date: string): EmptyStateProps {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useLogToday();
   if (date !== today) return { icon: 'reader-outline', title: t('logs.emptyDay') };
   return {
     icon: 'reader-outline',
@@ -26,7 +27,7 @@ export default function DriverLogsScreen(): ReactNode {
   const { company } = useAccount();
   const [date, setDate] = useLogDate();
   const [isCertifying, setIsCertifying] = useState(false);
-  const query = useDriverLog(getDayInterval(date, company.timezone));
+  const query = useDriverLog(getDayInterval(date, useLogSettings()));
   return (
     <ScreenLayout isTab isFullWidth scrolls={false}>
       <DailyLogView

@@ -1,4 +1,4 @@
-import { hasSensorAlert, needsSignOff } from '@dutyline/core';
+import { CLOCK_BY_RULE, hasSensorAlert, needsSignOff } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
 import { useFleet, useManagerAlerts } from '../../hooks/useCompanyState';
 import type { Detail } from '../../hooks/useDetailPane';
@@ -40,7 +40,7 @@ export function useAlertCategories(): AlertCategory[] {
   const fleet = useFleet();
   const today = useToday();
   const [latestEvent] = alerts.safetyEvents;
-  const safetyDate = latestEvent ? formatter.getLogDate(latestEvent.at) : today;
+  const safetyDate = latestEvent ? formatter.getCalendarDate(latestEvent.at) : today;
   return [
     {
       href: '/manager/violations',
@@ -49,7 +49,7 @@ export function useAlertCategories(): AlertCategory[] {
       title: t('violations.title'),
       ...summarizeItems(alerts.violations, ({ driverId, rule }) => [
         getDriverName(driverId),
-        t(`violations.rules.${rule}`),
+        t(`violations.rules.${CLOCK_BY_RULE[rule]}`),
       ]),
     },
     {

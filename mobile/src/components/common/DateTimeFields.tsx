@@ -1,10 +1,10 @@
-import { getDayStartMs, getLogDate, MINUTE_MS } from '@dutyline/core';
+import { getDayStartMs, HOUR_MS, MINUTE_MS } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { DateTimePickerProps } from '../../adapters/types';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useLogDate';
+import { useTimezone } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { FULL_DATE } from '../../utils/formatters';
@@ -21,10 +21,10 @@ interface PickerFieldProps extends Pick<DateTimePickerProps, 'mode' | 'valueMs' 
 function PickerField({ label, errorCode, isEmpty, ...picker }: PickerFieldProps): ReactNode {
   const formatter = useFormatter();
   const { DateTimePicker } = useServices().adapters;
-  const { timezone } = useAccount().company;
+  const timezone = formatter.getTimezone(picker.valueMs);
   const [isOpen, setIsOpen] = useState(false);
   const isDate = picker.mode === 'date';
-  const date = formatter.getLogDate(picker.valueMs);
+  const date = formatter.getCalendarDate(picker.valueMs);
   const isThisYear = date.slice(0, 4) === useToday().slice(0, 4);
   const text = isDate
     ? formatter.formatDate(date, isThisYear ? undefined : FULL_DATE)
@@ -44,10 +44,16 @@ function PickerField({ label, errorCode, isEmpty, ...picker }: PickerFieldProps)
   );
 }
 
-/** Picks a date up to today. */
+/** Returns where a date picker opens. Noon has the same date in the zone of every terminal. */
+function getNoonMs(date: string, timezone: string, maximumMs: number): number {
+  return Math.min(maximumMs, getDayStartMs(date, timezone) + 12 * HOUR_MS);
+}
+
+/** Picks a date, by default up to today. */
 export function DateField({
   date,
   initialDate,
+  allowsFuture,
   onChange,
   ...field
 }: {
@@ -56,23 +62,26 @@ export function DateField({
   date: string;
   /** Where the picker opens while `date` is empty. */
   initialDate?: string;
+  allowsFuture?: boolean;
   onChange: (date: string) => void;
 }): ReactNode {
-  const { timezone } = useAccount().company;
+  const timezone = useTimezone();
+  const formatter = useFormatter();
+  const nowMs = useNow(MINUTE_MS);
   const today = useToday();
   return (
     <PickerField
       {...field}
       mode="date"
       isEmpty={date === ''}
-      valueMs={getDayStartMs(date || initialDate || today, timezone)}
-      maximumMs={useNow(MINUTE_MS)}
-      onSelect={(valueMs) => onChange(getLogDate(valueMs, timezone))}
+      valueMs={getNoonMs(date || initialDate || today, timezone, allowsFuture ? Infinity : nowMs)}
+      maximumMs={allowsFuture ? undefined : nowMs}
+      onSelect={(valueMs) => onChange(formatter.getCalendarDate(valueMs))}
     />
   );
 }
 
-/** Picks an instant in the company's time zone. */
+/** Picks an instant in the home terminal's time zone. */
 export function DateTimeField({
   label,
   dateLabel,
@@ -92,7 +101,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: FormFieldProps<Values, Output> & { label: string; initialDate?: string }): ReactNode {
+}: FormFieldProps<Values, Output> & { label: string; initialDate?: string; allowsFuture?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return <DateField {...props} date={field.value} errorCode={fieldState.error?.message} onChange={field.onChange} />;
 }

@@ -2,7 +2,7 @@ import { addDays, getDayStartMs, getLogDate, type DateRange } from '@dutyline/co
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
+import { useTimezone } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from './AppText';
@@ -16,14 +16,23 @@ interface PeriodNavigatorProps {
   title: string;
   subtitle?: string;
   labels: { previous: string; next: string; choose: string };
+  /** The last date that can be shown. By default it is today. */
+  lastDate?: string;
   /** Receives a date within the period to show. */
   onChange: (date: string) => void;
 }
 
 /** Steps through days, weeks or quarters up to the present one, and opens the date picker. */
-export function PeriodNavigator({ range, title, subtitle, labels, onChange }: PeriodNavigatorProps): ReactNode {
+export function PeriodNavigator({
+  range,
+  title,
+  subtitle,
+  labels,
+  lastDate,
+  onChange,
+}: PeriodNavigatorProps): ReactNode {
   const { DateTimePicker } = useServices().adapters;
-  const { timezone } = useAccount().company;
+  const timezone = useTimezone();
   const nowMs = useNow();
   const [isPickingDate, setIsPickingDate] = useState(false);
 
@@ -46,7 +55,7 @@ export function PeriodNavigator({ range, title, subtitle, labels, onChange }: Pe
       <IconButton
         icon="chevron-forward"
         label={labels.next}
-        disabled={range.lastDate >= getLogDate(nowMs, timezone)}
+        disabled={range.lastDate >= (lastDate ?? getLogDate(nowMs, timezone))}
         onPress={() => onChange(addDays(range.lastDate, 1))}
       />
       {isPickingDate && (

@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useId, useLayoutEffect, useStat
 import { I18nContext, I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccountContext } from '../../hooks/useAccount';
+import { ViewedDriverContext } from '../../hooks/useLogSettings';
 
 type SetSheet = (id: string, sheet: ReactNode) => void;
 
@@ -34,21 +35,24 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Renders `children` in the SheetHost. They keep the account and the language, but are outside the screen's navigation context. */
+/** Renders `children` in the SheetHost. They keep the account, the viewed driver and the language, but are outside the screen's navigation context. */
 export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
   const id = useId();
   const setSheet = useContext(SheetContext);
   const account = useContext(AccountContext);
+  const viewedDriver = useContext(ViewedDriverContext);
   const { i18n } = useContext(I18nContext);
   useLayoutEffect(
     () =>
       setSheet?.(
         id,
         <I18nextProvider i18n={i18n}>
-          <AccountContext value={account}>{children}</AccountContext>
+          <AccountContext value={account}>
+            <ViewedDriverContext value={viewedDriver}>{children}</ViewedDriverContext>
+          </AccountContext>
         </I18nextProvider>,
       ),
-    [setSheet, id, account, i18n, children],
+    [setSheet, id, account, viewedDriver, i18n, children],
   );
   useLayoutEffect(() => () => setSheet?.(id, null), [setSheet, id]);
   return null;

@@ -3,7 +3,7 @@ import { Switch } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
 import { ListRow } from './ListRow';
 
-interface SwitchRowProps {
+export interface SwitchRowProps {
   title: string;
   detail?: string;
   value: boolean;

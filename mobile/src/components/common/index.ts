@@ -32,3 +32,4 @@ export * from './LayoutArea';
 export * from './SplitView';
 export * from './DeleteButton';
 export * from './ExportButtons';
+export * from './TownField';

@@ -1,7 +1,8 @@
-import { CYCLE_RULES, TIMEZONES, type Timezone } from '@dutyline/core';
+import { TIMEZONES, type Timezone } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { listRuleSetOptions } from '../../lib/duty-log/ruleTexts';
 import { FormSelectField, FormTextField, ValueField } from '../common';
 
 interface CompanyFieldsProps {
@@ -24,7 +25,7 @@ export function CompanyFields({ namePrefix = '', lockedTimezone }: CompanyFields
       />
       {lockedTimezone ? (
         <ValueField
-          label={t('company.timezone')}
+          label={t('company.reportTimezone')}
           text={t(`timezones.${lockedTimezone}`)}
           icon="lock-closed-outline"
           hint={t('errors.timezone_locked')}
@@ -42,11 +43,7 @@ export function CompanyFields({ namePrefix = '', lockedTimezone }: CompanyFields
         control={control}
         name={`${namePrefix}cycleRule`}
         label={t('company.cycle')}
-        options={CYCLE_RULES.map((value) => ({
-          value,
-          label: t(`company.cycles.${value}`),
-          detail: t(`company.cycleDetails.${value}`),
-        }))}
+        options={listRuleSetOptions(t)}
       />
     </>
   );

@@ -6,7 +6,7 @@ import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { joinLines } from '../../utils/formatters';
 import { DetailRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
-import { ExceptionBadges } from '../hos/ExceptionBadges';
+import { RuleBadges } from '../hos/RuleBadges';
 import { DriverPage } from './DriverPage';
 import { DriverStatusBadge, useLastSyncText } from './DriverStatus';
 
@@ -14,7 +14,7 @@ const MAX_DRIVERS_WITHOUT_SEARCH = 8;
 
 function DriverRow({ summary }: { summary: DriverSummary }): ReactNode {
   const { t } = useTranslation();
-  const { driver, remainingMs, uncertifiedDates, exceptions } = summary;
+  const { driver, remainingMs, uncertifiedDates } = summary;
   return (
     <DetailRow
       title={getFullName(driver)}
@@ -27,7 +27,7 @@ function DriverRow({ summary }: { summary: DriverSummary }): ReactNode {
       element={<DriverPage id={driver.id} />}
     >
       {driver.active && <ClockStrip remainingMs={remainingMs} />}
-      <ExceptionBadges exceptions={exceptions} />
+      <RuleBadges {...summary} />
     </DetailRow>
   );
 }

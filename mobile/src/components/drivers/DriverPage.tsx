@@ -5,15 +5,14 @@ import { COLOR } from '../../constants/theme';
 import { useManagerAlerts } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import { formatRuleSet } from '../../lib/duty-log/ruleTexts';
 import { joinDetails } from '../../utils/formatters';
 import { AppText, Card, LinkRow, ListCard, QueryView, Row, ScreenLayout, ValueRow } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
-import { ExceptionBadges } from '../hos/ExceptionBadges';
+import { RuleBadges } from '../hos/RuleBadges';
 import { PendingRequestList } from '../log-edits/PendingRequestList';
 import { ActivationButton } from './ActivationButton';
-import { DriverPermissions } from './DriverPermissions';
 import { DriverStatusBadge, useLastSyncText } from './DriverStatus';
-import { ExemptSetting } from './ExemptSetting';
 
 function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
           <AppText variant="detail">{lastSyncText}</AppText>
         </Row>
         <ClockStrip remainingMs={remainingMs} />
-        <ExceptionBadges exceptions={summary.exceptions} />
+        <RuleBadges {...summary} />
       </Card>
       <ListCard>
         <LinkRow
@@ -47,6 +46,12 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
             href={`/manager/drivers/${driver.id}/logs?date=${uncertifiedDates[0]}`}
           />
         )}
+        <LinkRow
+          icon="options-outline"
+          title={t('rules.title')}
+          detail={joinDetails(formatRuleSet(t, summary.cycleRule), driver.exemptFlag && t('exempt.title'))}
+          href={`/manager/drivers/${driver.id}/rules`}
+        />
       </ListCard>
       <PendingRequestList driverId={driver.id} />
       <ListCard>
@@ -54,8 +59,7 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
         <ValueRow label={t('drivers.license')} value={`${driver.licenseState} ${driver.licenseNumber}`} />
         <ValueRow label={t('drivers.eldUsername')} value={driver.eldUsername} />
       </ListCard>
-      <DriverPermissions driver={driver} />
-      <ExemptSetting driver={driver} />
+
       <ActivationButton user={driver} status={summary.currentStatus?.status} lastSyncText={lastSyncText} />
     </>
   );

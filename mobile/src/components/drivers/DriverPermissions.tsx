@@ -1,20 +1,17 @@
-import { companyRoutes, type User, type UserSettings } from '@dutyline/core';
+import type { User } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useMutationSender } from '../../hooks/useServerQuery';
 import { ErrorNotice, ListCard, SwitchRow } from '../common';
+import { useSettingsSender } from './useSettingsSender';
 
 export const SPECIAL_STATUS_SETTINGS = ['allowsPersonalConveyance', 'allowsYardMoves'] as const;
 
 export function DriverPermissions({ driver }: { driver: User }): ReactNode {
   const { t } = useTranslation();
   const { company } = useAccount();
-  const sendMutation = useMutationSender();
-  const update = useAsyncAction((body: Partial<UserSettings>) =>
-    sendMutation(companyRoutes.updateUser, { params: { id: driver.id }, body }),
-  );
+  const update = useAsyncAction(useSettingsSender(driver));
   return (
     <>
       <ListCard title={t('company.specialStatuses')}>

@@ -1,21 +1,18 @@
-import { annotationSchema, companyRoutes, type User } from '@dutyline/core';
+import { annotationSchema, type User } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useMutationSender } from '../../hooks/useServerQuery';
 import { AppText, ErrorNotice, ListCard, NoteSheet, SwitchRow } from '../common';
+import { useSettingsSender } from './useSettingsSender';
 
-const REASON_PRESETS = ['shortHaul', 'oldEngine', 'driveaway'] as const;
+const REASON_PRESETS = ['oldEngine', 'driveaway'] as const;
 
 export function ExemptSetting({ driver }: { driver: User }): ReactNode {
   const { t } = useTranslation();
-  const sendMutation = useMutationSender();
+  const saveSettings = useSettingsSender(driver);
   const [isAskingReason, setIsAskingReason] = useState(false);
   const saveReason = (exemptReason: string | null): Promise<unknown> =>
-    sendMutation(companyRoutes.updateUser, {
-      params: { id: driver.id },
-      body: { exemptFlag: exemptReason !== null, exemptReason },
-    });
+    saveSettings({ exemptFlag: exemptReason !== null, exemptReason });
   const removal = useAsyncAction(() => saveReason(null));
 
   return (

@@ -1,13 +1,14 @@
-import { CLOCK_NAMES, findLimitingClock, type DutyEvent } from '@dutyline/core';
+import { findLimitingClock, findOpenShortHaulShift, getAvailableMs, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation, useRecentLog } from '../../hooks/useDriverLog';
 import { useDutyView } from '../../hooks/useDutyView';
+import { useDeadlineFormatter } from '../../hooks/useFormatter';
 import { useIsWide } from '../../hooks/useLayout';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
-import { Formatter } from '../../utils/formatters';
 import { AppText, Badge, Column, Row } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { useEldBadges, useMalfunctionBadge } from '../eld/EldIndicators';
@@ -35,12 +36,13 @@ function TimeRing({ events }: { events: DutyEvent[] }): ReactNode {
 
 function Deadlines({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
-  // The driver compares this time with the phone's and the dash's clocks, not with the home terminal's.
-  const formatter = new Formatter(t, new Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const formatter = useDeadlineFormatter();
   const nowMs = useNow();
-  const { remainingMs, currentEvent } = useLogEvaluation(events);
+  const { remainingMs, currentEvent, usage } = useLogEvaluation(events);
+  const shortHaulShift = findOpenShortHaulShift(events, useLogSettings(), nowMs);
+  if (usage.rules.areLimitsWaived) return null;
   const limitingClock = findLimitingClock(remainingMs);
-  const availableMs = remainingMs[limitingClock];
+  const availableMs = getAvailableMs(remainingMs);
 
   return (
     <>
@@ -51,7 +53,14 @@ function Deadlines({ events }: { events: DutyEvent[] }): ReactNode {
             : t('driving.parkNow')}
         </AppText>
       )}
-      <ClockStrip isLarge remainingMs={remainingMs} clocks={CLOCK_NAMES.filter((clock) => clock !== limitingClock)} />
+      <ClockStrip isLarge remainingMs={remainingMs} omittedClock={limitingClock} />
+      {shortHaulShift && (
+        <AppText variant="emphasis" isCentered>
+          {shortHaulShift.fullLogReason
+            ? t(`shortHaul.reasons.${shortHaulShift.fullLogReason}`)
+            : t('shortHaul.returnBy', { time: formatter.formatTime(shortHaulShift.returnByMs) })}
+        </AppText>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { findLimitingClock, RULE_BY_CLOCK, type DutyEvent } from '@dutyline/core';
+import { findLimitingClock, getAvailableMs, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,9 +12,10 @@ import { getClockColor } from '../hos/clockColor';
 function OperatorCountdown({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { remainingMs } = useLogEvaluation(events);
+  const { remainingMs, usage } = useLogEvaluation(events);
+  if (usage.rules.isSuspended) return null;
   const limitingClock = findLimitingClock(remainingMs);
-  const availableMs = remainingMs[limitingClock];
+  const availableMs = getAvailableMs(remainingMs);
   return (
     <Row accessible gap="md" style={styles.banner}>
       <AppText variant="total" color={getClockColor(availableMs)}>
@@ -23,9 +24,7 @@ function OperatorCountdown({ events }: { events: DutyEvent[] }): ReactNode {
       <Column grows>
         <AppText variant="emphasis">{t('team.isDriving', { name: user.firstName })}</AppText>
         <AppText variant="detail">
-          {availableMs > 0
-            ? t(`driving.until.${limitingClock}`)
-            : t(`violations.rules.${RULE_BY_CLOCK[limitingClock]}`)}
+          {availableMs > 0 ? t(`driving.until.${limitingClock}`) : t(`violations.rules.${limitingClock}`)}
         </AppText>
       </Column>
     </Row>
@@ -34,9 +33,8 @@ function OperatorCountdown({ events }: { events: DutyEvent[] }): ReactNode {
 
 /** The countdown of the driver at the wheel, above their co-driver's records. */
 export function OperatorBanner(): ReactNode {
-  const { user } = useAccount();
   const log = useRecentLog().data;
-  return log?.hasHistory && !user.exemptFlag ? <OperatorCountdown events={log.events} /> : null;
+  return log?.hasHistory ? <OperatorCountdown events={log.events} /> : null;
 }
 
 const styles = StyleSheet.create({ banner: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm } });

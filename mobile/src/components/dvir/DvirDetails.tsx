@@ -23,7 +23,7 @@ export function DvirDetails({ dvir }: { dvir: DvirWithDefects }): ReactNode {
   const context = useDocumentContext(t);
   const [signedDefect, setSignedDefect] = useState<Defect | null>(null);
   const sharing = useAsyncAction(() =>
-    adapters.documents.sharePdf(`DVIR-${formatter.getLogDate(dvir.signedAt)}.pdf`, buildDvirHtml(dvir, context)),
+    adapters.documents.sharePdf(`DVIR-${formatter.getCalendarDate(dvir.signedAt)}.pdf`, buildDvirHtml(dvir, context)),
   );
 
   return (

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useDriverLogDates } from '../../hooks/useLogDate';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../utils/formatters';
@@ -13,6 +14,7 @@ import { describeMalfunction } from './describeMalfunction';
 export function MalfunctionsPage(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const getDriverLogDate = useDriverLogDates();
   const { getDriverName, getTruckName } = useNames();
   const query = usePagedServerQuery(malfunctionRoutes.list, (offset) => ({ query: { offset } }));
 
@@ -29,7 +31,7 @@ export function MalfunctionsPage(): ReactNode {
       )}
       onPress={
         driverId
-          ? () => router.push(`/manager/drivers/${driverId}/logs?date=${formatter.getLogDate(startAt)}`)
+          ? () => router.push(`/manager/drivers/${driverId}/logs?date=${getDriverLogDate(driverId, startAt)}`)
           : undefined
       }
     />

@@ -15,7 +15,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
 import { COLOR, getTintStyle, PAPER_COLOR, SPACING, STATUS_COLOR } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { buildGridGeometry, getGridTimeMs, getGridX, type GridGeometry } from '../../lib/duty-log/gridGeometry';
 import { formatClock } from '../../utils/formatters';
@@ -90,10 +89,10 @@ export function DutyGrid({
   renderOverlay,
 }: DutyGridProps): ReactNode {
   const { t } = useTranslation();
-  const { company } = useAccount();
+
   const formatter = useFormatter();
   const [width, setWidth] = useState(0);
-  const geometry = buildGridGeometry(day, entries, company.timezone, width, GRID_HEIGHT);
+  const geometry = buildGridGeometry(day, entries, formatter.getTimezone(day.startMs), width, GRID_HEIGHT);
   const axisText = {
     variant: 'axis',
     color: (isPaper ? PAPER_COLOR : COLOR).secondaryText,

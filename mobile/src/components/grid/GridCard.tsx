@@ -2,7 +2,7 @@ import { buildDailyLog, MINUTE_MS, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { AppText, Card, Column } from '../common';
 import { DutyGrid, type DutyGridProps } from './DutyGrid';
@@ -17,7 +17,7 @@ export function GridCard(grid: DutyGridProps): ReactNode {
 
 /** A titled grid of one day of `events`. */
 export function DayGrid({ title, events, date }: { title: string; events: DutyEvent[]; date: string }): ReactNode {
-  const log = buildDailyLog(events, date, useAccount().company.timezone, useNow(MINUTE_MS));
+  const log = buildDailyLog(events, date, useLogSettings(), useNow(MINUTE_MS));
   return (
     <Column gap="xs">
       <AppText variant="overline">{title}</AppText>

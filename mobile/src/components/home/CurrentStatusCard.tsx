@@ -1,4 +1,4 @@
-import { findLimitingClock, type DutyEvent, type LogEvaluation } from '@dutyline/core';
+import { findLimitingClock, getAvailableMs, type DutyEvent, type LogEvaluation } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -14,13 +14,21 @@ export function CurrentStatusCard({ hos }: { hos: LogEvaluation<DutyEvent> }): R
   const formatter = useFormatter();
   const nowMs = useNow();
   const { currentEvent, remainingMs } = hos;
+  const { areLimitsWaived } = hos.usage.rules;
   const limitingClock = findLimitingClock(remainingMs);
-  const availableMs = remainingMs[limitingClock];
+  const availableMs = getAvailableMs(remainingMs);
 
   return (
     <Card>
       <Row gap="gutter">
-        <Column accessible aria-label={t('home.availableLabel', { duration: formatter.formatDuration(availableMs) })}>
+        <Column
+          accessible
+          aria-label={
+            areLimitsWaived
+              ? t('rules.limitsWaived')
+              : t('home.availableLabel', { duration: formatter.formatDuration(availableMs) })
+          }
+        >
           <AvailableTimeRing
             hos={hos}
             size={RING_SIZE}
@@ -42,7 +50,9 @@ export function CurrentStatusCard({ hos }: { hos: LogEvaluation<DutyEvent> }): R
           ) : (
             <AppText variant="emphasis">{t('logs.empty')}</AppText>
           )}
-          <AppText variant="detail">{t('home.limitedBy', { clock: t(`hos.clocks.${limitingClock}`) })}</AppText>
+          {!areLimitsWaived && (
+            <AppText variant="detail">{t('home.limitedBy', { clock: t(`hos.clocks.${limitingClock}`) })}</AppText>
+          )}
         </Column>
       </Row>
     </Card>

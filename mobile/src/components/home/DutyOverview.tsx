@@ -1,20 +1,30 @@
-import { resolveEvents, type DutyStatus } from '@dutyline/core';
+import {
+  getRulesAt,
+  listAllowedCycleRules,
+  listClaimableExemptions,
+  resolveEvents,
+  type DutyStatus,
+} from '@dutyline/core';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation } from '../../hooks/useDriverLog';
 import { useIsWide } from '../../hooks/useLayout';
+import { useLogSettings } from '../../hooks/useLogSettings';
+import { useNow } from '../../hooks/useNow';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
-import { Column, Notice, Row } from '../common';
+import { Button, Column, Notice, Row } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { AccessEndedNotice } from '../driving/AccessEndedNotice';
 import { isFuelStop, ReceiptOffer } from '../fuel/ReceiptOffer';
 import { ClockGrid } from '../hos/ClockGrid';
-import { ExceptionBadges } from '../hos/ExceptionBadges';
 import { RestProgressCard } from '../hos/RestProgressCard';
+import { RuleBadges } from '../hos/RuleBadges';
 import { SplitGuidance } from '../hos/SplitGuidance';
 import { InspectionButton } from '../inspection/InspectionButton';
 import { RecordingWarning } from '../recording/RecordingWarning';
+import { ShortHaulCard } from '../rules/ShortHaulCard';
 import { StatusButtons } from '../status/StatusButtons';
 import { StatusSheet } from '../status/StatusSheet';
 import { SyncFailureNotice } from '../sync/SyncFailureNotice';
@@ -27,7 +37,7 @@ import { OpenViolationNotice, StoppedNearLimitNotice } from './LimitNotices';
 import { MissingLocationPrompt } from './MissingLocationPrompt';
 import { PermissionPrompt } from './PermissionPrompt';
 import { PriorDutyPrompt } from './PriorDutyPrompt';
-import { SpecialStatusNotice } from './SpecialStatusNotice';
+import { SettingChangeNotice } from './SettingChangeNotice';
 import { TaskList } from './TaskList';
 
 export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
@@ -36,6 +46,13 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
   const hos = useLogEvaluation(resolveEvents(log.events));
   const [requestedStatus, setRequestedStatus] = useState<DutyStatus | null>(null);
   const isWide = useIsWide();
+  const settings = useLogSettings();
+  const nowMs = useNow();
+  const { cycleRule, ruleSet, exemptions } = hos.usage.rules;
+  const hasRuleChoices =
+    listAllowedCycleRules(getRulesAt(settings, nowMs)).length > 1 ||
+    listClaimableExemptions(settings, ruleSet, nowMs).length > 0;
+  const canUseShortHaul = ruleSet.exemptions.includes('SHORT_HAUL') && !exemptions.includes('WELL_SERVICE');
 
   const statusCard = log.hasHistory ? (
     <CurrentStatusCard hos={hos} />
@@ -45,7 +62,11 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
   const clocks = (
     <>
       {log.hasHistory && <ClockGrid hos={hos} />}
-      <ExceptionBadges exceptions={hos.usage.exceptions} />
+      <RuleBadges
+        cycleRule={cycleRule}
+        exemptions={exemptions.filter((exemption) => exemption !== 'SHORT_HAUL')}
+        exceptions={hos.usage.exceptions}
+      />
     </>
   );
 
@@ -72,15 +93,24 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
         <EquipmentPrompt />
         <MissingLocationPrompt events={log.events} />
         <SyncFailureNotice />
-        <SpecialStatusNotice />
+        <SettingChangeNotice />
         {hos.currentEvent && isFuelStop(hos.currentEvent) && <ReceiptOffer startAt={hos.currentEvent.startAt} />}
         <TeamCard />
         <UnsafeDefectNotice />
         <UnassignedDrivePrompt events={log.events} />
+        {log.hasHistory && user.shortHaul && canUseShortHaul && <ShortHaulCard shortHaul={user.shortHaul} />}
         {!isWide && clocks}
         {log.hasHistory && <TaskList />}
         {!isWide && <InspectionButton />}
         <DropAndHookButton />
+        {hasRuleChoices && (
+          <Button
+            variant="secondary"
+            icon="options-outline"
+            label={t('rules.title')}
+            onPress={() => router.push('/driver/rules')}
+          />
+        )}
         <SplitGuidance events={log.events} />
         {log.hasHistory && hos.currentEvent && <RestProgressCard hos={hos} status={hos.currentEvent.status} />}
         {log.hasHistory && <PriorDutyPrompt events={log.events} />}

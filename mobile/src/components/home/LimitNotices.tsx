@@ -1,4 +1,4 @@
-import { findLimitingClock, type HosResult } from '@dutyline/core';
+import { CLOCK_BY_RULE, getAvailableMs, type HosResult } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,18 +21,18 @@ export function OpenViolationNotice(): ReactNode {
     startedWhileStopped ? t('violations.whileStopped') : '',
   );
   return (
-    <Notice tone="error" title={t(`violations.rules.${rule}`)} text={text}>
+    <Notice tone="error" title={t(`violations.rules.${CLOCK_BY_RULE[rule]}`)} text={text}>
       <Button variant="secondary" label={t('violations.view')} onPress={() => router.push('/driver/violations')} />
     </Notice>
   );
 }
 
-export function StoppedNearLimitNotice({ hos: { remainingMs } }: { hos: HosResult }): ReactNode {
+export function StoppedNearLimitNotice({ hos: { remainingMs, usage } }: { hos: HosResult }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { operatorId, isStoppedInDriving } = useDutyView();
-  const isNearLimit = remainingMs[findLimitingClock(remainingMs)] <= NEAR_LIMIT_MS;
-  if (!isStoppedInDriving || operatorId !== user.id || !isNearLimit || user.exemptFlag) return null;
+  const isNearLimit = getAvailableMs(remainingMs) <= NEAR_LIMIT_MS;
+  if (!isStoppedInDriving || operatorId !== user.id || !isNearLimit || usage.rules.isSuspended) return null;
   return (
     <Notice
       tone="warning"

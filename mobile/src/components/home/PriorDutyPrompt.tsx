@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useLogDate';
+import { useLogToday } from '../../hooks/useLogDate';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { StoredValue } from '../../lib/database/storedValues';
 import { listPriorDates } from '../../lib/duty-log/priorDates';
@@ -12,9 +13,9 @@ import { Button, Notice, Row, useFailureToast } from '../common';
 export function PriorDutyPrompt({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
   const reportFailure = useFailureToast();
-  const { user, company } = useAccount();
+  const { user } = useAccount();
   const [isDismissed, saveIsDismissed] = useStoredValue(new StoredValue<boolean>(`isPriorDutyDismissed.${user.id}`));
-  const hasPriorDates = listPriorDates(events, useToday(), company.timezone).length > 0;
+  const hasPriorDates = listPriorDates(events, useLogToday(), useLogSettings()).length > 0;
   if (isDismissed !== null || !hasPriorDates || events.some(({ priorDuty }) => priorDuty)) return null;
 
   return (

@@ -1,4 +1,12 @@
-import { getDurationMs, listPendingRests, type ClockName, type HosResult, type PendingRest } from '@dutyline/core';
+import {
+  getDurationMs,
+  getRestEndMs,
+  HOUR_MS,
+  listPendingRests,
+  type ClockName,
+  type HosResult,
+  type PendingRest,
+} from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -10,6 +18,7 @@ import { AppText, ListCard, ModalSheet, Notice, ValueRow } from '../common';
 const REST_KIND_BY_CLOCK: Record<ClockName, PendingRest['kind']> = {
   drive: 'reset',
   window: 'reset',
+  onDuty: 'reset',
   break: 'break',
   cycle: 'restart',
 };
@@ -17,10 +26,9 @@ const REST_KIND_BY_CLOCK: Record<ClockName, PendingRest['kind']> = {
 function getClockUsage({ usage }: HosResult, clock: ClockName): { startMs: number; countedMs: number } {
   if (clock === 'break') return { startMs: usage.break.lastBreakEndMs, countedMs: usage.break.drivingMs };
   if (clock === 'cycle') return { startMs: usage.cycle.startMs, countedMs: usage.cycle.onDutyMs };
-  return {
-    startMs: usage.shift.calculationPointMs,
-    countedMs: clock === 'drive' ? usage.shift.drivingMs : usage.shift.windowMs,
-  };
+  const { calculationPointMs, drivingMs, windowMs, onDutyMs } = usage.shift;
+  const countedMsByClock = { drive: drivingMs, window: windowMs, onDuty: onDutyMs };
+  return { startMs: calculationPointMs, countedMs: countedMsByClock[clock] };
 }
 
 function RecapList({ hos }: { hos: HosResult }): ReactNode {
@@ -54,16 +62,20 @@ export function ClockExplanationSheet({
   const nowMs = useNow();
   const { startMs, countedMs } = getClockUsage(hos, clock);
   const { excludedRest, calculationPointMs, resetEndMs } = hos.usage.shift;
-  const isShiftClock = clock === 'drive' || clock === 'window';
+  const isShiftClock = REST_KIND_BY_CLOCK[clock] === 'reset';
+  const { ruleSet, restartMs } = hos.usage.rules;
+  const restartText = restartMs === null ? t('hos.noRestart') : t('hos.restartRule', { hours: restartMs / HOUR_MS });
   const restoringRest = listPendingRests(hos, 'OFF').find(({ kind }) => kind === REST_KIND_BY_CLOCK[clock]);
 
   return (
     <ModalSheet title={t(`hos.clockTitles.${clock}`)} onClose={onClose}>
       <AppText>
         {t(`hos.clockRules.${clock}`, {
-          limit: formatter.formatDuration(hos.limitMs[clock]),
-          dayCount: hos.recap.length,
+          limit: formatter.formatDuration(hos.limitMs[clock] ?? 0),
+          dayCount: ruleSet.dayCount,
+          hours: ruleSet.resetMs / HOUR_MS,
         })}
+        {clock === 'cycle' && ` ${restartText}`}
       </AppText>
       <ListCard>
         <ValueRow
@@ -77,9 +89,12 @@ export function ClockExplanationSheet({
             value={formatter.formatDuration(getDurationMs(excludedRest))}
           />
         )}
-        <ValueRow label={t('hos.remaining')} value={formatter.formatDuration(hos.remainingMs[clock])} />
+        <ValueRow label={t('hos.remaining')} value={formatter.formatDuration(hos.remainingMs[clock] ?? 0)} />
         {restoringRest && countedMs > 0 && (
-          <ValueRow label={t('hos.resetsAt')} value={formatter.formatDateTime(nowMs + restoringRest.remainingMs)} />
+          <ValueRow
+            label={t('hos.resetsAt')}
+            value={formatter.formatDateTime(getRestEndMs(nowMs, restoringRest.remainingMs))}
+          />
         )}
       </ListCard>
       {isShiftClock && calculationPointMs !== resetEndMs && <Notice icon="bed-outline" text={t('hos.splitApplied')} />}

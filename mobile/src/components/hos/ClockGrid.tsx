@@ -1,4 +1,4 @@
-import { CLOCK_NAMES, type ClockName, type HosResult } from '@dutyline/core';
+import { listClocks, type ClockName, type HosResult } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,18 +8,18 @@ import { AppText, CARD_SURFACE, ProgressBar, Row, Touchable } from '../common';
 import { getClockColor } from './clockColor';
 import { ClockExplanationSheet } from './ClockExplanationSheet';
 
-/** The four countdowns. Tapping one explains it. */
+/** The countdowns that apply. Tapping one explains it. */
 export function ClockGrid({ hos }: { hos: HosResult }): ReactNode {
   const { t } = useTranslation();
   const [explainedClock, setExplainedClock] = useState<ClockName | null>(null);
   return (
     <Row gap="md" align="stretch" wraps>
-      {CLOCK_NAMES.map((clock) => {
-        const remainingMs = hos.remainingMs[clock];
+      {listClocks(hos.limitMs).map(({ clock, durationMs: limitMs }) => {
+        const remainingMs = hos.remainingMs[clock] ?? 0;
         const texts = {
           name: t(`hos.clocks.${clock}`),
           remaining: formatClock(remainingMs),
-          limit: formatClock(hos.limitMs[clock]),
+          limit: formatClock(limitMs),
         };
         return (
           <Touchable
@@ -35,11 +35,11 @@ export function ClockGrid({ hos }: { hos: HosResult }): ReactNode {
               </AppText>
               <AppText variant="detail">{t('hos.ofLimit', { limit: texts.limit })}</AppText>
             </Row>
-            <ProgressBar fraction={remainingMs / hos.limitMs[clock]} color={getClockColor(remainingMs)} />
+            <ProgressBar fraction={remainingMs / limitMs} color={getClockColor(remainingMs)} />
           </Touchable>
         );
       })}
-      {explainedClock && (
+      {explainedClock && explainedClock in hos.limitMs && (
         <ClockExplanationSheet clock={explainedClock} hos={hos} onClose={() => setExplainedClock(null)} />
       )}
     </Row>

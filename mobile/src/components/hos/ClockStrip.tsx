@@ -1,4 +1,4 @@
-import { CLOCK_NAMES, type ClockName, type ClockValues } from '@dutyline/core';
+import { listClocks, type ClockName, type ClockValues } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -11,26 +11,27 @@ const MAX_FONT_SCALE = 1.15;
 
 interface ClockStripProps {
   remainingMs: ClockValues;
-  clocks?: readonly ClockName[];
+  omittedClock?: ClockName;
   isLarge?: boolean;
 }
 
 /** Remaining hours on one line. */
-export function ClockStrip({ remainingMs, clocks = CLOCK_NAMES, isLarge }: ClockStripProps): ReactNode {
+export function ClockStrip({ remainingMs, omittedClock, isLarge }: ClockStripProps): ReactNode {
   const { t } = useTranslation();
+  const clocks = listClocks(remainingMs).filter(({ clock }) => clock !== omittedClock);
   return (
     <Row justify={isLarge ? 'space-evenly' : 'space-between'} wraps>
-      {clocks.map((clock) => (
+      {clocks.map(({ clock, durationMs }) => (
         <Column key={clock} accessible align={isLarge ? 'center' : 'flex-start'}>
           <AppText variant="overline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t(`hos.clocks.${clock}`)}
           </AppText>
           <AppText
             variant={isLarge ? 'title' : 'heading'}
-            color={getClockColor(remainingMs[clock], COLOR.text)}
+            color={getClockColor(durationMs, COLOR.text)}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {formatClock(remainingMs[clock])}
+            {formatClock(durationMs)}
           </AppText>
         </Column>
       ))}

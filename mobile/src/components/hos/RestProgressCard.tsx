@@ -1,4 +1,11 @@
-import { listPendingRests, roundUpToMinute, type DutyStatus, type HosResult } from '@dutyline/core';
+import {
+  getRestEndMs,
+  HOUR_MS,
+  listPendingRests,
+  roundUpToMinute,
+  type DutyStatus,
+  type HosResult,
+} from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_COLOR } from '../../constants/theme';
@@ -7,7 +14,6 @@ import { useNow } from '../../hooks/useNow';
 import { formatClock } from '../../utils/formatters';
 import { AppText, ListCard, ListRow, ProgressBar } from '../common';
 
-/** Rest times round up, so that a driver who leaves at the time shown has completed the rest. */
 export function RestProgressCard({ hos, status }: { hos: HosResult; status: DutyStatus }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -19,8 +25,8 @@ export function RestProgressCard({ hos, status }: { hos: HosResult; status: Duty
       {rests.map(({ kind, requiredMs, remainingMs }) => (
         <ListRow
           key={kind}
-          title={t(`hos.rests.${kind}`)}
-          detail={t('hos.restCompletesAt', { time: formatter.formatDateTime(roundUpToMinute(nowMs + remainingMs)) })}
+          title={t(`hos.rests.${kind}`, { hours: requiredMs / HOUR_MS })}
+          detail={t('hos.restCompletesAt', { time: formatter.formatDateTime(getRestEndMs(nowMs, remainingMs)) })}
           trailing={<AppText variant="heading">{formatClock(roundUpToMinute(remainingMs))}</AppText>}
         >
           <ProgressBar fraction={1 - remainingMs / requiredMs} color={STATUS_COLOR.SB} />

@@ -1,16 +1,17 @@
 import {
   buildHosInput,
-  evaluateHos,
+  buildHosLog,
   extendLog,
   findSecondSplitRest,
   getDurationMs,
+  getHosState,
   roundUpToMinute,
   type DutyEvent,
 } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { formatClock } from '../../utils/formatters';
 import { Notice } from '../common';
@@ -19,19 +20,20 @@ import { Notice } from '../common';
 export function SplitGuidance({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const log = buildHosInput(events, useAccount().company, useNow());
+  const log = buildHosLog(buildHosInput(events, useLogSettings(), useNow()));
   const secondRest = findSecondSplitRest(log);
   if (!secondRest) return null;
 
-  const { remainingMs } = evaluateHos(extendLog(log, secondRest.status, secondRest.remainingMs));
+  const { remainingMs } = getHosState(extendLog(log, secondRest.status, secondRest.remainingMs));
   const durations = {
     first: formatter.formatDuration(getDurationMs(secondRest.firstRest)),
     second: formatter.formatDuration(roundUpToMinute(secondRest.requiredMs)),
   };
-  const outcome = t('split.outcome', {
-    drive: formatClock(remainingMs.drive),
-    window: formatClock(remainingMs.window),
-  });
+  const drive = formatClock(Math.min(remainingMs.drive, remainingMs.onDuty ?? Infinity));
+  const outcome =
+    remainingMs.window === undefined
+      ? t('split.driveOutcome', { drive })
+      : t('split.outcome', { drive, window: formatClock(remainingMs.window) });
   return (
     <Notice
       icon="bed-outline"

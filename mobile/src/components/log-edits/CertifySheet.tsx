@@ -5,7 +5,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDriverLog } from '../../hooks/useDriverLog';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useToday } from '../../hooks/useLogDate';
+import { useLogToday } from '../../hooks/useLogDate';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useServices } from '../../hooks/useServices';
 import { certifyDates } from '../../lib/duty-tracking/driverActions';
 import { AppText, Button, Column, ErrorNotice, ModalSheet, Notice, QueryView, Row } from '../common';
@@ -28,8 +29,8 @@ export function CertifySheet({ dates, reason, onClose, onCertified = onClose }: 
   const formatter = useFormatter();
   const services = useServices();
   const account = useAccount();
-  const today = useToday();
-  const log = useDriverLog(getDateRangeInterval(dates[0] ?? today, dates.at(-1) ?? today, account.company.timezone));
+  const today = useLogToday();
+  const log = useDriverLog(getDateRangeInterval(dates[0] ?? today, dates.at(-1) ?? today, useLogSettings()));
   const certification = useAsyncAction(() => certifyDates(services, account, dates).then(onCertified));
 
   const footer = (

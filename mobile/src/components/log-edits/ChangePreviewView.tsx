@@ -1,5 +1,6 @@
 import {
-  CLOCK_NAMES,
+  CLOCK_BY_RULE,
+  listClocks,
   MINUTE_MS,
   previewChange,
   type DutyEvent,
@@ -9,8 +10,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { formatClock, joinDetails } from '../../utils/formatters';
 import { Column, ListCard, Notice, ValueRow } from '../common';
@@ -22,11 +23,11 @@ const MAX_SHOWN_DAYS = 3;
 export function ChangePreviewView({ events, change }: { events: DutyEvent[]; change: LogChange }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { company } = useAccount();
+
   const nowMs = useNow(MINUTE_MS);
-  const preview = previewChange(events, change, company, nowMs);
+  const preview = previewChange(events, change, useLogSettings(), nowMs);
   const describeViolation = ({ rule, startedAt }: HosViolation): string =>
-    joinDetails(t(`violations.rules.${rule}`), formatter.formatDateTime(startedAt));
+    joinDetails(t(`violations.rules.${CLOCK_BY_RULE[rule]}`), formatter.formatDateTime(startedAt));
 
   return (
     <>
@@ -62,11 +63,10 @@ export function ChangePreviewView({ events, change }: { events: DutyEvent[]; cha
         </Column>
       ))}
       <ListCard title={t('edits.clocks')}>
-        {CLOCK_NAMES.map((clock) => {
-          const [before, after] = [
-            formatClock(preview.remainingBeforeMs[clock]),
-            formatClock(preview.remainingAfterMs[clock]),
-          ];
+        {listClocks(preview.remainingAfterMs).map(({ clock, durationMs }) => {
+          const beforeMs = preview.remainingBeforeMs[clock];
+          const before = beforeMs === undefined ? '–' : formatClock(beforeMs);
+          const after = formatClock(durationMs);
           return (
             <ValueRow
               key={clock}

@@ -1,5 +1,6 @@
 import {
   expandToLogDays,
+  getLogSettings,
   listDatesToCertifyFirst,
   listEditHistory,
   parseTimeRange,
@@ -12,6 +13,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePreviewEvents } from '../../hooks/useLogEdits';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useServices } from '../../hooks/useServices';
 import { answerEditRequest } from '../../lib/log-edits/recordLogEdit';
 import { joinDetails } from '../../utils/formatters';
@@ -32,7 +34,8 @@ function AcceptanceSheet({
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
-  const uncertifiedDates = listDatesToCertifyFirst(events, request, account.company.timezone);
+  const settings = useLogSettings();
+  const uncertifiedDates = listDatesToCertifyFirst(events, request, settings);
   if (uncertifiedDates.length > 0)
     return (
       <CertifySheet
@@ -74,7 +77,7 @@ function PendingRequest({ request, canReject, onRejected }: EditRequestRowProps)
     <QueryView query={usePreviewEvents(parseTimeRange(proposed))}>
       {(events) => (
         <>
-          {listEditHistory(events, expandToLogDays(proposed, account.company.timezone))
+          {listEditHistory(events, expandToLogDays(proposed, getLogSettings(account)))
             .filter(({ id }) => id === request.id)
             .map((entry) => (
               <ChangeSummary key={entry.id} {...entry} />

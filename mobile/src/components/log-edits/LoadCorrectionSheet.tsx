@@ -11,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
@@ -55,7 +56,7 @@ export function IncompleteLoadNotice({ events, date }: { events: DutyEvent[]; da
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMs = useNow(MINUTE_MS);
-  const log = buildDailyLog(events, date, useAccount().company.timezone, nowMs);
+  const log = buildDailyLog(events, date, useLogSettings(), nowMs);
   const [isCorrecting, setIsCorrecting] = useState(false);
   if (nowMs < log.endMs || !isLoadIncomplete(log)) return null;
 

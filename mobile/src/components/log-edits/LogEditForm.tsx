@@ -10,6 +10,7 @@ import {
   planEdit,
   timestampSchema,
   toTimeRange,
+  type Calendar,
   type DutyEvent,
   type EditIntent,
   type LogChange,
@@ -19,6 +20,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { navigateBack } from '../../hooks/useDetailPane';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
@@ -42,7 +44,7 @@ interface LogEditFormProps {
   onSave: (intent: EditIntent) => Promise<unknown>;
 }
 
-function buildDefaultIntent({ events, date, target }: LogEditFormProps, timezone: string, nowMs: number): EditIntent {
+function buildDefaultIntent({ events, date, target }: LogEditFormProps, calendar: Calendar, nowMs: number): EditIntent {
   const timeline = buildTimeline(events);
   const event = timeline.find(({ id }) => id === target.eventId);
   const texts = { manualLocation: '', note: event?.note ?? '', annotation: '' };
@@ -52,7 +54,7 @@ function buildDefaultIntent({ events, date, target }: LogEditFormProps, timezone
     return { ...texts, eventId: event?.id ?? null, status: event?.status ?? 'OFF', startAt, endAt };
   }
 
-  const day = getDayInterval(date, timezone);
+  const day = getDayInterval(date, calendar);
   const endMs = Math.min(day.startMs + 13 * HOUR_MS, Math.floor(nowMs / MINUTE_MS) * MINUTE_MS);
   return {
     ...texts,
@@ -68,7 +70,8 @@ export function LogEditForm(props: LogEditFormProps): ReactNode {
   const services = useServices();
   const { company } = useAccount();
   const nowMs = useNow();
-  const [defaultValues] = useState(() => buildDefaultIntent(props, company.timezone, nowMs));
+  const settings = useLogSettings();
+  const [defaultValues] = useState(() => buildDefaultIntent(props, settings, nowMs));
   const [review, setReview] = useState<{ intent: EditIntent; change: LogChange } | null>(null);
 
   const buildChange = (intent: EditIntent): LogChange =>
@@ -104,7 +107,7 @@ export function LogEditForm(props: LogEditFormProps): ReactNode {
       <PeriodFields
         form={form}
         events={events}
-        log={buildDailyLog(change ? applyChange(events, change) : events, date, company.timezone, nowMs)}
+        log={buildDailyLog(change ? applyChange(events, change) : events, date, settings, nowMs)}
       />
       <StatusPicker
         value={draft.status}

@@ -1,10 +1,12 @@
 import {
   buildDailyLog,
+  filterLogRequiredDates,
   isAutomaticDriving,
   isWhollyImported,
   listCertifications,
   selectEventsWithin,
   selectUncertifiedDates,
+  TIMELINE_MARGIN_MS,
   type DailyLog,
   type DutyEvent,
 } from '@dutyline/core';
@@ -13,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
 import type { QueryState } from '../../hooks/types';
-import { useAccount } from '../../hooks/useAccount';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
 import {
@@ -33,7 +35,7 @@ import { EditHistoryButton } from '../log-edits/EditHistoryButton';
 import type { EditTarget } from '../log-edits/editTarget';
 import { RefusedEditNotice } from '../log-edits/RefusedEditNotice';
 import { DayNavigator } from './DayNavigator';
-import { ExceptionClaimNotice } from './ExceptionClaimNotice';
+import { DayRuleNotices } from './DayRuleNotices';
 import { LoadButton } from './LoadButton';
 import { LogEntryRow } from './LogEntryRow';
 
@@ -60,11 +62,13 @@ function DayView({
   log,
 }: DailyLogViewProps & Pick<DriverLog, 'events'> & Partial<DriverLog> & { log: DailyLog }): ReactNode {
   const { t } = useTranslation();
-  const { timezone } = useAccount().company;
+  const settings = useLogSettings();
+  const knownUntilMs = Math.min(useNow(), log.endMs + TIMELINE_MARGIN_MS);
   const [selectedEventId, setSelectedEventId] = useState<string>();
   const [drivingEvent, setDrivingEvent] = useState<DutyEvent | null>(null);
   const selectedEntry = log.entries.find(({ event }) => event.id === selectedEventId);
-  const isCertified = selectUncertifiedDates(events, [date], timezone).length === 0;
+  const isCertified = selectUncertifiedDates(events, [date], settings).length === 0;
+  const needsCertification = !isCertified && filterLogRequiredDates(events, [date], settings, knownUntilMs).length > 0;
 
   const header = (
     <>
@@ -75,13 +79,11 @@ function DayView({
         highlight={selectedEntry}
         onSelectTime={(atMs) => setSelectedEventId(log.entries.findLast(({ startMs }) => startMs <= atMs)?.event.id)}
       />
-      {log.exceptionClaims.map((claim) => (
-        <ExceptionClaimNotice key={claim.id} claim={claim} />
-      ))}
+      <DayRuleNotices events={events} day={log} />
       {log.importedDay && <Notice icon="download-outline" text={t('logImports.importedDay', log.importedDay)} />}
       {!isWhollyImported(log) && (
         <Row wraps style={styles.actions}>
-          {log.entries.length > 0 && (isCertified || !onCertify) && (
+          {log.entries.length > 0 && (isCertified || (needsCertification && !onCertify)) && (
             <Badge
               icon={isCertified ? 'checkmark' : undefined}
               color={isCertified ? COLOR.success : COLOR.warning}
@@ -117,7 +119,7 @@ function DayView({
         emptyState={emptyState}
         onRefresh={onRefresh}
       />
-      {onCertify && !isCertified && (
+      {onCertify && needsCertification && (
         <View style={styles.certify}>
           <Button
             label={t(listCertifications(events, date).length > 0 ? 'certification.again' : 'certification.thisDay')}
@@ -141,7 +143,7 @@ function DayView({
 export function DailyLogView(props: DailyLogViewProps): ReactNode {
   const { t } = useTranslation();
   const { date, query, onChangeDate } = props;
-  const log = buildDailyLog(query.data?.events ?? [], date, useAccount().company.timezone, useNow());
+  const log = buildDailyLog(query.data?.events ?? [], date, useLogSettings(), useNow());
   return (
     <>
       <DayNavigator date={date} drivenMiles={log.drivenMiles} onChange={onChangeDate} />

@@ -1,7 +1,10 @@
+import { getDayRule } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLogToday } from '../../hooks/useLogDate';
+import { useLogSettings } from '../../hooks/useLogSettings';
+import { describeDayRule } from '../../lib/duty-log/ruleTexts';
 import { joinDetails } from '../../utils/formatters';
 import { PeriodNavigator } from '../common';
 
@@ -16,13 +19,17 @@ export function DayNavigator({
 }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { timezone } = useAccount().company;
+  const dayRule = getDayRule(date, useLogSettings());
   return (
     <PeriodNavigator
       range={{ firstDate: date, lastDate: date }}
       title={formatter.formatDate(date, { weekday: 'long', month: 'short', day: 'numeric' })}
-      subtitle={joinDetails(t(`timezones.${timezone}`), drivenMiles > 0 && formatter.formatMiles(drivenMiles))}
+      subtitle={joinDetails(
+        describeDayRule(t, formatter, dayRule),
+        drivenMiles > 0 && formatter.formatMiles(drivenMiles),
+      )}
       labels={{ previous: t('logs.previousDay'), next: t('logs.nextDay'), choose: t('logs.chooseDate') }}
+      lastDate={useLogToday()}
       onChange={onChange}
     />
   );

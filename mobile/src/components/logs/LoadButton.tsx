@@ -2,7 +2,7 @@ import type { DailyLog } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { useToday } from '../../hooks/useLogDate';
+import { useLogToday } from '../../hooks/useLogDate';
 import { BadgeButton } from '../common';
 import { LoadCorrectionSheet } from '../log-edits/LoadCorrectionSheet';
 
@@ -10,7 +10,7 @@ import { LoadCorrectionSheet } from '../log-edits/LoadCorrectionSheet';
 export function LoadButton({ log }: { log: DailyLog }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  if (log.date >= useToday() || log.entries.length === 0) return null;
+  if (log.date >= useLogToday() || log.entries.length === 0) return null;
   return (
     <>
       <BadgeButton

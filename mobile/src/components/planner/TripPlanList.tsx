@@ -3,6 +3,7 @@ import {
   getDayInterval,
   getDurationMs,
   getOverlapMs,
+  HOUR_MS,
   listDates,
   roundUpToMinute,
   type RestStrategy,
@@ -11,8 +12,8 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { AppText, Badge, Column, ListCard, ListRow } from '../common';
 import { DutyGrid } from '../grid/DutyGrid';
 import { StatusTag } from '../status/StatusBadge';
@@ -21,7 +22,7 @@ import { StatusTag } from '../status/StatusBadge';
 export function TripPlanList({ plans, deadlineMs }: { plans: TripPlan[]; deadlineMs: number | null }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { timezone } = useAccount().company;
+  const settings = useLogSettings();
   const [strategy, setStrategy] = useState<RestStrategy>();
   const selectedPlan = plans.find((plan) => plan.strategy === strategy) ?? plans[0];
   if (!selectedPlan?.steps[0]) return null;
@@ -44,7 +45,7 @@ export function TripPlanList({ plans, deadlineMs }: { plans: TripPlan[]; deadlin
           <ListRow
             key={plan.strategy}
             title={formatter.formatDateTime(plan.arrivalMs)}
-            detail={t(`planner.strategies.${plan.strategy}`)}
+            detail={t(`planner.strategies.${plan.strategy}`, { hours: plan.longRestMs / HOUR_MS })}
             trailing={renderDeadlineBadge(plan)}
             isSelected={plan === selectedPlan}
             onPress={() => setStrategy(plan.strategy)}
@@ -52,7 +53,7 @@ export function TripPlanList({ plans, deadlineMs }: { plans: TripPlan[]; deadlin
         ))}
       </ListCard>
       {listDates(formatter.getLogDate(selectedPlan.steps[0].startMs), formatter.getLogDate(arrivalMs)).map((date) => {
-        const day = getDayInterval(date, timezone);
+        const day = getDayInterval(date, settings);
         const entries = steps
           .filter((step) => getOverlapMs(step, day) > 0)
           .map((step) => ({ ...step, ...clampInterval(step, day) }));

@@ -29,7 +29,7 @@ export function SensorChart({ record, kind, thresholds: { minimum, maximum } }: 
   const { startMs, endMs } = parseTimeRange(record);
   const formatTick = (atMs: number): string =>
     endMs - startMs > 2 * DAY_MS
-      ? formatter.formatDate(formatter.getLogDate(atMs), { month: 'short', day: 'numeric' })
+      ? formatter.formatDate(formatter.getCalendarDate(atMs), { month: 'short', day: 'numeric' })
       : formatter.formatTime(atMs);
 
   return (

@@ -38,7 +38,7 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
   const times =
     period === 'day'
       ? {}
-      : toTimeRange(getDateRangeInterval(range.firstDate, range.lastDate, context.account.company.timezone));
+      : toTimeRange(getDateRangeInterval(range.firstDate, range.lastDate, formatter.getTimezone(range.lastDate)));
   const query = useServerQuery(sensorRoutes.listReadings, { params: { id, kind }, query: times });
 
   const selectPeriod = (newPeriod: typeof period): void => {
@@ -59,7 +59,7 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
           ))}
         </ListCard>
         <ExportButtons
-          fileName={`Sensor-${sensor.serial}-${formatter.getLogDate(startAt)}`}
+          fileName={`Sensor-${sensor.serial}-${formatter.getCalendarDate(startAt)}`}
           buildHtml={asset && (() => buildSensorRecordHtml(record, kind, asset, context))}
           downloadCsv={() =>
             sendRequest(readingsCsvRoute, { params: { id, kind }, query: { startAt, endAt, format: 'csv' } })

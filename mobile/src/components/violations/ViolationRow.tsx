@@ -1,9 +1,10 @@
-import { VIOLATION_STATES, type Violation } from '@dutyline/core';
+import { CLOCK_BY_RULE, VIOLATION_STATES, type Violation } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useDriverLogDates } from '../../hooks/useLogDate';
 import { joinDetails } from '../../utils/formatters';
 import { AppText, Button, ChipRow, ErrorNotice, ListRow, Row, type EmptyStateProps } from '../common';
 
@@ -15,19 +16,20 @@ interface ViolationRowProps {
 }
 
 export function ViolationRow({
-  violation: { rule, startedAt, state, startedWhileStopped },
+  violation: { driverId, rule, startedAt, state, startedWhileStopped },
   driverName,
   onOpenLog,
   onAcknowledge,
 }: ViolationRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const getDriverLogDate = useDriverLogDates();
   const acknowledgement = useAsyncAction(onAcknowledge);
   return (
     <ListRow
       icon="warning-outline"
       iconColor={state === 'open' ? COLOR.error : COLOR.secondaryText}
-      title={t(`violations.rules.${rule}`)}
+      title={t(`violations.rules.${CLOCK_BY_RULE[rule]}`)}
       detail={joinDetails(driverName, formatter.formatDateTime(startedAt))}
     >
       {startedWhileStopped && <AppText variant="detail">{t('violations.whileStopped')}</AppText>}
@@ -36,7 +38,7 @@ export function ViolationRow({
           grows
           variant="secondary"
           label={t('violations.viewLog')}
-          onPress={() => onOpenLog(formatter.getLogDate(startedAt))}
+          onPress={() => onOpenLog(getDriverLogDate(driverId, startedAt))}
         />
         {state === 'open' && (
           <Button

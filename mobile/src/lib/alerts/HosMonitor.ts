@@ -1,11 +1,14 @@
 import {
   evaluateLog,
+  findOpenShortHaulShift,
+  getLogSettings,
   listUpcomingLimits,
   MINUTE_MS,
   SECOND_MS,
   toTimestamp,
   type Account,
   type HosViolation,
+  type ShortHaulShift,
   type User,
 } from '@dutyline/core';
 import isDeepEqual from 'fast-deep-equal';
@@ -20,7 +23,13 @@ import { enqueueRecord } from '../records/queueRows';
 import type { Session } from '../session/Session';
 import { listDriverAccounts } from '../session/sessionState';
 import type { AppClock } from '../time/AppClock';
-import { buildHosWarnings, buildViolationNotice, NEAR_LIMIT_MS } from './hosWarnings';
+import {
+  buildFullLogNotice,
+  buildHosWarnings,
+  buildReturnWarnings,
+  buildViolationNotice,
+  NEAR_LIMIT_MS,
+} from './hosWarnings';
 
 interface MonitorDependencies {
   adapters: Pick<AppAdapters, 'clock' | 'createUuid' | 'lifecycle' | 'logger' | 'notifications'>;
@@ -93,41 +102,39 @@ export class HosMonitor {
     const { events, hasHistory } = await database.runTransaction((reader) =>
       readRecentLog(reader, user.id, clock.now()),
     );
-    if (user.exemptFlag || !hasHistory) return [];
+    if (!hasHistory) return [];
+    const settings = getLogSettings({ user, company });
 
     const nowMs = clock.now();
-    const { violations, currentEvent } = evaluateLog(events, company, nowMs);
+    const { violations, currentEvent } = evaluateLog(events, settings, nowMs);
     // From 1 ms earlier, so that a limit reached at this instant still triggers the review that finds its violation.
-    const limits = listUpcomingLimits(events, company, nowMs - 1);
+    const limits = listUpcomingLimits(events, settings, nowMs - 1);
     this.nextLimitMs = Math.min(this.nextLimitMs, ...limits.map(({ atMs }) => atMs));
     // A drive that starts past a limit has no violation at its first instant.
     if (currentEvent?.status === 'D' && Date.parse(currentEvent.startAt) === nowMs) this.nextLimitMs = nowMs;
 
+    const shift = findOpenShortHaulShift(events, settings, nowMs);
+    const mustReturn = shift?.isOnDuty && shift.fullLogReason === null;
+    if (mustReturn) this.nextLimitMs = Math.min(this.nextLimitMs, shift.returnByMs);
+
     // A full disk must not cancel the warnings.
-    await this.reportViolations(user, violations).catch((error: unknown) =>
-      this.dependencies.adapters.logger.logError('queueing a watermark failed', error),
+    await Promise.all([this.reportViolations(user, violations), shift && this.reportFullLog(user, shift)]).catch(
+      (error: unknown) => this.dependencies.adapters.logger.logError('queueing a watermark failed', error),
     );
 
     const { operatorId, isStoppedInDriving } = dutyTracker.store.getState();
     const isStopped = isStoppedInDriving && operatorId === user.id;
     if (operatorId === user.id)
       this.announceStopNearLimit(user, isStopped && limits.some(({ atMs }) => atMs - nowMs <= NEAR_LIMIT_MS));
-    return buildHosWarnings(i18n.t, user, { status: currentEvent?.status, isStopped }, limits);
+    const warnings = buildHosWarnings(i18n.t, user, { status: currentEvent?.status, isStopped }, limits);
+    return mustReturn ? [...warnings, ...buildReturnWarnings(i18n.t, user, shift)] : warnings;
   }
 
-  /** Queues an empty batch when the violations differ from those last reported. Its watermark lets the server see them. */
-  private async reportViolations(driver: User, violations: HosViolation[]): Promise<void> {
+  /** Stores what is reported and queues an empty batch, whose watermark lets the server see it too. */
+  private queueWatermark(driver: User, storedReport: StoredValue<string>, report: string): Promise<void> {
     const { adapters, database, clock } = this.dependencies;
-    const storedViolations = new StoredValue<string>(`reportedViolations.${driver.id}`);
-    const reportedViolations: HosViolation[] = JSON.parse((await storedViolations.read(database)) ?? '[]');
-    if (isDeepEqual(violations, reportedViolations)) return;
-
-    for (const violation of violations) {
-      if (!reportedViolations.some((reported) => isDeepEqual(reported, violation)))
-        this.announceViolation(driver, violation);
-    }
-    await database.runTransaction(async (transaction) => {
-      await storedViolations.write(transaction, JSON.stringify(violations));
+    return database.runTransaction(async (transaction) => {
+      await storedReport.write(transaction, report);
       await enqueueRecord(transaction, {
         kind: 'watermark',
         ownerId: driver.id,
@@ -136,6 +143,30 @@ export class HosMonitor {
         payload: null,
       });
     });
+  }
+
+  private async reportFullLog(driver: User, shift: ShortHaulShift): Promise<void> {
+    const { database, i18n } = this.dependencies;
+    if (shift.fullLogReason === null) return;
+    const notice = buildFullLogNotice(i18n.t, driver, shift);
+    const storedNoticeId = new StoredValue<string>(`reportedFullLog.${driver.id}`);
+    if ((await storedNoticeId.read(database)) === notice.id) return;
+    const wasDelivered = shift.fullLogReason === 'hours' && this.scheduledIds.has(notice.id);
+    if (!wasDelivered) this.noticeListeners.forEach((listener) => listener(notice));
+    await this.queueWatermark(driver, storedNoticeId, notice.id);
+  }
+
+  private async reportViolations(driver: User, violations: HosViolation[]): Promise<void> {
+    const { database } = this.dependencies;
+    const storedViolations = new StoredValue<string>(`reportedViolations.${driver.id}`);
+    const reportedViolations: HosViolation[] = JSON.parse((await storedViolations.read(database)) ?? '[]');
+    if (isDeepEqual(violations, reportedViolations)) return;
+
+    for (const violation of violations) {
+      if (!reportedViolations.some((reported) => isDeepEqual(reported, violation)))
+        this.announceViolation(driver, violation);
+    }
+    await this.queueWatermark(driver, storedViolations, JSON.stringify(violations));
   }
 
   private announceStopNearLimit(driver: User, isStoppedNearLimit: boolean): void {

@@ -1,10 +1,12 @@
 import {
+  CLOCK_BY_RULE,
+  getFullLogKey,
   getViolationId,
   MINUTE_MS,
-  RULE_BY_CLOCK,
   toTimestamp,
   type DutyStatus,
   type HosViolation,
+  type ShortHaulShift,
   type UpcomingLimit,
   type User,
 } from '@dutyline/core';
@@ -19,7 +21,7 @@ export function buildViolationNotice(t: TFunction, driver: User, violation: HosV
   const id = getViolationId(driver.id, violation);
   return {
     id,
-    title: t(`violations.rules.${violation.rule}`),
+    title: t(`violations.rules.${CLOCK_BY_RULE[violation.rule]}`),
     body: t('warnings.violationBody', { name: driver.firstName }),
     subject: { kind: 'ownViolation', id },
   };
@@ -36,9 +38,9 @@ export function buildHosWarnings(
   const isOffDuty = status === 'OFF' || status === 'SB' || status === 'PC';
   const stoppedBody = isStopped ? t('warnings.stoppedBody', values) : undefined;
 
-  return limits.flatMap(({ clock, atMs }) => {
+  return limits.flatMap(({ clock, rule, atMs }) => {
     const violationNotice = buildViolationNotice(t, driver, {
-      rule: RULE_BY_CLOCK[clock],
+      rule,
       startedAt: toTimestamp(atMs),
     });
     const warnings = WARNING_LEAD_MINUTES.map((minutes): ScheduledNotification => ({
@@ -53,4 +55,26 @@ export function buildHosWarnings(
     // Just after the limit, because driving up to the limit itself is legal.
     return [...warnings, { ...violationNotice, body: stoppedBody ?? violationNotice.body, atMs: atMs + 1 }];
   });
+}
+
+/** Builds the two warnings before a short-haul driver must be released, and the notice when that time has passed. */
+export function buildReturnWarnings(t: TFunction, driver: User, shift: ShortHaulShift): ScheduledNotification[] {
+  const notice = buildFullLogNotice(t, driver, shift);
+  const warnings = WARNING_LEAD_MINUTES.map((minutes): ScheduledNotification => ({
+    id: `${notice.id}_${minutes}`,
+    atMs: shift.returnByMs - minutes * MINUTE_MS,
+    title: t('shortHaul.warning', { minutes }),
+    body: t('shortHaul.warningBody', { name: driver.firstName }),
+    subject: { kind: 'hours', id: driver.id },
+  }));
+  return [...warnings, { ...notice, atMs: shift.returnByMs + 1 }];
+}
+
+export function buildFullLogNotice(t: TFunction, driver: User, shift: ShortHaulShift): LocalNotification {
+  return {
+    id: getFullLogKey(driver.id, shift),
+    title: t(`shortHaul.reasons.${shift.fullLogReason ?? 'hours'}`),
+    body: t('shortHaul.fullLogBody', { name: driver.firstName }),
+    subject: { kind: 'ownLog', id: driver.id, date: shift.date },
+  };
 }

@@ -1,4 +1,5 @@
 import {
+  CLAIM_STATUSES,
   compareEvents,
   DUTY_STATUSES,
   readStoredEvent,
@@ -37,7 +38,8 @@ export async function replaceEvent(transaction: Transaction, event: DutyEvent): 
 }
 
 /**
- * Lists a driver's stored events of `interval`, with the neighbouring ones that the timeline needs and the later
+ * Lists a driver's stored events of `interval`, with the neighbouring ones that the timeline needs, the earlier
+ * claims of rule sets and exemptions, and the later
  * certifications of those days. `replacedIds` are active in the table but replaced by an unsent edit.
  */
 export async function listStoredEvents(
@@ -60,9 +62,18 @@ export async function listStoredEvents(
     `SELECT recorded, record_state AS recordState FROM duty_events WHERE driver_id IS ? AND start_at >= ? AND start_at < ?
      UNION ALL
      SELECT recorded, record_state FROM duty_events WHERE driver_id IS ? AND certified_date BETWEEN ? AND ? AND start_at >= ?`,
-    [driverId, startAt, endAt, driverId, startAt, endAt, endAt],
+    [driverId, startAt, endAt, driverId, startAt.slice(0, 10), endAt, endAt],
   );
-  return rows.map(convertRowToEvent).sort(compareEvents);
+  const claimRows = await reader.selectRows<EventRow>(
+    `SELECT recorded, recordState FROM (
+       SELECT recorded, record_state AS recordState,
+         row_number() OVER (PARTITION BY recorded ->> 'claim' ORDER BY start_at DESC, recorded ->> 'seq' DESC) AS recency
+       FROM duty_events INDEXED BY duty_events_by_status
+       WHERE driver_id IS ? AND status IN (SELECT value FROM json_each(?)) AND start_at < ? AND record_state = 'active'
+     ) WHERE recency = 1`,
+    [driverId, JSON.stringify(CLAIM_STATUSES), startAt],
+  );
+  return [...rows, ...claimRows].map(convertRowToEvent).sort(compareEvents);
 }
 
 /** Lists the malfunction and diagnostic events of every user of this phone. */

@@ -77,4 +77,6 @@ export const MIGRATIONS: readonly string[] = [
    SELECT replace(key, 'logCursor.', 'logCompleteSince.'), '"1970-01-01T00:00:00.000Z"' FROM stored_values
    WHERE key LIKE 'logCursor.%' AND value ->> 'hasHistory';
    DELETE FROM stored_values WHERE key LIKE 'logCursor.%';`,
+
+  `CREATE INDEX duty_events_by_status ON duty_events (driver_id, status, start_at);`,
 ];

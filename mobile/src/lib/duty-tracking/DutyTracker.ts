@@ -7,6 +7,7 @@ import {
   type ClockCorrection,
   type DutyInput,
   type DutyState,
+  type LogCalendar,
   type PendingEvent,
 } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
@@ -40,7 +41,9 @@ interface UnsavedChanges {
 /** Runs the duty reducer outside React, and stores its events and state in one transaction. */
 export class DutyTracker implements ClockObserver {
   readonly store = createStore<DutyView>(() => buildDutyView(createDutyState()));
+  /** The company's, for events that have no signed-in driver. */
   timezone = 'UTC';
+  readonly calendarByDriverId = new Map<string | undefined, LogCalendar>();
   private current: UnsavedChanges = { state: createDutyState(), events: [] };
   private savedStateJson = '';
   private lastWriteMs = 0;
@@ -170,7 +173,8 @@ export class DutyTracker implements ClockObserver {
       for (const { draft, ...context } of events) {
         // Unassigned events are uploaded with the token of the vehicle's ELD unit.
         const ownerId = context.driver?.id ?? context.vehicle?.id;
-        if (ownerId) await recordEvent(transaction, draft, { ...context, timezone, ownerId });
+        const calendar = this.calendarByDriverId.get(context.driver?.id) ?? timezone;
+        if (ownerId) await recordEvent(transaction, draft, { ...context, timezone: calendar, ownerId });
       }
       await storedTrackerState.write(transaction, { duty: state, timezone });
       await clock.saveState(transaction);

@@ -1,6 +1,7 @@
 import {
   buildTrackedDriver,
   DIAGNOSTIC,
+  getLogSettings,
   hasUnassignedDiagnostic,
   isRecordingDrive,
   type Account,
@@ -38,6 +39,8 @@ async function applySession({ companyCache, session, dutyTracker }: ConnectionDe
     const isOtherCompany = selectedVehicle !== null && selectedVehicle.companyId !== company.id;
     if (vehicle || isOtherCompany) void dutyTracker.observeInput({ type: 'vehicleUpdated', vehicle: vehicle ?? null });
   }
+  for (const account of listDriverAccounts(state))
+    dutyTracker.calendarByDriverId.set(account.user.id, getLogSettings(account));
   await dutyTracker.observeInput({
     type: 'driversChanged',
     drivers: listDriverAccounts(state).map(buildTrackedDriver),

@@ -3,10 +3,10 @@ import {
   blocksDriving,
   buildCertification,
   buildTimeline,
-  findExceptionRefusal,
   findStatusAt,
   getCombination,
   getDayInterval,
+  getLogSettings,
   isMovingStatus,
   isRepeatedSelection,
   isSameDayContent,
@@ -20,13 +20,12 @@ import {
   type Drive,
   type DutyEvent,
   type Equipment,
-  type HosException,
   type LoadCorrection,
   type StatusSelection,
 } from '@dutyline/core';
 import type { LocalDatabase, SqlReader } from '../database/LocalDatabase';
 import { readCombinationDefects } from '../defects/defects';
-import { readDriverLog, readRecentLog } from '../duty-log/readDriverLog';
+import { readDriverLog } from '../duty-log/readDriverLog';
 import type { CompanyCache } from '../session/CompanyCache';
 import type { Session } from '../session/Session';
 import type { AppClock } from '../time/AppClock';
@@ -113,8 +112,9 @@ async function readNewCertification(
   { user, company }: Account,
   date: string,
 ): Promise<Certification | undefined> {
-  const { events } = await readDriverLog(reader, user.id, getDayInterval(date, company.timezone));
-  const certification = buildCertification(events, date, company.timezone);
+  const settings = getLogSettings({ user, company });
+  const { events } = await readDriverLog(reader, user.id, getDayInterval(date, settings));
+  const certification = buildCertification(events, date, settings);
   const isRepeat = listCertifications(events, date).some((previous) => isSameDayContent(previous, certification));
   return isRepeat ? undefined : certification;
 }
@@ -143,7 +143,7 @@ export function correctDayLoad(
   date: string,
   correction: LoadCorrection,
 ): Promise<void> {
-  const startAt = toTimestamp(getDayInterval(date, company.timezone).endMs - SECOND_MS);
+  const startAt = toTimestamp(getDayInterval(date, getLogSettings({ user, company })).endMs - SECOND_MS);
   const draft = { ...correction, status: 'LOAD_CORRECTION' as const, startAt };
   return dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [draft] });
 }
@@ -154,18 +154,6 @@ export function declineDrive({ dutyTracker }: ActionDependencies, { user }: Acco
     driverId: user.id,
     drafts: [{ status: 'DRIVE_DECLINED', annotatedEventId: id }],
   });
-}
-
-export async function claimException(
-  { database, dutyTracker, clock }: ActionDependencies,
-  { user, company }: Account,
-  exception: HosException,
-  note: string,
-): Promise<void> {
-  const { events } = await database.runTransaction((reader) => readRecentLog(reader, user.id, clock.now()));
-  const refusal = findExceptionRefusal(events, exception, company, clock.now());
-  if (refusal) throw new RefusalError(refusal, `the log rules out ${exception}`);
-  await dutyTracker.performAction({ type: 'eventsEntered', driverId: user.id, drafts: [{ status: exception, note }] });
 }
 
 /** Hands the wheel to one of the two signed-in drivers (49 CFR 395 Appendix A 4.1.4(b)). */

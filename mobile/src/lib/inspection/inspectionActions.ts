@@ -1,4 +1,4 @@
-import { getLogDate, getRoadsideRange, toTimestamp, type Account, type Transfer } from '@dutyline/core';
+import { getLogDate, getLogSettings, getRoadsideRange, toTimestamp, type Account, type Transfer } from '@dutyline/core';
 import type { AppAdapters } from '../../adapters/types';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import type { EnqueueDependencies } from '../records/enqueueNow';
@@ -24,7 +24,7 @@ export async function requestTransfer(
   await dutyTracker.performAction({ type: 'readingRequested', driverId: user.id });
   const transfer: Transfer = {
     ...fields,
-    ...getRoadsideRange(getLogDate(clock.now(), company.timezone)),
+    ...getRoadsideRange(getLogDate(clock.now(), getLogSettings({ user, company }))),
     id: adapters.createUuid(),
     driverId: user.id,
     requestedAt: toTimestamp(clock.now()),

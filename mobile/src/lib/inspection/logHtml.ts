@@ -1,5 +1,6 @@
 import {
   buildReportDay,
+  getDayRule,
   getFullName,
   GRID_ROWS,
   isSpecialStatus,
@@ -11,7 +12,7 @@ import {
 } from '@dutyline/core';
 import type { Documents } from '../../adapters/types';
 import { PAPER_COLOR } from '../../constants/theme';
-import { formatClock, FULL_DATE, joinDetails } from '../../utils/formatters';
+import { formatClock, Formatter, FULL_DATE, joinDetails } from '../../utils/formatters';
 import { buildGridGeometry } from '../duty-log/gridGeometry';
 import { listEventLines, listHeaderFacts, type ReportContext } from '../inspection/officerReport';
 import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Markup } from '../pdf/html';
@@ -78,7 +79,7 @@ export function renderLogPages(context: ReportContext): Markup[] {
       (day) => markup`
       <section>
         <h1>${joinDetails(t('officer.pdfTitle'), driverName, formatter.formatDate(day.date, FULL_DATE))}</h1>
-        ${renderFacts(listHeaderFacts(day, context))}${renderGrid(day, report.company.timezone)}
+        ${renderFacts(listHeaderFacts(day, context))}${renderGrid(day, getDayRule(day.date, report.settings).timezone)}
         ${renderEventTable(listEventLines(day, context), context)}
       </section>`,
     );
@@ -100,7 +101,7 @@ export async function shareLogPdfs(
 ): Promise<void> {
   let sharedCount = 0;
   for (const report of reports) {
-    const pages = renderLogPages({ ...context, report });
+    const pages = renderLogPages({ ...context, report, formatter: new Formatter(context.t, report.settings) });
     if (pages.length === 0) continue;
     await documents.sharePdf(
       `Logs-${report.driver.eldUsername}-${report.firstDate}-to-${report.lastDate}.pdf`,

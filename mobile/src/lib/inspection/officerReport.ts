@@ -1,14 +1,19 @@
 import {
+  describeShortHaulShift,
   DIAGNOSTIC,
-  formatFileDateTime,
+  EXEMPTION_NAMES,
   formatFileEngineHours,
   formatFileMiles,
   formatGeoLocation,
+  formatLocalTime,
   formatRecordName,
   formatSequenceId,
   getCoordinates,
+  getDayRule,
+  getRulesAt,
   getUtcOffsetMinutes,
   hasDeclinedDrive,
+  isCycleRule,
   isDutyStatus,
   isForeignRecord,
   isLoadEvent,
@@ -16,9 +21,12 @@ import {
   isWhollyImported,
   listDistinctTexts,
   roundGridTotals,
+  RULE_SETS,
   translatePresetNote,
+  type CycleRule,
   type EldReport,
   type FaultCode,
+  type HosExemption,
   type ReportDay,
   type UnidentifiedDrive,
 } from '@dutyline/core';
@@ -45,9 +53,17 @@ export interface EventLine {
 /** The daily header of 49 CFR 395 Appendix A 4.8.1.3(b). */
 export function listHeaderFacts(
   day: ReportDay,
-  { t, formatter, eldRegistration, report: { driver, company, nowMs } }: ReportContext,
+  { t, formatter, eldRegistration, report: { driver, company, settings, nowMs } }: ReportContext,
 ): Fact[] {
-  const { vehicles, faults } = day;
+  const { vehicles, faults, appliedRules } = day;
+  const dayRule = getDayRule(day.date, settings);
+  const { terminalName, terminalAddress } = getRulesAt(settings, day.startMs);
+  const exemptReasons = listDistinctTexts(appliedRules.eldExemptions.map(({ reason }) => translatePresetNote(reason)));
+  const exceptionNames = [
+    ...day.exceptionClaims.map(({ status }) => t(`officer.events.${status}`)),
+    ...appliedRules.shortHaulShifts.map(describeShortHaulShift),
+    ...appliedRules.claimedPeriods.map(({ exemption }) => EXEMPTION_NAMES[exemption]),
+  ];
   const formatRanges = (field: 'odometerRange' | 'engineHoursRange', maximumFractionDigits: number): string => {
     const texts = vehicles.map((vehicle) => {
       const rangeText = listDistinctTexts(
@@ -73,7 +89,9 @@ export function listHeaderFacts(
     coDriver: day.coDriverNames.join('; '),
     carrier: combineSources(importedDay?.carrierName, company.name),
     dotNumber: combineSources(importedDay?.dotNumber, company.dotNumber),
-    dayStart: `00:00, UTC−${-getUtcOffsetMinutes(day.endMs - 1, company.timezone) / 60}`,
+    terminal: joinDetails(terminalName, terminalAddress),
+    rules: listDistinctTexts(appliedRules.cycleRules.map(({ cycleRule }) => RULE_SETS[cycleRule].name)).join('; '),
+    dayStart: `${formatLocalTime(day.startMs, dayRule.timezone).slice(-5)}, UTC−${-getUtcOffsetMinutes(day.endMs - 1, dayRule.timezone) / 60}`,
     truck: vehicles.map(({ unitNumber }) => unitNumber).join(', '),
     trailer: day.trailerNumbers.join(', '),
     shippingDocument: day.shippingDocuments.join(', '),
@@ -82,15 +100,13 @@ export function listHeaderFacts(
     miles: formatter.formatNumber(day.drivenMiles),
     onDuty: formatClock(totalsMs.D + totalsMs.ON),
     certified: formatBoolean(day.isCertified),
-    exempt: driver.exemptFlag
-      ? joinDetails(formatBoolean(true), translatePresetNote(driver.exemptReason ?? ''))
-      : formatBoolean(false),
+    exempt: joinDetails(formatBoolean(appliedRules.eldExemptions.length > 0), ...exemptReasons),
     malfunctions: formatFaults(faults.filter(isMalfunction)),
     diagnostics: formatFaults(faults.filter((code) => !isMalfunction(code))),
     unidentified: formatBoolean(faults.includes(DIAGNOSTIC.unidentifiedDriving)),
-    exceptions: listDistinctTexts(day.exceptionClaims.map(({ status }) => t(`officer.events.${status}`))).join(', '),
+    exceptions: listDistinctTexts(exceptionNames).join(', '),
     recordDate: formatter.formatDate(day.date, FULL_DATE),
-    displayDate: formatter.formatDate(formatter.getLogDate(nowMs), FULL_DATE),
+    displayDate: formatter.formatDate(formatter.getCalendarDate(nowMs), FULL_DATE),
     location: day.locationText,
     eldIdentifier: combineSources(
       importedDay && `${importedDay.eldIdentifier} (${importedDay.registrationId})`,
@@ -102,18 +118,18 @@ export function listHeaderFacts(
     ),
     vin: vehicles.map(({ vin }) => vin).join(', '),
   };
-  return (Object.keys(valueByField) as (keyof typeof valueByField)[]).map((field) => [
-    t(`officer.header.${field}`),
-    valueByField[field] || t('officer.none'),
-  ]);
+  const fields = (Object.keys(valueByField) as (keyof typeof valueByField)[]).filter(
+    (field) => field !== 'terminal' || valueByField.terminal !== '',
+  );
+  return fields.map((field) => [t(`officer.header.${field}`), valueByField[field] || t('officer.none')]);
 }
 
-function formatEventTime(startAt: string, { company }: EldReport): string {
-  const [, time] = formatFileDateTime({
-    startAt,
-    utcOffsetMinutes: getUtcOffsetMinutes(Date.parse(startAt), company.timezone),
-  });
-  return `${time.slice(0, 2)}:${time.slice(2, 4)}`;
+function formatEventTime(startAt: string, { settings }: EldReport): string {
+  return formatLocalTime(Date.parse(startAt), settings).slice(-5);
+}
+
+function getClaimName(claim: CycleRule | HosExemption): string {
+  return isCycleRule(claim) ? RULE_SETS[claim].name : EXEMPTION_NAMES[claim];
 }
 
 /** The detail list of 4.8.1.3(b): values since power-up for duty events, and totals for the others. */
@@ -121,7 +137,7 @@ export function listEventLines(day: ReportDay, { t, formatter, report }: ReportC
   return day.listedEvents.map((event) => {
     const { id, status, startAt, recordState, regulatoryRows, certification, faultCode, edit, note } = event;
     const isDutyRecord = isDutyStatus(status) || status === 'INTERMEDIATE';
-    const eventDate = formatter.getLogDate(startAt);
+    const eventDate = formatter.getCalendarDate(startAt);
     const rowTexts = regulatoryRows.map((row) =>
       t('officer.row', { sequenceId: formatSequenceId(row), type: row.eventType, code: row.eventCode }),
     );
@@ -139,6 +155,7 @@ export function listEventLines(day: ReportDay, { t, formatter, report }: ReportC
         isForeignRecord(event) && day.importedDay && t('officer.importedFrom', day.importedDay),
         t(`officer.recordStates.${recordState}`),
         certification?.date,
+        event.claim && getClaimName(event.claim),
         faultCode && t(`faults.${faultCode as FaultCode}.title`),
         isLoadEvent(event) && joinDetails(event.trailerNumbers, event.shippingDocument),
         translatePresetNote(note),
@@ -165,7 +182,7 @@ function listDriveLines(drive: UnidentifiedDrive, { t, formatter, report }: Repo
       miles: formatFileMiles(point.accumulatedMiles),
       engineHours: formatFileEngineHours(point.elapsedEngineHours),
       origin: t('officer.origins.auto'),
-      details: joinDetails(formatter.formatDate(formatter.getLogDate(point.startAt)), ...(isStart ? notes : [])),
+      details: joinDetails(formatter.formatDate(formatter.getCalendarDate(point.startAt)), ...(isStart ? notes : [])),
     };
   });
 }

@@ -2,6 +2,7 @@ import {
   buildEldReport,
   createDutyEvent,
   getDateRangeInterval,
+  getLogSettings,
   type Account,
   type DateRange,
   type EldReport,
@@ -31,7 +32,11 @@ export async function readOwnReportRecords(
   { firstDate, lastDate }: DateRange,
   nowMs: number,
 ): Promise<OwnReportRecords> {
-  const { events } = await readDriverLog(reader, user.id, getDateRangeInterval(firstDate, lastDate, company.timezone));
+  const { events } = await readDriverLog(
+    reader,
+    user.id,
+    getDateRangeInterval(firstDate, lastDate, getLogSettings({ user, company })),
+  );
   const ownEventIds = new Set(events.map(({ id }) => id));
   const vehicleIds = events.filter(({ recordState }) => recordState === 'active').map(({ vehicleId }) => vehicleId);
   const selectedVehicle = (await storedTrackerState.read(reader))?.duty.equipment.vehicle;
@@ -50,16 +55,18 @@ export function buildOwnReport(
   range: DateRange,
   { counters, ...records }: OwnReportRecords,
 ): EldReport {
+  const settings = getLogSettings({ user, company });
   const readings = dutyTracker
     .previewEvents({ type: 'readingRequested', driverId: user.id })
     .filter(({ draft }) => draft.status === 'ENGINE_READING')
-    .map(({ draft, ...context }) => createDutyEvent(draft, { ...context, counters, timezone: company.timezone }).event);
+    .map(({ draft, ...context }) => createDutyEvent(draft, { ...context, counters, timezone: settings }).event);
   return buildEldReport({
     ...records,
     ...range,
     events: [...records.events, ...readings],
     driver: user,
     company,
+    settings,
     nowMs: clock.now(),
   });
 }

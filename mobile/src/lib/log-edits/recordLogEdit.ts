@@ -3,6 +3,7 @@ import {
   assertStatusesAllowed,
   buildLogChange,
   expandToLogDays,
+  getLogSettings,
   listAnswerEffects,
   listChangeEffects,
   listPreviewIntervals,
@@ -65,7 +66,7 @@ export function buildValidChange(
     counters,
     driver: user,
     author: user,
-    timezone: company.timezone,
+    timezone: getLogSettings({ user, company }),
     origin: claimedDrive ? 'unassigned' : 'driver',
     recordState: 'active',
     createId: adapters.createUuid,
@@ -143,7 +144,7 @@ export function claimDrive(
 
 export function answerEditRequest(
   { adapters, clock, database }: EnqueueDependencies,
-  { company }: Account,
+  { user, company }: Account,
   request: EditRequest,
   isAccepted: boolean,
 ): Promise<void> {
@@ -152,12 +153,12 @@ export function answerEditRequest(
     const { events } = await readDriverLog(
       transaction,
       request.driverId,
-      expandToLogDays(request.proposed, company.timezone),
+      expandToLogDays(request.proposed, getLogSettings({ user, company })),
     );
     const isRejected = events.some(({ edit, recordState }) => edit?.id === request.id && recordState === 'rejected');
     if (isRejected && !isAccepted) return;
     if (isRejected) throw new RefusalError('edit_outdated', `edit request ${request.id} is rejected`);
-    const effects = listAnswerEffects(events, request, isAccepted, company.timezone, recordedAt);
+    const effects = listAnswerEffects(events, request, isAccepted, getLogSettings({ user, company }), recordedAt);
     await enqueueLogEdit(
       transaction,
       request.driverId,

@@ -76,7 +76,7 @@ export function buildSensorRecordHtml(
     [t('devices.types.sensor'), joinDetails(sensor.name, sensor.serial)],
     [t('sensors.readingCount'), formatter.formatNumber(record.readingCount)],
     [t('exports.from'), formatter.formatFullDateTime(record.startAt)],
-    [t('exports.to'), joinDetails(formatter.formatFullDateTime(record.endAt), account.company.timezone)],
+    [t('exports.to'), joinDetails(formatter.formatFullDateTime(record.endAt), formatter.getTimezone(record.endAt))],
     ...listSensorFacts(record, kind, context),
   ];
   const findings = [

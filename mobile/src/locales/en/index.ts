@@ -11,6 +11,7 @@ import inspections from './inspections.json';
 import logbook from './logbook.json';
 import officer from './officer.json';
 import planning from './planning.json';
+import rules from './rules.json';
 import safety from './safety.json';
 import truck from './truck.json';
 
@@ -20,6 +21,7 @@ export const en = addPresetNotes('en', {
   ...common,
   ...edits,
   ...errors,
+  ...rules,
   ...safety,
   ...ifta,
   ...imports,

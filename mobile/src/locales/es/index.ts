@@ -10,6 +10,7 @@ import imports from './imports.json';
 import inspections from './inspections.json';
 import logbook from './logbook.json';
 import planning from './planning.json';
+import rules from './rules.json';
 import safety from './safety.json';
 import truck from './truck.json';
 
@@ -25,6 +26,7 @@ export const es = addPresetNotes('es', {
   ...inspections,
   ...logbook,
   ...planning,
+  ...rules,
   ...safety,
   ...truck,
 });

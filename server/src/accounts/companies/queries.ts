@@ -1,37 +1,49 @@
-import { getDateRangeInterval, toTimeRange, type Company, type DateRange, type TimeRange } from '@dutyline/core';
-import type { Insertable, Updateable } from 'kysely';
+import {
+  getDateRangeInterval,
+  toTimeRange,
+  type Company,
+  type DateRange,
+  type Terminal,
+  type TimeRange,
+} from '@dutyline/core';
+import { sql, type Insertable, type UpdateObject } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
+import type { Tables } from '../../infrastructure/database/tables';
 import type { CompanyTable } from '../../infrastructure/database/tables/accounts';
 
-export function insertCompany(database: Database, company: Insertable<CompanyTable>): Promise<Company> {
-  return database.insertInto('companies').values(company).returningAll().executeTakeFirstOrThrow();
+const TERMINALS = sql<Terminal[]>`(
+  SELECT coalesce(json_agg(json_build_object(
+    'id', id, 'name', name, 'address', address, 'timezone', timezone, 'dayStartMinute', day_start_minute,
+    'deleted', deleted, 'settingChanges', setting_changes
+  ) ORDER BY name), '[]')
+  FROM terminals WHERE company_id = companies.id
+)`.as('terminals');
+
+export function insertCompany(database: Database, company: Insertable<CompanyTable>): Promise<{ id: string }> {
+  return database.insertInto('companies').values(company).returning('id').executeTakeFirstOrThrow();
 }
 
 export function getCompany(database: Database, companyId: string): Promise<Company> {
-  return database.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
-}
-
-/** Reads the company and locks its row until `transaction` ends. Inserts that reference the row are not blocked. */
-export function lockCompany(transaction: Database, companyId: string): Promise<Company> {
-  return transaction
+  return database
     .selectFrom('companies')
     .selectAll()
+    .select(TERMINALS)
     .where('id', '=', companyId)
-    .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
 }
 
-export function updateCompany(
+/** Locks the company's row until `transaction` ends, and then reads it. Inserts that reference the row are not blocked. */
+export async function lockCompany(transaction: Database, companyId: string): Promise<Company> {
+  await transaction.selectFrom('companies').select('id').where('id', '=', companyId).forNoKeyUpdate().execute();
+  return getCompany(transaction, companyId);
+}
+
+export async function updateCompany(
   database: Database,
   companyId: string,
-  changes: Updateable<CompanyTable>,
-): Promise<Company> {
-  return database
-    .updateTable('companies')
-    .set(changes)
-    .where('id', '=', companyId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  changes: UpdateObject<Tables, 'companies'>,
+): Promise<void> {
+  await database.updateTable('companies').set(changes).where('id', '=', companyId).execute();
 }
 
 /** Converts an inclusive range of dates in the company's time zone to instants. */

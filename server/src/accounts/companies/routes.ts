@@ -6,6 +6,6 @@ import { changeCompanySettings } from './changeCompanySettings';
 
 export function registerCompanyRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   registerRoute(app, companyRoutes.update, ({ caller, body }) =>
-    changeCompanySettings(dependencies, caller.companyId, body),
+    changeCompanySettings(dependencies, caller.user, body),
   );
 }

@@ -1,18 +1,25 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
+  buildSettingChange,
+  DAY_MS,
   isEmptyObject,
+  listTerminals,
   RefusalError,
   resolveEdit,
   toTimestamp,
+  type Account,
   type profileRoutes,
   type RouteBody,
+  type User,
   type UserSettings,
 } from '@dutyline/core';
 import type { Database } from '../../infrastructure/database/connection';
+import { appendJson } from '../../infrastructure/database/expressions';
 import { mapConstraintErrors, requireRow } from '../../infrastructure/database/refusals';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import type { UserCaller } from '../../infrastructure/http/callers';
-import { findUser, updateUser } from './queries';
+import { lockCompany } from '../companies/queries';
+import { lockUser, updateUser } from './queries';
 
 export async function changeProfile(
   database: Database,
@@ -24,20 +31,64 @@ export async function changeProfile(
   return mapConstraintErrors(updateUser(database, user.id, changes), { users_license: 'license_in_use' });
 }
 
-export async function changeUserSettings(
-  { database, clock }: ServerDependencies,
-  caller: UserCaller,
-  userId: string,
+/** 49 CFR 390.23 gives at most 30 days. The last of them can end a day later by the clock. */
+const MAX_EMERGENCY_MS = 31 * DAY_MS;
+
+function assertChangesAllowed(
+  author: User,
+  { user, company }: Account,
   changes: Partial<UserSettings>,
-): Promise<UserRow> {
-  const user = requireRow(await findUser(database, caller.companyId, userId), `user ${userId}`);
-  const { active = user.active, ...settings } = changes;
-  if (user.isDeleted) throw new RefusalError('account_deleted', `user ${userId} has deleted their account`);
-  if (!active && user.id === caller.user.id)
+  nowMs: number,
+): void {
+  const { active, terminalId, emergency } = changes;
+  const { exemptFlag, exemptReason } = { ...user, ...changes };
+  if (user.isDeleted) throw new RefusalError('account_deleted', `user ${user.id} has deleted their account`);
+  if (active === false && user.id === author.id)
     throw new RefusalError('cannot_deactivate_self', 'id must not be the id of the caller');
-  if (!active && user.role === 'owner') throw new RefusalError('forbidden', 'an owner cannot be deactivated');
-  if (settings.exemptFlag && !settings.exemptReason)
+  if (active === false && user.role === 'owner') throw new RefusalError('forbidden', 'an owner cannot be deactivated');
+  if (exemptFlag && !exemptReason)
     throw new RefusalError('annotation_length', 'exemptReason is required with exemptFlag');
-  const deactivatedAt = active ? null : (user.deactivatedAt ?? toTimestamp(clock.now()));
-  return updateUser(database, user.id, { ...settings, deactivatedAt });
+  if (terminalId)
+    requireRow(
+      listTerminals(company).find(({ id }) => id === terminalId),
+      `terminal ${terminalId}`,
+    );
+  const emergencyMs = emergency ? Date.parse(emergency.endAt) - nowMs : 0;
+  if (emergencyMs < 0 || emergencyMs > MAX_EMERGENCY_MS)
+    throw new RefusalError(
+      'invalid_emergency_end',
+      `emergency.endAt must be within the next 30 days, received ${emergency?.endAt}`,
+    );
+}
+
+function pickChangedSettings(user: User, settings: Partial<UserSettings>): Partial<UserSettings> {
+  const isMainTerminal = settings.terminalId === user.companyId;
+  const entries = Object.entries(isMainTerminal ? { ...settings, terminalId: null } : settings);
+  return Object.fromEntries(
+    entries.filter(([name, value]) => !isDeepStrictEqual(value, user[name as keyof UserSettings])),
+  );
+}
+
+/** The settings apply from now on, and the change is recorded with its author. */
+export function changeUserSettings(
+  { database, clock }: ServerDependencies,
+  author: User,
+  userId: string,
+  settings: Partial<UserSettings>,
+): Promise<UserRow> {
+  return database.transaction().execute(async (transaction) => {
+    // The user is locked before the company, in the same order as in a change of their log.
+    const user = requireRow(await lockUser(transaction, author.companyId, userId), `user ${userId}`);
+    const company = await lockCompany(transaction, author.companyId);
+    const changes = pickChangedSettings(user, settings);
+    assertChangesAllowed(author, { user, company }, changes, clock.now());
+    if (isEmptyObject(changes)) return user;
+
+    const { active = user.active, ...columns } = changes;
+    return updateUser(transaction, user.id, {
+      ...columns,
+      deactivatedAt: active ? null : (user.deactivatedAt ?? toTimestamp(clock.now())),
+      settingChanges: appendJson('settingChanges', buildSettingChange(user, changes, author, clock.now())),
+    });
+  });
 }

@@ -1,9 +1,10 @@
 import { DRIVING_ROLES, type Role } from '@dutyline/core';
-import { sql, type Updateable } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { isAmong } from '../../infrastructure/database/expressions';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
-import type { UserRow, UserTable } from '../../infrastructure/database/tables/accounts';
+import type { Tables } from '../../infrastructure/database/tables';
+import type { UserRow } from '../../infrastructure/database/tables/accounts';
 
 export function findUser(database: Database, companyId: string, userId: string): Promise<UserRow | undefined> {
   return database
@@ -11,6 +12,15 @@ export function findUser(database: Database, companyId: string, userId: string):
     .selectAll()
     .where('id', '=', userId)
     .where('companyId', '=', companyId)
+    .executeTakeFirst();
+}
+
+export function lockUser(transaction: Database, companyId: string, userId: string): Promise<UserRow | undefined> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where((where) => where.and({ id: userId, companyId }))
+    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 
@@ -41,7 +51,11 @@ export function listUsers(
     .execute();
 }
 
-export function updateUser(database: Database, userId: string, changes: Updateable<UserTable>): Promise<UserRow> {
+export function updateUser(
+  database: Database,
+  userId: string,
+  changes: UpdateObject<Tables, 'users'>,
+): Promise<UserRow> {
   return database.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
 }
 

@@ -12,6 +12,6 @@ export function registerUserRoutes(app: FastifyInstance, dependencies: ServerDep
     managers: await listUsers(database, caller.companyId, MANAGING_ROLES),
   }));
   registerRoute(app, companyRoutes.updateUser, ({ caller, params, body }) =>
-    changeUserSettings(dependencies, caller, params.id, body),
+    changeUserSettings(dependencies, caller.user, params.id, body),
   );
 }

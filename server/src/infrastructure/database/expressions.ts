@@ -9,3 +9,8 @@ export function matchAny<Value>(values: readonly Value[]): RawBuilder<Value> {
 export function isAmong(column: string, values: readonly string[] | undefined): RawBuilder<boolean> {
   return values ? sql`${sql.ref(column)} = ${matchAny(values)}` : sql`true`;
 }
+
+/** The new value of a jsonb array column that gets one more element. */
+export function appendJson(column: string, element: object): RawBuilder<string> {
+  return sql`${sql.ref(column)} || ${JSON.stringify([element])}::jsonb`;
+}

@@ -9,7 +9,7 @@ import {
 } from '@dutyline/core';
 import { matchAny } from '../../infrastructure/database/expressions';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
-import { listTimelineEvents } from '../duty-log/eventQueries';
+import { listDriverTimeline } from '../duty-log/eventQueries';
 
 /** Stores and returns the statuses around `changedEvents` that have no effect, so that SQL agrees with the timeline. */
 export async function updateOverriddenStatuses(
@@ -22,7 +22,7 @@ export async function updateOverriddenStatuses(
   if (changeTimesMs.length === 0) return [];
 
   const interval = { startMs: Math.min(...changeTimesMs), endMs: Math.max(...changeTimesMs) };
-  const events = (await listTimelineEvents(transaction, [driver.id], interval)).get(driver.id) ?? [];
+  const events = await listDriverTimeline(transaction, driver.id, interval);
   const overriddenEvents = listOverriddenStatuses(events);
   const overriddenIds = overriddenEvents.map(({ id }) => id);
   const effectiveIds = selectEventsWithin(buildTimeline(events), {

@@ -1,4 +1,4 @@
-import { getDayStartMs, getLogDate, getReminderRange, summarizeLog, type DriverSummary } from '@dutyline/core';
+import { DAY_MS, getLogDate, getLogSettings, getReminderRange, summarizeLog, type DriverSummary } from '@dutyline/core';
 import { getCompany } from '../../accounts/companies/queries';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
@@ -13,12 +13,13 @@ export async function summarizeDrivers(
   const nowMs = clock.now();
   const company = await getCompany(database, companyId);
   const driverIds = drivers.map((driver) => driver.id);
-  const startMs = getDayStartMs(getReminderRange(getLogDate(nowMs, company.timezone)).firstDate, company.timezone);
+  // Two days earlier than in UTC covers the log days of every terminal.
+  const startMs = Date.parse(getReminderRange(getLogDate(nowMs, 'UTC')).firstDate) - 2 * DAY_MS;
   const eventsByDriverId = await listTimelineEvents(database, driverIds, { startMs, endMs: nowMs });
 
   return drivers.map((driver) => ({
     driver,
     lastSyncedAt: driver.lastSyncedAt,
-    ...summarizeLog(eventsByDriverId.get(driver.id) ?? [], company, nowMs),
+    ...summarizeLog(eventsByDriverId.get(driver.id) ?? [], getLogSettings({ user: driver, company }), nowMs),
   }));
 }

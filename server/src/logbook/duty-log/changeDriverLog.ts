@@ -1,4 +1,4 @@
-import type { Company } from '@dutyline/core';
+import { getLogSettings, type Company, type LogSettings } from '@dutyline/core';
 import { sql } from 'kysely';
 import { getCompany } from '../../accounts/companies/queries';
 import type { Database } from '../../infrastructure/database/connection';
@@ -9,6 +9,7 @@ export interface LogTransaction {
   transaction: Database;
   driver: UserRow;
   company: Company;
+  settings: LogSettings;
   /** Write it to every row that changes, so that the driver's phones pull the row. */
   revision: number;
   nowMs: number;
@@ -22,10 +23,12 @@ export async function lockDriverLog(transaction: Database, driverId: string, now
     .where('id', '=', driverId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  const company = await getCompany(transaction, driver.companyId);
   return {
     transaction,
     driver,
-    company: await getCompany(transaction, driver.companyId),
+    company,
+    settings: getLogSettings({ user: driver, company }),
     revision: driver.logRevision,
     nowMs,
   };

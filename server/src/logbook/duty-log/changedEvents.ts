@@ -15,10 +15,10 @@ import type { LogTransaction } from '../duty-log/changeDriverLog';
 import { insertEvents, listDriverEvents } from '../duty-log/eventQueries';
 
 export function readEventsAround(
-  { transaction, driver, company }: LogTransaction,
+  { transaction, driver, settings }: LogTransaction,
   range: TimeRange,
 ): Promise<DutyEvent[]> {
-  return listDriverEvents(transaction, driver.id, expandToLogDays(range, company.timezone));
+  return listDriverEvents(transaction, driver.id, expandToLogDays(range, settings));
 }
 
 /** Inserts the events of a change. Unlike an upload, it refuses an id that exists. */
@@ -51,7 +51,7 @@ export async function saveRecordStates(
 
 /** Runs `build` with the record numbers that the server keeps for this driver's log, and stores the next ones. */
 export async function numberRecords<Result extends { counters: EventCounters }>(
-  { transaction, driver, company, nowMs }: LogTransaction,
+  { transaction, driver, company, settings, nowMs }: LogTransaction,
   build: (
     context: Pick<ChangeContext, 'timezone' | 'counters' | 'recordedAt' | 'createId'> & { driver: User },
   ) => Result,
@@ -64,7 +64,7 @@ export async function numberRecords<Result extends { counters: EventCounters }>(
   const result = build({
     driver,
     counters,
-    timezone: company.timezone,
+    timezone: settings,
     recordedAt: toTimestamp(nowMs),
     createId: () => crypto.randomUUID(),
   });

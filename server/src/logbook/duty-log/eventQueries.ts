@@ -1,4 +1,5 @@
 import {
+  addDays,
   compareEvents,
   DUTY_STATUSES,
   readStoredEvent,
@@ -44,6 +45,7 @@ export async function insertEvents(
       certification: event.certification && JSON.stringify(event.certification),
       priorDuty: event.priorDuty && JSON.stringify(event.priorDuty),
       importId: event.importId ?? null,
+      claim: event.claim ?? null,
       recorded: JSON.stringify(event),
     };
   });
@@ -75,9 +77,22 @@ export async function filterStoredEventIds(
   return new Set(rows.map((row) => row.id));
 }
 
+/** Selects `columns` of the last event about each rule set and exemption before `beforeAt`. It can still be in effect. */
+function selectLastClaims(columns: RawBuilder<unknown>, driverId: unknown, beforeAt: unknown): RawBuilder<EventRow> {
+  return sql`
+    SELECT DISTINCT ON (claim) ${columns} FROM duty_events
+    WHERE driver_id = ${driverId} AND claim IS NOT NULL AND record_state = 'active' AND start_at < ${beforeAt}
+    ORDER BY claim, duty_events.start_at DESC, seq DESC`;
+}
+
+export async function listLastClaims(database: Database, driverId: string, beforeAt: string): Promise<DutyEvent[]> {
+  const { rows } = await selectLastClaims(sql`recorded, record_state`, driverId, beforeAt).execute(database);
+  return rows.map(convertRowToEvent);
+}
+
 /**
- * Selects `columns` of each driver's events from the status in effect at the start of `interval` to its end,
- * and the later certifications of those days.
+ * Selects `columns` of each driver's events from the status in effect at the start of `interval` to its end, the
+ * earlier claims that can still apply, and the later certifications of those days.
  */
 function selectEventsAround<Row>(
   columns: RawBuilder<unknown>,
@@ -86,24 +101,25 @@ function selectEventsAround<Row>(
 ): RawBuilder<Row> {
   const startAt = toTimestamp(interval.startMs);
   const endAt = toTimestamp(interval.endMs + TIMELINE_MARGIN_MS);
+  const firstAt = sql`coalesce(opening.start_at, ${startAt}) - ${TIMELINE_MARGIN_MS} * interval '1 millisecond'`;
+  // A log day that starts in the evening has an earlier date than its start has in UTC.
+  const firstDate = addDays(startAt.slice(0, 10), -1);
   return sql<Row>`
-    SELECT events.*
-    FROM unnest(${driverIds}::uuid[]) AS drivers (id)
+    SELECT events.* FROM unnest(${driverIds}::uuid[]) AS drivers (id)
     LEFT JOIN LATERAL (
       SELECT start_at FROM duty_events
-      WHERE driver_id = drivers.id AND start_at <= ${startAt}
-        AND record_state = 'active' AND status = ANY (${DUTY_STATUSES})
+      WHERE driver_id = drivers.id AND start_at <= ${startAt} AND record_state = 'active' AND status = ANY (${DUTY_STATUSES})
       ORDER BY start_at DESC LIMIT 1
     ) AS opening ON true
     CROSS JOIN LATERAL (
       SELECT ${columns} FROM duty_events
-      WHERE driver_id = drivers.id
-        AND start_at >= coalesce(opening.start_at, ${startAt}) - ${TIMELINE_MARGIN_MS} * interval '1 millisecond'
-        AND start_at < ${endAt}
+      WHERE driver_id = drivers.id AND start_at >= ${firstAt} AND start_at < ${endAt}
+      UNION ALL
+      (${selectLastClaims(columns, sql`drivers.id`, firstAt)})
       UNION ALL
       SELECT ${columns} FROM duty_events
       WHERE driver_id = drivers.id AND start_at >= ${endAt} AND certification IS NOT NULL
-        AND certification ->> 'date' BETWEEN ${startAt.slice(0, 10)} AND ${endAt.slice(0, 10)}
+        AND certification ->> 'date' BETWEEN ${firstDate} AND ${endAt.slice(0, 10)}
     ) AS events`;
 }
 
@@ -123,13 +139,21 @@ export async function listTimelineEvents(
 ): Promise<Map<string, TimelineEvent[]>> {
   // PostgreSQL formats the time, which is faster than parsing it into a Date for each of some 10,000 rows.
   const startAt = sql`to_char(start_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS start_at`;
-  const columns = sql`driver_id, id, seq, status, ${startAt}, record_state, driving_period_id, certification, prior_duty, import_id`;
+  const columns = sql`driver_id, id, seq, status, ${startAt}, record_state, driving_period_id, certification, prior_duty, import_id, claim`;
   const { rows } = await selectEventsAround<TimelineEvent & { driverId: string }>(columns, driverIds, interval).execute(
     database,
   );
   const eventsByDriverId = new Map(driverIds.map((driverId): [string, TimelineEvent[]] => [driverId, []]));
   for (const row of rows) eventsByDriverId.get(row.driverId)?.push(row);
   return eventsByDriverId;
+}
+
+export async function listDriverTimeline(
+  database: Database,
+  driverId: string,
+  interval: Interval,
+): Promise<TimelineEvent[]> {
+  return (await listTimelineEvents(database, [driverId], interval)).get(driverId) ?? [];
 }
 
 export async function findDriverEvent(

@@ -58,7 +58,7 @@ export async function createEditRequest(
 
 /** Records the outcome of a pending request, and notifies its proposer unless they withdrew it. */
 export async function closeEditRequest(
-  { transaction, driver, company, revision }: LogTransaction,
+  { transaction, driver, company, settings, revision }: LogTransaction,
   request: EditRequest,
   state: Exclude<EditRequest['state'], 'pending'>,
 ): Promise<void> {
@@ -73,7 +73,7 @@ export async function closeEditRequest(
   }
 
   if (state === 'withdrawn') return;
-  const date = getLogDate(Date.parse(request.proposed.startAt), company.timezone);
+  const date = getLogDate(Date.parse(request.proposed.startAt), settings);
   await notifyUserById(transaction, company.id, request.proposedBy, {
     key: `${state}Edit`,
     values: { driverName: getFullName(driver) },

@@ -1,7 +1,7 @@
-import { dutyLogRoutes, getDateRangeInterval, toTimestamp } from '@dutyline/core';
+import { dutyLogRoutes, toTimestamp } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
-import { getCompany } from '../../accounts/companies/queries';
 import { getAccessibleDriver } from '../../accounts/users/access';
+import { readLogInterval } from '../../accounts/users/driverSettings';
 import { updateUser } from '../../accounts/users/queries';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerRoute } from '../../infrastructure/http/registerRoute';
@@ -21,13 +21,9 @@ export function registerDutyLogRoutes(app: FastifyInstance, dependencies: Server
 
   registerRoute(app, dutyLogRoutes.listEvents, async ({ caller, params, query }) => {
     const driver = await getAccessibleDriver(database, caller, params.id);
-    const { timezone } = await getCompany(database, caller.companyId);
+
     return {
-      events: await listDriverEvents(
-        database,
-        driver.id,
-        getDateRangeInterval(query.firstDate, query.lastDate, timezone),
-      ),
+      events: await listDriverEvents(database, driver.id, await readLogInterval(database, driver, query)),
     };
   });
 }

@@ -72,7 +72,7 @@ async function applyAnswer(
     await readEventsAround(log, request.proposed),
     request,
     isAccepted,
-    company.timezone,
+    log.settings,
     toTimestamp(nowMs),
   );
   if (request.state === 'pending') await closeEditRequest(log, request, isAccepted ? 'accepted' : 'rejected');

@@ -12,8 +12,8 @@ import {
   type ParsedOutputFile,
   type RouteBody,
 } from '@dutyline/core';
-import { getCompany } from '../../accounts/companies/queries';
 import { getAccessibleDriver, getOwnershipFilter } from '../../accounts/users/access';
+import { readLogSettings } from '../../accounts/users/driverSettings';
 import { listUsers } from '../../accounts/users/queries';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
@@ -59,12 +59,8 @@ export async function previewLogImport(
   const { companyId, user } = caller;
   const file = await readLogFile(dependencies, caller, text);
   const drivers = canManage(user.role) ? await listUsers(database, companyId, DRIVING_ROLES) : [user];
-  const log = {
-    transaction: database,
-    driver: getFileDriver(drivers, file),
-    company: await getCompany(database, companyId),
-    nowMs: clock.now(),
-  };
+  const driver = getFileDriver(drivers, file);
+  const log = { transaction: database, driver, settings: await readLogSettings(database, driver), nowMs: clock.now() };
   return planFileImport(log, file, { id: crypto.randomUUID(), importedAt: toTimestamp(log.nowMs), timezone });
 }
 

@@ -2,6 +2,7 @@ import {
   buildTimeline,
   expandToLogDays,
   getFileCoverage,
+  getRulesAt,
   MAX_EVENT_BATCH_SIZE,
   planLogImport,
   readForeignLog,
@@ -17,7 +18,7 @@ import {
 } from '@dutyline/core';
 import { saveRecordStates } from '../duty-log/changedEvents';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
-import { convertRowToEvent, insertEvents, listTimelineEvents } from '../duty-log/eventQueries';
+import { convertRowToEvent, insertEvents, listDriverTimeline } from '../duty-log/eventQueries';
 import { listAcceptedImports, readOriginalFile, updateLogImport } from './queries';
 
 interface PlannedImport extends LogImportPreview {
@@ -27,20 +28,20 @@ interface PlannedImport extends LogImportPreview {
 
 /** Plans the import of `file` into the driver's log as it is now. Nothing after `importedAt` is imported. */
 export async function planFileImport(
-  { transaction, driver, company, nowMs }: Omit<LogTransaction, 'revision'>,
+  { transaction, driver, settings, nowMs }: Omit<LogTransaction, 'revision' | 'company'>,
   file: ParsedOutputFile,
   { id, importedAt, timezone: fileTimezone }: Pick<LogImport, 'id' | 'importedAt'> & { timezone?: Timezone },
 ): Promise<PlannedImport> {
-  const { timezone } = company;
+  const { timezone } = getRulesAt(settings, nowMs);
   const foreignLog = readForeignLog(file, timezone, fileTimezone);
-  const coverage = getFileCoverage(foreignLog, timezone, Date.parse(importedAt));
-  const logDays = expandToLogDays(toTimeRange({ ...coverage, endMs: coverage.endMs - 1 }), timezone);
-  const events = (await listTimelineEvents(transaction, [driver.id], logDays)).get(driver.id) ?? [];
+  const coverage = getFileCoverage(foreignLog, settings, Date.parse(importedAt));
+  const logDays = expandToLogDays(toTimeRange({ ...coverage, endMs: coverage.endMs - 1 }), settings);
+  const events = await listDriverTimeline(transaction, driver.id, logDays);
   const otherEvents = events.filter(({ importId }) => importId !== id);
   const plan = planLogImport(foreignLog, coverage, otherEvents, {
     importId: id,
     driver,
-    timezone,
+    calendar: settings,
     nowMs,
     createId: () => crypto.randomUUID(),
   });

@@ -9,9 +9,10 @@ import {
   type RouteBody,
   type Transfer,
   type transferRoutes,
+  type User,
 } from '@dutyline/core';
-import { getCompany } from '../../accounts/companies/queries';
 import { getAccessibleDriver } from '../../accounts/users/access';
+import { readLogSettings } from '../../accounts/users/driverSettings';
 import { getVehicle } from '../../equipment/vehicles/queries';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
@@ -23,14 +24,13 @@ const MAX_TRANSFERS_PER_USER = 300;
 
 const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-/** Fills in omitted dates with the roadside range. */
-export async function resolveCompanyDateRange(
+/** Fills in omitted dates with the roadside range, in the log days of `user`. */
+export async function resolveLogDateRange(
   { database, clock }: ServerDependencies,
-  companyId: string,
+  user: User,
   dates: Partial<DateRange>,
 ): Promise<DateRange> {
-  const { timezone } = await getCompany(database, companyId);
-  return resolveDateRange(dates, getLogDate(clock.now(), timezone));
+  return resolveDateRange(dates, getLogDate(clock.now(), await readLogSettings(database, user)));
 }
 
 /** Stores a transfer with the job that retries it, and makes the first attempt. */
@@ -48,12 +48,12 @@ export async function createTransfer(
     ...fields
   } = request;
   const { companyId, user } = caller;
-  if (driverId) await getAccessibleDriver(database, caller, driverId);
+  const driver = driverId ? await getAccessibleDriver(database, caller, driverId) : undefined;
   if (vehicleId && !canManage(user.role))
     throw new RefusalError('forbidden', 'only a manager can transfer by vehicleId');
   if (vehicleId) await getVehicle(database, companyId, vehicleId);
   await countAttempt(dependencies, `transfer-user:${caller.user.id}`, MAX_TRANSFERS_PER_USER);
-  const range = await resolveCompanyDateRange(dependencies, companyId, fields);
+  const range = await resolveLogDateRange(dependencies, driver ?? user, fields);
 
   await database.transaction().execute(async (transaction) => {
     const isNew = await transaction

@@ -2,7 +2,9 @@ import { createHash, sign } from 'node:crypto';
 import {
   buildOutputFile,
   getDateRangeInterval,
+  getLogSettings,
   listDistinctTexts,
+  NEW_DRIVER_SETTINGS,
   UNIDENTIFIED_DRIVER,
   type DateRange,
   type OutputFile,
@@ -57,12 +59,13 @@ export async function generateOutputFile(
   comment: string,
 ): Promise<OutputFile> {
   const company = await getCompany(dependencies.database, driver.companyId);
+  const settings = getLogSettings({ user: driver, company });
   const records = await readDriverRecords(
     dependencies.database,
     driver,
-    getDateRangeInterval(firstDate, lastDate, company.timezone),
+    getDateRangeInterval(firstDate, lastDate, settings),
   );
-  return renderOutputFile(dependencies, { ...records, driver, company, firstDate, lastDate }, comment);
+  return renderOutputFile(dependencies, { ...records, driver, company, settings, firstDate, lastDate }, comment);
 }
 
 /** 49 CFR 395 Appendix A 4.9.2(b). The file's driver is the vehicle's unidentified driver profile. */
@@ -73,10 +76,11 @@ export async function generateVehicleOutputFile(
   comment: string,
 ): Promise<OutputFile> {
   const company = await getCompany(dependencies.database, vehicle.companyId);
+  const settings = getLogSettings({ user: NEW_DRIVER_SETTINGS, company });
   const records = await readVehicleRecords(
     dependencies.database,
     vehicle.id,
-    getDateRangeInterval(firstDate, lastDate, company.timezone),
+    getDateRangeInterval(firstDate, lastDate, settings),
   );
   // The header must have a licence. The end of the VIN also gives each vehicle's file its own name.
   const driver = {
@@ -84,5 +88,5 @@ export async function generateVehicleOutputFile(
     licenseState: vehicle.baseJurisdiction,
     licenseNumber: vehicle.vin.slice(-6),
   };
-  return renderOutputFile(dependencies, { ...records, driver, company, firstDate, lastDate }, comment);
+  return renderOutputFile(dependencies, { ...records, driver, company, settings, firstDate, lastDate }, comment);
 }

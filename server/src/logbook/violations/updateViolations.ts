@@ -1,4 +1,5 @@
 import {
+  CLOCK_BY_RULE,
   DAY_MS,
   diffViolations,
   evaluateLog,
@@ -18,7 +19,8 @@ import { sql } from 'kysely';
 import { updateUser } from '../../accounts/users/queries';
 import { notifyManagers, notifyUser } from '../../notifications/notifyUsers';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
-import { listTimelineEvents } from '../duty-log/eventQueries';
+import { listDriverTimeline } from '../duty-log/eventQueries';
+import { announceFullLogs } from '../short-haul/announceFullLogs';
 import { listDriverViolations, saveViolation } from './queries';
 
 /** A phone's time can be slightly ahead of the server's when it reports that it has passed a limit. */
@@ -42,13 +44,17 @@ async function getCompleteUntil({ transaction, driver }: LogTransaction, latestS
 }
 
 async function announceViolation({ transaction, driver }: LogTransaction, violation: Violation): Promise<void> {
-  const notice = { key: violation.rule, values: { driverName: getFullName(driver) }, deduplicationKey: violation.id };
+  const notice = {
+    key: CLOCK_BY_RULE[violation.rule],
+    values: { driverName: getFullName(driver) },
+    deduplicationKey: violation.id,
+  };
   await notifyUser(transaction, driver, { ...notice, subject: { kind: 'ownViolation', id: violation.id } });
   await notifyManagers(transaction, driver.companyId, { ...notice, subject: { kind: 'violation', id: violation.id } });
 }
 
 function announceExceptionClaim(
-  { transaction, driver, company }: LogTransaction,
+  { transaction, driver, company, settings }: LogTransaction,
   claim: TimelineEvent,
   withdrawnViolation: Violation,
 ): Promise<void> {
@@ -59,7 +65,7 @@ function announceExceptionClaim(
     subject: {
       kind: 'driverLog',
       id: driver.id,
-      date: getLogDate(Date.parse(withdrawnViolation.startedAt), company.timezone),
+      date: getLogDate(Date.parse(withdrawnViolation.startedAt), settings),
     },
   });
 }
@@ -69,23 +75,21 @@ function announceExceptionClaim(
  * A completed split sleeper pair or a claimed exception reaches back to the start of its shift.
  */
 async function readAffectedLog(
-  { transaction, driver, nowMs }: LogTransaction,
+  { transaction, driver, settings, nowMs }: LogTransaction,
   changeMs: number,
 ): Promise<{ sinceAt: string; events: TimelineEvent[] }> {
-  const readEvents = async (sinceMs: number): Promise<TimelineEvent[]> =>
-    (await listTimelineEvents(transaction, [driver.id], { startMs: sinceMs - HOS_LOOKBACK_MS, endMs: nowMs })).get(
-      driver.id,
-    ) ?? [];
+  const readEvents = (sinceMs: number): Promise<TimelineEvent[]> =>
+    listDriverTimeline(transaction, driver.id, { startMs: sinceMs - HOS_LOOKBACK_MS, endMs: nowMs });
 
   const events = await readEvents(changeMs - USUAL_SHIFT_AND_REST_MS);
-  const shiftStartMs = findShiftStartMs(events, changeMs);
+  const shiftStartMs = findShiftStartMs(events, settings, changeMs);
   const hasEnoughHistory = changeMs - shiftStartMs <= USUAL_SHIFT_AND_REST_MS;
   return { sinceAt: toTimestamp(shiftStartMs), events: hasEnoughHistory ? events : await readEvents(shiftStartMs) };
 }
 
 /** Recomputes the violations that a change of `changedEvents`, or the time since the last evaluation, can affect. */
 export async function updateViolations(log: LogTransaction, changedEvents: TimelineEvent[]): Promise<void> {
-  const { transaction, driver, company, revision, nowMs } = log;
+  const { transaction, driver, company, settings, revision, nowMs } = log;
   // Hours from before the log count toward the cycle of every day since, whenever they are entered.
   const changeTimesMs = changedEvents.map(
     ({ startAt, priorDuty }) => Date.parse(startAt) - (priorDuty ? HOS_LOOKBACK_MS : 0),
@@ -93,7 +97,7 @@ export async function updateViolations(log: LogTransaction, changedEvents: Timel
   if (driver.violationsEvaluatedAt) changeTimesMs.push(Date.parse(driver.violationsEvaluatedAt));
 
   const { sinceAt, events } = await readAffectedLog(log, Math.min(nowMs, ...changeTimesMs));
-  const { violations, currentEvent } = evaluateLog(events, company, nowMs + MAX_WATERMARK_LEAD_MS);
+  const { violations, currentEvent } = evaluateLog(events, settings, nowMs + MAX_WATERMARK_LEAD_MS);
   if (!currentEvent) return;
   const completeUntil = await getCompleteUntil(log, currentEvent);
   const claim = changedEvents.find(({ status }) => isHosException(status));
@@ -105,11 +109,12 @@ export async function updateViolations(log: LogTransaction, changedEvents: Timel
     sinceAt,
   )) {
     const isNew = violation.state === 'open';
-    if (isNew && (driver.exemptFlag || violation.startedAt >= completeUntil)) continue;
+    if (isNew && violation.startedAt >= completeUntil) continue;
     await saveViolation(transaction, { ...violation, companyId: company.id, revision });
     if (isNew) await announceViolation(log, violation);
     else if (claim) await announceExceptionClaim(log, claim, violation);
   }
+  await announceFullLogs(log, completeUntil);
   await updateUser(transaction, driver.id, { violationsEvaluatedAt: completeUntil });
 }
 

@@ -2,7 +2,7 @@ import { readStoredEditRequest, type DutyEvent, type FeedCursor, type FeedQuery,
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
-import { convertRowToEvent } from '../../logbook/duty-log/eventQueries';
+import { convertRowToEvent, listLastClaims } from '../../logbook/duty-log/eventQueries';
 
 type LogCursor = Pick<FeedCursor, 'logRevision' | 'nextLogRevision' | 'beforeAt' | 'beforeId'>;
 
@@ -44,7 +44,13 @@ export async function readLogPage(
   const violations = await database.selectFrom('violations').selectAll().where(isOnPage('startedAt')).execute();
   const requestRows = await database.selectFrom('editRequests').selectAll().where(isOnPage('proposedAt')).execute();
 
-  const log = { events, violations, editRequests: requestRows.map(readStoredEditRequest) };
+  // The clocks of the recent days also depend on a rule set or an exemption that was claimed long before.
+  const earlierClaims = boundaryEvent ? await listLastClaims(database, driver.id, boundaryEvent.startAt) : [];
+  const log = {
+    events: [...events, ...earlierClaims],
+    violations,
+    editRequests: requestRows.map(readStoredEditRequest),
+  };
   if (!boundaryEvent) return { log, cursor: { logRevision: nextLogRevision } };
   return { log, cursor: { logRevision, nextLogRevision, beforeAt: boundaryEvent.startAt, beforeId: boundaryEvent.id } };
 }

@@ -1,23 +1,24 @@
-import { driverRoutes, dutyLogRoutes, getFullName } from '@dutyline/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { dutyLogRoutes, getFullName, type User } from '@dutyline/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '../../../../src/components/common';
+import { ViewedDriver } from '../../../../src/components/drivers/ViewedDriver';
 import { DailyLogView } from '../../../../src/components/logs/DailyLogView';
 import { useLogDate } from '../../../../src/hooks/useLogDate';
 import { useServerQuery } from '../../../../src/hooks/useServerQuery';
 
-export default function ManagerLogsScreen(): ReactNode {
+function DriverLogs({ driver }: { driver: User }): ReactNode {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = driver;
   const [date, setDate] = useLogDate();
-  const driver = useServerQuery(driverRoutes.get, { params: { id } }).data?.driver;
+
   const query = useServerQuery(dutyLogRoutes.listEvents, {
     params: { id },
     query: { firstDate: date, lastDate: date },
   });
   return (
-    <ScreenLayout isFullWidth scrolls={false} title={driver ? getFullName(driver) : t('tabs.logs')}>
+    <ScreenLayout isFullWidth scrolls={false} title={getFullName(driver)}>
       <DailyLogView
         date={date}
         query={query}
@@ -28,4 +29,8 @@ export default function ManagerLogsScreen(): ReactNode {
       />
     </ScreenLayout>
   );
+}
+
+export default function ManagerLogsScreen(): ReactNode {
+  return <ViewedDriver>{(driver) => <DriverLogs driver={driver} />}</ViewedDriver>;
 }

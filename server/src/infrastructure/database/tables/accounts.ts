@@ -1,4 +1,16 @@
-import type { CycleRule, Invite, Invitee, Language, PreviousCycleRule, Role, Timezone } from '@dutyline/core';
+import type {
+  Company,
+  CycleRule,
+  Invite,
+  Invitee,
+  Language,
+  PreviousCycleRule,
+  Role,
+  Terminal,
+  TerminalFields,
+  Timezone,
+  User,
+} from '@dutyline/core';
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface CompanyTable {
@@ -8,10 +20,18 @@ export interface CompanyTable {
   timezone: Timezone;
   cycleRule: CycleRule;
   previousCycleRules: ColumnType<PreviousCycleRule[], never, string>;
+  settingChanges: ColumnType<Company['settingChanges'], never, string>;
   isTimezoneLocked: Generated<boolean>;
   allowsPersonalConveyance: Generated<boolean>;
   allowsYardMoves: Generated<boolean>;
   createdAt: string;
+}
+
+export interface TerminalTable extends TerminalFields {
+  id: string;
+  companyId: string;
+  deleted: Generated<boolean>;
+  settingChanges: ColumnType<Terminal['settingChanges'], never, string>;
 }
 
 export interface UserTable {
@@ -33,6 +53,13 @@ export interface UserTable {
   language: Generated<Language>;
   exemptFlag: Generated<boolean>;
   exemptReason: string | null;
+  terminalId: string | null;
+  cycleRule: CycleRule | null;
+  otherCycleRules: Generated<CycleRule[]>;
+  shortHaul: User['shortHaul'];
+  allowedExemptions: Generated<User['allowedExemptions']>;
+  emergency: User['emergency'];
+  settingChanges: ColumnType<User['settingChanges'], never, string>;
   allowsPersonalConveyance: Generated<boolean>;
   allowsYardMoves: Generated<boolean>;
   deactivatedAt: string | null;

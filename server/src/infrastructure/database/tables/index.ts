@@ -1,5 +1,5 @@
 import type { SupportRequest } from '@dutyline/core';
-import type { CompanyTable, InviteTable, RateLimitTable, UserTable } from './accounts';
+import type { CompanyTable, InviteTable, RateLimitTable, TerminalTable, UserTable } from './accounts';
 import type { DeviceTable, ServiceRecordTable, ServiceScheduleTable, TrailerUseTable, VehicleTable } from './equipment';
 import type { ImportLayoutTable, LogImportTable, TableImportTable } from './imports';
 import type {
@@ -39,6 +39,7 @@ import type { FleetChangeTable, NotificationTable, PushTokenTable, SyncCheckpoin
 /** Names are camelCase here and snake_case in SQL. */
 export interface Tables {
   companies: CompanyTable;
+  terminals: TerminalTable;
   users: UserTable;
   invites: InviteTable;
   rateLimits: RateLimitTable;

@@ -13,11 +13,14 @@ import type {
 import type { ColumnType, Generated } from 'kysely';
 
 export interface DutyEventTable
-  extends Omit<TimelineEvent, 'certification' | 'priorDuty' | 'importId'>, Pick<DutyEvent, 'driverId' | 'vehicleId'> {
+  extends
+    Omit<TimelineEvent, 'certification' | 'priorDuty' | 'importId' | 'claim'>,
+    Pick<DutyEvent, 'driverId' | 'vehicleId'> {
   companyId: string;
   certification: ColumnType<DutyEvent['certification'], string | null, never>;
   priorDuty: ColumnType<DutyEvent['priorDuty'], string | null, never>;
   importId: string | null;
+  claim: NonNullable<DutyEvent['claim']> | null;
   /** Its `recordState` is the one at upload; the column holds the current one. */
   recorded: ColumnType<StoredEvent, string, never>;
   /** The driver's log revision at which this row last changed. */

@@ -1,0 +1,3 @@
+export * from './logSettings';
+export * from './settingChanges';
+export * from './terminals';

@@ -1,0 +1,33 @@
+import { DAY_MS, toTimestamp } from './durations';
+
+// Arithmetic on dates in the form YYYY-MM-DD.
+
+export function addDays(date: string, dayCount: number): string {
+  return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+}
+
+/** A day that the later month does not have becomes that month's last day. */
+export function addMonths(date: string, monthCount: number): string {
+  const start = new Date(date);
+  const monthIndex = start.getUTCMonth() + monthCount;
+  const sameDayMs = Date.UTC(start.getUTCFullYear(), monthIndex, start.getUTCDate());
+  const lastDayMs = Date.UTC(start.getUTCFullYear(), monthIndex + 1, 0);
+  return toTimestamp(Math.min(sameDayMs, lastDayMs)).slice(0, 10);
+}
+
+export function countDaysBetween(earlierDate: string, laterDate: string): number {
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
+}
+
+/** Lists the dates from `firstDate` to `lastDate`, inclusive. */
+export function listDates(firstDate: string, lastDate: string): string[] {
+  const dates: string[] = [];
+  for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
+
+/** Returns the Monday and the Sunday of the week of `date`. */
+export function getWeekRange(date: string): { firstDate: string; lastDate: string } {
+  const firstDate = addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  return { firstDate, lastDate: addDays(firstDate, 6) };
+}
