@@ -18,6 +18,7 @@ import {
 } from './seedLogHistory';
 import { seedMaintenance } from './seedMaintenance';
 import { countMileageDays, seedMileage } from './seedMileage';
+import { seedRules } from './seedRules';
 
 const SPECIAL_STATUSES_ON = { body: { allowsPersonalConveyance: true, allowsYardMoves: true } };
 const LOG_DAY_COUNT = 14;
@@ -68,6 +69,12 @@ async function seedCarrier(httpClient: AxiosInstance, nowMs: number): Promise<Se
     addSeededDriver(TASHA),
   ]);
 
+  const localDriver = await addDriver(manager, {
+    firstName: 'Noah',
+    lastName: 'Brandt',
+    email: 'noah@prairie.example',
+  });
+  await seedRules(manager, [pavel.driver.user, luc.driver.user, localDriver.user]);
   await seedProposal(maria, 'pending');
   await seedProposal(harjit, 'rejected');
   await seedDriverEdit(pavel);

@@ -122,5 +122,5 @@ it('tells the driver when the carrier turns PC on', async () => {
   backend.store.companies.get(manager.user.companyId).allowsPersonalConveyance = true;
   await runAndSettle(() => phone.pushGateway.emitChange());
 
-  expect(await screen.findByText('You can use PC. You can’t use YM.')).toBeOnTheScreen();
+  expect(await screen.findByText('PC is allowed.')).toBeOnTheScreen();
 });

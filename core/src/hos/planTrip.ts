@@ -4,7 +4,7 @@ import { findIntervalIndex } from '../time';
 import { getAvailableMs } from './clocks';
 import { buildHosLog, extendLog, type HosLog } from './hosLog';
 import { SHORT_HAUL_SHIFT_MS } from './ruleSets';
-import { searchTrip, type RestKinds, type TripRequest } from './searchTrip';
+import { searchTrip, type TripRequest } from './searchTrip';
 import type { HosInput, StatusInterval } from './types';
 import { getHosState } from './usage';
 
@@ -70,20 +70,19 @@ export function listPlanSteps(log: HosLog, startMs: number): StatusInterval[] {
   return steps;
 }
 
-/** Plans a trip from the end of `log`. A split or a restart is offered only where it arrives sooner than the plan without it. */
+/** Plans a trip from the end of `log`. A split or a restart is offered only where it arrives sooner than every simpler plan. */
 export function listTripPlans(log: HosLog, request: TripRequest): TripPlan[] {
   const {
     remainingMs,
     usage: { rules },
   } = getHosState(log);
   const isCycleShort = remainingMs.cycle < request.drivingMs + request.stopsMs;
-  const plans: (TripPlan & RestKinds)[] = [];
-  for (const strategy of REST_STRATEGIES.filter(({ hasRestart }) => isCycleShort || !hasRestart)) {
-    const simplerPlans = plans.filter(({ hasRestart }) => !hasRestart || strategy.hasRestart);
-    const plan = searchTrip(log, request, strategy, Math.min(...simplerPlans.map(({ arrivalMs }) => arrivalMs)));
-    if (!plan || plan.hasRestart !== strategy.hasRestart) continue;
-    const longRestMs = (strategy.hasRestart ? rules.restartMs : null) ?? rules.ruleSet.resetMs;
-    plans.push({ ...strategy, longRestMs, steps: listPlanSteps(plan.log, log.endMs), arrivalMs: plan.log.endMs });
+  const plans: TripPlan[] = [];
+  for (const { strategy, ...kinds } of REST_STRATEGIES.filter(({ hasRestart }) => isCycleShort || !hasRestart)) {
+    const plan = searchTrip(log, request, kinds, Math.min(...plans.map(({ arrivalMs }) => arrivalMs)));
+    if (!plan) continue;
+    const longRestMs = (kinds.hasRestart ? rules.restartMs : null) ?? rules.ruleSet.resetMs;
+    plans.push({ strategy, longRestMs, steps: listPlanSteps(plan.log, log.endMs), arrivalMs: plan.log.endMs });
   }
   return plans.sort((left, right) => left.arrivalMs - right.arrivalMs);
 }
