@@ -7,6 +7,7 @@ import {
   snapshotRoute,
   trailerRoutes,
   vehicleRoutes,
+  type AccessLevel,
   type Company,
   type Invite,
   type NewUser,
@@ -92,9 +93,9 @@ export async function registerCompany(
 export async function addUser(
   manager: ApiCaller,
   role: Invite['role'],
-  fields: Partial<NewUser> = {},
+  { accessLevel, ...fields }: Partial<NewUser> & { accessLevel?: AccessLevel } = {},
 ): Promise<TestAccount> {
-  const { code } = await manager.send(inviteRoutes.create, { body: { role } });
+  const { code } = await manager.send(inviteRoutes.create, { body: { role, accessLevel } });
   const { token } = await sendRequest(manager.httpClient, authRoutes.acceptInvite, {
     body: { ...buildNewUser(fields), code },
   });

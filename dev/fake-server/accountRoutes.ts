@@ -33,6 +33,7 @@ function createUser(store: FakeStore, companyId: string, role: Role, newUser: Ne
     eldUsername,
     supportUsername: canManage(role) ? eldUsername : null,
     active: true,
+    accessLevel: 'full',
     ...NEW_DRIVER_SETTINGS,
   });
   return { token: createUnsignedToken({ sub: id, companyId, role }) };

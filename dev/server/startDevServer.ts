@@ -1,6 +1,8 @@
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { REQUEST_COUNT_HEADER } from '@dutyline/core';
 import { buildServer } from '@dutyline/server/src/app';
+import { ClockMonitor } from '@dutyline/server/src/infrastructure/clock/ClockMonitor';
 import { connectDatabase } from '@dutyline/server/src/infrastructure/database/connection';
 import { migrateDatabase } from '@dutyline/server/src/infrastructure/database/migrate';
 import { createLogger } from '@dutyline/server/src/infrastructure/logging/logger';
@@ -42,7 +44,11 @@ export async function startDevServer(): Promise<number> {
   const smtpUrl = await new SmtpMock(({ to, subject, text }) =>
     console.log(`E-mail to ${to}: ${subject}\n${text ?? ''}`),
   ).start();
+  const mediaDirectory = process.env.MEDIA_DIRECTORY ?? path.join(__dirname, '../.data/media');
+  await mkdir(mediaDirectory, { recursive: true });
   const dependencies = {
+    isRegistrationOpen: true,
+    clockMonitor: new ClockMonitor(database, clock, logger),
     database,
     databaseUrl,
     clock,
@@ -50,7 +56,7 @@ export async function startDevServer(): Promise<number> {
     jwtSecret: databaseId,
     support: TEST_SUPPORT_CONTACTS,
     regulator: await new RegulatorMock().start(),
-    mediaStore: new MediaStore(process.env.MEDIA_DIRECTORY ?? path.join(__dirname, '../.data/media')),
+    mediaStore: new MediaStore(mediaDirectory),
     mailer: createSmtpMailer(smtpUrl, 'dutyline@example.com'),
   };
   const app = await buildServer(dependencies);

@@ -86,6 +86,7 @@ export function createSimulatedAdapters(simulation: Simulation, platform: Platfo
       openSettings: () => simulation.recordOutput('Opened Settings'),
       openUrl: (url) => simulation.recordOutput(`Opened ${url}`),
       describePlatform: () => 'simulator',
+      getPhoneName: () => 'Simulated phone',
       dialNumber: (phoneNumber) => simulation.recordOutput(`Dialled ${phoneNumber}`),
       listLanguageCodes: () => [new Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2)],
     },

@@ -1,11 +1,15 @@
 import { constants } from 'node:zlib';
+import { MINUTE_MS } from '@dutyline/core';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { registerApiKeyRoutes } from './accounts/api-keys/routes';
 import { registerCompanyRoutes } from './accounts/companies/routes';
 import { registerAccountDeletionRoute } from './accounts/deletion/routes';
 import { registerInviteRoutes } from './accounts/invites/routes';
+import { registerAccountRecoveryRoutes } from './accounts/recovery/routes';
+import { registerSessionRoutes } from './accounts/sessions/routes';
 import { registerAuthRoutes } from './accounts/sign-in/routes';
 import { registerTerminalRoutes } from './accounts/terminals/routes';
 import { registerUserRoutes } from './accounts/users/routes';
@@ -19,6 +23,7 @@ import type { ServerDependencies } from './infrastructure/dependencies/ServerDep
 import { compileSerializer } from './infrastructure/http/compileSerializer';
 import { registerErrorHandlers } from './infrastructure/http/errorHandlers';
 import { registerVersionCheck } from './infrastructure/http/versionCheck';
+import { registerTraccarRoute } from './integrations/traccar/routes';
 import { registerDriverRoutes } from './logbook/drivers/routes';
 import { registerDutyLogRoutes } from './logbook/events/routes';
 import { registerHoursReportRoutes } from './logbook/hours-report/routes';
@@ -43,6 +48,11 @@ import { registerSystemRoutes } from './system/routes';
 
 const JSON_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 
+/** Ends a request on which no byte has moved. */
+const IDLE_TIMEOUT_MS = MINUTE_MS;
+/** Ends an upload that only trickles. The app gives up after the same time. */
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
+
 const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => void | Promise<void>)[] = [
   registerSystemRoutes,
   registerAuthRoutes,
@@ -50,6 +60,9 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerCompanyRoutes,
   registerTerminalRoutes,
   registerUserRoutes,
+  registerSessionRoutes,
+  registerAccountRecoveryRoutes,
+  registerApiKeyRoutes,
   registerAccountDeletionRoute,
   registerVehicleRoutes,
   registerTrailerRoutes,
@@ -74,6 +87,7 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerHoursReportRoutes,
   registerSafetyEventRoutes,
   registerSensorRoutes,
+  registerTraccarRoute,
   registerSupportRoutes,
 ];
 
@@ -81,7 +95,13 @@ export async function buildServer(
   dependencies: ServerDependencies,
   options: FastifyServerOptions = {},
 ): Promise<FastifyInstance> {
-  const app = Fastify({ bodyLimit: JSON_BODY_LIMIT_BYTES, loggerInstance: dependencies.logger, ...options });
+  const app = Fastify({
+    bodyLimit: JSON_BODY_LIMIT_BYTES,
+    connectionTimeout: IDLE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    loggerInstance: dependencies.logger,
+    ...options,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);
   registerErrorHandlers(app);

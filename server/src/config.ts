@@ -6,6 +6,7 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 10;
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
 
 /** A path whose value is the text of a PEM file that `parsePem` accepts. */
@@ -72,7 +73,10 @@ const environmentSchema = z
       ),
     MEDIA_DIRECTORY: z.string(),
     HOST: z.string().default('0.0.0.0'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
+    PORT: portSchema.default(8443),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
+    OPEN_REGISTRATION: z.stringbool().default(false),
     TLS_CERTIFICATE_FILE: certificateFileSchema.optional(),
     TLS_KEY_FILE: keyFileSchema.optional(),
     TLS_PROXY_ADDRESSES: proxyAddressesSchema.optional(),

@@ -16,30 +16,39 @@ import { emailNotificationJob, relayNotificationJob } from './notifications/jobs
 import { announceSilentSensorsJob } from './safety/sensors/sensorAlerts';
 import { forwardSupportRequestJob } from './support/supportRequests';
 
-const PERIODIC_JOBS = [
-  releaseAbandonedJobsJob,
-  deleteExpiredRateLimitsJob,
-  deleteAbandonedUploadsJob,
-  transferSelfTestJob,
-  updateMileageJob,
-  reviewServicesJob,
-  announceSilentSensorsJob,
+interface JobGroup {
+  jobs: Job<unknown>[];
+  /** These also run every 5 minutes. */
+  periodicJobs: Job<unknown>[];
+}
+
+/** Each group has its own workers, so that a service that hangs delays only the jobs that use it. */
+const JOB_GROUPS: JobGroup[] = [
+  { jobs: [relayNotificationJob], periodicJobs: [] },
+  { jobs: [emailNotificationJob, sendResetCodeJob, sendInviteJob, forwardSupportRequestJob], periodicJobs: [] },
+  { jobs: [retryTransferJob], periodicJobs: [transferSelfTestJob] },
+  {
+    jobs: [],
+    periodicJobs: [
+      releaseAbandonedJobsJob,
+      deleteExpiredRateLimitsJob,
+      deleteAbandonedUploadsJob,
+      updateMileageJob,
+      reviewServicesJob,
+      announceSilentSensorsJob,
+    ],
+  },
 ];
-const JOBS: Job<unknown>[] = [
-  ...PERIODIC_JOBS,
-  emailNotificationJob,
-  relayNotificationJob,
-  retryTransferJob,
-  sendResetCodeJob,
-  sendInviteJob,
-  forwardSupportRequestJob,
-];
-const CRONTAB = PERIODIC_JOBS.map(({ name }) => `*/5 * * * * ${name} ?max=1`).join('\n');
+const ALL_JOBS = JOB_GROUPS.flatMap(({ jobs, periodicJobs }) => [...jobs, ...periodicJobs]);
+
+/** One connection listens, and the workers share the other. A job's own queries use the request pool. */
+const POOL_SIZE = 2;
+
 const CONCURRENCY = 4;
 const RESTART_DELAY_MS = 2 * SECOND_MS;
 
-export function buildWorkerOptions(dependencies: ServerDependencies): RunnerOptions {
-  const tasks = JOBS.map((job): [string, Task] => [
+export function buildWorkerOptions(dependencies: ServerDependencies, jobs = ALL_JOBS): RunnerOptions {
+  const tasks = jobs.map((job): [string, Task] => [
     job.name,
     (payload, helpers) => job.run(dependencies, payload, helpers.job.attempts >= job.maxAttemptCount),
   ]);
@@ -47,7 +56,7 @@ export function buildWorkerOptions(dependencies: ServerDependencies): RunnerOpti
     connectionString: dependencies.databaseUrl,
     taskList: Object.fromEntries(tasks),
     concurrency: CONCURRENCY,
-    maxPoolSize: CONCURRENCY + 1,
+    maxPoolSize: POOL_SIZE,
     logger: new Logger(() => (level, message) => {
       if (level === 'error') dependencies.logger.error(`job worker: ${message}`);
     }),
@@ -55,10 +64,14 @@ export function buildWorkerOptions(dependencies: ServerDependencies): RunnerOpti
   };
 }
 
-async function runUntilStopped(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
+async function runUntilStopped(
+  dependencies: ServerDependencies,
+  { jobs, periodicJobs }: JobGroup,
+  signal: AbortSignal,
+): Promise<void> {
   const runner = await run({
-    ...buildWorkerOptions(dependencies),
-    crontab: CRONTAB,
+    ...buildWorkerOptions(dependencies, [...jobs, ...periodicJobs]),
+    crontab: periodicJobs.map(({ name }) => `*/5 * * * * ${name} ?max=1\n`).join('') || '# no periodic job',
     // With batching, a failure to store a job's result stops the runner. Without it, that failure ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
@@ -66,12 +79,16 @@ async function runUntilStopped(dependencies: ServerDependencies, signal: AbortSi
   await runner.promise.finally(() => subscription[Symbol.dispose]());
 }
 
-/** Runs jobs until `signal` aborts, and starts again after a database outage. Any number of instances can share the queue. */
-export async function runWorker(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
+async function runGroup(dependencies: ServerDependencies, group: JobGroup, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
-    await runUntilStopped(dependencies, signal).catch((error: Error) =>
+    await runUntilStopped(dependencies, group, signal).catch((error: Error) =>
       dependencies.logger.error({ error }, 'the job worker stopped'),
     );
     if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
   }
+}
+
+/** Runs jobs until `signal` aborts, and starts again after a database outage. Any number of instances can share the queue. */
+export async function runWorker(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
+  await Promise.all(JOB_GROUPS.map((group) => runGroup(dependencies, group, signal)));
 }

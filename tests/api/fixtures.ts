@@ -10,6 +10,7 @@ import {
 import { addDriver, addUser, addVehicle, pairDevice, registerCompany } from '../../dev/api/testAccounts';
 import { buildDvirReport } from '../../dev/api/testRecords';
 import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
+import { addApiKey } from '../support/apiKeys';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { buildDrive, ILLINOIS, postPositions } from '../support/positions';
 import { getTestTime, TEST_START_AT } from '../support/testClock';
@@ -70,9 +71,18 @@ async function createDriverRecords(manager, driver, unitNumber) {
 export async function createCompanyRecords(server) {
   const owner = await registerCompany(server.httpClient, {}, { role: 'owner' });
   const manager = await addUser(owner, 'manager');
+  const employedDriver = await addDriver(manager);
+  const shared = {
+    server,
+    employedDriver,
+    readOnly: await addUser(owner, 'manager', { accessLevel: 'readOnly' }),
+    maintenance: await addUser(owner, 'manager', { accessLevel: 'maintenance' }),
+    readKey: await addApiKey({ manager }, 'read'),
+    gateway: await addApiKey({ manager }, 'ingest'),
+  };
   return {
-    ownerRecords: { server, ...(await createDriverRecords(manager, owner, '1')) },
-    driverRecords: { server, ...(await createDriverRecords(manager, await addDriver(manager), '2')) },
+    ownerRecords: { ...shared, ...(await createDriverRecords(manager, owner, '1')) },
+    driverRecords: { ...shared, ...(await createDriverRecords(manager, employedDriver, '2')) },
   };
 }
 

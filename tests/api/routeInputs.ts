@@ -1,7 +1,9 @@
 import { dvirRoutes, inviteRoutes, logEditRoutes, maintenanceRoutes, terminalRoutes } from '@dutyline/core';
+import { jwtDecode } from 'jwt-decode';
 import { buildDutyEvent } from '../../core/src/testing/logBuilders';
 import { buildVin } from '../../dev/api/testAccounts';
 import { buildDvirReport, buildServiceRecord, buildServiceSchedule } from '../../dev/api/testRecords';
+import { startSession } from '../../server/src/accounts/sessions/sessions';
 import { uploadEvents } from '../support/eventUploads';
 import { buildForeignFile, importLog } from '../support/importFiles';
 import { buildIntent } from '../support/logEdits';
@@ -87,4 +89,9 @@ export async function addTerminal({ manager }) {
   const body = { id, name: id, address: '', timezone: 'America/Denver', dayStartMinute: 720 };
   await manager.send(terminalRoutes.save, { body });
   return body;
+}
+
+export async function addSession({ server, driver }) {
+  const { token } = await startSession(server.dependencies, driver.user, undefined);
+  return { id: jwtDecode(token).sid };
 }

@@ -2,6 +2,7 @@ import { iftaRoutes, supportRoutes } from '@dutyline/core';
 import { addTrailer, addVehicle, buildNewUser, pairDevice, TEST_PASSWORD } from '../../dev/api/testAccounts';
 import { buildDvirReport } from '../../dev/api/testRecords';
 import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
+import { addApiKey } from '../support/apiKeys';
 import { buildDriverEvent } from '../support/eventUploads';
 import { encodeFile, importTable } from '../support/importFiles';
 import { buildIntent, proposeEdit } from '../support/logEdits';
@@ -15,6 +16,7 @@ import {
   addReceipt,
   addSchedule,
   addServiceRecord,
+  addSession,
   addTerminal,
   addUnassignedDrive,
   buildOldLogFile,
@@ -104,6 +106,39 @@ export const ROUTE_TABLE = {
     params: await addTerminal(records),
   })),
   'GET /reports/time-cards': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { ...DATES, driverId } })),
+  'PUT /profile/email': describeRoute(
+    USERS,
+    'none',
+    () => ({ body: { email: buildNewUser().email, password: 'not the password' } }),
+    422,
+  ),
+  'PATCH /drivers/:id/identity': describeRoute(MANAGERS, 'company', ({ driver }) => ({
+    params: driver.user,
+    body: { lastName: 'Rivera' },
+  })),
+  'POST /drivers/:id/reset-code': describeRoute(MANAGERS, 'company', ({ employedDriver }) => ({
+    params: employedDriver.user,
+    body: {},
+  })),
+  'GET /users/:id/sessions': describeRoute(USERS, 'driver', ({ driver }) => ({ params: driver.user })),
+  'GET /users/:id/history': describeRoute(USERS, 'driver', ({ driver }) => ({ params: driver.user })),
+  'DELETE /sessions/:id': describeRoute(USERS, 'driver', async (records) => ({ params: await addSession(records) })),
+  'POST /unit-tokens': describeRoute(['driver'], 'company', ({ vehicle }) => ({
+    body: { vehicleId: vehicle.id, serial: `eld-${vehicle.unitNumber}` },
+  })),
+  'POST /api-keys': describeRoute(MANAGERS, 'company', async (records) => ({
+    body: { id: (await addApiKey(records, 'read')).id, name: 'Payroll', scope: 'read' },
+  })),
+  'GET /api-keys': describeRoute(MANAGERS, 'none'),
+  'DELETE /api-keys/:id': describeRoute(MANAGERS, 'company', async (records) => ({
+    params: await addApiKey(records, 'read'),
+  })),
+  'POST /integrations/traccar': describeRoute(['gateway'], 'company', ({ vehicle }) => ({
+    body: {
+      device: { uniqueId: `dashcam-${vehicle.unitNumber}` },
+      position: { fixTime: TEST_START_AT, latitude: 39, longitude: -89 },
+    },
+  })),
   'GET /managers': describeRoute(MANAGERS, 'none'),
   'PATCH /users/:id': describeRoute(MANAGERS, 'company', ({ driver }) => ({
     params: driver.user,

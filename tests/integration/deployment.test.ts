@@ -1,5 +1,8 @@
+import { execFile } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import { Agent } from 'node:https';
 import { PassThrough } from 'node:stream';
+import { promisify } from 'node:util';
 import axios from 'axios';
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
@@ -29,6 +32,55 @@ it('serves HTTPS with the configured certificate', async () => {
   });
 
   expect(data).toEqual({ status: 'ok' });
+});
+
+it('serves a renewed certificate after SIGHUP', async () => {
+  const [expiring, renewed] = [await createTestCertificate('Expiring'), await createTestCertificate('Renewed')];
+  const [certificatePath, keyPath] = [deployment.writeFile(expiring.cert), deployment.writeFile(expiring.key)];
+  const instance = await deployment.startInstance({
+    TLS_PROXY_ADDRESSES: '',
+    TLS_CERTIFICATE_FILE: certificatePath,
+    TLS_KEY_FILE: keyPath,
+  });
+
+  writeFileSync(certificatePath, renewed.cert);
+  writeFileSync(keyPath, renewed.key);
+  instance.process.kill('SIGHUP');
+  await vi.waitFor(() => expect(instance.readLog()).toContain('reloaded the certificates'), 10_000);
+
+  const { status } = await axios.get(`https://${new URL(instance.baseUrl).host}/health`, {
+    httpsAgent: new Agent({ ca: renewed.cert }),
+    proxy: false,
+  });
+  expect(status).toBe(200);
+});
+
+it('lets only the first company register by default', async () => {
+  const { httpClient } = await deployment.startInstance({ OPEN_REGISTRATION: undefined });
+  await registerCompany(httpClient);
+
+  await expect(registerCompany(httpClient)).rejects.toMatchObject({ status: 403 });
+});
+
+it('serves metrics on their own port only', async () => {
+  const instance = await deployment.startInstance({ METRICS_PORT: '0' });
+  await instance.httpClient.get('/health');
+
+  const [, metricsUrl] = /metrics are at (\S+?)"/.exec(instance.readLog());
+
+  expect((await axios.get(metricsUrl, { proxy: false })).data).toContain('route="/health"');
+  await expect(instance.httpClient.get('/metrics')).rejects.toMatchObject({ status: 404 });
+});
+
+it('refuses the users of a company that the operator suspended', async () => {
+  const { httpClient } = await deployment.startInstance();
+  const { token, user } = await registerCompany(httpClient);
+
+  await promisify(execFile)('npm', ['run', 'companies', '-w', 'server', '--', 'suspend', user.companyId], {
+    env: { ...process.env, DATABASE_URL: deployment.databaseUrl },
+  });
+
+  await expect(loadAccount(httpClient, token)).rejects.toMatchObject({ code: 'company_suspended' });
 });
 
 it('migrates an empty database when two instances start together', async () => {

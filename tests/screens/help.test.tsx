@@ -28,16 +28,31 @@ it('says so when a channel is not configured', async () => {
   expect(await screen.findByText('No phone line is set up for this language.')).toBeOnTheScreen();
 });
 
-it('queues a chat request while offline', async () => {
-  const phone = await openHelp();
-  await runAndSettle(() => phone.setAirplaneMode(true));
+describe('a chat request while signed out and offline', () => {
+  async function requestChat() {
+    const phone = await openHelp();
+    await runAndSettle(() => phone.setAirplaneMode(true));
+    await pressControl(/^Request a chat/);
+    await fillField('How can we help?', 'I cannot sign in');
+    await fillField('E-mail for the reply', 'maria@example.com');
+    await pressControl('Send request');
+    return phone;
+  }
 
-  await pressControl(/^Request a chat/);
-  await fillField('How can we help?', 'I cannot sign in');
-  await fillField('E-mail for the reply', 'maria@example.com');
-  await pressControl('Send request');
+  it('is queued', async () => {
+    await requestChat();
 
-  expect(await screen.findByText('Will send when online')).toBeOnTheScreen();
+    expect(await screen.findByText('Will send when online')).toBeOnTheScreen();
+  });
+
+  it('cannot be read by the next person', async () => {
+    const phone = await requestChat();
+
+    await renderApp(phone);
+    await pressControl('Help');
+
+    expect(screen.queryByText(/I cannot sign in/)).not.toBeOnTheScreen();
+  });
 });
 
 it('finds an article by a word of its text', async () => {

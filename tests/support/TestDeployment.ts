@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, openSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, openSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -62,6 +62,7 @@ export class TestDeployment {
 
   async start() {
     await createDatabaseIfMissing(this.databaseUrl);
+    mkdirSync(path.join(this.directory, 'media'));
     return this;
   }
 
@@ -79,6 +80,7 @@ export class TestDeployment {
       DATABASE_URL: this.databaseUrl,
       JWT_SECRET: this.jwtSecret,
       MEDIA_DIRECTORY: path.join(this.directory, 'media'),
+      OPEN_REGISTRATION: 'true',
       HOST: '127.0.0.1',
       PORT: '0',
       TLS_PROXY_ADDRESSES: '127.0.0.1',

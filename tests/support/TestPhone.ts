@@ -150,11 +150,16 @@ export class TestPhone {
     await sync.runDueTasks();
   }
 
-  async signIn({ user }) {
+  /** Starts a session on the server and returns its token. */
+  async requestToken({ user }) {
     const { token } = await sendRequest(this.services.adapters.httpClient, authRoutes.login, {
       body: { email: user.email, password: TEST_PASSWORD },
     });
-    await this.services.session.signIn(token);
+    return token;
+  }
+
+  async signIn(account) {
+    await this.services.session.signIn(await this.requestToken(account));
     await this.syncNow();
   }
 

@@ -11,6 +11,7 @@ import { SmtpMock } from '../../dev/mocks/SmtpMock';
 import { advanceJobs } from '../../dev/server/advanceJobs';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { buildServer } from '../../server/src/app';
+import { ClockMonitor } from '../../server/src/infrastructure/clock/ClockMonitor';
 import { connectDatabase } from '../../server/src/infrastructure/database/connection';
 import { migrateDatabase } from '../../server/src/infrastructure/database/migrate';
 import { createLogger } from '../../server/src/infrastructure/logging/logger';
@@ -48,6 +49,8 @@ export class TestServer {
       database: this.database,
       databaseUrl: this.databaseUrl,
       clock: this.clock,
+      clockMonitor: new ClockMonitor(this.database, this.clock, this.logger),
+      isRegistrationOpen: true,
       logger: this.logger,
       jwtSecret: this.jwtSecret,
       support: TEST_SUPPORT_CONTACTS,

@@ -2,7 +2,6 @@ import anyAscii from 'any-ascii';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { compareText } from '../collections';
-import type { NamedLocation } from '../schemas';
 import { getBearingDegrees, getDistanceMiles, type Coordinates } from './coordinates';
 // Contains data from GeoNames (https://www.geonames.org), licensed under CC BY 4.0; filtered and reformatted.
 import townRows from './towns-over-5000.json';
@@ -88,7 +87,7 @@ function normalizeTownName(text: string): string {
 let townSearchKeys: string[] | undefined;
 
 /** Lists the towns whose name, followed by their state's code, starts with `text`. Shorter names are first. */
-export function searchTowns(text: string): NamedLocation[] {
+export function searchTowns(text: string): (Coordinates & { name: string })[] {
   const searchKey = normalizeTownName(text);
   if (searchKey === '') return [];
   const keys = (townSearchKeys ??= towns.map(([name, jurisdiction]) => normalizeTownName(`${name} ${jurisdiction}`)));

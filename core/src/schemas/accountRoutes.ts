@@ -5,6 +5,7 @@ import {
   companySchema,
   companySettingsSchema,
   emailSchema,
+  identitySchema,
   inviteCodeSchema,
   inviteSchema,
   MANAGING_ROLES,
@@ -16,11 +17,22 @@ import {
   userSchema,
   userSettingsSchema,
 } from './accounts';
-import { buildOriginalSchema, emptyObjectSchema, idParamsSchema, idSchema } from './fields';
+import {
+  buildOriginalSchema,
+  buildTextSchema,
+  emptyObjectSchema,
+  idParamsSchema,
+  idSchema,
+  timestampSchema,
+} from './fields';
 import { defineRoute } from './routeContract';
 import { terminalFieldsSchema, terminalSchema } from './terminals';
 
 export const tokenResponseSchema = z.object({ token: z.string() });
+
+/** Names the new session. It replaces the user's earlier one with this installation id. */
+const phoneSchema = z.object({ id: idSchema, name: buildTextSchema(0, 80) }).optional();
+export type SessionPhone = z.infer<typeof phoneSchema>;
 
 const currentPasswordSchema = z.string().min(1, 'required').max(128, 'password_length');
 
@@ -31,6 +43,7 @@ export const authRoutes = {
     summary: 'Create a company and its first user',
     access: 'public',
     body: z.object({
+      phone: phoneSchema,
       company: companyProfileSchema,
       user: z.discriminatedUnion('role', [
         newUserSchema.extend({ role: z.literal('manager') }),
@@ -44,7 +57,7 @@ export const authRoutes = {
     path: '/auth/login',
     summary: 'Sign in',
     access: 'public',
-    body: z.object({ email: emailSchema, password: currentPasswordSchema }),
+    body: z.object({ email: emailSchema, password: currentPasswordSchema, phone: phoneSchema }),
     response: tokenResponseSchema,
   }),
   requestPasswordReset: defineRoute({
@@ -60,7 +73,7 @@ export const authRoutes = {
     path: '/auth/password-reset/confirm',
     summary: 'Set a new password with the e-mailed code, and revoke earlier tokens',
     access: 'public',
-    body: z.object({ email: emailSchema, code: resetCodeSchema, newPassword: newPasswordSchema }),
+    body: z.object({ email: emailSchema, code: resetCodeSchema, newPassword: newPasswordSchema, phone: phoneSchema }),
     response: tokenResponseSchema,
   }),
   previewInvite: defineRoute({
@@ -74,9 +87,9 @@ export const authRoutes = {
   acceptInvite: defineRoute({
     method: 'POST',
     path: '/auth/invite/accept',
-    summary: 'Create a user with an invite code; a driver must send the licence fields',
+    summary: 'Create a user with an invite code; a driver must send the licence fields. A repeat signs that user in.',
     access: 'public',
-    body: newUserSchema.extend({ code: inviteCodeSchema }),
+    body: newUserSchema.extend({ code: inviteCodeSchema, phone: phoneSchema }),
     response: tokenResponseSchema,
   }),
 };
@@ -87,15 +100,26 @@ export const profileRoutes = {
     path: '/profile/deletion',
     summary: "Delete the caller's account. The records that the carrier must keep stay, with the caller's name.",
     access: ALL_ROLES,
+    isPersonal: true,
     body: z.object({ password: currentPasswordSchema }),
     response: emptyObjectSchema,
+  }),
+  changeEmail: defineRoute({
+    method: 'PUT',
+    path: '/profile/email',
+    summary: "Change the caller's e-mail address",
+    access: ALL_ROLES,
+    isPersonal: true,
+    body: z.object({ email: emailSchema, password: currentPasswordSchema }),
+    response: userSchema,
   }),
   changePassword: defineRoute({
     method: 'PUT',
     path: '/profile/password',
     summary: "Change the caller's password, and revoke earlier tokens",
     access: ALL_ROLES,
-    body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
+    isPersonal: true,
+    body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema, phone: phoneSchema }),
     response: tokenResponseSchema,
   }),
   update: defineRoute({
@@ -103,6 +127,7 @@ export const profileRoutes = {
     path: '/profile',
     summary: "Change the caller's name, licence, language or PIN",
     access: ALL_ROLES,
+    isPersonal: true,
     body: profileSchema.extend({ original: buildOriginalSchema(profileSchema) }),
     response: userSchema,
   }),
@@ -114,7 +139,11 @@ export const inviteRoutes = {
     path: '/invites',
     summary: 'Create a single-use invite code',
     access: MANAGING_ROLES,
-    body: z.object({ role: inviteSchema.shape.role, inviteeName: inviteSchema.shape.inviteeName.default('') }),
+    body: z.object({
+      role: inviteSchema.shape.role,
+      accessLevel: inviteSchema.shape.accessLevel,
+      inviteeName: inviteSchema.shape.inviteeName.default(''),
+    }),
     response: inviteSchema,
   }),
   list: defineRoute({
@@ -122,6 +151,7 @@ export const inviteRoutes = {
     path: '/invites',
     summary: 'List the 500 newest pending invites',
     access: MANAGING_ROLES,
+    accessLevels: ['full'],
     response: z.object({ invites: z.array(inviteSchema) }),
   }),
   revoke: defineRoute({
@@ -150,10 +180,29 @@ export const companyRoutes = {
     access: MANAGING_ROLES,
     response: z.object({ managers: z.array(userSchema) }),
   }),
+  correctIdentity: defineRoute({
+    method: 'PATCH',
+    path: '/drivers/:id/identity',
+    summary: "Correct a driver's name or licence",
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    body: identitySchema.partial().extend({ original: buildOriginalSchema(identitySchema.partial()) }),
+    response: userSchema,
+  }),
+  issueResetCode: defineRoute({
+    method: 'POST',
+    path: '/drivers/:id/reset-code',
+    summary: "Issue a one-time code with which a driver sets a new password. The driver's history shows it.",
+    access: MANAGING_ROLES,
+    params: idParamsSchema,
+    body: emptyObjectSchema,
+    response: z.object({ code: z.string(), expiresAt: timestampSchema }),
+  }),
   updateUser: defineRoute({
     method: 'PATCH',
     path: '/users/:id',
-    summary: 'Deactivate or reactivate a user, or change their terminal, rules and exemptions from now on',
+    summary:
+      'Deactivate or reactivate a user, or change their access level, terminal, rules and exemptions from now on',
     access: MANAGING_ROLES,
     params: idParamsSchema,
     body: userSettingsSchema.partial(),

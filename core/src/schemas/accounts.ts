@@ -11,6 +11,11 @@ export const DRIVING_ROLES = ['driver', 'owner'] as const;
 export const MANAGING_ROLES = ['owner', 'manager'] as const;
 export type Role = (typeof ALL_ROLES)[number];
 
+/** What a manager may do. `maintenance` covers vehicles, trailers, defects and service. */
+export const ACCESS_LEVELS = ['full', 'readOnly', 'maintenance'] as const;
+export type AccessLevel = (typeof ACCESS_LEVELS)[number];
+export const MAINTENANCE_LEVELS: AccessLevel[] = ['full', 'maintenance'];
+
 export const LANGUAGES = ['en', 'es', 'fr', 'pa', 'ru'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -104,7 +109,10 @@ const driverSettingsSchema = specialStatusSettingsSchema.extend({
 });
 export type DriverSettings = z.infer<typeof driverSettingsSchema>;
 
-export const userSettingsSchema = driverSettingsSchema.extend({ active: z.boolean() });
+export const userSettingsSchema = driverSettingsSchema.extend({
+  active: z.boolean(),
+  accessLevel: z.enum(ACCESS_LEVELS),
+});
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
 export const userSchema = userSettingsSchema.extend({
@@ -120,6 +128,7 @@ export const userSchema = userSettingsSchema.extend({
   id: idSchema,
   companyId: idSchema,
   role: z.enum(ALL_ROLES),
+  accessLevel: z.enum(ACCESS_LEVELS).default('full'),
   email: z.string(),
   firstName: z.string(),
   lastName: z.string(),
@@ -151,6 +160,13 @@ export const newUserSchema = z.object({
 });
 export type NewUser = z.infer<typeof newUserSchema>;
 
+export const identitySchema = newUserSchema.pick({
+  firstName: true,
+  lastName: true,
+  licenseNumber: true,
+  licenseState: true,
+});
+
 /** The fields that users change themselves. */
 export const profileSchema = newUserSchema.omit({ email: true, password: true }).partial();
 export type Profile = z.infer<typeof profileSchema>;
@@ -165,6 +181,9 @@ export const inviteSchema = z.object({
   id: idSchema,
   code: z.string(),
   role: z.enum(['driver', 'manager']),
+  accessLevel: userSchema.shape.accessLevel,
+  /** Null for an invite that version 1.0 made. */
+  authorName: z.string().nullish(),
   /** Tells pending invites apart in the manager's list. */
   inviteeName: buildTextSchema(0, 60),
   expiresAt: timestampSchema,

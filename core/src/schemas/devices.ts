@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALL_ROLES, MANAGING_ROLES } from './accounts';
+import { ACCESS_LEVELS, ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES } from './accounts';
 import {
   buildTextSchema,
   emptyObjectSchema,
@@ -26,7 +26,12 @@ export const pairingSchema = z.object({
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 
-export const deviceSchema = pairingSchema.extend({ serial: z.string(), lastSeenAt: timestampSchema.nullable() });
+export const deviceSchema = pairingSchema.extend({
+  serial: z.string(),
+  lastSeenAt: timestampSchema.nullable(),
+  /** Set while the device calls with a token that the server cannot verify. */
+  refusedAt: timestampSchema.nullish(),
+});
 export type Device = z.infer<typeof deviceSchema>;
 
 export const deviceRoutes = {
@@ -35,6 +40,7 @@ export const deviceRoutes = {
     path: '/vehicles/:id/devices',
     summary: "List a vehicle's paired devices, with the time at which each was last seen",
     access: MANAGING_ROLES,
+    accessLevels: ACCESS_LEVELS,
     params: idParamsSchema,
     response: z.object({ items: z.array(deviceSchema), nextOffset: nextOffsetSchema }),
   }),
@@ -49,6 +55,14 @@ export const deviceRoutes = {
       allowsMove: z.boolean().default(true),
     }),
     response: z.object({ id: idSchema, token: z.string() }),
+  }),
+  renewUnitToken: defineRoute({
+    method: 'POST',
+    path: '/unit-tokens',
+    summary: "Get a token of a paired ELD unit. It ends with the caller's session.",
+    access: DRIVING_ROLES,
+    body: pairingSchema.pick({ vehicleId: true, serial: true }),
+    response: z.object({ token: z.string() }),
   }),
   rename: defineRoute({
     method: 'PATCH',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES } from './accounts';
+import { ACCESS_LEVELS, ALL_ROLES, DRIVING_ROLES, MAINTENANCE_LEVELS, MANAGING_ROLES } from './accounts';
 import { equipmentSchema } from './dutyEvents';
 import {
   buildTextSchema,
@@ -185,6 +185,7 @@ export const dvirRoutes = {
     path: '/dvirs',
     summary: 'List 50 reports, newest first; a driver gets only their own. vehicleId can name a trailer.',
     access: ALL_ROLES,
+    accessLevels: ACCESS_LEVELS,
     query: z.object({ vehicleId: idSchema.optional(), driverId: idSchema.optional(), offset: offsetSchema }),
     response: z.object({ items: z.array(dvirWithDefectsSchema), nextOffset: nextOffsetSchema }),
   }),
@@ -193,6 +194,7 @@ export const dvirRoutes = {
     path: '/dvirs/:id',
     summary: 'Read one report',
     access: ALL_ROLES,
+    accessLevels: ACCESS_LEVELS,
     params: idParamsSchema,
     response: dvirWithDefectsSchema,
   }),
@@ -201,6 +203,7 @@ export const dvirRoutes = {
     path: '/defects/:id/sign-off',
     summary: 'Certify that an open defect is repaired or needs no repair',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     params: z.object({ id: defectAnswerSchema.shape.defectId }),
     body: z.object({
       state: z.enum(['repaired', 'not_needed']),

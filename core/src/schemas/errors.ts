@@ -17,7 +17,10 @@ const HTTP_STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   unauthorized: 401,
   invalid_credentials: 401,
   account_deactivated: 401,
+  company_suspended: 401,
   forbidden: 403,
+  limited_access: 403,
+  registration_closed: 403,
   not_found: 404,
   unknown_vehicle: 404,
   route_not_found: 404,
@@ -29,6 +32,7 @@ const HTTP_STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   upgrade_required: 426,
   rate_limited: 429,
   internal_error: 500,
+  media_unavailable: 503,
 };
 
 /** Returns 409 for a uniqueness conflict, and 422 for any other code without a status of its own. */

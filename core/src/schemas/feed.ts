@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALL_ROLES } from './accounts';
+import { ACCESS_LEVELS, ALL_ROLES } from './accounts';
 import { dutyEventSchema } from './dutyEvents';
 import { logChangesSchema } from './dutyLogRoutes';
 import { idSchema, timestampSchema } from './fields';
@@ -26,6 +26,8 @@ export type FeedCursor = z.infer<typeof feedCursorSchema>;
 const feedQuerySchema = feedCursorSchema.extend({
   /** The vehicle that is selected on the phone. */
   vehicleId: idSchema.optional(),
+  /** The phone's wall clock, against which the server checks its own. */
+  phoneTimeMs: z.coerce.number<number>().optional(),
   /** The most events, and the most fleet changes, on one page. */
   limit: z.coerce.number<number>().int().min(1).max(MAX_FEED_PAGE_SIZE).default(MAX_FEED_PAGE_SIZE),
 });
@@ -65,6 +67,7 @@ export const feedRoute = defineRoute({
   path: '/changes',
   summary: "Read a page of what has changed for the caller and one vehicle since a snapshot's or a page's cursor",
   access: ALL_ROLES,
+  accessLevels: ACCESS_LEVELS,
   isTelemetry: true,
   query: feedQuerySchema,
   response: feedPageSchema,

@@ -104,6 +104,8 @@ export type MonthlySummary = z.infer<typeof monthlySummarySchema>;
 
 export const iftaReportSchema = iftaReturnSchema.extend({
   quarter: z.string(),
+  /** True while positions that arrived late are not in the figures yet. */
+  isRecalculating: z.boolean().optional(),
   /** While a rate is missing: the return with the latest known rates. It cannot be filed. */
   estimate: iftaReturnSchema.nullable().default(null),
   unallocatedMiles: z.array(unallocatedMilesSchema),

@@ -1,3 +1,4 @@
+export * from './accountAccess';
 export * from './accountRoutes';
 export * from './accounts';
 export * from './batch';
@@ -13,6 +14,7 @@ export * from './fuelReceipts';
 export * from './hosRules';
 export * from './ifta';
 export * from './importFiles';
+export * from './integrations';
 export * from './logEdits';
 export * from './logImports';
 export * from './maintenance';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MANAGING_ROLES } from './accounts';
+import { ACCESS_LEVELS, MAINTENANCE_LEVELS, MANAGING_ROLES } from './accounts';
 import { engineHoursSchema } from './dutyEvents';
 import { DVIR_PARTS } from './dvirs';
 import {
@@ -110,6 +110,7 @@ export const maintenanceRoutes = {
     path: '/vehicles/:id/maintenance',
     summary: "Read a truck's or a trailer's odometer, services and history, or download them with format=csv",
     access: MANAGING_ROLES,
+    accessLevels: ACCESS_LEVELS,
     params: idParamsSchema,
     query: formatQuerySchema,
     response: maintenanceSchema,
@@ -119,6 +120,7 @@ export const maintenanceRoutes = {
     path: '/due-services',
     summary: 'List the services that are overdue or due soon',
     access: MANAGING_ROLES,
+    accessLevels: ACCESS_LEVELS,
     response: z.object({ items: z.array(scheduledServiceSchema), nextOffset: nextOffsetSchema }),
   }),
   saveSchedule: defineRoute({
@@ -126,6 +128,7 @@ export const maintenanceRoutes = {
     path: '/service-schedules',
     summary: 'Add a service interval, or edit the one with this id',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     body: serviceScheduleSchema,
     response: emptyObjectSchema,
   }),
@@ -134,6 +137,7 @@ export const maintenanceRoutes = {
     path: '/service-schedules/:id',
     summary: 'Remove a service interval; its history stays',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     params: idParamsSchema,
     response: emptyObjectSchema,
   }),
@@ -142,6 +146,7 @@ export const maintenanceRoutes = {
     path: '/service-records',
     summary: 'Add a completed service to the history, or correct the one with this id',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     body: newServiceRecordSchema,
     response: emptyObjectSchema,
   }),
@@ -150,6 +155,7 @@ export const maintenanceRoutes = {
     path: '/service-records/:id',
     summary: 'Remove a service that was entered by mistake. The repair of a defect cannot be removed.',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     params: idParamsSchema,
     response: emptyObjectSchema,
   }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALL_ROLES } from './accounts';
+import { ACCESS_LEVELS, ALL_ROLES } from './accounts';
 import { idSchema } from './fields';
 import { defineRoute } from './routeContract';
 
@@ -23,6 +23,7 @@ export const mediaRoutes = {
     path: '/media/:key',
     summary: 'Download a photo or clip; supports Range',
     access: ALL_ROLES,
+    accessLevels: ACCESS_LEVELS,
     params: z.object({ key: idSchema }),
     response: z.unknown(),
   }),

@@ -38,7 +38,7 @@ const vehicleLocationSchema = z.object({
   status: z.enum(DUTY_STATUSES).nullable(),
   trailerNumbers: z.string().optional(),
   shippingDocument: z.string().optional(),
-  /** The last plausible position, rounded to one decimal during personal conveyance. */
+  /** The last plausible position, rounded to one decimal from personal conveyance until the next move outside it. */
   position: positionSchema.pick({ at: true, lat: true, lon: true, speedMph: true, isPersonal: true }).nullable(),
 });
 export type VehicleLocation = z.infer<typeof vehicleLocationSchema>;
@@ -97,10 +97,11 @@ export const positionRoutes = {
   export: defineRoute({
     method: 'GET',
     path: '/vehicles/:id/positions.csv',
-    summary: "Download a vehicle's positions of one quarter",
+    summary:
+      "Download a vehicle's positions of one quarter. With precision=full, personal conveyance is not rounded, and its drivers are told.",
     access: MANAGING_ROLES,
     params: idParamsSchema,
-    query: quarterQuerySchema,
+    query: quarterQuerySchema.extend({ precision: z.enum(['rounded', 'full']).default('rounded') }),
     response: csvTextSchema,
   }),
 };

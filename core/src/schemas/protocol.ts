@@ -31,9 +31,13 @@ export function parseCheckpoint(text: string): Checkpoint {
 export const healthRoute = defineRoute({
   method: 'GET',
   path: '/health',
-  summary: 'Check that the server can reach its database',
+  summary: 'Check that the server can reach its database and store media',
   access: 'public',
-  response: z.object({ status: z.literal('ok') }),
+  response: z.object({
+    status: z.literal('ok'),
+    /** Present while the server's clock disagrees with PostgreSQL's or with the phones'. */
+    clockWarning: z.string().optional(),
+  }),
 });
 
 export const timeRoute = defineRoute({

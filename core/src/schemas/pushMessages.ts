@@ -14,6 +14,8 @@ const SUBJECT_KINDS = [
   'ownTransfer',
   'ownEquipment',
   'ownLogImport',
+  'ownAccount',
+  'vehicle',
   'editRequest',
   'driverLog',
   'violation',
@@ -80,5 +82,6 @@ export const notificationSocketRoute = defineRoute({
   path: '/notifications/socket',
   summary: 'WebSocket of push messages. Offer the subprotocols "bearer" and the token.',
   access: ALL_ROLES,
+  isPersonal: true,
   response: emptyObjectSchema,
 });

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
-import type { Role } from './accounts';
+import type { AccessLevel, Role } from './accounts';
 import { removeInputLimits } from './removeInputLimits';
 
-/** Who a bearer token identifies: a user with a role, or a paired device. */
-export type CallerKind = Role | 'device';
+/** Who a bearer token identifies: a user with a role, a paired device, or a gateway with an `ingest` key. */
+export type CallerKind = Role | 'device' | 'gateway';
 
 /** One HTTP route. The server validates and authorizes by it, and the app's client is typed by it. */
 export interface RouteContract {
@@ -12,6 +12,10 @@ export interface RouteContract {
   path: string;
   summary: string;
   access: 'public' | readonly CallerKind[];
+  /** The managers who may call it. By default these are `full`, and `readOnly` for GET. */
+  accessLevels?: readonly AccessLevel[];
+  /** True when it concerns the caller's own account. Every access level may then call it, and no API key. */
+  isPersonal?: boolean;
   /** True for uploads, which a deactivated user needs for records made before the deactivation. */
   allowsDeactivatedUser?: boolean;
   /** True when `body` is a FormData, which the handler reads as a stream. */
@@ -55,4 +59,9 @@ export function buildHttpRequest<Route extends RouteContract>(route: Route, inpu
     .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
     .join('&');
   return { method: route.method, url: queryString ? `${path}?${queryString}` : path, body };
+}
+
+export function admitsAccessLevel({ accessLevels, isPersonal, method }: RouteContract, level: AccessLevel): boolean {
+  if (accessLevels) return accessLevels.includes(level);
+  return isPersonal === true || level === 'full' || (level === 'readOnly' && method === 'GET');
 }

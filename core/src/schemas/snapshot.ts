@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALL_ROLES, companySchema, userSchema } from './accounts';
+import { ACCESS_LEVELS, ALL_ROLES, companySchema, userSchema } from './accounts';
 import { deviceSchema } from './devices';
 import { defectSchema } from './dvirs';
 import { idSchema, timestampSchema } from './fields';
@@ -94,6 +94,7 @@ export const snapshotRoute = defineRoute({
   summary:
     'Read the company state that the caller may see. Above maxVehicleCount, the fleet is left for GET /changes to bring in pages.',
   access: ALL_ROLES,
+  accessLevels: ACCESS_LEVELS,
   query: z.object({ maxVehicleCount: z.coerce.number<number>().int().min(0).optional() }),
   response: snapshotSchema,
 });

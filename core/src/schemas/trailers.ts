@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MANAGING_ROLES } from './accounts';
+import { ACCESS_LEVELS, MAINTENANCE_LEVELS, MANAGING_ROLES } from './accounts';
 import { buildOriginalSchema, idParamsSchema, idSchema, nextOffsetSchema, timestampSchema } from './fields';
 import { positionSchema } from './positions';
 import { defineRoute } from './routeContract';
@@ -22,6 +22,7 @@ export const trailerRoutes = {
     path: '/trailers',
     summary: 'Add a trailer. One that reports already name keeps its id and its records.',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     body: trailerFieldsSchema.extend({ id: idSchema }),
     response: trailerSchema,
   }),
@@ -30,6 +31,7 @@ export const trailerRoutes = {
     path: '/trailers/:id',
     summary: 'Edit a trailer',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     params: idParamsSchema,
     body: trailerFieldsSchema.extend({ original: buildOriginalSchema(trailerFieldsSchema) }),
     response: trailerSchema,
@@ -39,6 +41,7 @@ export const trailerRoutes = {
     path: '/trailer-locations',
     summary: 'List who has each trailer, or where and by whom it was dropped',
     access: MANAGING_ROLES,
+    accessLevels: ACCESS_LEVELS,
     response: z.object({ items: z.array(trailerLocationSchema), nextOffset: nextOffsetSchema }),
   }),
 };

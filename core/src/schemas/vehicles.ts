@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jurisdictionSchema, MANAGING_ROLES } from './accounts';
+import { jurisdictionSchema, MAINTENANCE_LEVELS, MANAGING_ROLES } from './accounts';
 import {
   buildOriginalSchema,
   buildTextSchema,
@@ -81,6 +81,7 @@ export const vehicleRoutes = {
     path: '/vehicles',
     summary: 'Add a vehicle. A repeat with its id stores the values that differ from the first request.',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     body: vehicleFieldsSchema.extend({ id: idSchema }),
     response: vehicleSchema,
   }),
@@ -89,6 +90,7 @@ export const vehicleRoutes = {
     path: '/vehicles/:id',
     summary: 'Edit a vehicle',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     params: idParamsSchema,
     body: vehicleFieldsSchema.extend({
       original: buildOriginalSchema(vehicleFieldsSchema),
@@ -102,6 +104,7 @@ export const vehicleRoutes = {
     path: '/vehicles/:id',
     summary: 'Move a truck or a trailer to the archive and unpair its devices; its records stay',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     params: idParamsSchema,
     response: emptyObjectSchema,
   }),
@@ -110,6 +113,7 @@ export const vehicleRoutes = {
     path: '/vehicles/:id/restoration',
     summary: 'Take a truck or a trailer out of the archive',
     access: MANAGING_ROLES,
+    accessLevels: MAINTENANCE_LEVELS,
     params: idParamsSchema,
     body: emptyObjectSchema,
     response: emptyObjectSchema,

@@ -1,6 +1,5 @@
-import { compareText, getLastItem } from '../collections';
+import { compareText, getLastItem, isEmptyObject, pickChangedFields } from '../collections';
 import type { ClaimableExemption, Company, CycleRule, DriverSettings, Terminal, User } from '../schemas';
-import { isEmptyObject, pickChangedFields } from '../sync';
 import { getIntervalAt, getLogDate, type Interval, type LogCalendar } from '../time';
 import { getValuesAt, listCompanyChanges } from './settingChanges';
 import { getTerminal } from './terminals';

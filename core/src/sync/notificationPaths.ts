@@ -2,6 +2,8 @@ import type { NotificationSubject, PushMessage } from '../schemas';
 
 /** The app's typed routes check that each of these exists. */
 export type NotificationPath =
+  | '/account-activity'
+  | `/manager/vehicles/${string}`
   | '/driver/home'
   | '/driver/violations'
   | '/driver/dvir'
@@ -26,6 +28,10 @@ export function getNotificationPath({ kind, id, date = '' }: NotificationSubject
     case 'hours':
     case 'ownEquipment':
       return '/driver/home';
+    case 'ownAccount':
+      return '/account-activity';
+    case 'vehicle':
+      return `/manager/vehicles/${id}`;
     case 'ownLog':
       return `/driver/logs?date=${date}`;
     case 'ownViolation':

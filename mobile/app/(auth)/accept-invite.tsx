@@ -15,6 +15,7 @@ import { BadgeButton, FormScreen, ListCard, ListRow } from '../../src/components
 import { COLOR } from '../../src/constants/theme';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
+import { describePhone } from '../../src/lib/account/describePhone';
 import { joinLines } from '../../src/utils/formatters';
 
 export default function AcceptInviteScreen(): ReactNode {
@@ -35,7 +36,7 @@ export default function AcceptInviteScreen(): ReactNode {
     fieldByErrorCode: { email_in_use: 'email', license_in_use: 'licenseNumber' },
     async onSubmit(user) {
       const { token } = await sendRequest(adapters.httpClient, authRoutes.acceptInvite, {
-        body: { ...(await buildNewUserBody(services, user)), code },
+        body: { ...(await buildNewUserBody(services, user)), code, phone: await describePhone(services) },
       });
       await session.signIn(token);
     },

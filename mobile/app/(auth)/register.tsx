@@ -15,10 +15,15 @@ import { AppText, FormScreen, SegmentedControl } from '../../src/components/comm
 import { CompanyFields } from '../../src/components/company/CompanyFields';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
+import { describePhone } from '../../src/lib/account/describePhone';
 
 const [managerSchema, ownerSchema] = authRoutes.register.body.shape.user.options;
 const schema = authRoutes.register.body.extend({
-  user: z.discriminatedUnion('role', [managerSchema, ownerSchema.extend(newDriverFormSchema.shape)]),
+  user: z.discriminatedUnion('role', [
+    // A manager's form hides the licence, so what was typed there as an owner does not count.
+    managerSchema.omit({ licenseNumber: true, licenseState: true }),
+    ownerSchema.extend(newDriverFormSchema.shape),
+  ]),
 });
 
 export default function RegisterScreen(): ReactNode {
@@ -38,7 +43,7 @@ export default function RegisterScreen(): ReactNode {
     },
     fieldByErrorCode: { email_in_use: 'user.email' },
     async onSubmit({ company, user }) {
-      const body = { company, user: await buildNewUserBody(services, user) };
+      const body = { company, user: await buildNewUserBody(services, user), phone: await describePhone(services) };
       const { token } = await sendRequest(adapters.httpClient, authRoutes.register, { body });
       await session.setPreferences({ ownerMode: 'manage' });
       await session.signIn(token);

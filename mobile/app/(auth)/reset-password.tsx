@@ -7,16 +7,27 @@ import { AppText, Button, FormFooter, FormTextField, Notice, ScreenLayout } from
 import { CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from '../../src/constants/inputProps';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
+import { describePhone } from '../../src/lib/account/describePhone';
+import { getRefusalCode } from '../../src/utils/errorText';
 
-function NewPasswordForm({ email, onRestart }: { email: string; onRestart: () => void }): ReactNode {
+interface CodeRequest {
+  email: string;
+  /** Where the user's code comes from. */
+  state: 'codeSent' | 'codeSentEarlier' | 'codeAtHand';
+}
+
+function NewPasswordForm({ email, state, onRestart }: CodeRequest & { onRestart: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { adapters, session } = useServices();
+  const services = useServices();
   const form = useSchemaForm({
     schema: authRoutes.resetPassword.body,
     defaultValues: { email, code: '', newPassword: '' },
     fieldByErrorCode: { invalid_reset_code: 'code' },
-    onSubmit: (body) =>
-      sendRequest(adapters.httpClient, authRoutes.resetPassword, { body }).then(({ token }) => session.signIn(token)),
+    async onSubmit(fields) {
+      const body = { ...fields, phone: await describePhone(services) };
+      const { token } = await sendRequest(services.adapters.httpClient, authRoutes.resetPassword, { body });
+      await services.session.signIn(token);
+    },
   });
 
   return (
@@ -24,7 +35,7 @@ function NewPasswordForm({ email, onRestart }: { email: string; onRestart: () =>
       title={t('password.resetTitle')}
       footer={<FormFooter form={form} submitLabel={t('password.saveAndSignIn')} />}
     >
-      <Notice icon="mail-outline" text={t('password.codeSent', { email })} />
+      <Notice icon="mail-outline" text={t(`password.${state}`, { email })} />
       <FormTextField control={form.control} name="code" label={t('password.code')} {...CODE_INPUT} />
       <FormTextField
         control={form.control}
@@ -42,14 +53,22 @@ export default function ResetPasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const { httpClient } = useServices().adapters;
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const [recipient, setRecipient] = useState<string | null>(null);
+  const [request, setRequest] = useState<CodeRequest | null>(null);
   const form = useSchemaForm({
     schema: authRoutes.requestPasswordReset.body,
     defaultValues: { email },
-    onSubmit: (body) =>
-      sendRequest(httpClient, authRoutes.requestPasswordReset, { body }).then(() => setRecipient(body.email)),
+    async onSubmit(body) {
+      try {
+        await sendRequest(httpClient, authRoutes.requestPasswordReset, { body });
+        setRequest({ ...body, state: 'codeSent' });
+      } catch (error) {
+        if (getRefusalCode(error) !== 'rate_limited') throw error;
+        setRequest({ ...body, state: 'codeSentEarlier' });
+      }
+    },
   });
-  if (recipient) return <NewPasswordForm email={recipient} onRestart={() => setRecipient(null)} />;
+  const enterCode = form.handleSubmit((body) => setRequest({ ...body, state: 'codeAtHand' }));
+  if (request) return <NewPasswordForm {...request} onRestart={() => setRequest(null)} />;
 
   return (
     <ScreenLayout
@@ -58,6 +77,7 @@ export default function ResetPasswordScreen(): ReactNode {
     >
       <AppText>{t('password.resetText')}</AppText>
       <FormTextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
+      <Button variant="link" label={t('password.haveCode')} onPress={() => void enterCode()} />
     </ScreenLayout>
   );
 }

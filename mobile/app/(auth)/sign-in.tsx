@@ -12,16 +12,20 @@ import { COLOR } from '../../src/constants/theme';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
 import { useSessionState } from '../../src/hooks/useSessionState';
+import { describePhone } from '../../src/lib/account/describePhone';
 
 export default function SignInScreen(): ReactNode {
   const { t } = useTranslation();
-  const { adapters, session } = useServices();
+  const services = useServices();
+  const { adapters, session } = services;
   const { isExpired, isDeactivated } = useSessionState();
   const form = useSchemaForm({
     schema: authRoutes.login.body,
     defaultValues: { email: '', password: '' },
     async onSubmit(body) {
-      const { token } = await sendRequest(adapters.httpClient, authRoutes.login, { body });
+      const { token } = await sendRequest(adapters.httpClient, authRoutes.login, {
+        body: { ...body, phone: await describePhone(services) },
+      });
       await session.signIn(token);
     },
   });
@@ -38,9 +42,7 @@ export default function SignInScreen(): ReactNode {
         />
       </Row>
       <WelcomeBanner />
-      {isExpired && (
-        <Notice tone="warning" text={t(isDeactivated ? 'errors.account_deactivated' : 'auth.sessionExpired')} />
-      )}
+      {isExpired && <Notice tone="warning" text={t(isDeactivated ? 'auth.deactivated' : 'auth.sessionExpired')} />}
       <FormTextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
       <FormTextField
         control={form.control}

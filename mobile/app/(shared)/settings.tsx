@@ -2,6 +2,7 @@ import { canDrive, getFullName } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountSheet } from '../../src/components/account/DeleteAccountSheet';
+import { EmailSheet } from '../../src/components/account/EmailSheet';
 import { LanguageButton } from '../../src/components/account/LanguageButton';
 import { PasswordSheet } from '../../src/components/account/PasswordSheet';
 import { ProfileSheet } from '../../src/components/account/ProfileSheet';
@@ -15,7 +16,7 @@ import { joinDetails } from '../../src/utils/formatters';
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const [sheet, setSheet] = useState<'profile' | 'password' | 'pin' | 'deletion' | null>(null);
+  const [sheet, setSheet] = useState<'profile' | 'email' | 'password' | 'pin' | 'deletion' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const confirmNewPin = (): void => {
     showToast(t('common.saved'));
@@ -32,6 +33,8 @@ export default function SettingsScreen(): ReactNode {
           detail={joinDetails(getFullName(user), canDrive(user.role) && `${user.licenseState} ${user.licenseNumber}`)}
           onPress={() => setSheet('profile')}
         />
+        <ListRow icon="mail-outline" title={t('account.changeEmail')} onPress={() => setSheet('email')} />
+        <LinkRow icon="phone-portrait-outline" title={t('activity.title')} href="/account-activity" />
         <ListRow icon="key-outline" title={t('password.change')} onPress={() => setSheet('password')} />
         {canDrive(user.role) && (
           <ListRow icon="keypad-outline" title={t('settings.changePin')} onPress={() => setSheet('pin')} />
@@ -45,7 +48,8 @@ export default function SettingsScreen(): ReactNode {
       </ListCard>
       <Button variant="destructive" label={t('account.delete')} onPress={() => setSheet('deletion')} />
       {sheet === 'deletion' && <DeleteAccountSheet onClose={closeSheet} />}
-      {sheet === 'profile' && <ProfileSheet onClose={closeSheet} />}
+      {sheet === 'profile' && <ProfileSheet user={user} onClose={closeSheet} />}
+      {sheet === 'email' && <EmailSheet onClose={closeSheet} />}
       {sheet === 'password' && <PasswordSheet onClose={closeSheet} />}
       {sheet === 'pin' && <NewPinSheet user={user} needsPassword onSaved={confirmNewPin} onClose={closeSheet} />}
     </ScreenLayout>

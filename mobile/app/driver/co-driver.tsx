@@ -9,16 +9,20 @@ import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../src/constants/inputPr
 import { useAccount } from '../../src/hooks/useAccount';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
+import { describePhone } from '../../src/lib/account/describePhone';
 
 export default function CoDriverScreen(): ReactNode {
   const { t } = useTranslation();
-  const { adapters, session } = useServices();
+  const services = useServices();
+  const { adapters, session } = services;
   const account = useAccount();
   const form = useSchemaForm({
     schema: authRoutes.login.body,
     defaultValues: { email: '', password: '' },
     async onSubmit(body) {
-      const { token } = await sendRequest(adapters.httpClient, authRoutes.login, { body });
+      const { token } = await sendRequest(adapters.httpClient, authRoutes.login, {
+        body: { ...body, phone: await describePhone(services) },
+      });
       await session.signInCoDriver(token, account);
       router.dismissTo('/driver/home');
     },

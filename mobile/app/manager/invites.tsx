@@ -32,6 +32,8 @@ export default function InvitesScreen(): ReactNode {
                 title={joinDetails(formatInviteCode(invite.code), invite.inviteeName)}
                 detail={joinDetails(
                   t(`roles.${invite.role}`),
+                  invite.role === 'manager' && t(`access.${invite.accessLevel}.title`),
+                  invite.authorName && t('editRequests.from', { name: invite.authorName }),
                   invite.emailState && t(`invites.emailStates.${invite.emailState}`, { email: invite.invitee?.email }),
                   t('invites.expires', { time: formatter.formatDateTime(invite.expiresAt) }),
                 )}

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Linking, Platform, Share } from 'react-native';
 import type { SystemActions } from './types';
@@ -8,6 +9,7 @@ export const nativeSystemActions: SystemActions = {
   },
   openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
+  getPhoneName: () => Constants.deviceName ?? Platform.OS,
   describePlatform: () => `${Platform.OS} ${Platform.Version}`,
   dialNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^+\d]/g, '')}`),
   listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),

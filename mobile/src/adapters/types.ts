@@ -190,6 +190,8 @@ export interface SystemActions {
   listLanguageCodes(): (string | null)[];
   /** Names the operating system and its version, such as `android 35`. */
   describePlatform(): string;
+  /** The name by which the user knows this phone, or its model. */
+  getPhoneName(): string;
 }
 
 export interface DateTimePickerProps {

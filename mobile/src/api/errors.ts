@@ -32,6 +32,7 @@ export class ResponseFormatError extends Error {
 /** The same request can succeed later: after a sign-in, a delay, or an upgrade of the app or the server. */
 const RETRYABLE_CODES: string[] = [
   'unauthorized',
+  'company_suspended',
   'rate_limited',
   'route_not_found',
   'upgrade_required',

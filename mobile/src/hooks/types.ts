@@ -10,10 +10,3 @@ export type PagedQueryState<Item> = QueryState<Item[]> & {
   isFetching: boolean;
   fetchNextPage: () => Promise<unknown>;
 };
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-  color?: string;
-}

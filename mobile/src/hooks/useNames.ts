@@ -1,6 +1,6 @@
 import { getFullName, type User } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
-import type { Option } from './types';
+import type { Option } from '../utils/Option';
 import { useFleet } from './useCompanyState';
 
 interface Names {

@@ -9,6 +9,7 @@ import {
   type SupportRequest,
 } from '@dutyline/core';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { sendRequest } from '../api/sendRequest';
 import { StoredValue } from '../lib/database/storedValues';
 import { getLanguage } from '../lib/language/i18n';
@@ -41,7 +42,7 @@ export function useSupportChannels(): SupportChannels | undefined {
   return channels ?? support;
 }
 
-/** The chat requests made on this phone by the signed-in user, or by whoever was signed out. */
+/** The chat requests made on this phone by the signed-in user, or, without one, since this screen opened. */
 export function useSupportRequests(): {
   requests: SupportRequestView[];
   requestChat: (message: SupportMessage) => Promise<void>;
@@ -50,7 +51,8 @@ export function useSupportRequests(): {
   const { account } = useSessionState();
   const ownerId = account?.user.id ?? ANONYMOUS_OWNER_ID;
 
-  const { data: requests = [] } = useLocalQuery(
+  const [sentIds, setSentIds] = useState<string[]>([]);
+  const { data: storedRequests = [] } = useLocalQuery(
     ['supportRequests', ownerId],
     ['supportRequest', getQueueTopic('documents')],
     async (reader): Promise<SupportRequestView[]> => {
@@ -62,6 +64,8 @@ export function useSupportRequests(): {
     },
   );
 
+  // Everyone who is signed out shares one owner id, and must not see the previous person's requests.
+  const requests = storedRequests.filter(({ id }) => account || sentIds.includes(id));
   const receivedRequests = requests.filter(({ state }) => state === 'received');
   useQuery({
     queryKey: ['supportStates', receivedRequests.map(({ id }) => id)],
@@ -91,6 +95,7 @@ export function useSupportRequests(): {
       requestedAt: toTimestamp(clock.now()),
       state: 'received',
     };
+    setSentIds((ids) => [...ids, payload.id]);
     return database.runTransaction((transaction) =>
       enqueueRecord(transaction, {
         kind: 'supportRequest',

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { AppAdapters } from '../adapters/types';
+import { removeFormerUsers } from './account/removeFormerUsers';
 import { connectNotifications } from './alerts/connectNotifications';
 import { HosMonitor } from './alerts/HosMonitor';
 import { monitorTransfers } from './alerts/monitorTransfers';
@@ -12,6 +13,7 @@ import { DutyTracker } from './duty-tracking/DutyTracker';
 import { shareVehicleReading } from './duty-tracking/shareVehicleReading';
 import { canRecordForUser, isUserDriving } from './duty-tracking/storedDutyState';
 import { EngineLink } from './engine-link/EngineLink';
+import { renewUnitTokens } from './engine-link/renewUnitTokens';
 import { TrafficLog } from './engine-link/TrafficLog';
 import { verifyInstallation } from './installation/verifyInstallation';
 import { createI18n, LANGUAGE_SETTING } from './language/i18n';
@@ -25,6 +27,7 @@ import { reportHarshBraking } from './safety/reportHarshBraking';
 import { SensorRecorder } from './safety/SensorRecorder';
 import { CompanyCache } from './session/CompanyCache';
 import { Session } from './session/Session';
+import { listDriverAccounts } from './session/sessionState';
 import { TokenStore } from './session/TokenStore';
 import { ChangeFeed } from './sync/ChangeFeed';
 import { SyncEngine } from './sync/SyncEngine';
@@ -109,6 +112,8 @@ function createSync(services: RecordingServices): SyncEngine {
   feed.subscribeToVehiclePulls(async (userId, vehicleId, reading) => {
     if (reading) await shareVehicleReading(services, vehicleId, reading);
     await engineLink.reconcileUnit(userId, vehicleId);
+    const [operator] = listDriverAccounts(services.session.store.getState());
+    if (operator?.user.id === userId) await renewUnitTokens(services, userId);
   });
   const sync = new SyncEngine({ ...services, feed, getSelectedVehicleId });
 
@@ -148,6 +153,7 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
   services.hosMonitor.startMonitoring();
   services.sync.startSyncing();
   monitorTransfers(services);
+  removeFormerUsers(services);
   connectNotifications(services);
   return services;
 }

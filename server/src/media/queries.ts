@@ -33,10 +33,22 @@ export function findReadableMedia(
     .selectAll()
     .where('companyId', '=', companyId)
     .where('key', '=', key)
+    .$if(user.accessLevel === 'maintenance', (query) =>
+      query.where(
+        sql<boolean>`EXISTS (SELECT FROM dvirs WHERE driver_id = uploader_id AND (recorded -> 'photoKeys')::jsonb ? ${key})`,
+      ),
+    )
     .$if(!canManage(user.role), (query) =>
       query.where(
         sql<boolean>`(uploader_id = ${user.id} OR key IN (SELECT clip_key FROM safety_events WHERE driver_id = ${user.id}))`,
       ),
     )
     .executeTakeFirst();
+}
+
+export async function isNamedByRecord(database: Database, userId: string, key: string): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT FROM dvirs WHERE driver_id = ${userId} AND (recorded -> 'photoKeys')::jsonb ? ${key}
+    UNION ALL SELECT FROM fuel_receipts WHERE purchaser_id = ${userId} AND photo_key = ${key}`.execute(database);
+  return rows.length > 0;
 }

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../infrastructure/dependencies/ServerDependencies';
 import { assertDeviceType, type Caller } from '../infrastructure/http/callers';
 import { assertSizeAllowed, getMaxBytes } from '../infrastructure/media-store/MediaStore';
-import { saveMedia } from './queries';
+import { isNamedByRecord, saveMedia } from './queries';
 
 /** Allows for the multipart headers when Content-Length is compared with a file's limit. */
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
@@ -26,6 +26,9 @@ export async function receiveUpload(
   request: FastifyRequest,
 ): Promise<void> {
   assertDeviceType(caller, ['dashcam']);
+  if (caller.kind !== 'device' && !caller.user.active && !(await isNamedByRecord(database, caller.user.id, key)))
+    throw new RefusalError('recorded_after_deactivation', `no record of the deactivated caller names key ${key}`);
+  await mediaStore.assertAvailable();
   const part = await request.file().catch((error: unknown) => {
     throw new RefusalError('invalid_request', MISSING_FILE_MESSAGE, { cause: error });
   });

@@ -1,6 +1,6 @@
-import { MAX_CLIP_BYTES, mediaRoutes } from '@dutyline/core';
+import { MAX_CLIP_BYTES, mediaRoutes, RefusalError } from '@dutyline/core';
 import multipart from '@fastify/multipart';
-import staticFiles from '@fastify/static';
+import send from '@fastify/send';
 import type { FastifyInstance } from 'fastify';
 import { requireRow } from '../infrastructure/database/refusals';
 import type { ServerDependencies } from '../infrastructure/dependencies/ServerDependencies';
@@ -11,12 +11,6 @@ import { receiveUpload } from './receiveUpload';
 export async function registerMediaRoutes(app: FastifyInstance, dependencies: ServerDependencies): Promise<void> {
   const { database, mediaStore } = dependencies;
   await app.register(multipart, { limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_CLIP_BYTES + 1 } });
-  await app.register(staticFiles, {
-    root: mediaStore.directory,
-    serve: false,
-    cacheControl: false,
-    contentType: false,
-  });
 
   registerRoute(app, mediaRoutes.upload, async ({ caller, query: { key = crypto.randomUUID() } }, { request }) => {
     await receiveUpload(dependencies, caller, key, request);
@@ -25,9 +19,21 @@ export async function registerMediaRoutes(app: FastifyInstance, dependencies: Se
 
   registerRoute(app, mediaRoutes.download, async ({ caller, params: { key } }, reply) => {
     const { contentType } = requireRow(await findReadableMedia(database, caller, key), `media ${key}`);
+    const file = await send(reply.request.raw, `${caller.companyId}/${key}`, {
+      root: mediaStore.directory,
+      cacheControl: false,
+      contentType: false,
+    });
+    if (file.statusCode === 404) throw new RefusalError('media_unavailable', `the file of media ${key} is missing`);
+    const cacheControl = file.type === 'file' ? 'private, max-age=86400' : 'no-store';
     return reply
-      .type(contentType)
-      .headers({ 'cache-control': 'private, max-age=86400', 'x-content-type-options': 'nosniff' })
-      .sendFile(`${caller.companyId}/${key}`);
+      .status(file.statusCode)
+      .headers({
+        'content-type': contentType,
+        ...file.headers,
+        'cache-control': cacheControl,
+        'x-content-type-options': 'nosniff',
+      })
+      .send(file.stream);
   });
 }

@@ -1,6 +1,5 @@
 import { canManage, MANAGING_ROLES, MINUTE_MS, SECOND_MS, type NotificationSubject, type User } from '@dutyline/core';
 import { sql } from 'kysely';
-import { findUser, listUsers } from '../accounts/users/queries';
 import type { Database } from '../infrastructure/database/connection';
 import { enqueueJob } from '../infrastructure/jobs/jobQueue';
 import { formatMessage, type MessageKey, type MessageValues } from '../locales';
@@ -12,6 +11,8 @@ export const NOTIFICATION_CHANNEL = 'user_notifications';
 /** An open app confirms receipt well within this time. */
 const RELAY_DELAY_MS = 3 * SECOND_MS;
 const EMAIL_DELAY_MS = 2 * MINUTE_MS;
+
+const MAINTENANCE_SUBJECTS: NotificationSubject['kind'][] = ['defect', 'service', 'ownAccount'];
 
 interface Notice {
   key: MessageKey;
@@ -27,7 +28,7 @@ export async function notifyUser(
   user: User,
   { key, values, deduplicationKey, subject }: Notice,
 ): Promise<void> {
-  if (!user.active) return;
+  if (!user.active || (user.accessLevel === 'maintenance' && !MAINTENANCE_SUBJECTS.includes(subject.kind))) return;
   const notification = await database
     .insertInto('notifications')
     .values({ userId: user.id, deduplicationKey, subject, ...formatMessage(user.language, key, values) })
@@ -47,11 +48,22 @@ export async function notifyUserById(
   userId: string | null,
   notice: Notice,
 ): Promise<void> {
-  const user = userId && (await findUser(database, companyId, userId));
+  const user =
+    userId &&
+    (await database
+      .selectFrom('users')
+      .selectAll()
+      .where((where) => where.and({ id: userId, companyId }))
+      .executeTakeFirst());
   if (user) await notifyUser(database, user, notice);
 }
 
 export async function notifyManagers(database: Database, companyId: string, notice: Notice): Promise<void> {
-  for (const manager of await listUsers(database, companyId, MANAGING_ROLES))
-    await notifyUser(database, manager, notice);
+  const managers = await database
+    .selectFrom('users')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('role', 'in', MANAGING_ROLES)
+    .execute();
+  for (const manager of managers) await notifyUser(database, manager, notice);
 }

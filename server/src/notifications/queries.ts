@@ -43,11 +43,16 @@ export async function markNotificationReceived(database: Database, userId: strin
 }
 
 /** A phone's token belongs to the user who signed in last, so that nobody gets another user's messages. */
-export async function savePushToken(database: Database, userId: string, { platform, token }: PushToken): Promise<void> {
+export async function savePushToken(
+  database: Database,
+  userId: string,
+  sessionId: string,
+  { platform, token }: PushToken,
+): Promise<void> {
   await database
     .insertInto('pushTokens')
-    .values({ userId, platform, token })
-    .onConflict((conflict) => conflict.column('token').doUpdateSet({ userId }))
+    .values({ userId, sessionId, platform, token })
+    .onConflict((conflict) => conflict.column('token').doUpdateSet({ userId, sessionId }))
     .execute();
 }
 

@@ -13,10 +13,14 @@ const openApiRoute = defineRoute({
   response: z.unknown(),
 });
 
-export function registerSystemRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
+export function registerSystemRoutes(
+  app: FastifyInstance,
+  { database, clock, clockMonitor, mediaStore }: ServerDependencies,
+): void {
   registerRoute(app, healthRoute, async () => {
     await pingDatabase(database);
-    return { status: 'ok' as const };
+    await mediaStore.assertAvailable();
+    return { status: 'ok' as const, clockWarning: await clockMonitor.checkClock() };
   });
 
   registerRoute(app, timeRoute, async () => ({ serverTime: toTimestamp(clock.now()) }));

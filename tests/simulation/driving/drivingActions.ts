@@ -171,7 +171,7 @@ export const DRIVING_ACTIONS = {
       const { phone, random, drivers, accounts } = model;
       const driver = random.pickElement(drivers.filter(({ user }) => user.id !== accounts[0]?.user.id));
       await updateDriver(model, driver, { active: true });
-      if (phone.account) await phone.services.session.signInCoDriver(driver.token, phone.account);
+      if (phone.account) await phone.services.session.signInCoDriver(await phone.requestToken(driver), phone.account);
       else await phone.signIn(driver);
     },
   },

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScreenLayout, type EmptyStateProps } from '../../../src/components/common';
 import { CertifySheet } from '../../../src/components/log-edits/CertifySheet';
 import { DailyLogView } from '../../../src/components/logs/DailyLogView';
-import { useAccount } from '../../../src/hooks/useAccount';
 import { useDriverLog } from '../../../src/hooks/useDriverLog';
 import { useLogDate, useLogToday } from '../../../src/hooks/useLogDate';
 import { useLogSettings } from '../../../src/hooks/useLogSettings';
@@ -24,7 +23,6 @@ function useEmptyState(date: string): EmptyStateProps {
 
 export default function DriverLogsScreen(): ReactNode {
   const { sync } = useServices();
-  const { company } = useAccount();
   const [date, setDate] = useLogDate();
   const [isCertifying, setIsCertifying] = useState(false);
   const query = useDriverLog(getDayInterval(date, useLogSettings()));

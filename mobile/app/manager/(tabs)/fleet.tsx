@@ -1,3 +1,4 @@
+import { driverRoutes, inviteRoutes, vehicleRoutes } from '@dutyline/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,20 +9,24 @@ import { DriverList } from '../../../src/components/drivers/DriverList';
 import { NewInviteSheet } from '../../../src/components/invites/NewInviteSheet';
 import { SensorList } from '../../../src/components/sensors/SensorList';
 import { COLOR } from '../../../src/constants/theme';
+import { useCanCall } from '../../../src/hooks/useAccess';
 
 const SECTIONS = ['drivers', 'vehicles', 'trailers', 'sensors'] as const;
+const MAINTENANCE_SECTIONS = ['vehicles', 'trailers'] as const;
 
 export default function FleetScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
-  const section = SECTIONS.find((name) => name === params.section) ?? 'drivers';
+  const canCall = useCanCall();
+  const sections = canCall(driverRoutes.list) ? SECTIONS : MAINTENANCE_SECTIONS;
+  const section = sections.find((name) => name === params.section) ?? sections[0];
   const [isInviting, setIsInviting] = useState(false);
   const headerAction = (
     <>
-      {section === 'drivers' && (
+      {section === 'drivers' && canCall(inviteRoutes.create) && (
         <BadgeButton icon="add" color={COLOR.accent} label={t('invites.invite')} onPress={() => setIsInviting(true)} />
       )}
-      {(section === 'vehicles' || section === 'trailers') && (
+      {(section === 'vehicles' || section === 'trailers') && canCall(vehicleRoutes.create) && (
         <BadgeButton
           icon="add"
           color={COLOR.accent}
@@ -37,7 +42,7 @@ export default function FleetScreen(): ReactNode {
     <SplitView key={section} placeholder={{ icon: 'people-outline', title: t('common.chooseFromList') }}>
       <ScreenLayout isTab scrolls={false} title={t('tabs.fleet')} headerAction={headerAction}>
         <SegmentedControl
-          options={SECTIONS.map((value) => ({ value, label: t(`${value}.title`) }))}
+          options={sections.map((value) => ({ value, label: t(`${value}.title`) }))}
           value={section}
           onChange={(value) => router.setParams({ section: value })}
         />

@@ -1,12 +1,14 @@
 import { positionRoutes } from '@dutyline/core';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, ScreenLayout } from '../../../src/components/common';
 import { SetupChecklist, useSetupSteps } from '../../../src/components/company/SetupChecklist';
 import { FleetMap } from '../../../src/components/map/FleetMap';
+import { useCanCall } from '../../../src/hooks/useAccess';
 import { useServerQuery } from '../../../src/hooks/useServerQuery';
 
-export default function FleetMapScreen(): ReactNode {
+function FleetMapPage(): ReactNode {
   const { t } = useTranslation();
   const query = useServerQuery(positionRoutes.listLatest, {});
   const setupSteps = useSetupSteps();
@@ -22,4 +24,8 @@ export default function FleetMapScreen(): ReactNode {
       )}
     </ScreenLayout>
   );
+}
+
+export default function FleetMapScreen(): ReactNode {
+  return useCanCall()(positionRoutes.listLatest) ? <FleetMapPage /> : <Redirect href="/manager/alerts" />;
 }

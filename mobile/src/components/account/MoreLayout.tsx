@@ -17,7 +17,14 @@ export function MoreLayout({ children }: { children: ReactNode }): ReactNode {
   const ownerMode = useStore(session.store, (state) => state.ownerMode);
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
-    <ScreenLayout isTab title={getFullName(user)} subtitle={joinDetails(t(`roles.${user.role}`), company.name)}>
+    <ScreenLayout
+      isTab
+      title={getFullName(user)}
+      subtitle={joinDetails(
+        t(user.accessLevel === 'full' ? `roles.${user.role}` : `access.${user.accessLevel}.title`),
+        company.name,
+      )}
+    >
       {user.role === 'owner' && (
         <SegmentedControl
           options={[

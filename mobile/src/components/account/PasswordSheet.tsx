@@ -6,11 +6,12 @@ import { useAccount } from '../../hooks/useAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRequestSender } from '../../hooks/useServerQuery';
 import { useServices } from '../../hooks/useServices';
+import { describePhone } from '../../lib/account/describePhone';
 import { FormSheet, FormTextField, showToast } from '../common';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { tokens } = useServices();
+  const services = useServices();
   const { user } = useAccount();
   const sendRequest = useRequestSender();
   const form = useSchemaForm({
@@ -18,8 +19,11 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
     defaultValues: { currentPassword: '', newPassword: '' },
     fieldByErrorCode: { wrong_password: 'currentPassword' },
     async onSubmit(body) {
-      const { token } = await sendRequest(profileRoutes.changePassword, { body });
-      await tokens.saveToken(user.id, token);
+      const { token } = await sendRequest(profileRoutes.changePassword, {
+        body: { ...body, phone: await describePhone(services) },
+      });
+      await services.tokens.saveToken(user.id, token);
+      await services.sync.pullNow();
       showToast(t('common.saved'));
       onClose();
     },

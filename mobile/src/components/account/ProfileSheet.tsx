@@ -1,4 +1,4 @@
-import { newUserSchema, profileRoutes } from '@dutyline/core';
+import { companyRoutes, identitySchema, profileRoutes, type User } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,24 +10,28 @@ import { useMutationSender } from '../../hooks/useServerQuery';
 import { IdentityFields } from '../auth/NewUserFields';
 import { FormSheet } from '../common';
 
-const schema = newUserSchema.pick({ firstName: true, lastName: true, licenseNumber: true, licenseState: true });
-
-export function ProfileSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function ProfileSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
-  const { role, firstName, lastName, licenseNumber, licenseState } = useAccount().user;
+  const { role, firstName, lastName, licenseNumber, licenseState } = user;
+  const isOwnProfile = user.id === useAccount().user.id;
   const defaultValues = {
     firstName,
     lastName,
     licenseNumber: licenseNumber ?? undefined,
     licenseState: licenseState ?? undefined,
   };
-  const saveEdit = useConcurrentEdit<z.infer<typeof schema>>(defaultValues);
+  const saveEdit = useConcurrentEdit<z.infer<typeof identitySchema>>(defaultValues);
   const form = useSchemaForm({
-    schema,
+    schema: identitySchema,
     defaultValues,
     fieldByErrorCode: { license_in_use: 'licenseNumber' },
-    onSubmit: (fields) => saveEdit(fields, (body) => sendMutation(profileRoutes.update, { body })).then(onClose),
+    onSubmit: (fields) =>
+      saveEdit(fields, (body) =>
+        isOwnProfile
+          ? sendMutation(profileRoutes.update, { body })
+          : sendMutation(companyRoutes.correctIdentity, { params: user, body }),
+      ).then(onClose),
   });
   return (
     <FormSheet title={t('settings.profile')} form={form} submitLabel={t('common.save')} onClose={onClose}>

@@ -1,5 +1,6 @@
 import { CLOCK_BY_RULE, hasSensorAlert, needsSignOff } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
 import { useFleet, useManagerAlerts } from '../../hooks/useCompanyState';
 import type { Detail } from '../../hooks/useDetailPane';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -16,6 +17,8 @@ import { SafetyEventsPage } from '../safety/SafetyEventsPage';
 import { SensorList } from '../sensors/SensorList';
 import { UnassignedDrivingPage } from '../unassigned/UnassignedDrivingPage';
 import { ManagerViolationsPage } from '../violations/ManagerViolationsPage';
+
+const MAINTENANCE_HREFS = ['/manager/defects', '/manager/maintenance'];
 
 interface AlertCategory extends Detail {
   icon: IconName;
@@ -41,7 +44,8 @@ export function useAlertCategories(): AlertCategory[] {
   const today = useToday();
   const [latestEvent] = alerts.safetyEvents;
   const safetyDate = latestEvent ? formatter.getCalendarDate(latestEvent.at) : today;
-  return [
+  const isMaintenanceUser = useAccount().user.accessLevel === 'maintenance';
+  const categories: AlertCategory[] = [
     {
       href: '/manager/violations',
       element: <ManagerViolationsPage />,
@@ -114,4 +118,5 @@ export function useAlertCategories(): AlertCategory[] {
       ]),
     },
   ];
+  return categories.filter(({ href }) => !isMaintenanceUser || MAINTENANCE_HREFS.includes(href));
 }

@@ -31,6 +31,7 @@ interface TabDefinition {
   icon: IconName;
   selectedIcon: IconName;
   badgeCount?: number;
+  isHidden?: boolean;
 }
 
 export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
@@ -55,11 +56,12 @@ export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
         tabBarStyle: barStyle,
       }}
     >
-      {tabs.map(({ name, label, icon, selectedIcon, badgeCount }) => (
+      {tabs.map(({ name, label, icon, selectedIcon, badgeCount, isHidden }) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
+            ...(isHidden && { href: null }),
             title: label,
             tabBarAccessibilityLabel: label,
             tabBarBadge: badgeCount || undefined,

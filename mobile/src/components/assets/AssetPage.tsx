@@ -1,8 +1,17 @@
-import { JURISDICTION_NAMES, maintenanceRoutes, vehicleRoutes, type Asset, type Maintenance } from '@dutyline/core';
+import {
+  JURISDICTION_NAMES,
+  maintenanceRoutes,
+  sensorRoutes,
+  tripRoutes,
+  vehicleRoutes,
+  type Asset,
+  type Maintenance,
+} from '@dutyline/core';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
+import { useCanCall } from '../../hooks/useAccess';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFleet } from '../../hooks/useCompanyState';
 import { useClosePage } from '../../hooks/useDetailPane';
@@ -21,6 +30,7 @@ import {
   ListCard,
   Notice,
   QueryView,
+  RequireAccess,
   ScreenLayout,
   ValueRow,
 } from '../common';
@@ -74,6 +84,7 @@ function AssetUsage({ asset, maintenance }: { asset: Asset; maintenance: Mainten
 export function AssetPage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
+  const canCall = useCanCall();
   const closePage = useClosePage();
   const asset = useAsset(id);
   const name = useNames().getAssetName(id);
@@ -94,12 +105,14 @@ export function AssetPage({ id }: { id: string }): ReactNode {
       title={name}
       onRefresh={query.refetch}
       headerAction={
-        <BadgeButton
-          icon="create-outline"
-          color={COLOR.accent}
-          label={t('common.edit')}
-          onPress={() => router.push(`/manager/vehicles/${id}/edit`)}
-        />
+        canCall(vehicleRoutes.update) && (
+          <BadgeButton
+            icon="create-outline"
+            color={COLOR.accent}
+            label={t('common.edit')}
+            onPress={() => router.push(`/manager/vehicles/${id}/edit`)}
+          />
+        )
       }
     >
       {asset.deleted && (
@@ -136,12 +149,18 @@ export function AssetPage({ id }: { id: string }): ReactNode {
       <ListCard title={t('more.records')}>
         <LinkRow icon="clipboard-outline" title={t('dvir.title')} href={`/manager/vehicles/${id}/dvirs`} />
         <LinkRow icon="build-outline" title={t('maintenance.history')} href={`/manager/vehicles/${id}/history`} />
-        <LinkRow icon="navigate-outline" title={t('ifta.sections.trips')} href={`/manager/vehicles/${id}/trips`} />
+        {canCall(tripRoutes.list) && (
+          <LinkRow icon="navigate-outline" title={t('ifta.sections.trips')} href={`/manager/vehicles/${id}/trips`} />
+        )}
       </ListCard>
-      <VehicleDevices asset={asset} />
-      <FormerSensors assetId={id} />
+      <RequireAccess route={sensorRoutes.listFormer}>
+        <VehicleDevices asset={asset} />
+        <FormerSensors assetId={id} />
+      </RequireAccess>
       <AssetFacts asset={asset} />
-      {!asset.deleted && <Button variant="destructive" label={deleteLabel} onPress={() => setIsDeleting(true)} />}
+      {!asset.deleted && canCall(vehicleRoutes.delete) && (
+        <Button variant="destructive" label={deleteLabel} onPress={() => setIsDeleting(true)} />
+      )}
       {isDeleting && (
         <ConfirmSheet
           title={t('vehicles.deleteTitle', { name })}

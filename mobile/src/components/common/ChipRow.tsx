@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
-import type { Option } from '../../hooks/types';
+import type { Option } from '../../utils/Option';
 import { Badge } from './Badge';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOR, CORNER, SPACING } from '../../constants/theme';
-import type { Option } from '../../hooks/types';
+import type { Option } from '../../utils/Option';
 import { AppText } from './AppText';
 import { CARD_SURFACE } from './Card';
 import { Touchable } from './Touchable';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import type { Option } from '../../hooks/types';
+import type { Option } from '../../utils/Option';
 import { AppText } from './AppText';
 import { ListCard } from './Card';
 import { Icon } from './Icon';

@@ -33,3 +33,4 @@ export * from './SplitView';
 export * from './DeleteButton';
 export * from './ExportButtons';
 export * from './TownField';
+export * from './RequireAccess';

@@ -16,7 +16,17 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
 import { joinDetails } from '../../utils/formatters';
-import { ConfirmSheet, IconButton, ListCard, ListRow, NoteSheet, Notice, OptionSheet, Row } from '../common';
+import {
+  ConfirmSheet,
+  IconButton,
+  ListCard,
+  ListRow,
+  NoteSheet,
+  Notice,
+  OptionSheet,
+  RequireAccess,
+  Row,
+} from '../common';
 
 const ICON_BY_TYPE = {
   eld: 'hardware-chip-outline',
@@ -65,12 +75,23 @@ export function VehicleDevices({ asset: { id: vehicleId, kind, deleted } }: { as
             device.lastSeenAt
               ? t('devices.lastSeen', { age: formatter.formatAge(device.lastSeenAt, nowMs) })
               : t('devices.neverSeen'),
+            device.refusedAt && t('devices.refused'),
           )}
           trailing={
-            <Row gap="xs">
-              <IconButton icon="create-outline" label={t('devices.rename')} onPress={() => setRenamedDevice(device)} />
-              <IconButton icon="unlink-outline" label={t('devices.unpair')} onPress={() => setUnpairedDevice(device)} />
-            </Row>
+            <RequireAccess route={deviceRoutes.unpair}>
+              <Row gap="xs">
+                <IconButton
+                  icon="create-outline"
+                  label={t('devices.rename')}
+                  onPress={() => setRenamedDevice(device)}
+                />
+                <IconButton
+                  icon="unlink-outline"
+                  label={t('devices.unpair')}
+                  onPress={() => setUnpairedDevice(device)}
+                />
+              </Row>
+            </RequireAccess>
           }
         />
       ))}

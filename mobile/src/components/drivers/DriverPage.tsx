@@ -1,4 +1,4 @@
-import { driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
+import { companyRoutes, driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -7,11 +7,12 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { formatRuleSet } from '../../lib/duty-log/ruleTexts';
 import { joinDetails } from '../../utils/formatters';
-import { AppText, Card, LinkRow, ListCard, QueryView, Row, ScreenLayout, ValueRow } from '../common';
+import { AppText, Card, LinkRow, ListCard, QueryView, RequireAccess, Row, ScreenLayout, ValueRow } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
 import { RuleBadges } from '../hos/RuleBadges';
 import { PendingRequestList } from '../log-edits/PendingRequestList';
 import { ActivationButton } from './ActivationButton';
+import { DriverAccountActions } from './DriverAccountActions';
 import { DriverStatusBadge, useLastSyncText } from './DriverStatus';
 
 function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
@@ -60,7 +61,10 @@ function DriverDetails({ summary }: { summary: DriverSummary }): ReactNode {
         <ValueRow label={t('drivers.eldUsername')} value={driver.eldUsername} />
       </ListCard>
 
-      <ActivationButton user={driver} status={summary.currentStatus?.status} lastSyncText={lastSyncText} />
+      <RequireAccess route={companyRoutes.updateUser}>
+        <DriverAccountActions driver={driver} />
+        <ActivationButton user={driver} status={summary.currentStatus?.status} lastSyncText={lastSyncText} />
+      </RequireAccess>
     </>
   );
 }

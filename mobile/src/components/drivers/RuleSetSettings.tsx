@@ -8,12 +8,12 @@ import {
 } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Option } from '../../hooks/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { describeDayRule, formatRuleSet, formatTerminalName, listRuleSetOptions } from '../../lib/duty-log/ruleTexts';
+import type { Option } from '../../utils/Option';
 import { AppText, ErrorNotice, FormSheet, ListCard, SelectField, SwitchRow, ValueField } from '../common';
 import { useSettingsSender } from './useSettingsSender';
 

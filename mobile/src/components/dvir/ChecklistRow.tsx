@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
-import type { Option } from '../../hooks/types';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import type { DvirDraft, DvirFields } from '../../lib/dvir/dvirDraft';
+import type { Option } from '../../utils/Option';
 import { Badge, Button, Column, FormTextField, LabelledField, ListRow, SegmentedControl, SwitchRow } from '../common';
 import { DefectBadge } from './DefectBadge';
 

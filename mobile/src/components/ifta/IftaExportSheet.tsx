@@ -7,7 +7,7 @@ import { useNames } from '../../hooks/useNames';
 import { useRequestSender } from '../../hooks/useServerQuery';
 import { useServices } from '../../hooks/useServices';
 import { buildIftaHtml } from '../../lib/ifta/iftaHtml';
-import { ErrorNotice, ListCard, ListRow, ModalSheet, OptionSheet, ProgressText } from '../common';
+import { ErrorNotice, ListCard, ListRow, ModalSheet, OptionSheet, ProgressText, SwitchRow } from '../common';
 
 const reportCsvRoute = { ...iftaRoutes.getReport, response: csvTextSchema };
 
@@ -18,6 +18,7 @@ export function IftaExportSheet({ report, onClose }: { report: IftaReport; onClo
   const context = useEnglishContext();
   const { getTruckName, getUnitNumber } = useNames();
   const [isChoosingVehicle, setIsChoosingVehicle] = useState(false);
+  const [isFullPrecision, setIsFullPrecision] = useState(false);
   const sharing = useAsyncAction((share: () => Promise<void>) => share());
   const { quarter } = report;
 
@@ -25,7 +26,10 @@ export function IftaExportSheet({ report, onClose }: { report: IftaReport; onClo
     sharing.run(async () => documents.shareCsv(`${name}-${quarter}.csv`, await download()));
   const sharePositions = (id: string): void =>
     shareCsv(`Positions-${getUnitNumber(id).replace(/\W/g, '')}`, () =>
-      sendRequest(positionRoutes.export, { params: { id }, query: { quarter } }),
+      sendRequest(positionRoutes.export, {
+        params: { id },
+        query: { quarter, precision: isFullPrecision ? 'full' : 'rounded' },
+      }),
     );
 
   return (
@@ -53,6 +57,14 @@ export function IftaExportSheet({ report, onClose }: { report: IftaReport; onClo
           title={t('ifta.exports.positions')}
           onPress={() => setIsChoosingVehicle(true)}
         />
+        {context.account.user.accessLevel === 'full' && (
+          <SwitchRow
+            title={t('ifta.exports.fullPrecision')}
+            detail={t('ifta.exports.fullPrecisionText')}
+            value={isFullPrecision}
+            onChange={setIsFullPrecision}
+          />
+        )}
       </ListCard>
       {sharing.isRunning && <ProgressText text={t('common.loading')} />}
       <ErrorNotice error={sharing.error} />

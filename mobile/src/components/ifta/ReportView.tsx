@@ -31,6 +31,7 @@ function ReportHeader({ report }: { report: IftaReport }): ReactNode {
 
   return (
     <>
+      {report.isRecalculating && <Notice icon="sync-outline" text={t('ifta.recalculating')} />}
       {fuelTypes.length > 0 && <TotalCard report={report} />}
       {filedAt && (
         <Notice

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { FormSheet, FormTextField, SegmentedControl } from '../common';
+import { AccessLevelField } from './AccessLevelField';
 import { InviteCodeSheet } from './InviteCodeSheet';
 
 export function NewInviteSheet({
@@ -18,7 +19,7 @@ export function NewInviteSheet({
   const [invite, setInvite] = useState<Invite | null>(null);
   const form = useSchemaForm({
     schema: inviteRoutes.create.body,
-    defaultValues: { role: initialRole, inviteeName: '' },
+    defaultValues: { role: initialRole, accessLevel: 'full', inviteeName: '' },
     onSubmit: async (body) => setInvite(await sendMutation(inviteRoutes.create, { body })),
   });
   if (invite) return <InviteCodeSheet invite={invite} onClose={onClose} />;
@@ -32,6 +33,9 @@ export function NewInviteSheet({
         value={form.watch('role')}
         onChange={(role) => form.setValue('role', role)}
       />
+      {form.watch('role') === 'manager' && (
+        <AccessLevelField value={form.watch('accessLevel')} onChange={(level) => form.setValue('accessLevel', level)} />
+      )}
       <FormTextField
         control={form.control}
         name="inviteeName"

@@ -6,6 +6,7 @@ import { sendRequest } from '../../api/sendRequest';
 import { CURRENT_PASSWORD_INPUT, PIN_INPUT } from '../../constants/inputProps';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
+import { describePhone } from '../../lib/account/describePhone';
 import { pinSchema } from '../../lib/pin/pinHash';
 import { FormSheet, FormTextField } from '../common';
 
@@ -19,14 +20,19 @@ interface NewPinSheetProps {
 
 export function NewPinSheet({ user, needsPassword, onSaved, onClose }: NewPinSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { adapters, pins } = useServices();
+  const services = useServices();
+  const { adapters, pins, tokens } = services;
   const form = useSchemaForm({
     schema: z.object({ pin: pinSchema, password: needsPassword ? authRoutes.login.body.shape.password : z.string() }),
     defaultValues: { pin: '', password: '' },
     fieldByErrorCode: { invalid_credentials: 'password' },
     async onSubmit({ pin, password }) {
-      if (needsPassword)
-        await sendRequest(adapters.httpClient, authRoutes.login, { body: { email: user.email, password } });
+      if (needsPassword) {
+        const { token } = await sendRequest(adapters.httpClient, authRoutes.login, {
+          body: { email: user.email, password, phone: await describePhone(services) },
+        });
+        await tokens.saveToken(user.id, token);
+      }
       await pins.changePin(user.id, pin);
       await onSaved();
     },

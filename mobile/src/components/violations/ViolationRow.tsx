@@ -1,7 +1,8 @@
-import { CLOCK_BY_RULE, VIOLATION_STATES, type Violation } from '@dutyline/core';
+import { CLOCK_BY_RULE, VIOLATION_STATES, violationRoutes, type Violation } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
+import { useCanCall } from '../../hooks/useAccess';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDriverLogDates } from '../../hooks/useLogDate';
@@ -24,6 +25,7 @@ export function ViolationRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getDriverLogDate = useDriverLogDates();
+  const canCall = useCanCall();
   const acknowledgement = useAsyncAction(onAcknowledge);
   return (
     <ListRow
@@ -40,7 +42,7 @@ export function ViolationRow({
           label={t('violations.viewLog')}
           onPress={() => onOpenLog(getDriverLogDate(driverId, startedAt))}
         />
-        {state === 'open' && (
+        {state === 'open' && canCall(violationRoutes.acknowledge) && (
           <Button
             grows
             variant="secondary"

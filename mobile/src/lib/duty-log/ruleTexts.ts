@@ -13,8 +13,8 @@ import {
 } from '@dutyline/core';
 import isDeepEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
-import type { Option } from '../../hooks/types';
 import { joinDetails, joinLines, type Formatter } from '../../utils/formatters';
+import type { Option } from '../../utils/Option';
 
 export function formatRuleSet(t: TFunction, cycleRule: CycleRule): string {
   const { family, limitMs, dayCount } = RULE_SETS[cycleRule];
@@ -38,10 +38,6 @@ export function describeRuleSet(t: TFunction, cycleRule: CycleRule): string {
     ),
     hasTwoCycles && t(dayCount === 8 ? 'rules.forDailyCarriers' : 'rules.forOtherCarriers'),
   );
-}
-
-export function listRuleSetOptions(t: TFunction, cycleRules: readonly CycleRule[] = CYCLE_RULES): Option<CycleRule>[] {
-  return cycleRules.map((value) => ({ value, label: formatRuleSet(t, value), detail: describeRuleSet(t, value) }));
 }
 
 export function formatTerminalName(t: TFunction, name: string): string {
@@ -110,4 +106,8 @@ export function describeFullLogDays(t: TFunction, dayCount: number): string {
     t('shortHaul.fullLogDays', { dayCount }),
     dayCount > MAX_FULL_LOG_DAY_COUNT && t('shortHaul.eldRequired'),
   );
+}
+
+export function listRuleSetOptions(t: TFunction, cycleRules: readonly CycleRule[] = CYCLE_RULES): Option<CycleRule>[] {
+  return cycleRules.map((value) => ({ value, label: formatRuleSet(t, value), detail: describeRuleSet(t, value) }));
 }

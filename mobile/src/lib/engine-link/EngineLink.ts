@@ -15,7 +15,6 @@ import { StoredValue } from '../database/storedValues';
 import type { DutyTracker } from '../duty-tracking/DutyTracker';
 import { enqueueRecord, selectQueueRows } from '../records/queueRows';
 import type { CompanyCache } from '../session/CompanyCache';
-import type { TokenStore } from '../session/TokenStore';
 import type { AppClock } from '../time/AppClock';
 import { openEngineConnection } from './openEngineConnection';
 import type { TrafficLog } from './TrafficLog';
@@ -25,7 +24,7 @@ interface LinkDependencies {
   clock: AppClock;
   companyCache: CompanyCache;
   database: LocalDatabase;
-  tokens: TokenStore;
+
   trafficLog: TrafficLog;
 }
 
@@ -91,9 +90,9 @@ export class EngineLink {
     this.updateConnection();
   }
 
-  /** Compares the vehicle's unit with the devices that the server lists: it is unpaired, or gets a missing token. */
+  /** Unpairs the vehicle's unit if the server no longer lists it. */
   async reconcileUnit(userId: string, vehicleId: string): Promise<void> {
-    const { companyCache, database, tokens } = this.dependencies;
+    const { companyCache, database } = this.dependencies;
     const { vehicles, devices } = companyCache.getFleet(userId);
     const unit = this.units.find((candidate) => candidate.vehicleId === vehicleId);
     if (!unit || unit.isRevoked || !vehicles.some(({ id }) => id === vehicleId)) return;
@@ -102,8 +101,6 @@ export class EngineLink {
 
     const isListed = devices.some((device) => device.vehicleId === vehicleId && device.serial === unit.serial);
     if (!isListed) await this.revokeUnit(unit);
-    else if ((await tokens.readToken(vehicleId)) === null)
-      await database.runTransaction((transaction) => this.enqueuePairing(transaction, unit, userId));
   }
 
   async unpairUnit(vehicleId: string): Promise<void> {

@@ -114,9 +114,17 @@ export async function sendPairing(
 
 export async function sendPhoto(
   { recordId: key }: OutgoingRecord<null>,
-  { sendRequest, photoFiles }: UploadContext<null>,
+  { sendRequest, photoFiles, hasUnsentDocuments }: UploadContext<null>,
 ): Promise<void> {
   // Version 1.0 deleted the file after its upload, so a row that it left behind can have none.
   if (photoFiles.findPhotoUri(key) === null) return;
-  await sendRequest(mediaRoutes.upload, { query: { key }, body: photoFiles.buildUploadForm(key) });
+  const canBeNamedLater = await hasUnsentDocuments();
+  try {
+    await sendRequest(mediaRoutes.upload, { query: { key }, body: photoFiles.buildUploadForm(key) });
+  } catch (error) {
+    // The server takes a deactivated user's photo only after the record that names it.
+    if (canBeNamedLater && isFinalRefusal(error) && error.code === 'recorded_after_deactivation')
+      throw new Error(`photo ${key} must wait for its record`, { cause: error });
+    throw error;
+  }
 }

@@ -23,6 +23,7 @@ export interface UploadContext<Payload> {
   sendEvents(events: DutyEvent[]): Promise<BatchResult>;
   /** Returns true while `ownerId` can still upload events that were queued before this batch. */
   hasEarlierEvents(ownerId: string): Promise<boolean>;
+  hasUnsentDocuments(): Promise<boolean>;
   saveServerCopies(records: Payload[]): Promise<void>;
   saveToken(ownerId: string, token: string): Promise<void>;
   /** Resolves when the feed has nothing more. */

@@ -7,6 +7,7 @@ import {
   type FeedPage,
   type VehicleReading,
 } from '@dutyline/core';
+import type { AppAdapters } from '../../adapters/types';
 import { ApiError, ConnectionError } from '../../api/errors';
 import { AdaptiveLimit } from '../../utils/AdaptiveLimit';
 import { SerialQueue } from '../../utils/SerialQueue';
@@ -25,6 +26,7 @@ import { createCheckedSender } from './checkpoints';
 const INITIAL_PAGE_SIZE = 100;
 
 interface FeedDependencies {
+  adapters: Pick<AppAdapters, 'clock'>;
   clock: AppClock;
   companyCache: CompanyCache;
   database: LocalDatabase;
@@ -112,10 +114,15 @@ export class ChangeFeed {
   }
 
   private async fetchPage(userId: string): Promise<FeedPage> {
-    const { clock, database, pins, session, getSelectedVehicleId } = this.dependencies;
+    const { adapters, clock, database, pins, session, getSelectedVehicleId } = this.dependencies;
     const sendRequest = await createCheckedSender(this.dependencies, userId);
     const cursor = (await getFeedCursor(userId).read(database)) ?? (await session.reloadSnapshot(userId));
-    const query = { ...cursor, vehicleId: getSelectedVehicleId(), limit: this.pageSize.getLimit() };
+    const query = {
+      ...cursor,
+      vehicleId: getSelectedVehicleId(),
+      limit: this.pageSize.getLimit(),
+      phoneTimeMs: adapters.clock.now(),
+    };
 
     const savePulledPin = await pins.prepareForPull(userId);
     const startMs = clock.now();

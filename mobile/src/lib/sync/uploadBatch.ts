@@ -5,7 +5,7 @@ import type { RequestSender } from '../../api/sendRequest';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { readEventCounters } from '../duty-log/eventCounters';
 import { savePulledRecords } from '../records/pulledRecords';
-import { deleteQueueRow, markRowFailed, type QueueRow } from '../records/queueRows';
+import { countQueueRows, deleteQueueRow, markRowFailed, type QueueRow } from '../records/queueRows';
 import { getUpload, parsePayload, type PayloadByKind, type QueuedKind } from '../records/recordKinds';
 import type { UploadContext } from '../records/types';
 import { getFeedCursor } from '../session/feedCursor';
@@ -57,6 +57,7 @@ function buildContext(dependencies: UploadDependencies, batch: Batch): UploadCon
     hasEarlierEvents: async (eventOwnerId) =>
       (await hasPendingEventsBefore(database, eventOwnerId, firstSeq)) &&
       (await tokens.readToken(eventOwnerId)) !== null,
+    hasUnsentDocuments: async () => (await countQueueRows(database, ownerId, ['documents'])).localCount > 0,
     saveServerCopies: (records) =>
       database.runTransaction((transaction) => savePulledRecords(transaction, kind, ownerId, records)),
     saveToken: (tokenOwnerId, token) => tokens.saveToken(tokenOwnerId, token),

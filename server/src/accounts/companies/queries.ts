@@ -1,5 +1,6 @@
 import {
   getDateRangeInterval,
+  RefusalError,
   toTimeRange,
   type Company,
   type DateRange,
@@ -54,4 +55,27 @@ export async function getCompanyTimeRange(
 ): Promise<TimeRange> {
   const { timezone } = await getCompany(database, companyId);
   return toTimeRange(getDateRangeInterval(firstDate, lastDate, timezone));
+}
+
+export function createSuspensionError(): RefusalError {
+  return new RefusalError('company_suspended', "the server's operator has suspended the company");
+}
+
+export async function assertNotSuspended(database: Database, companyId: string): Promise<void> {
+  const { isSuspended } = await database
+    .selectFrom('companies')
+    .select('isSuspended')
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  if (isSuspended) throw createSuspensionError();
+}
+
+export function listCompanies(
+  database: Database,
+): Promise<(Pick<Company, 'id' | 'name' | 'dotNumber' | 'createdAt'> & { isSuspended: boolean })[]> {
+  return database
+    .selectFrom('companies')
+    .select(['id', 'name', 'dotNumber', 'createdAt', 'isSuspended'])
+    .orderBy('createdAt')
+    .execute();
 }

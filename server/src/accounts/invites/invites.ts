@@ -7,6 +7,7 @@ import {
   type Invitee,
   type RouteBody,
   type RouteResponse,
+  type User,
 } from '@dutyline/core';
 import type { Insertable } from 'kysely';
 import type { InviteTable } from '../../infrastructure/database/tables/accounts';
@@ -16,8 +17,10 @@ import { enqueueJob } from '../../infrastructure/jobs/jobQueue';
 import { countAttempt, limitFailures } from '../../infrastructure/rate-limits/rateLimit';
 import { getCompany } from '../companies/queries';
 import { generateCode } from '../credentials/generateCode';
-import { signUserToken } from '../credentials/tokens';
+import { startSession } from '../sessions/sessions';
+import { signInUser } from '../sign-in/signIn';
 import { createUser } from '../users/createUser';
+import { findUserByEmail } from '../users/queries';
 import { deleteInvite, getPendingInvite, insertInvite } from './queries';
 import { sendInviteJob } from './sendInviteJob';
 
@@ -37,11 +40,19 @@ function limitCodeAttempts<Result>(
 
 export function createInvite(
   { database, clock }: ServerDependencies,
-  companyId: string,
+  author: User,
   fields: Omit<Insertable<InviteTable>, 'companyId' | 'code' | 'expiresAt'>,
 ): Promise<Invite> {
   const expiresAt = toTimestamp(clock.now() + INVITE_LIFETIME_MS);
-  return insertInvite(database, { ...fields, companyId, code: generateCode(), expiresAt });
+  return insertInvite(database, {
+    ...fields,
+    accessLevel: fields.role === 'manager' ? fields.accessLevel : 'full',
+    companyId: author.companyId,
+    authorId: author.id,
+    authorName: getFullName(author),
+    code: generateCode(),
+    expiresAt,
+  });
 }
 
 export async function inviteImportedDriver(
@@ -51,8 +62,9 @@ export async function inviteImportedDriver(
   importId: string,
 ): Promise<void> {
   const isEmailed = Boolean(invitee.email && dependencies.mailer);
-  const invite = await createInvite(dependencies, companyId, {
+  const invite = await createInvite(dependencies, user, {
     role: 'driver',
+    accessLevel: 'full',
     inviteeName: getFullName(invitee),
     invitee,
     importId,
@@ -79,17 +91,22 @@ export function previewInvite(
   });
 }
 
+/** A repeat, as after a lost response, signs in the user whom the first request created. */
 export function acceptInvite(
   dependencies: ServerDependencies,
   body: RouteBody<typeof authRoutes.acceptInvite>,
   ip: string,
 ): Promise<{ token: string }> {
   const { database, clock } = dependencies;
-  return limitCodeAttempts(dependencies, ip, () =>
-    database.transaction().execute(async (transaction) => {
-      const { id, companyId, role } = await getPendingInvite(transaction, body.code, toTimestamp(clock.now()));
-      await deleteInvite(transaction, companyId, id);
-      return { token: signUserToken(dependencies, await createUser(transaction, companyId, role, body)) };
-    }),
-  );
+  return limitCodeAttempts(dependencies, ip, async () => {
+    const existingUser = await findUserByEmail(database, body.email);
+    if (existingUser?.inviteCode === body.code) return signInUser(dependencies, body, ip);
+
+    return database.transaction().execute(async (transaction) => {
+      const invite = await getPendingInvite(transaction, body.code, toTimestamp(clock.now()));
+      await deleteInvite(transaction, invite.companyId, invite.id);
+      const user = await createUser(transaction, invite.companyId, invite.role, body, invite);
+      return startSession({ ...dependencies, database: transaction }, user, body.phone);
+    });
+  });
 }

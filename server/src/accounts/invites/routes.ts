@@ -8,7 +8,7 @@ import { deleteInvite, listPendingInvites } from './queries';
 
 export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
-  registerRoute(app, inviteRoutes.create, ({ caller, body }) => createInvite(dependencies, caller.companyId, body));
+  registerRoute(app, inviteRoutes.create, ({ caller, body }) => createInvite(dependencies, caller.user, body));
   registerRoute(app, inviteRoutes.list, async ({ caller }) => ({
     invites: await listPendingInvites(database, caller.companyId, toTimestamp(clock.now())),
   }));

@@ -5,21 +5,42 @@ import {
   type authRoutes,
   type profileRoutes,
   type RouteBody,
+  type SessionPhone,
 } from '@dutyline/core';
+import type { Database } from '../../infrastructure/database/connection';
+import { mapConstraintErrors } from '../../infrastructure/database/refusals';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { enqueueJob, type Job } from '../../infrastructure/jobs/jobQueue';
-import { countAttempt, limitFailures } from '../../infrastructure/rate-limits/rateLimit';
+import { clearAttempts, countAttempt, limitFailures } from '../../infrastructure/rate-limits/rateLimit';
 import { formatMessage } from '../../locales';
 import { generateCode } from '../credentials/generateCode';
 import { hashPassword, verifyPassword } from '../credentials/passwords';
-import { signUserToken } from '../credentials/tokens';
-import { findUserByEmail, updateUser } from '../users/queries';
+import { startSession } from '../sessions/sessions';
+import { deleteSessions, findUserByEmail, updateUser } from '../users/queries';
+import { getLoginLimitKey } from './signIn';
 
 const RESET_CODE_LIFETIME_MS = 30 * MINUTE_MS;
 const MAX_RESET_REQUESTS_PER_EMAIL = 3;
 const MAX_ATTEMPTS_PER_ADDRESS = 50;
 const MAX_FAILURES_PER_ACCOUNT = 10;
+
+export interface ResetCode {
+  code: string;
+  expiresAt: string;
+}
+
+/** It replaces the user's earlier code. */
+export async function createResetCode(database: Database, userId: string, nowMs: number): Promise<ResetCode> {
+  const code = generateCode();
+  const expiresAt = toTimestamp(nowMs + RESET_CODE_LIFETIME_MS);
+  await updateUser(database, userId, { resetCodeHash: await hashPassword(code), resetCodeExpiresAt: expiresAt });
+  return { code, expiresAt };
+}
+
+function getPasswordLimitKey(userId: string): string {
+  return `password-user:${userId}`;
+}
 
 /** A job looks the address up, so that the request takes the same time whether or not it has an account. */
 export const sendResetCodeJob: Job<{ email: string }> = {
@@ -28,11 +49,7 @@ export const sendResetCodeJob: Job<{ email: string }> = {
   async run({ database, clock, mailer }, { email }) {
     const user = await findUserByEmail(database, email);
     if (!user?.active) return;
-    const code = generateCode();
-    await updateUser(database, user.id, {
-      resetCodeHash: await hashPassword(code),
-      resetCodeExpiresAt: toTimestamp(clock.now() + RESET_CODE_LIFETIME_MS),
-    });
+    const { code } = await createResetCode(database, user.id, clock.now());
     const { title, body } = formatMessage(user.language, 'passwordReset', { code });
     await mailer?.sendMail({ to: email, subject: title, text: body });
   },
@@ -43,6 +60,7 @@ async function replacePassword(
   dependencies: ServerDependencies,
   { id, tokenVersion }: UserRow,
   password: string,
+  phone: SessionPhone,
 ): Promise<{ token: string }> {
   const { database } = dependencies;
   const changes = {
@@ -59,8 +77,9 @@ async function replacePassword(
     .returningAll()
     .executeTakeFirst();
   if (!user) throw new RefusalError('unauthorized', 'another request has changed the password');
-  await database.deleteFrom('pushTokens').where('userId', '=', id).execute();
-  return { token: signUserToken(dependencies, user) };
+  await deleteSessions(database, id);
+  await clearAttempts(database, [getLoginLimitKey(user.email), getPasswordLimitKey(id)]);
+  return startSession(dependencies, user, phone);
 }
 
 export function assertPasswordCorrect(
@@ -68,7 +87,7 @@ export function assertPasswordCorrect(
   user: UserRow,
   password: string,
 ): Promise<void> {
-  return limitFailures(dependencies, { [`password-user:${user.id}`]: MAX_FAILURES_PER_ACCOUNT }, async () => {
+  return limitFailures(dependencies, { [getPasswordLimitKey(user.id)]: MAX_FAILURES_PER_ACCOUNT }, async () => {
     if (!(await verifyPassword(user.passwordHash, password)))
       throw new RefusalError('wrong_password', 'the password is incorrect');
   });
@@ -77,10 +96,10 @@ export function assertPasswordCorrect(
 export async function changePassword(
   dependencies: ServerDependencies,
   user: UserRow,
-  { currentPassword, newPassword }: RouteBody<typeof profileRoutes.changePassword>,
+  { currentPassword, newPassword, phone }: RouteBody<typeof profileRoutes.changePassword>,
 ): Promise<{ token: string }> {
   await assertPasswordCorrect(dependencies, user, currentPassword);
-  return replacePassword(dependencies, user, newPassword);
+  return replacePassword(dependencies, user, newPassword, phone);
 }
 
 export async function requestPasswordReset(dependencies: ServerDependencies, email: string, ip: string): Promise<void> {
@@ -92,7 +111,7 @@ export async function requestPasswordReset(dependencies: ServerDependencies, ema
 
 export function resetPassword(
   dependencies: ServerDependencies,
-  { email, code, newPassword }: RouteBody<typeof authRoutes.resetPassword>,
+  { email, code, newPassword, phone }: RouteBody<typeof authRoutes.resetPassword>,
   ip: string,
 ): Promise<{ token: string }> {
   const { database, clock } = dependencies;
@@ -105,6 +124,18 @@ export function resetPassword(
     const isCorrect = await verifyPassword(user?.resetCodeHash ?? undefined, code);
     if (!isCorrect || !user?.active || (user.resetCodeExpiresAt ?? '') <= toTimestamp(clock.now()))
       throw new RefusalError('invalid_reset_code', 'code is incorrect, used or expired');
-    return replacePassword(dependencies, user, newPassword);
+    return replacePassword(dependencies, user, newPassword, phone);
+  });
+}
+
+/** A reset code that went to the earlier address stops working. */
+export async function changeEmail(
+  dependencies: ServerDependencies,
+  user: UserRow,
+  { email, password }: RouteBody<typeof profileRoutes.changeEmail>,
+): Promise<UserRow> {
+  await assertPasswordCorrect(dependencies, user, password);
+  return mapConstraintErrors(updateUser(dependencies.database, user.id, { email, resetCodeHash: null }), {
+    users_email: 'email_in_use',
   });
 }

@@ -2,7 +2,7 @@ import { authRoutes, profileRoutes } from '@dutyline/core';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerCommand, registerRoute } from '../../infrastructure/http/registerRoute';
-import { changePassword, requestPasswordReset, resetPassword } from './passwordChanges';
+import { changeEmail, changePassword, requestPasswordReset, resetPassword } from './passwordChanges';
 import { createCompanyWithUser, signInUser } from './signIn';
 
 export function registerAuthRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
@@ -11,6 +11,8 @@ export function registerAuthRoutes(app: FastifyInstance, dependencies: ServerDep
   registerRoute(app, profileRoutes.changePassword, ({ caller, body }) =>
     changePassword(dependencies, caller.user, body),
   );
+  registerRoute(app, profileRoutes.changeEmail, ({ caller, body }) => changeEmail(dependencies, caller.user, body));
+
   registerCommand(app, authRoutes.requestPasswordReset, ({ body, ip }) =>
     requestPasswordReset(dependencies, body.email, ip),
   );

@@ -16,3 +16,13 @@ export async function getAccessibleDriver(database: Database, caller: UserCaller
 export function getOwnershipFilter({ companyId, user }: UserCaller): { companyId: string; driverId?: string } {
   return canManage(user.role) ? { companyId } : { companyId, driverId: user.id };
 }
+
+/** Returns the caller or, for a manager with full access, any user of the company; otherwise throws `not_found`. */
+export async function getAdministeredUser(
+  database: Database,
+  { companyId, user }: UserCaller,
+  userId: string,
+): Promise<UserRow> {
+  const hasAccess = user.id === userId || (canManage(user.role) && user.accessLevel === 'full');
+  return requireRow(hasAccess ? await findUser(database, companyId, userId) : undefined, `user ${userId}`);
+}

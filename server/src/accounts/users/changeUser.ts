@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   buildSettingChange,
+  canManage,
   DAY_MS,
   isEmptyObject,
   listTerminals,
@@ -19,7 +20,7 @@ import { mapConstraintErrors, requireRow } from '../../infrastructure/database/r
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { lockCompany } from '../companies/queries';
-import { lockUser, updateUser } from './queries';
+import { deleteSessions, findUser, lockUser, revokeGrants, updateUser } from './queries';
 
 export async function changeProfile(
   database: Database,
@@ -46,6 +47,8 @@ function assertChangesAllowed(
   if (active === false && user.id === author.id)
     throw new RefusalError('cannot_deactivate_self', 'id must not be the id of the caller');
   if (active === false && user.role === 'owner') throw new RefusalError('forbidden', 'an owner cannot be deactivated');
+  if (changes.accessLevel && (user.role !== 'manager' || user.id === author.id))
+    throw new RefusalError('forbidden', 'accessLevel can be set only for another manager');
   if (exemptFlag && !exemptReason)
     throw new RefusalError('annotation_length', 'exemptReason is required with exemptFlag');
   if (terminalId)
@@ -80,15 +83,25 @@ export function changeUserSettings(
     // The user is locked before the company, in the same order as in a change of their log.
     const user = requireRow(await lockUser(transaction, author.companyId, userId), `user ${userId}`);
     const company = await lockCompany(transaction, author.companyId);
+    // Read under the company's lock, so that of two managers who remove each other, one remains.
+    const currentAuthor = await findUser(transaction, author.companyId, author.id);
+    if (!currentAuthor?.active || currentAuthor.accessLevel !== 'full')
+      throw new RefusalError('forbidden', 'the caller is no longer an active manager with full access');
     const changes = pickChangedSettings(user, settings);
     assertChangesAllowed(author, { user, company }, changes, clock.now());
     if (isEmptyObject(changes)) return user;
 
     const { active = user.active, ...columns } = changes;
-    return updateUser(transaction, user.id, {
+    const isReactivation = changes.active === true;
+    if (isReactivation) await deleteSessions(transaction, user.id);
+    if (canManage(user.role) && (!active || (changes.accessLevel ?? 'full') !== 'full'))
+      await revokeGrants(transaction, user);
+    const update = updateUser(transaction, user.id, {
       ...columns,
+      tokenVersion: user.tokenVersion + (isReactivation ? 1 : 0),
       deactivatedAt: active ? null : (user.deactivatedAt ?? toTimestamp(clock.now())),
       settingChanges: appendJson('settingChanges', buildSettingChange(user, changes, author, clock.now())),
     });
+    return mapConstraintErrors(update, { users_email: 'email_in_use' });
   });
 }

@@ -4,6 +4,7 @@ import {
   createEldUsername,
   newDriverSchema,
   parseOrRefuse,
+  type Invite,
   type NewUser,
   type Role,
 } from '@dutyline/core';
@@ -35,6 +36,7 @@ export async function createUser(
   companyId: string,
   role: Role,
   newUser: NewUser,
+  invite?: Invite,
 ): Promise<UserRow> {
   const { firstName, lastName, email, password, licenseNumber, licenseState, language, inspectionPin } = canDrive(role)
     ? parseOrRefuse(newDriverSchema, newUser)
@@ -55,6 +57,8 @@ export async function createUser(
         licenseState,
         language,
         inspectionPin,
+        accessLevel: invite?.accessLevel,
+        inviteCode: invite?.code,
         ...usernames,
       })
       .returningAll()

@@ -1,4 +1,4 @@
-import { DRIVING_ROLES, type Role } from '@dutyline/core';
+import { DRIVING_ROLES, type Role, type User } from '@dutyline/core';
 import { sql, type UpdateObject } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { isAmong } from '../../infrastructure/database/expressions';
@@ -24,12 +24,14 @@ export function lockUser(transaction: Database, companyId: string, userId: strin
     .executeTakeFirst();
 }
 
+/** Deactivated users can share an address with an active one, who is preferred. */
 export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
   return database
     .selectFrom('users')
     .selectAll()
     .where('email', '=', email)
     .where('isDeleted', '=', false)
+    .orderBy('deactivatedAt', (order) => order.desc().nullsFirst())
     .executeTakeFirst();
 }
 
@@ -80,4 +82,20 @@ export function searchDrivers(
 
 export async function markUserSynced(database: Database, userId: string, lastSyncedAt: string): Promise<void> {
   await database.updateTable('users').set({ lastSyncedAt }).where('id', '=', userId).execute();
+}
+
+/** Call it with each increment of `tokenVersion`, which has ended all of the user's sessions. */
+export async function deleteSessions(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await database.deleteFrom('pushTokens').where('userId', '=', userId).execute();
+}
+
+/** Revokes the invites and API keys with which a manager could regain access. An invite from version 1.0 has no author. */
+export async function revokeGrants(transaction: Database, { id, companyId }: User): Promise<void> {
+  await transaction
+    .deleteFrom('invites')
+    .where('companyId', '=', companyId)
+    .where((where) => where('authorId', '=', id).or(where('authorId', 'is', null).and('role', '=', 'manager')))
+    .execute();
+  await transaction.deleteFrom('apiKeys').where('authorId', '=', id).execute();
 }

@@ -1,7 +1,7 @@
 import { ASSIGNMENT_STATUSES, DUTY_STATUSES, EQUIPMENT_USE_STATUSES, MOVING_STATUSES } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 
-const IS_IN_EFFECT = sql`record_state = 'active' AND NOT EXISTS (SELECT FROM overridden_statuses WHERE event_id = id)`;
+export const IS_IN_EFFECT = sql`record_state = 'active' AND NOT EXISTS (SELECT FROM overridden_statuses WHERE event_id = id)`;
 
 /** A subquery of a driver's status event at an instant. */
 export function selectStatusAt(driverId: RawBuilder<unknown>, at: RawBuilder<unknown>): RawBuilder<unknown> {
@@ -60,17 +60,3 @@ export function selectVehicleDriver(
     ORDER BY latest.status = ANY (${MOVING_STATUSES}) IS TRUE DESC, last_use_at DESC NULLS LAST, latest.status = 'ON' IS TRUE DESC, last_event_at DESC
     LIMIT 1`;
 }
-
-const IS_TRUCK_IN_PERSONAL_USE = sql`EXISTS (
-  SELECT FROM (${selectOperatorAt(sql`positions.vehicle_id`, sql`positions.at`)}) AS operator WHERE status = 'PC')`;
-
-const IS_TRAILER_IN_PERSONAL_USE = sql`EXISTS (
-  SELECT FROM vehicles AS trailer
-  JOIN duty_events AS personal ON personal.company_id = trailer.company_id AND personal.status = 'PC'
-    AND personal.start_at BETWEEN positions.at - interval '3 days' AND positions.at
-  WHERE trailer.id = positions.vehicle_id AND kind = 'trailer'
-    AND unit_number = ANY (string_to_array(recorded ->> 'trailerNumbers', ' '))
-    AND personal.id = (SELECT id FROM (${selectStatusAt(sql`personal.driver_id`, sql`positions.at`)}) AS present))`;
-
-/** A wired tracker cannot flag its positions, so personal conveyance is read from the log. */
-export const IS_PERSONAL_POSITION = sql<boolean>`(is_personal OR (is_from_tracker AND (${IS_TRUCK_IN_PERSONAL_USE} OR ${IS_TRAILER_IN_PERSONAL_USE})))`;

@@ -12,7 +12,7 @@ const LAST_SEEN_AT = sql<string | null>`greatest(last_seen_at, (
 export function listPairedDevices(database: Database, companyId: string, vehicleIds?: string[]): Promise<Device[]> {
   return database
     .selectFrom('devices')
-    .select(['id', 'vehicleId', 'type', 'serial', 'bleId', 'name', LAST_SEEN_AT.as('lastSeenAt')])
+    .select(['id', 'vehicleId', 'type', 'serial', 'bleId', 'name', 'refusedAt', LAST_SEEN_AT.as('lastSeenAt')])
     .where('companyId', '=', companyId)
     .where('isPaired', '=', true)
     .where(isAmong('vehicleId', vehicleIds))
@@ -23,7 +23,7 @@ export function listPairedDevices(database: Database, companyId: string, vehicle
 export async function markDeviceSeen(database: Database, deviceId: string, seenAt: string): Promise<void> {
   await database
     .updateTable('devices')
-    .set({ lastSeenAt: sql`greatest(last_seen_at, ${seenAt})` })
+    .set({ lastSeenAt: sql`greatest(last_seen_at, ${seenAt})`, refusedAt: null })
     .where('id', '=', deviceId)
     .execute();
 }

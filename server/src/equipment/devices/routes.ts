@@ -4,7 +4,7 @@ import type { ServerDependencies } from '../../infrastructure/dependencies/Serve
 import { registerCommand, registerRoute } from '../../infrastructure/http/registerRoute';
 import { getAsset } from '../vehicles/queries';
 import { listPairedDevices, updateDevice } from './queries';
-import { savePairing } from './savePairing';
+import { renewUnitToken, savePairing } from './savePairing';
 
 export function registerDeviceRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -13,6 +13,8 @@ export function registerDeviceRoutes(app: FastifyInstance, dependencies: ServerD
     return { items: await listPairedDevices(database, companyId, [vehicle.id]), nextOffset: null };
   });
   registerRoute(app, deviceRoutes.pair, ({ caller, body }) => savePairing(dependencies, caller, body));
+  registerRoute(app, deviceRoutes.renewUnitToken, ({ caller, body }) => renewUnitToken(dependencies, caller, body));
+
   registerCommand(app, deviceRoutes.rename, async ({ caller, params, body }) => {
     await updateDevice(database, caller.companyId, params.id, body);
   });

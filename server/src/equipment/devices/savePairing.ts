@@ -10,6 +10,7 @@ import {
 } from '@dutyline/core';
 import { signDeviceToken } from '../../accounts/credentials/tokens';
 import type { Database } from '../../infrastructure/database/connection';
+import { requireRow } from '../../infrastructure/database/refusals';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
 import { lockVehicle } from '../vehicles/queries';
@@ -46,9 +47,10 @@ async function unpairFromOtherVehicles(
 /** Pairs a device and returns its token. A repeat returns the existing device, with any corrected value. */
 export async function savePairing(
   dependencies: ServerDependencies,
-  { companyId, user }: UserCaller,
+  caller: UserCaller,
   { allowsMove, ...pairing }: RouteBody<typeof deviceRoutes.pair>,
 ): Promise<{ id: string; token: string }> {
+  const { companyId, user } = caller;
   if (pairing.type !== 'eld' && !canManage(user.role))
     throw new RefusalError('forbidden', `a driver can pair only type eld, received ${pairing.type}`);
   const device = await dependencies.database.transaction().execute(async (transaction) => {
@@ -62,5 +64,21 @@ export async function savePairing(
       name: pairing.name || existing.name,
     });
   });
-  return { id: device.id, token: signDeviceToken(dependencies, device) };
+  return { id: device.id, token: signDeviceToken(dependencies, device, caller) };
+}
+
+export async function renewUnitToken(
+  dependencies: ServerDependencies,
+  caller: UserCaller,
+  { vehicleId, serial }: RouteBody<typeof deviceRoutes.renewUnitToken>,
+): Promise<{ token: string }> {
+  const device = await dependencies.database
+    .updateTable('devices')
+    .set({ refusedAt: null })
+    .where((where) => where.and({ companyId: caller.companyId, vehicleId, serial, type: 'eld', isPaired: true }))
+    .returningAll()
+    .executeTakeFirst();
+  return {
+    token: signDeviceToken(dependencies, requireRow(device, `a paired unit with the serial ${serial}`), caller),
+  };
 }

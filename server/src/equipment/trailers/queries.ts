@@ -1,15 +1,8 @@
-import {
-  roundEventCoordinates,
-  trailerSchema,
-  type Coordinates,
-  type DutyStatus,
-  type Trailer,
-  type TrailerLocation,
-} from '@dutyline/core';
+import { roundEventCoordinates, trailerSchema, type Trailer, type TrailerLocation } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { isAmong } from '../../infrastructure/database/expressions';
-import { selectStatusAt } from '../assignments/statusExpressions';
+import { readDisclosedPositions } from '../assignments/privatePeriods';
 import type { AssetRow } from '../vehicles/queries';
 
 /** Lists the fleet's trailers, or those of `trailerIds`. It includes archived ones. */
@@ -49,10 +42,8 @@ export function selectHookedTrailerIds(driverId: string): RawBuilder<string> {
 
 /** A drop that has no location of its own takes that of the driver's last event in the hour before it. */
 export async function listTrailerLocations(database: Database, companyId: string): Promise<TrailerLocation[]> {
-  const { rows } = await sql<
-    Omit<TrailerLocation, 'position'> & Coordinates & { at: string | null; status: DutyStatus | null }
-  >`
-    SELECT vehicles.id, trailer_uses.driver_id, dropped_at, at, lat, lon, holder.status, (
+  const { rows } = await sql<Omit<TrailerLocation, 'position'>>`
+    SELECT vehicles.id, trailer_uses.driver_id, dropped_at, (
       SELECT recorded ->> 'locationText' FROM duty_events
       WHERE driver_id = trailer_uses.driver_id AND start_at BETWEEN dropped_at - interval '1 hour' AND dropped_at
         AND recorded ->> 'locationText' != ''
@@ -60,11 +51,13 @@ export async function listTrailerLocations(database: Database, companyId: string
     ) AS drop_location
     FROM vehicles
     LEFT JOIN trailer_uses ON ${IS_USE_OF_TRAILER}
-    LEFT JOIN latest_positions ON latest_positions.vehicle_id = vehicles.id
-    LEFT JOIN LATERAL (${selectStatusAt(sql`trailer_uses.driver_id`, sql`latest_positions.at`)}) AS holder ON dropped_at IS NULL
     WHERE vehicles.company_id = ${companyId} AND kind = 'trailer' AND is_in_fleet`.execute(database);
-  return rows.map(({ at, lat, lon, status, ...use }) => ({
-    ...use,
-    position: at === null ? null : { at, ...roundEventCoordinates({ lat, lon }, status === 'PC') },
-  }));
+  const positionByTrailerId = await readDisclosedPositions(database, companyId, 'trailer');
+  return rows.map((row) => {
+    const position = positionByTrailerId.get(row.id);
+    return {
+      ...row,
+      position: position ? { at: position.at, ...roundEventCoordinates(position, position.isPersonal) } : null,
+    };
+  });
 }

@@ -1,4 +1,5 @@
 import type { SupportChannels } from '@dutyline/core';
+import type { ClockMonitor } from '../clock/ClockMonitor';
 import type { Database } from '../database/connection';
 import type { Logger } from '../logging/logger';
 import type { Mailer } from '../mail/mailer';
@@ -22,7 +23,10 @@ export interface ServerDependencies {
   /** For the connections that LISTEN, which cannot come from the pool. */
   databaseUrl: string;
   clock: Clock;
+  clockMonitor: ClockMonitor;
   logger: Logger;
+  /** Without it, only the first company can register. */
+  isRegistrationOpen: boolean;
   jwtSecret: string;
   /** An app that names an earlier version is told to update. */
   minAppVersion?: string;

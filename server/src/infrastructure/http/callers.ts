@@ -6,7 +6,8 @@ export interface UserCaller {
   kind: Role;
   companyId: string;
   user: UserRow;
-  tokenIssuedAtMs: number;
+  /** Absent for an API key. */
+  session?: { id: string; tokenIssuedAtMs: number };
 }
 
 export interface DeviceCaller {
@@ -15,12 +16,17 @@ export interface DeviceCaller {
   device: DeviceRow;
 }
 
+export interface GatewayCaller {
+  kind: 'gateway';
+  companyId: string;
+}
+
 export type Caller = UserCaller | DeviceCaller;
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Null on public routes. */
-    caller: Caller | null;
+    caller: Caller | GatewayCaller | null;
   }
   interface FastifyContextConfig {
     contract?: RouteContract;

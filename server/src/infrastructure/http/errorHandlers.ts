@@ -13,6 +13,9 @@ export function registerErrorHandlers(app: FastifyInstance): void {
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const { code, message } = convertToRefusal(error);
     if (code === 'internal_error') request.log.error({ error }, 'request failed');
+    // The unread rest of an upload would block the next request on its connection.
+    if (request.routeOptions.config.contract?.isMultipart) request.raw.unpipe().resume();
+    void reply.header('cache-control', 'no-store');
     return reply.status(getHttpStatus(code)).type('application/json').send({ error: { code, message } });
   });
 

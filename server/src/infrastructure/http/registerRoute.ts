@@ -7,11 +7,11 @@ import {
 } from '@dutyline/core';
 import type { FastifyInstance, FastifyReply, RouteOptions } from 'fastify';
 import { z } from 'zod';
-import type { Caller } from './callers';
+import type { Caller, GatewayCaller } from './callers';
 
 /** The callers that `access` admits. */
 type RouteCaller<Route extends RouteContract> = Route['access'] extends readonly (infer Kind)[]
-  ? Caller & { kind: Kind }
+  ? (Caller | GatewayCaller) & { kind: Kind }
   : null;
 
 type HandlerRequest<Route extends RouteContract> = RouteRequest<Route> & {

@@ -1,5 +1,5 @@
-import { mkdirSync, statSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { access, constants, mkdir, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS, MAX_CLIP_BYTES, MAX_PHOTO_BYTES, RefusalError } from '@dutyline/core';
 import { fileTypeFromFile } from 'file-type';
@@ -53,9 +53,24 @@ export interface ReceivedFile {
 export class MediaStore {
   readonly directory: string;
 
+  /** It does not create `directory`, because a missing one usually means that its volume is not mounted. */
   constructor(directory: string) {
     this.directory = path.resolve(directory);
-    mkdirSync(this.directory, { recursive: true });
+  }
+
+  async readFreeBytes(): Promise<number> {
+    await access(this.directory, constants.W_OK);
+    const { bavail, bsize } = await statfs(this.directory);
+    return bavail * bsize;
+  }
+
+  /** Throws `media_unavailable` unless the largest clip can be stored. */
+  async assertAvailable(): Promise<void> {
+    const freeBytes = await this.readFreeBytes().catch((error: unknown) => {
+      throw new RefusalError('media_unavailable', 'the media directory is missing or not writable', { cause: error });
+    });
+    if (freeBytes < MAX_CLIP_BYTES)
+      throw new RefusalError('media_unavailable', `the media directory is full: ${freeBytes} bytes are free`);
   }
 
   /** Streams `chunks` to a temporary file, which is removed unless `handleFile` saves it. */

@@ -1,5 +1,7 @@
-import { MINUTE_MS, RefusalError, toTimestamp } from '@dutyline/core';
+import { MINUTE_MS, RefusalError, toTimestamp, type ErrorCode } from '@dutyline/core';
 import { sql } from 'kysely';
+import { KeyedQueue } from '../concurrency/KeyedQueue';
+import type { Database } from '../database/connection';
 import type { ServerDependencies } from '../dependencies/ServerDependencies';
 import type { Job } from '../jobs/jobQueue';
 
@@ -28,23 +30,51 @@ export async function countAttempt(
   }
 }
 
-/** Runs `attempt` under a limit that counts only failures. Counting first keeps concurrent attempts within the limit. */
-export async function limitFailures<Result>(
+/** The refusals that tell a caller that a guess was wrong. */
+const GUESS_FAILURE_CODES: ErrorCode[] = [
+  'invalid_credentials',
+  'wrong_password',
+  'invalid_invite',
+  'invalid_reset_code',
+];
+const attemptQueue = new KeyedQueue();
+
+/** Runs `attempt` under limits that count only wrong guesses. The attempts of one key run in turn, so none gets past its limit. */
+export function limitFailures<Result>(
   dependencies: ServerDependencies,
   maxFailureCountByKey: Record<string, number>,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  for (const [key, maxFailureCount] of Object.entries(maxFailureCountByKey))
-    await countAttempt(dependencies, key, maxFailureCount);
-  const result = await attempt();
-  for (const key of Object.keys(maxFailureCountByKey)) {
-    await dependencies.database
-      .updateTable('rateLimits')
-      .set({ attemptCount: sql`attempt_count - 1` })
+  const { database, clock } = dependencies;
+  const [firstLimit, ...otherLimits] = Object.entries(maxFailureCountByKey);
+  if (!firstLimit) return attempt();
+  const [key, maxFailureCount] = firstLimit;
+
+  return attemptQueue.runTask(key, async () => {
+    const reachedLimit = await database
+      .selectFrom('rateLimits')
+      .select('expiresAt')
       .where('key', '=', key)
-      .execute();
-  }
-  return result;
+      .where('attemptCount', '>=', maxFailureCount)
+      .where('expiresAt', '>', toTimestamp(clock.now()))
+      .executeTakeFirst();
+    if (reachedLimit)
+      throw new RefusalError(
+        'rate_limited',
+        `${maxFailureCount} attempts have failed; retry after ${reachedLimit.expiresAt}`,
+      );
+    try {
+      return await limitFailures(dependencies, Object.fromEntries(otherLimits), attempt);
+    } catch (error) {
+      if (error instanceof RefusalError && GUESS_FAILURE_CODES.includes(error.code))
+        await countAttempt(dependencies, key, Infinity);
+      throw error;
+    }
+  });
+}
+
+export async function clearAttempts(database: Database, keys: string[]): Promise<void> {
+  await database.deleteFrom('rateLimits').where('key', 'in', keys).execute();
 }
 
 export const deleteExpiredRateLimitsJob: Job<unknown> = {

@@ -66,7 +66,7 @@ async function applyAnswer(
   log: LogTransaction,
   { requestId, isAccepted }: LogEdit & { kind: 'answer' },
 ): Promise<DutyEvent[]> {
-  const { transaction, driver, company, nowMs } = log;
+  const { transaction, driver, nowMs } = log;
   const request = requireRow(await findEditRequest(transaction, driver.id, requestId), `edit request ${requestId}`);
   const effects = listAnswerEffects(
     await readEventsAround(log, request.proposed),

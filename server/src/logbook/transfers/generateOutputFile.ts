@@ -1,6 +1,7 @@
 import { createHash, sign } from 'node:crypto';
 import {
   buildOutputFile,
+  countDaysBetween,
   getDateRangeInterval,
   getLogSettings,
   listDistinctTexts,
@@ -13,6 +14,7 @@ import {
   type Vehicle,
 } from '@dutyline/core';
 import { getCompany } from '../../accounts/companies/queries';
+import { KeyedQueue } from '../../infrastructure/concurrency/KeyedQueue';
 import { matchAny } from '../../infrastructure/database/expressions';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { readDriverRecords, readVehicleRecords } from './readReportRecords';
@@ -24,6 +26,20 @@ const UNREGISTERED = { registrationId: '0000', identifier: 'DUTYLN' };
 function signRecords(text: string, privateKey: string | undefined): string {
   const bytes = privateKey ? sign('sha256', Buffer.from(text), privateKey) : createHash('sha256').update(text).digest();
   return bytes.toString('hex').toUpperCase();
+}
+
+const LONG_RANGE_DAY_COUNT = 14;
+const longRangeQueue = new KeyedQueue();
+
+/** Runs a company's work on long ranges in turn, so that it cannot occupy the server. A roadside range never waits. */
+export function limitLongRanges<Result>(
+  companyId: string,
+  { firstDate, lastDate }: DateRange,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  return countDaysBetween(firstDate, lastDate) < LONG_RANGE_DAY_COUNT
+    ? task()
+    : longRangeQueue.runTask(companyId, task);
 }
 
 async function renderOutputFile(
@@ -60,12 +76,14 @@ export async function generateOutputFile(
 ): Promise<OutputFile> {
   const company = await getCompany(dependencies.database, driver.companyId);
   const settings = getLogSettings({ user: driver, company });
-  const records = await readDriverRecords(
-    dependencies.database,
-    driver,
-    getDateRangeInterval(firstDate, lastDate, settings),
-  );
-  return renderOutputFile(dependencies, { ...records, driver, company, settings, firstDate, lastDate }, comment);
+  return limitLongRanges(company.id, { firstDate, lastDate }, async () => {
+    const records = await readDriverRecords(
+      dependencies.database,
+      driver,
+      getDateRangeInterval(firstDate, lastDate, settings),
+    );
+    return renderOutputFile(dependencies, { ...records, driver, company, settings, firstDate, lastDate }, comment);
+  });
 }
 
 /** 49 CFR 395 Appendix A 4.9.2(b). The file's driver is the vehicle's unidentified driver profile. */
@@ -77,16 +95,18 @@ export async function generateVehicleOutputFile(
 ): Promise<OutputFile> {
   const company = await getCompany(dependencies.database, vehicle.companyId);
   const settings = getLogSettings({ user: NEW_DRIVER_SETTINGS, company });
-  const records = await readVehicleRecords(
-    dependencies.database,
-    vehicle.id,
-    getDateRangeInterval(firstDate, lastDate, settings),
-  );
-  // The header must have a licence. The end of the VIN also gives each vehicle's file its own name.
-  const driver = {
-    ...UNIDENTIFIED_DRIVER,
-    licenseState: vehicle.baseJurisdiction,
-    licenseNumber: vehicle.vin.slice(-6),
-  };
-  return renderOutputFile(dependencies, { ...records, driver, company, settings, firstDate, lastDate }, comment);
+  return limitLongRanges(company.id, { firstDate, lastDate }, async () => {
+    const records = await readVehicleRecords(
+      dependencies.database,
+      vehicle.id,
+      getDateRangeInterval(firstDate, lastDate, settings),
+    );
+    // The header must have a licence. The end of the VIN also gives each vehicle's file its own name.
+    const driver = {
+      ...UNIDENTIFIED_DRIVER,
+      licenseState: vehicle.baseJurisdiction,
+      licenseNumber: vehicle.vin.slice(-6),
+    };
+    return renderOutputFile(dependencies, { ...records, driver, company, settings, firstDate, lastDate }, comment);
+  });
 }

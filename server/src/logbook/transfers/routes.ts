@@ -8,7 +8,7 @@ import type { ServerDependencies } from '../../infrastructure/dependencies/Serve
 import { registerRoute } from '../../infrastructure/http/registerRoute';
 import { sendCsv } from '../../infrastructure/http/sendCsv';
 import { createTransfer, resolveLogDateRange } from './createTransfer';
-import { generateOutputFile, generateVehicleOutputFile } from './generateOutputFile';
+import { generateOutputFile, generateVehicleOutputFile, limitLongRanges } from './generateOutputFile';
 import { listAuditSubjects, listTransfers } from './queries';
 import { readDriverRecords } from './readReportRecords';
 
@@ -34,7 +34,8 @@ export function registerTransferRoutes(app: FastifyInstance, dependencies: Serve
 
   registerRoute(app, transferRoutes.getReportRecords, async ({ caller, params, query }) => {
     const driver = await getAccessibleDriver(database, caller, params.id);
-    return readDriverRecords(database, driver, await readLogInterval(database, driver, query));
+    const interval = await readLogInterval(database, driver, query);
+    return limitLongRanges(caller.companyId, query, () => readDriverRecords(database, driver, interval));
   });
 
   registerRoute(app, transferRoutes.getAuditSubjects, async ({ caller, query }) =>

@@ -1,5 +1,6 @@
 import { formatFileText, toTimestamp, type OutputFile, type Transfer } from '@dutyline/core';
 import { sql, type Selectable } from 'kysely';
+import { assertNotSuspended } from '../../accounts/companies/queries';
 import { findUser } from '../../accounts/users/queries';
 import { getVehicle } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
@@ -46,6 +47,7 @@ async function submitFile(
   const { regulator, mailer } = dependencies;
   if (!regulator) return buildFailure('Transfers to FMCSA are not set up on this server.');
 
+  await assertNotSuspended(dependencies.database, transfer.companyId);
   const comment = formatFileText(transfer.commentKey, 60);
   const submission = { ...(await generateTransferFile(dependencies, transfer, comment)), comment };
   if (transfer.method === 'web') return submitByWebService(regulator, submission);

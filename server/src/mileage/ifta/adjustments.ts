@@ -10,7 +10,8 @@ import { sql, type RawBuilder } from 'kysely';
 import { getVehicle, lockVehicle } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import { requireRow } from '../../infrastructure/database/refusals';
-import { updateMileage } from '../tracks/updateMileage';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import { completeMileage } from '../tracks/awaitMileage';
 
 export function isAdjustmentInQuarter(companyId: string, quarter: string): RawBuilder<boolean> {
   const { firstDate, lastDate } = getQuarterRange(quarter);
@@ -72,12 +73,13 @@ async function assertExemptMilesDriven(
 
 /** A repeat with the same id replaces the values, so that a correction after a lost response holds. */
 export async function saveAdjustment(
-  database: Database,
+  dependencies: ServerDependencies,
   companyId: string,
   adjustment: MileageAdjustment,
 ): Promise<void> {
+  const { database } = dependencies;
   await getVehicle(database, companyId, adjustment.vehicleId);
-  await updateMileage(database, companyId);
+  await completeMileage(dependencies, companyId);
   await database.transaction().execute(async (transaction) => {
     await lockVehicle(transaction, companyId, adjustment.vehicleId);
     await deleteUnlockedAdjustment(transaction, companyId, adjustment.id);

@@ -10,7 +10,7 @@ import { getCompany } from '../../accounts/companies/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { isReceiptOnReturn } from '../fuel-receipts/queries';
-import { updateMileage } from '../tracks/updateMileage';
+import { completeMileage } from '../tracks/awaitMileage';
 import { isAdjustmentInQuarter } from './adjustments';
 import { buildReport } from './buildReport';
 
@@ -39,12 +39,9 @@ async function freezeReturn(transaction: Database, companyId: string, quarter: s
     .execute();
 }
 
-export async function fileReturn(
-  { database, clock }: ServerDependencies,
-  companyId: string,
-  quarter: string,
-): Promise<void> {
-  await updateMileage(database, companyId);
+export async function fileReturn(dependencies: ServerDependencies, companyId: string, quarter: string): Promise<void> {
+  const { database, clock } = dependencies;
+  await completeMileage(dependencies, companyId);
   // One snapshot, so that exactly the receipts in the frozen return are locked.
   await database
     .transaction()

@@ -4,7 +4,7 @@ import { createCsvStream } from '../../infrastructure/csv/writeCsv';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerCommand, registerRoute } from '../../infrastructure/http/registerRoute';
 import { sendCsv } from '../../infrastructure/http/sendCsv';
-import { updateMileage } from '../tracks/updateMileage';
+import { completeMileage, tryCompleteMileage } from '../tracks/awaitMileage';
 import { deleteAdjustment, saveAdjustment } from './adjustments';
 import { buildReport } from './buildReport';
 import { fileReturn } from './fileReturn';
@@ -15,14 +15,21 @@ import { listReportRows } from './reportCsv';
 
 export function registerIftaRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
+
+  /** A download always waits for complete figures. */
+  async function awaitMileage(companyId: string, format: 'json' | 'csv'): Promise<boolean> {
+    if (format === 'json') return tryCompleteMileage(dependencies, companyId);
+    await completeMileage(dependencies, companyId);
+    return true;
+  }
   registerRoute(app, iftaRoutes.getReport, async ({ caller: { companyId }, query: { quarter, format } }, reply) => {
-    await updateMileage(database, companyId);
+    const isComplete = await awaitMileage(companyId, format);
     const report = await buildReport(database, companyId, quarter);
-    if (format === 'json') return report;
+    if (format === 'json') return { ...report, isRecalculating: !isComplete };
     return sendCsv(reply, `ifta-${quarter}.csv`, createCsvStream(listReportRows(database, companyId, report)));
   });
   registerRoute(app, iftaRoutes.listMonths, async ({ caller: { companyId }, query: { quarter, format } }, reply) => {
-    await updateMileage(database, companyId);
+    await awaitMileage(companyId, format);
     const items = await listMonthlySummaries(database, companyId, quarter);
     if (format === 'json') return { items, nextOffset: null };
     return sendCsv(reply, `ifta-months-${quarter}.csv`, createCsvStream(listMonthlyRows(items)));
@@ -38,7 +45,7 @@ export function registerIftaRoutes(app: FastifyInstance, dependencies: ServerDep
     return { quarter, jurisdictionCount: new Set(rates.map(({ jurisdiction }) => jurisdiction)).size };
   });
   registerCommand(app, iftaRoutes.addAdjustment, ({ caller, body }) =>
-    saveAdjustment(database, caller.companyId, body),
+    saveAdjustment(dependencies, caller.companyId, body),
   );
   registerCommand(app, iftaRoutes.deleteAdjustment, ({ caller, params }) =>
     deleteAdjustment(database, caller.companyId, params.id),

@@ -33,9 +33,11 @@ async function insertPositions(database: Database, positions: UploadedPosition[]
     ), inserted AS (
       INSERT INTO positions (vehicle_id, at, lat, lon, speed_mph, heading, odometer, driver_id, is_personal, is_from_tracker)
       SELECT "vehicleId", at, lat, lon, "speedMph", heading, odometer, "driverId", "isPersonal", "isFromTracker" FROM uploaded
-      ON CONFLICT DO NOTHING
+      ON CONFLICT DO NOTHING RETURNING vehicle_id, at
     )
-    INSERT INTO pending_mileage SELECT "companyId", "vehicleId", min(at) FROM uploaded GROUP BY 1, 2`.execute(database);
+    INSERT INTO pending_mileage
+    SELECT (SELECT "companyId" FROM uploaded WHERE "vehicleId" = vehicle_id LIMIT 1), vehicle_id, min(at)
+    FROM inserted GROUP BY vehicle_id`.execute(database);
 }
 
 /** A connection that read the list of partitions while one was being attached can keep the old list. */

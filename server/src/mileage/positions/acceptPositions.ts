@@ -4,7 +4,10 @@ import type { ServerDependencies } from '../../infrastructure/dependencies/Serve
 import type { Caller } from '../../infrastructure/http/callers';
 import { PositionWriter } from './PositionWriter';
 
-type PositionAcceptor = (caller: Caller, positions: Position[]) => Promise<RouteResponse<typeof positionRoutes.upload>>;
+export type PositionAcceptor = (
+  caller: Caller,
+  positions: Position[],
+) => Promise<RouteResponse<typeof positionRoutes.upload>>;
 
 /** Returns a function that checks and stores one upload of positions. */
 export function createPositionAcceptor(dependencies: ServerDependencies): PositionAcceptor {

@@ -10,16 +10,19 @@ import {
   type Vehicle,
 } from '@dutyline/core';
 import { listUsers } from '../../accounts/users/queries';
+import { getDisclosedCoordinates } from '../../equipment/assignments/privatePeriods';
 import { formatCsvNumber, type CsvRow } from '../../infrastructure/csv/writeCsv';
 import type { Database } from '../../infrastructure/database/connection';
 import { findJurisdiction } from '../jurisdictions/jurisdictions';
+import { readPositions } from './readPositions';
 import { readTripsByVehicle } from './tripQueries';
 
-/** The fields of IFTA's Procedures Manual, P540.200, at full precision. */
+/** The fields of IFTA's Procedures Manual, P540.200. Personal positions are rounded unless `isFullPrecision` is set. */
 export async function* listPositionRows(
   database: Database,
   { id, unitNumber, vin }: Vehicle,
   range: TimeRange,
+  isFullPrecision: boolean,
 ): AsyncIterable<CsvRow> {
   yield [
     'Unit',
@@ -31,19 +34,15 @@ export async function* listPositionRows(
     'Speed (mph)',
     'Jurisdiction',
     'Excluded as implausible',
+    'Rounded for personal conveyance',
   ];
   const { startMs, endMs } = parseTimeRange(range);
   for (let dayStartMs = startMs; dayStartMs < endMs; dayStartMs += DAY_MS) {
-    const { startAt, endAt } = toTimeRange({ startMs: dayStartMs, endMs: Math.min(endMs, dayStartMs + DAY_MS) });
-    const positions = await database
-      .selectFrom('positions')
-      .selectAll()
-      .where('vehicleId', '=', id)
-      .where('at', '>=', startAt)
-      .where('at', '<', endAt)
-      .orderBy('at')
-      .execute();
-    for (const { at, lat, lon, odometer, speedMph, isImplausible } of positions) {
+    const day = toTimeRange({ startMs: dayStartMs, endMs: Math.min(endMs, dayStartMs + DAY_MS) });
+    for (const position of await readPositions(database, id, day)) {
+      const { at, odometer, speedMph, isImplausible } = position;
+      const isRounded = position.isPersonal && !isFullPrecision;
+      const { lat, lon } = isRounded ? getDisclosedCoordinates(position) : position;
       yield [
         unitNumber,
         vin,
@@ -52,8 +51,9 @@ export async function* listPositionRows(
         formatCsvNumber(lon, 6),
         formatCsvNumber(odometer, 1),
         Math.round(speedMph),
-        findJurisdiction({ lat, lon }),
+        findJurisdiction(position),
         isImplausible ? 'Yes' : 'No',
+        isRounded ? 'Yes' : 'No',
       ];
     }
   }

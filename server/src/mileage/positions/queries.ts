@@ -1,8 +1,15 @@
-import { MOTION_THRESHOLD_MPH, type Coordinates, type TimeRange, type VehicleLocation } from '@dutyline/core';
+import {
+  MOTION_THRESHOLD_MPH,
+  toTimestamp,
+  type Coordinates,
+  type TimeRange,
+  type VehicleLocation,
+} from '@dutyline/core';
 import { sql } from 'kysely';
-import { IS_PERSONAL_POSITION, selectVehicleDriver } from '../../equipment/assignments/statusExpressions';
+import { getDisclosedCoordinates, readDisclosedPositions } from '../../equipment/assignments/privatePeriods';
+import { selectVehicleDriver } from '../../equipment/assignments/statusExpressions';
 import type { Database } from '../../infrastructure/database/connection';
-import { getDisclosedCoordinates } from '../tracks/extendTrip';
+import { readPositions } from './readPositions';
 
 const MAX_ROUTE_POINTS = 1000;
 
@@ -14,13 +21,7 @@ export async function listVehicleLocations(database: Database, companyId: string
     FROM vehicles
     LEFT JOIN LATERAL (${selectVehicleDriver(sql`vehicles.id`)}) AS current ON true
     WHERE company_id = ${companyId} AND kind = 'truck' AND NOT deleted`.execute(database);
-  const positions = await database
-    .selectFrom('latestPositions')
-    .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
-    .select(['vehicleId', 'at', 'lat', 'lon', 'speedMph', 'isPersonal'])
-    .where('companyId', '=', companyId)
-    .execute();
-  const positionByVehicleId = new Map(positions.map((position) => [position.vehicleId, position]));
+  const positionByVehicleId = await readDisclosedPositions(database, companyId, 'truck');
   return rows.map(({ statusAt, ...row }) => {
     const latest = positionByVehicleId.get(row.vehicleId);
     if (!latest) return { ...row, position: null };
@@ -40,20 +41,13 @@ export async function readRouteLines(
   vehicleId: string,
   { startAt, endAt }: TimeRange,
 ): Promise<Coordinates[][]> {
-  const positions = await database
-    .selectFrom('positions')
-    .select(['lat', 'lon', IS_PERSONAL_POSITION.as('isPersonal')])
-    .where('vehicleId', '=', vehicleId)
-    .where('at', '>=', startAt)
-    .where('at', '<=', endAt)
-    .where('isImplausible', '=', false)
-    .orderBy('at')
-    .execute();
+  const range = { startAt, endAt: toTimestamp(Date.parse(endAt) + 1) };
+  const positions = (await readPositions(database, vehicleId, range)).filter(({ isImplausible }) => !isImplausible);
 
   const lines: Coordinates[][] = [[]];
-  for (const { isPersonal, ...point } of positions) {
+  for (const { isPersonal, lat, lon } of positions) {
     if (isPersonal) lines.push([]);
-    else lines.at(-1)?.push(point);
+    else lines.at(-1)?.push({ lat, lon });
   }
   const stride = Math.ceil(positions.length / MAX_ROUTE_POINTS);
   return lines

@@ -6,10 +6,12 @@ import { createCsvStream } from '../../infrastructure/csv/writeCsv';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { registerRoute } from '../../infrastructure/http/registerRoute';
 import { sendCsv } from '../../infrastructure/http/sendCsv';
-import { updateMileage } from '../tracks/updateMileage';
+import { completeMileage, tryCompleteMileage } from '../tracks/awaitMileage';
+import { applyNewPositions } from '../tracks/updateMileage';
 import { createPositionAcceptor } from './acceptPositions';
 import { listPositionRows, listTripRows } from './auditExports';
 import { listVehicleLocations, readRouteLines } from './queries';
+import { recordPreciseExport } from './recordPreciseExport';
 import { listTrips } from './tripQueries';
 
 export function registerPositionRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
@@ -20,26 +22,32 @@ export function registerPositionRoutes(app: FastifyInstance, dependencies: Serve
 
   registerRoute(app, positionRoutes.upload, ({ caller, body }) => acceptPositions(caller, body.positions));
   registerRoute(app, positionRoutes.listLatest, async ({ caller: { companyId } }) => {
-    await updateMileage(database, companyId);
+    await applyNewPositions(database, companyId);
     return { vehicles: await listVehicleLocations(database, companyId) };
   });
   registerRoute(app, positionRoutes.getRoute, async ({ caller: { companyId }, params, query }) => {
     const vehicle = await getAsset(database, companyId, params.id);
-    await updateMileage(database, companyId);
+    await applyNewPositions(database, companyId);
     return { lines: await readRouteLines(database, vehicle.id, query) };
   });
-  registerRoute(app, positionRoutes.export, async ({ caller: { companyId }, params, query: { quarter } }, reply) => {
-    const vehicle = await getVehicle(database, companyId, params.id);
-    await updateMileage(database, companyId);
-    const rows = listPositionRows(database, vehicle, await getQuarterTimes(companyId, quarter));
-    return sendCsv(reply, `positions-${quarter}.csv`, createCsvStream(rows));
-  });
+  registerRoute(
+    app,
+    positionRoutes.export,
+    async ({ caller: { companyId, user }, params, query: { quarter, precision } }, reply) => {
+      const vehicle = await getVehicle(database, companyId, params.id);
+      await completeMileage(dependencies, companyId);
+      const range = await getQuarterTimes(companyId, quarter);
+      if (precision === 'full') await recordPreciseExport(dependencies, user, vehicle, quarter, range);
+      const rows = listPositionRows(database, vehicle, range, precision === 'full');
+      return sendCsv(reply, `positions-${quarter}.csv`, createCsvStream(rows));
+    },
+  );
   registerRoute(app, tripRoutes.list, async ({ caller: { companyId }, query: { quarter, offset, vehicleId } }) => {
-    await updateMileage(database, companyId);
+    await tryCompleteMileage(dependencies, companyId);
     return listTrips(database, { companyId, vehicleId }, await getQuarterTimes(companyId, quarter), offset);
   });
   registerRoute(app, tripRoutes.export, async ({ caller: { companyId }, query: { quarter } }, reply) => {
-    await updateMileage(database, companyId);
+    await completeMileage(dependencies, companyId);
     const rows = listTripRows(database, companyId, await getQuarterTimes(companyId, quarter));
     return sendCsv(reply, `trips-${quarter}.csv`, createCsvStream(rows));
   });

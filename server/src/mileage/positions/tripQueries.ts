@@ -1,5 +1,6 @@
-import { splitIntoChunks, type TimeRange, type Trip, type Vehicle } from '@dutyline/core';
+import { groupBy, splitIntoChunks, toTimeRange, type TimeRange, type Trip, type Vehicle } from '@dutyline/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { getDisclosedCoordinates, isPrivateAt, listPrivatePeriods } from '../../equipment/assignments/privatePeriods';
 import { selectOperatorAt } from '../../equipment/assignments/statusExpressions';
 import { listVehicles } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
@@ -45,6 +46,24 @@ function buildTripQuery(
     .where('startAt', '<', endAt);
 }
 
+/** Rounds the ends of trips that lie in personal conveyance, or that start where it ended. */
+async function discloseTrips(database: Database, rows: TripRow[]): Promise<TripRow[]> {
+  const ranges = [...groupBy(rows, ({ trip }) => trip.vehicleId)].map(([vehicleId, vehicleRows]) => {
+    const timesMs = vehicleRows.flatMap(({ trip }) => [Date.parse(trip.startAt), Date.parse(trip.endAt)]);
+    return { vehicleId, ...toTimeRange({ startMs: Math.min(...timesMs), endMs: Math.max(...timesMs) }) };
+  });
+  const periodsByVehicleId = groupBy(await listPrivatePeriods(database, ranges), ({ vehicleId }) => vehicleId);
+  return rows.map(({ trip, driverId }) => {
+    const periods = periodsByVehicleId.get(trip.vehicleId);
+    if (!periods) return { trip, driverId };
+    // A trip can be dated at its first moving position, while its origin is the position before.
+    const isOriginPersonal = isPrivateAt(periods, trip.startAt) || periods.some(({ endAt }) => endAt === trip.startAt);
+    const origin = getDisclosedCoordinates({ ...trip.origin, isPersonal: isOriginPersonal });
+    const destination = getDisclosedCoordinates({ ...trip.destination, isPersonal: isPrivateAt(periods, trip.endAt) });
+    return { trip: { ...trip, origin, destination }, driverId };
+  });
+}
+
 /** Lists trips, newest first. */
 export async function listTrips(
   database: Database,
@@ -54,7 +73,8 @@ export async function listTrips(
 ): Promise<Page<Trip>> {
   const query = buildTripQuery(database, filter, range).orderBy('startAt', 'desc').orderBy('vehicleId');
   const { items, nextOffset } = await readPage(query, offset);
-  return { items: items.map(({ trip, driverId }) => ({ ...trip, driverId })), nextOffset };
+  const rows = await discloseTrips(database, items);
+  return { items: rows.map(({ trip, driverId }) => ({ ...trip, driverId })), nextOffset };
 }
 
 /** Yields each truck with its trips, oldest first. */
@@ -63,8 +83,11 @@ export async function* readTripsByVehicle(
   companyId: string,
   range: TimeRange,
 ): AsyncIterable<{ vehicle: Vehicle; rows: TripRow[] }> {
-  const readRows = (vehicleId: string): Promise<TripRow[]> =>
-    buildTripQuery(database, { companyId, vehicleId }, range).orderBy('startAt').execute();
+  const readRows = async (vehicleId: string): Promise<TripRow[]> =>
+    discloseTrips(
+      database,
+      await buildTripQuery(database, { companyId, vehicleId }, range).orderBy('startAt').execute(),
+    );
   for (const vehicles of splitIntoChunks(await listVehicles(database, companyId), CONCURRENT_QUERY_COUNT))
     yield* await Promise.all(vehicles.map(async (vehicle) => ({ vehicle, rows: await readRows(vehicle.id) })));
 }

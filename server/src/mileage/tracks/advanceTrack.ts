@@ -1,4 +1,4 @@
-import type { Trip } from '@dutyline/core';
+import { MOTION_THRESHOLD_MPH, type Position, type Trip } from '@dutyline/core';
 import type { MileageNoteTable, StoredPosition } from '../../infrastructure/database/tables/mileage';
 import { findJurisdiction } from '../jurisdictions/jurisdictions';
 import { extendTrip } from './extendTrip';
@@ -59,9 +59,15 @@ function findOrigin({ lastFix, anchor, lastLeg, outlier }: TrackState, fix: Trac
   return outlier && isReachable(outlier, fix) ? outlier : undefined;
 }
 
+/** Where personal conveyance ended stays personal until the vehicle moves again. */
+export function isStillPersonal({ isPersonal, speedMph }: Position, followsPersonal: boolean): boolean {
+  return isPersonal || (followsPersonal && speedMph < MOTION_THRESHOLD_MPH);
+}
+
 /** Adds the next position in time. Folding a vehicle's positions with it gives the same result however they arrived. */
 export function advanceTrack(state: TrackState, position: StoredPosition, timezone: string): TrackStep {
-  const fix = { ...position, jurisdiction: findJurisdiction(position) ?? null };
+  const isPersonal = isStillPersonal(position, state.lastFix?.isPersonal ?? false);
+  const fix = { ...position, isPersonal, jurisdiction: findJurisdiction(position) ?? null };
   if (fix.jurisdiction === null) return { state, entries: [], isImplausible: true };
 
   const { lastFix = fix, anchor, outlier } = state;

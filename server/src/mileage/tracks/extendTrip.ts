@@ -1,4 +1,5 @@
-import { groupBy, HOUR_MS, MINUTE_MS, roundCoordinates, sumBy, type Coordinates, type Trip } from '@dutyline/core';
+import { groupBy, HOUR_MS, MINUTE_MS, sumBy, type Trip } from '@dutyline/core';
+import { getDisclosedCoordinates } from '../../equipment/assignments/privatePeriods';
 import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
 import { sumMiles, type MileageEntry } from './mileageEntries';
 
@@ -6,11 +7,6 @@ import { sumMiles, type MileageEntry } from './mileageEntries';
 const MAX_STOP_MS = 30 * MINUTE_MS;
 /** Converts a leg's miles to the longest time that they can plausibly have taken. */
 const SLOW_TRAFFIC_MPH = 30;
-
-/** Returns the coordinates that a manager may see: one decimal during personal conveyance. */
-export function getDisclosedCoordinates(position: Coordinates & { isPersonal: boolean }): Coordinates {
-  return roundCoordinates(position, position.isPersonal ? 1 : 5);
-}
 
 function addEntries(trip: Trip, entries: MileageEntry[]): Trip {
   const parts = [...trip.byJurisdiction, ...entries.map(({ jurisdiction: code, miles }) => ({ code, miles }))];

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@dutyline/core';
 import { sql } from 'kysely';
 import { enqueueJob, type Job } from '../../infrastructure/jobs/jobQueue';
+import { admitMisdatedPositions } from './admitMisdatedPositions';
 import { updateMileage } from './updateMileage';
 
 export const MILEAGE_JOB_DELAY_MS = 5 * SECOND_MS;
@@ -9,12 +10,14 @@ export const MILEAGE_JOB_DELAY_MS = 5 * SECOND_MS;
 export const updateMileageJob: Job<unknown> = {
   name: 'updateMileage',
   maxAttemptCount: 3,
-  run: ({ database }) =>
+  run: ({ database, clock }) =>
     database.transaction().execute(async (lockTransaction) => {
       const { hasLock } = await lockTransaction
         .selectNoFrom(sql<boolean>`pg_try_advisory_xact_lock(hashtext('mileage job'))`.as('hasLock'))
         .executeTakeFirstOrThrow();
-      if (hasLock) await updateMileage(database);
-      else await enqueueJob(lockTransaction, updateMileageJob, {}, { delayMs: MILEAGE_JOB_DELAY_MS, isUnique: true });
+      if (!hasLock)
+        return enqueueJob(lockTransaction, updateMileageJob, {}, { delayMs: MILEAGE_JOB_DELAY_MS, isUnique: true });
+      await admitMisdatedPositions(database, clock.now());
+      await updateMileage(database);
     }),
 };

@@ -1,6 +1,5 @@
 import { groupBy, toTimestamp, type Position } from '@dutyline/core';
 import { sql } from 'kysely';
-import { IS_PERSONAL_POSITION } from '../../equipment/assignments/statusExpressions';
 import type { Database } from '../../infrastructure/database/connection';
 import { matchAny } from '../../infrastructure/database/expressions';
 import { requireRow } from '../../infrastructure/database/refusals';
@@ -81,7 +80,7 @@ export async function readNextPositions(
     SELECT next.*
     FROM unnest(${tracks.map(({ vehicleId }) => vehicleId)}::uuid[], ${tracks.map(({ lastAt }) => lastAt)}::timestamptz[]) AS tracks (id, last_at)
     CROSS JOIN LATERAL (
-      SELECT vehicle_id, at, lat, lon, speed_mph, heading, odometer, driver_id, is_from_tracker, ${IS_PERSONAL_POSITION} AS is_personal
+      SELECT vehicle_id, at, lat, lon, speed_mph, heading, odometer, driver_id, is_from_tracker, is_personal
       FROM positions WHERE vehicle_id = tracks.id AND at > tracks.last_at ORDER BY at LIMIT ${limit}
     ) AS next
     ORDER BY at`.execute(transaction);

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { compareText, getLogDate, groupBy, mergeById, splitIntoChunks } from '@dutyline/core';
+import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { matchAny } from '../../infrastructure/database/expressions';
 import type { StoredPosition } from '../../infrastructure/database/tables/mileage';
@@ -62,14 +63,16 @@ function foldPositions(track: Track, positions: StoredPosition[], changes: Track
   );
 }
 
-async function updateVehicles(transaction: Database, vehicleIds: string[]): Promise<void> {
-  await transaction
+async function updateVehicles(transaction: Database, requestedIds: string[], skipsLocked: boolean): Promise<void> {
+  const lockedVehicles = await transaction
     .selectFrom('vehicles')
     .select('id')
-    .where('id', '=', matchAny(vehicleIds))
+    .where('id', '=', matchAny(requestedIds))
     .orderBy('id')
     .forNoKeyUpdate()
+    .$if(skipsLocked, (query) => query.skipLocked())
     .execute();
+  const vehicleIds = lockedVehicles.map(({ id }) => id);
   const pendingRows = await transaction
     .deleteFrom('pendingMileage')
     .where('vehicleId', '=', matchAny(vehicleIds))
@@ -110,18 +113,38 @@ async function updateVehicles(transaction: Database, vehicleIds: string[]): Prom
   }
 }
 
-/** Brings miles, trips and last positions up to date with the stored positions: of one company, or of all. */
-export async function updateMileage(database: Database, companyId?: string): Promise<void> {
+/** Lists the vehicles that have unprocessed positions. One that is more than a day late needs a recalculation. */
+async function listPendingVehicles(
+  database: Database,
+  companyId: string | undefined,
+): Promise<{ recentIds: string[]; lateIds: string[] }> {
+  const isLate = sql<boolean | null>`min(from_at) + interval '1 day' < (
+    SELECT last_at FROM track_checkpoints WHERE vehicle_id = pending_mileage.vehicle_id ORDER BY date DESC LIMIT 1
+  )`;
   const rows = await database
     .selectFrom('pendingMileage')
-    .select('vehicleId')
-    .distinct()
+    .select(['vehicleId', isLate.as('isLate')])
     .where((where) => where.and({ companyId }))
+    .groupBy('vehicleId')
     .execute();
-  for (const vehicleIds of splitIntoChunks(
-    rows.map(({ vehicleId }) => vehicleId),
-    VEHICLES_PER_TRANSACTION,
-  )) {
-    await database.transaction().execute((transaction) => updateVehicles(transaction, vehicleIds));
-  }
+  return {
+    recentIds: rows.filter((row) => !row.isLate).map(({ vehicleId }) => vehicleId),
+    lateIds: rows.filter((row) => row.isLate).map(({ vehicleId }) => vehicleId),
+  };
+}
+
+/** Applies a company's recent positions. It starts no recalculation, and waits for none. */
+export async function applyNewPositions(database: Database, companyId: string): Promise<void> {
+  const { recentIds } = await listPendingVehicles(database, companyId);
+  for (const vehicleIds of splitIntoChunks(recentIds, VEHICLES_PER_TRANSACTION))
+    await database.transaction().execute((transaction) => updateVehicles(transaction, vehicleIds, true));
+}
+
+/** Brings miles, trips and last positions up to date with the stored positions: of one company, or of all. */
+export async function updateMileage(database: Database, companyId?: string): Promise<void> {
+  const { recentIds, lateIds } = await listPendingVehicles(database, companyId);
+  // Each recalculation has its own transaction, so that it locks one vehicle.
+  const batches = [...splitIntoChunks(recentIds, VEHICLES_PER_TRANSACTION), ...splitIntoChunks(lateIds, 1)];
+  for (const vehicleIds of batches)
+    await database.transaction().execute((transaction) => updateVehicles(transaction, vehicleIds, false));
 }

@@ -1,19 +1,11 @@
-import {
-  canManage,
-  DRIVING_ROLES,
-  toTimestamp,
-  UNASSIGNED_HISTORY_MS,
-  type FeedQuery,
-  type FleetUpdate,
-} from '@dutyline/core';
-import { listUsers } from '../../accounts/users/queries';
+import { canManage, type FeedQuery, type FleetUpdate } from '@dutyline/core';
 import { listTrailers, selectHookedTrailerIds } from '../../equipment/trailers/queries';
 import { listVehicles } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import type { FleetChangeTable } from '../../infrastructure/database/tables/sync';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
-import { readEquipmentState } from './sections';
+import { listVisibleDrivers, readEquipmentState, selectRecentVehicleIds } from './sections';
 
 export type FleetChange = Pick<FleetChangeTable, 'kind' | 'subjectId' | 'revision'>;
 
@@ -38,11 +30,7 @@ export function listFleetChanges(
   { fleetRevision, vehicleId, limit }: FeedQuery,
 ): Promise<FleetChange[]> {
   const ownSubjectIds = vehicleId ? [user.id, vehicleId] : [user.id];
-  const recentVehicleIds = database
-    .selectFrom('dutyEvents')
-    .select('vehicleId')
-    .where('driverId', '=', user.id)
-    .where('startAt', '>', toTimestamp(clock.now() - UNASSIGNED_HISTORY_MS));
+  const recentVehicleIds = selectRecentVehicleIds(database, user.id, clock.now());
   return database
     .selectFrom('fleetChanges')
     .select(['kind', 'subjectId', 'revision'])
@@ -82,10 +70,10 @@ export async function readFleetUpdate(
   }
   if (vehicleIds.length + userIds.length + equipmentVehicleIds.length === 0) return undefined;
   return {
-    ...(await readEquipmentState(dependencies, caller, equipmentVehicleIds)),
+    ...(await readEquipmentState(dependencies, caller, equipmentVehicleIds, vehicleId)),
     equipmentVehicleIds,
     vehicles: await listVehicles(database, caller.companyId, vehicleIds),
     trailers: await listTrailers(database, caller.companyId, vehicleIds),
-    drivers: await listUsers(database, caller.companyId, DRIVING_ROLES, userIds),
+    drivers: await listVisibleDrivers(database, caller, userIds),
   };
 }

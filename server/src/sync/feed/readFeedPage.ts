@@ -1,4 +1,5 @@
 import { canDrive, canManage, toTimestamp, type FeedPage, type FeedQuery } from '@dutyline/core';
+import { renewOldToken } from '../../accounts/sessions/sessions';
 import { markUserSynced } from '../../accounts/users/queries';
 import { filterWritableVehicleIds } from '../../equipment/vehicles/access';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
@@ -6,7 +7,7 @@ import type { UserCaller } from '../../infrastructure/http/callers';
 import { findLastLinkedEvent } from '../../logbook/duty-log/eventQueries';
 import { listFleetChanges, readFleetUpdate } from './fleetChanges';
 import { readLogPage } from './readLogPage';
-import { readAccount, readManagerAlerts, readServerInfo, renewOldToken } from './sections';
+import { readAccount, readManagerAlerts, readServerInfo } from './sections';
 
 export async function readFeedPage(
   dependencies: ServerDependencies,
@@ -14,7 +15,9 @@ export async function readFeedPage(
   requestedQuery: FeedQuery,
 ): Promise<FeedPage> {
   const { database, clock } = dependencies;
-  const { companyId, user } = caller;
+  const { user } = caller;
+  if (requestedQuery.phoneTimeMs !== undefined)
+    dependencies.clockMonitor.recordPhoneTime(user.id, requestedQuery.phoneTimeMs);
   const [vehicleId] = await filterWritableVehicleIds(database, caller, [requestedQuery.vehicleId]);
   const query = { ...requestedQuery, vehicleId };
   if (canDrive(user.role)) await markUserSynced(database, user.id, toTimestamp(clock.now()));
@@ -26,7 +29,7 @@ export async function readFeedPage(
   return {
     account: hasAccountChanged ? await readAccount(database, caller) : undefined,
     fleet: await readFleetUpdate(dependencies, caller, changes, query),
-    alerts: haveAlertsChanged && canManage(user.role) ? await readManagerAlerts(dependencies, companyId) : undefined,
+    alerts: haveAlertsChanged && canManage(user.role) ? await readManagerAlerts(dependencies, caller) : undefined,
     log,
     vehicleReading: vehicleId ? await findLastLinkedEvent(database, vehicleId) : undefined,
     serverInfo: await readServerInfo(dependencies),
@@ -37,6 +40,6 @@ export async function readFeedPage(
     },
     hasMore: changes.length === query.limit || logCursor.logRevision !== user.logRevision,
     serverTime: toTimestamp(clock.now()),
-    renewedToken: renewOldToken(dependencies, caller),
+    renewedToken: await renewOldToken(dependencies, caller),
   };
 }

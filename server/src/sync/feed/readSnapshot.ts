@@ -1,19 +1,11 @@
-import {
-  canManage,
-  DRIVING_ROLES,
-  EMPTY_FLEET,
-  NO_ALERTS,
-  toTimestamp,
-  type Fleet,
-  type Snapshot,
-} from '@dutyline/core';
-import { listUsers } from '../../accounts/users/queries';
+import { canManage, EMPTY_FLEET, NO_ALERTS, toTimestamp, type Fleet, type Snapshot } from '@dutyline/core';
+import { renewOldToken } from '../../accounts/sessions/sessions';
 import { listTrailers } from '../../equipment/trailers/queries';
 import { countVehicles, listVehicles } from '../../equipment/vehicles/queries';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
 import { readFleetRevision } from './fleetChanges';
-import { readAccount, readEquipmentState, readManagerAlerts, readServerInfo, renewOldToken } from './sections';
+import { listVisibleDrivers, readAccount, readEquipmentState, readManagerAlerts, readServerInfo } from './sections';
 
 async function readWholeFleet(dependencies: ServerDependencies, caller: UserCaller): Promise<Fleet> {
   const { database } = dependencies;
@@ -22,7 +14,7 @@ async function readWholeFleet(dependencies: ServerDependencies, caller: UserCall
     ...(await readEquipmentState(dependencies, caller)),
     vehicles: await listVehicles(database, companyId),
     trailers: await listTrailers(database, companyId),
-    drivers: canManage(user.role) ? await listUsers(database, companyId, DRIVING_ROLES) : [user],
+    drivers: canManage(user.role) ? await listVisibleDrivers(database, caller) : [user],
   };
 }
 
@@ -40,9 +32,9 @@ export async function readSnapshot(
     fleetRevision,
     ...(await readAccount(database, caller)),
     ...(isFleetOmitted ? EMPTY_FLEET : await readWholeFleet(dependencies, caller)),
-    ...(canManage(user.role) ? await readManagerAlerts(dependencies, companyId) : NO_ALERTS),
+    ...(canManage(user.role) ? await readManagerAlerts(dependencies, caller) : NO_ALERTS),
     ...(await readServerInfo(dependencies)),
     serverTime: toTimestamp(clock.now()),
-    renewedToken: renewOldToken(dependencies, caller),
+    renewedToken: await renewOldToken(dependencies, caller),
   };
 }

@@ -1,19 +1,28 @@
 import {
   canDrive,
-  DAY_MS,
+  canManage,
+  DRIVING_ROLES,
   EMPTY_FLEET,
+  listDistinctTexts,
+  NEW_DRIVER_SETTINGS,
+  NO_ALERTS,
+  toTimestamp,
+  UNASSIGNED_HISTORY_MS,
   type AccountWithPin,
   type EquipmentState,
   type ManagerAlerts,
   type ServerInfo,
+  type UnassignedDrive,
+  type User,
 } from '@dutyline/core';
+import type { SelectQueryBuilder } from 'kysely';
 import { getCompany } from '../../accounts/companies/queries';
-import { signUserToken } from '../../accounts/credentials/tokens';
-import { findUser } from '../../accounts/users/queries';
+import { findUser, listUsers } from '../../accounts/users/queries';
 import { listPairedDevices } from '../../equipment/devices/queries';
 import { listDueServices } from '../../equipment/maintenance/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import { requireRow } from '../../infrastructure/database/refusals';
+import type { Tables } from '../../infrastructure/database/tables';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { UserCaller } from '../../infrastructure/http/callers';
 import { listPendingRequests } from '../../logbook/edit-requests/queries';
@@ -29,16 +38,6 @@ import { listUnreviewedDefects } from '../../safety/dvirs/queries';
 import { listSafetyEvents } from '../../safety/safety-events/queries';
 import { listSensorStates, NO_READING_AT } from '../../safety/sensors/queries';
 import { getSupportChannels } from '../../support/channels';
-
-const TOKEN_RENEWAL_AGE_MS = DAY_MS;
-
-export function renewOldToken(
-  dependencies: ServerDependencies,
-  { user, tokenIssuedAtMs }: UserCaller,
-): string | undefined {
-  const isOld = dependencies.clock.now() - tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS;
-  return isOld ? signUserToken(dependencies, user) : undefined;
-}
 
 /** Reads the user again, because the row from authentication can be older than the revision in the response. */
 export async function readAccount(
@@ -58,16 +57,74 @@ export async function readServerInfo(dependencies: ServerDependencies): Promise<
   };
 }
 
-/** Reads what belongs to the vehicles of `vehicleIds`, or without it to all of the company's. */
-export async function readEquipmentState(
+/** A driver gets only the driving of the selected truck and of those that their recent log names. */
+async function listVisibleDrives(
   { database, clock }: ServerDependencies,
   { companyId, user }: UserCaller,
+  vehicleIds: string[] | undefined,
+  selectedVehicleId: string | undefined,
+): Promise<UnassignedDrive[]> {
+  if (!canDrive(user.role)) return [];
+  if (canManage(user.role)) return listRecentUnassignedDrives(database, companyId, clock.now(), vehicleIds);
+  const recentUses = await selectRecentVehicleIds(database, user.id, clock.now()).distinct().execute();
+  const usedIds = listDistinctTexts([selectedVehicleId ?? '', ...recentUses.map(({ vehicleId }) => vehicleId ?? '')]);
+  return listRecentUnassignedDrives(
+    database,
+    companyId,
+    clock.now(),
+    usedIds.filter((id) => vehicleIds?.includes(id) ?? true),
+  );
+}
+
+export function selectRecentVehicleIds(
+  database: Database,
+  driverId: string,
+  nowMs: number,
+): SelectQueryBuilder<Tables, 'dutyEvents', { vehicleId: string | null }> {
+  return database
+    .selectFrom('dutyEvents')
+    .select('vehicleId')
+    .where('driverId', '=', driverId)
+    .where('startAt', '>', toTimestamp(nowMs - UNASSIGNED_HISTORY_MS));
+}
+
+/** A maintenance user gets the drivers' names, which the reports show, and nothing else about them. */
+export async function listVisibleDrivers(
+  database: Database,
+  { companyId, user }: UserCaller,
+  userIds?: string[],
+): Promise<User[]> {
+  const drivers = await listUsers(database, companyId, DRIVING_ROLES, userIds);
+  if (user.accessLevel !== 'maintenance') return drivers;
+  return drivers.map(({ id, role, firstName, lastName, eldUsername, language, active, accessLevel }) => ({
+    ...NEW_DRIVER_SETTINGS,
+    id,
+    companyId,
+    role,
+    firstName,
+    lastName,
+    eldUsername,
+    language,
+    active,
+    accessLevel,
+    email: '',
+    supportUsername: null,
+    licenseNumber: null,
+    licenseState: null,
+  }));
+}
+
+/** Reads what belongs to the vehicles of `vehicleIds`, or without it to all of the company's. */
+export async function readEquipmentState(
+  dependencies: ServerDependencies,
+  caller: UserCaller,
   vehicleIds?: string[],
+  selectedVehicleId?: string,
 ): Promise<EquipmentState> {
   if (vehicleIds?.length === 0) return EMPTY_FLEET;
-  const drives = canDrive(user.role)
-    ? await listRecentUnassignedDrives(database, companyId, clock.now(), vehicleIds)
-    : [];
+  const { database } = dependencies;
+  const { companyId } = caller;
+  const drives = await listVisibleDrives(dependencies, caller, vehicleIds, selectedVehicleId);
   const sensorStates = await listSensorStates(database, companyId, vehicleIds);
   return {
     devices: await listPairedDevices(database, companyId, vehicleIds),
@@ -81,14 +138,16 @@ export async function readEquipmentState(
 
 export async function readManagerAlerts(
   { database, clock }: ServerDependencies,
-  companyId: string,
+  { companyId, user }: UserCaller,
 ): Promise<ManagerAlerts> {
+  const dueServices = await listDueServices(database, companyId);
+  if (user.accessLevel === 'maintenance') return { ...NO_ALERTS, dueServices };
   return {
     violations: (await listCompanyViolations(database, companyId, 'open', 0)).items,
     editRequests: await listPendingRequests(database, { companyId }),
     safetyEvents: (await listSafetyEvents(database, { companyId }, { state: 'new' })).items,
     openUnassignedDrives: (await listUnassignedDrives(database, companyId, 'open', 0)).items,
-    dueServices: await listDueServices(database, companyId),
+    dueServices,
     activeMalfunctions: await listActiveMalfunctions(database, companyId, clock.now()),
   };
 }

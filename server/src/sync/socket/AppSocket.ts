@@ -1,5 +1,6 @@
 import { HEARTBEAT_INTERVAL_MS, socketCommandSchema, type ChangeSignal, type Heartbeat } from '@dutyline/core';
 import type { WebSocket } from 'ws';
+import { isSessionValid } from '../../accounts/credentials/tokens';
 import { findUser } from '../../accounts/users/queries';
 import type { ChannelListener } from '../../infrastructure/database/ChannelListener';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
@@ -26,6 +27,7 @@ export class AppSocket {
     private readonly listener: ChannelListener,
     private readonly socket: WebSocket,
     private readonly user: UserRow,
+    private readonly sessionId: string,
   ) {}
 
   startServing(): void {
@@ -58,13 +60,18 @@ export class AppSocket {
     });
   }
 
+  private async hasSessionEnded(): Promise<boolean> {
+    const { companyId, id, tokenVersion } = this.user;
+    const currentUser = await findUser(this.dependencies.database, companyId, id);
+    return !currentUser?.active || !isSessionValid(currentUser, tokenVersion, this.sessionId);
+  }
+
   private async sendUnreceived(): Promise<void> {
     const { socket, user, unconfirmedIds } = this;
     const { database } = this.dependencies;
     const messages = (await listUnreceivedMessages(database, user.id)).filter(({ id }) => !unconfirmedIds.has(id));
     if (messages.length === 0) return;
-    const currentUser = await findUser(database, user.companyId, user.id);
-    if (!currentUser?.active || currentUser.tokenVersion !== user.tokenVersion) return socket.close();
+    if (await this.hasSessionEnded()) return socket.close();
     for (const message of messages) {
       unconfirmedIds.add(message.id);
       socket.send(JSON.stringify(message));
@@ -99,7 +106,8 @@ export class AppSocket {
       case 'followChanges':
         return this.followChanges(command.vehicleId);
       case 'addPushToken':
-        return savePushToken(database, this.user.id, command);
+        if (await this.hasSessionEnded()) return this.socket.close();
+        return savePushToken(database, this.user.id, this.sessionId, command);
       case 'removePushToken':
         return deletePushToken(database, this.user.id, command);
     }

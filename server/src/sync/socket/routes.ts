@@ -27,8 +27,8 @@ export async function registerSocketRoute(app: FastifyInstance, dependencies: Se
       throw new RefusalError('invalid_request', 'the request must be a WebSocket upgrade');
     },
     wsHandler(socket, request) {
-      const { user } = request.caller as UserCaller;
-      new AppSocket(dependencies, listener, socket, user).startServing();
+      const { user, session } = request.caller as UserCaller;
+      new AppSocket(dependencies, listener, socket, user, session?.id ?? user.id).startServing();
     },
   });
 }

@@ -1,7 +1,7 @@
-import { getFullName } from '@dutyline/core';
+import { companyRoutes, getFullName } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ScreenLayout } from '../../../../src/components/common';
+import { AppText, RequireAccess, ScreenLayout } from '../../../../src/components/common';
 import { DriverPermissions } from '../../../../src/components/drivers/DriverPermissions';
 import { ExemptionSettings } from '../../../../src/components/drivers/ExemptionSettings';
 import { ExemptSetting } from '../../../../src/components/drivers/ExemptSetting';
@@ -15,11 +15,13 @@ export default function DriverRulesScreen(): ReactNode {
     <ViewedDriver>
       {(driver) => (
         <ScreenLayout title={t('rules.title')} subtitle={getFullName(driver)}>
-          <AppText variant="detail">{t('rules.managerText')}</AppText>
-          <RuleSetSettings driver={driver} />
-          <DriverPermissions driver={driver} />
-          <ExemptionSettings driver={driver} />
-          <ExemptSetting driver={driver} />
+          <RequireAccess route={companyRoutes.updateUser}>
+            <AppText variant="detail">{t('rules.managerText')}</AppText>
+            <RuleSetSettings driver={driver} />
+            <DriverPermissions driver={driver} />
+            <ExemptionSettings driver={driver} />
+            <ExemptSetting driver={driver} />
+          </RequireAccess>
           <SettingHistory />
         </ScreenLayout>
       )}

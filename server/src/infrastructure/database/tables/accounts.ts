@@ -1,4 +1,7 @@
 import type {
+  AccessLevel,
+  AccountEvent,
+  ApiKey,
   Company,
   CycleRule,
   Invite,
@@ -10,6 +13,7 @@ import type {
   TerminalFields,
   Timezone,
   User,
+  UserSession,
 } from '@dutyline/core';
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 
@@ -22,6 +26,7 @@ export interface CompanyTable {
   previousCycleRules: ColumnType<PreviousCycleRule[], never, string>;
   settingChanges: ColumnType<Company['settingChanges'], never, string>;
   isTimezoneLocked: Generated<boolean>;
+  isSuspended: Generated<boolean>;
   allowsPersonalConveyance: Generated<boolean>;
   allowsYardMoves: Generated<boolean>;
   createdAt: string;
@@ -44,6 +49,10 @@ export interface UserTable {
   resetCodeExpiresAt: string | null;
   inspectionPin: string | null;
   tokenVersion: Generated<number>;
+  endedSessionIds: Generated<string[]>;
+  accessLevel: Generated<AccessLevel>;
+  /** The code with which the user joined. */
+  inviteCode: string | null;
   firstName: string;
   lastName: string;
   eldUsername: string;
@@ -78,6 +87,7 @@ export type UserRow = Selectable<UserTable>;
 export interface InviteTable extends Omit<Invite, 'id' | 'invitee' | 'emailState'> {
   id: Generated<string>;
   companyId: string;
+  authorId: string | null;
   importId: string | null;
   invitee: Invitee | null;
   emailState: NonNullable<Invite['emailState']> | null;
@@ -87,4 +97,20 @@ export interface RateLimitTable {
   key: string;
   attemptCount: number;
   expiresAt: string;
+}
+
+export interface SessionTable extends Omit<UserSession, 'isCurrent'> {
+  userId: string;
+  installationId: string | null;
+}
+
+export interface AccountEventTable extends Omit<AccountEvent, 'id'> {
+  id: Generated<string>;
+  userId: string;
+}
+
+export interface ApiKeyTable extends ApiKey {
+  companyId: string;
+  authorId: string;
+  tokenHash: string;
 }

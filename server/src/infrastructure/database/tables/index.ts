@@ -1,5 +1,14 @@
 import type { SupportRequest } from '@dutyline/core';
-import type { CompanyTable, InviteTable, RateLimitTable, TerminalTable, UserTable } from './accounts';
+import type {
+  AccountEventTable,
+  ApiKeyTable,
+  CompanyTable,
+  InviteTable,
+  RateLimitTable,
+  SessionTable,
+  TerminalTable,
+  UserTable,
+} from './accounts';
 import type { DeviceTable, ServiceRecordTable, ServiceScheduleTable, TrailerUseTable, VehicleTable } from './equipment';
 import type { ImportLayoutTable, LogImportTable, TableImportTable } from './imports';
 import type {
@@ -41,6 +50,9 @@ export interface Tables {
   companies: CompanyTable;
   terminals: TerminalTable;
   users: UserTable;
+  sessions: SessionTable;
+  accountEvents: AccountEventTable;
+  apiKeys: ApiKeyTable;
   invites: InviteTable;
   rateLimits: RateLimitTable;
   vehicles: VehicleTable;

@@ -11,6 +11,7 @@ export interface NotificationTable extends Omit<PushMessage, 'id' | 'path'> {
 
 export interface PushTokenTable extends PushToken {
   userId: string;
+  sessionId: string;
 }
 
 /** The last change of one subject. Triggers write it. */
