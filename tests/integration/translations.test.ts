@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { LANGUAGES } from '@dutyline/core';
+import { LANGUAGES, listTexts, TRANSLATIONS } from '@dutyline/core';
 import { describe, expect, it } from 'vitest';
-import { listTexts, TRANSLATIONS } from '../../mobile/src/locales';
 import { MESSAGES } from '../../server/src/locales';
 
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;

@@ -1,5 +1,5 @@
+import { Formatter } from '@dutyline/core';
 import { screen } from '@testing-library/react-native';
-import { Formatter } from '../../mobile/src/utils/formatters';
 import { createFleet, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 
 /** Returns a phone whose Home screen throws while it renders. */

@@ -1,3 +1,4 @@
+export * from './addPresetNotes';
+export * from './listDistinctTexts';
 export * from './parseDecimal';
 export * from './translatePresetNote';
-export * from './listDistinctTexts';

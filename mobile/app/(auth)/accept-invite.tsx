@@ -1,4 +1,12 @@
-import { authRoutes, getFullName, inviteeSchema, newUserSchema, type Invite, type NewUser } from '@dutyline/core';
+import {
+  authRoutes,
+  getFullName,
+  inviteeSchema,
+  joinLines,
+  newUserSchema,
+  type Invite,
+  type NewUser,
+} from '@dutyline/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -16,7 +24,6 @@ import { COLOR } from '../../src/constants/theme';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
 import { describePhone } from '../../src/lib/account/describePhone';
-import { joinLines } from '../../src/utils/formatters';
 
 export default function AcceptInviteScreen(): ReactNode {
   const { t } = useTranslation();

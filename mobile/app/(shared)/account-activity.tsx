@@ -1,4 +1,4 @@
-import { accountAccessRoutes, getFullName } from '@dutyline/core';
+import { accountAccessRoutes, getFullName, joinDetails, joinLines } from '@dutyline/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { AppText, ListRow, PagedRecordList, ScreenLayout } from '../../src/compo
 import { useAccount } from '../../src/hooks/useAccount';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { usePagedServerQuery } from '../../src/hooks/useServerQuery';
-import { joinDetails, joinLines } from '../../src/utils/formatters';
 
 /** The signed-in user's phones and account history or, for a manager, those of the user that `userId` names. */
 export default function AccountActivityScreen(): ReactNode {

@@ -1,4 +1,4 @@
-import { canDrive, getFullName } from '@dutyline/core';
+import { canDrive, getFullName, joinDetails } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountSheet } from '../../src/components/account/DeleteAccountSheet';
@@ -11,7 +11,6 @@ import { NewPinSheet } from '../../src/components/pin/NewPinSheet';
 import { BackgroundRecordingSwitch } from '../../src/components/recording/BackgroundRecordingSwitch';
 import { ARTICLE_IDS } from '../../src/constants/articles';
 import { useAccount } from '../../src/hooks/useAccount';
-import { joinDetails } from '../../src/utils/formatters';
 
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import {
   findExceptionRefusal,
   HOS_EXCEPTIONS,
   HOUR_MS,
+  joinLines,
   listClocks,
   type DutyEvent,
   type HosException,
@@ -18,7 +19,6 @@ import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useNow } from '../../src/hooks/useNow';
 import { useServices } from '../../src/hooks/useServices';
 import { claimException } from '../../src/lib/duty-tracking/ruleActions';
-import { joinLines } from '../../src/utils/formatters';
 
 const PRESETS = { ADVERSE_CONDITIONS: ['snow', 'fog', 'closure'], SIXTEEN_HOUR: ['delay'] } as const;
 

@@ -8,8 +8,8 @@ import { useFleet } from '../../src/hooks/useCompanyState';
 import { useEnglishContext, useOwnTransfers } from '../../src/hooks/useInspection';
 import { useLogToday } from '../../src/hooks/useLogDate';
 import { useServices } from '../../src/hooks/useServices';
-import { shareLogPdfs } from '../../src/lib/inspection/logHtml';
 import { buildOwnReport, readOwnReportRecords } from '../../src/lib/inspection/ownReport';
+import { shareLogPdfs } from '../../src/lib/inspection/shareLogPdfs';
 
 export default function DriverExportScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { DAY_MS, listPriorDutyDays, type DutyEvent } from '@dutyline/core';
+import { DAY_MS, formatClock, listPriorDutyDays, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,7 +13,6 @@ import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
 import { listPriorDates } from '../../src/lib/duty-log/priorDates';
-import { formatClock } from '../../src/utils/formatters';
 import { buildTypedDurationSchema } from '../../src/utils/typedNumbers';
 
 const schema = z.object({

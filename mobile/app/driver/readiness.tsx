@@ -1,4 +1,4 @@
-import { findReadinessProblems, type EldReport } from '@dutyline/core';
+import { findReadinessProblems, joinDetails, type EldReport } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Notice, QueryView, ScreenLayout } from '../../src/components/common';
@@ -12,7 +12,6 @@ import { DriveQuestion } from '../../src/components/unassigned/UnassignedDrivePr
 import { COLOR } from '../../src/constants/theme';
 import { useServerInfo } from '../../src/hooks/useCompanyState';
 import { useRoadsideReport } from '../../src/hooks/useInspection';
-import { joinDetails } from '../../src/utils/formatters';
 
 function CheckRow({
   title,

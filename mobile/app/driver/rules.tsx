@@ -1,4 +1,4 @@
-import { getRulesAt, listClaimableExemptions, type DutyEvent } from '@dutyline/core';
+import { getRulesAt, joinLines, listClaimableExemptions, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, QueryView, ScreenLayout } from '../../src/components/common';
@@ -10,7 +10,6 @@ import { useFormatter } from '../../src/hooks/useFormatter';
 import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useNow } from '../../src/hooks/useNow';
 import { describeDayRule } from '../../src/lib/duty-log/ruleTexts';
-import { joinLines } from '../../src/utils/formatters';
 
 function OwnRules({ events }: { events: DutyEvent[] }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { joinDetails, markup, renderDocument } from '@dutyline/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,8 +6,6 @@ import { AppText, Button, ErrorNotice, ScreenLayout, useFailureToast } from '../
 import { ARTICLE_IDS } from '../../src/constants/articles';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
 import { useServices } from '../../src/hooks/useServices';
-import { markup, renderDocument } from '../../src/lib/pdf/html';
-import { joinDetails } from '../../src/utils/formatters';
 
 export default function ArticleScreen(): ReactNode {
   const { t } = useTranslation();

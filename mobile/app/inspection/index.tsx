@@ -1,4 +1,4 @@
-import { buildTimeline, getRoadsideRange, listDates } from '@dutyline/core';
+import { buildTimeline, getRoadsideRange, listDates, PAPER_COLOR } from '@dutyline/core';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
@@ -10,7 +10,6 @@ import { OfficerDayView } from '../../src/components/inspection/OfficerDayView';
 import { PaperText } from '../../src/components/inspection/PaperText';
 import { PinSheet } from '../../src/components/pin/PinSheet';
 import { RoadsideTransferButton } from '../../src/components/transfers/RoadsideTransferButton';
-import { PAPER_COLOR } from '../../src/constants/theme';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useExitAttempts } from '../../src/hooks/useExitAttempts';
 import { useRoadsideReport } from '../../src/hooks/useInspection';

@@ -1,4 +1,4 @@
-import { apiKeyRoutes, type ApiKey } from '@dutyline/core';
+import { apiKeyRoutes, joinDetails, joinLines, type ApiKey } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadgeButton, Button, ConfirmSheet, ListRow, PagedRecordList, ScreenLayout } from '../../src/components/common';
@@ -7,7 +7,6 @@ import { COLOR } from '../../src/constants/theme';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useNow } from '../../src/hooks/useNow';
 import { useMutationSender, usePagedServerQuery } from '../../src/hooks/useServerQuery';
-import { joinDetails, joinLines } from '../../src/utils/formatters';
 
 export default function ApiKeysScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { csvTextSchema, iftaRoutes, JURISDICTION_NAMES, type MonthlySummary } from '@dutyline/core';
+import { csvTextSchema, iftaRoutes, joinDetails, JURISDICTION_NAMES, type MonthlySummary } from '@dutyline/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,7 +15,6 @@ import { COLOR } from '../../src/constants/theme';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useQuarter } from '../../src/hooks/useQuarter';
 import { useRequestSender, useServerQuery } from '../../src/hooks/useServerQuery';
-import { joinDetails } from '../../src/utils/formatters';
 
 const monthsCsvRoute = { ...iftaRoutes.listMonths, response: csvTextSchema };
 

@@ -1,4 +1,4 @@
-import { inviteRoutes, type Invite } from '@dutyline/core';
+import { inviteRoutes, joinDetails, type Invite } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { formatInviteCode, InviteCodeSheet } from '../../src/components/invites/
 import { NewInviteSheet } from '../../src/components/invites/NewInviteSheet';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { useServerQuery } from '../../src/hooks/useServerQuery';
-import { joinDetails } from '../../src/utils/formatters';
 
 export default function InvitesScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { companyRoutes, getFullName } from '@dutyline/core';
+import { companyRoutes, getFullName, joinDetails } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListCard, ListRow, QueryView, ScreenLayout } from '../../src/components/common';
@@ -6,7 +6,6 @@ import { ManagerSheet } from '../../src/components/company/ManagerSheet';
 import { NewInviteSheet } from '../../src/components/invites/NewInviteSheet';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useServerQuery } from '../../src/hooks/useServerQuery';
-import { joinDetails } from '../../src/utils/formatters';
 
 export default function ManagersScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { groupBy, listTerminals } from '@dutyline/core';
+import { groupBy, joinLines, listTerminals } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ListCard, ListRow, ScreenLayout } from '../../src/components/common';
@@ -7,7 +7,6 @@ import { useAccount } from '../../src/hooks/useAccount';
 import { useFleet } from '../../src/hooks/useCompanyState';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { describeDayRule, formatTerminalName } from '../../src/lib/duty-log/ruleTexts';
-import { joinLines } from '../../src/utils/formatters';
 
 export default function TerminalsScreen(): ReactNode {
   const { t } = useTranslation();

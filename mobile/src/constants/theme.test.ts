@@ -1,4 +1,5 @@
-import { COLOR, PAPER_COLOR, STATUS_COLOR } from './theme';
+import { PAPER_COLOR } from '@dutyline/core';
+import { COLOR, STATUS_COLOR } from './theme';
 
 // WCAG 2.2, "relative luminance" and "contrast ratio".
 function getLuminance(color) {

@@ -19,15 +19,6 @@ export const COLOR = {
   stale: '#7C858F',
 } as const;
 
-/** Black on white, for the officer's view in daylight and for PDFs. */
-export const PAPER_COLOR = {
-  background: '#FFFFFF',
-  raised: '#EEF0F2',
-  border: '#C9CED4',
-  text: '#111111',
-  secondaryText: '#555C66',
-} as const;
-
 export const STATUS_COLOR: Record<DutyStatus, string> = {
   OFF: '#E2E6EB',
   SB: '#B5A6E0',

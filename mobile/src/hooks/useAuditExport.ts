@@ -8,7 +8,7 @@ import {
 } from '@dutyline/core';
 import { useState } from 'react';
 import { shareOutputFiles, type AuditFiles } from '../lib/inspection/auditFiles';
-import { shareLogPdfs } from '../lib/inspection/logHtml';
+import { shareLogPdfs } from '../lib/inspection/shareLogPdfs';
 import { useFleet } from './useCompanyState';
 import { useEnglishContext } from './useInspection';
 import { useRequestSender } from './useServerQuery';

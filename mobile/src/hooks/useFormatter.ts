@@ -1,5 +1,5 @@
+import { Formatter } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
-import { Formatter } from '../utils/formatters';
 import { useLogSettings } from './useLogSettings';
 
 export function useFormatter(): Formatter {

@@ -1,9 +1,14 @@
-import { getDateRangeInterval, getRoadsideRange, SECOND_MS, type EldReport } from '@dutyline/core';
+import {
+  Formatter,
+  getDateRangeInterval,
+  getRoadsideRange,
+  SECOND_MS,
+  type DocumentContext,
+  type EldReport,
+} from '@dutyline/core';
 import type { TFunction } from 'i18next';
 import { DRIVER_LOG_TOPICS } from '../lib/duty-log/readDriverLog';
 import { buildOwnReport, readOwnReportRecords } from '../lib/inspection/ownReport';
-import type { DocumentContext } from '../lib/pdf/html';
-import { Formatter } from '../utils/formatters';
 import type { QueryState } from './types';
 import { useAccount } from './useAccount';
 import { useFleet, useServerInfo } from './useCompanyState';

@@ -1,6 +1,5 @@
-import { listAssets, type Asset, type Vehicle } from '@dutyline/core';
+import { joinDetails, listAssets, type Asset, type Vehicle } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../utils/formatters';
 import type { Option } from '../utils/Option';
 import { useFleet } from './useCompanyState';
 import { useEquipment } from './useDutyView';

@@ -1,4 +1,4 @@
-import { IMPORT_KINDS, tableImportRoutes, type ImportKind, type TableImport } from '@dutyline/core';
+import { IMPORT_KINDS, joinDetails, tableImportRoutes, type ImportKind, type TableImport } from '@dutyline/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +16,6 @@ import {
 import { COLOR } from '../../../src/constants/theme';
 import { useFormatter } from '../../../src/hooks/useFormatter';
 import { useMutationSender, usePagedServerQuery } from '../../../src/hooks/useServerQuery';
-import { joinDetails } from '../../../src/utils/formatters';
 
 const ICON_BY_KIND: Record<ImportKind, IconName> = {
   trucks: 'bus-outline',

@@ -1,10 +1,9 @@
-import { getFullName } from '@dutyline/core';
+import { getFullName, joinDetails } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
-import { joinDetails } from '../../utils/formatters';
 import { Button, LinkRow, ListCard, ScreenLayout, SegmentedControl, useFailureToast } from '../common';
 import { SignOutSheet } from './SignOutSheet';
 

@@ -1,4 +1,4 @@
-import { CLOCK_BY_RULE, hasSensorAlert, needsSignOff } from '@dutyline/core';
+import { CLOCK_BY_RULE, hasSensorAlert, joinDetails, needsSignOff } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useFleet, useManagerAlerts } from '../../hooks/useCompanyState';
@@ -7,7 +7,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useLogDate';
 import { useNames } from '../../hooks/useNames';
 import { describeDefect } from '../../lib/defects/defects';
-import { joinDetails } from '../../utils/formatters';
 import { ScreenLayout, type IconName } from '../common';
 import { DefectsPage } from '../dvir/DefectsPage';
 import { describeMalfunction } from '../eld/describeMalfunction';

@@ -5,6 +5,7 @@ import {
   tripRoutes,
   vehicleRoutes,
   type Asset,
+  type Fact,
   type Maintenance,
 } from '@dutyline/core';
 import { Redirect, router } from 'expo-router';
@@ -20,7 +21,6 @@ import { useNames } from '../../hooks/useNames';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
 import { useAsset, useVehicle } from '../../hooks/useVehicles';
 import { describeDefect } from '../../lib/defects/defects';
-import type { Fact } from '../../lib/pdf/html';
 import {
   BadgeButton,
   Button,

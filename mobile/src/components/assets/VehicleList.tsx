@@ -1,9 +1,9 @@
+import { joinDetails } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { formatPlate, useActiveVehicles } from '../../hooks/useVehicles';
-import { joinDetails } from '../../utils/formatters';
 import { DetailRow, RecordList } from '../common';
 import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { AssetListFooter } from './AssetListFooter';

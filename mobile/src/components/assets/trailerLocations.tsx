@@ -1,11 +1,10 @@
-import { trailerRoutes, type TrailerLocation } from '@dutyline/core';
+import { joinDetails, trailerRoutes, type TrailerLocation } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { ValueRow } from '../common';
 
 /** Returns a function that says who has a trailer, or who dropped it where. */

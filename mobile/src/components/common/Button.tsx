@@ -1,6 +1,7 @@
+import { PAPER_COLOR } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { COLOR, CORNER, getTintStyle, PAPER_COLOR, SPACING } from '../../constants/theme';
+import { COLOR, CORNER, getTintStyle, SPACING } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

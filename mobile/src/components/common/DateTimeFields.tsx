@@ -1,4 +1,4 @@
-import { getDayStartMs, HOUR_MS, MINUTE_MS } from '@dutyline/core';
+import { FULL_DATE, getDayStartMs, HOUR_MS, MINUTE_MS } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { DateTimePickerProps } from '../../adapters/types';
@@ -7,7 +7,6 @@ import { useToday } from '../../hooks/useLogDate';
 import { useTimezone } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { FULL_DATE } from '../../utils/formatters';
 import { FieldPair } from './Row';
 import { ValueField, type FormFieldProps } from './TextField';
 

@@ -1,7 +1,7 @@
+import { joinLines } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNames } from '../../hooks/useNames';
-import { joinLines } from '../../utils/formatters';
 import { ConfirmSheet } from '../common';
 
 interface MoveDeviceSheetProps {

@@ -2,6 +2,7 @@ import {
   DEVICE_TYPES,
   deviceRoutes,
   isMovingStatus,
+  joinDetails,
   positionRoutes,
   TRAILER_DEVICE_TYPES,
   type Asset,
@@ -15,7 +16,6 @@ import { useFleet } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import {
   ConfirmSheet,
   IconButton,

@@ -1,9 +1,8 @@
-import { driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
+import { driverRoutes, getFullName, joinLines, type DriverSummary } from '@dutyline/core';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFleet } from '../../hooks/useCompanyState';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { joinLines } from '../../utils/formatters';
 import { DetailRow, PagedRecordList, SearchField, type EmptyStateProps } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
 import { RuleBadges } from '../hos/RuleBadges';

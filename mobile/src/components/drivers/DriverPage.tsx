@@ -1,4 +1,4 @@
-import { companyRoutes, driverRoutes, getFullName, type DriverSummary } from '@dutyline/core';
+import { companyRoutes, driverRoutes, getFullName, joinDetails, type DriverSummary } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -6,7 +6,6 @@ import { useManagerAlerts } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { formatRuleSet } from '../../lib/duty-log/ruleTexts';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, Card, LinkRow, ListCard, QueryView, RequireAccess, Row, ScreenLayout, ValueRow } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
 import { RuleBadges } from '../hos/RuleBadges';

@@ -1,11 +1,10 @@
-import { findLimitingClock, getAvailableMs, type DutyEvent } from '@dutyline/core';
+import { findLimitingClock, formatClock, getAvailableMs, type DutyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useLogEvaluation, useRecentLog } from '../../hooks/useDriverLog';
-import { formatClock } from '../../utils/formatters';
 import { AppText, Column, Row } from '../common';
 import { getClockColor } from '../hos/clockColor';
 

@@ -1,4 +1,4 @@
-import { needsSignOff, type Defect } from '@dutyline/core';
+import { joinDetails, joinLines, listDefectSignatures, needsSignOff, type Defect } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useServices } from '../../hooks/useServices';
 import { describeDefect } from '../../lib/defects/defects';
-import { listDefectSignatures } from '../../lib/dvir/dvirHtml';
-import { joinDetails, joinLines } from '../../utils/formatters';
 import { Button, ListRow, RecordList, Row, ScreenLayout } from '../common';
 import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { DefectBadge } from './DefectBadge';

@@ -1,4 +1,12 @@
-import { needsSignOff, type Defect, type DvirWithDefects } from '@dutyline/core';
+import {
+  buildDvirHtml,
+  joinLines,
+  listDefectSignatures,
+  listDvirFacts,
+  needsSignOff,
+  type Defect,
+  type DvirWithDefects,
+} from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppArea } from '../../hooks/useAppArea';
@@ -7,8 +15,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useDocumentContext } from '../../hooks/useInspection';
 import { useServices } from '../../hooks/useServices';
 import { describeDefect } from '../../lib/defects/defects';
-import { buildDvirHtml, listDefectSignatures, listDvirFacts } from '../../lib/dvir/dvirHtml';
-import { joinLines } from '../../utils/formatters';
 import { Button, ErrorNotice, LabelledField, ListCard, ListRow, Notice, Row, ValueRow } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 import { DefectBadge } from './DefectBadge';

@@ -1,11 +1,10 @@
-import { blocksDriving, type DvirWithDefects, type SyncState } from '@dutyline/core';
+import { blocksDriving, joinDetails, type DvirWithDefects, type SyncState } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePendingPhotoKeys } from '../../hooks/useMedia';
 import { useNames } from '../../hooks/useNames';
-import { joinDetails } from '../../utils/formatters';
 import { DetailRow } from '../common';
 import { DefectBadge } from './DefectBadge';
 import { DvirPage } from './DvirPage';

@@ -1,4 +1,4 @@
-import type { Defect, DefectAnswer } from '@dutyline/core';
+import { joinDetails, type Defect, type DefectAnswer } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -6,7 +6,6 @@ import { useNames } from '../../hooks/useNames';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { describeDefect } from '../../lib/defects/defects';
 import type { DvirDraft, DvirFields } from '../../lib/dvir/dvirDraft';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, FormTextField, ListCard, ListRow, Notice, SegmentedControl } from '../common';
 import { DefectBadge } from './DefectBadge';
 

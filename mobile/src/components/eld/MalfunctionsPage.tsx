@@ -1,4 +1,4 @@
-import { malfunctionRoutes, type Malfunction } from '@dutyline/core';
+import { joinDetails, malfunctionRoutes, type Malfunction } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useDriverLogDates } from '../../hooks/useLogDate';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { ListRow, PagedRecordList, ScreenLayout } from '../common';
 import { describeMalfunction } from './describeMalfunction';
 

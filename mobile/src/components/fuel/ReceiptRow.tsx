@@ -1,9 +1,8 @@
-import { JURISDICTION_NAMES, type ReceiptFields, type SyncState } from '@dutyline/core';
+import { FULL_DATE, joinDetails, JURISDICTION_NAMES, type ReceiptFields, type SyncState } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
-import { FULL_DATE, joinDetails } from '../../utils/formatters';
 import { AppText, ListRow } from '../common';
 
 export function ReceiptRow({

@@ -1,10 +1,16 @@
 import {
+  buildGridGeometry,
+  formatClock,
   getDurationMs,
   getGridRow,
+  getGridTimeMs,
+  getGridX,
   GRID_ROWS,
   HOUR_MS,
+  PAPER_COLOR,
   roundGridTotals,
   sumByGridRow,
+  type GridGeometry,
   type Interval,
   type StatusInterval,
 } from '@dutyline/core';
@@ -14,10 +20,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
-import { COLOR, getTintStyle, PAPER_COLOR, SPACING, STATUS_COLOR } from '../../constants/theme';
+import { COLOR, getTintStyle, SPACING, STATUS_COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { buildGridGeometry, getGridTimeMs, getGridX, type GridGeometry } from '../../lib/duty-log/gridGeometry';
-import { formatClock } from '../../utils/formatters';
 import { AppText, Column, Row } from '../common';
 
 const GRID_HEIGHT = 120;

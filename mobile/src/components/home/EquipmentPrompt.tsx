@@ -1,7 +1,7 @@
+import { joinDetails } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDutyView } from '../../hooks/useDutyView';
-import { joinDetails } from '../../utils/formatters';
 import { Button, Notice } from '../common';
 import { EquipmentSheet } from './EquipmentSheet';
 

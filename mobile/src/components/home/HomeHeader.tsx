@@ -1,4 +1,4 @@
-import { getFullName } from '@dutyline/core';
+import { getFullName, joinDetails } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,6 @@ import { COLOR, SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useEquipment } from '../../hooks/useDutyView';
 import { useVehicle } from '../../hooks/useVehicles';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, Icon, Row, Touchable } from '../common';
 import { EldIndicators } from '../eld/EldIndicators';
 import { SyncBadge } from '../sync/SyncBadge';

@@ -1,4 +1,4 @@
-import { CLOCK_BY_RULE, getAvailableMs, type HosResult } from '@dutyline/core';
+import { CLOCK_BY_RULE, getAvailableMs, joinDetails, type HosResult } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { useDutyView } from '../../hooks/useDutyView';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useViolations } from '../../hooks/useViolations';
 import { NEAR_LIMIT_MS } from '../../lib/alerts/hosWarnings';
-import { joinDetails } from '../../utils/formatters';
 import { Button, Notice } from '../common';
 
 export function OpenViolationNotice(): ReactNode {

@@ -1,4 +1,4 @@
-import { getLastItem, type DriverRules } from '@dutyline/core';
+import { getLastItem, joinLines, type DriverRules } from '@dutyline/core';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -8,7 +8,6 @@ import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { StoredValue } from '../../lib/database/storedValues';
 import { describeRuleChanges } from '../../lib/duty-log/ruleTexts';
-import { joinLines } from '../../utils/formatters';
 import { runInBackground } from '../../utils/logging';
 import { Button, Notice } from '../common';
 

@@ -1,8 +1,7 @@
-import { findLimitingClock, getAvailableMs, type ClockName, type HosState } from '@dutyline/core';
+import { findLimitingClock, formatClock, getAvailableMs, type ClockName, type HosState } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { formatClock } from '../../utils/formatters';
 import { AppText, Icon, ProgressRing } from '../common';
 import { getClockColor } from './clockColor';
 

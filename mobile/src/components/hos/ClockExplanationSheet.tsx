@@ -1,4 +1,5 @@
 import {
+  formatClock,
   getDurationMs,
   getRestEndMs,
   HOUR_MS,
@@ -12,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { formatClock } from '../../utils/formatters';
 import { AppText, ListCard, ModalSheet, Notice, ValueRow } from '../common';
 
 const REST_KIND_BY_CLOCK: Record<ClockName, PendingRest['kind']> = {

@@ -1,9 +1,8 @@
-import { listClocks, type ClockName, type HosResult } from '@dutyline/core';
+import { formatClock, listClocks, type ClockName, type HosResult } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
-import { formatClock } from '../../utils/formatters';
 import { AppText, CARD_SURFACE, ProgressBar, Row, Touchable } from '../common';
 import { getClockColor } from './clockColor';
 import { ClockExplanationSheet } from './ClockExplanationSheet';

@@ -1,8 +1,7 @@
-import { listClocks, type ClockName, type ClockValues } from '@dutyline/core';
+import { formatClock, listClocks, type ClockName, type ClockValues } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { formatClock } from '../../utils/formatters';
 import { AppText, Column, Row } from '../common';
 import { getClockColor } from './clockColor';
 

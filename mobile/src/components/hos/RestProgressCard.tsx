@@ -1,4 +1,5 @@
 import {
+  formatClock,
   getRestEndMs,
   HOUR_MS,
   listPendingRests,
@@ -11,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { STATUS_COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { formatClock } from '../../utils/formatters';
 import { AppText, ListCard, ListRow, ProgressBar } from '../common';
 
 export function RestProgressCard({ hos, status }: { hos: HosResult; status: DutyStatus }): ReactNode {

@@ -3,6 +3,7 @@ import {
   buildHosLog,
   extendLog,
   findSecondSplitRest,
+  formatClock,
   getDurationMs,
   getHosState,
   roundUpToMinute,
@@ -13,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
-import { formatClock } from '../../utils/formatters';
 import { Notice } from '../common';
 
 /** After a rest that can be half of a split sleeper pair, says which rest completes it and what that restores. */

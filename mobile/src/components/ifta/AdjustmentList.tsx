@@ -1,10 +1,9 @@
-import { iftaRoutes, type IftaReport, type MileageAdjustment } from '@dutyline/core';
+import { iftaRoutes, joinDetails, type IftaReport, type MileageAdjustment } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useMutationSender } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { Badge, ConfirmSheet, IconButton, ListCard, ListRow } from '../common';
 import { AdjustmentSheet } from './AdjustmentSheet';
 

@@ -1,11 +1,10 @@
-import { groupBy, iftaRoutes, listFilingProblems, type IftaReport } from '@dutyline/core';
+import { groupBy, iftaRoutes, joinLines, listFilingProblems, type IftaReport } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { describeFilingProblem } from '../../lib/ifta/problemText';
-import { joinLines } from '../../utils/formatters';
 import { ConfirmSheet, Notice } from '../common';
 
 export function FileReturnSheet({ report, onClose }: { report: IftaReport; onClose: () => void }): ReactNode {

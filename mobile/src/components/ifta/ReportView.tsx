@@ -1,6 +1,7 @@
 import {
   getQuarter,
   iftaRoutes,
+  joinDetails,
   listFilingProblems,
   type IftaDifference,
   type IftaLine,
@@ -13,7 +14,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useLogDate';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { describeLineName } from '../../lib/ifta/lineText';
-import { joinDetails } from '../../utils/formatters';
 import { Button, LinkRow, ListCard, Notice, QueryView, RecordList, Row } from '../common';
 import { FileReturnSheet } from './FileReturnSheet';
 import { IftaExportSheet } from './IftaExportSheet';

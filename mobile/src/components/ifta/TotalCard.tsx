@@ -1,4 +1,4 @@
-import { getDueDate, type IftaReport } from '@dutyline/core';
+import { FULL_DATE, getDueDate, joinDetails, type IftaReport } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,6 @@ import { COLOR, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useLogDate';
 import { describeFuelTotals, listReportCaveats } from '../../lib/ifta/lineText';
-import { FULL_DATE, joinDetails } from '../../utils/formatters';
 import { AppText, Badge, Card, Row } from '../common';
 
 export function TotalCard({ report }: { report: IftaReport }): ReactNode {

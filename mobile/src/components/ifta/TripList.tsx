@@ -1,10 +1,9 @@
-import { formatTown, JURISDICTION_NAMES, tripRoutes, type Trip } from '@dutyline/core';
+import { formatTown, joinDetails, JURISDICTION_NAMES, tripRoutes, type Trip } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, ListCard, ListRow, ModalSheet, PagedRecordList, ValueRow } from '../common';
 import { RouteMap } from '../map/RouteMap';
 

@@ -1,9 +1,15 @@
-import type { ImportPreview, ImportRow, SkippedRow, SkipReason } from '@dutyline/core';
+import {
+  joinDetails,
+  joinLines,
+  type ImportPreview,
+  type ImportRow,
+  type SkippedRow,
+  type SkipReason,
+} from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinDetails, joinLines } from '../../utils/formatters';
 import { AppText, ListRow } from '../common';
 import { ReceiptRow } from '../fuel/ReceiptRow';
 

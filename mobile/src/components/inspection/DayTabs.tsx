@@ -1,6 +1,7 @@
+import { PAPER_COLOR } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { CORNER, PAPER_COLOR, SPACING } from '../../constants/theme';
+import { CORNER, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Touchable } from '../common';
 import { PaperText } from './PaperText';

@@ -1,9 +1,8 @@
+import { joinDetails, PAPER_COLOR, type EventLine } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PAPER_COLOR, SPACING } from '../../constants/theme';
-import type { EventLine } from '../../lib/inspection/officerReport';
-import { joinDetails } from '../../utils/formatters';
+import { SPACING } from '../../constants/theme';
 import { Row } from '../common';
 import { PaperText } from './PaperText';
 

@@ -1,9 +1,15 @@
-import { buildReportDay, type EldReport } from '@dutyline/core';
+import {
+  buildReportDay,
+  listEventLines,
+  listHeaderFacts,
+  listUnidentifiedLines,
+  PAPER_COLOR,
+  type EldReport,
+} from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CORNER, PAPER_COLOR, SPACING } from '../../constants/theme';
+import { CORNER, SPACING } from '../../constants/theme';
 import { useEnglishContext } from '../../hooks/useInspection';
-import { listEventLines, listHeaderFacts, listUnidentifiedLines } from '../../lib/inspection/officerReport';
 import { Row } from '../common';
 import { DutyGrid } from '../grid/DutyGrid';
 import { EventTable } from './EventTable';

@@ -1,5 +1,5 @@
+import { PAPER_COLOR } from '@dutyline/core';
 import type { ReactNode } from 'react';
-import { PAPER_COLOR } from '../../constants/theme';
 import { AppText, type AppTextProps } from '../common';
 
 /** At a larger scale, a licence number or an odometer reading breaks across lines in its column. */

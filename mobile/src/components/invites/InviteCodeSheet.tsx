@@ -1,11 +1,10 @@
-import { inviteRoutes, type Invite } from '@dutyline/core';
+import { inviteRoutes, joinDetails, type Invite } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { useServices } from '../../hooks/useServices';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, Button, Card, ConfirmSheet, ModalSheet, useFailureToast } from '../common';
 
 export function formatInviteCode(code: string): string {

@@ -1,5 +1,7 @@
 import {
   CLOCK_BY_RULE,
+  formatClock,
+  joinDetails,
   listClocks,
   MINUTE_MS,
   previewChange,
@@ -13,7 +15,6 @@ import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
-import { formatClock, joinDetails } from '../../utils/formatters';
 import { Column, ListCard, Notice, ValueRow } from '../common';
 import { DayGrid } from '../grid/GridCard';
 

@@ -1,9 +1,8 @@
-import { isDutyStatus, type DutyEvent, type EditHistoryEntry } from '@dutyline/core';
+import { isDutyStatus, joinDetails, type DutyEvent, type EditHistoryEntry } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, Column, Row } from '../common';
 
 /** The replaced and the added statuses of one change, as text. */

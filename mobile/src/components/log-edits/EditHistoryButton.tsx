@@ -1,9 +1,8 @@
-import { listEditHistory, type DutyEvent, type Interval } from '@dutyline/core';
+import { joinDetails, listEditHistory, type DutyEvent, type Interval } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinDetails } from '../../utils/formatters';
 import { Badge, BadgeButton, ListCard, ListRow, ModalSheet } from '../common';
 import { ChangeSummary } from './ChangeSummary';
 

@@ -1,6 +1,7 @@
 import {
   expandToLogDays,
   getLogSettings,
+  joinDetails,
   listDatesToCertifyFirst,
   listEditHistory,
   parseTimeRange,
@@ -16,7 +17,6 @@ import { usePreviewEvents } from '../../hooks/useLogEdits';
 import { useLogSettings } from '../../hooks/useLogSettings';
 import { useServices } from '../../hooks/useServices';
 import { answerEditRequest } from '../../lib/log-edits/recordLogEdit';
-import { joinDetails } from '../../utils/formatters';
 import { Badge, Button, ConfirmSheet, ErrorNotice, ListRow, QueryView, Row } from '../common';
 import { CertifySheet } from './CertifySheet';
 import { ChangePreviewView } from './ChangePreviewView';

@@ -1,9 +1,8 @@
-import type { Interval } from '@dutyline/core';
+import { getGridTimeMs, getGridX, type Interval } from '@dutyline/core';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { COLOR, CORNER, SPACING, TOUCH_TARGET } from '../../constants/theme';
-import { getGridTimeMs, getGridX } from '../../lib/duty-log/gridGeometry';
 import { Icon } from '../common';
 
 const KNOB_SIZE = 22;

@@ -1,9 +1,8 @@
-import { logEditRoutes, type EditRequest } from '@dutyline/core';
+import { joinDetails, logEditRoutes, type EditRequest } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { Button, ConfirmSheet, ListCard, ListRow } from '../common';
 
 function PendingRequestRow({ request }: { request: Omit<EditRequest, 'proposed'> }): ReactNode {

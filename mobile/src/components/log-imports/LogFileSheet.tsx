@@ -1,9 +1,8 @@
-import type { LogImportPreview } from '@dutyline/core';
+import { FULL_DATE, type LogImportPreview } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
-import { FULL_DATE } from '../../utils/formatters';
 import { ListCard, ListRow, ModalSheet, Notice, type ModalSheetProps } from '../common';
 
 interface LogFileSheetProps extends Pick<ModalSheetProps, 'footer' | 'onClose'> {

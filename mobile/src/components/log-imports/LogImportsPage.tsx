@@ -1,11 +1,10 @@
-import { listDistinctTexts, logImportRoutes, type LogImport } from '@dutyline/core';
+import { FULL_DATE, joinLines, listDistinctTexts, logImportRoutes, type LogImport } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { FULL_DATE, joinLines } from '../../utils/formatters';
 import { Badge, ListRow, PagedRecordList, ScreenLayout } from '../common';
 import { LogImportSheet } from './LogImportSheet';
 import { NewLogImport } from './NewLogImport';

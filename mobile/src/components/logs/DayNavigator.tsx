@@ -1,11 +1,10 @@
-import { getDayRule } from '@dutyline/core';
+import { getDayRule, joinDetails } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLogToday } from '../../hooks/useLogDate';
 import { useLogSettings } from '../../hooks/useLogSettings';
 import { describeDayRule } from '../../lib/duty-log/ruleTexts';
-import { joinDetails } from '../../utils/formatters';
 import { PeriodNavigator } from '../common';
 
 export function DayNavigator({

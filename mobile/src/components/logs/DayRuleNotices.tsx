@@ -1,6 +1,8 @@
 import {
   getAppliedRules,
   isHosException,
+  joinDetails,
+  joinLines,
   listExceptionClaims,
   RULE_SETS,
   type DutyEvent,
@@ -12,7 +14,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { formatRuleSet } from '../../lib/duty-log/ruleTexts';
-import { joinDetails, joinLines } from '../../utils/formatters';
 import { Notice } from '../common';
 
 /** Everything that made a day's rules differ from the federal property rules. */

@@ -2,6 +2,7 @@ import {
   getDurationMs,
   isAutomaticDriving,
   isForeignRecord,
+  joinDetails,
   type LogEntry,
   type StatusEvent,
   type SyncState,
@@ -9,7 +10,6 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinDetails } from '../../utils/formatters';
 import { Icon, ListRow, Row } from '../common';
 import { StatusTag } from '../status/StatusBadge';
 import { SyncStateIcon } from '../sync/SyncBadge';

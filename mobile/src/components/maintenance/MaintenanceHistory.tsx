@@ -1,4 +1,15 @@
-import { csvTextSchema, maintenanceRoutes, type Asset, type Maintenance, type ServiceRecord } from '@dutyline/core';
+import {
+  buildMaintenanceHtml,
+  csvTextSchema,
+  describeServiceRecord,
+  FULL_DATE,
+  joinDetails,
+  joinLines,
+  maintenanceRoutes,
+  type Asset,
+  type Maintenance,
+  type ServiceRecord,
+} from '@dutyline/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -6,9 +17,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useEnglishContext } from '../../hooks/useInspection';
 import { useNames } from '../../hooks/useNames';
 import { useRequestSender } from '../../hooks/useServerQuery';
-import { buildMaintenanceHtml } from '../../lib/maintenance/maintenanceHtml';
-import { describeServiceRecord } from '../../lib/maintenance/serviceText';
-import { FULL_DATE, joinDetails, joinLines } from '../../utils/formatters';
 import { AppText, BadgeButton, ExportButtons, ListRow, RecordList, ScreenLayout } from '../common';
 import { ServiceRecordSheet } from './ServiceRecordSheet';
 

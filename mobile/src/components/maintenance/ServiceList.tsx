@@ -1,9 +1,14 @@
-import type { Asset, Maintenance, ScheduledService } from '@dutyline/core';
+import {
+  describeRemainders,
+  FULL_DATE,
+  joinDetails,
+  type Asset,
+  type Maintenance,
+  type ScheduledService,
+} from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeRemainders } from '../../lib/maintenance/serviceText';
-import { FULL_DATE, joinDetails } from '../../utils/formatters';
 import { Button, ListCard, ListRow, ModalSheet, Row, ValueRow } from '../common';
 import { ServiceRecordSheet } from './ServiceRecordSheet';
 import { ServiceRow } from './ServiceRow';

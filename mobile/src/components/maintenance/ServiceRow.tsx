@@ -1,10 +1,8 @@
-import type { ScheduledService } from '@dutyline/core';
+import { describeRemainders, joinDetails, type ScheduledService } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeRemainders } from '../../lib/maintenance/serviceText';
-import { joinDetails } from '../../utils/formatters';
 import { Badge, ListRow } from '../common';
 
 const COLOR_BY_STATE = { ok: COLOR.success, dueSoon: COLOR.warning, overdue: COLOR.error };

@@ -1,11 +1,18 @@
-import { compareText, driverRoutes, formatTown, type VehicleLocation } from '@dutyline/core';
+import {
+  compareText,
+  driverRoutes,
+  formatClock,
+  formatTown,
+  joinDetails,
+  joinLines,
+  type VehicleLocation,
+} from '@dutyline/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { formatClock, joinDetails, joinLines } from '../../utils/formatters';
 import { AppText, Column, ListRow, RecordList, SearchField } from '../common';
 import { describeMotion } from './vehicleState';
 

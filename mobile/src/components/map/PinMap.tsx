@@ -1,4 +1,4 @@
-import type { VehicleLocation } from '@dutyline/core';
+import { joinDetails, type VehicleLocation } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,6 @@ import { COLOR, CORNER, SPACING } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useLayout';
 import { useNames } from '../../hooks/useNames';
 import { useNow } from '../../hooks/useNow';
-import { joinDetails } from '../../utils/formatters';
 import { clusterPins } from './clusterPins';
 import { MapFrame } from './MapFrame';
 import { getRegionAround, MIN_SPAN_DEGREES } from './mapRegions';

@@ -1,4 +1,4 @@
-import { driverRoutes, getDayInterval, toTimeRange, type VehicleLocation } from '@dutyline/core';
+import { driverRoutes, getDayInterval, joinDetails, toTimeRange, type VehicleLocation } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { useTimezone } from '../../hooks/useLogSettings';
 import { useNames } from '../../hooks/useNames';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, Button, Card, Column, ErrorNotice, IconButton, ModalSheet, Row } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
 import { StatusBadge } from '../status/StatusBadge';

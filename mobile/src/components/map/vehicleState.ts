@@ -1,7 +1,14 @@
-import { getGridRow, MINUTE_MS, MOTION_THRESHOLD_MPH, type GridRow, type VehicleLocation } from '@dutyline/core';
+import {
+  getGridRow,
+  joinDetails,
+  MINUTE_MS,
+  MOTION_THRESHOLD_MPH,
+  type Formatter,
+  type GridRow,
+  type VehicleLocation,
+} from '@dutyline/core';
 import type { TFunction } from 'i18next';
 import { COLOR, STATUS_COLOR } from '../../constants/theme';
-import { joinDetails, type Formatter } from '../../utils/formatters';
 
 const STALE_AFTER_MS = 10 * MINUTE_MS;
 

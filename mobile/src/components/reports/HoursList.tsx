@@ -1,10 +1,9 @@
-import { groupBy, hoursReportRoute, sumBy, type DateRange, type DayHours } from '@dutyline/core';
+import { groupBy, hoursReportRoute, joinDetails, sumBy, type DateRange, type DayHours } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, ListCard, ListRow, ModalSheet, PagedRecordList } from '../common';
 
 function sumHours(days: DayHours[]): Omit<DayHours, 'date'> {

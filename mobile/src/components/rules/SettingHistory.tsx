@@ -1,10 +1,9 @@
-import { getRulesAt } from '@dutyline/core';
+import { getRulesAt, joinDetails, joinLines } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLogSettings } from '../../hooks/useLogSettings';
 import { describeRuleChanges } from '../../lib/duty-log/ruleTexts';
-import { joinDetails, joinLines } from '../../utils/formatters';
 import { ListCard, ListRow } from '../common';
 
 /** Who changed the driver's settings, and when, newest first. */

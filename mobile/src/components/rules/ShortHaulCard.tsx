@@ -1,8 +1,10 @@
 import {
   countFullLogDays,
   findOpenShortHaulShift,
+  formatClock,
   getDateRangeInterval,
   getFullLogRange,
+  joinLines,
   listFullLogDates,
   type User,
 } from '@dutyline/core';
@@ -15,7 +17,6 @@ import { useLogToday } from '../../hooks/useLogDate';
 import { useLogSettings } from '../../hooks/useLogSettings';
 import { useNow } from '../../hooks/useNow';
 import { describeFullLogDays, describeShortHaul } from '../../lib/duty-log/ruleTexts';
-import { formatClock, joinLines } from '../../utils/formatters';
 import { AppText, LinkRow, ListCard } from '../common';
 import { getClockColor } from '../hos/clockColor';
 

@@ -1,10 +1,9 @@
-import { MINUTE_MS, type TimeCard } from '@dutyline/core';
+import { formatClock, joinDetails, joinLines, MINUTE_MS, type TimeCard } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeFullLogDays } from '../../lib/duty-log/ruleTexts';
-import { formatClock, joinDetails, joinLines } from '../../utils/formatters';
 import { AppText, ListRow } from '../common';
 
 export function TimeCardRow({ card, driverName }: { card: TimeCard; driverName?: string }): ReactNode {

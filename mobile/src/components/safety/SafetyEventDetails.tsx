@@ -1,11 +1,10 @@
-import type { SafetyEvent } from '@dutyline/core';
+import { joinDetails, type SafetyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMediaSource } from '../../hooks/useMedia';
 import { useNames } from '../../hooks/useNames';
 import { useServices } from '../../hooks/useServices';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, ListCard, ListRow, Notice, QueryView, ValueRow } from '../common';
 import { SafetyStateBadge } from './SafetyEventRow';
 

@@ -1,10 +1,9 @@
-import type { SafetyEvent } from '@dutyline/core';
+import { joinDetails, type SafetyEvent } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
-import { joinDetails } from '../../utils/formatters';
 import { Badge, ListRow } from '../common';
 
 const COLOR_BY_STATE = { new: COLOR.warning, coached: COLOR.success, dismissed: COLOR.secondaryText };

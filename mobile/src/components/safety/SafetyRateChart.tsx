@@ -1,11 +1,10 @@
-import { safetyRoutes, type DateRange } from '@dutyline/core';
+import { joinDetails, safetyRoutes, type DateRange } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, ListRow, ProgressBar, QueryView, RecordList } from '../common';
 
 export function SafetyRateChart({ range }: { range: DateRange }): ReactNode {

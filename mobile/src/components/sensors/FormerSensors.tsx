@@ -1,9 +1,8 @@
-import { sensorRoutes } from '@dutyline/core';
+import { joinDetails, sensorRoutes } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { LinkRow, ListCard } from '../common';
 
 /** Links to the records of the sensors that were unpaired from a truck or a trailer. */

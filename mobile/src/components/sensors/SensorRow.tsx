@@ -1,11 +1,17 @@
-import { findPassedThreshold, STALE_READING_MS, type Device, type SensorState } from '@dutyline/core';
+import {
+  findPassedThreshold,
+  joinDetails,
+  joinLines,
+  STALE_READING_MS,
+  type Device,
+  type SensorState,
+} from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useNow } from '../../hooks/useNow';
-import { joinDetails, joinLines } from '../../utils/formatters';
 import { AppText, Column, ListRow } from '../common';
 
 const ICON_BY_KIND = {

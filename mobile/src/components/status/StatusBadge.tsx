@@ -1,9 +1,8 @@
-import type { DutyStatus } from '@dutyline/core';
+import { joinDetails, type DutyStatus } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, getTintStyle, SPACING, STATUS_COLOR } from '../../constants/theme';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, Badge } from '../common';
 
 export function StatusBadge({ status }: { status: DutyStatus }): ReactNode {

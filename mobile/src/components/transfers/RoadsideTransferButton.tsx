@@ -1,4 +1,4 @@
-import { DAY_MS, getFullName, HOUR_MS, type Transfer } from '@dutyline/core';
+import { DAY_MS, getFullName, HOUR_MS, joinDetails, type Transfer } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -6,7 +6,6 @@ import { useOwnTransfers } from '../../hooks/useInspection';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { requestTransfer } from '../../lib/inspection/inspectionActions';
-import { joinDetails } from '../../utils/formatters';
 import { Button, ModalSheet, Touchable } from '../common';
 import { PaperText } from '../inspection/PaperText';
 import { TransferNotice } from './TransferNotice';

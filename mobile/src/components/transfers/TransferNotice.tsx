@@ -1,10 +1,9 @@
-import type { SyncState, Transfer } from '@dutyline/core';
+import { joinDetails, type SyncState, type Transfer } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useIsServerReachable } from '../../hooks/useSyncStatus';
-import { joinDetails } from '../../utils/formatters';
 import { ListRow, Notice } from '../common';
 
 const TONE_BY_STATE = { queued: 'warning', sent: 'success', failed: 'error' } as const;

@@ -1,10 +1,9 @@
-import { UNASSIGNED_STATES, unassignedRoutes, type Drive, type UnassignedDrive } from '@dutyline/core';
+import { joinDetails, UNASSIGNED_STATES, unassignedRoutes, type Drive, type UnassignedDrive } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { joinDetails } from '../../utils/formatters';
 import { ChipRow, ListRow, PagedRecordList, ScreenLayout } from '../common';
 import { PendingRequestList } from '../log-edits/PendingRequestList';
 import { describeDrive } from './describeDrive';

@@ -1,5 +1,12 @@
-import { getCoordinates, getDriveMiles, getDurationMs, parseTimeRange, type Drive } from '@dutyline/core';
-import { joinDetails, type Formatter } from '../../utils/formatters';
+import {
+  getCoordinates,
+  getDriveMiles,
+  getDurationMs,
+  joinDetails,
+  parseTimeRange,
+  type Drive,
+  type Formatter,
+} from '@dutyline/core';
 
 export function describeDrive(formatter: Formatter, drive: Drive): string {
   const locations = [drive.points[0], drive.points.at(-1)]

@@ -1,11 +1,10 @@
-import { blocksDriving } from '@dutyline/core';
+import { blocksDriving, joinDetails } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CODE_INPUT } from '../../constants/inputProps';
 import { COLOR } from '../../constants/theme';
 import { useFleet } from '../../hooks/useCompanyState';
-import { joinDetails } from '../../utils/formatters';
 import { FormTextField, IconButton, OptionSheet, type FormFieldProps } from '../common';
 
 /** Takes typed trailer numbers, or one of the fleet's from a list. It works offline. */

@@ -1,4 +1,4 @@
-import { CLOCK_BY_RULE, VIOLATION_STATES, violationRoutes, type Violation } from '@dutyline/core';
+import { CLOCK_BY_RULE, joinDetails, VIOLATION_STATES, violationRoutes, type Violation } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -6,7 +6,6 @@ import { useCanCall } from '../../hooks/useAccess';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDriverLogDates } from '../../hooks/useLogDate';
-import { joinDetails } from '../../utils/formatters';
 import { AppText, Button, ChipRow, ErrorNotice, ListRow, Row, type EmptyStateProps } from '../common';
 
 interface ViolationRowProps {

@@ -2,6 +2,8 @@ import {
   CYCLE_RULES,
   HOUR_MS,
   isStatusAllowed,
+  joinDetails,
+  joinLines,
   listClocks,
   MAX_FULL_LOG_DAY_COUNT,
   RULE_SETS,
@@ -9,11 +11,11 @@ import {
   type CycleRule,
   type DayRule,
   type DriverRules,
+  type Formatter,
   type User,
 } from '@dutyline/core';
 import isDeepEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
-import { joinDetails, joinLines, type Formatter } from '../../utils/formatters';
 import type { Option } from '../../utils/Option';
 
 export function formatRuleSet(t: TFunction, cycleRule: CycleRule): string {

@@ -1,7 +1,14 @@
-import type { IftaReport } from '@dutyline/core';
-import { joinDetails } from '../../utils/formatters';
+import {
+  joinDetails,
+  markup,
+  renderDocument,
+  renderFacts,
+  renderTable,
+  type DocumentContext,
+  type Fact,
+  type IftaReport,
+} from '@dutyline/core';
 import { describeFuelTotals, describeLineName, describeLineNotes, listLineQuantityFacts } from '../ifta/lineText';
-import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact } from '../pdf/html';
 import { listReportCaveats } from './lineText';
 
 export function buildIftaHtml(report: IftaReport, context: DocumentContext): string {

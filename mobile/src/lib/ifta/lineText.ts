@@ -1,15 +1,16 @@
 import {
+  joinDetails,
   JURISDICTION_NAMES,
   startsMidQuarter,
   sumBy,
+  type DocumentContext,
+  type Fact,
   type IftaLine,
   type IftaRate,
   type IftaReport,
   type IftaReturn,
 } from '@dutyline/core';
 import type { TFunction } from 'i18next';
-import { joinDetails } from '../../utils/formatters';
-import type { DocumentContext, Fact } from '../pdf/html';
 
 export type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
 

@@ -1,5 +1,4 @@
-import { listDistinctTexts, type FilingProblem } from '@dutyline/core';
-import { joinDetails } from '../../utils/formatters';
+import { joinDetails, listDistinctTexts, type FilingProblem } from '@dutyline/core';
 import { describeFuelTotals, type TextContext } from './lineText';
 
 export function describeFilingProblem(

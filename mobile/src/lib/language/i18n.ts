@@ -1,15 +1,7 @@
 // Hermes has no Intl.PluralRules.
-import { LANGUAGES, type Language } from '@dutyline/core';
+import { LANGUAGES, TRANSLATIONS, type Language } from '@dutyline/core';
 import { createInstance, type i18n as I18n } from 'i18next';
-import { TRANSLATIONS } from '../../locales';
-import type { en } from '../../locales/en';
 import 'intl-pluralrules';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-  }
-}
 
 export const LANGUAGE_SETTING = 'language';
 

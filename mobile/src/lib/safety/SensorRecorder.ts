@@ -3,6 +3,7 @@ import {
   decodeSensor,
   EMPTY_FLEET,
   findSensorLimits,
+  Formatter,
   getCombination,
   getExcursionKey,
   getExcursionMessageKey,
@@ -24,7 +25,6 @@ import {
 import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters, LocalNotification, Unsubscribe } from '../../adapters/types';
-import { Formatter } from '../../utils/formatters';
 import { runInBackground } from '../../utils/logging';
 import { RetryingTask } from '../../utils/RetryingTask';
 import type { LocalDatabase } from '../database/LocalDatabase';

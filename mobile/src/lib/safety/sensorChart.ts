@@ -1,5 +1,4 @@
-import { parseTimeRange, type SensorKind, type SensorRecord } from '@dutyline/core';
-import { getGridX } from '../duty-log/gridGeometry';
+import { getGridX, parseTimeRange, type SensorKind, type SensorRecord } from '@dutyline/core';
 
 export interface SensorChartGeometry {
   linePath: string;

@@ -1,23 +1,21 @@
 import {
   compareText,
   getDurationMs,
+  joinDetails,
+  markup,
   parseTimeRange,
+  renderDocument,
+  renderFacts,
+  renderTable,
   sumBy,
   type Asset,
+  type DocumentContext,
+  type Fact,
+  type Markup,
   type SensorKind,
   type SensorRecord,
   type TimeRange,
 } from '@dutyline/core';
-import { joinDetails } from '../../utils/formatters';
-import {
-  markup,
-  renderDocument,
-  renderFacts,
-  renderTable,
-  type DocumentContext,
-  type Fact,
-  type Markup,
-} from '../pdf/html';
 import { buildSensorChart } from './sensorChart';
 
 const CHART_WIDTH = 640;

@@ -1,4 +1,11 @@
-import { decodeSensor, deviceRoutes, pairingSchema, type Advertisement, type DeviceType } from '@dutyline/core';
+import {
+  decodeSensor,
+  deviceRoutes,
+  joinDetails,
+  pairingSchema,
+  type Advertisement,
+  type DeviceType,
+} from '@dutyline/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +25,6 @@ import { useNames } from '../../../../src/hooks/useNames';
 import { useSchemaForm } from '../../../../src/hooks/useSchemaForm';
 import { useMutationSender } from '../../../../src/hooks/useServerQuery';
 import { useServices } from '../../../../src/hooks/useServices';
-import { joinDetails } from '../../../../src/utils/formatters';
 
 const isSensor = (advertisement: Advertisement): boolean => decodeSensor(advertisement) !== undefined;
 const isOtherNamedDevice = (advertisement: Advertisement): boolean =>

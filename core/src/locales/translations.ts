@@ -1,9 +1,16 @@
-import type { Language } from '@dutyline/core';
+import type {} from 'i18next';
+import type { Language } from '../schemas';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
 import { pa } from './pa';
 import { ru } from './ru';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

@@ -1,22 +1,19 @@
+import { getFullName } from '../accounts';
+import { GRID_ROWS, roundGridTotals, type DailyLog } from '../duty-log';
+import { buildReportDay } from '../eld-report';
+import { formatClock, FULL_DATE, joinDetails } from '../formatting';
+import { isSpecialStatus } from '../schemas';
+import { getDayRule, listDates } from '../time';
+import { buildGridGeometry } from './gridGeometry';
+import { markup, renderFacts, renderTable, type Markup } from './html';
 import {
-  buildReportDay,
-  getDayRule,
-  getFullName,
-  GRID_ROWS,
-  isSpecialStatus,
-  listDates,
-  RefusalError,
-  roundGridTotals,
-  type DailyLog,
-  type EldReport,
-} from '@dutyline/core';
-import type { Documents } from '../../adapters/types';
-import { PAPER_COLOR } from '../../constants/theme';
-import { formatClock, Formatter, FULL_DATE, joinDetails } from '../../utils/formatters';
-import { buildGridGeometry } from '../duty-log/gridGeometry';
-import { listEventLines, listHeaderFacts, type ReportContext } from '../inspection/officerReport';
-import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Markup } from '../pdf/html';
-import { listUnidentifiedLines, type EventLine } from './officerReport';
+  listEventLines,
+  listHeaderFacts,
+  listUnidentifiedLines,
+  type EventLine,
+  type ReportContext,
+} from './officerReport';
+import { PAPER_COLOR } from './paperColors';
 
 // At the page's width this exceeds the 6 by 1.5 inches of 49 CFR 395 Appendix A 4.8.1.3(c).
 const GRID_WIDTH = 640;
@@ -91,23 +88,4 @@ export function renderLogPages(context: ReportContext): Markup[] {
       ${renderEventTable(listUnidentifiedLines(context), context)}
     </section>`;
   return [...pages, unidentifiedPage];
-}
-
-/** Shares one PDF for each report that has a log. A PDF of several drivers could exhaust the phone's memory. */
-export async function shareLogPdfs(
-  documents: Documents,
-  context: DocumentContext,
-  reports: EldReport[],
-): Promise<void> {
-  let sharedCount = 0;
-  for (const report of reports) {
-    const pages = renderLogPages({ ...context, report, formatter: new Formatter(context.t, report.settings) });
-    if (pages.length === 0) continue;
-    await documents.sharePdf(
-      `Logs-${report.driver.eldUsername}-${report.firstDate}-to-${report.lastDate}.pdf`,
-      renderDocument(pages),
-    );
-    sharedCount += 1;
-  }
-  if (sharedCount === 0) throw new RefusalError('no_logs_in_range', 'no report has a log in its date range');
 }

@@ -1,14 +1,7 @@
-import {
-  getDurationMs,
-  getGridRow,
-  getUtcOffsetMinutes,
-  GRID_ROWS,
-  HOUR_MS,
-  MINUTE_MS,
-  type DutyStatus,
-  type Interval,
-  type StatusInterval,
-} from '@dutyline/core';
+import { getGridRow, GRID_ROWS } from '../duty-log';
+import type { StatusInterval } from '../hos';
+import type { DutyStatus } from '../schemas';
+import { getDurationMs, getUtcOffsetMinutes, HOUR_MS, MINUTE_MS, type Interval } from '../time';
 
 export interface GridGeometry {
   /** One per elapsed hour, so 24 or 26 on the days when daylight saving changes. `hour` is the local clock hour. */

@@ -1,9 +1,8 @@
-import { buildEldReport } from '@dutyline/core';
+import { buildEldReport, Formatter } from '@dutyline/core';
 import { buildDutyEvent } from '../../../../core/src/testing/logBuilders';
 import { buildFileInput, REPORT_CO_DRIVER, REPORT_DRIVER } from '../../../../core/src/testing/reportBuilders';
-import { Formatter } from '../../utils/formatters';
 import { createI18n } from '../language/i18n';
-import { shareLogPdfs } from './logHtml';
+import { shareLogPdfs } from './shareLogPdfs';
 
 it('prints each driver of an audit in a PDF of their own', async () => {
   const { t } = createI18n(['en']);

@@ -1,4 +1,4 @@
-import { addPresetNotes } from '../../utils/addPresetNotes';
+import { addPresetNotes } from '../../text';
 import accounts from './accounts.json';
 import articles from './articles.json';
 import common from './common.json';

@@ -1,6 +1,6 @@
-import type { Asset, Maintenance } from '@dutyline/core';
-import { FULL_DATE } from '../../utils/formatters';
-import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact } from '../pdf/html';
+import { FULL_DATE } from '../formatting';
+import type { Asset, Maintenance } from '../schemas';
+import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact } from './html';
 import { describeRemainders, describeServiceRecord } from './serviceText';
 
 /** The record that 49 CFR 396.3(b) requires for each vehicle. */

@@ -1,7 +1,7 @@
+import { groupBy } from '../collections';
+import { buildDvirHeader, listDefectNotes } from '../dvir';
+import { joinDetails } from '../formatting';
 import {
-  buildDvirHeader,
-  groupBy,
-  listDefectNotes,
   SIGNATURE_SIZE,
   TRAILER_PARTS,
   type Defect,
@@ -10,17 +10,8 @@ import {
   type DvirHeader,
   type DvirPart,
   type DvirWithDefects,
-} from '@dutyline/core';
-import { joinDetails } from '../../utils/formatters';
-import {
-  markup,
-  renderDocument,
-  renderFacts,
-  renderTable,
-  type DocumentContext,
-  type Fact,
-  type Markup,
-} from '../pdf/html';
+} from '../schemas';
+import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact, type Markup } from './html';
 
 /** A report that version 1.0 stored on this phone has no header until the server's copy arrives. */
 function getHeader(dvir: Dvir, { account, vehicles }: DocumentContext): DvirHeader {

@@ -1,4 +1,4 @@
-import { addPresetNotes } from '../../utils/addPresetNotes';
+import { addPresetNotes } from '../../text';
 import accounts from './accounts.json';
 import articles from './articles.json';
 import common from './common.json';
@@ -14,7 +14,7 @@ import rules from './rules.json';
 import safety from './safety.json';
 import truck from './truck.json';
 
-export const ru = addPresetNotes('ru', {
+export const fr = addPresetNotes('fr', {
   ...accounts,
   ...articles,
   ...common,

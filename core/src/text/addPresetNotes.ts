@@ -1,4 +1,5 @@
-import { PRESET_NOTES, type Language, type PresetNotes } from '@dutyline/core';
+import type { Language } from '../schemas';
+import { PRESET_NOTES, type PresetNotes } from './translatePresetNote';
 
 type PresetSections = { [Section in keyof PresetNotes]: { presets: PresetNotes[Section] } };
 

@@ -1,4 +1,4 @@
-import { addPresetNotes } from '../../utils/addPresetNotes';
+import { addPresetNotes } from '../../text';
 import accounts from './accounts.json';
 import articles from './articles.json';
 import common from './common.json';
@@ -14,7 +14,7 @@ import rules from './rules.json';
 import safety from './safety.json';
 import truck from './truck.json';
 
-export const es = addPresetNotes('es', {
+export const pa = addPresetNotes('pa', {
   ...accounts,
   ...articles,
   ...common,

@@ -1,19 +1,8 @@
-import {
-  DAY_MS,
-  findNearestTown,
-  getLogDate,
-  getTimezoneAt,
-  HOUR_MS,
-  MINUTE_MS,
-  SENSOR_UNITS,
-  type Calendar,
-  type Coordinates,
-  type DayHours,
-  type DecimalSeparator,
-  type DutyEvent,
-  type SensorKind,
-} from '@dutyline/core';
 import type { TFunction } from 'i18next';
+import { findNearestTown, type Coordinates } from '../geo';
+import { SENSOR_UNITS, type DayHours, type DutyEvent, type SensorKind } from '../schemas';
+import type { DecimalSeparator } from '../text';
+import { DAY_MS, getLogDate, getTimezoneAt, HOUR_MS, MINUTE_MS, type Calendar } from '../time';
 
 type Instant = number | string;
 
@@ -180,14 +169,4 @@ export class Formatter {
     // A French time such as "13 h 30" must not wrap.
     return format.format(new Date(instant)).replace(' h ', '\u00a0h\u00a0');
   }
-}
-
-/** Joins the non-empty `parts` with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Joins the non-empty `lines` with line breaks. */
-export function joinLines(...lines: (string | false)[]): string {
-  return lines.filter(Boolean).join('\n');
 }

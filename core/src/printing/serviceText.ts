@@ -1,7 +1,7 @@
-import type { ServiceRecord, ServiceStatus } from '@dutyline/core';
 import type { TFunction } from 'i18next';
-import { FULL_DATE, joinDetails } from '../../utils/formatters';
-import type { DocumentContext } from '../pdf/html';
+import { FULL_DATE, joinDetails } from '../formatting';
+import type { ServiceRecord, ServiceStatus } from '../schemas';
+import type { DocumentContext } from './html';
 
 type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
 

@@ -1,8 +1,8 @@
-import type { Account, EldRegistration, Vehicle } from '@dutyline/core';
 import { escape } from 'html-escaper';
 import type { TFunction } from 'i18next';
-import { PAPER_COLOR } from '../../constants/theme';
-import type { Formatter } from '../../utils/formatters';
+import type { Formatter } from '../formatting';
+import type { Account, EldRegistration, Vehicle } from '../schemas';
+import { PAPER_COLOR } from './paperColors';
 
 /** Markup whose text is already escaped. */
 export interface Markup {

@@ -1,37 +1,24 @@
+import { formatRecordName } from '../accounts';
+import { isForeignRecord, isWhollyImported, roundGridTotals } from '../duty-log';
 import {
-  describeShortHaulShift,
   DIAGNOSTIC,
-  EXEMPTION_NAMES,
   formatFileEngineHours,
   formatFileMiles,
-  formatGeoLocation,
-  formatLocalTime,
-  formatRecordName,
   formatSequenceId,
-  getCoordinates,
-  getDayRule,
-  getRulesAt,
-  getUtcOffsetMinutes,
-  hasDeclinedDrive,
-  isCycleRule,
-  isDutyStatus,
-  isForeignRecord,
-  isLoadEvent,
   isMalfunction,
-  isWhollyImported,
-  listDistinctTexts,
-  roundGridTotals,
-  RULE_SETS,
-  translatePresetNote,
-  type CycleRule,
-  type EldReport,
   type FaultCode,
-  type HosExemption,
-  type ReportDay,
-  type UnidentifiedDrive,
-} from '@dutyline/core';
-import { formatClock, FULL_DATE, joinDetails } from '../../utils/formatters';
-import type { DocumentContext, Fact } from '../pdf/html';
+} from '../eld-fields';
+import { describeShortHaulShift, EXEMPTION_NAMES } from '../eld-output-file';
+import { isLoadEvent, type EldReport, type ReportDay } from '../eld-report';
+import { formatClock, FULL_DATE, joinDetails } from '../formatting';
+import { formatGeoLocation, getCoordinates } from '../geo';
+import { RULE_SETS } from '../hos';
+import { hasDeclinedDrive } from '../log-edits';
+import { isCycleRule, isDutyStatus, type CycleRule, type HosExemption, type UnidentifiedDrive } from '../schemas';
+import { getRulesAt } from '../settings';
+import { listDistinctTexts, translatePresetNote } from '../text';
+import { formatLocalTime, getDayRule, getUtcOffsetMinutes } from '../time';
+import type { DocumentContext, Fact } from './html';
 
 /** What the officer's view and the log PDF show. `t` and `formatter` are English. */
 export interface ReportContext extends DocumentContext {
