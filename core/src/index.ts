@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './collections';
+export * from './compliance';
 export * from './duty-log';
 export * from './duty-tracking';
 export * from './dvir';
@@ -19,6 +20,7 @@ export * from './protocols';
 export * from './safety';
 export * from './schemas';
 export * from './settings';
+export * from './stops';
 export * from './sync';
 export * from './text';
 export * from './time';

@@ -1,7 +1,9 @@
 import {
   DVIR_PARTS,
+  type DocumentFields,
   type DvirItem,
   type DvirReport,
+  type NewMessage,
   type NewServiceRecord,
   type ServicePoint,
   type ServiceSchedule,
@@ -78,4 +80,28 @@ export function buildServiceRecord(
     engineHours: null,
     ...fields,
   };
+}
+
+export function buildDocument(
+  driverId: string,
+  at: string,
+  fields: Partial<DocumentFields> = {},
+): DocumentFields & { id: string } {
+  return {
+    id: crypto.randomUUID(),
+    driverId,
+    vehicleId: null,
+    type: 'bill_of_lading',
+    at,
+    location: null,
+    isTranscribed: false,
+    shippingDocument: '',
+    note: '',
+    photoKeys: [crypto.randomUUID()],
+    ...fields,
+  };
+}
+
+export function buildMessage(driverId: string, text: string, writtenAt: string): NewMessage {
+  return { id: crypto.randomUUID(), driverId, kind: 'text', text, photoKey: null, answeredId: null, writtenAt };
 }

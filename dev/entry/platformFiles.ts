@@ -2,11 +2,12 @@ import { nativeCamera } from '@dutyline/mobile/src/adapters/camera';
 import { nativeDocuments } from '@dutyline/mobile/src/adapters/documents';
 import { nativePhotoFiles } from '@dutyline/mobile/src/adapters/photoFiles';
 import type { AppAdapters, Documents } from '@dutyline/mobile/src/adapters/types';
+import axios from 'axios';
 import { Platform } from 'react-native';
 
-function downloadFile(fileName: string, text: string): void {
+function downloadFile(fileName: string, content: BlobPart): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text]));
+  link.href = URL.createObjectURL(new Blob([content]));
   link.download = fileName;
   link.click();
 }
@@ -16,6 +17,15 @@ const browserDocuments: Documents = {
   shareCsv: async (fileName, text) => downloadFile(fileName, text),
   shareJson: async (fileName, text) => downloadFile(fileName, text),
   sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, html),
+  async shareZip(fileName, { uri, headers }, { onProgress, signal }) {
+    const { data } = await axios.get(uri, {
+      headers,
+      signal,
+      responseType: 'blob',
+      onDownloadProgress: ({ loaded }) => onProgress(loaded),
+    });
+    downloadFile(fileName, data);
+  },
   async pickFile() {
     const input = document.createElement('input');
     input.type = 'file';

@@ -52,6 +52,8 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
       isTimezoneLocked: false,
       allowsPersonalConveyance: false,
       allowsYardMoves: false,
+      requiredInspections: 'none',
+      maxPersonalMiles: 50,
     });
     return createUser(store, id, body.user.role, body.user);
   });

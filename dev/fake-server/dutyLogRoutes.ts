@@ -29,6 +29,9 @@ function summarizeDriver(store: FakeStore, driver: User): DriverSummary {
   return {
     driver,
     lastSyncedAt: null,
+    vehicleId: null,
+    town: null,
+    findingCount: 0,
     ...summarizeLog(listDriverRows(store.events, driver.id), getDriverSettings(store, driver), store.clock.now()),
   };
 }

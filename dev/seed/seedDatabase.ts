@@ -1,11 +1,13 @@
 import { companyRoutes, DAY_MS, HOUR_MS, type Vehicle } from '@dutyline/core';
 import type { AxiosInstance } from 'axios';
 import { addDriver, addTrailer, addVehicle, registerCompany, type TestAccount } from '../api/testAccounts';
+import type { SimulatedClock } from '../simulators/SimulatedClock';
 import { HARJIT, LUC, MANAGER_EMAIL, MARIA, OWNER_OPERATOR, PAVEL, TASHA, type DriverProfile } from './drivers';
 import { recordSchedule } from './recordSchedule';
 import { buildSchedule } from './schedule';
 import type { SeededDriver } from './SeededDriver';
 import { seedDefect, seedInspections, seedSafetyEvents, seedSensors } from './seedEquipment';
+import { seedFindings, seedMessages } from './seedFindings';
 import { SeedLog } from './SeedLog';
 import {
   recordSpareTruckMove,
@@ -49,8 +51,10 @@ async function seedDriver(
   return seeded;
 }
 
-async function seedCarrier(httpClient: AxiosInstance, nowMs: number): Promise<SeededDriver[]> {
+async function seedCarrier(httpClient: AxiosInstance, clock: SimulatedClock): Promise<SeededDriver[]> {
+  const nowMs = clock.now();
   const manager = await registerCompany(httpClient, {}, { email: MANAGER_EMAIL });
+  await seedFindings(manager, clock);
   await manager.send(companyRoutes.update, SPECIAL_STATUSES_ON);
   const spareVehicle = await addVehicle(manager, { unitNumber: '045' });
   const reefer = await addTrailer(manager, {
@@ -82,6 +86,7 @@ async function seedCarrier(httpClient: AxiosInstance, nowMs: number): Promise<Se
   await seedViolation(tasha);
   await seedUnassignedDrive(luc);
   await seedSensors(maria, reefer);
+  await seedMessages(maria);
   await seedMaintenance(maria, 23_400, 140);
   await seedMaintenance(harjit, 8000, 372);
   await seedMaintenance(pavel, 12_500, 200);
@@ -97,8 +102,8 @@ async function seedCarrier(httpClient: AxiosInstance, nowMs: number): Promise<Se
 }
 
 /** Creates a small carrier and an owner-operator. */
-export async function seedDatabase(httpClient: AxiosInstance, nowMs: number): Promise<void> {
-  const carrierDrivers = await seedCarrier(httpClient, nowMs);
+export async function seedDatabase(httpClient: AxiosInstance, clock: SimulatedClock): Promise<void> {
+  const carrierDrivers = await seedCarrier(httpClient, clock);
   const owner = await registerCompany(
     httpClient,
     { name: 'Whitaker Hauling', dotNumber: '9999998' },
@@ -106,7 +111,7 @@ export async function seedDatabase(httpClient: AxiosInstance, nowMs: number): Pr
   );
   await owner.send(companyRoutes.update, SPECIAL_STATUSES_ON);
 
-  for (const seeded of [...carrierDrivers, await seedDriver(owner, owner, OWNER_OPERATOR, nowMs)]) {
+  for (const seeded of [...carrierDrivers, await seedDriver(owner, owner, OWNER_OPERATOR, clock.now())]) {
     await seedCertifications(seeded);
     await seedInspections(seeded);
   }

@@ -74,7 +74,7 @@ export async function startDevServer(): Promise<number> {
   registerDevRoutes(app, dependencies, httpClient, databaseId);
 
   const firstCompany = await database.selectFrom('companies').select('id').limit(1).executeTakeFirst();
-  if (!firstCompany) await seedDatabase(httpClient, clock.now());
+  if (!firstCompany) await seedDatabase(httpClient, clock);
   await updateMileage(database);
   void runWorker(dependencies, new AbortController().signal);
 

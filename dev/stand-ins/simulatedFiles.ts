@@ -39,6 +39,7 @@ export function createSimulatedPhotoFiles({ store }: Simulation, httpClient: Axi
     deletePhoto: (key) =>
       store.setState(({ photoKeys }) => ({ photoKeys: photoKeys.filter((otherKey) => otherKey !== key) })),
     buildUploadForm: buildSamplePhotoForm,
+    readDataUri: async () => SAMPLE_PHOTO_URI,
     // A browser's image and video elements cannot send the Authorization header.
     resolveRemoteSource: async ({ uri, headers }) => ({
       uri: URL.createObjectURL((await httpClient.get(uri, { headers, responseType: 'blob' })).data),
@@ -53,6 +54,7 @@ export function createSimulatedDocuments(simulation: Simulation): Documents {
     shareCsv: shareFile,
     shareJson: shareFile,
     sharePdf: shareFile,
+    shareZip: (name, { uri }) => shareFile(name, uri),
     async pickFile() {
       const text = simulation.pickedFileText;
       return text === null

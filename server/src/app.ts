@@ -14,6 +14,11 @@ import { registerAuthRoutes } from './accounts/sign-in/routes';
 import { registerTerminalRoutes } from './accounts/terminals/routes';
 import { registerUserRoutes } from './accounts/users/routes';
 import { registerAuthentication } from './authentication/registerAuthentication';
+import { registerAuditRoutes } from './compliance/archives/routes';
+import { registerFindingRoutes } from './compliance/findings/routes';
+import { registerDocumentRoutes } from './documents/routes';
+import { registerDispatchRoute } from './drivers/dispatch/routes';
+import { registerDriverRoutes } from './drivers/summaries/routes';
 import { registerDeviceRoutes } from './equipment/devices/routes';
 import { registerMaintenanceRoutes } from './equipment/maintenance/routes';
 import { registerTrailerRoutes } from './equipment/trailers/routes';
@@ -24,7 +29,6 @@ import { compileSerializer } from './infrastructure/http/compileSerializer';
 import { registerErrorHandlers } from './infrastructure/http/errorHandlers';
 import { registerVersionCheck } from './infrastructure/http/versionCheck';
 import { registerTraccarRoute } from './integrations/traccar/routes';
-import { registerDriverRoutes } from './logbook/drivers/routes';
 import { registerDutyLogRoutes } from './logbook/events/routes';
 import { registerHoursReportRoutes } from './logbook/hours-report/routes';
 import { registerLogEditRoutes } from './logbook/log-edits/routes';
@@ -34,12 +38,15 @@ import { registerTransferRoutes } from './logbook/transfers/routes';
 import { registerUnassignedDriveRoutes } from './logbook/unassigned-drives/routes';
 import { registerViolationRoutes } from './logbook/violations/routes';
 import { registerMediaRoutes } from './media/routes';
+import { registerMessageRoutes } from './messages/routes';
 import { registerFuelReceiptRoutes } from './mileage/fuel-receipts/routes';
 import { registerIftaRoutes } from './mileage/ifta/routes';
 import { registerPositionRoutes } from './mileage/positions/routes';
 import { registerDvirRoutes } from './safety/dvirs/routes';
 import { registerSafetyEventRoutes } from './safety/safety-events/routes';
 import { registerSensorRoutes } from './safety/sensors/routes';
+import { registerShipmentRoutes } from './shipments/records/routes';
+import { registerStopRoutes } from './shipments/stops/routes';
 import { registerSupportRoutes } from './support/routes';
 import { registerCheckpoints } from './sync/checkpoints/registerCheckpoints';
 import { registerFeedRoutes } from './sync/feed/routes';
@@ -87,6 +94,13 @@ const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => voi
   registerHoursReportRoutes,
   registerSafetyEventRoutes,
   registerSensorRoutes,
+  registerFindingRoutes,
+  registerAuditRoutes,
+  registerDocumentRoutes,
+  registerMessageRoutes,
+  registerDispatchRoute,
+  registerStopRoutes,
+  registerShipmentRoutes,
   registerTraccarRoute,
   registerSupportRoutes,
 ];

@@ -4,6 +4,8 @@ import { SECOND_MS } from '@dutyline/core';
 import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
 import { sendInviteJob } from './accounts/invites/sendInviteJob';
 import { sendResetCodeJob } from './accounts/sign-in/passwordChanges';
+import { queueMorningSummariesJob, sendMorningSummaryJob } from './compliance/findings/morningSummary';
+import { runDueReviews } from './compliance/reviews/runDueReviews';
 import { reviewServicesJob } from './equipment/maintenance/reviewServices';
 import type { ServerDependencies } from './infrastructure/dependencies/ServerDependencies';
 import { releaseAbandonedJobsJob, type Job } from './infrastructure/jobs/jobQueue';
@@ -25,7 +27,10 @@ interface JobGroup {
 /** Each group has its own workers, so that a service that hangs delays only the jobs that use it. */
 const JOB_GROUPS: JobGroup[] = [
   { jobs: [relayNotificationJob], periodicJobs: [] },
-  { jobs: [emailNotificationJob, sendResetCodeJob, sendInviteJob, forwardSupportRequestJob], periodicJobs: [] },
+  {
+    jobs: [emailNotificationJob, sendResetCodeJob, sendInviteJob, forwardSupportRequestJob, sendMorningSummaryJob],
+    periodicJobs: [queueMorningSummariesJob],
+  },
   { jobs: [retryTransferJob], periodicJobs: [transferSelfTestJob] },
   {
     jobs: [],
@@ -45,6 +50,7 @@ const ALL_JOBS = JOB_GROUPS.flatMap(({ jobs, periodicJobs }) => [...jobs, ...per
 const POOL_SIZE = 2;
 
 const CONCURRENCY = 4;
+const REVIEW_INTERVAL_MS = SECOND_MS;
 const RESTART_DELAY_MS = 2 * SECOND_MS;
 
 export function buildWorkerOptions(dependencies: ServerDependencies, jobs = ALL_JOBS): RunnerOptions {
@@ -79,16 +85,25 @@ async function runUntilStopped(
   await runner.promise.finally(() => subscription[Symbol.dispose]());
 }
 
-async function runGroup(dependencies: ServerDependencies, group: JobGroup, signal: AbortSignal): Promise<void> {
+/** Runs `task` again `delayMs` after each time that it ends or fails, until `signal` aborts. */
+async function repeatTask(
+  { logger }: ServerDependencies,
+  signal: AbortSignal,
+  delayMs: number,
+  task: () => Promise<void>,
+): Promise<void> {
   while (!signal.aborted) {
-    await runUntilStopped(dependencies, group, signal).catch((error: Error) =>
-      dependencies.logger.error({ error }, 'the job worker stopped'),
-    );
-    if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
+    await task().catch((error: Error) => logger.error({ error }, 'the job worker stopped'));
+    if (!signal.aborted) await setTimeout(delayMs);
   }
 }
 
 /** Runs jobs until `signal` aborts, and starts again after a database outage. Any number of instances can share the queue. */
 export async function runWorker(dependencies: ServerDependencies, signal: AbortSignal): Promise<void> {
-  await Promise.all(JOB_GROUPS.map((group) => runGroup(dependencies, group, signal)));
+  await Promise.all([
+    ...JOB_GROUPS.map((group) =>
+      repeatTask(dependencies, signal, RESTART_DELAY_MS, () => runUntilStopped(dependencies, group, signal)),
+    ),
+    repeatTask(dependencies, signal, REVIEW_INTERVAL_MS, () => runDueReviews(dependencies, signal)),
+  ]);
 }

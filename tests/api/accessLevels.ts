@@ -9,7 +9,7 @@ const OWN_ACCOUNT_ROUTES = [
 ];
 /** These return a secret, or are about another user's account. */
 const FULL_ACCESS_READS = ['GET /invites', 'GET /api-keys', 'GET /users/:id/sessions', 'GET /users/:id/history'];
-const READS_BY_POST = [];
+const READS_BY_POST = ['POST /dispatch/candidates'];
 const MAINTENANCE_ROUTES = [
   'GET /company/snapshot',
   'GET /changes',

@@ -33,7 +33,7 @@ async function createDriverRecords(manager, driver, unitNumber) {
     ['D', -600],
     ['OFF', -60],
   ].map(([status, minutes], seq) =>
-    buildDriverEvent(driver, { status, seq, startAt: getTestTime(minutes) }, { vehicle }),
+    buildDriverEvent(driver, { status, seq, startAt: getTestTime(minutes), shippingDocument: vehicleId }, { vehicle }),
   );
   await uploadEvents(driver, events);
   await postPositions(driver, buildDrive(vehicleId, ILLINOIS, 20, { startAt: getTestTime(-100) }));

@@ -1,11 +1,12 @@
 import { iftaRoutes, supportRoutes } from '@dutyline/core';
 import { addTrailer, addVehicle, buildNewUser, pairDevice, TEST_PASSWORD } from '../../dev/api/testAccounts';
-import { buildDvirReport } from '../../dev/api/testRecords';
+import { buildDocument, buildDvirReport, buildMessage } from '../../dev/api/testRecords';
 import { buildSamplePhotoForm } from '../../dev/stand-ins/simulatedFiles';
 import { addApiKey } from '../support/apiKeys';
 import { buildDriverEvent } from '../support/eventUploads';
 import { encodeFile, importTable } from '../support/importFiles';
 import { buildIntent, proposeEdit } from '../support/logEdits';
+import { addSite } from '../support/officeRecords';
 import { buildDrive, ILLINOIS } from '../support/positions';
 import { getTestTime, TEST_START_AT } from '../support/testClock';
 import {
@@ -344,6 +345,55 @@ export const ROUTE_TABLE = {
     body: { id: createId(), vehicleId, type: 'collision', at: TEST_START_AT, ...ILLINOIS, speedMph: 30 },
   })),
   'GET /safety-events': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { ...DATES, driverId } })),
+  'POST /speed-traces': describeRoute(DRIVERS, 'driver', ({ safetyEventId }) => ({
+    body: { eventId: safetyEventId, samples: [{ at: TEST_START_AT, speedMph: 50 }] },
+  })),
+  'GET /safety-events/:id/archive': describeRoute(MANAGERS, 'company', ({ safetyEventId }) => ({
+    params: { id: safetyEventId },
+  })),
+  'GET /compliance/findings': describeRoute(USERS, 'none', ({ driverId }) => ({
+    query: { driverId, state: 'open', offset: 0 },
+  })),
+  'POST /compliance/decisions': describeRoute(MANAGERS, 'none', () => ({
+    body: { findingIds: [createId()], state: 'reviewed', note: 'Discussed' },
+  })),
+  'POST /compliance/reminders': describeRoute(MANAGERS, 'none', () => ({ body: { findingIds: [createId()] } })),
+  'GET /audit-archive': describeRoute(MANAGERS, 'company', ({ driverId }) => ({
+    query: { ...DATES, driverIds: driverId },
+  })),
+  'GET /audit-reports/:name': describeRoute(MANAGERS, 'none', () => ({ params: { name: 'edits' }, query: DATES })),
+  'POST /documents': describeRoute(USERS, 'driver', ({ driverId, vehicleId }) => ({
+    body: buildDocument(driverId, TEST_START_AT, { vehicleId, location: { name: 'Vandalia, IL', ...ILLINOIS } }),
+  })),
+  'GET /documents': describeRoute(USERS, 'none', ({ driverId }) => ({ query: { driverId, search: '', offset: 0 } })),
+  'POST /messages': describeRoute(USERS, 'driver', ({ driverId }) => ({
+    body: { messages: [buildMessage(driverId, 'Door 14', TEST_START_AT)] },
+  })),
+  'POST /message-receipts': describeRoute(USERS, 'driver', ({ driverId }) => ({
+    body: { driverId, lastSeq: 1, state: 'read' },
+  })),
+  'GET /drivers/:id/messages': describeRoute(USERS, 'driver', ({ driver }) => ({ params: driver.user })),
+  'GET /conversations': describeRoute(MANAGERS, 'none'),
+  'POST /dispatch/candidates': describeRoute(MANAGERS, 'none', ({ driverId }) => ({
+    body: {
+      pickup: ILLINOIS,
+      pickupAt: getTestTime(120),
+      loadedMiles: 400,
+      loadingMinutes: 60,
+      typedEmptyMiles: [{ driverId, miles: 10 }],
+    },
+  })),
+  'GET /vehicles/:id/stops': describeRoute(MANAGERS, 'company', ({ vehicle }) => ({
+    params: vehicle,
+    query: { startAt: getTestTime(-600), endAt: TEST_START_AT },
+  })),
+  'POST /sites': describeRoute(MANAGERS, 'company', async ({ manager }) => ({ body: await addSite(manager) })),
+  'GET /sites': describeRoute(MANAGERS, 'none'),
+  'DELETE /sites/:id': describeRoute(MANAGERS, 'company', async ({ manager }) => ({ params: await addSite(manager) })),
+  'GET /shipments': describeRoute(MANAGERS, 'none', () => ({ query: { search: '' } })),
+  'GET /shipment-record': describeRoute(MANAGERS, 'company', ({ lastEvent }) => ({
+    query: { number: lastEvent.shippingDocument },
+  })),
   'GET /safety-rates': describeRoute(MANAGERS, 'none', () => ({ query: DATES })),
   'GET /safety-events/:id': describeRoute(USERS, 'driver', ({ safetyEventId }) => ({ params: { id: safetyEventId } })),
   'PUT /safety-events/:id/review': describeRoute(MANAGERS, 'company', ({ safetyEventId }) => ({

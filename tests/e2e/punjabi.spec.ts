@@ -1,7 +1,6 @@
-import { dvirRoutes, inviteRoutes } from '@dutyline/core';
+import { createI18n, dvirRoutes, inviteRoutes } from '@dutyline/core';
 import { expect } from '@playwright/test';
 import { addVehicle, buildNewUser, registerCompany, TEST_PASSWORD, TEST_PIN } from '../../dev/api/testAccounts';
-import { createI18n } from '../../mobile/src/lib/language/i18n';
 import { httpClient, test } from './AppPage';
 
 const { t } = createI18n(['pa']);

@@ -11,6 +11,7 @@ import { SmtpMock } from '../../dev/mocks/SmtpMock';
 import { advanceJobs } from '../../dev/server/advanceJobs';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { buildServer } from '../../server/src/app';
+import { runDueReviews } from '../../server/src/compliance/reviews/runDueReviews';
 import { ClockMonitor } from '../../server/src/infrastructure/clock/ClockMonitor';
 import { connectDatabase } from '../../server/src/infrastructure/database/connection';
 import { migrateDatabase } from '../../server/src/infrastructure/database/migrate';
@@ -68,6 +69,7 @@ export class TestServer {
   /** Runs the jobs that are due now or within `advanceMs`. */
   async runJobs(advanceMs = 0) {
     await advanceJobs(this.database, advanceMs);
+    await runDueReviews(this.dependencies);
     await runOnce(buildWorkerOptions(this.dependencies));
   }
 

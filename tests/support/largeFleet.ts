@@ -33,9 +33,9 @@ export async function createLargeFleet(server: TestServer, truckCount: number, e
   return { manager, drivers, vehicles };
 }
 
-export async function uploadSeedLog(server: TestServer, driver, vehicle, dayCount?: number) {
+export async function uploadSeedLog(server: TestServer, driver, vehicle, dayCount?: number, profile = MARIA) {
   const log = new SeedLog(driver.user, vehicle);
-  recordSchedule(log, MARIA, buildSchedule(MARIA, server.clock.now(), dayCount));
+  recordSchedule(log, profile, buildSchedule(profile, server.clock.now(), dayCount));
   await log.uploadEvents(driver, server.clock.now());
 }
 

@@ -39,3 +39,7 @@ export function setMembership<Item>(items: Item[], item: Item, isMember: boolean
   const otherItems = items.filter((other) => other !== item);
   return isMember ? [...otherItems, item] : otherItems;
 }
+
+export function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {
+  return items.slice(1).map((item, index) => [items[index] as Item, item]);
+}

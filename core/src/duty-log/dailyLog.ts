@@ -64,7 +64,8 @@ export function roundGridTotals(totalsMs: Record<GridRow, number>): Record<GridR
   return roundedTotalsMs;
 }
 
-function listEntries(timeline: StatusEvent[], day: Interval, nowMs: number): LogEntry[] {
+/** Lists the parts of the statuses that lie within `day`. The last status ends at `nowMs`. */
+export function listLogEntries(timeline: StatusEvent[], day: Interval, nowMs: number): LogEntry[] {
   return timeline.flatMap((event, index) => {
     const nextEvent = timeline[index + 1];
     const startMs = Date.parse(event.startAt);
@@ -111,7 +112,7 @@ export function buildDailyLog(storedEvents: DutyEvent[], date: string, calendar:
   const events = resolveEvents(storedEvents);
   const day = getDayInterval(date, calendar);
   const timeline = buildTimeline(events);
-  const entries = listEntries(timeline, day, nowMs);
+  const entries = listLogEntries(timeline, day, nowMs);
   const dayEvents = selectEventsWithin(events, day).sort(compareEvents);
 
   return {
@@ -140,7 +141,7 @@ export function listDayHours(events: DutyEvent[], dates: string[], calendar: Cal
   const timeline = buildTimeline(events);
   return dates.flatMap((date) => {
     const day = getDayInterval(date, calendar);
-    const entries = listEntries(selectStatusesInRange(timeline, toTimeRange(day)), day, nowMs);
+    const entries = listLogEntries(selectStatusesInRange(timeline, toTimeRange(day)), day, nowMs);
     if (entries.length === 0) return [];
     const totalsMs = roundGridTotals(sumByGridRow(entries));
     return {

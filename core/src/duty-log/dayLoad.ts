@@ -35,9 +35,12 @@ export function getDayLoad(day: DailyLog): DayLoad {
   };
 }
 
-/** 49 CFR 395.8(d): a day with driving names its trailer and its shipping document. */
-export function isLoadIncomplete(day: DailyLog): boolean {
+/** 49 CFR 395.8(d): a day with driving names its trailer and its shipping document. A correction can confirm that it had none. */
+export function listMissingLoadFields(day: DailyLog): ('trailers' | 'shippingDocument')[] {
+  if (day.totalsMs.D === 0 || day.events.some(({ status }) => status === 'LOAD_CORRECTION')) return [];
   const { trailerNumbers, shippingDocuments } = getDayLoad(day);
-  const isCorrected = day.events.some(({ status }) => status === 'LOAD_CORRECTION');
-  return day.totalsMs.D > 0 && !isCorrected && (trailerNumbers.length === 0 || shippingDocuments.length === 0);
+  const fields: ('trailers' | 'shippingDocument')[] = [];
+  if (trailerNumbers.length === 0) fields.push('trailers');
+  if (shippingDocuments.length === 0) fields.push('shippingDocument');
+  return fields;
 }

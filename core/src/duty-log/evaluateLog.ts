@@ -1,8 +1,8 @@
-import { buildHosLog, evaluateHos, getHosState } from '../hos';
+import { buildHosLog, evaluateHos, findHoursReturnMs, getHosState } from '../hos';
 import type { HosResult } from '../hos/types';
 import type { DriverSummary } from '../schemas';
 import type { LogSettings } from '../settings';
-import { DAY_MS } from '../time';
+import { DAY_MS, toTimestamp } from '../time';
 import { listWaitingDates } from './certification';
 import { buildHosInput } from './hosInput';
 import { findStatusAt, type StatusEvent, type TimelineEvent } from './timeline';
@@ -32,11 +32,15 @@ export function summarizeLog(
   events: TimelineEvent[],
   settings: LogSettings,
   nowMs: number,
-): Omit<DriverSummary, 'driver' | 'lastSyncedAt'> {
+): Omit<DriverSummary, 'driver' | 'lastSyncedAt' | 'vehicleId' | 'town' | 'findingCount'> {
   const input = buildHosInput(events, settings, nowMs);
-  const { remainingMs, usage } = getHosState(buildHosLog(input));
+  const hos = getHosState(buildHosLog(input));
+  const { remainingMs, usage } = hos;
+  const currentStatus = findStatusAt(input.events, input.evaluatedAt) ?? null;
+  const hoursReturnMs = currentStatus && findHoursReturnMs(hos, currentStatus.status, nowMs);
   return {
-    currentStatus: findStatusAt(input.events, input.evaluatedAt) ?? null,
+    currentStatus,
+    hoursReturnAt: hoursReturnMs ? toTimestamp(hoursReturnMs) : null,
     remainingMs,
     cycleRule: usage.rules.cycleRule,
     exemptions: usage.rules.exemptions,

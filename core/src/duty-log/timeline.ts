@@ -34,7 +34,7 @@ export function compareEvents(left: TimelineEvent, right: TimelineEvent): number
   return compareText(left.startAt, right.startAt) || left.seq - right.seq || compareText(left.id, right.id);
 }
 
-function isActiveStatusEvent<Event extends TimelineEvent>(event: Event): event is StatusEvent<Event> {
+export function isActiveStatusEvent<Event extends TimelineEvent>(event: Event): event is StatusEvent<Event> {
   return event.recordState === 'active' && isDutyStatus(event.status);
 }
 

@@ -1,4 +1,4 @@
-import { filterLogRequiredDates, isLoadIncomplete, isWhollyImported } from '../duty-log';
+import { filterLogRequiredDates, findLogProblems, type LogProblems } from '../duty-log';
 import type { FaultCode } from '../eld-fields';
 import type { UnidentifiedDrive } from '../schemas';
 import { addDays, listDates } from '../time';
@@ -6,10 +6,7 @@ import type { EldReport } from './buildEldReport';
 import { buildReportDay } from './reportDay';
 
 /** What an officer would find in a report whose last day is today. */
-export interface ReadinessProblems {
-  uncertifiedDates: string[];
-  /** Past days with driving, but without a trailer or a shipping document. */
-  incompleteDates: string[];
+export interface ReadinessProblems extends LogProblems {
   missingFields: ('truck' | 'trailers' | 'shippingDocument')[];
   faults: FaultCode[];
   unexplainedDrives: UnidentifiedDrive[];
@@ -18,9 +15,6 @@ export interface ReadinessProblems {
 export function findReadinessProblems(report: EldReport): ReadinessProblems {
   const { firstDate, lastDate, current, drives, events, settings, nowMs } = report;
   const today = buildReportDay(report, lastDate);
-  const pastDays = filterLogRequiredDates(events, listDates(firstDate, addDays(lastDate, -1)), settings, nowMs)
-    .map((date) => buildReportDay(report, date))
-    .filter((day) => !isWhollyImported(day));
 
   const missingFields: ReadinessProblems['missingFields'] = [];
   if (!current.load?.vehicleId) missingFields.push('truck');
@@ -28,10 +22,7 @@ export function findReadinessProblems(report: EldReport): ReadinessProblems {
   if (needsLogToday && today.trailerNumbers.length === 0) missingFields.push('trailers');
   if (needsLogToday && today.shippingDocuments.length === 0) missingFields.push('shippingDocument');
   return {
-    uncertifiedDates: pastDays
-      .filter(({ entries, isCertified }) => entries.length > 0 && !isCertified)
-      .map(({ date }) => date),
-    incompleteDates: pastDays.filter(isLoadIncomplete).map(({ date }) => date),
+    ...findLogProblems(events, listDates(firstDate, addDays(lastDate, -1)), settings, nowMs),
     missingFields,
     faults: today.faults,
     unexplainedDrives: drives.filter(({ explanation }) => explanation === ''),

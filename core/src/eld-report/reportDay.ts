@@ -1,6 +1,7 @@
 import {
   buildDailyLog,
   compareEvents,
+  filterEventsForDay,
   getAppliedRules,
   getDayLoad,
   isForeignRecord,
@@ -87,7 +88,8 @@ export function isLoadEvent({ status, trailerNumbers, shippingDocument }: DutyEv
   return status === 'LOAD_CORRECTION' || (status === 'EQUIPMENT_CHANGE' && trailerNumbers + shippingDocument !== '');
 }
 
-export function buildReportDay(report: EldReport, date: string): ReportDay {
+export function buildReportDay(wholeReport: EldReport, date: string): ReportDay {
+  const report = { ...wholeReport, events: filterEventsForDay(wholeReport.events, date, wholeReport.settings) };
   const { driver, settings, events, nowMs } = report;
   const day = buildDailyLog(events, date, settings, nowMs);
   const faultEvents = listEldFaultEvents(report, day);

@@ -8,6 +8,14 @@ type Instant = number | string;
 
 export const FULL_DATE: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric' };
 
+const DATE_TIME: Intl.DateTimeFormatOptions = {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+};
+
 // Memoized because creating an Intl formatter is slow on Hermes.
 const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
 const numberFormatCache = new Map<string, Intl.NumberFormat>();
@@ -111,13 +119,11 @@ export class Formatter {
   }
 
   formatDateTime(instant: Instant): string {
-    return this.formatInstant(instant, {
-      weekday: 'short',
-      month: 'short',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-    });
+    return this.formatInstant(instant, DATE_TIME);
+  }
+
+  formatZonedDateTime(instant: Instant): string {
+    return this.formatInstant(instant, { ...DATE_TIME, timeZoneName: 'short' });
   }
 
   formatFullDateTime(instant: Instant): string {

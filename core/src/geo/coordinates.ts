@@ -26,3 +26,10 @@ export function roundCoordinates({ lat, lon }: Coordinates, decimalCount: number
 export function getCoordinates({ lat, lon }: { lat: number | null; lon: number | null }): Coordinates | undefined {
   return lat === null || lon === null ? undefined : { lat, lon };
 }
+
+/** The usual ratio of road distance to straight distance in North America. */
+const ROAD_CIRCUITY = 1.2;
+
+export function estimateRoadMiles(from: Coordinates, to: Coordinates): number {
+  return Math.round(getDistanceMiles(from, to) * ROAD_CIRCUITY);
+}

@@ -2,7 +2,7 @@ import anyAscii from 'any-ascii';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { compareText } from '../collections';
-import { getBearingDegrees, getDistanceMiles, type Coordinates } from './coordinates';
+import { getBearingDegrees, getCoordinates, getDistanceMiles, type Coordinates } from './coordinates';
 // Contains data from GeoNames (https://www.geonames.org), licensed under CC BY 4.0; filtered and reformatted.
 import townRows from './towns-over-5000.json';
 
@@ -95,4 +95,10 @@ export function searchTowns(text: string): (Coordinates & { name: string })[] {
     .filter((_town, index) => keys[index]?.startsWith(searchKey))
     .map(([name, jurisdiction, lat, lon]) => ({ name: `${name}, ${jurisdiction}`, lat, lon }))
     .sort((left, right) => left.name.length - right.name.length || compareText(left.name, right.name));
+}
+
+/** Names the town of a log event or, without coordinates, returns what the driver typed. */
+export function formatEventTown(event: { lat: number | null; lon: number | null; locationText: string }): string {
+  const coordinates = getCoordinates(event);
+  return coordinates ? formatTown(coordinates) : event.locationText;
 }

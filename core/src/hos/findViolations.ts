@@ -56,3 +56,15 @@ export function findViolations(log: HosLog): HosViolation[] {
     .sort((left, right) => left.startMs - right.startMs)
     .map(({ rule, startMs }) => ({ rule, startedAt: toTimestamp(startMs) }));
 }
+
+/** Sums the driving from the start of a violation until its clock is positive again. */
+export function sumDrivingOverLimitMs(log: HosLog, { rule, startedAt }: HosViolation): number {
+  const violationMs = Date.parse(startedAt);
+  let drivingMs = 0;
+  for (const { status, startMs, endMs } of listStatusIntervals(log)) {
+    if (endMs <= violationMs) continue;
+    if (startMs > violationMs && filterExhaustedRules([rule], getUsageAt(log, startMs)).length === 0) break;
+    if (status === 'D') drivingMs += endMs - Math.max(startMs, violationMs);
+  }
+  return drivingMs;
+}

@@ -26,6 +26,8 @@ export interface TripPlan {
   longRestMs: number;
   steps: StatusInterval[];
   arrivalMs: number;
+  /** The log with the trip added. */
+  log: HosLog;
 }
 
 function endExemptions(input: HosInput, exemptions: HosExemption[]): HosInput {
@@ -82,7 +84,13 @@ export function listTripPlans(log: HosLog, request: TripRequest): TripPlan[] {
     const plan = searchTrip(log, request, kinds, Math.min(...plans.map(({ arrivalMs }) => arrivalMs)));
     if (!plan) continue;
     const longRestMs = (kinds.hasRestart ? rules.restartMs : null) ?? rules.ruleSet.resetMs;
-    plans.push({ strategy, longRestMs, steps: listPlanSteps(plan.log, log.endMs), arrivalMs: plan.log.endMs });
+    plans.push({
+      strategy,
+      longRestMs,
+      steps: listPlanSteps(plan.log, log.endMs),
+      arrivalMs: plan.log.endMs,
+      log: plan.log,
+    });
   }
   return plans.sort((left, right) => left.arrivalMs - right.arrivalMs);
 }

@@ -28,3 +28,10 @@ export function listPendingRests(hos: HosState, currentStatus: DutyStatus): Pend
 export function getRestEndMs(nowMs: number, remainingMs: number): number {
   return roundUpToMinute(nowMs + remainingMs);
 }
+
+/** Returns when a rest in progress gives a new shift: after a reset or, with the cycle used up, after a restart. */
+export function findHoursReturnMs(hos: HosState, currentStatus: DutyStatus, nowMs: number): number | undefined {
+  const neededKind = hos.remainingMs.cycle === 0 ? 'restart' : 'reset';
+  const rest = listPendingRests(hos, currentStatus).find(({ kind }) => kind === neededKind);
+  return rest && getRestEndMs(nowMs, rest.remainingMs);
+}

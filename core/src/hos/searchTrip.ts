@@ -36,11 +36,11 @@ export interface PartialPlan extends TripRequest {
 }
 
 /** Driving beyond this shift needs a reset or the rest of a pair, and then a whole one for each further driving limit. */
-function getMinimumRestMs(
+export function getMinimumRestMs(
   log: HosLog,
   { remainingMs, limitMs, usage }: HosState,
   drivingMs: number,
-  kinds: RestKinds,
+  kinds: Pick<RestKinds, 'hasSplit'>,
 ): number {
   const shiftLeftMs = Math.min(remainingMs.drive, remainingMs.window ?? Infinity, remainingMs.onDuty ?? Infinity);
   if (drivingMs <= shiftLeftMs) return 0;

@@ -11,7 +11,16 @@ import {
   type DvirPart,
   type DvirWithDefects,
 } from '../schemas';
-import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact, type Markup } from './html';
+import {
+  markup,
+  renderDocument,
+  renderFacts,
+  renderTable,
+  type DocumentContext,
+  type Fact,
+  type Markup,
+  type TextContext,
+} from './html';
 
 /** A report that version 1.0 stored on this phone has no header until the server's copy arrives. */
 function getHeader(dvir: Dvir, { account, vehicles }: DocumentContext): DvirHeader {
@@ -32,10 +41,7 @@ export function listDvirFacts(dvir: Dvir, context: DocumentContext): Fact[] {
   return facts.filter(([, value]) => value !== '');
 }
 
-export function listDefectSignatures(
-  defect: Defect,
-  { t, formatter }: Pick<DocumentContext, 't' | 'formatter'>,
-): string[] {
+export function listDefectSignatures(defect: Defect, { t, formatter }: TextContext): string[] {
   const describeSignature = (
     kind: 'certification' | 'review',
     { signerName, signedAt, note, repairedBy }: DefectSignature,
@@ -69,7 +75,7 @@ function renderParts(title: string, parts: DvirPart[], defects: Defect[], contex
   return markup`<h2>${title}</h2>${renderTable([t('dvir.part'), t('dvir.condition'), t('status.note')], rows)}`;
 }
 
-export function buildDvirHtml(dvir: DvirWithDefects, context: DocumentContext): string {
+export function renderDvirPage(dvir: DvirWithDefects, context: DocumentContext): Markup {
   const { t } = context;
   const { carrierName, dotNumber, unitNumber, trailers } = getHeader(dvir, context);
   const defectsByTrailer = groupBy(dvir.defects, (defect) =>
@@ -89,12 +95,16 @@ export function buildDvirHtml(dvir: DvirWithDefects, context: DocumentContext): 
       ),
     ),
   ];
-  return renderDocument(markup`
+  return markup`
     <h1>${t('dvir.reportTitle')}</h1>
     ${renderFacts([[t('company.name'), carrierName], [t('company.dotNumber'), dotNumber], ...listDvirFacts(dvir, context)])}
     ${tables}
     <p>${t('dvir.signature')}: ${dvir.driverName}</p>
     <svg width="240" viewBox="0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}">
       <path d="${dvir.signature}" fill="none" stroke="currentColor" stroke-width="4" />
-    </svg>`);
+    </svg>`;
+}
+
+export function buildDvirHtml(dvir: DvirWithDefects, context: DocumentContext): string {
+  return renderDocument(renderDvirPage(dvir, context));
 }

@@ -19,6 +19,8 @@ export interface DocumentContext {
   eldRegistration: EldRegistration | null;
 }
 
+export type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
+
 export type Fact = [label: string, value: string];
 
 const STYLE = `
@@ -30,6 +32,7 @@ const STYLE = `
   table { width: 100%; border-collapse: collapse; margin: 10pt 0; font-size: 8.5pt }
   th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; border-bottom: 1px solid ${PAPER_COLOR.border} }
   tr { break-inside: avoid }
+  img { max-width: 100%; max-height: 8.5in }
   dl { display: grid; grid-template-columns: repeat(4, 1fr); gap: 5pt 8pt }
   dt, th { color: ${PAPER_COLOR.secondaryText}; font-size: 7.5pt; font-weight: normal }
   dd { margin: 0; font-size: 9pt; font-weight: 600 }
@@ -49,7 +52,7 @@ export function renderFacts(facts: Fact[]): Markup {
   return markup`<dl>${facts.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
-export function renderTable(headers: string[], rows: string[][]): Markup {
+export function renderTable(headers: string[], rows: Content[][]): Markup {
   const headerRow = markup`<tr>${headers.map((header) => markup`<th>${header}</th>`)}</tr>`;
   const bodyRows = rows.map((cells) => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`);
   return markup`<table><thead>${headerRow}</thead><tbody>${bodyRows}</tbody></table>`;

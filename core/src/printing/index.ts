@@ -1,3 +1,4 @@
+export * from './describeMalfunction';
 export * from './dvirHtml';
 export * from './gridGeometry';
 export * from './html';

@@ -65,27 +65,37 @@ function renderEventTable(lines: EventLine[], { t }: ReportContext): Markup {
   );
 }
 
-/** Renders one page for each day of the report that has a log, and one for the unidentified driving. */
-export function renderLogPages(context: ReportContext): Markup[] {
+/** Returns no page for a day without a log. */
+export function renderDayPages(date: string, context: ReportContext): Markup[] {
   const { t, formatter, report } = context;
-  const driverName = getFullName(report.driver);
-  const days = listDates(report.firstDate, report.lastDate).map((date) => buildReportDay(report, date));
-  const pages = days
-    .filter(({ entries }) => entries.length > 0)
-    .map(
-      (day) => markup`
-      <section>
-        <h1>${joinDetails(t('officer.pdfTitle'), driverName, formatter.formatDate(day.date, FULL_DATE))}</h1>
-        ${renderFacts(listHeaderFacts(day, context))}${renderGrid(day, getDayRule(day.date, report.settings).timezone)}
-        ${renderEventTable(listEventLines(day, context), context)}
-      </section>`,
-    );
-  if (report.drives.length === 0) return pages;
-
-  const unidentifiedPage = markup`
+  const day = buildReportDay(report, date);
+  if (day.entries.length === 0) return [];
+  return [
+    markup`
     <section>
-      <h1>${joinDetails(t('officer.unidentifiedPdfTitle'), driverName)}</h1>
+      <h1>${joinDetails(t('officer.pdfTitle'), getFullName(report.driver), formatter.formatDate(date, FULL_DATE))}</h1>
+      ${renderFacts(listHeaderFacts(day, context))}${renderGrid(day, getDayRule(date, report.settings).timezone)}
+      ${renderEventTable(listEventLines(day, context), context)}
+    </section>`,
+  ];
+}
+
+export function renderUnidentifiedPages(context: ReportContext): Markup[] {
+  const { t, report } = context;
+  if (report.drives.length === 0) return [];
+  return [
+    markup`
+    <section>
+      <h1>${joinDetails(t('officer.unidentifiedPdfTitle'), getFullName(report.driver))}</h1>
       ${renderEventTable(listUnidentifiedLines(context), context)}
-    </section>`;
-  return [...pages, unidentifiedPage];
+    </section>`,
+  ];
+}
+
+export function renderLogPages(context: ReportContext): Markup[] {
+  const { firstDate, lastDate } = context.report;
+  return [
+    ...listDates(firstDate, lastDate).flatMap((date) => renderDayPages(date, context)),
+    ...renderUnidentifiedPages(context),
+  ];
 }

@@ -1,9 +1,7 @@
 import type { TFunction } from 'i18next';
 import { FULL_DATE, joinDetails } from '../formatting';
 import type { ServiceRecord, ServiceStatus } from '../schemas';
-import type { DocumentContext } from './html';
-
-type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
+import type { TextContext } from './html';
 
 export function describeServiceRecord(t: TFunction, { part, name }: ServiceRecord): string {
   return part ? `${t(`dvir.parts.${part}`)}: ${name}` : name;

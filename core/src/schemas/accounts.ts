@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { JURISDICTION_NAMES } from '../geo/jurisdictionNames';
 import { annotationSchema } from './dutyEvents';
-import { buildTextSchema, idSchema, namedLocationSchema, timestampSchema } from './fields';
+import { buildTextSchema, dateSchema, idSchema, namedLocationSchema, timestampSchema } from './fields';
 import { ALLOWABLE_EXEMPTIONS, CYCLE_RULES } from './hosRules';
 import { buildSettingChangesSchema } from './settingChanges';
 import { terminalSchema, TIMEZONES } from './terminals';
@@ -57,7 +57,14 @@ export const companyProfileSchema = z.object({
 const specialStatusSettingsSchema = z.object({ allowsPersonalConveyance: z.boolean(), allowsYardMoves: z.boolean() });
 export type SpecialStatusSettings = z.infer<typeof specialStatusSettingsSchema>;
 
-export const companySettingsSchema = companyProfileSchema.extend(specialStatusSettingsSchema.shape);
+export const INSPECTION_REQUIREMENTS = ['none', 'pre', 'post', 'both'] as const;
+
+export const companySettingsSchema = companyProfileSchema.extend({
+  ...specialStatusSettingsSchema.shape,
+  requiredInspections: z.enum(INSPECTION_REQUIREMENTS),
+  /** More personal conveyance in one log day is a finding. */
+  maxPersonalMiles: z.int().min(1).max(1000),
+});
 export type CompanySettings = z.infer<typeof companySettingsSchema>;
 
 const previousCycleRuleSchema = z.object({
@@ -68,6 +75,8 @@ const previousCycleRuleSchema = z.object({
 export type PreviousCycleRule = z.infer<typeof previousCycleRuleSchema>;
 
 export const companySchema = companySettingsSchema.extend({
+  requiredInspections: companySettingsSchema.shape.requiredInspections.default('none'),
+  maxPersonalMiles: companySettingsSchema.shape.maxPersonalMiles.default(50),
   id: idSchema,
   /** Oldest first. Past time is judged by the rule that applied then. */
   previousCycleRules: z.array(previousCycleRuleSchema),
@@ -115,7 +124,20 @@ export const userSettingsSchema = driverSettingsSchema.extend({
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
+const personalDetailsSchema = z.object({
+  phoneNumber: z
+    .string()
+    .trim()
+    .regex(/^(\+?[ (]*(\d[ ().-]*){7,15})?$/, 'invalid_phone_number')
+    .max(30, 'invalid_phone_number')
+    .optional(),
+  licenseExpiresOn: dateSchema.nullish(),
+  medicalCardExpiresOn: dateSchema.nullish(),
+});
+
 export const userSchema = userSettingsSchema.extend({
+  ...personalDetailsSchema.shape,
+  receivesMorningSummary: z.boolean().optional(),
   // The phone stores users, so a field that a released version lacks needs a default.
   terminalId: driverSettingsSchema.shape.terminalId.default(null),
   cycleRule: driverSettingsSchema.shape.cycleRule.default(null),
@@ -160,15 +182,20 @@ export const newUserSchema = z.object({
 });
 export type NewUser = z.infer<typeof newUserSchema>;
 
-export const identitySchema = newUserSchema.pick({
-  firstName: true,
-  lastName: true,
-  licenseNumber: true,
-  licenseState: true,
-});
+export const identitySchema = newUserSchema
+  .pick({
+    firstName: true,
+    lastName: true,
+    licenseNumber: true,
+    licenseState: true,
+  })
+  .extend(personalDetailsSchema.shape);
 
 /** The fields that users change themselves. */
-export const profileSchema = newUserSchema.omit({ email: true, password: true }).partial();
+export const profileSchema = newUserSchema
+  .omit({ email: true, password: true })
+  .extend({ ...personalDetailsSchema.shape, receivesMorningSummary: z.boolean() })
+  .partial();
 export type Profile = z.infer<typeof profileSchema>;
 
 export const newDriverSchema = newUserSchema.required({ licenseNumber: true, licenseState: true });

@@ -42,6 +42,11 @@ export const driverSummarySchema = z.object({
   /** Among the last 14 completed days. */
   uncertifiedDates: z.array(dateSchema),
   lastSyncedAt: timestampSchema.nullable(),
+  /** When the rest in progress gives a new shift. */
+  hoursReturnAt: timestampSchema.nullable(),
+  vehicleId: idSchema.nullable(),
+  town: z.string().nullable(),
+  findingCount: z.int(),
 });
 export type DriverSummary = z.infer<typeof driverSummarySchema>;
 
@@ -89,16 +94,24 @@ export const dutyLogRoutes = {
   }),
 };
 
+export const DRIVER_ORDERS = ['name', 'status', 'mostHours', 'fewestHours', 'findings'] as const;
+export const DRIVER_GROUPS = ['all', 'driving', 'onDuty', 'resting', 'lowHours', 'withFindings'] as const;
+
+const driverFilterSchema = z.object({
+  search: buildTextSchema(0, 60).default(''),
+  order: z.enum(DRIVER_ORDERS).default('name'),
+  /** `lowHours` is less than 2 hours of driving, not counting the break. */
+  group: z.enum(DRIVER_GROUPS).default('all'),
+});
+export type DriverFilter = z.infer<typeof driverFilterSchema>;
+
 export const driverRoutes = {
   list: defineRoute({
     method: 'GET',
     path: '/drivers',
     summary: 'List 50 drivers with their status and remaining hours',
     access: MANAGING_ROLES,
-    query: z.object({
-      offset: offsetSchema,
-      search: buildTextSchema(0, 60).default(''),
-    }),
+    query: driverFilterSchema.extend({ offset: offsetSchema }),
     response: z.object({ items: z.array(driverSummarySchema), nextOffset: nextOffsetSchema }),
   }),
   get: defineRoute({

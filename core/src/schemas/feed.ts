@@ -3,6 +3,7 @@ import { ACCESS_LEVELS, ALL_ROLES } from './accounts';
 import { dutyEventSchema } from './dutyEvents';
 import { logChangesSchema } from './dutyLogRoutes';
 import { idSchema, timestampSchema } from './fields';
+import { messageSchema } from './messages';
 import { defineRoute } from './routeContract';
 import { accountWithPinSchema, fleetSchema, managerAlertsSchema, pullFieldsSchema, serverInfoSchema } from './snapshot';
 
@@ -37,7 +38,9 @@ export type FeedQuery = z.infer<typeof feedQuerySchema>;
 const fleetUpdateSchema = fleetSchema.extend({ equipmentVehicleIds: z.array(idSchema) });
 export type FleetUpdate = z.infer<typeof fleetUpdateSchema>;
 
-const logPageSchema = logChangesSchema.pick({ events: true, violations: true, editRequests: true });
+const logPageSchema = logChangesSchema
+  .pick({ events: true, violations: true, editRequests: true })
+  .extend({ messages: z.array(messageSchema).default([]) });
 export type LogPage = z.infer<typeof logPageSchema>;
 
 /** A vehicle's totals at the last event that any phone recorded while linked to it. They are null during PC. */

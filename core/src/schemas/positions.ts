@@ -38,6 +38,8 @@ const vehicleLocationSchema = z.object({
   status: z.enum(DUTY_STATUSES).nullable(),
   trailerNumbers: z.string().optional(),
   shippingDocument: z.string().optional(),
+  /** The start of the present stop. It is not disclosed during personal conveyance. */
+  stoppedAt: timestampSchema.nullish(),
   /** The last plausible position, rounded to one decimal from personal conveyance until the next move outside it. */
   position: positionSchema.pick({ at: true, lat: true, lon: true, speedMph: true, isPersonal: true }).nullable(),
 });
@@ -59,7 +61,7 @@ export const tripSchema = z.object({
 });
 export type Trip = z.infer<typeof tripSchema>;
 
-const MAX_ROUTE_MS = 31 * DAY_MS;
+export const MAX_ROUTE_MS = 31 * DAY_MS;
 
 export const positionRoutes = {
   upload: defineRoute({

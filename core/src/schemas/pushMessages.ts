@@ -15,6 +15,10 @@ const SUBJECT_KINDS = [
   'ownEquipment',
   'ownLogImport',
   'ownAccount',
+  'ownMessage',
+  'message',
+  'shipment',
+  'stop',
   'vehicle',
   'editRequest',
   'driverLog',
@@ -28,7 +32,7 @@ const SUBJECT_KINDS = [
   'logImport',
 ] as const;
 
-/** What a notification is about. The id of `hours` and of a log is the driver's; a log also has its `date`. */
+/** What a notification is about. The id of `hours`, of a log and of a message is the driver's, and that of a shipment its number; a log also has its `date`. */
 export const notificationSubjectSchema = z.object({
   kind: z.enum(SUBJECT_KINDS),
   id: z.string(),
@@ -47,6 +51,8 @@ export const pushMessageSchema = z.object({
   subject: notificationSubjectSchema.optional().catch(undefined),
   /** The app route of `subject`. */
   path: z.string(),
+  /** Set for the relay, on a message to a driver who is moving or in the sleeper berth. */
+  isSilent: z.boolean().optional(),
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS, SECOND_MS } from '../time';
 import { ALL_ROLES, DRIVING_ROLES, MANAGING_ROLES } from './accounts';
 import { dateRangeSchema } from './dutyLogRoutes';
 import {
@@ -32,6 +33,20 @@ export const safetyReportSchema = z.object({
   clipKey: idSchema.nullable().default(null),
 });
 export type SafetyReport = z.infer<typeof safetyReportSchema>;
+
+/** A speed trace covers this long on each side of its event. */
+export const SPEED_TRACE_MARGIN_MS = 30 * SECOND_MS;
+/** How long a phone keeps the engine's speeds. */
+export const SPEED_HISTORY_MS = 8 * DAY_MS;
+
+export const speedTraceSchema = z.object({
+  eventId: idSchema,
+  samples: z
+    .array(z.object({ at: timestampSchema, speedMph: speedSchema }))
+    .min(1)
+    .max(200),
+});
+export type SpeedTrace = z.infer<typeof speedTraceSchema>;
 
 const eventNoteSchema = z.object({
   kind: z.enum(['comment', 'coaching']),
@@ -91,6 +106,16 @@ export const safetyRoutes = {
       offset: offsetSchema,
     }),
     response: z.object({ items: z.array(safetyEventSchema), nextOffset: nextOffsetSchema }),
+  }),
+  addSpeedTrace: defineRoute({
+    method: 'POST',
+    path: '/speed-traces',
+    summary:
+      "Add the engine's speeds around a safety event of a truck that the caller has used. The first upload stays.",
+    access: DRIVING_ROLES,
+    allowsDeactivatedUser: true,
+    body: speedTraceSchema,
+    response: emptyObjectSchema,
   }),
   listRates: defineRoute({
     method: 'GET',

@@ -63,7 +63,7 @@ const readingSummarySchema = z.object({
 });
 export type ReadingSummary = z.infer<typeof readingSummarySchema>;
 
-const sensorRecordSchema = readingSummarySchema.extend({
+export const sensorRecordSchema = readingSummarySchema.extend({
   ...periodSchema.shape,
   sensor: z.object({ vehicleId: idSchema, name: z.string(), serial: z.string() }),
   /** Of this door or, for a temperature, of each door of the same truck or trailer. */

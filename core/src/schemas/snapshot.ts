@@ -3,11 +3,12 @@ import { ACCESS_LEVELS, ALL_ROLES, companySchema, userSchema } from './accounts'
 import { deviceSchema } from './devices';
 import { defectSchema } from './dvirs';
 import { idSchema, timestampSchema } from './fields';
+import { FINDING_KINDS } from './findings';
 import { editRequestSchema } from './logEdits';
 import { dueServiceSchema } from './maintenance';
 import { malfunctionSchema } from './malfunctions';
 import { defineRoute } from './routeContract';
-import { safetyEventSchema } from './safetyEvents';
+import { safetyEventSchema, safetyReportSchema } from './safetyEvents';
 import { sensorLimitsSchema, sensorStateSchema } from './sensors';
 import { supportChannelsSchema } from './support';
 import { eldRegistrationSchema } from './transfers';
@@ -34,6 +35,8 @@ const equipmentStateSchema = z.object({
   recentUnassignedDrives: z.array(unidentifiedDriveSchema).default([]),
   /** Lets the phone that recorded a drive learn that it was claimed. */
   claimedDriveIds: z.array(idSchema).default([]),
+  /** The recent collisions whose speeds no phone has sent yet. */
+  speedRequests: z.array(safetyReportSchema.pick({ id: true, vehicleId: true, at: true })).default([]),
 });
 export type EquipmentState = z.infer<typeof equipmentStateSchema>;
 
@@ -57,6 +60,9 @@ export const managerAlertsSchema = z.object({
   openUnassignedDrives: z.array(driveSchema).default([]),
   dueServices: z.array(dueServiceSchema).default([]),
   activeMalfunctions: z.array(malfunctionSchema).default([]),
+  /** Of the open findings, the most urgent kind first. */
+  findingCounts: z.array(z.object({ kind: z.enum(FINDING_KINDS), count: z.int() })).default([]),
+  unreadMessageCount: z.int().default(0),
 });
 export type ManagerAlerts = z.infer<typeof managerAlertsSchema>;
 export const NO_ALERTS: ManagerAlerts = managerAlertsSchema.parse({});

@@ -31,6 +31,7 @@ export function applyFleetUpdate(fleet: Fleet, update: FleetUpdate): Fleet {
     pendingSensorLimits: [...fleet.pendingSensorLimits.filter(isDeviceKept), ...update.pendingSensorLimits],
     defects: [...fleet.defects.filter(isKept), ...update.defects].sort(compareDefects),
     recentUnassignedDrives: [...fleet.recentUnassignedDrives.filter(isKept), ...update.recentUnassignedDrives],
+    speedRequests: [...fleet.speedRequests.filter(isKept), ...update.speedRequests],
     claimedDriveIds: [...claimedDriveIds].slice(-MAX_CLAIMED_DRIVE_COUNT),
   };
 }

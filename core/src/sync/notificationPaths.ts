@@ -5,6 +5,10 @@ export type NotificationPath =
   | '/account-activity'
   | `/manager/vehicles/${string}`
   | '/driver/home'
+  | '/driver/messages'
+  | '/manager/map'
+  | `/manager/messages/${string}`
+  | `/manager/shipment?number=${string}`
   | '/driver/violations'
   | '/driver/dvir'
   | '/driver/sensors'
@@ -28,6 +32,14 @@ export function getNotificationPath({ kind, id, date = '' }: NotificationSubject
     case 'hours':
     case 'ownEquipment':
       return '/driver/home';
+    case 'ownMessage':
+      return '/driver/messages';
+    case 'message':
+      return `/manager/messages/${id}`;
+    case 'shipment':
+      return `/manager/shipment?number=${encodeURIComponent(id)}`;
+    case 'stop':
+      return '/manager/map';
     case 'ownAccount':
       return '/account-activity';
     case 'vehicle':

@@ -30,6 +30,10 @@ export function roundUpToMinute(valueMs: number): number {
   return Math.ceil(valueMs / MINUTE_MS) * MINUTE_MS;
 }
 
+export function roundUpToHour(valueMs: number): number {
+  return Math.ceil(valueMs / HOUR_MS) * HOUR_MS;
+}
+
 /** An interval in the form that records use. */
 export interface TimeRange {
   startAt: string;

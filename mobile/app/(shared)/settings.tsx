@@ -1,12 +1,21 @@
-import { canDrive, getFullName, joinDetails } from '@dutyline/core';
+import { canDrive, canManage, findingRoutes, getFullName, joinDetails } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountSheet } from '../../src/components/account/DeleteAccountSheet';
 import { EmailSheet } from '../../src/components/account/EmailSheet';
 import { LanguageButton } from '../../src/components/account/LanguageButton';
+import { MorningSummarySwitch } from '../../src/components/account/MorningSummarySwitch';
 import { PasswordSheet } from '../../src/components/account/PasswordSheet';
 import { ProfileSheet } from '../../src/components/account/ProfileSheet';
-import { Button, LinkRow, ListCard, ListRow, ScreenLayout, showToast } from '../../src/components/common';
+import {
+  Button,
+  LinkRow,
+  ListCard,
+  ListRow,
+  RequireAccess,
+  ScreenLayout,
+  showToast,
+} from '../../src/components/common';
 import { NewPinSheet } from '../../src/components/pin/NewPinSheet';
 import { BackgroundRecordingSwitch } from '../../src/components/recording/BackgroundRecordingSwitch';
 import { ARTICLE_IDS } from '../../src/constants/articles';
@@ -40,6 +49,11 @@ export default function SettingsScreen(): ReactNode {
         )}
       </ListCard>
       <BackgroundRecordingSwitch />
+      {canManage(user.role) && (
+        <RequireAccess route={findingRoutes.list}>
+          <MorningSummarySwitch />
+        </RequireAccess>
+      )}
       <ListCard title={t('help.sections.about')}>
         {ARTICLE_IDS.about.map((id) => (
           <LinkRow key={id} title={t(`articles.${id}.title`)} href={`/help/${id}`} />

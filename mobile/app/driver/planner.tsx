@@ -1,10 +1,14 @@
 import {
   buildHosInput,
   DAY_MS,
+  estimateDrivingMs,
+  estimateRoadMiles,
+  getCoordinates,
   HOUR_MS,
   MINUTE_MS,
   planTrip,
   roundUpToMinute,
+  type NamedLocation,
   type TripPlan,
   type TripRequest,
 } from '@dutyline/core';
@@ -12,18 +16,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
-  DateTimeField,
   FieldPair,
   FormFooter,
   FormTextField,
-  ListCard,
   ModalSheet,
   ScreenLayout,
   SegmentedControl,
-  SwitchRow,
+  TownField,
 } from '../../src/components/common';
+import { OptionalTimeField } from '../../src/components/planner/OptionalTimeField';
 import { TripPlanList } from '../../src/components/planner/TripPlanList';
 import { useAccount } from '../../src/hooks/useAccount';
+import { useCurrentFix } from '../../src/hooks/useCurrentFix';
+import { useRecentLog } from '../../src/hooks/useDriverLog';
 import { useLogSettings } from '../../src/hooks/useLogSettings';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useServices } from '../../src/hooks/useServices';
@@ -54,7 +59,7 @@ const schema = z
   ])
   .transform((fields): TripRequest => ({
     stopsMs: fields.stopsMs,
-    drivingMs: fields.basis === 'hours' ? fields.hours : roundUpToMinute((fields.miles / fields.speedMph) * HOUR_MS),
+    drivingMs: fields.basis === 'hours' ? fields.hours : estimateDrivingMs(fields.miles, fields.speedMph),
   }));
 
 export default function PlannerScreen(): ReactNode {
@@ -63,13 +68,20 @@ export default function PlannerScreen(): ReactNode {
   const { user } = useAccount();
   const settings = useLogSettings();
   const [deadlineMs, setDeadlineMs] = useState<number | null>(null);
+  const [departureMs, setDepartureMs] = useState<number | null>(null);
+  const [destination, setDestination] = useState<NamedLocation | null>(null);
+  const fix = useCurrentFix().data;
+  const lastLocatedEvent = useRecentLog().data?.events.findLast(({ lat }) => lat !== null);
+  const origin = fix ?? (lastLocatedEvent && getCoordinates(lastLocatedEvent));
   const [plans, setPlans] = useState<TripPlan[] | null>(null);
   const form = useSchemaForm({
     schema,
     defaultValues: { basis: 'miles', hours: '', miles: '', speedMph: '55', stopsMs: '' },
     async onSubmit(request) {
       const { events } = await readRecentLog(database, user.id, clock.now());
-      setPlans(planTrip(buildHosInput(events, settings, roundUpToMinute(clock.now())), request));
+      setPlans(
+        planTrip(buildHosInput(events, settings, roundUpToMinute(clock.now())), request, departureMs ?? undefined),
+      );
     },
   });
   const { control } = form;
@@ -89,6 +101,17 @@ export default function PlannerScreen(): ReactNode {
         value={basis}
         onChange={(value) => form.reset({ ...form.getValues(), basis: value })}
       />
+      {basis === 'miles' && origin && (
+        <TownField
+          label={t('dispatch.destination')}
+          value={destination}
+          hint={destination ? t('dispatch.estimateHint') : undefined}
+          onChange={(town) => {
+            setDestination(town);
+            form.setValue('miles', String(estimateRoadMiles(origin, town)), { shouldValidate: true });
+          }}
+        />
+      )}
       {basis === 'hours' ? (
         <FormTextField control={control} name="hours" label={t('planner.hours')} inputMode="decimal" />
       ) : (
@@ -105,23 +128,22 @@ export default function PlannerScreen(): ReactNode {
         placeholder="0"
         inputMode="decimal"
       />
-      <ListCard>
-        <SwitchRow
-          title={t('planner.hasDeadline')}
-          value={deadlineMs !== null}
-          onChange={(hasDeadline) =>
-            setDeadlineMs(hasDeadline ? Math.ceil(clock.now() / HOUR_MS) * HOUR_MS + DAY_MS : null)
-          }
-        />
-      </ListCard>
-      {deadlineMs !== null && (
-        <DateTimeField
-          label={t('planner.deadline')}
-          dateLabel={t('planner.deadlineDate')}
-          valueMs={deadlineMs}
-          onSelect={setDeadlineMs}
-        />
-      )}
+      <OptionalTimeField
+        title={t('planner.leavesLater')}
+        label={t('planner.startTime')}
+        dateLabel={t('planner.startDate')}
+        valueMs={departureMs}
+        initialLeadMs={HOUR_MS}
+        onChange={setDepartureMs}
+      />
+      <OptionalTimeField
+        title={t('planner.hasDeadline')}
+        label={t('planner.deadline')}
+        dateLabel={t('planner.deadlineDate')}
+        valueMs={deadlineMs}
+        initialLeadMs={DAY_MS}
+        onChange={setDeadlineMs}
+      />
       {plans && (
         <ModalSheet title={t('planner.result')} onClose={() => setPlans(null)}>
           <TripPlanList plans={plans} deadlineMs={deadlineMs} />

@@ -4,10 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { BadgeButton, Column, QueryView, Row, ScreenLayout } from '../../src/components/common';
+import { BadgeButton, Column, IconButton, QueryView, Row, ScreenLayout } from '../../src/components/common';
 import { DayTabs } from '../../src/components/inspection/DayTabs';
 import { OfficerDayView } from '../../src/components/inspection/OfficerDayView';
 import { PaperText } from '../../src/components/inspection/PaperText';
+import { RoadsideDocumentsSheet } from '../../src/components/inspection/RoadsideDocumentsSheet';
 import { PinSheet } from '../../src/components/pin/PinSheet';
 import { RoadsideTransferButton } from '../../src/components/transfers/RoadsideTransferButton';
 import { useAccount } from '../../src/hooks/useAccount';
@@ -27,6 +28,7 @@ export default function InspectionScreen(): ReactNode {
   const [date, setDate] = useState(lastDate);
   const isLogEmpty = query.data !== undefined && buildTimeline(query.data.rangeEvents).length === 0;
   const [isAskingPin, setIsAskingPin] = useState(false);
+  const [isShowingDocuments, setIsShowingDocuments] = useState(false);
   const askForPin = (): void => setIsAskingPin(true);
   const backSwipe = Gesture.Pan()
     .runOnJS(true)
@@ -55,11 +57,20 @@ export default function InspectionScreen(): ReactNode {
                 {t('officer.subtitle')}
               </PaperText>
             </Column>
+            <IconButton
+              icon="documents-outline"
+              color={PAPER_COLOR.text}
+              label={t('officer.documents')}
+              onPress={() => setIsShowingDocuments(true)}
+            />
             <BadgeButton icon="lock-closed" color={PAPER_COLOR.text} label={t('common.back')} onPress={askForPin} />
           </Row>
           <DayTabs dates={listDates(firstDate, lastDate).reverse()} value={date} onChange={setDate} />
           <QueryView query={query}>{(report) => <OfficerDayView report={report} date={date} />}</QueryView>
         </ScreenLayout>
+        {isShowingDocuments && (
+          <RoadsideDocumentsSheet firstDate={firstDate} onClose={() => setIsShowingDocuments(false)} />
+        )}
         {isAskingPin && (
           <I18nextProvider i18n={i18n}>
             <PinSheet

@@ -1,4 +1,4 @@
-import { dateRangeSchema, getRoadsideRange } from '@dutyline/core';
+import { dateRangeSchema, getRoadsideRange, setMembership, transferRoutes } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +9,15 @@ import {
   ErrorNotice,
   IconButton,
   ListCard,
+  ListRow,
   RecordList,
+  RequireAccess,
   Row,
   ScreenLayout,
   SegmentedControl,
   SwitchRow,
 } from '../../src/components/common';
+import { AuditArchiveSheet } from '../../src/components/reports/AuditArchiveSheet';
 import { TransferSheet, type TransferFields } from '../../src/components/transfers/TransferSheet';
 import { useAsyncAction } from '../../src/hooks/useAsyncAction';
 import { useAuditExport } from '../../src/hooks/useAuditExport';
@@ -31,6 +34,7 @@ export default function AuditExportScreen(): ReactNode {
   const { getDriverName, getTruckName } = useNames();
   const [range, setRange] = useState(getRoadsideRange(useToday()));
   const [selection, setSelection] = useState<AuditSelection>({ kind: 'drivers', ids: [] });
+  const [isArchiving, setIsArchiving] = useState(false);
   const [filesToTransfer, setFilesToTransfer] = useState<AuditFiles | null>(null);
   const { sharePdf, shareFiles, transferFiles } = useAuditExport(range);
 
@@ -41,7 +45,8 @@ export default function AuditExportScreen(): ReactNode {
   const action = useAsyncAction(async (handleFiles: (files: AuditFiles) => unknown) =>
     handleFiles(await listAuditFiles(sendRequest, selection, range)),
   );
-  const isReady = ids.length > 0 && dateRangeSchema.safeParse(range).success && !action.isRunning;
+  const isRangeValid = dateRangeSchema.safeParse(range).success;
+  const isReady = ids.length > 0 && isRangeValid && !action.isRunning;
 
   const transferLogs = async (files: AuditFiles, fields: TransferFields): Promise<void> => {
     await transferFiles(files, fields);
@@ -52,6 +57,16 @@ export default function AuditExportScreen(): ReactNode {
   const header = (
     <>
       <DateRangeFields range={range} onChange={setRange} />
+      {isRangeValid && (
+        <ListCard>
+          <ListRow
+            icon="archive-outline"
+            title={t('auditArchive.title')}
+            detail={t('auditArchive.text')}
+            onPress={() => setIsArchiving(true)}
+          />
+        </ListCard>
+      )}
       <SegmentedControl
         options={[
           { value: 'drivers', label: t('exports.byDriver') },
@@ -89,12 +104,14 @@ export default function AuditExportScreen(): ReactNode {
           onPress={() => action.run(shareFiles)}
         />
       </Row>
-      <Button
-        label={t('transfers.transfer')}
-        disabled={!isReady}
-        isBusy={action.isRunning}
-        onPress={() => action.run(setFilesToTransfer)}
-      />
+      <RequireAccess route={transferRoutes.create}>
+        <Button
+          label={t('transfers.transfer')}
+          disabled={!isReady}
+          isBusy={action.isRunning}
+          onPress={() => action.run(setFilesToTransfer)}
+        />
+      </RequireAccess>
     </>
   );
 
@@ -119,11 +136,18 @@ export default function AuditExportScreen(): ReactNode {
           <SwitchRow
             title={getName(id)}
             value={ids.includes(id)}
-            onChange={(isOn) => selectIds(isOn ? [...ids, id] : ids.filter((otherId) => otherId !== id))}
+            onChange={(isOn) => selectIds(setMembership(ids, id, isOn))}
           />
         )}
         emptyState={{ icon: 'people-outline', title: t(`${kind}.empty`) }}
       />
+      {isArchiving && (
+        <AuditArchiveSheet
+          range={range}
+          selection={ids.length > 0 && ids.length < allIds.length ? selection : null}
+          onClose={() => setIsArchiving(false)}
+        />
+      )}
       {filesToTransfer && (
         <TransferSheet
           emptyNames={filesToTransfer.emptyIds.map(getName)}

@@ -1,9 +1,17 @@
-import { companyRoutes, companySettingsSchema } from '@dutyline/core';
+import { companyRoutes, companySettingsSchema, INSPECTION_REQUIREMENTS } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { AppText, FormScreen, ListCard, showToast, SwitchRow } from '../../src/components/common';
+import {
+  AppText,
+  FormScreen,
+  FormSelectField,
+  FormTextField,
+  ListCard,
+  showToast,
+  SwitchRow,
+} from '../../src/components/common';
 import { CompanyFields } from '../../src/components/company/CompanyFields';
 import { SPECIAL_STATUS_SETTINGS } from '../../src/components/drivers/DriverPermissions';
 import { useAccount } from '../../src/hooks/useAccount';
@@ -11,6 +19,7 @@ import { useConcurrentEdit } from '../../src/hooks/useConcurrentEdit';
 import { navigateBack } from '../../src/hooks/useDetailPane';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useMutationSender } from '../../src/hooks/useServerQuery';
+import { buildTypedNumberSchema } from '../../src/utils/typedNumbers';
 
 export default function CompanySettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,8 +27,10 @@ export default function CompanySettingsScreen(): ReactNode {
   const sendMutation = useMutationSender();
   const saveEdit = useConcurrentEdit<z.infer<typeof companySettingsSchema>>(company);
   const form = useSchemaForm({
-    schema: companySettingsSchema,
-    defaultValues: company,
+    schema: companySettingsSchema.extend({
+      maxPersonalMiles: buildTypedNumberSchema(companySettingsSchema.shape.maxPersonalMiles),
+    }),
+    defaultValues: { ...company, maxPersonalMiles: String(company.maxPersonalMiles) },
     async onSubmit(settings) {
       await saveEdit(settings, (body) => sendMutation(companyRoutes.update, { body }));
       showToast(t('common.saved'));
@@ -43,6 +54,22 @@ export default function CompanySettingsScreen(): ReactNode {
         ))}
       </ListCard>
       <AppText variant="detail">{t('company.specialStatusesHint')}</AppText>
+      {(form.watch('allowsPersonalConveyance') || form.hasInvalidFields) && (
+        <FormTextField
+          control={form.control}
+          name="maxPersonalMiles"
+          label={t('company.maxPersonalMiles')}
+          hint={t('company.worklistHint')}
+          inputMode="numeric"
+        />
+      )}
+      <FormSelectField
+        control={form.control}
+        name="requiredInspections"
+        label={t('company.requiredInspections')}
+        hint={t('company.inspectionsHint')}
+        options={INSPECTION_REQUIREMENTS.map((value) => ({ value, label: t(`company.inspections.${value}`) }))}
+      />
     </FormScreen>
   );
 }

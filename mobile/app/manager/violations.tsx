@@ -1,1 +1,6 @@
-export { ManagerViolationsPage as default } from '../../src/components/violations/ManagerViolationsPage';
+import type { ReactNode } from 'react';
+import { WorklistPage } from '../../src/components/findings/WorklistPage';
+
+export default function ViolationsScreen(): ReactNode {
+  return <WorklistPage kind="violation" />;
+}

@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { downloadFile } from './downloadFile';
 import type { Documents } from './types';
 
 /** Half an inch, in points. Android takes its margins from the CSS. */
@@ -29,6 +30,16 @@ export const nativeDocuments: Documents = {
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
+  async shareZip(fileName, source, { onProgress, signal }) {
+    // An archive can have gigabytes, so only the latest one is kept.
+    const directory = new Directory(Paths.cache, 'archives');
+    directory.create({ overwrite: true });
+    const file = await downloadFile(source, new File(directory, fileName), {
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+  },
   async pickFile() {
     const { result: file } = await File.pickFileAsync({});
     return file && { name: file.name, sizeBytes: file.size, readBytes: () => file.bytes() };

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { downloadFile } from './downloadFile';
 import type { PhotoFiles } from './types';
 
 // The document directory, because the system can empty the picker's cache before the upload.
@@ -23,5 +24,11 @@ export const nativePhotoFiles: PhotoFiles = {
     return form;
   },
 
+  async readDataUri(key, source) {
+    const file = getPhotoFile(key).exists
+      ? getPhotoFile(key)
+      : await downloadFile(source, new File(Paths.cache, 'downloaded-photo'));
+    return `data:image/jpeg;base64,${await file.base64()}`;
+  },
   resolveRemoteSource: async (source) => source,
 };

@@ -169,6 +169,8 @@ export interface PhotoFiles {
   findPhotoUri(key: string): string | null;
   deletePhoto(key: string): void;
   buildUploadForm(key: string): FormData;
+  /** Reads the phone's copy, or else downloads `source`. */
+  readDataUri(key: string, source: MediaSource): Promise<string>;
   /** Returns a source for the server's copy that the platform's image and video views can load. */
   resolveRemoteSource(source: MediaSource): Promise<MediaSource>;
 }
@@ -177,6 +179,12 @@ export interface Documents {
   shareCsv(fileName: string, text: string): Promise<void>;
   shareJson(fileName: string, text: string): Promise<void>;
   sharePdf(fileName: string, html: string): Promise<void>;
+  /** Downloads `source` straight to a file, and shares that. */
+  shareZip(
+    fileName: string,
+    source: MediaSource,
+    options: { onProgress(byteCount: number): void; signal: AbortSignal },
+  ): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<{ name: string; sizeBytes: number; readBytes(): Promise<Uint8Array> } | null>;
 }

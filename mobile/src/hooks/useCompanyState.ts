@@ -1,5 +1,6 @@
 import { EMPTY_FLEET, NO_ALERTS, SECOND_MS, type Fleet, type ManagerAlerts, type ServerInfo } from '@dutyline/core';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from './useAccount';
 import { useIsScreenVisible } from './useIsScreenVisible';
@@ -42,4 +43,17 @@ export function useIsOwnerOperator(): boolean {
   const { user } = useAccount();
   const { drivers } = useFleet();
   return user.role === 'owner' && !drivers.some(({ id, active }) => active && id !== user.id);
+}
+
+/** Reloads a query when the feed reports a change of the company's findings or messages. */
+export function useRefetchOnAlerts(refetch: () => Promise<unknown>): void {
+  const { store } = useServices().companyCache;
+  const isVisible = useIsScreenVisible();
+  useEffect(
+    () =>
+      store.subscribe(({ alertsByUserId }, previous) => {
+        if (isVisible && alertsByUserId !== previous.alertsByUserId) void refetch();
+      }),
+    [store, isVisible, refetch],
+  );
 }

@@ -1,9 +1,10 @@
-import { buildHttpRequest, mediaRoutes, SECOND_MS } from '@dutyline/core';
+import { mediaRoutes, SECOND_MS } from '@dutyline/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { MediaSource } from '../adapters/types';
 import { getQueueTopic, listUnsyncedStates } from '../lib/records/queueRows';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
+import { useServerSource } from './useServerSource';
 import { useServices } from './useServices';
 
 /** A photo is uploaded after its record, so a failed load is tried again. */
@@ -11,10 +12,8 @@ export const MEDIA_RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Resolves a media key to this phone's copy, or else to the server's. */
 export function useMediaSource(key: string): UseQueryResult<MediaSource> {
-  const {
-    adapters: { photoFiles, httpClient },
-    tokens,
-  } = useServices();
+  const { photoFiles } = useServices().adapters;
+  const getSource = useServerSource();
   const { user } = useAccount();
   return useQuery({
     queryKey: ['media', user.id, key],
@@ -23,11 +22,7 @@ export function useMediaSource(key: string): UseQueryResult<MediaSource> {
     async queryFn() {
       const localUri = photoFiles.findPhotoUri(key);
       if (localUri) return { uri: localUri };
-      const uri = httpClient.getUri({ url: buildHttpRequest(mediaRoutes.download, { params: { key } }).url });
-      return photoFiles.resolveRemoteSource({
-        uri,
-        headers: { Authorization: `Bearer ${await tokens.readToken(user.id)}` },
-      });
+      return photoFiles.resolveRemoteSource(await getSource(mediaRoutes.download, { params: { key } }));
     },
   });
 }

@@ -13,7 +13,7 @@ import { useRequestSender } from './useServerQuery';
 import { useServices } from './useServices';
 
 /** A kind of record that the user creates on the phone and that the server then lists. */
-export type OwnRecordKind = 'dvir' | 'fuelReceipt' | 'safetyEvent' | 'transfer';
+export type OwnRecordKind = 'document' | 'dvir' | 'fuelReceipt' | 'message' | 'safetyEvent' | 'transfer';
 export type OwnRecord<Kind extends OwnRecordKind> = PayloadByKind[Kind] & { syncState: SyncState };
 
 interface OwnRecordOptions {

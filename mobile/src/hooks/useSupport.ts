@@ -1,5 +1,6 @@
 import {
   getFullName,
+  getLanguage,
   mergeById,
   SECOND_MS,
   supportRoutes,
@@ -12,7 +13,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { sendRequest } from '../api/sendRequest';
 import { StoredValue } from '../lib/database/storedValues';
-import { getLanguage } from '../lib/language/i18n';
 import { listPulledRecords, savePulledRecords } from '../lib/records/pulledRecords';
 import { enqueueRecord, getQueueTopic, listUnsyncedRows, type QueueRow } from '../lib/records/queueRows';
 import { ANONYMOUS_OWNER_ID } from '../lib/records/types';

@@ -1,3 +1,8 @@
+import { LANGUAGE_SETTING } from './language/LanguageSetting';
+import { SpeedHistory } from './safety/SpeedHistory';
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createI18n } from '@dutyline/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { AppAdapters } from '../adapters/types';
@@ -16,7 +21,6 @@ import { EngineLink } from './engine-link/EngineLink';
 import { renewUnitTokens } from './engine-link/renewUnitTokens';
 import { TrafficLog } from './engine-link/TrafficLog';
 import { verifyInstallation } from './installation/verifyInstallation';
-import { createI18n, LANGUAGE_SETTING } from './language/i18n';
 import { LanguageSetting } from './language/LanguageSetting';
 import { LocationTracker } from './location/LocationTracker';
 import { monitorRadii } from './location/monitorRadii';
@@ -150,6 +154,7 @@ export async function createAppServices(adapters: AppAdapters): Promise<AppServi
   guardAgainstTermination(services);
   services.sensorRecorder.startRecording();
   reportHarshBraking(recording);
+  new SpeedHistory(recording).startRecording();
   services.hosMonitor.startMonitoring();
   services.sync.startSyncing();
   monitorTransfers(services);

@@ -40,7 +40,10 @@ export function findReadableMedia(
     )
     .$if(!canManage(user.role), (query) =>
       query.where(
-        sql<boolean>`(uploader_id = ${user.id} OR key IN (SELECT clip_key FROM safety_events WHERE driver_id = ${user.id}))`,
+        sql<boolean>`(uploader_id = ${user.id} OR key IN (
+          SELECT clip_key FROM safety_events WHERE driver_id = ${user.id}
+          UNION ALL SELECT photo_key FROM messages WHERE driver_id = ${user.id} AND NOT is_from_driver
+          UNION ALL SELECT unnest(photo_keys) FROM documents WHERE driver_id = ${user.id} AND author_id != driver_id))`,
       ),
     )
     .executeTakeFirst();
@@ -49,6 +52,8 @@ export function findReadableMedia(
 export async function isNamedByRecord(database: Database, userId: string, key: string): Promise<boolean> {
   const { rows } = await sql`
     SELECT FROM dvirs WHERE driver_id = ${userId} AND (recorded -> 'photoKeys')::jsonb ? ${key}
-    UNION ALL SELECT FROM fuel_receipts WHERE purchaser_id = ${userId} AND photo_key = ${key}`.execute(database);
+    UNION ALL SELECT FROM fuel_receipts WHERE purchaser_id = ${userId} AND photo_key = ${key}
+    UNION ALL SELECT FROM documents WHERE driver_id = ${userId} AND ${key} = ANY (photo_keys)
+    UNION ALL SELECT FROM messages WHERE driver_id = ${userId} AND photo_key = ${key}`.execute(database);
   return rows.length > 0;
 }

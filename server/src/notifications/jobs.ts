@@ -1,6 +1,6 @@
-import { buildPushMessage } from '@dutyline/core';
+import { buildPushMessage, getSilenceReason } from '@dutyline/core';
 import type { Job } from '../infrastructure/jobs/jobQueue';
-import { findUnreceivedNotification } from './queries';
+import { findCurrentStatus, findUnreceivedNotification } from './queries';
 
 const MAX_ATTEMPT_COUNT = 10;
 
@@ -16,7 +16,10 @@ export const relayNotificationJob: Job<{ id: string }> = {
       .select(['platform', 'token'])
       .where('userId', '=', notification.userId)
       .execute();
-    for (const pushToken of pushTokens) await pushRelay.sendPush(pushToken, buildPushMessage(notification));
+    const message = buildPushMessage(notification);
+    if (notification.subject.kind === 'ownMessage')
+      message.isSilent = getSilenceReason(await findCurrentStatus(database, notification.userId)) !== null;
+    for (const pushToken of pushTokens) await pushRelay.sendPush(pushToken, message);
   },
 };
 

@@ -1,6 +1,7 @@
-import { buildPushMessage, type PushMessage, type PushToken } from '@dutyline/core';
-import type { Selectable } from 'kysely';
+import { buildPushMessage, type DutyStatus, type PushMessage, type PushToken } from '@dutyline/core';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../infrastructure/database/connection';
+import { selectStatusAt } from '../infrastructure/database/dutyStatuses';
 import type { NotificationTable } from '../infrastructure/database/tables/sync';
 
 const PAGE_ROW_COUNT = 200;
@@ -58,4 +59,11 @@ export async function savePushToken(
 
 export async function deletePushToken(database: Database, userId: string, { token }: PushToken): Promise<void> {
   await database.deleteFrom('pushTokens').where('token', '=', token).where('userId', '=', userId).execute();
+}
+
+export async function findCurrentStatus(database: Database, driverId: string): Promise<DutyStatus | undefined> {
+  const { rows } = await sql<{ status: DutyStatus }>`${selectStatusAt(sql`${driverId}`, sql`'infinity'`)}`.execute(
+    database,
+  );
+  return rows[0]?.status;
 }

@@ -9,6 +9,7 @@ import ifta from './ifta.json';
 import imports from './imports.json';
 import inspections from './inspections.json';
 import logbook from './logbook.json';
+import office from './office.json';
 import officer from './officer.json';
 import planning from './planning.json';
 import rules from './rules.json';
@@ -27,6 +28,7 @@ export const en = addPresetNotes('en', {
   ...imports,
   ...officer,
   ...inspections,
+  ...office,
   ...planning,
   ...fleet,
   ...logbook,

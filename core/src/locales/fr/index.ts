@@ -9,6 +9,7 @@ import ifta from './ifta.json';
 import imports from './imports.json';
 import inspections from './inspections.json';
 import logbook from './logbook.json';
+import office from './office.json';
 import planning from './planning.json';
 import rules from './rules.json';
 import safety from './safety.json';
@@ -25,6 +26,7 @@ export const fr = addPresetNotes('fr', {
   ...imports,
   ...inspections,
   ...logbook,
+  ...office,
   ...planning,
   ...rules,
   ...safety,

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenLayout, type EmptyStateProps } from '../../../src/components/common';
+import { OwnDayDocuments } from '../../../src/components/documents/DayDocuments';
 import { CertifySheet } from '../../../src/components/log-edits/CertifySheet';
 import { DailyLogView } from '../../../src/components/logs/DailyLogView';
 import { useDriverLog } from '../../../src/hooks/useDriverLog';
@@ -31,6 +32,7 @@ export default function DriverLogsScreen(): ReactNode {
       <DailyLogView
         date={date}
         query={query}
+        documents={<OwnDayDocuments date={date} />}
         emptyState={useEmptyState(date)}
         onChangeDate={setDate}
         onEdit={(target) => router.push({ pathname: '/driver/edit-log', params: { ...target, date } })}

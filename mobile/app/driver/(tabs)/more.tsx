@@ -36,6 +36,7 @@ export default function DriverMoreScreen(): ReactNode {
           <LinkRow icon="locate-outline" title={t('shortHaul.timeCards')} href="/driver/time-cards" />
         )}
         <LinkRow icon="download-outline" title={t('logImports.title')} href="/driver/log-imports" />
+        <LinkRow icon="document-text-outline" title={t('documents.title')} href="/driver/documents" />
         <LinkRow icon="receipt-outline" title={t('fuel.title')} href="/driver/fuel-receipts" />
         <LinkRow icon="videocam-outline" title={t('safety.title')} href="/driver/safety" />
         <LinkRow icon="thermometer-outline" title={t('sensors.title')} href="/driver/sensors" />

@@ -1,4 +1,4 @@
-import { iftaRoutes, positionRoutes } from '@dutyline/core';
+import { iftaRoutes, positionRoutes, sumBy } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlertCategories } from '../../../src/components/alerts/useAlertCategories';
@@ -8,7 +8,7 @@ import { useCanCall } from '../../../src/hooks/useAccess';
 export default function ManagerTabs(): ReactNode {
   const { t } = useTranslation();
   const canCall = useCanCall();
-  const badgeCount = useAlertCategories().reduce((total, { count }) => total + count, 0);
+  const badgeCount = sumBy(useAlertCategories(), ({ count, isInWorklist }) => (isInWorklist ? 0 : count));
   return (
     <TabNavigator
       tabs={[

@@ -1,11 +1,14 @@
 import { positionRoutes } from '@dutyline/core';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView, ScreenLayout } from '../../../src/components/common';
+import { BadgeButton, QueryView, ScreenLayout } from '../../../src/components/common';
 import { SetupChecklist, useSetupSteps } from '../../../src/components/company/SetupChecklist';
 import { FleetMap } from '../../../src/components/map/FleetMap';
+import { OfficeMessagesButton } from '../../../src/components/messages/MessagesButton';
+import { COLOR } from '../../../src/constants/theme';
 import { useCanCall } from '../../../src/hooks/useAccess';
+import { useIsOwnerOperator } from '../../../src/hooks/useCompanyState';
 import { useServerQuery } from '../../../src/hooks/useServerQuery';
 
 function FleetMapPage(): ReactNode {
@@ -15,8 +18,27 @@ function FleetMapPage(): ReactNode {
   const isSettingUp =
     setupSteps.some(({ isDone }) => !isDone) && query.data?.vehicles.every(({ position }) => !position);
 
+  const officeActions = !useIsOwnerOperator() && (
+    <>
+      {!isSettingUp && (
+        <BadgeButton
+          icon="search"
+          color={COLOR.accent}
+          label={t('dispatch.title')}
+          onPress={() => router.push('/manager/find-driver')}
+        />
+      )}
+      <OfficeMessagesButton />
+    </>
+  );
   return (
-    <ScreenLayout isTab isFullWidth={!isSettingUp} scrolls={isSettingUp === true} title={t('map.title')}>
+    <ScreenLayout
+      isTab
+      isFullWidth={!isSettingUp}
+      scrolls={isSettingUp === true}
+      title={t('tabs.map')}
+      headerAction={officeActions}
+    >
       {isSettingUp ? (
         <SetupChecklist steps={setupSteps} />
       ) : (

@@ -21,6 +21,8 @@ export default function ManagerMoreScreen(): ReactNode {
     <MoreLayout>
       <RequireAccess route={hoursReportRoute}>
         <ListCard title={t('more.records')}>
+          <LinkRow icon="cube-outline" title={t('shipments.title')} href="/manager/shipments" />
+          <LinkRow icon="document-text-outline" title={t('documents.title')} href="/manager/documents" />
           <LinkRow icon="time-outline" title={t('hoursReport.title')} href="/manager/hours" />
           {hasTimeCards && (
             <LinkRow icon="locate-outline" title={t('shortHaul.timeCards')} href="/manager/time-cards" />
@@ -39,6 +41,7 @@ export default function ManagerMoreScreen(): ReactNode {
           ) : (
             <LinkRow icon="location-outline" title={t('terminals.title')} href="/manager/terminals" />
           )}
+          <LinkRow icon="storefront-outline" title={t('sites.title')} href="/manager/sites" />
           <LinkRow icon="id-card-outline" title={t('company.managers')} href="/manager/managers" />
           <LinkRow icon="ticket-outline" title={t('invites.title')} href="/manager/invites" />
           <LinkRow icon="key-outline" title={t('apiKeys.title')} href="/manager/api-keys" />

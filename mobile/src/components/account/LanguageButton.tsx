@@ -1,9 +1,8 @@
-import { LANGUAGE_NAMES, LANGUAGES } from '@dutyline/core';
+import { getLanguage, LANGUAGE_NAMES, LANGUAGES } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-import { getLanguage } from '../../lib/language/i18n';
 import { BadgeButton, OptionSheet, useFailureToast } from '../common';
 
 export function LanguageButton(): ReactNode {

@@ -1,4 +1,4 @@
-import { companyRoutes, identitySchema, profileRoutes, type User } from '@dutyline/core';
+import { canDrive, companyRoutes, identitySchema, profileRoutes, type User } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useConcurrentEdit } from '../../hooks/useConcurrentEdit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { IdentityFields } from '../auth/NewUserFields';
-import { FormSheet } from '../common';
+import { FormDateField, FormSheet, FormTextField } from '../common';
 
 export function ProfileSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +20,9 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose: () => voi
     lastName,
     licenseNumber: licenseNumber ?? undefined,
     licenseState: licenseState ?? undefined,
+    phoneNumber: user.phoneNumber ?? '',
+    licenseExpiresOn: user.licenseExpiresOn ?? null,
+    medicalCardExpiresOn: user.medicalCardExpiresOn ?? null,
   };
   const saveEdit = useConcurrentEdit<z.infer<typeof identitySchema>>(defaultValues);
   const form = useSchemaForm({
@@ -38,6 +41,23 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose: () => voi
       <FormProvider {...form}>
         <IdentityFields role={role} />
       </FormProvider>
+      {canDrive(role) && (
+        <>
+          <FormDateField
+            allowsFuture
+            control={form.control}
+            name="licenseExpiresOn"
+            label={t('drivers.licenseExpires')}
+          />
+          <FormDateField
+            allowsFuture
+            control={form.control}
+            name="medicalCardExpiresOn"
+            label={t('drivers.medicalCardExpires')}
+          />
+          <FormTextField control={form.control} name="phoneNumber" label={t('drivers.phoneNumber')} inputMode="tel" />
+        </>
+      )}
     </FormSheet>
   );
 }

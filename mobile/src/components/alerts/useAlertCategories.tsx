@@ -1,4 +1,4 @@
-import { CLOCK_BY_RULE, hasSensorAlert, joinDetails, needsSignOff } from '@dutyline/core';
+import { describeMalfunction, hasSensorAlert, joinDetails, joinLines, needsSignOff, sumBy } from '@dutyline/core';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useFleet, useManagerAlerts } from '../../hooks/useCompanyState';
@@ -9,14 +9,14 @@ import { useNames } from '../../hooks/useNames';
 import { describeDefect } from '../../lib/defects/defects';
 import { ScreenLayout, type IconName } from '../common';
 import { DefectsPage } from '../dvir/DefectsPage';
-import { describeMalfunction } from '../eld/describeMalfunction';
 import { MalfunctionsPage } from '../eld/MalfunctionsPage';
+import { WorklistPage } from '../findings/WorklistPage';
 import { DueServicesPage } from '../maintenance/DueServicesPage';
 import { SafetyEventsPage } from '../safety/SafetyEventsPage';
 import { SensorList } from '../sensors/SensorList';
 import { UnassignedDrivingPage } from '../unassigned/UnassignedDrivingPage';
-import { ManagerViolationsPage } from '../violations/ManagerViolationsPage';
 
+const MAX_SUMMARIZED_KINDS = 4;
 const MAINTENANCE_HREFS = ['/manager/defects', '/manager/maintenance'];
 
 interface AlertCategory extends Detail {
@@ -24,6 +24,8 @@ interface AlertCategory extends Detail {
   title: string;
   count: number;
   latestText: string | undefined;
+  /** True when the worklist counts these items too. */
+  isInWorklist?: boolean;
 }
 
 function summarizeItems<Item>(
@@ -46,14 +48,17 @@ export function useAlertCategories(): AlertCategory[] {
   const isMaintenanceUser = useAccount().user.accessLevel === 'maintenance';
   const categories: AlertCategory[] = [
     {
-      href: '/manager/violations',
-      element: <ManagerViolationsPage />,
-      icon: 'warning-outline',
-      title: t('violations.title'),
-      ...summarizeItems(alerts.violations, ({ driverId, rule }) => [
-        getDriverName(driverId),
-        t(`violations.rules.${CLOCK_BY_RULE[rule]}`),
-      ]),
+      href: '/manager/worklist',
+      element: <WorklistPage />,
+      icon: 'shield-checkmark-outline',
+      title: t('findings.title'),
+      count: sumBy(alerts.findingCounts, ({ count }) => count),
+      latestText:
+        joinLines(
+          ...alerts.findingCounts
+            .slice(0, MAX_SUMMARIZED_KINDS)
+            .map(({ kind, count }) => `${t(`findings.kinds.${kind}`)}: ${count}`),
+        ) || undefined,
     },
     {
       href: '/manager/defects',
@@ -75,6 +80,7 @@ export function useAlertCategories(): AlertCategory[] {
     {
       href: '/manager/unassigned',
       element: <UnassignedDrivingPage />,
+      isInWorklist: true,
       icon: 'help-circle-outline',
       title: t('unassigned.title'),
       ...summarizeItems(alerts.openUnassignedDrives, ({ vehicleId, startAt }) => [
@@ -85,6 +91,7 @@ export function useAlertCategories(): AlertCategory[] {
     {
       href: '/manager/malfunctions',
       element: <MalfunctionsPage />,
+      isInWorklist: true,
       icon: 'hardware-chip-outline',
       title: t('eld.malfunctions'),
       ...summarizeItems(alerts.activeMalfunctions, ({ vehicleId, driverId, faultCode }) => [

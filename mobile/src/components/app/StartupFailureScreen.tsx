@@ -1,8 +1,8 @@
+import { createI18n } from '@dutyline/core';
 import { getLocales } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { createI18n } from '../../lib/language/i18n';
 import { Column, EmptyState, ScreenLayout } from '../common';
 
 /** Shown when the services cannot start, usually because a full disk keeps the database from opening. */

@@ -33,6 +33,14 @@ export function BadgeButton({ onPress, ...badge }: BadgeProps & { onPress: () =>
   );
 }
 
+export function BadgeButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wraps style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
@@ -43,4 +51,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   button: { maxWidth: '100%' },
+  // A button's touch target is taller than its badge.
+  row: { rowGap: 0, marginVertical: -SPACING.sm },
 });

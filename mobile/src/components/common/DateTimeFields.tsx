@@ -102,5 +102,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Values, Output> & { label: string; initialDate?: string; allowsFuture?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  return <DateField {...props} date={field.value} errorCode={fieldState.error?.message} onChange={field.onChange} />;
+  return (
+    <DateField {...props} date={field.value ?? ''} errorCode={fieldState.error?.message} onChange={field.onChange} />
+  );
 }

@@ -1,3 +1,4 @@
+import { toSafeFileName } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
@@ -15,7 +16,7 @@ interface ExportButtonsProps {
 
 export function ExportButtons({ fileName, buildHtml, downloadCsv }: ExportButtonsProps): ReactNode {
   const { documents } = useServices().adapters;
-  const safeName = fileName.replace(/[^\w-]+/g, '-');
+  const safeName = toSafeFileName(fileName);
   const pdfSharing = useAsyncAction((html: string) => documents.sharePdf(`${safeName}.pdf`, html));
   const csvSharing = useAsyncAction(async () => documents.shareCsv(`${safeName}.csv`, await downloadCsv()));
   return (

@@ -56,13 +56,16 @@ interface PagedRecordListProps<Item> extends Omit<RecordListProps<Item>, 'items'
   query: PagedQueryState<Item>;
 }
 
+export function loadNextPage(query: PagedQueryState<unknown>): void {
+  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+}
+
 export function PagedRecordList<Item>({ query, ...list }: PagedRecordListProps<Item>): ReactNode {
-  const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  };
   return (
     <QueryView query={query}>
-      {(items) => <RecordList {...list} items={items} onRefresh={query.refetch} onEndReached={loadNextPage} />}
+      {(items) => (
+        <RecordList {...list} items={items} onRefresh={query.refetch} onEndReached={() => loadNextPage(query)} />
+      )}
     </QueryView>
   );
 }

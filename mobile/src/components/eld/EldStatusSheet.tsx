@@ -1,12 +1,14 @@
 import { isMalfunction } from '@dutyline/core';
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { AccountContext } from '../../hooks/useAccount';
 import { useAppArea } from '../../hooks/useAppArea';
 import { useActiveFaults, useDutyView } from '../../hooks/useDutyView';
 import { useServices } from '../../hooks/useServices';
 import { AppText, Button, ModalSheet, Notice } from '../common';
+import { MalfunctionNoticeButton } from './MalfunctionNoticeButton';
 
 export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -16,6 +18,7 @@ export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode 
     equipment: { vehicle },
   } = useDutyView();
   const activeFaults = useActiveFaults();
+  const isEmployedDriver = useContext(AccountContext)?.user.role === 'driver';
   const canPair = useAppArea() === 'driver';
   const openScreen = (href: Href): void => {
     onClose();
@@ -54,6 +57,7 @@ export function EldStatusSheet({ onClose }: { onClose: () => void }): ReactNode 
       ))}
       {activeFaults.some(isMalfunction) && (
         <>
+          {isEmployedDriver && <MalfunctionNoticeButton faultCodes={activeFaults.filter(isMalfunction)} />}
           <AppText variant="overline">{t('eld.dutiesTitle')}</AppText>
           <AppText>{t('eld.duties')}</AppText>
         </>

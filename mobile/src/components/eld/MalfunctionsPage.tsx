@@ -1,4 +1,4 @@
-import { joinDetails, malfunctionRoutes, type Malfunction } from '@dutyline/core';
+import { describeMalfunction, joinDetails, malfunctionRoutes, type Malfunction } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,6 @@ import { useDriverLogDates } from '../../hooks/useLogDate';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { ListRow, PagedRecordList, ScreenLayout } from '../common';
-import { describeMalfunction } from './describeMalfunction';
 
 export function MalfunctionsPage(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { supportMessageSchema, type SupportMessage } from '@dutyline/core';
+import { getLanguage, supportMessageSchema, type SupportMessage } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT } from '../../constants/inputProps';
@@ -7,7 +7,6 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSessionState } from '../../hooks/useSessionState';
 import { useSupportChannels, useSupportRequests } from '../../hooks/useSupport';
-import { getLanguage } from '../../lib/language/i18n';
 import { FormSheet, FormTextField, ListCard, ListRow, Notice } from '../common';
 
 const MAX_SHOWN_REQUESTS = 3;

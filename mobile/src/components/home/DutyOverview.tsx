@@ -1,5 +1,6 @@
 import {
   getRulesAt,
+  getStopActivity,
   listAllowedCycleRules,
   listClaimableExemptions,
   resolveEvents,
@@ -16,6 +17,7 @@ import { useNow } from '../../hooks/useNow';
 import type { DriverLog } from '../../lib/duty-log/readDriverLog';
 import { Button, Column, Notice, Row } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
+import { DocumentOffer } from '../documents/DocumentOffer';
 import { AccessEndedNotice } from '../driving/AccessEndedNotice';
 import { isFuelStop, ReceiptOffer } from '../fuel/ReceiptOffer';
 import { ClockGrid } from '../hos/ClockGrid';
@@ -52,6 +54,7 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
   const hasRuleChoices =
     listAllowedCycleRules(getRulesAt(settings, nowMs)).length > 1 ||
     listClaimableExemptions(settings, ruleSet, nowMs).length > 0;
+  const stopActivity = hos.currentEvent && getStopActivity(hos.currentEvent);
   const canUseShortHaul = ruleSet.exemptions.includes('SHORT_HAUL') && !exemptions.includes('WELL_SERVICE');
 
   const statusCard = log.hasHistory ? (
@@ -95,12 +98,13 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
         <SyncFailureNotice />
         <SettingChangeNotice />
         {hos.currentEvent && isFuelStop(hos.currentEvent) && <ReceiptOffer startAt={hos.currentEvent.startAt} />}
+        {stopActivity && <DocumentOffer activity={stopActivity} />}
         <TeamCard />
         <UnsafeDefectNotice />
         <UnassignedDrivePrompt events={log.events} />
         {log.hasHistory && user.shortHaul && canUseShortHaul && <ShortHaulCard shortHaul={user.shortHaul} />}
         {!isWide && clocks}
-        {log.hasHistory && <TaskList />}
+        {log.hasHistory && <TaskList events={log.events} />}
         {!isWide && <InspectionButton />}
         <DropAndHookButton />
         {hasRuleChoices && (

@@ -8,6 +8,7 @@ import { useEquipment } from '../../hooks/useDutyView';
 import { useVehicle } from '../../hooks/useVehicles';
 import { AppText, Icon, Row, Touchable } from '../common';
 import { EldIndicators } from '../eld/EldIndicators';
+import { DriverMessagesButton } from '../messages/MessagesButton';
 import { SyncBadge } from '../sync/SyncBadge';
 import { EquipmentSheet } from './EquipmentSheet';
 
@@ -41,6 +42,7 @@ export function HomeHeader(): ReactNode {
       <Row wraps style={styles.badges}>
         <EldIndicators />
         <SyncBadge />
+        <DriverMessagesButton />
       </Row>
       {isEditingEquipment && <EquipmentSheet onClose={() => setIsEditingEquipment(false)} />}
     </Row>

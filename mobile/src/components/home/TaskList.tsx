@@ -1,14 +1,38 @@
+import {
+  addDays,
+  findLogProblems,
+  getDayStartMs,
+  getRoadsideRange,
+  listDates,
+  listExpiringCredentials,
+  type DutyEvent,
+} from '@dutyline/core';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
+import { useLogToday } from '../../hooks/useLogDate';
 import { useEditRequests, useWaitingDates } from '../../hooks/useLogEdits';
+import { useLogSettings } from '../../hooks/useLogSettings';
 import { LinkRow, ListCard, ListRow } from '../common';
 import { CertifySheet } from '../log-edits/CertifySheet';
 
-/** What waits for the driver's signature or answer. */
-export function TaskList(): ReactNode {
+/** Counts the incomplete days of a roadside inspection, and the credentials that expire soon. */
+function useFixCount(events: DutyEvent[]): number {
+  const { user } = useAccount();
+  const settings = useLogSettings();
+  const today = useLogToday();
+  return useMemo(() => {
+    const dates = listDates(getRoadsideRange(today).firstDate, addDays(today, -1));
+    const { incompleteDays } = findLogProblems(events, dates, settings, getDayStartMs(today, settings));
+    return (user.exemptFlag ? 0 : incompleteDays.length) + listExpiringCredentials(user, today).length;
+  }, [events, settings, today, user]);
+}
+
+/** What waits for the driver's signature, answer or correction. */
+export function TaskList({ events }: { events: DutyEvent[] }): ReactNode {
+  const fixCount = useFixCount(events);
   const { t } = useTranslation();
   const { hasPendingLogImport = false } = useAccount().user;
   const waitingDates = useWaitingDates();
@@ -17,7 +41,7 @@ export function TaskList(): ReactNode {
 
   return (
     <>
-      {(waitingDates.length + requests.length > 0 || hasPendingLogImport) && (
+      {(waitingDates.length + requests.length + fixCount > 0 || hasPendingLogImport) && (
         <ListCard>
           {waitingDates.length > 0 && (
             <ListRow
@@ -42,6 +66,14 @@ export function TaskList(): ReactNode {
               title={t('logImports.title')}
               detail={t('editRequests.waiting')}
               href="/driver/log-imports"
+            />
+          )}
+          {fixCount > 0 && (
+            <LinkRow
+              icon="shield-outline"
+              iconColor={COLOR.warning}
+              title={t('findings.toFix', { fixCount })}
+              href="/driver/readiness"
             />
           )}
         </ListCard>

@@ -1,7 +1,7 @@
 import {
   buildDailyLog,
   getDayLoad,
-  isLoadIncomplete,
+  listMissingLoadFields,
   loadCorrectionSchema,
   MINUTE_MS,
   type DailyLog,
@@ -58,7 +58,7 @@ export function IncompleteLoadNotice({ events, date }: { events: DutyEvent[]; da
   const nowMs = useNow(MINUTE_MS);
   const log = buildDailyLog(events, date, useLogSettings(), nowMs);
   const [isCorrecting, setIsCorrecting] = useState(false);
-  if (nowMs < log.endMs || !isLoadIncomplete(log)) return null;
+  if (nowMs < log.endMs || listMissingLoadFields(log).length === 0) return null;
 
   return (
     <Notice tone="warning" text={t('equipment.incomplete', { date: formatter.formatDate(date) })}>

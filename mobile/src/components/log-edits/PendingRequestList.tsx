@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
-import { Button, ConfirmSheet, ListCard, ListRow } from '../common';
+import { Button, ConfirmSheet, ListCard, ListRow, RequireAccess } from '../common';
 
 function PendingRequestRow({ request }: { request: Omit<EditRequest, 'proposed'> }): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +13,9 @@ function PendingRequestRow({ request }: { request: Omit<EditRequest, 'proposed'>
   const { id, annotation, proposerName, proposedAt } = request;
   return (
     <ListRow title={annotation} detail={joinDetails(proposerName, formatter.formatDateTime(proposedAt))}>
-      <Button variant="secondary" label={t('editRequests.withdraw')} onPress={() => setIsWithdrawing(true)} />
+      <RequireAccess route={logEditRoutes.withdraw}>
+        <Button variant="secondary" label={t('editRequests.withdraw')} onPress={() => setIsWithdrawing(true)} />
+      </RequireAccess>
       {isWithdrawing && (
         <ConfirmSheet
           title={t('editRequests.withdrawTitle')}

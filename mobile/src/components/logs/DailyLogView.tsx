@@ -21,12 +21,12 @@ import type { DriverLog } from '../../lib/duty-log/readDriverLog';
 import {
   Badge,
   BadgeButton,
+  BadgeButtonRow,
   Button,
   EmptyState,
   Notice,
   QueryView,
   RecordList,
-  Row,
   type EmptyStateProps,
 } from '../common';
 import { GridCard } from '../grid/GridCard';
@@ -44,6 +44,7 @@ interface DailyLogViewProps {
   /** The driver's local database, or the server for a manager. */
   query: QueryState<Pick<DriverLog, 'events'> & Partial<DriverLog>>;
   emptyState: EmptyStateProps;
+  documents: ReactNode;
   onChangeDate: (date: string) => void;
   onEdit: (target: EditTarget) => void;
   /** Only the driver can certify. */
@@ -56,6 +57,7 @@ function DayView({
   events,
   syncStateById,
   emptyState,
+  documents,
   onEdit,
   onCertify,
   onRefresh,
@@ -82,7 +84,7 @@ function DayView({
       <DayRuleNotices events={events} day={log} />
       {log.importedDay && <Notice icon="download-outline" text={t('logImports.importedDay', log.importedDay)} />}
       {!isWhollyImported(log) && (
-        <Row wraps style={styles.actions}>
+        <BadgeButtonRow>
           {log.entries.length > 0 && (isCertified || (needsCertification && !onCertify)) && (
             <Badge
               icon={isCertified ? 'checkmark' : undefined}
@@ -93,7 +95,7 @@ function DayView({
           <EditHistoryButton events={events} day={log} />
           <BadgeButton icon="add" color={COLOR.accent} label={t('edits.insertTitle')} onPress={() => onEdit({})} />
           {onCertify && <LoadButton log={log} />}
-        </Row>
+        </BadgeButtonRow>
       )}
     </>
   );
@@ -103,6 +105,7 @@ function DayView({
       <RecordList
         key={date}
         header={header}
+        footer={documents}
         items={log.entries}
         getKey={({ event }) => event.id}
         renderRow={(entry) => (
@@ -165,6 +168,5 @@ export function DailyLogView(props: DailyLogViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { rowGap: 0, marginVertical: -SPACING.sm },
   certify: { paddingBottom: SPACING.md },
 });

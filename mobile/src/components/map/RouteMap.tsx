@@ -8,14 +8,22 @@ import { Notice, QueryView } from '../common';
 import { MapFrame } from './MapFrame';
 import { getRegionAround } from './mapRegions';
 
-export function RouteMap({ vehicleId, range }: { vehicleId: string; range: TimeRange }): ReactNode {
+interface RouteMapProps {
+  vehicleId: string;
+  range: TimeRange;
+  /** Drawn when the truck sent no positions. */
+  loggedPoints?: Coordinates[];
+}
+
+export function RouteMap({ vehicleId, range, loggedPoints = [] }: RouteMapProps): ReactNode {
   const { t } = useTranslation();
   const query = useServerQuery(positionRoutes.getRoute, {
     params: { id: vehicleId },
     query: { startAt: range.startAt, endAt: range.endAt },
   });
 
-  const renderRoute = ({ lines }: { lines: Coordinates[][] }): ReactNode => {
+  const renderRoute = (route: { lines: Coordinates[][] }): ReactNode => {
+    const lines = route.lines.length > 0 ? route.lines : [loggedPoints];
     const points = lines.flat();
     const [start, end] = [points[0], points.at(-1)];
     if (!start || !end) return <Notice text={t('map.noRoute')} />;

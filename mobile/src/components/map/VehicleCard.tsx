@@ -13,6 +13,7 @@ import { useServerQuery } from '../../hooks/useServerQuery';
 import { AppText, Button, Card, Column, ErrorNotice, IconButton, ModalSheet, Row } from '../common';
 import { ClockStrip } from '../hos/ClockStrip';
 import { StatusBadge } from '../status/StatusBadge';
+import { VehicleStopList } from '../stops/StopList';
 import { RouteMap } from './RouteMap';
 import { describeMotion } from './vehicleState';
 
@@ -63,6 +64,7 @@ export function VehicleCard({ location, onClose }: { location: VehicleLocation; 
       {isShowingRoute && (
         <ModalSheet title={t('map.todaysRoute')} onClose={() => setIsShowingRoute(false)}>
           <RouteMap vehicleId={vehicleId} range={toTimeRange(today)} />
+          <VehicleStopList vehicleId={vehicleId} range={toTimeRange(today)} />
         </ModalSheet>
       )}
     </Card>

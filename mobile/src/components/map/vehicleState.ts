@@ -32,14 +32,17 @@ export function getPinColor(location: VehicleLocation, nowMs: number): string {
 
 /** A vehicle that was last seen stopped is parked, however long ago; one that was moving has lost its signal. */
 export function describeMotion(t: TFunction, formatter: Formatter, location: VehicleLocation, nowMs: number): string {
-  const { position } = location;
+  const { position, stoppedAt } = location;
   if (!position) return t('map.noPosition');
 
+  const parkedText = stoppedAt
+    ? t('map.parkedFor', { duration: formatter.formatDuration(Math.max(0, nowMs - Date.parse(stoppedAt))) })
+    : t('map.parked');
   const movingText = isStale(location, nowMs)
     ? t('map.noSignal')
     : t('format.mph', { value: Math.round(position.speedMph) });
   return joinDetails(
-    position.speedMph < MOTION_THRESHOLD_MPH ? t('map.parked') : movingText,
+    position.speedMph < MOTION_THRESHOLD_MPH ? parkedText : movingText,
     t('map.updated', { age: formatter.formatAge(position.at, nowMs) }),
   );
 }

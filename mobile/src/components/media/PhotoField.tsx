@@ -21,10 +21,11 @@ interface PhotoFieldProps {
   formName: string;
   photoKeys: string[];
   maxCount: number;
+  errorCode?: string;
   onChange: (photoKeys: string[]) => void;
 }
 
-export function PhotoField({ formName, photoKeys, maxCount, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField({ formName, photoKeys, maxCount, errorCode, onChange }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const { adapters } = services;
@@ -56,6 +57,7 @@ export function PhotoField({ formName, photoKeys, maxCount, onChange }: PhotoFie
 
   return (
     <LabelledField
+      errorCode={errorCode}
       label={maxCount > 1 ? t('photos.count', { photoCount: photoKeys.length, maxCount }) : t('photos.title')}
     >
       <ErrorNotice error={capture.error} />

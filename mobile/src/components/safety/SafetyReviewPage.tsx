@@ -1,14 +1,21 @@
-import { safetyNoteSchema, safetyRoutes } from '@dutyline/core';
+import { auditRoutes, safetyNoteSchema, safetyRoutes } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCanCall } from '../../hooks/useAccess';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useDriverOptions } from '../../hooks/useNames';
 import { useMutationSender, useServerQuery } from '../../hooks/useServerQuery';
+import { useServerSource } from '../../hooks/useServerSource';
 import { Button, ConfirmSheet, ErrorNotice, NoteSheet, OptionSheet, QueryView, Row, ScreenLayout } from '../common';
+import { ArchiveButton } from '../reports/ArchiveButton';
 import { SafetyEventDetails } from './SafetyEventDetails';
 
 export function SafetyReviewPage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
+  const getSource = useServerSource();
+  const canReview = useCanCall()(safetyRoutes.review);
   const sendMutation = useMutationSender();
   const query = useServerQuery(safetyRoutes.get, { params: { id } });
   const driverOptions = useDriverOptions();
@@ -21,7 +28,7 @@ export function SafetyReviewPage({ id }: { id: string }): ReactNode {
     sendMutation(safetyRoutes.correctDriver, { params: { id }, body: { driverId } }),
   );
 
-  const footer = query.data && (
+  const footer = query.data && canReview && (
     <>
       <ErrorNotice error={dismissal.error ?? correction.error} />
       <Row>
@@ -41,7 +48,14 @@ export function SafetyReviewPage({ id }: { id: string }): ReactNode {
   return (
     <ScreenLayout title={t('safety.event')} footer={footer} onRefresh={query.refetch}>
       <QueryView query={query}>{(event) => <SafetyEventDetails event={event} />}</QueryView>
-      {query.data && (
+      {query.data?.type === 'collision' && (
+        <ArchiveButton
+          label={t('auditArchive.incident')}
+          fileName={`Incident-${formatter.getCalendarDate(query.data.at)}.zip`}
+          getSource={() => getSource(auditRoutes.getIncidentArchive, { params: { id } })}
+        />
+      )}
+      {query.data && canReview && (
         <Button
           variant="link"
           label={t('safety.changeDriver')}

@@ -4,6 +4,7 @@ import {
   findSensorLimits,
   getDateRangeInterval,
   listAssets,
+  renderDocument,
   sensorRoutes,
   toTimeRange,
   type DateRange,
@@ -17,7 +18,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useEnglishContext } from '../../hooks/useInspection';
 import { useToday } from '../../hooks/useLogDate';
 import { useRequestSender, useServerQuery } from '../../hooks/useServerQuery';
-import { buildSensorRecordHtml, listSensorFacts } from '../../lib/safety/sensorRecordHtml';
+import { listSensorFacts, renderSensorRecord } from '../../lib/safety/sensorRecordHtml';
 import { DateRangeFields, ExportButtons, ListCard, QueryView, SegmentedControl, ValueRow } from '../common';
 import { SensorChart } from './SensorChart';
 
@@ -60,7 +61,7 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
         </ListCard>
         <ExportButtons
           fileName={`Sensor-${sensor.serial}-${formatter.getCalendarDate(startAt)}`}
-          buildHtml={asset && (() => buildSensorRecordHtml(record, kind, asset, context))}
+          buildHtml={asset && (() => renderDocument(renderSensorRecord(record, kind, asset, context)))}
           downloadCsv={() =>
             sendRequest(readingsCsvRoute, { params: { id, kind }, query: { startAt, endAt, format: 'csv' } })
           }

@@ -5,18 +5,26 @@ import { useFleet } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { useMutationSender } from '../../hooks/useServerQuery';
+import { describeDrive } from '../../lib/log-edits/describeDrive';
 import { AppText, NoteSheet, SelectField } from '../common';
-import { describeDrive } from './describeDrive';
 
 const NOTE_PRESETS = ['mechanic', 'yard'] as const;
 
-export function ResolveDriveSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): ReactNode {
+export function ResolveDriveSheet({
+  drive,
+  suggestedDriverId = null,
+  onClose,
+}: {
+  drive: Drive;
+  suggestedDriverId?: string | null;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const sendMutation = useMutationSender();
   const activeDrivers = useFleet().drivers.filter(({ active }) => active);
   const driverOptions = activeDrivers.map((driver) => ({ value: driver.id, label: getFullName(driver) }));
-  const [driverId, setDriverId] = useState<string | null>(null);
+  const [driverId, setDriverId] = useState(suggestedDriverId);
 
   return (
     <NoteSheet

@@ -8,13 +8,13 @@ import { usePreviewEvents, useUnclaimedDrives } from '../../hooks/useLogEdits';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { declineDrive } from '../../lib/duty-tracking/driverActions';
+import { describeDrive } from '../../lib/log-edits/describeDrive';
 import { buildValidChange, claimDrive, planClaim } from '../../lib/log-edits/recordLogEdit';
 import { getDeclinedDriveIds } from '../../lib/log-edits/unassignedDrives';
 import { catchRefusal } from '../../utils/catchRefusal';
 import { Button, ConfirmSheet, ErrorNotice, Notice, QueryView, Row, useFailureToast } from '../common';
 import { ChangePreviewView } from '../log-edits/ChangePreviewView';
 import { EntryGuard } from '../status/EntryGuard';
-import { describeDrive } from './describeDrive';
 
 function ClaimSheet({ drive, onClose }: { drive: Drive; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNames } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { describeDrive } from '../../lib/log-edits/describeDrive';
 import { ChipRow, ListRow, PagedRecordList, ScreenLayout } from '../common';
 import { PendingRequestList } from '../log-edits/PendingRequestList';
-import { describeDrive } from './describeDrive';
 import { ResolveDriveSheet } from './ResolveDriveSheet';
 
 export function UnassignedDrivingPage(): ReactNode {

@@ -1,37 +1,32 @@
-import { CLOCK_BY_RULE, joinDetails, VIOLATION_STATES, violationRoutes, type Violation } from '@dutyline/core';
+import { CLOCK_BY_RULE, VIOLATION_STATES, type Violation } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { useCanCall } from '../../hooks/useAccess';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useDriverLogDates } from '../../hooks/useLogDate';
 import { AppText, Button, ChipRow, ErrorNotice, ListRow, Row, type EmptyStateProps } from '../common';
 
 interface ViolationRowProps {
   violation: Violation;
-  driverName?: string;
   onOpenLog: (date: string) => void;
   onAcknowledge: () => Promise<unknown>;
 }
 
 export function ViolationRow({
-  violation: { driverId, rule, startedAt, state, startedWhileStopped },
-  driverName,
+  violation: { rule, startedAt, state, startedWhileStopped },
   onOpenLog,
   onAcknowledge,
 }: ViolationRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const getDriverLogDate = useDriverLogDates();
-  const canCall = useCanCall();
+
   const acknowledgement = useAsyncAction(onAcknowledge);
   return (
     <ListRow
       icon="warning-outline"
       iconColor={state === 'open' ? COLOR.error : COLOR.secondaryText}
       title={t(`violations.rules.${CLOCK_BY_RULE[rule]}`)}
-      detail={joinDetails(driverName, formatter.formatDateTime(startedAt))}
+      detail={formatter.formatDateTime(startedAt)}
     >
       {startedWhileStopped && <AppText variant="detail">{t('violations.whileStopped')}</AppText>}
       <Row>
@@ -39,9 +34,9 @@ export function ViolationRow({
           grows
           variant="secondary"
           label={t('violations.viewLog')}
-          onPress={() => onOpenLog(getDriverLogDate(driverId, startedAt))}
+          onPress={() => onOpenLog(formatter.getLogDate(startedAt))}
         />
-        {state === 'open' && canCall(violationRoutes.acknowledge) && (
+        {state === 'open' && (
           <Button
             grows
             variant="secondary"

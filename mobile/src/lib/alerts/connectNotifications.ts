@@ -8,7 +8,7 @@ import {
 } from '@dutyline/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
-import type { AppAdapters, LocalNotification, Unsubscribe } from '../../adapters/types';
+import type { AppAdapters, Unsubscribe } from '../../adapters/types';
 import { runInBackground } from '../../utils/logging';
 import { RetryingTask } from '../../utils/RetryingTask';
 import type { BackgroundService } from '../background/BackgroundService';
@@ -23,6 +23,7 @@ import { listAccounts } from '../session/sessionState';
 import type { TokenStore } from '../session/TokenStore';
 import type { SyncEngine } from '../sync/SyncEngine';
 import type { AppClock } from '../time/AppClock';
+import { createPresenter, type PresentNotification } from './createPresenter';
 import type { HosMonitor } from './HosMonitor';
 
 interface NotificationDependencies {
@@ -40,27 +41,6 @@ interface NotificationDependencies {
   session: Session;
   sync: SyncEngine;
   tokens: TokenStore;
-}
-
-type PresentNotification = (notification: LocalNotification) => void;
-
-/** Returns a function that shows a notification: silently in the sleeper berth, and after inspection mode has ended. */
-function createPresenter({ adapters, session, dutyTracker }: NotificationDependencies): PresentNotification {
-  const heldNotifications: LocalNotification[] = [];
-  const presentNotification: PresentNotification = (notification) => {
-    if (session.store.getState().isInspecting) heldNotifications.push(notification);
-    else
-      runInBackground(
-        adapters.logger,
-        'presenting a notification',
-        adapters.notifications.present({
-          ...notification,
-          isSilent: dutyTracker.store.getState().operatorStatus === 'SB',
-        }),
-      );
-  };
-  session.store.subscribe(() => heldNotifications.splice(0).forEach(presentNotification));
-  return presentNotification;
 }
 
 /** Keeps the push gateway registered with the present token of each signed-in user. */

@@ -79,4 +79,7 @@ export const MIGRATIONS: readonly string[] = [
    DELETE FROM stored_values WHERE key LIKE 'logCursor.%';`,
 
   `CREATE INDEX duty_events_by_status ON duty_events (driver_id, status, start_at);`,
+
+  `CREATE TABLE speed_history (start_ms INTEGER NOT NULL, vehicle_id TEXT NOT NULL, samples TEXT NOT NULL);
+   CREATE INDEX speed_history_by_time ON speed_history (start_ms);`,
 ];

@@ -1,7 +1,6 @@
-import { buildEldReport, Formatter } from '@dutyline/core';
+import { buildEldReport, createI18n, Formatter } from '@dutyline/core';
 import { buildDutyEvent } from '../../../../core/src/testing/logBuilders';
 import { buildFileInput, REPORT_CO_DRIVER, REPORT_DRIVER } from '../../../../core/src/testing/reportBuilders';
-import { createI18n } from '../language/i18n';
 import { shareLogPdfs } from './shareLogPdfs';
 
 it('prints each driver of an audit in a PDF of their own', async () => {

@@ -1,4 +1,4 @@
-import type { Language, User } from '@dutyline/core';
+import { getLanguage, type Language, type User } from '@dutyline/core';
 import type { i18n as I18n } from 'i18next';
 import type { AppAdapters } from '../../adapters/types';
 import { runInBackground } from '../../utils/logging';
@@ -7,7 +7,8 @@ import { enqueueNow } from '../records/enqueueNow';
 import { listLocalPayloads } from '../records/queueRows';
 import type { Session } from '../session/Session';
 import type { AppClock } from '../time/AppClock';
-import { getLanguage, LANGUAGE_SETTING } from './i18n';
+
+export const LANGUAGE_SETTING = 'language';
 
 interface LanguageDependencies {
   adapters: Pick<AppAdapters, 'createUuid' | 'logger' | 'settings'>;

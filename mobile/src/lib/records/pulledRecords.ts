@@ -26,7 +26,7 @@ export async function savePulledPage<Kind extends RecordKind>(
   offset: number,
   records: PayloadByKind[Kind][],
 ): Promise<void> {
-  if (offset === 0 && getPull(kind).canChangeOwner)
+  if (offset === 0 && getPull(kind).canLeaveList)
     await transaction.writeRows(kind, 'DELETE FROM pulled_records WHERE kind = ? AND owner_id = ?', [kind, ownerId]);
   await savePulledRecords(transaction, kind, ownerId, records);
 }

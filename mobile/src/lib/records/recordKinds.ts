@@ -2,11 +2,16 @@ import {
   correctEventTimes,
   correctTimestamp,
   createStoredReader,
+  documentRoutes,
   dvirRoutes,
   dvirWithDefectsSchema,
   MAX_DVIR_BATCH_SIZE,
   MAX_EVENT_BATCH_SIZE,
+  MAX_MESSAGE_BATCH_SIZE,
   MAX_TELEMETRY_BATCH_SIZE,
+  messageReceiptSchema,
+  messageRoutes,
+  messageSchema,
   pairingSchema,
   positionRoutes,
   positionSchema,
@@ -20,6 +25,8 @@ import {
   safetyRoutes,
   sensorReadingSchema,
   sensorRoutes,
+  speedTraceSchema,
+  supportingDocumentSchema,
   supportRequestSchema,
   supportRoutes,
   transferRoutes,
@@ -30,12 +37,16 @@ import {
   type DutyEvent,
   type DvirWithDefects,
   type EditRequest,
+  type Message,
+  type MessageReceipt,
   type Pairing,
   type Position,
   type Profile,
   type SafetyEvent,
   type SafetyReport,
   type SensorReading,
+  type SpeedTrace,
+  type SupportingDocument,
   type SupportRequest,
   type Transfer,
   type Violation,
@@ -74,6 +85,10 @@ export interface PayloadByKind {
   supportRequest: SupportRequest;
   pairing: Pairing;
   dvir: DvirWithDefects;
+  document: SupportingDocument;
+  message: Message;
+  messageReceipt: MessageReceipt;
+  speedTrace: SpeedTrace;
   /** The record id is the media key. */
   photo: null;
 }
@@ -196,7 +211,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind
     pull: {
       getId,
       getTime: ({ at }) => at,
-      canChangeOwner: true,
+      canLeaveList: true,
       fetchPage: (sendRequest, driverId, offset) => sendRequest(safetyRoutes.list, { query: { driverId, offset } }),
     },
   },
@@ -238,6 +253,58 @@ const RECORD_KINDS: { [Kind in RecordKind]: RecordDeclaration<PayloadByKind[Kind
       getId,
       getTime: ({ signedAt }) => signedAt,
       fetchPage: (sendRequest, driverId, offset) => sendRequest(dvirRoutes.list, { query: { driverId, offset } }),
+    },
+  },
+  document: {
+    readPayload: createStoredReader(supportingDocumentSchema),
+    upload: {
+      queue: 'documents',
+      correctTimes: (document, correction) => ({
+        ...document,
+        at: document.at && correctTimestamp(document.at, correction),
+      }),
+      ...createRecordSender(async ({ payload }, { sendRequest, saveServerCopies }) =>
+        saveServerCopies([await sendRequest(documentRoutes.save, { body: documentRoutes.save.body.parse(payload) })]),
+      ),
+    },
+    pull: {
+      getId,
+      getTime: ({ at, date }) => at ?? date,
+      canLeaveList: true,
+      fetchPage: (sendRequest, driverId, offset) => sendRequest(documentRoutes.list, { query: { driverId, offset } }),
+    },
+  },
+  message: {
+    readPayload: createStoredReader(messageSchema),
+    upload: {
+      queue: 'documents',
+      isDismissible: true,
+      correctTimes: (message, correction) => ({
+        ...message,
+        writtenAt: correctTimestamp(message.writtenAt, correction),
+      }),
+      ...createBatchSender(MAX_MESSAGE_BATCH_SIZE, async (messages, { sendRequest, saveServerCopies }) =>
+        saveServerCopies((await sendRequest(messageRoutes.send, { body: { messages } })).messages),
+      ),
+    },
+    pull: { getId, getTime: ({ writtenAt }) => writtenAt },
+  },
+  messageReceipt: {
+    readPayload: createStoredReader(messageReceiptSchema),
+    upload: {
+      queue: 'documents',
+      isSentOnce: true,
+      isDismissible: true,
+      ...createRecordSender(({ payload }, { sendRequest }) => sendRequest(messageRoutes.confirm, { body: payload })),
+    },
+  },
+  speedTrace: {
+    readPayload: createStoredReader(speedTraceSchema),
+    upload: {
+      queue: 'documents',
+      ...createRecordSender(({ payload }, { sendRequest }) =>
+        sendRequest(safetyRoutes.addSpeedTrace, { body: payload }),
+      ),
     },
   },
   photo: {

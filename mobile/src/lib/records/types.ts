@@ -43,7 +43,7 @@ export interface Upload<Payload> {
   revertAccepted?(transaction: Transaction, payload: Payload): Promise<void>;
   /** Returns the record with its times converted. A kind that has it is sent only while the clock is confirmed. */
   correctTimes?(payload: Payload, correction: ClockCorrection, timezone: string): Payload;
-  /** True when an upload reaches an outside party, so it is not repeated after a restore of the server. */
+  /** True when it must not be repeated after a restore: it reaches an outside party, or names the server's numbers. */
   isSentOnce?: boolean;
   /** True when a refusal leaves nothing to keep, so the user can discard the row. */
   isDismissible?: boolean;
@@ -54,8 +54,8 @@ export interface Pull<Payload> {
   getId(record: Payload): string;
   /** Lists are sorted by it, newest first. */
   getTime(record: Payload): string;
-  /** True when the server can move a record to another user. The first page then replaces the stored copies. */
-  canChangeOwner?: boolean;
+  /** True when the server can withdraw a record or move it to another user. The first page then replaces the stored copies. */
+  canLeaveList?: boolean;
   /** Reads a page of a user's own records. Without it, they arrive in the feed or in the upload's response. */
   fetchPage?(
     sendRequest: RequestSender,

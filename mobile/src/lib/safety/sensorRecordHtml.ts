@@ -4,7 +4,6 @@ import {
   joinDetails,
   markup,
   parseTimeRange,
-  renderDocument,
   renderFacts,
   renderTable,
   sumBy,
@@ -16,12 +15,11 @@ import {
   type SensorRecord,
   type TimeRange,
 } from '@dutyline/core';
+import type { TextContext } from '../ifta/lineText';
 import { buildSensorChart } from './sensorChart';
 
 const CHART_WIDTH = 640;
 const CHART_HEIGHT = 160;
-
-type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
 
 export function listSensorFacts(record: SensorRecord, kind: SensorKind, { t, formatter }: TextContext): Fact[] {
   const { lowest, highest, excursions, doorOpenings, gaps } = record;
@@ -60,12 +58,12 @@ function renderChart(record: SensorRecord, kind: SensorKind, { formatter }: Text
     </svg>`;
 }
 
-export function buildSensorRecordHtml(
+export function renderSensorRecord(
   record: SensorRecord,
   kind: SensorKind,
   asset: Asset,
   context: DocumentContext,
-): string {
+): Markup {
   const { t, formatter, account } = context;
   const { sensor, excursions, doorOpenings, gaps } = record;
   const facts: Fact[] = [
@@ -95,10 +93,11 @@ export function buildSensorRecordHtml(
       formatter.formatFullDateTime(finding.endAt),
       joinDetails(finding.text, formatter.formatDuration(getDurationMs(parseTimeRange(finding)))),
     ]);
-  return renderDocument([
+  const parts = [
     markup`<h1>${joinDetails(t('sensors.record'), t(`sensors.kinds.${kind}`))}</h1>`,
     renderFacts(facts),
     record.readingCount > 0 ? renderChart(record, kind, context) : '',
     renderTable([t('edits.start'), t('edits.end'), t('status.note')], rows),
-  ]);
+  ];
+  return markup`${parts}`;
 }

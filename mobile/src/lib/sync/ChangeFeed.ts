@@ -13,6 +13,7 @@ import { AdaptiveLimit } from '../../utils/AdaptiveLimit';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { saveEvent } from '../database/eventRows';
 import type { LocalDatabase, Transaction } from '../database/LocalDatabase';
+import { savePulledMessages } from '../messages/messageActions';
 import type { PinStore } from '../pin/PinStore';
 import { savePulledRecords } from '../records/pulledRecords';
 import type { CompanyCache } from '../session/CompanyCache';
@@ -50,6 +51,7 @@ async function saveLogPage(transaction: Transaction, userId: string, page: FeedP
     for (const event of page.log.events) await saveEvent(transaction, event);
     await savePulledRecords(transaction, 'violation', userId, page.log.violations);
     await savePulledRecords(transaction, 'editRequest', userId, page.log.editRequests);
+    await savePulledMessages(transaction, userId, page.log.messages, page.serverTime);
   }
   const storedCompleteSince = getLogCompleteSince(userId);
   const previousSince = await storedCompleteSince.read(transaction);

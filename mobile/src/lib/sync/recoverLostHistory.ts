@@ -7,7 +7,15 @@ import { readCheckpoint, storedCheckpoint } from './checkpoints';
 import { requeueSentRecords } from './sentRecords';
 
 /** The copies that the server sends again. A transfer and a chat request stay, because they have left the server. */
-const REPULLED_KINDS: RecordKind[] = ['violation', 'editRequest', 'dvir', 'fuelReceipt', 'safetyEvent'];
+const REPULLED_KINDS: RecordKind[] = [
+  'violation',
+  'editRequest',
+  'dvir',
+  'fuelReceipt',
+  'safetyEvent',
+  'document',
+  'message',
+];
 
 /** Queues what the server has lost, and discards what was pulled from the lost history. */
 export async function recoverLostHistory(transaction: Transaction, serverRequestCount: number): Promise<void> {

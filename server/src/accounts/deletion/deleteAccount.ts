@@ -31,6 +31,7 @@ export async function deleteAccount(dependencies: ServerDependencies, user: User
       isDeleted: true,
       deactivatedAt: toTimestamp(clock.now()),
       email: '',
+      phoneNumber: '',
       passwordHash: '',
       resetCodeHash: null,
       inspectionPin: null,

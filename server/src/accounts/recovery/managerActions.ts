@@ -1,6 +1,9 @@
 import {
   canManage,
-  getFullName,
+  createStoredReader,
+  identitySchema,
+  joinDetails,
+  pickChangedFields,
   RefusalError,
   toTimestamp,
   type companyRoutes,
@@ -27,8 +30,10 @@ export function correctIdentity(
     const correctedDriver = await changeProfile(transaction, driver, body);
     if (correctedDriver === driver) return driver;
 
-    const describeIdentity = (user: User): string => `${getFullName(user)}, ${user.licenseState} ${user.licenseNumber}`;
-    const detail = `${describeIdentity(driver)} → ${describeIdentity(correctedDriver)}`;
+    const changes = pickChangedFields(driver, createStoredReader(identitySchema)(correctedDriver));
+    const describeValues = (user: User): string =>
+      joinDetails(...(Object.keys(changes) as (keyof typeof changes)[]).map((name) => user[name])) || '—';
+    const detail = `${describeValues(driver)} → ${describeValues(correctedDriver)}`;
     await recordAccountEvent(transaction, caller.user, driver, {
       kind: 'identityCorrected',
       at: toTimestamp(clock.now()),

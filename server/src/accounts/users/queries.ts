@@ -1,8 +1,7 @@
 import { DRIVING_ROLES, type Role, type User } from '@dutyline/core';
-import { sql, type UpdateObject } from 'kysely';
+import { sql, type SelectQueryBuilder, type UpdateObject } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { isAmong } from '../../infrastructure/database/expressions';
-import { readPage, type Page } from '../../infrastructure/database/pagination';
 import type { Tables } from '../../infrastructure/database/tables';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 
@@ -61,13 +60,12 @@ export function updateUser(
   return database.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
 }
 
-export function searchDrivers(
+export function selectMatchingDrivers(
   database: Database,
   companyId: string,
   search: string,
-  offset: number,
-): Promise<Page<UserRow>> {
-  const query = database
+): SelectQueryBuilder<Tables, 'users', UserRow> {
+  return database
     .selectFrom('users')
     .selectAll()
     .where('companyId', '=', companyId)
@@ -77,7 +75,6 @@ export function searchDrivers(
     .orderBy('firstName')
     .orderBy('lastName')
     .orderBy('id');
-  return readPage(query, offset);
 }
 
 export async function markUserSynced(database: Database, userId: string, lastSyncedAt: string): Promise<void> {

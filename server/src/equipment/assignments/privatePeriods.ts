@@ -5,12 +5,13 @@ import {
   roundCoordinates,
   type Asset,
   type Coordinates,
-  type Position,
   type TimeRange,
 } from '@dutyline/core';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
-import { IS_IN_EFFECT } from './statusExpressions';
+import { IS_IN_EFFECT } from '../../infrastructure/database/dutyStatuses';
+import { isAmong } from '../../infrastructure/database/expressions';
+import type { LatestPositionTable } from '../../infrastructure/database/tables/mileage';
 
 /** The time from the start of personal conveyance until the vehicle next moves outside it. */
 export interface PrivatePeriod {
@@ -78,18 +79,20 @@ export function getDisclosedCoordinates(position: Coordinates & { isPersonal: bo
   return roundCoordinates(position, position.isPersonal ? 1 : 5);
 }
 
-type LatestPosition = Pick<Position, 'vehicleId' | 'at' | 'lat' | 'lon' | 'speedMph' | 'isPersonal'>;
+type LatestPosition = Omit<LatestPositionTable, 'odometerAt'>;
 
 /** Reads the last position of each truck or each trailer, as a manager may see it. */
 export async function readDisclosedPositions(
   database: Database,
   companyId: string,
   kind: Asset['kind'],
+  vehicleIds?: string[],
 ): Promise<Map<string, LatestPosition>> {
   const positions = await database
     .selectFrom('latestPositions')
     .innerJoin('vehicles', 'vehicles.id', 'vehicleId')
-    .select(['vehicleId', 'at', 'lat', 'lon', 'speedMph', 'isPersonal'])
+    .select(['vehicleId', 'at', 'lat', 'lon', 'speedMph', 'isPersonal', 'stoppedAt'])
+    .where(isAmong('vehicleId', vehicleIds))
     .where((where) => where.and({ companyId, kind }))
     .execute();
   const periods = await listPrivatePeriods(

@@ -1,3 +1,4 @@
+import type { TimeRange } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 
 /** The right side of `=` that matches any of `values`. Unlike IN, it accepts an empty list. */
@@ -13,4 +14,8 @@ export function isAmong(column: string, values: readonly string[] | undefined): 
 /** The new value of a jsonb array column that gets one more element. */
 export function appendJson(column: string, element: object): RawBuilder<string> {
   return sql`${sql.ref(column)} || ${JSON.stringify([element])}::jsonb`;
+}
+
+export function isWithin(column: string, { startAt, endAt }: TimeRange): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} >= ${startAt} AND ${sql.ref(column)} < ${endAt}`;
 }

@@ -17,3 +17,8 @@ export async function readPage<Tables, Name extends keyof Tables, Item>(
     .execute();
   return { items: rows.slice(0, PAGE_SIZE), nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null };
 }
+
+export function slicePage<Item>(items: Item[], offset: number): Page<Item> {
+  const endIndex = offset + PAGE_SIZE;
+  return { items: items.slice(offset, endIndex), nextOffset: items.length > endIndex ? endIndex : null };
+}

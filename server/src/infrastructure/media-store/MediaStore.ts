@@ -1,6 +1,7 @@
-import { statSync } from 'node:fs';
+import { createReadStream, existsSync, statSync } from 'node:fs';
 import { access, constants, mkdir, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
 import { DAY_MS, MAX_CLIP_BYTES, MAX_PHOTO_BYTES, RefusalError } from '@dutyline/core';
 import { fileTypeFromFile } from 'file-type';
 
@@ -91,6 +92,12 @@ export class MediaStore {
     } finally {
       await rm(partialPath, { force: true });
     }
+  }
+
+  /** Returns null when the file is missing. */
+  openFile(companyId: string, key: string): Readable | null {
+    const filePath = path.join(this.directory, companyId, key);
+    return existsSync(filePath) ? createReadStream(filePath) : null;
   }
 
   /** Removes the temporary files that a killed process left behind. */

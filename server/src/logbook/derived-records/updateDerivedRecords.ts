@@ -1,5 +1,13 @@
-import { ASSIGNMENT_STATUSES, compareEvents, isDutyStatus, type DutyEvent } from '@dutyline/core';
+import {
+  ASSIGNMENT_STATUSES,
+  compareEvents,
+  isDutyStatus,
+  isLoadEvent,
+  isOwnEvent,
+  type DutyEvent,
+} from '@dutyline/core';
 import { updateCompany } from '../../accounts/companies/queries';
+import { saveShipmentUses } from '../../equipment/assignments/saveShipmentUses';
 import { attributeSafetyEvents } from '../../safety/safety-events/eventDrivers';
 import type { LogTransaction } from '../duty-log/changeDriverLog';
 import { markOutdatedRequests } from '../edit-requests/editRequests';
@@ -15,6 +23,9 @@ export async function updateDerivedRecords(log: LogTransaction, changedEvents: D
 
   const statusEvents = changedEvents.filter(({ status }) => isDutyStatus(status));
   if (statusEvents.length > 0) await markOutdatedRequests(log);
+  const loadEvents = [...statusEvents, ...changedEvents.filter(isLoadEvent)];
+  await saveShipmentUses(transaction, log.driver, loadEvents.filter(isOwnEvent));
+
   const assignmentEvents = changedEvents.filter(({ status }) => ASSIGNMENT_STATUSES.includes(status));
   const [firstChange] = [...assignmentEvents, ...overriddenEvents].sort(compareEvents);
   const vehicleIds = changedEvents.flatMap(({ vehicleId }) => vehicleId ?? []);

@@ -15,6 +15,12 @@ import type { DutyEventTable } from '../../infrastructure/database/tables/logboo
 
 const MAX_SEARCHED_EVENT_COUNT = 100;
 
+/** PostgreSQL formats the time, which is faster than parsing it into a Date for each of some 10,000 rows. */
+export const FORMATTED_START_AT = sql`to_char(start_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+export const TIMELINE_COLUMNS = sql`
+  driver_id, id, seq, status, ${FORMATTED_START_AT} AS start_at, record_state, driving_period_id,
+  certification, prior_duty, import_id, claim`;
+
 type EventRow = Pick<Selectable<DutyEventTable>, 'recorded' | 'recordState'>;
 
 export function convertRowToEvent({ recorded, recordState }: EventRow): DutyEvent {
@@ -78,7 +84,11 @@ export async function filterStoredEventIds(
 }
 
 /** Selects `columns` of the last event about each rule set and exemption before `beforeAt`. It can still be in effect. */
-function selectLastClaims(columns: RawBuilder<unknown>, driverId: unknown, beforeAt: unknown): RawBuilder<EventRow> {
+export function selectLastClaims(
+  columns: RawBuilder<unknown>,
+  driverId: unknown,
+  beforeAt: unknown,
+): RawBuilder<EventRow> {
   return sql`
     SELECT DISTINCT ON (claim) ${columns} FROM duty_events
     WHERE driver_id = ${driverId} AND claim IS NOT NULL AND record_state = 'active' AND start_at < ${beforeAt}
@@ -137,12 +147,11 @@ export async function listTimelineEvents(
   driverIds: string[],
   interval: Interval,
 ): Promise<Map<string, TimelineEvent[]>> {
-  // PostgreSQL formats the time, which is faster than parsing it into a Date for each of some 10,000 rows.
-  const startAt = sql`to_char(start_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS start_at`;
-  const columns = sql`driver_id, id, seq, status, ${startAt}, record_state, driving_period_id, certification, prior_duty, import_id, claim`;
-  const { rows } = await selectEventsAround<TimelineEvent & { driverId: string }>(columns, driverIds, interval).execute(
-    database,
-  );
+  const { rows } = await selectEventsAround<TimelineEvent & { driverId: string }>(
+    TIMELINE_COLUMNS,
+    driverIds,
+    interval,
+  ).execute(database);
   const eventsByDriverId = new Map(driverIds.map((driverId): [string, TimelineEvent[]] => [driverId, []]));
   for (const row of rows) eventsByDriverId.get(row.driverId)?.push(row);
   return eventsByDriverId;

@@ -1,10 +1,8 @@
-import { DAY_MS, toTimestamp, type Malfunction } from '@dutyline/core';
-import { sql, type RawBuilder } from 'kysely';
+import { PAGE_SIZE, REPAIR_PERIOD_MS, toTimestamp, type Malfunction, type TimeRange } from '@dutyline/core';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
-
-/** 49 CFR 395.34(d) allows 8 days for the repair. The limit also ends the alert of a phone that is no longer used. */
-const REPAIR_PERIOD_MS = 8 * DAY_MS;
+import type { Tables } from '../../infrastructure/database/tables';
 
 /** A malfunction belongs to its phone, so it can be cleared under another driver or in another vehicle. */
 const CLEARED_AT = sql<string | null>`(
@@ -14,41 +12,57 @@ const CLEARED_AT = sql<string | null>`(
     AND clearing.recorded ->> 'installationId' = duty_events.recorded ->> 'installationId'
     AND clearing.recorded ->> 'faultCode' = duty_events.recorded ->> 'faultCode')`;
 
-function readMalfunctionPage(
+function selectMalfunctions(
   database: Database,
   companyId: string,
-  condition: RawBuilder<boolean>,
-  offset: number,
-): Promise<Page<Malfunction>> {
-  return readPage(
-    database
-      .selectFrom('dutyEvents')
-      .select([
-        'id',
-        'driverId',
-        'vehicleId',
-        'startAt',
-        sql<string>`recorded ->> 'faultCode'`.as('faultCode'),
-        CLEARED_AT.as('clearedAt'),
-      ])
-      .where('companyId', '=', companyId)
-      .where('status', '=', 'MALFUNCTION')
-      .where(condition)
-      .orderBy('startAt', 'desc')
-      .orderBy('id'),
-    offset,
-  );
+): SelectQueryBuilder<Tables, 'dutyEvents', Malfunction> {
+  return database
+    .selectFrom('dutyEvents')
+    .select([
+      'id',
+      'driverId',
+      'vehicleId',
+      'startAt',
+      sql<string>`recorded ->> 'faultCode'`.as('faultCode'),
+      CLEARED_AT.as('clearedAt'),
+    ])
+    .where('companyId', '=', companyId)
+    .where('status', '=', 'MALFUNCTION')
+    .orderBy('startAt', 'desc')
+    .orderBy('id');
 }
 
 export function listMalfunctions(database: Database, companyId: string, offset: number): Promise<Page<Malfunction>> {
-  return readMalfunctionPage(database, companyId, sql`true`, offset);
+  return readPage(selectMalfunctions(database, companyId), offset);
 }
 
-export async function listActiveMalfunctions(
+/** Lists a page of the uncleared malfunctions whose repair period has not ended. */
+export function listActiveMalfunctions(database: Database, companyId: string, nowMs: number): Promise<Malfunction[]> {
+  return selectMalfunctions(database, companyId)
+    .where('startAt', '>', toTimestamp(nowMs - REPAIR_PERIOD_MS))
+    .where(CLEARED_AT, 'is', null)
+    .limit(PAGE_SIZE)
+    .execute();
+}
+
+export function listUnclearedMalfunctions(
+  database: Database,
+  { companyId, driverId, vehicleId }: { companyId: string; driverId: string | null; vehicleId?: string },
+): Promise<Malfunction[]> {
+  return selectMalfunctions(database, companyId)
+    .where('driverId', 'is not distinct from', driverId)
+    .where((where) => where.and({ vehicleId }))
+    .where(CLEARED_AT, 'is', null)
+    .execute();
+}
+
+export function listMalfunctionsDuring(
   database: Database,
   companyId: string,
-  nowMs: number,
+  { startAt, endAt }: TimeRange,
 ): Promise<Malfunction[]> {
-  const isActive = sql<boolean>`start_at > ${toTimestamp(nowMs - REPAIR_PERIOD_MS)} AND ${CLEARED_AT} IS NULL`;
-  return (await readMalfunctionPage(database, companyId, isActive, 0)).items;
+  return selectMalfunctions(database, companyId)
+    .where('startAt', '<', endAt)
+    .where(sql`coalesce(${CLEARED_AT}, 'infinity')`, '>=', startAt)
+    .execute();
 }

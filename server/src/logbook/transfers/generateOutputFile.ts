@@ -42,7 +42,7 @@ export function limitLongRanges<Result>(
     : longRangeQueue.runTask(companyId, task);
 }
 
-async function renderOutputFile(
+export async function renderOutputFile(
   { database, clock, regulator }: ServerDependencies,
   source: Omit<ReportSource, 'nowMs'>,
   comment: string,

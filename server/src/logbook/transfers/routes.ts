@@ -5,8 +5,8 @@ import { getAccessibleDriver, getOwnershipFilter } from '../../accounts/users/ac
 import { readLogInterval } from '../../accounts/users/driverSettings';
 import { getVehicle } from '../../equipment/vehicles/queries';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import { sendCsv } from '../../infrastructure/http/downloads';
 import { registerRoute } from '../../infrastructure/http/registerRoute';
-import { sendCsv } from '../../infrastructure/http/sendCsv';
 import { createTransfer, resolveLogDateRange } from './createTransfer';
 import { generateOutputFile, generateVehicleOutputFile, limitLongRanges } from './generateOutputFile';
 import { listAuditSubjects, listTransfers } from './queries';

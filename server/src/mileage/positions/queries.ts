@@ -9,29 +9,38 @@ import { sql } from 'kysely';
 import { getDisclosedCoordinates, readDisclosedPositions } from '../../equipment/assignments/privatePeriods';
 import { selectVehicleDriver } from '../../equipment/assignments/statusExpressions';
 import type { Database } from '../../infrastructure/database/connection';
+import { isAmong } from '../../infrastructure/database/expressions';
 import { readPositions } from './readPositions';
 
 const MAX_ROUTE_POINTS = 1000;
 
-export async function listVehicleLocations(database: Database, companyId: string): Promise<VehicleLocation[]> {
+export async function listVehicleLocations(
+  database: Database,
+  companyId: string,
+  vehicleIds?: string[],
+): Promise<VehicleLocation[]> {
   const { rows } = await sql<Omit<VehicleLocation, 'position'> & { statusAt: string | null }>`
     SELECT vehicles.id AS vehicle_id, current.driver_id, current.status, current.start_at AS status_at,
       coalesce(current.recorded ->> 'trailerNumbers', '') AS trailer_numbers,
       coalesce(current.recorded ->> 'shippingDocument', '') AS shipping_document
     FROM vehicles
     LEFT JOIN LATERAL (${selectVehicleDriver(sql`vehicles.id`)}) AS current ON true
-    WHERE company_id = ${companyId} AND kind = 'truck' AND NOT deleted`.execute(database);
-  const positionByVehicleId = await readDisclosedPositions(database, companyId, 'truck');
+    WHERE company_id = ${companyId} AND kind = 'truck' AND NOT deleted AND ${isAmong('vehicles.id', vehicleIds)}`.execute(
+    database,
+  );
+  const positionByVehicleId = await readDisclosedPositions(database, companyId, 'truck', vehicleIds);
   return rows.map(({ statusAt, ...row }) => {
     const latest = positionByVehicleId.get(row.vehicleId);
     if (!latest) return { ...row, position: null };
     const isPersonal = latest.isPersonal || row.status === 'PC';
     const position = { ...latest, ...getDisclosedCoordinates({ ...latest, isPersonal }), isPersonal };
 
+    const stoppedAt = isPersonal ? null : latest.stoppedAt;
     const isResting = row.status === 'OFF' || row.status === 'SB';
     const hasMovedSince = latest.speedMph >= MOTION_THRESHOLD_MPH && latest.at > (statusAt ?? '');
-    if (isResting && hasMovedSince) return { vehicleId: row.vehicleId, driverId: null, status: null, position };
-    return { ...row, position };
+    if (isResting && hasMovedSince)
+      return { vehicleId: row.vehicleId, driverId: null, status: null, position, stoppedAt };
+    return { ...row, position, stoppedAt };
   });
 }
 

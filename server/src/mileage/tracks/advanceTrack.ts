@@ -1,4 +1,4 @@
-import { MOTION_THRESHOLD_MPH, type Position, type Trip } from '@dutyline/core';
+import { MOTION_THRESHOLD_MPH, trackStop, type Position, type StopStart, type Trip } from '@dutyline/core';
 import type { MileageNoteTable, StoredPosition } from '../../infrastructure/database/tables/mileage';
 import { findJurisdiction } from '../jurisdictions/jurisdictions';
 import { extendTrip } from './extendTrip';
@@ -24,6 +24,7 @@ export interface TrackState {
   outlier?: TrackFix;
   baseline?: OdometerBaseline;
   trip?: Trip;
+  stop?: StopStart;
 }
 
 interface TrackStep {
@@ -79,7 +80,7 @@ export function advanceTrack(state: TrackState, position: StoredPosition, timezo
   const leg = { from: lastFix, to: fix, gpsEntries: gpsStep.entries };
   const { entries, baseline, note } = measureLeg(state.baseline, leg, timezone);
 
-  const nextState: TrackState = { lastFix: fix, baseline, trip: state.trip };
+  const nextState: TrackState = { lastFix: fix, baseline, trip: state.trip, stop: trackStop(state.stop, fix) };
   if (sumMiles(entries) !== 0)
     nextState.trip = extendTrip(state.trip, origin === outlier ? outlier : lastFix, fix, entries);
   const hasNewReading = baseline?.at === fix.at;

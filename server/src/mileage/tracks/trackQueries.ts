@@ -99,9 +99,10 @@ export async function saveTrackChanges(
     ), saved_positions AS (
       INSERT INTO latest_positions
       SELECT * FROM json_to_recordset(${JSON.stringify(latestPositions)}) AS (
-        "vehicleId" uuid, at timestamptz, lat float8, lon float8, "speedMph" float8, "isPersonal" boolean, "odometerAt" timestamptz)
+        "vehicleId" uuid, at timestamptz, lat float8, lon float8, "speedMph" float8, "isPersonal" boolean, "odometerAt" timestamptz,
+          "stoppedAt" timestamptz)
       ON CONFLICT (vehicle_id) DO UPDATE SET at = excluded.at, lat = excluded.lat, lon = excluded.lon,
-        speed_mph = excluded.speed_mph, is_personal = excluded.is_personal, odometer_at = excluded.odometer_at
+        speed_mph = excluded.speed_mph, is_personal = excluded.is_personal, odometer_at = excluded.odometer_at, stopped_at = excluded.stopped_at
     ), saved_mileage AS (
       INSERT INTO daily_mileage
       SELECT * FROM json_to_recordset(${JSON.stringify(mileage)})

@@ -46,10 +46,19 @@ function foldPositions(track: Track, positions: StoredPosition[], changes: Track
       })),
     );
   }
-  const { lastFix, baseline } = track.state;
+  const { lastFix, baseline, stop } = track.state;
   if (lastFix) {
     const { at, lat, lon, speedMph, isPersonal } = lastFix;
-    changes.latestPositions.push({ vehicleId, at, lat, lon, speedMph, isPersonal, odometerAt: baseline?.at ?? null });
+    changes.latestPositions.push({
+      vehicleId,
+      at,
+      lat,
+      lon,
+      speedMph,
+      isPersonal,
+      odometerAt: baseline?.at ?? null,
+      stoppedAt: stop?.at ?? null,
+    });
   }
   changes.trips.push(
     ...mergeById([], trips).map((trip) => ({

@@ -9,8 +9,8 @@ import {
   type EventStatus,
 } from '@dutyline/core';
 import { sql } from 'kysely';
-import { selectStatusAt } from '../../equipment/assignments/statusExpressions';
 import type { Database } from '../../infrastructure/database/connection';
+import { selectStatusAt } from '../../infrastructure/database/dutyStatuses';
 import { notifyManagers, notifyUserById } from '../../notifications/notifyUsers';
 
 /** A change of equipment during D starts driving with that equipment. */

@@ -1,8 +1,8 @@
-import { attachDefects, readStoredDvir, type Defect, type DvirWithDefects } from '@dutyline/core';
+import { attachDefects, readStoredDvir, type Defect, type DvirWithDefects, type TimeRange } from '@dutyline/core';
 import { sql } from 'kysely';
 import { getOwnershipFilter } from '../../accounts/users/access';
 import type { Database } from '../../infrastructure/database/connection';
-import { isAmong, matchAny } from '../../infrastructure/database/expressions';
+import { isAmong, isWithin, matchAny } from '../../infrastructure/database/expressions';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
 import type { UserCaller } from '../../infrastructure/http/callers';
 
@@ -27,7 +27,7 @@ export function listUnreviewedDefects(database: Database, companyId: string, veh
 export async function listDvirs(
   database: Database,
   caller: UserCaller,
-  { vehicleId, ...filter }: { id?: string; vehicleId?: string; driverId?: string },
+  { vehicleId, range, ...filter }: { id?: string; vehicleId?: string; driverId?: string; range?: TimeRange },
   offset = 0,
 ): Promise<Page<DvirWithDefects>> {
   const { items, nextOffset } = await readPage(
@@ -38,6 +38,7 @@ export async function listDvirs(
         query.where(sql<boolean>`(vehicle_id = ${vehicleId} OR trailer_ids @> ARRAY[${vehicleId}::uuid])`),
       )
       .where((where) => where.and({ ...filter, ...getOwnershipFilter(caller) }))
+      .where(range ? isWithin('signedAt', range) : sql.lit(true))
       .orderBy('signedAt', 'desc')
       .orderBy('id'),
     offset,

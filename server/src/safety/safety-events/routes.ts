@@ -7,6 +7,7 @@ import { registerCommand, registerRoute } from '../../infrastructure/http/regist
 import { correctEventDriver } from './eventDrivers';
 import { addDriverComment, reviewSafetyEvent } from './eventNotes';
 import { getSafetyEvent, listSafetyEvents, listSafetyRates } from './queries';
+import { storeSpeedTrace } from './speedTraces';
 import { storeSafetyReport } from './storeSafetyReport';
 
 export function registerSafetyEventRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
@@ -20,6 +21,8 @@ export function registerSafetyEventRoutes(app: FastifyInstance, dependencies: Se
   registerRoute(app, safetyRoutes.listRates, async ({ caller: { companyId }, query }) => ({
     rates: await listSafetyRates(database, companyId, await getCompanyTimeRange(database, companyId, query)),
   }));
+  registerCommand(app, safetyRoutes.addSpeedTrace, ({ caller, body }) => storeSpeedTrace(database, caller, body));
+
   registerRoute(app, safetyRoutes.get, ({ caller, params }) => {
     const reader = getOwnershipFilter(caller);
     return getSafetyEvent(database, reader, { ...params, ...reader });

@@ -8,10 +8,11 @@ import {
 } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 import { findAssetDriverId } from '../../equipment/assignments/findAssetDriverId';
-import { selectStatusAt, selectVehicleDriver } from '../../equipment/assignments/statusExpressions';
+import { selectVehicleDriver } from '../../equipment/assignments/statusExpressions';
 import { IS_USE_OF_TRAILER } from '../../equipment/trailers/queries';
 import { getAsset } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
+import { selectStatusAt } from '../../infrastructure/database/dutyStatuses';
 import type { DeviceRow } from '../../infrastructure/database/tables/equipment';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import type { Job } from '../../infrastructure/jobs/jobQueue';

@@ -44,12 +44,14 @@ export async function readLogPage(
   const violations = await database.selectFrom('violations').selectAll().where(isOnPage('startedAt')).execute();
   const requestRows = await database.selectFrom('editRequests').selectAll().where(isOnPage('proposedAt')).execute();
 
+  const messages = await database.selectFrom('messages').selectAll().where(isOnPage('writtenAt')).execute();
   // The clocks of the recent days also depend on a rule set or an exemption that was claimed long before.
   const earlierClaims = boundaryEvent ? await listLastClaims(database, driver.id, boundaryEvent.startAt) : [];
   const log = {
     events: [...events, ...earlierClaims],
     violations,
     editRequests: requestRows.map(readStoredEditRequest),
+    messages,
   };
   if (!boundaryEvent) return { log, cursor: { logRevision: nextLogRevision } };
   return { log, cursor: { logRevision, nextLogRevision, beforeAt: boundaryEvent.startAt, beforeId: boundaryEvent.id } };

@@ -18,6 +18,7 @@ import {
 import type { SelectQueryBuilder } from 'kysely';
 import { getCompany } from '../../accounts/companies/queries';
 import { findUser, listUsers } from '../../accounts/users/queries';
+import { countFindingsByKind } from '../../compliance/findings/queries';
 import { listPairedDevices } from '../../equipment/devices/queries';
 import { listDueServices } from '../../equipment/maintenance/queries';
 import type { Database } from '../../infrastructure/database/connection';
@@ -34,8 +35,10 @@ import {
   listUnassignedDrives,
 } from '../../logbook/unassigned-drives/queries';
 import { listCompanyViolations } from '../../logbook/violations/queries';
+import { countUnreadMessages } from '../../messages/queries';
 import { listUnreviewedDefects } from '../../safety/dvirs/queries';
 import { listSafetyEvents } from '../../safety/safety-events/queries';
+import { listSpeedRequests } from '../../safety/safety-events/speedTraces';
 import { listSensorStates, NO_READING_AT } from '../../safety/sensors/queries';
 import { getSupportChannels } from '../../support/channels';
 
@@ -132,6 +135,9 @@ export async function readEquipmentState(
     pendingSensorLimits: sensorStates.filter(({ at }) => at === NO_READING_AT),
     defects: await listUnreviewedDefects(database, companyId, vehicleIds),
     recentUnassignedDrives: drives.filter(({ state }) => state !== 'claimed').map(convertToUnidentifiedDrive),
+    speedRequests: canDrive(caller.user.role)
+      ? await listSpeedRequests(database, companyId, dependencies.clock.now(), vehicleIds)
+      : [],
     claimedDriveIds: drives.filter(({ state }) => state === 'claimed').map(({ id }) => id),
   };
 }
@@ -148,6 +154,8 @@ export async function readManagerAlerts(
     safetyEvents: (await listSafetyEvents(database, { companyId }, { state: 'new' })).items,
     openUnassignedDrives: (await listUnassignedDrives(database, companyId, 'open', 0)).items,
     dueServices,
+    findingCounts: await countFindingsByKind(database, companyId),
+    unreadMessageCount: await countUnreadMessages(database, user),
     activeMalfunctions: await listActiveMalfunctions(database, companyId, clock.now()),
   };
 }

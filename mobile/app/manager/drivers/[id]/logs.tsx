@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '../../../../src/components/common';
+import { DriverDayDocuments } from '../../../../src/components/documents/DayDocuments';
 import { ViewedDriver } from '../../../../src/components/drivers/ViewedDriver';
 import { DailyLogView } from '../../../../src/components/logs/DailyLogView';
 import { useLogDate } from '../../../../src/hooks/useLogDate';
@@ -22,6 +23,7 @@ function DriverLogs({ driver }: { driver: User }): ReactNode {
       <DailyLogView
         date={date}
         query={query}
+        documents={<DriverDayDocuments driverId={id} date={date} />}
         emptyState={{ icon: 'reader-outline', title: t('logs.emptyDay'), text: t('logs.emptyDayManagerText') }}
         onChangeDate={setDate}
         onEdit={(target) => router.push({ pathname: '/manager/drivers/[id]/propose', params: { id, ...target, date } })}

@@ -27,6 +27,8 @@ export interface CompanyTable {
   settingChanges: ColumnType<Company['settingChanges'], never, string>;
   isTimezoneLocked: Generated<boolean>;
   isSuspended: Generated<boolean>;
+  requiredInspections: Generated<Company['requiredInspections']>;
+  maxPersonalMiles: Generated<number>;
   allowsPersonalConveyance: Generated<boolean>;
   allowsYardMoves: Generated<boolean>;
   createdAt: string;
@@ -60,6 +62,10 @@ export interface UserTable {
   licenseNumber: string | null;
   licenseState: string | null;
   language: Generated<Language>;
+  phoneNumber: Generated<string>;
+  licenseExpiresOn: string | null;
+  medicalCardExpiresOn: string | null;
+  receivesMorningSummary: Generated<boolean>;
   exemptFlag: Generated<boolean>;
   exemptReason: string | null;
   terminalId: string | null;

@@ -35,6 +35,14 @@ import type {
   TripTable,
 } from './mileage';
 import type {
+  DocumentTable,
+  FindingTable,
+  MessageTable,
+  PendingReviewTable,
+  ShipmentUseTable,
+  SiteTable,
+} from './office';
+import type {
   DefectTable,
   DvirTable,
   MediaTable,
@@ -42,6 +50,7 @@ import type {
   SafetyNoteTable,
   SensorReadingTable,
   SensorStateTable,
+  SpeedTraceTable,
 } from './safety';
 import type { FleetChangeTable, NotificationTable, PushTokenTable, SyncCheckpointTable } from './sync';
 
@@ -94,6 +103,13 @@ export interface Tables {
   defects: DefectTable;
   media: MediaTable;
   logEdits: LogEditTable;
+  speedTraces: SpeedTraceTable;
+  findings: FindingTable;
+  pendingReviews: PendingReviewTable;
+  documents: DocumentTable;
+  messages: MessageTable;
+  sites: SiteTable;
+  shipmentUses: ShipmentUseTable;
   editRequests: EditRequestTable;
   unassignedDrives: UnassignedDriveTable;
 }

@@ -57,6 +57,7 @@ export interface LatestPositionTable extends Pick<
 > {
   /** The time of the last position that had a new odometer reading. */
   odometerAt: string | null;
+  stoppedAt: string | null;
 }
 
 export interface FuelReceiptTable extends Omit<FuelReceipt, 'isLocked' | 'deleted'> {

@@ -9,6 +9,7 @@ import type {
   SafetyReport,
   SensorReading,
   SensorState,
+  SpeedTrace,
   StoredDvir,
   Thresholds,
 } from '@dutyline/core';
@@ -65,4 +66,11 @@ export interface MediaTable {
   key: string;
   uploaderId: string;
   contentType: string;
+}
+
+export interface SpeedTraceTable {
+  companyId: string;
+  eventId: string;
+  uploaderId: string;
+  samples: ColumnType<SpeedTrace['samples'], string, never>;
 }

@@ -1,0 +1,4 @@
+export * from './estimateDrivingMs';
+export * from './listStops';
+export * from './shipmentPeriods';
+export * from './stopPeriods';

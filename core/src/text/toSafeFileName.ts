@@ -1,0 +1,3 @@
+export function toSafeFileName(text: string): string {
+  return text.replace(/[^\w-]+/g, '-');
+}

@@ -1,0 +1,1 @@
+export { WorklistPage as default } from '../../src/components/findings/WorklistPage';

@@ -1,0 +1,148 @@
+import { setImmediate } from 'node:timers/promises';
+import {
+  blocksDriving,
+  buildPlanningLog,
+  compareText,
+  DAY_MS,
+  estimateDeliveryMs,
+  estimateDrivingMs,
+  estimateRoadMiles,
+  findStatusAt,
+  formatTown,
+  isRestStatus,
+  MAX_TRIP_MILES,
+  MINUTE_MS,
+  PHONE_TIMEOUT_MS,
+  planLoad,
+  RefusalError,
+  roundUpToMinute,
+  toTimeRange,
+  toTimestamp,
+  type DispatchCandidate,
+  type DutyStatus,
+  type HosInput,
+  type HosLog,
+  type LoadRequest,
+  type LoadTimes,
+} from '@dutyline/core';
+import { listDriversWithSettings } from '../../accounts/users/driverSettings';
+import { slicePage, type Page } from '../../infrastructure/database/pagination';
+import type { UserRow } from '../../infrastructure/database/tables/accounts';
+import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
+import { mapHosInputs } from '../../logbook/duty-log/hosEvents';
+import { applyNewPositions } from '../../mileage/tracks/updateMileage';
+import { listUnreviewedDefects } from '../../safety/dvirs/queries';
+import { readDriverLocations, type DriverLocation } from '../locations/readDriverLocations';
+
+const MAX_PICKUP_LEAD_MS = 30 * DAY_MS;
+/** A resting driver's phone can be off for the night. */
+const MAX_RESTING_SYNC_AGE_MS = DAY_MS;
+
+interface Estimate {
+  driver: UserRow;
+  status: DutyStatus | null;
+  location: DriverLocation | undefined;
+  /** Absent for a driver without a position. */
+  trip?: { emptyMiles: number; load: LoadTimes; log: HosLog; deliveryMs: number };
+}
+
+function estimateCandidate(
+  request: LoadRequest,
+  input: HosInput,
+  driver: UserRow,
+  location: DriverLocation | undefined,
+): Estimate {
+  const estimate = { driver, location, status: findStatusAt(input.events, input.evaluatedAt)?.status ?? null };
+  const typedMiles = request.typedEmptyMiles.find(({ driverId }) => driverId === driver.id)?.miles;
+  const emptyMiles = typedMiles ?? (location?.coordinates && estimateRoadMiles(location.coordinates, request.pickup));
+  if (emptyMiles === undefined || emptyMiles > MAX_TRIP_MILES) return estimate;
+
+  const load = {
+    emptyDrivingMs: estimateDrivingMs(emptyMiles),
+    pickupMs: Date.parse(request.pickupAt),
+    loadingMs: request.loadingMinutes * MINUTE_MS,
+    loadedDrivingMs: estimateDrivingMs(request.loadedMiles),
+  };
+  const untilPickupMs = Math.max(load.emptyDrivingMs, load.pickupMs - Date.parse(input.evaluatedAt));
+  const log = buildPlanningLog(input, untilPickupMs + load.loadingMs + load.loadedDrivingMs);
+  return { ...estimate, trip: { emptyMiles, load, log, deliveryMs: estimateDeliveryMs(log, load) } };
+}
+
+function isDataStale({ driver: { lastSyncedAt }, status }: Estimate, nowMs: number): boolean {
+  const maxAgeMs = status && !isRestStatus(status) ? PHONE_TIMEOUT_MS : MAX_RESTING_SYNC_AGE_MS;
+  return lastSyncedAt === null || nowMs - Date.parse(lastSyncedAt) > maxAgeMs;
+}
+
+function planCandidate(
+  estimate: Estimate,
+  { deliverBy }: LoadRequest,
+  hasUnsafeDefect: boolean,
+  nowMs: number,
+): DispatchCandidate {
+  const { driver, status, location, trip } = estimate;
+  const plan = trip && planLoad(trip.log, trip.load);
+  const problems: DispatchCandidate['problems'] = [];
+  if (!plan) problems.push(location?.coordinates ? 'too_far' : 'no_position');
+  if (plan && plan.pickupArrivalMs > Math.max(nowMs, trip.load.pickupMs))
+    problems.push(nowMs + trip.load.emptyDrivingMs > trip.load.pickupMs ? 'too_far' : 'needs_rest');
+  if (plan && deliverBy && plan.deliveryMs > Date.parse(deliverBy)) problems.push('late_delivery');
+  if (hasUnsafeDefect) problems.push('unsafe_defect');
+  if (isDataStale(estimate, nowMs)) problems.push('stale_data');
+  return {
+    driverId: driver.id,
+    vehicleId: location?.vehicleId ?? null,
+    status,
+    town: location?.coordinates ? formatTown(location.coordinates) : null,
+    emptyMiles: trip?.emptyMiles ?? null,
+    pickupArrivalAt: plan ? toTimestamp(plan.pickupArrivalMs) : null,
+    deliveryAt: plan ? toTimestamp(plan.deliveryMs) : null,
+    steps: plan?.steps.map((step) => ({ status: step.status, ...toTimeRange(step) })) ?? [],
+    problems,
+  };
+}
+
+function compareEstimates({ trip: left }: Estimate, { trip: right }: Estimate): number {
+  if (!left || !right) return Number(!left) - Number(!right);
+  return left.deliveryMs - right.deliveryMs || left.emptyMiles - right.emptyMiles;
+}
+
+function compareCandidates(left: DispatchCandidate, right: DispatchCandidate): number {
+  if (!left.deliveryAt || !right.deliveryAt) return Number(!left.deliveryAt) - Number(!right.deliveryAt);
+  return (
+    compareText(left.deliveryAt, right.deliveryAt) ||
+    left.problems.length - right.problems.length ||
+    Number(left.emptyMiles) - Number(right.emptyMiles)
+  );
+}
+
+/** An estimate from every driver's clocks divides them into pages. The planner then ranks the drivers of one page. */
+export async function rankCandidates(
+  { database, clock }: ServerDependencies,
+  companyId: string,
+  request: LoadRequest,
+  offset: number,
+): Promise<Page<DispatchCandidate>> {
+  const nowMs = roundUpToMinute(clock.now());
+  if (Math.abs(Date.parse(request.pickupAt) - nowMs) > MAX_PICKUP_LEAD_MS)
+    throw new RefusalError('invalid_pickup_time', `pickupAt must be within 30 days, received ${request.pickupAt}`);
+  await applyNewPositions(database, companyId);
+  const drivers = (await listDriversWithSettings(database, { companyId })).filter(({ driver }) => driver.active);
+  const locationByDriverId = await readDriverLocations(
+    database,
+    companyId,
+    drivers.map(({ driver }) => driver.id),
+  );
+  const estimates = await mapHosInputs(database, drivers, nowMs, (input, driver) =>
+    estimateCandidate(request, input, driver, locationByDriverId.get(driver.id)),
+  );
+  const { items, nextOffset } = slicePage(estimates.sort(compareEstimates), offset);
+
+  const unsafeDefects = (await listUnreviewedDefects(database, companyId)).filter(blocksDriving);
+  const candidates: DispatchCandidate[] = [];
+  for (const estimate of items) {
+    const hasUnsafeDefect = unsafeDefects.some(({ vehicleId }) => vehicleId === estimate.location?.vehicleId);
+    candidates.push(planCandidate(estimate, request, hasUnsafeDefect, nowMs));
+    await setImmediate();
+  }
+  return { items: candidates.sort(compareCandidates), nextOffset };
+}
