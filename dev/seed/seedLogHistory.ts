@@ -1,4 +1,5 @@
 import {
+  addDays,
   buildCertification,
   buildLogChange,
   buildTimeline,
@@ -10,7 +11,6 @@ import {
   getCoordinates,
   getDayInterval,
   getLogDate,
-  getReminderRange,
   HOUR_MS,
   listDates,
   logEditRoutes,
@@ -178,7 +178,8 @@ export async function seedUnassignedDrive(seeded: SeededDriver): Promise<void> {
 
 /** Certifies each day at the first pre-trip after it, except yesterday, which is left for the driver. */
 export async function seedCertifications({ driver, log, nowMs }: SeededDriver): Promise<void> {
-  const range = getReminderRange(getLogDate(nowMs, SEED_TIMEZONE));
+  const today = getLogDate(nowMs, SEED_TIMEZONE);
+  const range = { firstDate: addDays(today, -20), lastDate: addDays(today, -1) };
   const { events } = await driver.send(dutyLogRoutes.listEvents, {
     params: driver.user,
     query: range,

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_BYTES } from '@dutyline/core';
-import { decodeBase64 } from '@dutyline/mobile/src/adapters/bluetooth/base64';
+import { decodeBase64, encodeBase64 } from '@dutyline/mobile/src/adapters/bluetooth/base64';
 import type { Camera, CapturedPhoto, Documents, PhotoFiles } from '@dutyline/mobile/src/adapters/types';
 import type { AxiosInstance } from 'axios';
 import { buildFileForm } from '../api/testRecords';
@@ -39,7 +39,11 @@ export function createSimulatedPhotoFiles({ store }: Simulation, httpClient: Axi
     deletePhoto: (key) =>
       store.setState(({ photoKeys }) => ({ photoKeys: photoKeys.filter((otherKey) => otherKey !== key) })),
     buildUploadForm: buildSamplePhotoForm,
-    readDataUri: async () => SAMPLE_PHOTO_URI,
+    async readDataUri(key, { uri, headers }) {
+      if (store.getState().photoKeys.includes(key)) return SAMPLE_PHOTO_URI;
+      const { data } = await httpClient.get(uri, { headers, responseType: 'arraybuffer' });
+      return `data:image/jpeg;base64,${encodeBase64(new Uint8Array(data))}`;
+    },
     // A browser's image and video elements cannot send the Authorization header.
     resolveRemoteSource: async ({ uri, headers }) => ({
       uri: URL.createObjectURL((await httpClient.get(uri, { headers, responseType: 'blob' })).data),

@@ -266,6 +266,17 @@ describe('an odometer gap', () => {
   });
 });
 
+it('finds no odometer gap after a repeated old reading', async () => {
+  await uploadStatuses(driver, vehicle, [
+    [-200, 'D', { odometer: 1000 }],
+    [-80, 'ON', { odometer: 1120 }],
+    [-40, 'LOGIN', { odometer: 1000 }],
+    [-10, 'OFF', { odometer: 1120 }],
+  ]);
+
+  expect(await listKind('odometer_gap')).toEqual([]);
+});
+
 describe('unassigned driving', () => {
   let drive;
   beforeEach(async () => {

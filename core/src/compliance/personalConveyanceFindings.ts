@@ -6,6 +6,7 @@ import { isMovingStatus, isRestStatus, type DutyEvent } from '../schemas';
 import { getValuesAt } from '../settings';
 import { getDurationMs, getLogDate, getOverlapMs, HOUR_MS, MINUTE_MS, parseTimeRange, toTimeRange } from '../time';
 import { buildDriverFinding } from './buildDriverFinding';
+import { listOdometerReadings } from './odometerReadings';
 import type { DriverReview, FindingDraft } from './types';
 
 /** Someone else can have driven the truck between PC and a reading that is further from it. */
@@ -26,11 +27,12 @@ interface Leg {
 /** PC events have no odometer, so these legs run between the readings around the trip and of its power events. */
 function listOdometerLegs({ events, entries }: DriverReview, trip: LogEntry): Leg[] {
   const { startAt, endAt } = toTimeRange(trip);
-  const readings = selectEventsWithin(events, {
+  const paddedInterval = {
     startMs: trip.startMs - MAX_READING_DISTANCE_MS,
     endMs: trip.endMs + MAX_READING_DISTANCE_MS,
-  }).filter(
-    ({ vehicleId, odometer, edit }) => vehicleId === trip.event.vehicleId && odometer !== null && edit === null,
+  };
+  const readings = listOdometerReadings(selectEventsWithin(events, paddedInterval)).filter(
+    ({ vehicleId }) => vehicleId === trip.event.vehicleId,
   );
   const first = readings.findLast((reading) => reading.startAt <= startAt);
   const last = readings.find((reading) => reading.startAt >= endAt);
@@ -40,12 +42,12 @@ function listOdometerLegs({ events, entries }: DriverReview, trip: LogEntry): Le
     entries.some((entry) => entry !== trip && isMovingStatus(entry.status) && getOverlapMs(entry, measuredInterval) > 0)
   )
     return [];
-  if (!isPlausibleDistance(Number(last.odometer) - Number(first.odometer), getDurationMs(trip))) return [];
+  if (!isPlausibleDistance(last.odometer - first.odometer, getDurationMs(trip))) return [];
 
   return listAdjacentPairs(readings.slice(readings.indexOf(first), readings.indexOf(last) + 1)).map(([from, to]) => ({
     event: trip.event,
     startAt: from === first ? startAt : from.startAt,
-    miles: Number(to.odometer) - Number(from.odometer),
+    miles: to.odometer - from.odometer,
   }));
 }
 

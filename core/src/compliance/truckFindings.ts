@@ -21,6 +21,7 @@ import {
   type Calendar,
   type TimeRange,
 } from '../time';
+import { listOdometerReadings, type OdometerReading } from './odometerReadings';
 import type { FindingDraft } from './types';
 
 /** 49 CFR 395.34(d)(1) allows a carrier 8 days to repair a malfunction. */
@@ -58,32 +59,39 @@ export function listTruckEntries(truckEvents: DutyEvent[]): LogEntry[] {
 /** `truckEvents` are one truck's, by every driver and in order. A gap names no driver, because another phone can still explain it. */
 export function listOdometerFindings(truckEvents: DutyEvent[], calendar: Calendar): FindingDraft[] {
   const moves = listTruckEntries(truckEvents).filter(({ status }) => isMovingStatus(status));
-  const readings = truckEvents.filter(
-    ({ odometer, edit, recordState }) => odometer !== null && edit === null && recordState !== 'rejected',
-  );
-  return listAdjacentPairs(readings).flatMap(([from, to]): FindingDraft[] => {
-    const [startOdometer, endOdometer] = [Number(from.odometer), Number(to.odometer)];
-    if (endOdometer - startOdometer <= ODOMETER_GAP_MILES) return [];
+  const readings = listOdometerReadings(truckEvents);
+  const sumLoggedMs = (from: OdometerReading, to: OdometerReading): number => {
     const interval = parseTimeRange({ startAt: from.startAt, endAt: to.startAt });
-    const loggedMs = sumBy(moves, (move) => getOverlapMs(move, interval));
-    if (endOdometer - startOdometer <= ODOMETER_GAP_MILES + (MAX_TRUCK_SPEED_MPH * loggedMs) / HOUR_MS) return [];
-    return [
-      {
-        key: to.id,
-        driverId: null,
-        vehicleId: to.vehicleId,
-        date: getLogDate(interval.endMs, calendar),
-        at: to.startAt,
-        evidence: {
-          kind: 'odometer_gap',
-          startAt: from.startAt,
-          startOdometer,
-          endOdometer,
-          loggedMinutes: Math.round(loggedMs / MINUTE_MS),
-        },
+    return sumBy(moves, (move) => getOverlapMs(move, interval));
+  };
+  const isGap = (from: OdometerReading, to: OdometerReading): boolean =>
+    to.odometer - from.odometer > ODOMETER_GAP_MILES + (MAX_TRUCK_SPEED_MPH * sumLoggedMs(from, to)) / HOUR_MS;
+  // A phone without engine data can repeat an old value. The rise after it only returns to the earlier readings.
+  const followsStaleReading = (from: OdometerReading, to: OdometerReading): boolean =>
+    readings.some(
+      (earlier) =>
+        earlier.startAt < to.startAt &&
+        from.odometer < earlier.odometer &&
+        earlier.odometer <= to.odometer &&
+        !isGap(earlier, to),
+    );
+
+  return listAdjacentPairs(readings)
+    .filter(([from, to]) => isGap(from, to) && !followsStaleReading(from, to))
+    .map(([from, to]) => ({
+      key: to.id,
+      driverId: null,
+      vehicleId: to.vehicleId,
+      date: getLogDate(Date.parse(to.startAt), calendar),
+      at: to.startAt,
+      evidence: {
+        kind: 'odometer_gap',
+        startAt: from.startAt,
+        startOdometer: from.odometer,
+        endOdometer: to.odometer,
+        loggedMinutes: Math.round(sumLoggedMs(from, to) / MINUTE_MS),
       },
-    ];
-  });
+    }));
 }
 
 export function getTrackerDeadlineMs({ type, lastSeenAt }: Device): number {

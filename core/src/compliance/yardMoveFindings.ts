@@ -2,6 +2,7 @@ import { selectEventsWithin, type LogEntry } from '../duty-log';
 import { isPlausibleDistance } from '../geo';
 import { HOUR_MS, toTimeRange, toTimestamp } from '../time';
 import { buildDriverFinding } from './buildDriverFinding';
+import { listOdometerReadings } from './odometerReadings';
 import type { DriverReview, FindingDraft } from './types';
 
 const ROAD_SPEED_MPH = 30;
@@ -16,12 +17,12 @@ function getConfirmedSpeedMph({ yardMovePositions }: DriverReview, move: LogEntr
 }
 
 function getAverageSpeedMph({ events }: DriverReview, move: LogEntry): number {
-  const readings = selectEventsWithin(events, { ...move, endMs: move.endMs + 1 }).filter(
-    ({ vehicleId, odometer, edit }) => vehicleId === move.event.vehicleId && odometer !== null && edit === null,
+  const readings = listOdometerReadings(selectEventsWithin(events, { ...move, endMs: move.endMs + 1 })).filter(
+    ({ vehicleId }) => vehicleId === move.event.vehicleId,
   );
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last) return 0;
-  const miles = Number(last.odometer) - Number(first.odometer);
+  const miles = last.odometer - first.odometer;
   const durationMs = Date.parse(last.startAt) - Date.parse(first.startAt);
   return miles >= MIN_MEASURED_MILES && durationMs > 0 && isPlausibleDistance(miles, durationMs)
     ? (miles * HOUR_MS) / durationMs

@@ -8,7 +8,7 @@ export * from './evaluateLog';
 export * from './exceptionClaims';
 export * from './exceptionEligibility';
 export * from './exemptionRadii';
-export * from './filterEventsForDay';
+export * from './filterEventsForDates';
 export * from './hosInput';
 export * from './importedEvents';
 export * from './logProblems';

@@ -1,7 +1,7 @@
 import {
   buildDailyLog,
   compareEvents,
-  filterEventsForDay,
+  filterEventsForDates,
   getAppliedRules,
   getDayLoad,
   isForeignRecord,
@@ -89,7 +89,7 @@ export function isLoadEvent({ status, trailerNumbers, shippingDocument }: DutyEv
 }
 
 export function buildReportDay(wholeReport: EldReport, date: string): ReportDay {
-  const report = { ...wholeReport, events: filterEventsForDay(wholeReport.events, date, wholeReport.settings) };
+  const report = { ...wholeReport, events: filterEventsForDates(wholeReport.events, [date], wholeReport.settings) };
   const { driver, settings, events, nowMs } = report;
   const day = buildDailyLog(events, date, settings, nowMs);
   const faultEvents = listEldFaultEvents(report, day);

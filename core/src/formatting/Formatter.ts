@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { getOrCreate } from '../collections';
 import { findNearestTown, type Coordinates } from '../geo';
 import { SENSOR_UNITS, type DayHours, type DutyEvent, type SensorKind } from '../schemas';
 import type { DecimalSeparator } from '../text';
@@ -20,13 +21,6 @@ const DATE_TIME: Intl.DateTimeFormatOptions = {
 const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
 const numberFormatCache = new Map<string, Intl.NumberFormat>();
 
-function getCachedFormat<Format>(cache: Map<string, Format>, keyParts: unknown[], createFormat: () => Format): Format {
-  const cacheKey = JSON.stringify(keyParts);
-  const format = cache.get(cacheKey) ?? createFormat();
-  cache.set(cacheKey, format);
-  return format;
-}
-
 /** Formats a duration as H:MM, rounded down so that a countdown never shows more time than is left. */
 export function formatClock(durationMs: number): string {
   const minuteCount = Math.floor(durationMs / MINUTE_MS);
@@ -42,9 +36,11 @@ export class Formatter {
 
   formatNumber(value: number, options: Intl.NumberFormatOptions = { maximumFractionDigits: 0 }): string {
     const locale = this.t('format.numberLocale');
-    return getCachedFormat(numberFormatCache, [locale, options], () => new Intl.NumberFormat(locale, options)).format(
-      value,
-    );
+    return getOrCreate(
+      numberFormatCache,
+      JSON.stringify([locale, options]),
+      () => new Intl.NumberFormat(locale, options),
+    ).format(value);
   }
 
   getDecimalSeparator(): DecimalSeparator {
@@ -167,9 +163,9 @@ export class Formatter {
   private formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
     const locale = this.t('format.locale');
     const zonedOptions = { timeZone: this.getTimezone(instant), ...options };
-    const format = getCachedFormat(
+    const format = getOrCreate(
       dateFormatCache,
-      [locale, zonedOptions],
+      JSON.stringify([locale, zonedOptions]),
       () => new Intl.DateTimeFormat(locale, zonedOptions),
     );
     // A French time such as "13 h 30" must not wrap.

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../collections';
 import { getGridRow, GRID_ROWS } from '../duty-log';
 import type { StatusInterval } from '../hos';
 import type { DutyStatus } from '../schemas';
@@ -23,6 +24,18 @@ export function getGridTimeMs(day: Interval, width: number, x: number): number {
   return day.startMs + Math.min(1, Math.max(0, x / width)) * getDurationMs(day);
 }
 
+// Memoized because an audit prints the same ticks on thousands of pages.
+const ticksPathCache = new Map<string, string>();
+
+function buildTicksPath(hourCount: number, width: number, rowHeight: number): string {
+  const ticks = Array.from({ length: hourCount * 4 }, (_, quarterIndex) => {
+    const x = ((quarterIndex / (hourCount * 4)) * width).toFixed(1);
+    const length = rowHeight * (quarterIndex % 2 === 0 ? 0.3 : 0.15);
+    return GRID_ROWS.map((_row, rowIndex) => `M${x} ${rowIndex * rowHeight}v${length}`).join('');
+  });
+  return ticks.join('');
+}
+
 /** Lays out one day on a grid of `width` by `height`. The screen and the PDF draw the same geometry. */
 export function buildGridGeometry(
   day: Interval,
@@ -41,11 +54,6 @@ export function buildGridGeometry(
       hour: new Date(atMs + getUtcOffsetMinutes(atMs, timezone) * MINUTE_MS).getUTCHours(),
     };
   });
-  const ticks = Array.from({ length: hourCount * 4 }, (_, quarterIndex) => {
-    const x = ((quarterIndex / (hourCount * 4)) * width).toFixed(1);
-    const length = rowHeight * (quarterIndex % 2 === 0 ? 0.3 : 0.15);
-    return GRID_ROWS.map((_row, rowIndex) => `M${x} ${rowIndex * rowHeight}v${length}`).join('');
-  });
   const segments = entries.map(({ status, startMs, endMs }) => ({
     status,
     x1: getGridX(day, width, startMs),
@@ -59,7 +67,9 @@ export function buildGridGeometry(
       { length: GRID_ROWS.length + 1 },
       (_, rowIndex) => `M0 ${rowIndex * rowHeight}H${width}`,
     ).join(''),
-    ticksPath: ticks.join(''),
+    ticksPath: getOrCreate(ticksPathCache, `${hourCount} ${width} ${rowHeight}`, () =>
+      buildTicksPath(hourCount, width, rowHeight),
+    ),
     dutyLinePath: segments.map(({ x1, x2, y }, index) => `${index === 0 ? 'M' : 'L'}${x1} ${y}H${x2}`).join(''),
     segments,
   };

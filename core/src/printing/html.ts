@@ -39,13 +39,16 @@ const STYLE = `
 `;
 
 function renderContent(content: Content): string {
-  if (Array.isArray(content)) return content.map(renderContent).join('');
+  // Unlike join, concatenation does not copy the text at each level of nesting.
+  if (Array.isArray(content)) return content.reduce((text: string, part) => text + renderContent(part), '');
   return typeof content === 'object' ? content.source : escape(String(content));
 }
 
 /** A template tag that escapes every interpolated string. */
 export function markup(literals: TemplateStringsArray, ...contents: Content[]): Markup {
-  return { source: literals.map((literal, index) => literal + renderContent(contents[index] ?? '')).join('') };
+  return {
+    source: literals.reduce((text, literal, index) => text + literal + renderContent(contents[index] ?? ''), ''),
+  };
 }
 
 export function renderFacts(facts: Fact[]): Markup {

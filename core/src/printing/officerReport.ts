@@ -125,8 +125,8 @@ export function listEventLines(day: ReportDay, { t, formatter, report }: ReportC
     const { id, status, startAt, recordState, regulatoryRows, certification, faultCode, edit, note } = event;
     const isDutyRecord = isDutyStatus(status) || status === 'INTERMEDIATE';
     const eventDate = formatter.getCalendarDate(startAt);
-    const rowTexts = regulatoryRows.map((row) =>
-      t('officer.row', { sequenceId: formatSequenceId(row), type: row.eventType, code: row.eventCode }),
+    const rowTexts = regulatoryRows.map(
+      (row) => `Seq. ${formatSequenceId(row)}, type ${row.eventType}, code ${row.eventCode}`,
     );
     return {
       id,

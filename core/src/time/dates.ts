@@ -1,9 +1,18 @@
+import { getOrCreate } from '../collections';
 import { DAY_MS, toTimestamp } from './durations';
 
 // Arithmetic on dates in the form YYYY-MM-DD.
 
+// Memoized because toISOString is the slowest step of building the clocks.
+const dateByDayNumber = new Map<number, string>();
+
+export function getUtcDate(epochMs: number): string {
+  const dayNumber = Math.floor(epochMs / DAY_MS);
+  return getOrCreate(dateByDayNumber, dayNumber, () => toTimestamp(epochMs).slice(0, 10));
+}
+
 export function addDays(date: string, dayCount: number): string {
-  return toTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** A day that the later month does not have becomes that month's last day. */
@@ -12,7 +21,7 @@ export function addMonths(date: string, monthCount: number): string {
   const monthIndex = start.getUTCMonth() + monthCount;
   const sameDayMs = Date.UTC(start.getUTCFullYear(), monthIndex, start.getUTCDate());
   const lastDayMs = Date.UTC(start.getUTCFullYear(), monthIndex + 1, 0);
-  return toTimestamp(Math.min(sameDayMs, lastDayMs)).slice(0, 10);
+  return getUtcDate(Math.min(sameDayMs, lastDayMs));
 }
 
 export function countDaysBetween(earlierDate: string, laterDate: string): number {

@@ -1,6 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
-import { addDays, countDaysBetween } from './dates';
-import { MINUTE_MS, parseTimeRange, toTimestamp, type Interval, type TimeRange } from './durations';
+import { getOrCreate } from '../collections';
+import { addDays, countDaysBetween, getUtcDate } from './dates';
+import { DAY_MS, MINUTE_MS, parseTimeRange, toTimestamp, type Interval, type TimeRange } from './durations';
 
 export interface DayRule {
   timezone: string;
@@ -24,11 +25,19 @@ export interface LogDay extends Interval {
 // Memoized because each offset lookup calls Intl, which is slow on Hermes.
 const dayCache = new Map<string, Interval>();
 
+const offsetCache = new Map<string, number>();
+
+function getUtcMidnightOffset(dayNumber: number, timezone: string): number {
+  return getOrCreate(offsetCache, `${timezone} ${dayNumber}`, () => tzOffset(timezone, new Date(dayNumber * DAY_MS)));
+}
+
 /** Returns the offset of `timezone` from UTC at `epochMs`; negative in the Americas. */
 export function getUtcOffsetMinutes(epochMs: number, timezone: string): number {
-  const offsetMinutes = tzOffset(timezone, new Date(epochMs));
+  const dayNumber = Math.floor(epochMs / DAY_MS);
+  const offsetMinutes = getUtcMidnightOffset(dayNumber, timezone);
   if (Number.isNaN(offsetMinutes)) throw new RangeError(`timezone must be an IANA name, received "${timezone}"`);
-  return offsetMinutes;
+  const changesThatDay = offsetMinutes !== getUtcMidnightOffset(dayNumber + 1, timezone);
+  return changesThatDay ? tzOffset(timezone, new Date(epochMs)) : offsetMinutes;
 }
 
 function findDayStartMs(date: string, { timezone, dayStartMinute = 0 }: DayRule): number {
@@ -39,12 +48,10 @@ function findDayStartMs(date: string, { timezone, dayStartMinute = 0 }: DayRule)
 
 function getRegularDay(date: string, rule: DayRule): Interval {
   const cacheKey = `${rule.timezone} ${rule.dayStartMinute ?? 0} ${date}`;
-  let day = dayCache.get(cacheKey);
-  if (!day) {
-    day = { startMs: findDayStartMs(date, rule), endMs: findDayStartMs(addDays(date, 1), rule) };
-    dayCache.set(cacheKey, day);
-  }
-  return day;
+  return getOrCreate(dayCache, cacheKey, () => ({
+    startMs: findDayStartMs(date, rule),
+    endMs: findDayStartMs(addDays(date, 1), rule),
+  }));
 }
 
 export function getDayRule(date: string, calendar: Calendar): DayRule {
@@ -65,7 +72,7 @@ export function getDayInterval(date: string, calendar: Calendar): Readonly<Inter
 }
 
 export function getLogDayAt(epochMs: number, calendar: Calendar): LogDay {
-  let date = toTimestamp(epochMs).slice(0, 10);
+  let date = getUtcDate(epochMs);
   let day = getDayInterval(date, calendar);
   while (epochMs < day.startMs || epochMs >= day.endMs) {
     date = addDays(date, epochMs < day.startMs ? -1 : 1);

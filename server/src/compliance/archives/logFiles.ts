@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import {
   buildEldReport,
+  filterEventsForDates,
   Formatter,
   getDateRangeInterval,
   getFullName,
@@ -24,11 +25,12 @@ import { readDriverRecords } from '../../logbook/transfers/readReportRecords';
 import type { AuditScope } from './AuditScope';
 
 async function* listPrintedLogs(context: ReportContext, directory: string): AsyncIterable<ArchiveFile> {
-  const { driver, firstDate, lastDate } = context.report;
+  const { driver, events, settings, firstDate, lastDate } = context.report;
   for (const [month, dates] of groupBy(listDates(firstDate, lastDate), (date) => date.slice(0, 7))) {
+    const report = { ...context.report, events: filterEventsForDates(events, dates, settings) };
     const pages: Markup[] = [];
     for (const date of dates) {
-      pages.push(...renderDayPages(date, context));
+      pages.push(...renderDayPages(date, { ...context, report }));
       await setImmediate();
     }
     if (pages.length > 0)
@@ -57,7 +59,7 @@ export async function* listDriverFiles(
   const range = { firstDate, lastDate };
   const settings = getLogSettings({ user: driver, company });
   const interval = getDateRangeInterval(firstDate, lastDate, settings);
-  const records = await limitLongRanges(company.id, range, () => readDriverRecords(database, driver, interval));
+  const records = await readDriverRecords(database, driver, interval);
   const hadLeft = !driver.active && selectEventsWithin(records.events, interval).length === 0;
   if (hadLeft || !records.events.some(({ status }) => isDutyStatus(status))) return;
 

@@ -1,6 +1,6 @@
 import {
   addDays,
-  filterEventsForDay,
+  filterEventsForDates,
   findFuelMismatch,
   getCoordinates,
   getReceiptInterval,
@@ -61,7 +61,7 @@ export async function listFuelFindings(
   for (const receipt of receipts) {
     const driver = receipt.driverId && (await findUser(database, companyId, receipt.driverId));
     if (!driver) continue;
-    const truckEvents = filterEventsForDay(events, receipt.date, timezone);
+    const truckEvents = filterEventsForDates(events, [receipt.date], timezone);
     const context = {
       truckEvents,
       driver: {

@@ -12,6 +12,7 @@ import {
   isRestStatus,
   MAX_TRIP_MILES,
   MINUTE_MS,
+  PAGE_SIZE,
   PHONE_TIMEOUT_MS,
   planLoad,
   RefusalError,
@@ -34,6 +35,8 @@ import { applyNewPositions } from '../../mileage/tracks/updateMileage';
 import { listUnreviewedDefects } from '../../safety/dvirs/queries';
 import { readDriverLocations, type DriverLocation } from '../locations/readDriverLocations';
 
+/** Reading a large fleet's logs leaves time for fewer plans. */
+const LARGE_FLEET_PAGE_SIZE = 20;
 const MAX_PICKUP_LEAD_MS = 30 * DAY_MS;
 /** A resting driver's phone can be off for the night. */
 const MAX_RESTING_SYNC_AGE_MS = DAY_MS;
@@ -135,7 +138,8 @@ export async function rankCandidates(
   const estimates = await mapHosInputs(database, drivers, nowMs, (input, driver) =>
     estimateCandidate(request, input, driver, locationByDriverId.get(driver.id)),
   );
-  const { items, nextOffset } = slicePage(estimates.sort(compareEstimates), offset);
+  const pageSize = drivers.length <= PAGE_SIZE ? PAGE_SIZE : LARGE_FLEET_PAGE_SIZE;
+  const { items, nextOffset } = slicePage(estimates.sort(compareEstimates), offset, pageSize);
 
   const unsafeDefects = (await listUnreviewedDefects(database, companyId)).filter(blocksDriving);
   const candidates: DispatchCandidate[] = [];

@@ -4,7 +4,7 @@ import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Database } from './connection';
 
-const MIGRATION_DIRECTORY = path.join(__dirname, 'migrations');
+const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
 async function readMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};

@@ -18,7 +18,7 @@ export async function readPage<Tables, Name extends keyof Tables, Item>(
   return { items: rows.slice(0, PAGE_SIZE), nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null };
 }
 
-export function slicePage<Item>(items: Item[], offset: number): Page<Item> {
-  const endIndex = offset + PAGE_SIZE;
+export function slicePage<Item>(items: Item[], offset: number, pageSize = PAGE_SIZE): Page<Item> {
+  const endIndex = offset + pageSize;
   return { items: items.slice(offset, endIndex), nextOffset: items.length > endIndex ? endIndex : null };
 }

@@ -26,7 +26,7 @@ function sumUnpackedBytes(bytes: Buffer): number {
 
 /** The library fills each sheet up to its last cell, so one stray cell could exhaust the server's own heap. */
 async function readInWorker(bytes: Buffer): Promise<Sheet[]> {
-  const worker = new Worker(path.join(__dirname, 'workbookWorker.ts'), {
+  const worker = new Worker(path.join(import.meta.dirname, 'workbookWorker.ts'), {
     workerData: bytes,
     execArgv: ['--require', 'tsx/cjs'],
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },

@@ -21,7 +21,7 @@ import { FORMATTED_START_AT, selectLastClaims, TIMELINE_COLUMNS } from './eventQ
 
 const OTHER_HOS_STATUSES: EventStatus[] = [...HOS_EXCEPTIONS, ...CLAIM_STATUSES, 'PRIOR_DUTY', 'IMPORTED_DAY'];
 /** Other requests run between two chunks. */
-const DRIVERS_PER_CHUNK = 100;
+const DRIVERS_PER_CHUNK = 50;
 
 /** One JSON value for each driver is several times faster to receive than its rows. */
 async function listStatuses(

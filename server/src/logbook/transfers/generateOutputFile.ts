@@ -1,4 +1,5 @@
 import { createHash, sign } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import {
   buildOutputFile,
   countDaysBetween,
@@ -29,6 +30,8 @@ function signRecords(text: string, privateKey: string | undefined): string {
 }
 
 const LONG_RANGE_DAY_COUNT = 14;
+/** Lets the requests that one task has delayed finish before the next task delays them again. */
+const LONG_RANGE_PAUSE_MS = 40;
 const longRangeQueue = new KeyedQueue();
 
 /** Runs a company's work on long ranges in turn, so that it cannot occupy the server. A roadside range never waits. */
@@ -39,7 +42,7 @@ export function limitLongRanges<Result>(
 ): Promise<Result> {
   return countDaysBetween(firstDate, lastDate) < LONG_RANGE_DAY_COUNT
     ? task()
-    : longRangeQueue.runTask(companyId, task);
+    : longRangeQueue.runTask(companyId, () => setTimeout(LONG_RANGE_PAUSE_MS).then(task));
 }
 
 export async function renderOutputFile(
@@ -76,13 +79,11 @@ export async function generateOutputFile(
 ): Promise<OutputFile> {
   const company = await getCompany(dependencies.database, driver.companyId);
   const settings = getLogSettings({ user: driver, company });
-  return limitLongRanges(company.id, { firstDate, lastDate }, async () => {
-    const records = await readDriverRecords(
-      dependencies.database,
-      driver,
-      getDateRangeInterval(firstDate, lastDate, settings),
-    );
-    return renderOutputFile(dependencies, { ...records, driver, company, settings, firstDate, lastDate }, comment);
+  const range = { firstDate, lastDate };
+  const interval = getDateRangeInterval(firstDate, lastDate, settings);
+  return limitLongRanges(company.id, range, async () => {
+    const records = await readDriverRecords(dependencies.database, driver, interval);
+    return renderOutputFile(dependencies, { ...records, ...range, driver, company, settings }, comment);
   });
 }
 

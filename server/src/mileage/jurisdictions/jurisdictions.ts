@@ -17,7 +17,7 @@ type Areas = FeatureCollection<Polygon | MultiPolygon, { code: string }>;
 type Lookup = (point: Coordinates) => string | undefined;
 
 export function readBoundaries(): Topology<Record<'us' | 'canadaMexico', GeometryCollection<{ code: string }>>> {
-  return JSON.parse(readFileSync(path.join(__dirname, 'jurisdictions.topo.json'), 'utf8'));
+  return JSON.parse(readFileSync(path.join(import.meta.dirname, 'jurisdictions.topo.json'), 'utf8'));
 }
 
 function listRings({ features }: Areas): { code: string; points: Coordinates[] }[] {
