@@ -8,8 +8,10 @@ import {
   type EditRequest,
   type FuelReceipt,
   type Invite,
+  type Message,
   type NewUser,
   type Position,
+  type SupportingDocument,
   type Transfer,
   type User,
   type Vehicle,
@@ -32,6 +34,8 @@ export class FakeStore {
   readonly transfers = new Map<string, Transfer>();
   readonly positions: Position[] = [];
   readonly receipts = new Map<string, FuelReceipt & { companyId: string }>();
+  readonly messages = new Map<string, Message>();
+  readonly documents = new Map<string, SupportingDocument>();
   readonly pushGateways = new Set<FakePushGateway>();
   revision = 0;
 

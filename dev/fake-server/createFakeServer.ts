@@ -7,6 +7,7 @@ import { FakeStore } from './FakeStore';
 import { addFeedRoutes } from './feedRoutes';
 import { addIftaRoutes } from './iftaRoutes';
 import { addLogEditRoutes } from './logEditRoutes';
+import { addOfficeRoutes } from './officeRoutes';
 
 interface FakeServer {
   store: FakeStore;
@@ -24,6 +25,7 @@ export function createFakeServer(clock: FakeStore['clock']): FakeServer {
     addLogEditRoutes,
     addDocumentRoutes,
     addIftaRoutes,
+    addOfficeRoutes,
   ])
     addRoutes(router, store);
   return { store, handleRequest: (request) => router.handleRequest(request) };

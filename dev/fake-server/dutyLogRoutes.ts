@@ -1,4 +1,6 @@
 import {
+  buildHosInput,
+  buildHosLog,
   buildPushMessage,
   canDrive,
   canManage,
@@ -7,15 +9,20 @@ import {
   driverRoutes,
   dutyLogRoutes,
   evaluateLog,
+  findingRoutes,
   getFullName,
+  getLogDate,
   getLogSettings,
+  MINUTE_MS,
   partitionRecords,
+  sumDrivingOverLimitMs,
   summarizeLog,
   validateUploadedEvent,
-  violationRoutes,
   type DriverSummary,
+  type Finding,
   type LogSettings,
   type User,
+  type Violation,
 } from '@dutyline/core';
 import { formatMessage } from '@dutyline/server/src/locales';
 import type { FakeRouter } from './FakeRouter';
@@ -33,6 +40,30 @@ function summarizeDriver(store: FakeStore, driver: User): DriverSummary {
     town: null,
     findingCount: 0,
     ...summarizeLog(listDriverRows(store.events, driver.id), getDriverSettings(store, driver), store.clock.now()),
+  };
+}
+
+function buildViolationFinding(store: FakeStore, violation: Violation): Finding {
+  const { id, driverId, rule, state, startedAt } = violation;
+  const settings = getDriverSettings(store, getRow(store.users, driverId));
+  const hosLog = buildHosLog(buildHosInput(listDriverRows(store.events, driverId), settings, store.clock.now()));
+  return {
+    id,
+    kind: 'violation',
+    driverId,
+    vehicleId: null,
+    date: getLogDate(Date.parse(startedAt), settings),
+    at: startedAt,
+    evidence: {
+      kind: 'violation',
+      rule,
+      overMinutes: Math.round(sumDrivingOverLimitMs(hosLog, violation) / MINUTE_MS),
+      isAcknowledged: state === 'acknowledged',
+      startedWhileStopped: false,
+    },
+    state: 'open',
+    decisions: [],
+    remindedAt: null,
   };
 }
 
@@ -77,8 +108,10 @@ export function addDutyLogRoutes(router: FakeRouter, store: FakeStore): void {
 
   router.addRoute(dutyLogRoutes.listEvents, ({ params }) => ({ events: listDriverRows(store.events, params.id) }));
 
-  router.addRoute(violationRoutes.list, ({ claims, query }) => ({
-    items: listCompanyRows(store.violations, claims.companyId).filter(({ state }) => state === query.state),
+  router.addRoute(findingRoutes.list, ({ claims }) => ({
+    items: listCompanyRows(store.violations, claims.companyId)
+      .filter(({ state, driverId }) => state !== 'withdrawn' && (claims.role !== 'driver' || driverId === claims.sub))
+      .map((violation) => buildViolationFinding(store, violation)),
     nextOffset: null,
   }));
 

@@ -36,6 +36,7 @@ export function addFeedRoutes(router: FakeRouter, store: FakeStore): void {
         events: listDriverRows(store.events, claims.sub),
         violations: listDriverRows(store.violations, claims.sub),
         editRequests: listDriverRows(store.editRequests, claims.sub),
+        messages: listDriverRows(store.messages, claims.sub),
       },
       cursor: { fleetRevision: 0, logRevision: store.revision, pulledVehicleId: query.vehicleId },
       hasMore: false,

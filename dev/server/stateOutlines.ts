@@ -1,5 +1,5 @@
 import { getDistanceMiles, roundCoordinates, type Coordinates } from '@dutyline/core';
-import { readBoundaries } from '@dutyline/server/src/mileage/jurisdictions/jurisdictions';
+import { readBoundaries } from '@dutyline/server/src/mileage/jurisdictions/readBoundaries';
 import { mesh } from 'topojson-client';
 
 const MIN_SEGMENT_MILES = 7;

@@ -53,3 +53,31 @@ it('resolves to null when the file picker is cancelled', async () => {
 
   expect(await nativeDocuments.pickFile()).toBeNull();
 });
+
+describe('shareZip', () => {
+  const source = { uri: 'https://dutyline.example/audit-archive', headers: {} };
+  const onProgress = jest.fn();
+  const shareZip = (fileName) =>
+    nativeDocuments.shareZip(fileName, source, { onProgress, signal: new AbortController().signal });
+
+  beforeEach(() => contentByUri.set(source.uri, 'ZIP'));
+
+  it('reports the downloaded bytes', async () => {
+    await shareZip('Audit.zip');
+
+    expect(onProgress).toHaveBeenLastCalledWith(3);
+  });
+
+  it('keeps only the latest archive', async () => {
+    await shareZip('First.zip');
+    await shareZip('Second.zip');
+
+    expect([...contentByUri.keys()]).toEqual([source.uri, 'file:///cache/archives/Second.zip']);
+  });
+
+  it('rejects with download_failed when the server has no such file', async () => {
+    contentByUri.delete(source.uri);
+
+    await expect(shareZip('Audit.zip')).rejects.toMatchObject({ code: 'download_failed' });
+  });
+});

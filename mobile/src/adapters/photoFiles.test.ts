@@ -38,3 +38,17 @@ it('builds a file part with the uri, name and type that React Native requires', 
     type: 'image/jpeg',
   });
 });
+
+describe('readDataUri', () => {
+  const source = { uri: 'https://dutyline.example/media/other', headers: {} };
+
+  it('reads a photo of this phone without a download', async () => {
+    expect(await nativePhotoFiles.readDataUri('key', source)).toBe(`data:image/jpeg;base64,${btoa('JPEG')}`);
+  });
+
+  it('downloads a photo of another phone', async () => {
+    contentByUri.set(source.uri, 'REMOTE');
+
+    expect(await nativePhotoFiles.readDataUri('other', source)).toBe(`data:image/jpeg;base64,${btoa('REMOTE')}`);
+  });
+});

@@ -17,6 +17,12 @@ export const ARTICLE_IDS = {
     'lostPhone',
     'rules',
     'ifta',
+    'documents',
+    'messages',
+    'worklist',
+    'audit',
+    'dispatch',
+    'detention',
   ],
   about: ['privacy', 'credits'],
 } as const;

@@ -4,12 +4,37 @@ export const contentByUri = new Map<string, string>();
 
 export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 
-export class File {
-  static readonly pickFileAsync = jest.fn();
+export class Directory {
   readonly uri: string;
 
   constructor(...segments: string[]) {
     this.uri = segments.join('/');
+  }
+
+  create({ overwrite = false } = {}) {
+    const fileUris = [...contentByUri.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    if (fileUris.length > 0 && !overwrite) throw new Error(`${this.uri} already exists`);
+    for (const uri of fileUris) contentByUri.delete(uri);
+  }
+}
+
+export class File {
+  static readonly pickFileAsync = jest.fn();
+  readonly uri: string;
+
+  constructor(parent: string | Directory, ...segments: string[]) {
+    this.uri = [parent instanceof Directory ? parent.uri : parent, ...segments].join('/');
+  }
+
+  /** Downloads what `contentByUri` holds for `url`. */
+  static async downloadFileAsync(url: string, destination: File, { idempotent, onProgress }) {
+    await new File(url).copy(destination, { overwrite: idempotent });
+    onProgress?.({ bytesWritten: destination.size });
+    return destination;
+  }
+
+  async base64() {
+    return btoa(contentByUri.get(this.uri));
   }
 
   get exists() {

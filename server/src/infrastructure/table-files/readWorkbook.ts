@@ -8,6 +8,7 @@ import type { Sheet } from './workbookWorker';
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MAX_UNPACKED_BYTES = 40_000_000;
 const MAX_HEAP_MEGABYTES = 200;
+const WORKER_PATH = path.join(import.meta.dirname, 'workbookWorker.ts');
 
 export function isWorkbook(bytes: Buffer): boolean {
   return ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
@@ -26,7 +27,9 @@ function sumUnpackedBytes(bytes: Buffer): number {
 
 /** The library fills each sheet up to its last cell, so one stray cell could exhaust the server's own heap. */
 async function readInWorker(bytes: Buffer): Promise<Sheet[]> {
-  const worker = new Worker(path.join(import.meta.dirname, 'workbookWorker.ts'), {
+  // Node 20 does not apply tsx's ES module hooks to threads, so the entry point is loaded through its CommonJS hook.
+  const worker = new Worker(`require(${JSON.stringify(WORKER_PATH)})`, {
+    eval: true,
     workerData: bytes,
     execArgv: ['--require', 'tsx/cjs'],
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },

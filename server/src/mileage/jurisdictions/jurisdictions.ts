@@ -1,12 +1,9 @@
-// The boundaries are public domain data: US Census Bureau TIGER 2016, and Natural Earth for Canada and Mexico.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import type { Coordinates } from '@dutyline/core';
 import Flatbush from 'flatbush';
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
 import whichPolygon from 'which-polygon';
+import { readBoundaries } from './readBoundaries';
 
 /** About 25 km. Natural Earth's coarse coastline leaves some harbour towns outside every polygon. */
 const MAX_COAST_DISTANCE_DEGREES = 0.25;
@@ -15,10 +12,6 @@ const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE + 1;
 
 type Areas = FeatureCollection<Polygon | MultiPolygon, { code: string }>;
 type Lookup = (point: Coordinates) => string | undefined;
-
-export function readBoundaries(): Topology<Record<'us' | 'canadaMexico', GeometryCollection<{ code: string }>>> {
-  return JSON.parse(readFileSync(path.join(import.meta.dirname, 'jurisdictions.topo.json'), 'utf8'));
-}
 
 function listRings({ features }: Areas): { code: string; points: Coordinates[] }[] {
   return features.flatMap(({ geometry, properties: { code } }) =>
