@@ -42,7 +42,7 @@ export function getOdometerAt(entry: ScheduleEntry, atMs: number): number {
   return entry.startOdometer + (entry.status === 'D' ? ((atMs - entry.startMs) / HOUR_MS) * CRUISE_SPEED_MPH : 0);
 }
 
-function selectShift(daysAgo: number): Activity[] {
+function getShift(daysAgo: number): Activity[] {
   if (DAYS_OFF.includes(daysAgo % 7)) return [];
   return daysAgo % 4 === 1 ? SPECIAL_STATUS_SHIFT : REGULAR_SHIFT;
 }
@@ -55,7 +55,7 @@ export function buildSchedule(profile: DriverProfile, nowMs: number, dayCount = 
   let startOdometer = 0;
   for (let daysAgo = dayCount; daysAgo >= 0; daysAgo -= 1) {
     let startMs = currentShiftStartMs - daysAgo * DAY_MS;
-    for (const [status, minutes, note = ''] of selectShift(daysAgo)) {
+    for (const [status, minutes, note = ''] of getShift(daysAgo)) {
       if (startMs >= nowMs) break;
       const entry = { status, note, startOdometer, startMs, endMs: Math.min(nowMs, startMs + minutes * MINUTE_MS) };
       entries.push(entry);

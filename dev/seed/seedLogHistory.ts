@@ -7,6 +7,7 @@ import {
   DAY_MS,
   dutyLogRoutes,
   editIntentSchema,
+  filterUncertifiedDates,
   findStatusAt,
   getCoordinates,
   getDayInterval,
@@ -16,7 +17,6 @@ import {
   logEditRoutes,
   MINUTE_MS,
   planEdit,
-  selectUncertifiedDates,
   toTimestamp,
   type DutyEvent,
   type EditIntent,
@@ -59,7 +59,8 @@ export function recordSpareTruckMove(seeded: SeededDriver, spareVehicle: Vehicle
   const { log, vehicle } = seeded;
   const { previousStatus } = log.context;
   const coordinates = getCoordinates(getEventAt(seeded, getDayOffTime(seeded, 0)));
-  Object.assign(log.context, { vehicle: spareVehicle, previousStatus: 'OFF' });
+  log.context.vehicle = spareVehicle;
+  log.context.previousStatus = 'OFF';
   log.recordEvent({
     status: 'YM',
     origin: 'driver',
@@ -68,7 +69,8 @@ export function recordSpareTruckMove(seeded: SeededDriver, spareVehicle: Vehicle
     note: 'Moving the spare truck',
   });
   log.recordEvent({ status: 'OFF', origin: 'driver', startAt: getDayOffTime(seeded, 25), coordinates });
-  Object.assign(log.context, { vehicle, previousStatus });
+  log.context.vehicle = vehicle;
+  log.context.previousStatus = previousStatus;
 }
 
 export async function seedProposal(seeded: SeededDriver, outcome: 'pending' | 'rejected'): Promise<void> {
@@ -184,7 +186,7 @@ export async function seedCertifications({ driver, log, nowMs }: SeededDriver): 
     params: driver.user,
     query: range,
   });
-  const waitingDates = selectUncertifiedDates(events, listDates(range.firstDate, range.lastDate), SEED_TIMEZONE);
+  const waitingDates = filterUncertifiedDates(events, listDates(range.firstDate, range.lastDate), SEED_TIMEZONE);
   for (const date of waitingDates.slice(0, -1)) {
     const preTrip = log.events.find(
       ({ note, startAt }) => note === 'Pre-trip' && Date.parse(startAt) > getDayInterval(date, SEED_TIMEZONE).endMs,

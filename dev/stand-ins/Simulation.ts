@@ -28,7 +28,7 @@ interface PhoneState {
 
 type SavedStore = Pick<StoreApi<object>, 'getState' | 'subscribe'> & { setState(state: object): void };
 
-/** The surroundings of one phone. The simulator panel and the tests change them; the stand-ins read them. */
+/** The environment of one phone. The simulator panel and the tests change it; the stand-ins read it. */
 export class Simulation {
   readonly store = createStore<PhoneState>(() => ({
     isAirplaneMode: false,

@@ -1,6 +1,6 @@
 import type { Account, Vehicle } from '@dutyline/core';
 import type { AppServices } from '@dutyline/mobile/src/lib/appServices';
-import { selectEquipment } from '@dutyline/mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '@dutyline/mobile/src/lib/duty-tracking/driverActions';
 import { SIMULATED_BLE_ID } from '../simulators/EldSimulator';
 import type { Simulation } from '../stand-ins/Simulation';
 
@@ -23,7 +23,7 @@ export async function pairSimulatedUnit(services: AppServices, { truck }: Simula
   const account = getAccount(services);
   const vehicle = findVehicleToPair(services);
   truck.updateState({ vin: vehicle.vin });
-  await selectEquipment(services, account, { vehicleId: vehicle.id });
+  await changeEquipment(services, account, { vehicleId: vehicle.id });
   await services.engineLink.pairUnit(
     {
       id: services.adapters.createUuid(),

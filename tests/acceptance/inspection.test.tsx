@@ -5,7 +5,7 @@ import { createFleet, fillField, pressControl, renderApp, runAndSettle } from '.
 
 async function openInspection() {
   const fleet = await createFleet();
-  await fleet.phone.selectStatus('OFF');
+  await fleet.phone.changeStatus('OFF');
   fleet.backend.clock.offsetMs += 9 * DAY_MS;
   await renderApp(fleet.phone);
   await pressControl('Roadside inspection');

@@ -5,7 +5,7 @@ import { createFleet, pressControl, renderApp, startPhone } from '../support/ren
 describe('check 6: edit without annotation', () => {
   it('blocks a proposal that has no annotation', async () => {
     const { backend, manager, driver, phone } = await createFleet();
-    await phone.selectStatus('ON', 30);
+    await phone.changeStatus('ON', 30);
     await renderApp(await startPhone(backend, manager), `/manager/drivers/${driver.user.id}/logs`);
     await pressControl(/6:00.AM/);
     await pressControl('Off duty', 'radio');
@@ -20,7 +20,7 @@ describe('check 6: edit without annotation', () => {
 describe('check 7: driver rejects edit', () => {
   it('keeps the original event active', async () => {
     const { backend, manager, phone } = await createFleet();
-    await phone.selectStatus('ON', 30);
+    await phone.changeStatus('ON', 30);
     const [original] = await phone.readTimeline();
     const request = await proposeEdit(manager, original, { status: 'OFF' });
     await phone.syncNow();

@@ -3,7 +3,7 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { addDriver, pairDevice } from '../../dev/api/testAccounts';
 import { signUserToken } from '../../server/src/accounts/credentials/tokens';
 import { setUpTestServer } from '../support/setUpTestServer';
-import { isAdmitted } from './accessLevels';
+import { isAllowed } from './accessLevels';
 import { createCompanyRecords, restoreTokens, sendToRoute } from './fixtures';
 import { ROUTE_TABLE } from './routeTable';
 
@@ -84,7 +84,7 @@ describe.each(PROTECTED_ROUTES)('%s', (name, { callers, scope, successStatus }) 
   it.each(['readOnly', 'maintenance', 'readKey'])('answers a caller with %s access as the lists say', async (level) => {
     const response = await callRoute(name, company.driverRecords[level].token);
 
-    expect([403, 404].includes(response.statusCode)).toBe(!isAdmitted(level, name));
+    expect([403, 404].includes(response.statusCode)).toBe(!isAllowed(level, name));
   });
 
   it("shows a driver nothing of another driver's", async () => {

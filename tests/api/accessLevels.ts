@@ -33,7 +33,7 @@ const MAINTENANCE_ROUTES = [
 ];
 
 /** Says whether a limited manager or a read key gets an answer to the request in ROUTE_TABLE. */
-export function isAdmitted(level, routeName) {
+export function isAllowed(level, routeName) {
   if (OWN_ACCOUNT_ROUTES.includes(routeName)) return level !== 'readKey';
   if (level === 'maintenance') return MAINTENANCE_ROUTES.includes(routeName);
   const isRead = routeName.startsWith('GET ') || READS_BY_POST.includes(routeName);

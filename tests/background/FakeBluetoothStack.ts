@@ -4,7 +4,7 @@ import { decodeBase64, encodeBase64 } from '../../mobile/src/adapters/bluetooth/
 /** react-native-ble-plx's BleManager with each platform's rules, connected to the simulated unit. */
 export class FakeBluetoothStack {
   /** Android needs a scan result to learn it again after a reboot or a Bluetooth toggle. */
-  knowsAddressType = true;
+  isAddressTypeKnown = true;
   /** `lost`: the unit never gets the next write. `blocked`: that write never completes. */
   nextWriteFault: 'lost' | 'blocked' | null = null;
   private scan;
@@ -30,7 +30,7 @@ export class FakeBluetoothStack {
     const advertisement = this.getUnit().getAdvertisement();
     if (!this.scan || !advertisement) return;
     if (!this.scan.serviceUuids && AppState.currentState === 'background') return;
-    this.knowsAddressType = true;
+    this.isAddressTypeKnown = true;
     this.scan.callback(null, {
       id: advertisement.bleId,
       name: advertisement.name,
@@ -40,7 +40,7 @@ export class FakeBluetoothStack {
 
   connectToDevice() {
     return new Promise((resolve) => {
-      if (Platform.OS === 'android' && !this.knowsAddressType) return;
+      if (Platform.OS === 'android' && !this.isAddressTypeKnown) return;
       const callbacks = {};
       this.closeConnection = this.getUnit().acceptConnection({
         onConnect: (profile, writeBytes) => resolve(this.buildDevice(profile, writeBytes, callbacks)),

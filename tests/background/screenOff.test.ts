@@ -41,7 +41,7 @@ async function startShift({ status = 'ON', model = 'whereQube', hasBackgroundPer
   phone.simulation.eld.store.setState({ model });
   phone.simulation.truck.setSpeed(0);
   await phone.pairUnit();
-  await phone.selectStatus(status);
+  await phone.changeStatus(status);
   await system.waitMinutes(2);
   system.turnScreenOff();
   return { system, phone };
@@ -72,7 +72,7 @@ describe('a whole shift with a break away from the truck', () => {
     phone = system.phone;
     await driveAndPark(system, 300);
     await system.openApp();
-    await phone.selectStatus('OFF');
+    await phone.changeStatus('OFF');
     system.turnScreenOff();
     await leaveTruck(system, 45);
     await driveAndPark(system, 330);
@@ -157,7 +157,7 @@ describe.each(['J1939', 'OBD-II'])('an adapter on %s', (model) => {
 
 it('reconnects with the screen off after the system has forgotten the address type', async () => {
   const { system, phone } = await startShift();
-  system.bluetooth.knowsAddressType = false;
+  system.bluetooth.isAddressTypeKnown = false;
 
   await leaveTruck(system, 5);
 

@@ -22,8 +22,8 @@ it('ends the sign-in', async () => {
 });
 
 it('keeps the log for the carrier, with its unsent events', async () => {
-  await phone.selectStatus('ON', 10);
-  await phone.selectStatus('OFF');
+  await phone.changeStatus('ON', 10);
+  await phone.changeStatus('OFF');
 
   await deleteDriver();
 
@@ -43,7 +43,7 @@ it('needs the password', async () => {
 });
 
 it('is refused while the driver is on duty', async () => {
-  await phone.selectStatus('ON');
+  await phone.changeStatus('ON');
 
   await expect(deleteDriver()).rejects.toMatchObject({ code: 'off_duty_required' });
 });

@@ -106,7 +106,8 @@ it('finishes a request in progress before it exits on SIGTERM', async () => {
   await vi.waitFor(() => expect(instance.readLog()).toContain('shutting down'), 10_000);
   body.end('"driver"}');
 
-  expect([(await response).status, await exitCode]).toEqual([200, 0]);
+  expect((await response).status).toBe(200);
+  expect(await exitCode).toBe(0);
 });
 
 it('logs no token, password or coordinate, also when a request fails', async () => {

@@ -9,7 +9,7 @@ import {
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addDriver, addUser, addVehicle, buildVin } from '../../dev/api/testAccounts';
 import { buildDvirReport } from '../../dev/api/testRecords';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { createDraft, dvirFormSchema, saveDvir } from '../../mobile/src/lib/dvir/dvirDraft';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { saveInspection } from '../support/phoneActions';
@@ -74,9 +74,9 @@ describe('an unsafe defect', () => {
 
   it('blocks D for another driver of that vehicle', async () => {
     const phone = await server.startPhone(await addDriver(manager));
-    await selectEquipment(phone.services, phone.account, { vehicleId: vehicle.id });
+    await changeEquipment(phone.services, phone.account, { vehicleId: vehicle.id });
 
-    await expect(phone.selectStatus('D')).rejects.toMatchObject({ code: 'unsafe_defect' });
+    await expect(phone.changeStatus('D')).rejects.toMatchObject({ code: 'unsafe_defect' });
   });
 
   it('does not stop automatic driving, which alerts the driver and the manager', async () => {
@@ -228,9 +228,9 @@ it("keeps a report's unit number and VIN when the truck's change", async () => {
 describe('choosing an unsafe truck during D', () => {
   it('is refused', async () => {
     const phone = await server.startPhone(driver);
-    await phone.selectStatus('D');
+    await phone.changeStatus('D');
 
-    await expect(selectEquipment(phone.services, phone.account, { vehicleId: vehicle.id })).rejects.toMatchObject({
+    await expect(changeEquipment(phone.services, phone.account, { vehicleId: vehicle.id })).rejects.toMatchObject({
       code: 'unsafe_defect',
     });
   });

@@ -3,7 +3,7 @@ import { dvirRoutes, feedRoute, sumBy, toTimestamp } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addDriver, addVehicle, registerCompany } from '../../dev/api/testAccounts';
 import { buildDvirReport } from '../../dev/api/testRecords';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { readEditRequests } from '../../mobile/src/lib/log-edits/readEditRequests';
 import { createLargeFleet } from '../support/largeFleet';
 import { proposeEdit } from '../support/logEdits';
@@ -32,7 +32,7 @@ function reportDefect(reporter, vehicleId, defect) {
 async function measureDrive(truckCount) {
   const { drivers, vehicles } = await createLargeFleet(server, truckCount);
   const drivingPhone = await server.startPhone(drivers[0]);
-  await selectEquipment(drivingPhone.services, drivingPhone.account, { vehicleId: vehicles[0].id });
+  await changeEquipment(drivingPhone.services, drivingPhone.account, { vehicleId: vehicles[0].id });
   await drivingPhone.pairUnit();
   const requests = recordRequests(drivingPhone);
   for (const otherVehicle of vehicles.slice(1, truckCount / 10))
@@ -70,9 +70,9 @@ it('blocks D offline in another truck that had an unsafe defect at the last poll
   await phone.waitMinutes(31);
   await phone.setAirplaneMode(true);
 
-  await selectEquipment(phone.services, phone.account, { vehicleId: otherVehicle.id });
+  await changeEquipment(phone.services, phone.account, { vehicleId: otherVehicle.id });
 
-  await expect(phone.selectStatus('D')).rejects.toMatchObject({ code: 'unsafe_defect' });
+  await expect(phone.changeStatus('D')).rejects.toMatchObject({ code: 'unsafe_defect' });
 });
 
 it("pulls a truck's other defects when the driver selects it", async () => {
@@ -80,14 +80,14 @@ it("pulls a truck's other defects when the driver selects it", async () => {
   await reportDefect(await addDriver(manager), otherVehicle.id, MINOR_DEFECT);
   await phone.syncNow();
 
-  await selectEquipment(phone.services, phone.account, { vehicleId: otherVehicle.id });
+  await changeEquipment(phone.services, phone.account, { vehicleId: otherVehicle.id });
   await phone.waitUntilIdle();
 
   expect(phone.fleet.defects).toMatchObject([MINOR_DEFECT]);
 });
 
 it("learns of an edit request from a position upload's response when the socket cannot connect", async () => {
-  await phone.selectStatus('ON', 5);
+  await phone.changeStatus('ON', 5);
   await phone.driveAt(60, 1);
   phone.receivesSignals = false;
   const [onDutyEvent, drivingEvent] = await phone.readTimeline();

@@ -44,7 +44,7 @@ it('shows nothing for a clean fleet', async () => {
   const phone = await server.startPhone(driver);
   await phone.pairUnit();
   await driveAndPark(phone, 20);
-  await phone.selectStatus('OFF');
+  await phone.changeStatus('OFF');
   await phone.syncNow();
 
   expect(await listFindings(manager)).toEqual([]);

@@ -47,7 +47,7 @@ it('rejects a status change that cannot be stored', async () => {
   const { phone } = await startPairedPhone();
   fillDisk(phone);
 
-  await expect(phone.selectStatus('ON')).rejects.toThrow('disk is full');
+  await expect(phone.changeStatus('ON')).rejects.toThrow('disk is full');
 });
 
 it('stores and uploads the waiting events, with their own times, once there is space', async () => {

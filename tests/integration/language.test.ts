@@ -8,7 +8,7 @@ const server = setUpTestServer();
 it('keeps the chosen language across a restart', async () => {
   const phone = await server.startPhone();
 
-  await phone.services.languageSetting.selectLanguage('pa');
+  await phone.services.languageSetting.changeLanguage('pa');
   await phone.restart();
 
   expect(phone.services.i18n.language).toBe('pa');
@@ -18,7 +18,7 @@ it('stores a language that was chosen on the sign-in screen on the account', asy
   const { driver } = await server.createFleet();
   const phone = await server.startPhone();
 
-  await phone.services.languageSetting.selectLanguage('fr');
+  await phone.services.languageSetting.changeLanguage('fr');
   await phone.signIn(driver);
 
   expect((await driver.send(snapshotRoute, {})).user.language).toBe('fr');
@@ -35,10 +35,11 @@ it("switches a new phone to the account's language", async () => {
 it('keeps a language that was chosen offline when the connection returns', async () => {
   const phone = await server.startPhone((await server.createFleet()).driver);
   await phone.setAirplaneMode(true);
-  await phone.services.languageSetting.selectLanguage('es');
+  await phone.services.languageSetting.changeLanguage('es');
 
   await phone.setAirplaneMode(false);
   await phone.syncNow();
 
-  expect([phone.services.i18n.language, phone.account.user.language]).toEqual(['es', 'es']);
+  expect(phone.services.i18n.language).toBe('es');
+  expect(phone.account.user.language).toBe('es');
 });

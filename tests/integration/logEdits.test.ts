@@ -33,7 +33,7 @@ const readStatuses = async (device) => (await device.readTimeline()).map(({ stat
 const readRequests = (device = phone) => readEditRequests(device.services.database, device.account.user.id);
 
 async function recordStatus(status, minutes) {
-  await phone.selectStatus(status, minutes);
+  await phone.changeStatus(status, minutes);
   await phone.syncNow();
   return (await phone.readTimeline()).at(-1);
 }

@@ -14,7 +14,7 @@ async function recordDuringOutage(driver) {
   phone.handleRequest = () => Promise.reject(new Error('connection refused'));
   for (let dayIndex = 0; dayIndex < OUTAGE_DAY_COUNT; dayIndex += 1) {
     for (const [status, hours] of Object.entries(HOURS_BY_STATUS)) {
-      await phone.selectStatus(status);
+      await phone.changeStatus(status);
       await server.clock.advanceBy(hours * HOUR_MS, 6 * HOUR_MS);
     }
   }

@@ -115,7 +115,8 @@ it('serves a byte range', async () => {
 
   const response = await downloadMedia(manager, key, { range: 'bytes=0-3' });
 
-  expect([response.status, ...new Uint8Array(await response.arrayBuffer())]).toEqual([206, ...JPEG_HEADER]);
+  expect(response.status).toBe(206);
+  expect([...new Uint8Array(await response.arrayBuffer())]).toEqual([...JPEG_HEADER]);
 });
 
 it("gives 404 for another company's key, even when one's own DVIR names it", async () => {
@@ -125,7 +126,6 @@ it("gives 404 for another company's key, even when one's own DVIR names it", asy
     body: buildDvirReport(other.vehicle.id, TEST_START_AT, [], { photoKeys: [key] }),
   });
 
-  expect([(await downloadMedia(other.driver, key)).status, (await downloadMedia(other.manager, key)).status]).toEqual([
-    404, 404,
-  ]);
+  expect((await downloadMedia(other.driver, key)).status).toBe(404);
+  expect((await downloadMedia(other.manager, key)).status).toBe(404);
 });

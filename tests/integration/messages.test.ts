@@ -102,7 +102,7 @@ it('holds the alert until the drive is over', async () => {
 });
 
 it('alerts silently in the sleeper berth', async () => {
-  await phone.selectStatus('SB');
+  await phone.changeStatus('SB');
 
   await sendMessage(manager, driver, 'Door 14');
   await deliverPush();
@@ -112,7 +112,7 @@ it('alerts silently in the sleeper berth', async () => {
 
 it('tells the push relay to stay silent in the sleeper berth', async () => {
   await savePushToken(server.database, driver.user.id, driver.user.id, { platform: 'ios', token: 'sleeper' });
-  await phone.selectStatus('SB');
+  await phone.changeStatus('SB');
   await phone.syncNow();
 
   await sendMessage(manager, driver, 'Door 14');

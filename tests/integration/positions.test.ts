@@ -70,7 +70,8 @@ describe('miles', () => {
       ),
     );
 
-    expect([await getMilesByCode('2026-Q3'), await getMilesByCode('2026-Q4')]).toEqual([{ IL: 40 }, { IL: 60 }]);
+    expect(await getMilesByCode('2026-Q3')).toEqual({ IL: 40 });
+    expect(await getMilesByCode('2026-Q4')).toEqual({ IL: 60 });
   });
 
   it('are split at the border and scaled to the odometer', async () => {
@@ -215,7 +216,7 @@ describe('the phone', () => {
     phone.setUnitInRange(false);
     await phone.pairUnit();
 
-    await phone.selectStatus('ON', 30);
+    await phone.changeStatus('ON', 30);
 
     expect(await countPositions()).toBe(0);
   });

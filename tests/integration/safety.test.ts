@@ -215,7 +215,7 @@ describe('a sensor', () => {
   it('is uploaded by the phone every 5 minutes, and at once at a crossing', async () => {
     const phone = await server.startPhone(driver);
     await phone.pairUnit();
-    await phone.selectStatus('ON', 7);
+    await phone.changeStatus('ON', 7);
 
     phone.simulation.sensors.store.setState({ celsius: -5 });
     await phone.waitMinutes(1);

@@ -1,7 +1,7 @@
 import { companyRoutes, DAY_MS, MINUTE_MS, vehicleRoutes } from '@dutyline/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { addDriver } from '../../dev/api/testAccounts';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { listFailedRows, retryFailedRow } from '../../mobile/src/lib/records/queueRows';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -20,7 +20,7 @@ const restoreNetwork = () => (phone.handleRequest = (request) => server.handleRe
 
 async function recordThreeStatusesOffline() {
   await phone.setAirplaneMode(true);
-  for (const status of ['ON', 'SB', 'OFF']) await phone.selectStatus(status, 1);
+  for (const status of ['ON', 'SB', 'OFF']) await phone.changeStatus(status, 1);
 }
 
 describe('upload', () => {
@@ -43,7 +43,7 @@ describe('upload', () => {
     async (status) => {
       phone.handleRequest = async () => ({ status, body: '<html>Accept the terms to continue</html>' });
 
-      await phone.selectStatus('ON');
+      await phone.changeStatus('ON');
 
       expect(await listSyncStates()).toEqual(['local']);
       expect(phone.account).not.toBeNull();
@@ -75,7 +75,7 @@ describe('upload', () => {
   });
 
   it('accepts events of a vehicle that was deleted while the phone was offline', async () => {
-    await selectEquipment(phone.services, phone.account, { vehicleId: vehicle.id });
+    await changeEquipment(phone.services, phone.account, { vehicleId: vehicle.id });
     await recordThreeStatusesOffline();
     await manager.send(vehicleRoutes.delete, { params: { id: vehicle.id } });
 
@@ -154,7 +154,7 @@ describe('pull', () => {
       ['D', 90],
       ['ON', 20],
     ])
-      await phone.selectStatus(status, minutes);
+      await phone.changeStatus(status, minutes);
 
     const replacementPhone = await server.startPhone(driver);
 

@@ -15,7 +15,7 @@ beforeEach(async () => {
   phone = await server.startPhone(driver);
   await phone.pairUnit();
   await phone.services.session.signInCoDriver(coDriver.token, phone.account);
-  await phone.selectStatus('SB', 1);
+  await phone.changeStatus('SB', 1);
   await phone.services.session.switchToCoDriver();
 });
 
@@ -30,10 +30,8 @@ it('records motion for the driver at the wheel after an offline swap', async () 
   await phone.driveAt(60, 10);
 
   await phone.setAirplaneMode(false);
-  expect([await readStatuses(driver), await readStatuses(coDriver)]).toEqual([
-    ['D', 'ON'],
-    ['SB', 'D'],
-  ]);
+  expect(await readStatuses(driver)).toEqual(['D', 'ON']);
+  expect(await readStatuses(coDriver)).toEqual(['SB', 'D']);
 });
 
 describe('driving that was recorded for the wrong driver', () => {
@@ -48,7 +46,8 @@ describe('driving that was recorded for the wrong driver', () => {
   });
 
   it('stays until the co-driver confirms', async () => {
-    expect([await readStatuses(driver), await readStatuses(coDriver)]).toEqual([['D', 'ON'], ['SB']]);
+    expect(await readStatuses(driver)).toEqual(['D', 'ON']);
+    expect(await readStatuses(coDriver)).toEqual(['SB']);
   });
 
   it('moves whole when both have confirmed', async () => {

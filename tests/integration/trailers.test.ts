@@ -1,7 +1,7 @@
 import { dvirRoutes, iftaRoutes, maintenanceRoutes, positionRoutes, trailerRoutes } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addDriver, addTrailer, addVehicle, pairDevice } from '../../dev/api/testAccounts';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { driveAndPark, listPhoneStatuses } from '../support/drivingLog';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { saveInspection } from '../support/phoneActions';
@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 async function hookTrailer(targetPhone, trailerNumbers, vehicleId = vehicle.id) {
-  await selectEquipment(targetPhone.services, targetPhone.account, { vehicleId, trailerNumbers });
+  await changeEquipment(targetPhone.services, targetPhone.account, { vehicleId, trailerNumbers });
   await targetPhone.waitMinutes(1);
 }
 
@@ -36,7 +36,7 @@ describe.each(['TR88', 'X9'])('the unsafe trailer %s, after it was dropped', (tr
   });
 
   it('does not block the truck', async () => {
-    await phone.selectStatus('D');
+    await phone.changeStatus('D');
 
     expect(await listPhoneStatuses(phone)).toEqual(['D']);
   });
@@ -46,7 +46,7 @@ describe.each(['TR88', 'X9'])('the unsafe trailer %s, after it was dropped', (tr
 
     await hookTrailer(nextPhone, trailerNumber, nextVehicle.id);
 
-    await expect(nextPhone.selectStatus('D')).rejects.toMatchObject({ code: 'unsafe_defect' });
+    await expect(nextPhone.changeStatus('D')).rejects.toMatchObject({ code: 'unsafe_defect' });
   });
 
   it('alerts the manager when the next driver pulls it anyway', async () => {
@@ -73,7 +73,7 @@ it('gives a typed trailer its reports when it joins the fleet', async () => {
 
 it('says where and by whom a trailer was dropped', async () => {
   await hookTrailer(phone, 'TR88');
-  await phone.selectStatus('ON');
+  await phone.changeStatus('ON');
 
   await hookTrailer(phone, '');
 

@@ -35,7 +35,7 @@ describe('an offline transfer', () => {
   beforeEach(async () => {
     phone = await server.startPhone(driver);
     await phone.setAirplaneMode(true);
-    await phone.selectStatus('ON', 1, 'Scale <house> & co');
+    await phone.changeStatus('ON', 1, 'Scale <house> & co');
     await requestTransfer(phone.services, phone.account, { method: 'web', commentKey: '' });
   });
 

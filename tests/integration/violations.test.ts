@@ -22,7 +22,7 @@ function uploadBreakViolation() {
 
 async function startPhoneAfter(segments) {
   const phone = await server.startPhone(driver);
-  for (const [status, minutes] of segments) await phone.selectStatus(status, minutes);
+  for (const [status, minutes] of segments) await phone.changeStatus(status, minutes);
   return phone;
 }
 
@@ -45,7 +45,7 @@ describe('violations', () => {
     ]);
     await phone.setAirplaneMode(true);
     await server.clock.advanceBy(20 * MINUTE_MS);
-    await phone.selectStatus('OFF', 120);
+    await phone.changeStatus('OFF', 120);
     await server.startPhone(driver);
 
     await phone.setAirplaneMode(false);
@@ -59,7 +59,8 @@ describe('violations', () => {
     await uploadEvents(driver, [buildEventAt(0, 'D')], getTestTime(120));
     await uploadEvents(driver, [buildEventAt(120, 'OFF')], getTestTime(900));
 
-    expect([await listViolations(), await listViolations('withdrawn')]).toEqual([[], []]);
+    expect(await listViolations()).toEqual([]);
+    expect(await listViolations('withdrawn')).toEqual([]);
   });
 
   it('are withdrawn when a split sleeper pair completes, without a new event', async () => {
@@ -70,7 +71,7 @@ describe('violations', () => {
     ]);
     expect(await listViolations()).toMatchObject([{ rule: 'window14' }]);
 
-    await phone.selectStatus('SB', 430);
+    await phone.changeStatus('SB', 430);
 
     expect(await listViolations('withdrawn')).toMatchObject([{ rule: 'window14' }]);
   });

@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 /** Logs `minutes` of `status` by hand, without simulating each second. */
 async function logStatus(status, minutes) {
-  await phone.selectStatus(status);
+  await phone.changeStatus(status);
   server.clock.offsetMs += (minutes - 1) * MINUTE_MS;
   await phone.waitMinutes(1);
 }

@@ -81,7 +81,7 @@ it.each([100, 20])('uploads 4 offline days at %i kbit/s', async (kilobitsPerSeco
   await phone.setAirplaneMode(true);
   const positions = buildDrive(vehicle.id, ILLINOIS, 4 * 600, { startAt: getTestTime(-4 * 600) });
   for (const position of positions) await enqueueTelemetry(phone.services, 'position', position);
-  for (let index = 0; index < 80; index += 1) await phone.selectStatus(index % 2 === 0 ? 'ON' : 'OFF');
+  for (let index = 0; index < 80; index += 1) await phone.changeStatus(index % 2 === 0 ? 'ON' : 'OFF');
   throttleLink(phone, kilobitsPerSecond);
 
   await phone.setAirplaneMode(false);

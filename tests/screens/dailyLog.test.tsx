@@ -5,10 +5,10 @@ import { createFleet, pressControl, renderApp } from '../support/renderApp';
 describe('a Chicago company on a phone in Denver, resting from 22:00 to 08:00 as daylight saving starts', () => {
   beforeEach(async () => {
     const { backend, phone } = await createFleet('2027-03-13T21:00:00-06:00');
-    await phone.selectStatus('D', 60);
-    await phone.selectStatus('OFF');
+    await phone.changeStatus('D', 60);
+    await phone.changeStatus('OFF');
     backend.clock.offsetMs += 9 * HOUR_MS;
-    await phone.selectStatus('ON');
+    await phone.changeStatus('ON');
     await renderApp(phone);
   });
 

@@ -1,13 +1,13 @@
 import { screen } from 'expo-router/testing-library';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { createFleet, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 
 let backend, phone, vehicle;
 
 beforeEach(async () => {
   ({ backend, phone, vehicle } = await createFleet());
-  await selectEquipment(phone.services, phone.account, { vehicleId: vehicle.id, shippingDocument: 'BOL 12' });
-  await phone.selectStatus('ON');
+  await changeEquipment(phone.services, phone.account, { vehicleId: vehicle.id, shippingDocument: 'BOL 12' });
+  await phone.changeStatus('ON');
   await phone.setAirplaneMode(true);
   await renderApp(phone, '/driver/documents');
   await pressControl('Add a document');

@@ -82,8 +82,8 @@ describe('Home', () => {
 
   it('shows the time left in the break during a rest', async () => {
     const { backend, phone } = await createFleet();
-    await phone.selectStatus('D', 120);
-    await phone.selectStatus('OFF');
+    await phone.changeStatus('D', 120);
+    await phone.changeStatus('OFF');
     await renderApp(phone);
 
     await advanceMinutes(backend, 10);
@@ -93,7 +93,7 @@ describe('Home', () => {
 
   it('explains which hours return to the cycle', async () => {
     const { phone } = await createFleet();
-    await phone.selectStatus('ON', 150);
+    await phone.changeStatus('ON', 150);
     await renderApp(phone);
 
     await pressControl(/^Cycle:/);

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { listPhoneEvents } from '../support/drivingLog';
 import { createFleet, fillField, pressControl, renderApp } from '../support/renderApp';
 
@@ -8,8 +8,8 @@ let phone;
 beforeEach(async () => {
   const fleet = await createFleet();
   phone = fleet.phone;
-  await selectEquipment(phone.services, phone.account, { vehicleId: fleet.vehicle.id, trailerNumbers: 'TR88' });
-  await phone.selectStatus('D', 30);
+  await changeEquipment(phone.services, phone.account, { vehicleId: fleet.vehicle.id, trailerNumbers: 'TR88' });
+  await phone.changeStatus('D', 30);
   await renderApp(phone);
   await pressControl('Drop and hook');
   await fillField('Trailers', 'x9');

@@ -1,7 +1,7 @@
 import { HOUR_MS, listMissingLocations } from '@dutyline/core';
 import { screen } from '@testing-library/react-native';
 import { addDriver } from '../../dev/api/testAccounts';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { advanceMinutes, createFleet, fillField, pressControl, renderApp } from '../support/renderApp';
 
 let backend, manager, vehicle, driver, phone;
@@ -18,7 +18,7 @@ async function stopInDriving(stoppedMinutes) {
 
 async function logStatus(status, hours) {
   await phone.services.engineLink.unpairUnit(vehicle.id);
-  await phone.selectStatus(status);
+  await phone.changeStatus(status);
   backend.clock.offsetMs += hours * HOUR_MS;
   await phone.waitMinutes(1);
 }
@@ -113,7 +113,7 @@ it('names the clock that limits the main ring', async () => {
 
 it('shows an open violation on Home', async () => {
   await logStatus('D', 9);
-  await phone.selectStatus('OFF');
+  await phone.changeStatus('OFF');
 
   await renderApp(phone);
 
@@ -133,7 +133,7 @@ it('asks for the location of a status that was recorded without GPS', async () =
 });
 
 it('asks the next driver to confirm the trailer', async () => {
-  await selectEquipment(phone.services, phone.account, {
+  await changeEquipment(phone.services, phone.account, {
     vehicleId: vehicle.id,
     trailerNumbers: 'T5301',
     shippingDocument: 'BOL 7741',

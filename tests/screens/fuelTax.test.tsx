@@ -52,7 +52,7 @@ describe('IFTA on January 8', () => {
 
 describe('a driver who logs "Fuel"', () => {
   beforeEach(async () => {
-    await fleet.phone.selectStatus('ON', 1, 'Fuel');
+    await fleet.phone.changeStatus('ON', 1, 'Fuel');
     await renderApp(fleet.phone);
     await pressControl('Add a receipt');
   });

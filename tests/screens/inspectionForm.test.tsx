@@ -15,7 +15,7 @@ let phone;
 
 beforeEach(async () => {
   ({ phone } = await createFleet());
-  await phone.selectStatus('ON');
+  await phone.changeStatus('ON');
   await phone.setAirplaneMode(true);
   await renderApp(phone, '/driver/dvir-form');
 });
@@ -90,7 +90,7 @@ it('records a defect of one part on both the truck and the trailer', async () =>
 });
 
 it('offers a driver who is off duty to go on duty', async () => {
-  await runAndSettle(() => phone.selectStatus('OFF'));
+  await runAndSettle(() => phone.changeStatus('OFF'));
 
   await pressControl('Go on duty');
   await pressControl('Go on duty');

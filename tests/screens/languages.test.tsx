@@ -12,7 +12,7 @@ import {
 async function renderInLanguage(language, initialUrl?) {
   const fleet = await createFleet();
   const { languageSetting, i18n } = fleet.phone.services;
-  await languageSetting.selectLanguage(language);
+  await languageSetting.changeLanguage(language);
   await renderApp(fleet.phone, initialUrl);
   return { ...fleet, t: i18n.t };
 }

@@ -3,7 +3,7 @@ import { createFleet, fillField, pressControl, renderApp } from '../support/rend
 
 it("previews a driver's edit, saves it offline and lists it in the history", async () => {
   const { phone } = await createFleet();
-  await phone.selectStatus('ON', 60);
+  await phone.changeStatus('ON', 60);
   await phone.setAirplaneMode(true);
   await renderApp(phone, '/driver/logs');
   await pressControl(/6:00.AM/);
@@ -45,7 +45,7 @@ it('takes the hours of the previous 7 days off the cycle', async () => {
 
 it('extends the clocks on Home after a claim of adverse conditions', async () => {
   const { phone } = await createFleet();
-  await phone.selectStatus('ON', 60);
+  await phone.changeStatus('ON', 60);
   await renderApp(phone, '/driver/exceptions');
 
   await pressControl('Claim adverse conditions');

@@ -33,7 +33,7 @@ describe('a load from the office', () => {
   });
 
   it('cannot be read in the status Driving', async () => {
-    await phone.selectStatus('D');
+    await phone.changeStatus('D');
 
     await renderApp(phone, '/driver/messages');
 

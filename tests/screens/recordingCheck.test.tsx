@@ -28,7 +28,7 @@ describe('Home', () => {
   );
 
   it('warns a driver on duty whose phone has lost the link', async () => {
-    await phone.selectStatus('ON');
+    await phone.changeStatus('ON');
     phone.setUnitInRange(false);
 
     await renderApp(phone);
@@ -37,7 +37,7 @@ describe('Home', () => {
   });
 
   it('does not warn a driver who is off duty away from the truck', async () => {
-    await phone.selectStatus('OFF');
+    await phone.changeStatus('OFF');
     phone.setUnitInRange(false);
 
     await renderApp(phone);
@@ -95,7 +95,7 @@ describe('Recording check', () => {
 });
 
 it('schedules the warnings again when the driver returns from Settings', async () => {
-  await phone.selectStatus('D', 1);
+  await phone.changeStatus('D', 1);
   const replaceScheduled = jest.spyOn(phone.simulation.notifications, 'replaceScheduled');
 
   phone.simulation.store.setState({ isInBackground: true });

@@ -9,7 +9,7 @@ describe('while every request answers 500', () => {
   beforeEach(async () => {
     const { phone } = await createFleet();
     phone.handleRequest = async () => ({ status: 500, body: 'Internal Server Error' });
-    await phone.selectStatus('ON');
+    await phone.changeStatus('ON');
     await renderApp(phone);
   });
 

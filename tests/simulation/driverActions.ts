@@ -27,7 +27,7 @@ function pickChange(timeline, random) {
 }
 
 export const DRIVER_ACTIONS = {
-  changeStatus: ({ phone, random }) => phone.selectStatus(random.pickElement(STATUSES)),
+  changeStatus: ({ phone, random }) => phone.changeStatus(random.pickElement(STATUSES)),
 
   async driveTruck({ phone, server }) {
     phone.simulation.truck.setSpeed(60);

@@ -7,13 +7,13 @@ export const FAULT_WEIGHTS = {
   processKilled: 2,
 };
 
-const loseConnection = () => Promise.reject(new Error('connection reset'));
+const dropConnection = () => Promise.reject(new Error('connection reset'));
 
 /** What happens to one request. `deliver` passes it to the server, and `killProcess` ends the app. */
 export const NETWORK_FAULTS = {
   none: (deliver) => deliver(),
-  lostRequest: loseConnection,
-  lostResponse: (deliver) => deliver().then(loseConnection),
+  lostRequest: dropConnection,
+  lostResponse: (deliver) => deliver().then(dropConnection),
   duplicate: async (deliver) => (await Promise.all([deliver(), deliver()]))[1],
   serverError: async () => ({ status: 503, body: '<h1>Service Unavailable</h1>' }),
   processKilled: (deliver, killProcess) => deliver().finally(killProcess),

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, RefusalError, SECOND_MS } from '@dutyline/core';
 import { addDriver, addVehicle, registerCompany } from '../../dev/api/testAccounts';
 import { isFinalRefusal } from '../../mobile/src/api/errors';
-import { selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { ACTION_WEIGHTS, DRIVER_ACTIONS } from './driverActions';
 import { FAULT_WEIGHTS, NETWORK_FAULTS } from './networkFaults';
 import { SeededRandom } from './SeededRandom';
@@ -26,9 +26,9 @@ async function addTruck(server, manager, index) {
   const phone = await server.startPhone();
   phone.sqlite.exec(QUEUE_AUDIT_STATEMENTS);
   await phone.signIn(driver);
-  await selectEquipment(phone.services, phone.account, { vehicleId: vehicle.id });
+  await changeEquipment(phone.services, phone.account, { vehicleId: vehicle.id });
   await phone.pairUnit();
-  await phone.selectStatus('ON');
+  await phone.changeStatus('ON');
   return { driver, vehicle, phone };
 }
 

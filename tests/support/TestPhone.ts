@@ -10,7 +10,7 @@ import { Simulation } from '../../dev/stand-ins/Simulation';
 import { sendRequest } from '../../mobile/src/api/sendRequest';
 import { createAppServices, type AppServices } from '../../mobile/src/lib/appServices';
 import { readDriverLog } from '../../mobile/src/lib/duty-log/readDriverLog';
-import { selectStatus } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { changeStatus } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { bindToProcess, connectSqlite, createMemoryStorage } from './phoneStorage';
 
 interface TestBackend {
@@ -178,8 +178,8 @@ export class TestPhone {
   }
 
   /** Selects `status` and stays in it for `minutes`. */
-  async selectStatus(status: DutyStatus, minutes = 0, note = '') {
-    await selectStatus(this.services, this.account, {
+  async changeStatus(status: DutyStatus, minutes = 0, note = '') {
+    await changeStatus(this.services, this.account, {
       status,
       note,
       coordinates: this.simulation.truck.getPosition(),

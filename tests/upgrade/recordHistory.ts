@@ -10,7 +10,7 @@ import {
 import { addDriver, addVehicle, pairDevice, registerCompany } from '../../dev/api/testAccounts';
 import { simulateDashcam } from '../../dev/simulators/simulateDashcam';
 import { pairSimulatedUnit } from '../../dev/stand-ins/pairSimulatedUnit';
-import { certifyDates, selectEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
+import { certifyDates, changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { createDraft, dvirFormSchema, saveDvir } from '../../mobile/src/lib/dvir/dvirDraft';
 import { saveReceipt } from '../../mobile/src/lib/ifta/saveReceipt';
 import { requestTransfer } from '../../mobile/src/lib/inspection/inspectionActions';
@@ -75,8 +75,8 @@ async function recordEveryKind(context, language) {
   const { phone, driver, vehicle } = context;
   const { services } = phone;
   await pairSimulatedUnit(services, phone.simulation);
-  await phone.selectStatus('ON', 5, 'Pre-trip');
-  await phone.selectStatus('OFF', 5);
+  await phone.changeStatus('ON', 5, 'Pre-trip');
+  await phone.changeStatus('OFF', 5);
   await driveAndPark(phone);
 
   const [restEvent, drivingEvent] = (await phone.readTimeline()).slice(-3);
@@ -90,9 +90,9 @@ async function recordEveryKind(context, language) {
   const purchase = { date: '2027-01-09', jurisdiction: 'IL', gallons: 2.5, amount: 9.5, fuelType: 'diesel' };
   await saveReceipt(services, driver.user.id, { ...purchase, vehicleId: vehicle.id, seller: '', photoKey: null });
   await requestTransfer(services, phone.account, { method: 'web', commentKey: 'Roadside' });
-  await services.languageSetting.selectLanguage(language);
+  await services.languageSetting.changeLanguage(language);
   await enqueueOtherRecords(context);
-  await phone.selectStatus('OFF');
+  await phone.changeStatus('OFF');
 }
 
 /** Records two days of one truck. Returns its phone, which is offline with a record of every kind in its queue. */
@@ -110,7 +110,7 @@ export async function recordHistory(server) {
   await driveAndPark(phone);
   await phone.signIn(driver);
   const load = { trailerNumbers: 'T5301', shippingDocument: 'BOL 7741' };
-  await selectEquipment(phone.services, phone.account, { ...load, vehicleId: vehicle.id });
+  await changeEquipment(phone.services, phone.account, { ...load, vehicleId: vehicle.id });
   await phone.driveAt(60, 3);
   await simulateDashcam(manager, { vehicleId: vehicle.id, type: 'phone', at: toTimestamp(server.clock.now()) });
   await driveAndPark(phone);
@@ -119,9 +119,9 @@ export async function recordHistory(server) {
   phone.setUnitInRange(false);
   phone.simulation.store.setState({ hasGpsSignal: false });
   await phone.waitMinutes(1);
-  await phone.selectStatus('D', 11 * 60);
-  await phone.selectStatus('PC', 10, 'To the motel');
-  await phone.selectStatus('OFF', 11 * 60);
+  await phone.changeStatus('D', 11 * 60);
+  await phone.changeStatus('PC', 10, 'To the motel');
+  await phone.changeStatus('OFF', 11 * 60);
   phone.setUnitInRange(true);
   phone.simulation.store.setState({ hasGpsSignal: true });
   await certifyDates(phone.services, phone.account, ['2027-01-08']);

@@ -16,12 +16,29 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 
 /** Returns `records` with each element of `changes` added, or replacing the element with its id. */
 export function mergeById<Item extends { id: string }>(records: Item[], changes: Item[]): Item[] {
-  return [...new Map([...records, ...changes].map((record) => [record.id, record])).values()];
+  return deduplicateById([...records, ...changes]);
+}
+
+/** Keeps the last element of each id, at the index of the first. */
+export function deduplicateById<Item extends { id: string }>(records: Item[]): Item[] {
+  const recordById = new Map(records.map((record) => [record.id, record]));
+  return [...recordById.values()];
+}
+
+export function areArraysEqual<Item>(left: readonly Item[], right: readonly Item[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
+
+/** Orders true before false. */
+export function compareTrueFirst(left: boolean, right: boolean): number {
+  if (left === right) return 0;
+  return left ? -1 : 1;
 }
 
 /** Compares by code unit, which orders ISO dates and timestamps by time. */
 export function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
 }
 
 export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {

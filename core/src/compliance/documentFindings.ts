@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import { buildTimeline, findStatusAt, selectEventsWithin } from '../duty-log';
+import { buildTimeline, filterEventsWithin, findStatusAt } from '../duty-log';
 import { formatEventTown, getCoordinates, getDistanceMiles, MAX_TRUCK_SPEED_MPH, type Coordinates } from '../geo';
 import { isMovingStatus, type DutyEvent } from '../schemas';
 import { getOverlapMs, HOUR_MS, toTimestamp, type Interval } from '../time';
@@ -19,7 +19,7 @@ function findContradictingEvent(
 ): DutyEvent | undefined {
   const nearbyEvents = [
     findStatusAt(buildTimeline(events), toTimestamp(interval.startMs)) ?? [],
-    selectEventsWithin(events, interval),
+    filterEventsWithin(events, interval),
   ].flat();
   // A resting co-driver travels too.
   if (nearbyEvents.some(({ coDriverId }) => coDriverId !== null)) return undefined;

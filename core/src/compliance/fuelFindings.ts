@@ -1,4 +1,4 @@
-import { buildTimeline, isAutomaticDriving, selectStatusesInRange, type TimelineEvent } from '../duty-log';
+import { buildTimeline, filterStatusesInRange, isAutomaticDriving, type TimelineEvent } from '../duty-log';
 import { formatEventTown } from '../geo';
 import type { DutyEvent, FuelReceipt } from '../schemas';
 import {
@@ -40,7 +40,7 @@ export function findFuelMismatch(
 ): FindingDraft | undefined {
   const interval = getReceiptInterval(receipt, calendar);
   const range = toTimeRange(interval);
-  const driverStatuses = selectStatusesInRange(buildTimeline(driver.events), range);
+  const driverStatuses = filterStatusesInRange(buildTimeline(driver.events), range);
   const truckEntries = listTruckEntries(truckEvents).filter((entry) => getOverlapMs(entry, interval) > 0);
   const lastEvent = truckEvents.findLast(({ startAt, lat }) => startAt <= range.endAt && lat !== null);
   if (driverStatuses.length === 0 || (driver.lastSyncedAt ?? '') < range.endAt) return undefined;

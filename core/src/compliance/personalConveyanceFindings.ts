@@ -1,5 +1,5 @@
 import { groupBy, listAdjacentPairs, sumBy } from '../collections';
-import { selectEventsWithin, type LogEntry } from '../duty-log';
+import { filterEventsWithin, type LogEntry } from '../duty-log';
 import { getCoordinates, getDistanceMiles, isPlausibleDistance } from '../geo';
 import { getAvailableMs, getRemainingMs, getUsageAt } from '../hos';
 import { isMovingStatus, isRestStatus, type DutyEvent } from '../schemas';
@@ -31,7 +31,7 @@ function listOdometerLegs({ events, entries }: DriverReview, trip: LogEntry): Le
     startMs: trip.startMs - MAX_READING_DISTANCE_MS,
     endMs: trip.endMs + MAX_READING_DISTANCE_MS,
   };
-  const readings = listOdometerReadings(selectEventsWithin(events, paddedInterval)).filter(
+  const readings = listOdometerReadings(filterEventsWithin(events, paddedInterval)).filter(
     ({ vehicleId }) => vehicleId === trip.event.vehicleId,
   );
   const first = readings.findLast((reading) => reading.startAt <= startAt);
@@ -52,7 +52,7 @@ function listOdometerLegs({ events, entries }: DriverReview, trip: LogEntry): Le
 }
 
 function listStraightLegs({ events }: DriverReview, trip: LogEntry): Leg[] {
-  const points = selectEventsWithin(events, { ...trip, endMs: trip.endMs + 1 }).flatMap((event) => {
+  const points = filterEventsWithin(events, { ...trip, endMs: trip.endMs + 1 }).flatMap((event) => {
     const coordinates = getCoordinates(event);
     return coordinates && event.recordState === 'active' ? [{ ...coordinates, startAt: event.startAt }] : [];
   });

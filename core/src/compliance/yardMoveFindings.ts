@@ -1,4 +1,4 @@
-import { selectEventsWithin, type LogEntry } from '../duty-log';
+import { filterEventsWithin, type LogEntry } from '../duty-log';
 import { isPlausibleDistance } from '../geo';
 import { HOUR_MS, toTimeRange, toTimestamp } from '../time';
 import { buildDriverFinding } from './buildDriverFinding';
@@ -17,16 +17,15 @@ function getConfirmedSpeedMph({ yardMovePositions }: DriverReview, move: LogEntr
 }
 
 function getAverageSpeedMph({ events }: DriverReview, move: LogEntry): number {
-  const readings = listOdometerReadings(selectEventsWithin(events, { ...move, endMs: move.endMs + 1 })).filter(
+  const readings = listOdometerReadings(filterEventsWithin(events, { ...move, endMs: move.endMs + 1 })).filter(
     ({ vehicleId }) => vehicleId === move.event.vehicleId,
   );
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last) return 0;
   const miles = last.odometer - first.odometer;
   const durationMs = Date.parse(last.startAt) - Date.parse(first.startAt);
-  return miles >= MIN_MEASURED_MILES && durationMs > 0 && isPlausibleDistance(miles, durationMs)
-    ? (miles * HOUR_MS) / durationMs
-    : 0;
+  const isMeasurable = miles >= MIN_MEASURED_MILES && durationMs > 0 && isPlausibleDistance(miles, durationMs);
+  return isMeasurable ? (miles * HOUR_MS) / durationMs : 0;
 }
 
 export function listYardMoveFindings(review: DriverReview): FindingDraft[] {

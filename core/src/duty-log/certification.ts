@@ -1,9 +1,10 @@
+import { areArraysEqual } from '../collections';
 import { isDutyStatus, type Certification, type DateRange } from '../schemas';
 import type { LogSettings } from '../settings';
 import { addDays, getDayInterval, getLogDate, listDates, toTimestamp, type Calendar } from '../time';
 import { isOwnEvent, listImportedDates } from './importedEvents';
 import { filterLogRequiredDates } from './shortHaul';
-import { buildTimeline, compareEvents, selectEventsWithin, type StatusEvent, type TimelineEvent } from './timeline';
+import { buildTimeline, compareEvents, filterEventsWithin, type StatusEvent, type TimelineEvent } from './timeline';
 
 /** 49 CFR 395.8(a)(2)(ii) gives a driver 13 days to submit a log, so the app reminds for two weeks. */
 const REMINDER_DAY_COUNT = 14;
@@ -26,12 +27,12 @@ export function getDayContent(certifiedEvents: TimelineEvent[], date: string, ca
   );
   return {
     openingStatus: openingEvent?.status ?? null,
-    eventIds: selectEventsWithin(certifiedEvents, day).map(({ id }) => id),
+    eventIds: filterEventsWithin(certifiedEvents, day).map(({ id }) => id),
   };
 }
 
 export function isSameDayContent(left: DayContent, right: DayContent): boolean {
-  return left.openingStatus === right.openingStatus && left.eventIds.join() === right.eventIds.join();
+  return left.openingStatus === right.openingStatus && areArraysEqual(left.eventIds, right.eventIds);
 }
 
 export function listCertifications(events: TimelineEvent[], date: string): Certification[] {
@@ -47,7 +48,7 @@ export function buildCertification(events: TimelineEvent[], date: string, calend
 }
 
 /** A certification holds while the day still has the content that the driver agreed to. */
-export function selectUncertifiedDates(events: TimelineEvent[], dates: string[], calendar: Calendar): string[] {
+export function filterUncertifiedDates(events: TimelineEvent[], dates: string[], calendar: Calendar): string[] {
   const certifiedEvents = listCertifiedEvents(events);
   const certificationEvents = events.filter(({ certification }) => certification);
   const importedDates = listImportedDates(events, calendar);
@@ -70,5 +71,5 @@ export function getReminderRange(today: string): DateRange {
 export function listWaitingDates(events: TimelineEvent[], settings: LogSettings, nowMs: number): string[] {
   const { firstDate, lastDate } = getReminderRange(getLogDate(nowMs, settings));
   const dates = filterLogRequiredDates(events, listDates(firstDate, lastDate), settings, nowMs);
-  return selectUncertifiedDates(events, dates, settings);
+  return filterUncertifiedDates(events, dates, settings);
 }

@@ -12,7 +12,7 @@ import { getPermissionEndMs, getRulesAt, listAllowedCycleRules, type LogSettings
 import { DAY_MS } from '../time';
 import { evaluateLog } from './evaluateLog';
 import { buildCycleRuleHistory } from './ruleClaims';
-import { selectEventsWithin } from './timeline';
+import { filterEventsWithin } from './timeline';
 
 /** Far enough from a state's towns that the position is not just on its side of the border. */
 const BORDER_MARGIN_MILES = 60;
@@ -29,15 +29,15 @@ export function findRuleSetRefusal(
   if (!intrastateJurisdiction) return undefined;
 
   const { dayCount } = RULE_SETS[getCycleRuleAt(buildCycleRuleHistory(events, settings), nowMs)];
-  const recentEvents = selectEventsWithin(events, { startMs: nowMs - dayCount * DAY_MS, endMs: nowMs + 1 });
-  const hasLeftState = recentEvents
+  const recentEvents = filterEventsWithin(events, { startMs: nowMs - dayCount * DAY_MS, endMs: nowMs + 1 });
+  const workPoints = recentEvents
     .filter(({ status, recordState }) => (status === 'D' || status === 'ON') && recordState === 'active')
-    .flatMap((event) => getCoordinates(event) ?? [])
-    .some(
-      (point) =>
-        findNearestTown(point, intrastateJurisdiction).distanceMiles - findNearestTown(point).distanceMiles >
-        BORDER_MARGIN_MILES,
-    );
+    .flatMap((event) => getCoordinates(event) ?? []);
+  const hasLeftState = workPoints.some((point) => {
+    const milesToTownInState = findNearestTown(point, intrastateJurisdiction).distanceMiles;
+    const milesToAnyTown = findNearestTown(point).distanceMiles;
+    return milesToTownInState - milesToAnyTown > BORDER_MARGIN_MILES;
+  });
   return hasLeftState ? 'recent_interstate_trip' : undefined;
 }
 

@@ -8,9 +8,9 @@ import { resolveEvents } from './resolveEvents';
 import {
   buildTimeline,
   compareEvents,
+  filterEventsWithin,
+  filterStatusesInRange,
   listOverriddenStatuses,
-  selectEventsWithin,
-  selectStatusesInRange,
   type StatusEvent,
 } from './timeline';
 
@@ -113,14 +113,14 @@ export function buildDailyLog(storedEvents: DutyEvent[], date: string, calendar:
   const day = getDayInterval(date, calendar);
   const timeline = buildTimeline(events);
   const entries = listLogEntries(timeline, day, nowMs);
-  const dayEvents = selectEventsWithin(events, day).sort(compareEvents);
+  const dayEvents = filterEventsWithin(events, day).sort(compareEvents);
 
   return {
     date,
     ...day,
     entries,
     events: dayEvents,
-    overriddenStatuses: selectEventsWithin(listOverriddenStatuses(storedEvents), day),
+    overriddenStatuses: filterEventsWithin(listOverriddenStatuses(storedEvents), day),
 
     totalsMs: sumByGridRow(entries),
     drivenMiles: sumDrivenMiles(entries, timeline, events),
@@ -141,7 +141,7 @@ export function listDayHours(events: DutyEvent[], dates: string[], calendar: Cal
   const timeline = buildTimeline(events);
   return dates.flatMap((date) => {
     const day = getDayInterval(date, calendar);
-    const entries = listLogEntries(selectStatusesInRange(timeline, toTimeRange(day)), day, nowMs);
+    const entries = listLogEntries(filterStatusesInRange(timeline, toTimeRange(day)), day, nowMs);
     if (entries.length === 0) return [];
     const totalsMs = roundGridTotals(sumByGridRow(entries));
     return {

@@ -6,7 +6,7 @@ import { evaluateLog } from './evaluateLog';
 import { listShifts } from './shifts';
 import { buildTimeline, findStatusAt } from './timeline';
 
-// 49 CFR 395.1(o)
+// 49 CFR 395.1(o): no use in the previous 6 days, and a release at the reporting location after the last 5 tours.
 const SIXTEEN_HOUR_INTERVAL_DAY_COUNT = 6;
 const RETURN_TOUR_COUNT = 5;
 /** Wide enough for the reduced precision of a PC location. */

@@ -1,13 +1,13 @@
 import { splitIntoChunks } from '../collections';
 import type { DutyEvent } from '../schemas';
 import type { LogSettings } from '../settings';
-import { selectUncertifiedDates } from './certification';
+import { filterUncertifiedDates } from './certification';
 import { buildDailyLog, isWhollyImported } from './dailyLog';
 import { listMissingLoadFields } from './dayLoad';
 import { filterEventsForDates } from './filterEventsForDates';
 import { listMissingLocations } from './resolveEvents';
 import { filterLogRequiredDates } from './shortHaul';
-import { selectEventsWithin } from './timeline';
+import { filterEventsWithin } from './timeline';
 
 export interface IncompleteDay {
   date: string;
@@ -33,7 +33,7 @@ function listIncompleteDays(
     const day = buildDailyLog(filterEventsForDates(events, [date], settings), date, settings, nowMs);
     if (isWhollyImported(day)) continue;
     const fields: IncompleteDay['fields'] = listMissingLoadFields(day);
-    if (selectEventsWithin(unlocatedEvents, day).length > 0) fields.push('location');
+    if (filterEventsWithin(unlocatedEvents, day).length > 0) fields.push('location');
     if (fields.length > 0) incompleteDays.push({ date, fields });
   }
   return incompleteDays;
@@ -50,7 +50,7 @@ export function findLogProblems(
   const problems: LogProblems = { uncertifiedDates: [], incompleteDays: [] };
   for (const chunk of splitIntoChunks(requiredDates, DAYS_PER_CHUNK)) {
     const chunkEvents = filterEventsForDates(events, chunk, settings);
-    problems.uncertifiedDates.push(...selectUncertifiedDates(chunkEvents, chunk, settings));
+    problems.uncertifiedDates.push(...filterUncertifiedDates(chunkEvents, chunk, settings));
     problems.incompleteDays.push(...listIncompleteDays(chunkEvents, chunk, settings, nowMs));
   }
   return problems;

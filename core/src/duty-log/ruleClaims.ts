@@ -26,8 +26,8 @@ export function buildCycleRuleHistory(
 ): { cycleRule: CycleRule; previousCycleRules: PreviousCycleRule[] } {
   const choices = listClaimEvents(events).filter(({ status }) => status === 'RULE_SET_CHANGE');
   const previousCycleRules: PreviousCycleRule[] = [];
-  let usualRule = periods[0].rules.cycleRule;
-  let cycleRule = usualRule;
+  let defaultRule = periods[0].rules.cycleRule;
+  let cycleRule = defaultRule;
   const changeRule = (nextRule: CycleRule, atMs: number): void => {
     if (nextRule !== cycleRule) previousCycleRules.push({ cycleRule, endedAt: toTimestamp(atMs) });
     cycleRule = nextRule;
@@ -35,8 +35,8 @@ export function buildCycleRuleHistory(
 
   for (const { startMs, endMs, rules } of periods) {
     const allowedRules = listAllowedCycleRules(rules);
-    if (rules.cycleRule !== usualRule || !allowedRules.includes(cycleRule)) changeRule(rules.cycleRule, startMs);
-    usualRule = rules.cycleRule;
+    if (rules.cycleRule !== defaultRule || !allowedRules.includes(cycleRule)) changeRule(rules.cycleRule, startMs);
+    defaultRule = rules.cycleRule;
     for (const { claim, startAt } of choices) {
       const choiceMs = Date.parse(startAt);
       const chosenRule = allowedRules.find((rule) => rule === claim);

@@ -5,7 +5,7 @@ import { listDistinctTexts } from '../text';
 import { addDays, getDayInterval, getDurationMs, getLogDate, listDates, type Calendar } from '../time';
 import { listClaimedPeriods } from './ruleClaims';
 import { listShifts, type Shift } from './shifts';
-import { selectEventsWithin, type TimelineEvent } from './timeline';
+import { filterEventsWithin, type TimelineEvent } from './timeline';
 
 /** 49 CFR 395.8(a)(1)(iii)(A)(1): a driver who needs a log on more than 8 days of any 30 must use an ELD. */
 export const MAX_FULL_LOG_DAY_COUNT = 8;
@@ -24,7 +24,7 @@ export function hasUsedShortHaul({ periods }: LogSettings): boolean {
 }
 
 function findFullLogReason(shift: Shift, radiusExits: TimelineEvent[]): TimeCard['fullLogReason'] {
-  if (selectEventsWithin(radiusExits, { ...shift, endMs: shift.endMs + 1 }).length > 0) return 'radius';
+  if (filterEventsWithin(radiusExits, { ...shift, endMs: shift.endMs + 1 }).length > 0) return 'radius';
   return getDurationMs(shift) > SHORT_HAUL_SHIFT_MS ? 'hours' : null;
 }
 
@@ -35,10 +35,12 @@ export function listShortHaulShifts(events: TimelineEvent[], settings: LogSettin
   const wellServicePeriods = listClaimedPeriods(events, settings).filter(
     ({ exemption }) => exemption === 'WELL_SERVICE',
   );
-  const isShortHaul = ({ endMs, cycleRule }: Shift): boolean =>
-    getRulesAt(settings, endMs).shortHaul !== null &&
-    RULE_SETS[cycleRule].exemptions.includes('SHORT_HAUL') &&
-    !wellServicePeriods.some((period) => period.startMs <= endMs && endMs <= period.endMs);
+  const isShortHaul = ({ endMs, cycleRule }: Shift): boolean => {
+    const isEnabled = getRulesAt(settings, endMs).shortHaul !== null;
+    const isInRuleSet = RULE_SETS[cycleRule].exemptions.includes('SHORT_HAUL');
+    const endsInWellService = wellServicePeriods.some((period) => period.startMs <= endMs && endMs <= period.endMs);
+    return isEnabled && isInRuleSet && !endsInWellService;
+  };
 
   return listShifts(events, settings, nowMs)
     .filter(isShortHaul)

@@ -80,7 +80,7 @@ export function findStatusAt<Event extends { startAt: string }>(
 }
 
 /** Returns the elements of `timeline` that are in effect at any instant from `startAt` to `endAt`, both included. */
-export function selectStatusesInRange<Event extends { startAt: string }>(
+export function filterStatusesInRange<Event extends { startAt: string }>(
   timeline: Event[],
   { startAt, endAt }: TimeRange,
 ): Event[] {
@@ -89,7 +89,7 @@ export function selectStatusesInRange<Event extends { startAt: string }>(
 }
 
 /** Returns the events that are dated within `interval`. */
-export function selectEventsWithin<Event extends { startAt: string }>(events: Event[], interval: Interval): Event[] {
+export function filterEventsWithin<Event extends { startAt: string }>(events: Event[], interval: Interval): Event[] {
   const { startAt, endAt } = toTimeRange(interval);
   return events.filter((event) => event.startAt >= startAt && event.startAt < endAt);
 }

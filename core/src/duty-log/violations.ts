@@ -22,12 +22,12 @@ export function diffViolations(
     driverId,
     state: 'open',
   }));
-  const standing = stored.filter(({ state }) => state !== 'withdrawn');
+  const activeViolations = stored.filter(({ state }) => state !== 'withdrawn');
   const currentIds = new Set(current.map(({ id }) => id));
-  const standingIds = new Set(standing.map(({ id }) => id));
+  const activeIds = new Set(activeViolations.map(({ id }) => id));
   return [
-    ...current.filter(({ id }) => !standingIds.has(id)),
-    ...standing
+    ...current.filter(({ id }) => !activeIds.has(id)),
+    ...activeViolations
       .filter(({ id }) => !currentIds.has(id))
       .map((violation): Violation => ({ ...violation, state: 'withdrawn' })),
   ].filter(({ startedAt }) => startedAt >= sinceAt);

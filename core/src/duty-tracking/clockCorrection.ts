@@ -1,9 +1,9 @@
 import { sumBy } from '../collections';
 import { MALFUNCTION } from '../eld-fields';
 import { correctTime, isTimingMalfunction, type ClockCorrection } from '../time';
+import { applyDeadlines } from './applyDeadlines';
 import { stopExpectingData } from './dataGaps';
-import { setFault } from './faults';
-import { settleDeadlines } from './settleDeadlines';
+import { raiseFault } from './faults';
 import type { DutyState, PendingEvent } from './state';
 import { changeStatus } from './statusRules';
 import type { Transition } from './transition';
@@ -33,7 +33,7 @@ export function correctDutyState(
 
   const jumpMs = correction.correctionMs - sumBy(correction.gaps, ({ changeMs }) => changeMs);
   if (jumpMs !== 0) applyClockJump(transition, jumpMs);
-  settleDeadlines(transition);
-  if (isTimingMalfunction(correction)) setFault(transition, MALFUNCTION.timing, true);
+  applyDeadlines(transition);
+  if (isTimingMalfunction(correction)) raiseFault(transition, MALFUNCTION.timing);
   return { state: transition.state, events: transition.events };
 }

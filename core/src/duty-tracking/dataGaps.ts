@@ -3,7 +3,7 @@ import type { EngineSample, StoredEngineRecord } from '../protocols';
 import { isSpecialStatus } from '../schemas';
 import { MINUTE_MS } from '../time';
 import { createDataGap, getOpenGap, type DataGap } from './engineState';
-import { continueOutage, setFault } from './faults';
+import { clearFault, continueOutage, raiseFault } from './faults';
 import { measureMiles, measureRunningMs } from './sampleValidation';
 import { markPowerCycle } from './specialStatusRules';
 import { createDutyProfile, getOperator, type DutyState } from './state';
@@ -15,7 +15,7 @@ const MAX_GAP_COUNT = 10;
 const MAX_MOVE_COUNT = 20;
 /** PC or YM that was chosen this shortly before the link returned was chosen for the present move. */
 const SELECTION_GRACE_MS = 5 * MINUTE_MS;
-// 49 CFR 395 Appendix A 4.6.1.1
+// 49 CFR 395 Appendix A 4.6.1.1: the ELD must work within 1 minute of an engine start.
 const MAX_STARTUP_DELAY_MS = MINUTE_MS;
 
 export function markStopped({ state }: Transition, sinceMs: number): void {
@@ -81,7 +81,7 @@ function reportDataLoss(transition: Transition, atMs: number): void {
   // A driver who has signed out may take the phone out of an idling vehicle.
   const isDataExpected = engine.isOn && (engine.isMoving || profiles.length > 0);
   openDataGap(transition).isOutage = isDataExpected;
-  if (isDataExpected) setFault(transition, DIAGNOSTIC.engineSync, true, atMs);
+  if (isDataExpected) raiseFault(transition, DIAGNOSTIC.engineSync, atMs);
 }
 
 export function applySampleTimeout(transition: Transition): void {
@@ -99,7 +99,7 @@ export function applyEngineOutage(transition: Transition): void {
 export function stopExpectingData(transition: Transition): void {
   const gap = getOpenGap(transition.state.engine) ?? openDataGap(transition);
   gap.isOutage = false;
-  setFault(transition, DIAGNOSTIC.engineSync, false);
+  clearFault(transition, DIAGNOSTIC.engineSync);
 }
 
 export function applyProcessStart(transition: Transition, isTimeEstimated: boolean): void {
@@ -112,7 +112,7 @@ export function applyProcessStart(transition: Transition, isTimeEstimated: boole
   const gap = getOpenGap(state.engine);
   if (!gap) return;
   gap.wasAppStopped = true;
-  if (gap.isOutage && nowMs - gap.start.atMs > MAX_STARTUP_DELAY_MS) setFault(transition, DIAGNOSTIC.power, true);
+  if (gap.isOutage && nowMs - gap.start.atMs > MAX_STARTUP_DELAY_MS) raiseFault(transition, DIAGNOSTIC.power);
 }
 
 function hasRunThroughout({ start, wasEngineOn }: DataGap, end: StoredEngineRecord): boolean {
@@ -142,8 +142,8 @@ export function closeDataGap(transition: Transition, sample: EngineSample): void
   gap.end = end;
   restoreFix(transition, gap, end);
 
-  const hasStayedOff = !gap.wasEngineOn && (measureRunningMs(gap.start, end) ?? 0) <= 0;
-  if (hasStayedOff || hasRunThroughout(gap, end)) return;
+  const wasEngineOffThroughout = !gap.wasEngineOn && (measureRunningMs(gap.start, end) ?? 0) <= 0;
+  if (wasEngineOffThroughout || hasRunThroughout(gap, end)) return;
   markUnseenPowerCycle(state, gap, nowMs);
   // Unless the unit's records have told when the engine started, this sample counts as its power-up.
   if (state.engine.lastImportedMs <= gap.start.atMs && sample.engineRpm) state.engine.isOn = false;

@@ -4,7 +4,7 @@ import type { Coordinates } from '../geo';
 import { isMovingStatus, RefusalError } from '../schemas';
 import { HOUR_MS, toTimestamp } from '../time';
 import { getOpenGap } from './engineState';
-import { setFault } from './faults';
+import { clearFault } from './faults';
 import type { DutyInput } from './inputs';
 import { confirmSpecialStatus } from './specialStatusRules';
 import { findProfile, getOperator, type DutyProfile, type DutyState } from './state';
@@ -23,7 +23,7 @@ export function applyFix(transition: Transition, { lat, lon }: Coordinates, ageM
   state.lastFix = { lat, lon };
   state.lastFixMs = measuredMs;
   state.milesSinceFix = (ASSUMED_SPEED_MPH * motionSinceFixMs) / HOUR_MS;
-  setFault(transition, MALFUNCTION.positioning, false);
+  clearFault(transition, MALFUNCTION.positioning);
 }
 
 /** Returns true at any speed above 0 mph, also below the threshold of motion. */

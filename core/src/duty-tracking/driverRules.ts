@@ -1,6 +1,6 @@
 import { isMovingStatus, isSpecialStatus } from '../schemas';
-import { adoptLoggedEquipment, handOverEquipment } from './equipmentRules';
-import { setMissingData } from './faults';
+import { applyLoggedEquipment, reassignEquipment } from './equipmentRules';
+import { clearMissingData } from './faults';
 import type { LoggedState } from './inputs';
 import { createDutyProfile, findProfile, getOperator, type DutyProfile, type DutyState } from './state';
 import { changeStatus, enterStatus } from './statusRules';
@@ -35,7 +35,7 @@ function beginLogout(transition: Transition, profile: DutyProfile): void {
 function logIn(transition: Transition, driver: TrackedDriver): void {
   const { state, nowMs } = transition;
   if (state.unidentifiedProfile.status === 'D') changeStatus(transition, state.unidentifiedProfile, 'ON', nowMs);
-  handOverEquipment(state, driver.id);
+  reassignEquipment(state, driver.id);
   const profile = createDutyProfile(driver);
   state.profiles.push(profile);
   emitEvent(transition, profile, 'LOGIN', nowMs);
@@ -43,7 +43,7 @@ function logIn(transition: Transition, driver: TrackedDriver): void {
 }
 
 /** 49 CFR 395 Appendix A 4.1.4(b): drivers swap only while the vehicle is stopped. */
-function handOverWheel(transition: Transition, nextOperator: DutyProfile): void {
+function switchOperator(transition: Transition, nextOperator: DutyProfile): void {
   const { state, nowMs } = transition;
   const operator = getOperator(state);
   if (nextOperator === operator || state.engine.isMoving) return;
@@ -70,7 +70,7 @@ export function changeDrivers(transition: Transition, drivers: TrackedDriver[]):
     if (!findProfile(state, driver.id)) logIn(transition, driver);
   }
   const nextOperator = drivers[0] && findProfile(state, drivers[0].id);
-  if (nextOperator) handOverWheel(transition, nextOperator);
+  if (nextOperator) switchOperator(transition, nextOperator);
 }
 
 /** PC and YM continue past a status that another phone records while the vehicle is in motion. */
@@ -87,7 +87,7 @@ function restoreSpecialStatus(transition: Transition, profile: DutyProfile, log:
   return true;
 }
 
-function adoptLoggedStatus({ engine }: DutyState, profile: DutyProfile, log: LoggedState): void {
+function applyLoggedStatus({ engine }: DutyState, profile: DutyProfile, log: LoggedState): void {
   if (profile.drivingPeriodId !== null) {
     profile.competingStatusMs = log.drivingPeriodId === profile.drivingPeriodId ? null : log.startMs;
     return;
@@ -99,13 +99,13 @@ function adoptLoggedStatus({ engine }: DutyState, profile: DutyProfile, log: Log
 }
 
 /** Brings a driver's profile into line with their stored log. */
-export function adoptLog(transition: Transition, log: LoggedState): void {
+export function applyLoggedState(transition: Transition, log: LoggedState): void {
   const { state } = transition;
   const profile = findProfile(state, log.driverId);
   if (!profile) return;
-  if (profile === getOperator(state)) adoptLoggedEquipment(transition, log.equipment);
+  if (profile === getOperator(state)) applyLoggedEquipment(transition, log.equipment);
   // Only after a login. Otherwise a diagnostic that is dated after the present time would be cleared without end.
   if (profile.status === null) profile.hasMissingData = log.hasMissingDataDiagnostic;
-  if (!log.hasMissingLocations) setMissingData(transition, profile, false);
-  if (!restoreSpecialStatus(transition, profile, log)) adoptLoggedStatus(state, profile, log);
+  if (!log.hasMissingLocations) clearMissingData(transition, profile);
+  if (!restoreSpecialStatus(transition, profile, log)) applyLoggedStatus(state, profile, log);
 }

@@ -2,7 +2,7 @@ import { DIAGNOSTIC, MALFUNCTION } from '../eld-fields';
 import type { EngineSample } from '../protocols';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { closeDataGap, markStopped, stopExpectingData } from './dataGaps';
-import { continueOutage, setFault } from './faults';
+import { clearFault, continueOutage, raiseFault } from './faults';
 import { acceptSpeed, isOdometerLost, removeInvalidTotals, updateTotals } from './sampleValidation';
 import { applyPowerCycleRules, expireForbiddenStatus, markPowerCycle } from './specialStatusRules';
 import { getOperator } from './state';
@@ -72,7 +72,8 @@ function isIgnitionOff({ state: { engine }, nowMs }: Transition, { speedMph, eng
 function monitorSources(transition: Transition, miles: number): void {
   const { state } = transition;
   state.milesSinceFix += miles;
-  setFault(transition, DIAGNOSTIC.engineSync, isOdometerLost(state.engine));
+  if (isOdometerLost(state.engine)) raiseFault(transition, DIAGNOSTIC.engineSync);
+  else clearFault(transition, DIAGNOSTIC.engineSync);
   if (miles === 0) return;
   if (isOdometerLost(state.engine)) continueOutage(transition, MALFUNCTION.engineSync);
   if (state.milesSinceFix > MAX_MILES_SINCE_FIX) continueOutage(transition, MALFUNCTION.positioning);

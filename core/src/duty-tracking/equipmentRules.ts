@@ -60,7 +60,7 @@ export function applyVehicleUpdate(transition: Transition, vehicle: TrackedEquip
 }
 
 /** Call it before a login. A co-driver shares the load; anyone else starts without it and must confirm the truck. */
-export function handOverEquipment(state: DutyState, driverId: string): void {
+export function reassignEquipment(state: DutyState, driverId: string): void {
   if (state.loadDriverIds.includes(driverId)) return;
   const isCoDriver = state.profiles.some(({ isLogoutPending }) => !isLogoutPending);
   if (!isCoDriver) {
@@ -73,7 +73,7 @@ export function handOverEquipment(state: DutyState, driverId: string): void {
 }
 
 /** Takes from the operator's log what has not been chosen on this phone. */
-export function adoptLoggedEquipment(transition: Transition, equipment: TrackedEquipment): void {
+export function applyLoggedEquipment(transition: Transition, equipment: TrackedEquipment): void {
   const { state } = transition;
   if (!state.hasSelectedEquipment && !state.engine.hasData) {
     changeVehicle(transition, equipment.vehicle);

@@ -12,34 +12,41 @@ const OUTAGE_LIMIT_MS: Record<OutageCode, number> = {
   [MALFUNCTION.positioning]: 60 * MINUTE_MS,
 };
 
-// 4.3.3.1.2
+// 4.3.3.1.2: the ELD does not monitor data transfer for an exempt driver.
 const CODES_SUSPENDED_WHEN_EXEMPT: FaultCode[] = [DIAGNOSTIC.transfer, MALFUNCTION.transfer];
 
-/** Sets or clears a malfunction or diagnostic of the ELD, and records the change. */
-export function setFault(
-  transition: Transition,
-  code: FaultCode,
-  isActive: boolean,
-  atMs: number = transition.nowMs,
-): void {
+/** Activates a malfunction or diagnostic of the ELD, and records that, unless it is active already. */
+export function raiseFault(transition: Transition, code: FaultCode, atMs: number = transition.nowMs): void {
   const { state } = transition;
   const operator = getOperator(state);
-  if (state.activeFaults.includes(code) === isActive) return;
-  if (isActive && operator.driver?.exemptFlag && CODES_SUSPENDED_WHEN_EXEMPT.includes(code)) return;
+  if (state.activeFaults.includes(code)) return;
+  if (operator.driver?.exemptFlag && CODES_SUSPENDED_WHEN_EXEMPT.includes(code)) return;
 
-  state.activeFaults = isActive ? [...state.activeFaults, code] : state.activeFaults.filter((other) => other !== code);
-  const kind = isMalfunction(code) ? 'MALFUNCTION' : 'DIAGNOSTIC';
-  emitEvent(transition, operator, isActive ? kind : `${kind}_CLEARED`, atMs, { faultCode: code });
+  state.activeFaults = [...state.activeFaults, code];
+  const status = isMalfunction(code) ? 'MALFUNCTION' : 'DIAGNOSTIC';
+  emitEvent(transition, operator, status, atMs, { faultCode: code });
 }
 
-/** Sets or clears one driver's missing data diagnostic, and records the change. */
-export function setMissingData(transition: Transition, profile: DutyProfile, isActive: boolean): void {
-  if (!profile.driver || profile.hasMissingData === isActive) return;
-  if (isActive && profile.driver.exemptFlag) return;
-  profile.hasMissingData = isActive;
-  emitEvent(transition, profile, isActive ? 'DIAGNOSTIC' : 'DIAGNOSTIC_CLEARED', transition.nowMs, {
-    faultCode: DIAGNOSTIC.missingData,
-  });
+export function clearFault(transition: Transition, code: FaultCode): void {
+  const { state, nowMs } = transition;
+  if (!state.activeFaults.includes(code)) return;
+
+  state.activeFaults = state.activeFaults.filter((activeCode) => activeCode !== code);
+  const status = isMalfunction(code) ? 'MALFUNCTION_CLEARED' : 'DIAGNOSTIC_CLEARED';
+  emitEvent(transition, getOperator(state), status, nowMs, { faultCode: code });
+}
+
+/** Unlike the other faults, the missing data diagnostic belongs to one driver. */
+export function raiseMissingData(transition: Transition, profile: DutyProfile): void {
+  if (!profile.driver || profile.driver.exemptFlag || profile.hasMissingData) return;
+  profile.hasMissingData = true;
+  emitEvent(transition, profile, 'DIAGNOSTIC', transition.nowMs, { faultCode: DIAGNOSTIC.missingData });
+}
+
+export function clearMissingData(transition: Transition, profile: DutyProfile): void {
+  if (!profile.driver || !profile.hasMissingData) return;
+  profile.hasMissingData = false;
+  emitEvent(transition, profile, 'DIAGNOSTIC_CLEARED', transition.nowMs, { faultCode: DIAGNOSTIC.missingData });
 }
 
 function sumOutageMs(outages: Interval[], sinceMs: number): number {
@@ -62,7 +69,7 @@ export function addOutage({ outages }: EngineState, code: OutageCode, interval: 
 export function continueOutage(transition: Transition, code: OutageCode): void {
   const { engine } = transition.state;
   const limitReachedMs = addOutage(engine, code, { startMs: engine.lastSampleMs, endMs: transition.nowMs });
-  if (limitReachedMs !== null) setFault(transition, code, true, limitReachedMs);
+  if (limitReachedMs !== null) raiseFault(transition, code, limitReachedMs);
 }
 
 /** Returns the largest 24-hour total of any vehicle, so that choosing another truck clears nothing. */
@@ -74,10 +81,10 @@ function getOutageTotalMs({ state, nowMs }: Transition, code: OutageCode): numbe
 /** Clears each fault whose cause has ended and whose 24-hour total is under its limit again. */
 export function clearEndedFaults(transition: Transition): void {
   for (const code of [MALFUNCTION.power, MALFUNCTION.engineSync]) {
-    if (getOutageTotalMs(transition, code) < OUTAGE_LIMIT_MS[code]) setFault(transition, code, false);
+    if (getOutageTotalMs(transition, code) < OUTAGE_LIMIT_MS[code]) clearFault(transition, code);
   }
 
   const isGapUnsettled = transition.state.engine.gaps.some((gap) => (gap.end ? !gap.isReviewed : gap.isOutage));
   if (!isGapUnsettled && getOutageTotalMs(transition, MALFUNCTION.power) === 0)
-    setFault(transition, DIAGNOSTIC.power, false);
+    clearFault(transition, DIAGNOSTIC.power);
 }

@@ -47,7 +47,7 @@ describe('automatic status', () => {
   it('refuses a status change in motion', () => {
     recorder.driveAt(30, 1);
 
-    expect(() => recorder.selectStatus('OFF')).toThrow('in motion');
+    expect(() => recorder.changeStatus('OFF')).toThrow('in motion');
   });
 
   it('records an overdue intermediate log when motion resumes', () => {
@@ -74,11 +74,11 @@ describe('automatic status', () => {
   it('refuses a status change at 3 mph', () => {
     recorder.driveAt(3, 1);
 
-    expect(() => recorder.selectStatus('OFF')).toThrow('in motion');
+    expect(() => recorder.changeStatus('OFF')).toThrow('in motion');
   });
 
   it('records an intermediate log at minute 60 of manual D', () => {
-    recorder.selectStatus('D');
+    recorder.changeStatus('D');
     recorder.advanceClock(70);
 
     expect(recorder.listEvents(/INTERMEDIATE/)).toEqual(['INTERMEDIATE@60']);
@@ -93,14 +93,14 @@ describe('automatic status', () => {
 
 describe('PC and YM', () => {
   function restartEngineIn(status) {
-    recorder.selectStatus(status);
+    recorder.changeStatus(status);
     recorder.driveAt(0, 1);
     recorder.stopEngine(1);
     recorder.driveAt(0, 1);
   }
 
   it.each(['PC', 'YM'])('keeps %s when it was chosen before the engine started', (status) => {
-    recorder.selectStatus(status);
+    recorder.changeStatus(status);
     recorder.driveAt(15, 5);
 
     expect(recorder.listEvents()).toEqual([`${status}@0`]);

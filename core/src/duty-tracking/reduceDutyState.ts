@@ -1,3 +1,4 @@
+import { applyDeadlines } from './applyDeadlines';
 import { applyProcessStart, stopExpectingData, trackLoggedMove } from './dataGaps';
 import {
   applyEnteredEvents,
@@ -7,12 +8,11 @@ import {
   recordRadiusExit,
   recordReading,
 } from './driverEntries';
-import { adoptLog, changeDrivers, completeLogouts } from './driverRules';
+import { applyLoggedState, changeDrivers, completeLogouts } from './driverRules';
 import { applyEngineSample } from './engineRules';
 import { applyEquipmentSelection, applyVehicleUpdate } from './equipmentRules';
-import { clearEndedFaults, setFault } from './faults';
+import { clearEndedFaults, clearFault, raiseFault } from './faults';
 import type { DutyInput } from './inputs';
-import { settleDeadlines } from './settleDeadlines';
 import { confirmSpecialStatus } from './specialStatusRules';
 import { getOperator, type DutyState, type PendingEvent } from './state';
 import { applyUnlinkedIntermediates, confirmDriving } from './statusRules';
@@ -44,11 +44,11 @@ function applyInput(transition: Transition, input: DutyInput): void {
     case 'vehicleUpdated':
       return applyVehicleUpdate(transition, input.vehicle);
     case 'faultChanged':
-      return setFault(transition, input.code, input.isActive);
+      return input.isActive ? raiseFault(transition, input.code) : clearFault(transition, input.code);
     case 'driversChanged':
       return changeDrivers(transition, input.drivers);
     case 'logChanged':
-      return adoptLog(transition, input.log);
+      return applyLoggedState(transition, input.log);
     case 'statusSelected':
       return applyStatusSelection(transition, input);
     case 'radiusLeft':
@@ -76,7 +76,7 @@ export function reduceDutyState(
   context: Pick<Transition, 'nowMs' | 'createId'>,
 ): { state: DutyState; events: PendingEvent[] } {
   const transition: Transition = { ...context, state: JSON.parse(JSON.stringify(state)), events: [] };
-  settleDeadlines(transition);
+  applyDeadlines(transition);
   applyInput(transition, input);
   completeLogouts(transition);
   applyUnlinkedIntermediates(transition);

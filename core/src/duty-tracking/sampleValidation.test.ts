@@ -12,7 +12,7 @@ const sendSample = (sample) => recorder.dispatchInput({ type: 'engineSample', sa
 
 describe('speed', () => {
   it.each([158.4, 100, 40])('keeps a parked driver in SB after one sample of %s mph', (speedMph) => {
-    recorder.selectStatus('SB');
+    recorder.changeStatus('SB');
     sendSample({ speedMph: 0, engineRpm: 650 });
     recorder.nowMs += SECOND_MS;
 

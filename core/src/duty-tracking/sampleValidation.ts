@@ -40,10 +40,10 @@ export function acceptSpeed({ state: { engine }, nowMs }: Transition, speedMph: 
   if (!isSpeedPossible(speedMph)) return false;
   const changeMph = speedMph - engine.lastSpeedMph;
   const elapsedSeconds = (nowMs - engine.lastSampleMs) / SECOND_MS;
-  const isSudden = Math.abs(changeMph) > SPEED_TOLERANCE_MPH + MAX_SPEED_CHANGE_MPH_PER_SECOND * elapsedSeconds;
+  const isSpeedSpike = Math.abs(changeMph) > SPEED_TOLERANCE_MPH + MAX_SPEED_CHANGE_MPH_PER_SECOND * elapsedSeconds;
   const isHighJump = speedMph > HIGH_SPEED_MPH && changeMph > SPEED_TOLERANCE_MPH;
 
-  if (isSudden || isHighJump) {
+  if (isSpeedSpike || isHighJump) {
     const { suspectSpeed } = engine;
     if (!suspectSpeed || Math.abs(speedMph - suspectSpeed.speedMph) > SPEED_TOLERANCE_MPH) {
       engine.suspectSpeed = { speedMph, sinceMs: nowMs };

@@ -1,7 +1,7 @@
 import type { EventDraft } from '../duty-log';
 import { isSpecialStatus, type DutyStatus } from '../schemas';
 import { toTimestamp } from '../time';
-import { setMissingData } from './faults';
+import { raiseMissingData } from './faults';
 import { getOperator, type DutyProfile } from './state';
 import { INTERMEDIATE_INTERVAL_MS, STOP_DEADLINE_MS, STOP_PROMPT_MS } from './thresholds';
 import { emitEvent, getValidFix, type Transition } from './transition';
@@ -37,7 +37,7 @@ export function changeStatus(
   enterStatus(profile, status, atMs);
   profile.drivingPeriodId = fields.drivingPeriodId ?? null;
   profile.isStatusRecordedHere = true;
-  if (fields.origin !== 'driver' && !getValidFix(transition.state, atMs)) setMissingData(transition, profile, true);
+  if (fields.origin !== 'driver' && !getValidFix(transition.state, atMs)) raiseMissingData(transition, profile);
 }
 
 /** Ends automatic driving at `atMs`. The status stays, and the driver can edit the time that follows. */

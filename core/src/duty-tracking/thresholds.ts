@@ -4,11 +4,11 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 export const MOTION_THRESHOLD_MPH = 5;
 export const STOP_THRESHOLD_MS = 3 * SECOND_MS;
 
-// 4.4.1.2
+// 4.4.1.2: after 5 minutes stopped the ELD asks for a status, and 1 minute later it records ON.
 export const STOP_PROMPT_MS = 5 * MINUTE_MS;
 export const STOP_DEADLINE_MS = 6 * MINUTE_MS;
 
-// 4.5.1.2
+// 4.5.1.2: an intermediate event follows an hour in motion without any other event.
 export const INTERMEDIATE_INTERVAL_MS = HOUR_MS;
 
 // 4.6.1.4: a position stays valid for 5 miles of driving.

@@ -8,9 +8,9 @@ import type { EngineState } from './engineState';
 import type { DutyProfile, DutyState, PendingEvent } from './state';
 import { MAX_FIX_AGE_MS, MAX_MILES_SINCE_FIX, STOP_DEADLINE_MS } from './thresholds';
 
-// 49 CFR 395 Appendix A 7.9
+// 49 CFR 395 Appendix A 7.9: the distance since the last valid fix is recorded as 0 to 6 miles.
 const MAX_RECORDED_MILES_SINCE_FIX = 6;
-// 7.43
+// 7.43: the miles since a power-up have at most 4 digits.
 const MAX_VALUE_SINCE_POWER_UP = 9999;
 
 /** One run of the reducer. The rules change `state`, which is a private copy, and append to `events`. */

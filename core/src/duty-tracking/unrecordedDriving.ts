@@ -4,7 +4,7 @@ import type { StoredEngineRecord } from '../protocols';
 import { getDurationMs, HOUR_MS, MINUTE_MS, SECOND_MS, type Interval } from '../time';
 import { markUnseenPowerCycle, stopExpectingData } from './dataGaps';
 import type { DataGap } from './engineState';
-import { addOutage, setFault } from './faults';
+import { addOutage, clearFault, raiseFault } from './faults';
 import { addEstimatedMiles, measureMiles } from './sampleValidation';
 import { getOperator } from './state';
 import { ASSUMED_SPEED_MPH, MAX_MILES_SINCE_FIX } from './thresholds';
@@ -41,7 +41,7 @@ function estimateMilesByPosition(
   return miles > MAX_MILES_SINCE_FIX ? miles : 0;
 }
 
-/** 49 CFR 395 Appendix A 4.6.1.1 */
+/** 49 CFR 395 Appendix A 4.6.1.1: unrecorded driving is a diagnostic, and 30 minutes in 24 hours a malfunction. */
 function reportUnrecordedDriving(transition: Transition, gap: Interval, miles: number): void {
   const missedMs = Math.min(getDurationMs(gap), Math.round((miles / ASSUMED_SPEED_MPH) * HOUR_MS));
   const limitReachedMs = addOutage(transition.state.engine, MALFUNCTION.power, {
@@ -49,9 +49,9 @@ function reportUnrecordedDriving(transition: Transition, gap: Interval, miles: n
     endMs: gap.endMs,
   });
   // Each gap gets an event of its own, also while the diagnostic is still active from an earlier one.
-  setFault(transition, DIAGNOSTIC.power, false);
-  setFault(transition, DIAGNOSTIC.power, true);
-  if (limitReachedMs !== null) setFault(transition, MALFUNCTION.power, true);
+  clearFault(transition, DIAGNOSTIC.power);
+  raiseFault(transition, DIAGNOSTIC.power);
+  if (limitReachedMs !== null) raiseFault(transition, MALFUNCTION.power);
 }
 
 function advanceDerivedOdometer(transition: Transition, miles: number): void {

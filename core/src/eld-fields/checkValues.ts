@@ -19,7 +19,7 @@ function formatHexByte(byte: number): string {
   return byte.toString(16).toUpperCase().padStart(2, '0');
 }
 
-/** Appendix A 4.4.5.1 */
+/** Appendix A 4.4.5.1: the character sum of ten fields, rotated left by 3 bits, XOR 0xC3. */
 export function computeEventCheckValue(
   event: Omit<DutyEvent, 'regulatoryRows'>,
   eventType: number,
@@ -39,7 +39,7 @@ export function computeEventCheckValue(
   return formatHexByte(rotateByteLeft3(sumCharacters(fields.join(''))) ^ 0xc3);
 }
 
-/** Appendix A 4.4.5.2 */
+/** Appendix A 4.4.5.2: the character sum of `line`, rotated left by 3 bits, XOR 0x96. */
 export function computeLineCheckValue(line: string): string {
   return formatHexByte(rotateByteLeft3(sumCharacters(line)) ^ 0x96);
 }

@@ -9,7 +9,7 @@ import {
 } from '../eld-fields';
 import { buildEldReport } from '../eld-report';
 import { getLogDate } from '../time';
-import { selectFileRecords, type FileLine, type OutputFileInput } from './fileRecords';
+import { collectFileRecords, type FileLine, type OutputFileInput } from './fileRecords';
 import { buildHeaderLines } from './headerSegment';
 import { buildRecordSegments, type FileSegment } from './recordSegments';
 import { SEGMENT_TITLES } from './segmentTitles';
@@ -20,7 +20,7 @@ export interface OutputFile {
   text: string;
 }
 
-/** 49 CFR 395 Appendix A 4.8.2.2 */
+/** 49 CFR 395 Appendix A 4.8.2.2: 5 letters of the last name, the licence's last 2 digits and digit sum, and the date. */
 function buildFileName({ driver, settings, nowMs }: OutputFileInput): string {
   const letters = formatFileText(driver.lastName, 30)
     .replace(/[^A-Za-z]/g, '')
@@ -47,7 +47,7 @@ function renderSegments(segments: FileSegment[]): { text: string; checkValues: s
 
 export function buildOutputFile(input: OutputFileInput): OutputFile {
   const report = buildEldReport({ ...input, events: input.events.filter(isOwnEvent) });
-  const records = selectFileRecords(report, input.users);
+  const records = collectFileRecords(report, input.users);
   const body = renderSegments(buildRecordSegments(report, records));
   const header = renderSegments([
     [SEGMENT_TITLES.header, buildHeaderLines(input, report, records, input.signRecords(body.text))],

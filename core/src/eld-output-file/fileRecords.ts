@@ -1,5 +1,5 @@
 import { compareText, groupBy } from '../collections';
-import { compareEvents, selectEventsWithin } from '../duty-log';
+import { compareEvents, filterEventsWithin } from '../duty-log';
 import { EVENT_TYPE, hasRowCodes, isDutyRow, ROW_CODES } from '../eld-fields';
 import { UNIDENTIFIED_DRIVER, type EldReport, type ReportDriver, type ReportSource } from '../eld-report';
 import type { DutyEvent, EldRegistration, RegulatoryRow, User } from '../schemas';
@@ -101,10 +101,10 @@ function listFileVehicles({ current }: EldReport, rows: FileRow[]): DutyEvent[] 
   );
 }
 
-/** 49 CFR 395 Appendix A 4.8.2.1 */
-export function selectFileRecords(report: EldReport, users: User[]): FileRecords {
+/** Collects the users, vehicles and event rows that 49 CFR 395 Appendix A 4.8.2.1 requires in the file's segments. */
+export function collectFileRecords(report: EldReport, users: User[]): FileRecords {
   const { driver, interval, rangeEvents } = report;
-  const vehicleEvents = selectEventsWithin(report.vehicleEvents, interval);
+  const vehicleEvents = filterEventsWithin(report.vehicleEvents, interval);
   const allRows = listRows([...rangeEvents, ...vehicleEvents]);
   const driverRows = listRows(rangeEvents);
   // A malfunction concerns every driver of the ELD; a diagnostic only its own.

@@ -87,7 +87,8 @@ it.each([
 ])('writes the note %j as one ASCII field', (note, expected) => {
   const [fields] = getSegmentLines(buildFile([buildDutyEvent({ note })]), 'ELD Event Annotations or Comments:');
 
-  expect([fields.length, fields[2]]).toEqual([7, expected]);
+  expect(fields).toHaveLength(7);
+  expect(fields[2]).toBe(expected);
 });
 
 it('writes a claimed exception as an annotation', () => {

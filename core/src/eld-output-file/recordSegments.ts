@@ -44,7 +44,7 @@ export function buildRecordSegments(report: EldReport, records: FileRecords): Fi
       0,
       users.findIndex(({ username }) => username === getAuthorUsername(event)),
     ) + 1;
-  const selectRows = (...eventTypes: number[]): FileRow[] =>
+  const filterRows = (...eventTypes: number[]): FileRow[] =>
     driverRows.filter(({ eventType }) => eventTypes.includes(eventType));
 
   const formatEventFields = (row: FileRow): FileLine => {
@@ -82,7 +82,7 @@ export function buildRecordSegments(report: EldReport, records: FileRecords): Fi
     [SEGMENT_TITLES.annotations, listAnnotationLines(report, records)],
     [
       SEGMENT_TITLES.certifications,
-      selectRows(EVENT_TYPE.certification).map((row) => [
+      filterRows(EVENT_TYPE.certification).map((row) => [
         formatSequenceId(row),
         row.eventCode,
         ...formatFileDateTime(row.event),
@@ -102,7 +102,7 @@ export function buildRecordSegments(report: EldReport, records: FileRecords): Fi
     ],
     [
       SEGMENT_TITLES.logins,
-      selectRows(EVENT_TYPE.login).map((row) => [
+      filterRows(EVENT_TYPE.login).map((row) => [
         formatSequenceId(row),
         row.eventCode,
         row.event.eldUsername,

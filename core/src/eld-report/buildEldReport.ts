@@ -4,12 +4,12 @@ import {
   buildTimeline,
   compareEvents,
   convertEventTimezone,
+  filterEventsWithin,
   findStatusAt,
   getAppliedRules,
   isOwnEvent,
   listExceptionClaims,
   resolveEvents,
-  selectEventsWithin,
   type AppliedRules,
 } from '../duty-log';
 import {
@@ -85,7 +85,7 @@ export const UNIDENTIFIED_DRIVER: ReportDriver = {
   licenseNumber: null,
 };
 
-function selectRangeEvents(
+function filterRangeEvents(
   events: DutyEvent[],
   { firstDate, lastDate, settings }: ReportSource,
   interval: Interval,
@@ -93,7 +93,7 @@ function selectRangeEvents(
   const openingEvent = findStatusAt(buildTimeline(events), toTimestamp(interval.startMs));
   const includedEvents = new Set([
     openingEvent,
-    ...selectEventsWithin(events, interval),
+    ...filterEventsWithin(events, interval),
     ...listExceptionClaims(events, settings, interval),
   ]);
   const certifiesRange = ({ certification }: DutyEvent): boolean =>
@@ -125,7 +125,7 @@ export function buildEldReport(source: ReportSource): EldReport {
     storedEvents.map((event) => convertEventTimezone(event, dayRule.timezone)).sort(compareEvents);
   const events = convertEvents(source.events);
   const vehicleEvents = convertEvents(source.vehicleEvents);
-  const rangeEvents = selectRangeEvents(resolveEvents(events), source, interval);
+  const rangeEvents = filterRangeEvents(resolveEvents(events), source, interval);
 
   return {
     driver,

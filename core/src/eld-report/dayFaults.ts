@@ -1,4 +1,4 @@
-import { compareEvents, selectEventsWithin, type DailyLog } from '../duty-log';
+import { compareEvents, filterEventsWithin, type DailyLog } from '../duty-log';
 import { DIAGNOSTIC, MALFUNCTION_CODES, type FaultCode } from '../eld-fields';
 import type { DutyEvent } from '../schemas';
 import type { EldReport } from './buildEldReport';
@@ -39,7 +39,7 @@ export function listDayFaults(faultEvents: DutyEvent[], day: DailyLog, nowMs: nu
   const startEvents =
     nowMs < day.endMs
       ? listActiveFaultEvents(faultEvents)
-      : [...listActiveFaultEvents(earlierEvents), ...selectEventsWithin(faultEvents, day).filter(isFaultStart)];
+      : [...listActiveFaultEvents(earlierEvents), ...filterEventsWithin(faultEvents, day).filter(isFaultStart)];
   const knownCodes: FaultCode[] = [...MALFUNCTION_CODES, ...Object.values(DIAGNOSTIC)];
   return knownCodes.filter((code) => startEvents.some(({ faultCode }) => faultCode === code));
 }

@@ -2,14 +2,14 @@ import {
   buildDailyLog,
   compareEvents,
   filterEventsForDates,
+  filterEventsWithin,
+  filterUncertifiedDates,
   getAppliedRules,
   getDayLoad,
   isForeignRecord,
   isWhollyImported,
   listDescribingEvents,
   listExceptionClaims,
-  selectEventsWithin,
-  selectUncertifiedDates,
   type AppliedRules,
   type DailyLog,
   type DayLoad,
@@ -40,7 +40,7 @@ export interface ReportDay extends DailyLog, DayLoad {
   listedEvents: DutyEvent[];
 }
 
-function selectRange(readings: (number | null)[]): number[] {
+function getReadingRange(readings: (number | null)[]): number[] {
   const knownReadings = readings.filter((reading) => reading !== null);
   return [...knownReadings.slice(0, 1), ...knownReadings.slice(-1)];
 }
@@ -51,19 +51,19 @@ function listDayVehicles(day: DailyLog): DayVehicle[] {
   const describingEvents = listDescribingEvents(day).filter((event) => getVehicleKey(event) !== '');
   const latestByKey = new Map(describingEvents.map((event) => [getVehicleKey(event), event]));
   return [...latestByKey].map(([key, { unitNumber, vin }]) => {
-    const events = selectEventsWithin(describingEvents, day).filter((event) => getVehicleKey(event) === key);
+    const events = filterEventsWithin(describingEvents, day).filter((event) => getVehicleKey(event) === key);
     return {
       unitNumber,
       vin,
-      odometerRange: selectRange(events.map(({ odometer }) => odometer)),
-      engineHoursRange: selectRange(events.map(({ engineHours }) => engineHours)),
+      odometerRange: getReadingRange(events.map(({ odometer }) => odometer)),
+      engineHoursRange: getReadingRange(events.map(({ engineHours }) => engineHours)),
     };
   });
 }
 
 function isDayCertified({ events, settings }: EldReport, day: DailyLog): boolean {
   if (day.importedDay && isWhollyImported(day)) return day.importedDay.isCertified;
-  return day.entries.length > 0 && selectUncertifiedDates(events, [day.date], settings).length === 0;
+  return day.entries.length > 0 && filterUncertifiedDates(events, [day.date], settings).length === 0;
 }
 
 /** Today's header has the present values, as the output file does. Its event list has the replaced ones. */
@@ -93,7 +93,7 @@ export function buildReportDay(wholeReport: EldReport, date: string): ReportDay 
   const { driver, settings, events, nowMs } = report;
   const day = buildDailyLog(events, date, settings, nowMs);
   const faultEvents = listEldFaultEvents(report, day);
-  const otherMalfunctions = selectEventsWithin(faultEvents, day).filter(
+  const otherMalfunctions = filterEventsWithin(faultEvents, day).filter(
     ({ driverId, status }) => driverId !== driver.id && status.startsWith('MALFUNCTION'),
   );
   const importedRecords = day.events.filter((event) => isForeignRecord(event) && event.recordState === 'active');

@@ -49,7 +49,10 @@ export class Formatter {
 
   /** Hermes on iOS does not implement the `signDisplay` option. */
   formatSigned(value: number): string {
-    return ['−', '', '+'][Math.sign(value) + 1] + this.formatNumber(Math.abs(value));
+    const digits = this.formatNumber(Math.abs(value));
+    if (value < 0) return `−${digits}`;
+    if (value > 0) return `+${digits}`;
+    return digits;
   }
 
   formatDollars(amount: number, maximumFractionDigits = 2): string {

@@ -20,7 +20,8 @@ const buildRate = (jurisdiction, ratePerGallon, fields = {}) => ({
 it('divides by the MPG as rounded to two decimals', () => {
   const { mpg, jurisdictions } = computeIftaReturn([buildActivity('IL', { miles: 20_000, gallons: 3000 })], []);
 
-  expect([mpg, jurisdictions[0].taxableGallons]).toEqual([6.67, 2999]);
+  expect(mpg).toBe(6.67);
+  expect(jurisdictions[0].taxableGallons).toBe(2999);
 });
 
 it('rounds a half cent away from zero, for a credit too', () => {

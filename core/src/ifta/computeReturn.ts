@@ -80,28 +80,31 @@ function computeLine(quantities: LineQuantities, mpg: number | null): IftaLine {
   };
 }
 
+/** The part of a return for one fuel type. */
+type FuelSchedule = IftaReturn['fuelTypes'][number] & { lines: IftaLine[] };
+
+function getSortKey({ code, rate }: IftaLine): string {
+  return `${JURISDICTION_NAMES[code]} ${rate?.effectiveFrom ?? ''}`;
+}
+
+function computeSchedule(fuelType: FuelType, activities: IftaActivity[], rates: IftaRate[]): FuelSchedule {
+  const quantities = listLineQuantities(fuelType, activities, rates).filter(
+    ({ miles, purchasedGallons }) => miles > 0 || purchasedGallons > 0,
+  );
+  const unlocatedActivities = activities.filter(({ jurisdiction }) => jurisdiction === null);
+  const totalMiles = sumBy(quantities, ({ miles }) => miles) + sumRounded(unlocatedActivities, 'miles');
+  const totalGallons = sumRounded(activities, 'gallons');
+  const mpg = computeMpg(totalMiles, totalGallons);
+  const lines = quantities
+    .map((line) => computeLine(line, mpg))
+    .sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
+  return { fuelType, totalMiles, totalGallons, mpg, lines };
+}
+
 /** Computes a quarterly return with IFTA's rounding: whole miles and gallons, and the MPG to two decimals before it divides. */
 export function computeIftaReturn(activities: IftaActivity[], rates: IftaRate[]): IftaReturn {
   const schedules = [...groupBy(activities, ({ fuelType }) => fuelType)]
-    .map(([fuelType, fuelActivities]) => {
-      const quantities = listLineQuantities(fuelType, fuelActivities, rates).filter(
-        ({ miles, purchasedGallons }) => miles > 0 || purchasedGallons > 0,
-      );
-      const totalMiles =
-        sumBy(quantities, ({ miles }) => miles) +
-        sumRounded(
-          fuelActivities.filter(({ jurisdiction }) => jurisdiction === null),
-          'miles',
-        );
-      const totalGallons = sumRounded(fuelActivities, 'gallons');
-      const mpg = computeMpg(totalMiles, totalGallons);
-      const getSortKey = ({ code, rate }: IftaLine): string =>
-        `${JURISDICTION_NAMES[code]} ${rate?.effectiveFrom ?? ''}`;
-      const lines = quantities
-        .map((line) => computeLine(line, mpg))
-        .sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
-      return { fuelType, totalMiles, totalGallons, mpg, lines };
-    })
+    .map(([fuelType, fuelActivities]) => computeSchedule(fuelType, fuelActivities, rates))
     .filter(({ totalMiles, totalGallons }) => totalMiles > 0 || totalGallons > 0)
     .sort((left, right) => right.totalMiles - left.totalMiles);
 

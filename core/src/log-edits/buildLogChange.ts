@@ -1,10 +1,11 @@
 import { getFullName } from '../accounts';
+import { areArraysEqual } from '../collections';
 import {
   buildTimeline,
   createDutyEvent,
+  filterStatusesInRange,
   findStatusAt,
   isAutomaticDriving,
-  selectStatusesInRange,
   type EventContext,
   type EventCounters,
   type EventDraft,
@@ -107,9 +108,9 @@ export function buildLogChange(
 
   const times = [endAt, ...[...newEvents, ...replacedEvents].map(({ startAt }) => startAt)].sort();
   const range = { startAt: times[0] ?? endAt, endAt: times.at(-1) ?? endAt };
-  const expectedEvents = selectStatusesInRange(timeline, range);
+  const expectedEvents = filterStatusesInRange(timeline, range);
   const expectedEventIds = expectedEvents.map(({ id }) => id);
-  if (reviewedEventIds && reviewedEventIds.join() !== expectedEventIds.join())
+  if (reviewedEventIds && !areArraysEqual(reviewedEventIds, expectedEventIds))
     throw new RefusalError('edit_outdated', `the log from ${range.startAt} to ${range.endAt} has changed`);
   if (expectedEventIds.length > MAX_CHANGED_EVENTS) {
     throw new RefusalError(

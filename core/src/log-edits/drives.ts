@@ -3,10 +3,10 @@ import { compareEvents, isAutomaticDriving, listDrivingPeriods, type DrivingPeri
 import { driveSchema, isDutyStatus, type Drive, type DutyEvent } from '../schemas';
 import { DAY_MS, getDurationMs, getOverlapMs, MINUTE_MS, parseTimeRange, type Interval } from '../time';
 
-// 49 CFR 395 Appendix A 4.6.1.6(c)
+// 49 CFR 395 Appendix A 4.6.1.6(c): over 30 minutes of unidentified driving in 24 hours is a diagnostic for 8 days.
 export const UNASSIGNED_HISTORY_MS = 8 * DAY_MS;
 const DIAGNOSTIC_THRESHOLD_MS = 30 * MINUTE_MS;
-// 4.6.1.6(d)
+// 49 CFR 395 Appendix A 4.6.1.6(d): the diagnostic clears when 8 days have at most 15 minutes of unidentified driving.
 const DIAGNOSTIC_CLEARING_MS = 15 * MINUTE_MS;
 
 /** Returns the event that ended `period`, or undefined while it continues. A period can resume after a data gap. */

@@ -1,5 +1,5 @@
 import { getFullName } from '../accounts';
-import { listDrivingPeriods, selectUncertifiedDates, type DrivingPeriod, type EventCounters } from '../duty-log';
+import { filterUncertifiedDates, listDrivingPeriods, type DrivingPeriod, type EventCounters } from '../duty-log';
 import { RefusalError, type DutyEvent, type EditRequest, type User } from '../schemas';
 import type { Calendar } from '../time';
 import { buildLogChange, type ChangeContext, type ChangePlan } from './buildLogChange';
@@ -51,7 +51,7 @@ export function listDatesToCertifyFirst(
   { kind, proposed }: EditRequest,
   calendar: Calendar,
 ): string[] {
-  return kind === 'edit' ? selectUncertifiedDates(events, listChangedDates(events, proposed, calendar), calendar) : [];
+  return kind === 'edit' ? filterUncertifiedDates(events, listChangedDates(events, proposed, calendar), calendar) : [];
 }
 
 /** Returns the events that the driver's answer changes, or throws when the request cannot be answered that way. */

@@ -4,8 +4,8 @@ import {
   buildCertification,
   buildDailyLog,
   buildTimeline,
-  selectStatusesInRange,
-  selectUncertifiedDates,
+  filterStatusesInRange,
+  filterUncertifiedDates,
 } from '../duty-log';
 import { DUTY_STATUSES, RefusalError } from '../schemas';
 import {
@@ -152,7 +152,7 @@ describe('random edits', () => {
 
   it('never decrease automatic driving time', () => {
     checkRandomEdits((_before, after) => {
-      const statuses = selectStatusesInRange(buildTimeline(after), {
+      const statuses = filterStatusesInRange(buildTimeline(after), {
         startAt: getMinuteTimestamp(60),
         endAt: getMinuteTimestamp(179.9),
       });
@@ -181,25 +181,25 @@ describe('certification', () => {
   const events = dates.reduce(addCertification, buildShift());
 
   it('holds while the day is unchanged', () => {
-    expect(selectUncertifiedDates(events, dates, TEST_TIMEZONE)).toEqual([]);
+    expect(filterUncertifiedDates(events, dates, TEST_TIMEZONE)).toEqual([]);
   });
 
   it('is required again for both days after an edit across midnight', () => {
-    expect(selectUncertifiedDates(applyEdit(events, null, 'SB', 1000, 1200), dates, TEST_TIMEZONE)).toEqual(dates);
+    expect(filterUncertifiedDates(applyEdit(events, null, 'SB', 1000, 1200), dates, TEST_TIMEZONE)).toEqual(dates);
   });
 
   it('is required again for a day whose opening status has changed', () => {
-    expect(selectUncertifiedDates(applyEdit(events, events[3], 'SB', 240, null), dates, TEST_TIMEZONE)).toEqual(dates);
+    expect(filterUncertifiedDates(applyEdit(events, events[3], 'SB', 240, null), dates, TEST_TIMEZONE)).toEqual(dates);
   });
 
   it('is required again after a correction of the load', () => {
     const correction = buildDutyEvent({ status: 'LOAD_CORRECTION', startAt: getMinuteTimestamp(1079) });
 
-    expect(selectUncertifiedDates([...events, correction], dates, TEST_TIMEZONE)).toEqual(['2027-01-04']);
+    expect(filterUncertifiedDates([...events, correction], dates, TEST_TIMEZONE)).toEqual(['2027-01-04']);
   });
 
   it('still holds for a later day that an edit leaves as it was', () => {
-    expect(selectUncertifiedDates(applyEdit(events, events[3], 'OFF', 250, null), dates, TEST_TIMEZONE)).toEqual([
+    expect(filterUncertifiedDates(applyEdit(events, events[3], 'OFF', 250, null), dates, TEST_TIMEZONE)).toEqual([
       '2027-01-04',
     ]);
   });

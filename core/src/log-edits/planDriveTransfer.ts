@@ -63,7 +63,7 @@ export function planDriveClaim(
   return planDriveAddition(events, { ...drive, points }, vehicle, annotation);
 }
 
-function selectPeriodEvents(
+function filterPeriodEvents(
   events: DutyEvent[],
   { id }: DrivingPeriod,
 ): { openingEvent: DutyEvent; drivingEvents: DutyEvent[] } {
@@ -92,7 +92,7 @@ export function planDriveRemoval(
   annotation: string,
   restoresRest = false,
 ): ChangePlan {
-  const { openingEvent, drivingEvents } = selectPeriodEvents(events, period);
+  const { openingEvent, drivingEvents } = filterPeriodEvents(events, period);
   const restStatus = restoresRest ? findInterruptedRest(events, openingEvent) : undefined;
   const closingEvent = findClosingEvent(events, period);
   const isAutomaticOn =
@@ -107,18 +107,18 @@ export function planDriveRemoval(
 
 /** Plans the return of a claimed drive, which gives the log the statuses that it had before the claim. */
 export function planDriveReturn(events: DutyEvent[], period: DrivingPeriod, annotation: string): ChangePlan {
-  const { openingEvent, drivingEvents } = selectPeriodEvents(events, period);
+  const { openingEvent, drivingEvents } = filterPeriodEvents(events, period);
   const timeline = buildTimeline(events);
   const claim = events.findLast(
     ({ drivingPeriodId, origin, recordState }) =>
       drivingPeriodId === period.id && origin === 'unassigned' && recordState !== 'rejected',
   )?.edit;
 
-  const restoredEvents = events.flatMap((event) =>
-    claim?.replacedEventIds.includes(event.id) && isDutyStatus(event.status)
-      ? [copyEvent(event, event.status, event.startAt)]
-      : [],
-  );
+  const restoredEvents = events.flatMap((event) => {
+    const wasReplaced = claim?.replacedEventIds.includes(event.id);
+    if (!wasReplaced || !isDutyStatus(event.status)) return [];
+    return [copyEvent(event, event.status, event.startAt)];
+  });
   if (restoredEvents[0]?.startAt !== period.startAt) {
     const previousEvent = timeline.findLast(({ startAt }) => startAt < period.startAt);
     restoredEvents.unshift(copyEvent(previousEvent ?? openingEvent, previousEvent?.status ?? 'OFF', period.startAt));

@@ -30,7 +30,7 @@ function planLaterStart(timeline: StatusEvent[], target: StatusEvent): PartialPl
 }
 
 /** Plans the time after an entry that ends sooner. Normally the next status starts sooner. */
-function planSoonerEnd(target: StatusEvent, nextEvent: StatusEvent, endAt: string): PartialPlan {
+function planEarlierEnd(target: StatusEvent, nextEvent: StatusEvent, endAt: string): PartialPlan {
   if (isMovingStatus(nextEvent.status)) return planFiller(target, endAt);
   return { replacedEvents: [nextEvent], plannedEvents: [copyEvent(nextEvent, nextEvent.status, endAt)] };
 }
@@ -48,7 +48,7 @@ function planEnd(
 
   const nextEvent = timeline[timeline.indexOf(eventAtEnd) + 1];
   if (eventAtEnd.id === eventId && eventAtEnd.status === status && nextEvent)
-    return planSoonerEnd(eventAtEnd, nextEvent, endAt);
+    return planEarlierEnd(eventAtEnd, nextEvent, endAt);
 
   const plannedEvents = [copyEvent(eventAtEnd, eventAtEnd.status, endAt)];
   if (eventAtEnd.startAt < endAt) return { replacedEvents: [], plannedEvents };
@@ -128,11 +128,11 @@ export function planEdit(events: DutyEvent[], intent: EditIntent, nowAt: string)
 
 /** Returns the status change or end of automatic driving that is nearest to `atMs` within `toleranceMs`, if any. */
 export function findNearestBoundaryMs(events: DutyEvent[], atMs: number, toleranceMs: number): number | undefined {
-  return [
-    ...buildTimeline(events).map(({ startAt }) => startAt),
-    ...listDrivingPeriods(events).map(({ endAt }) => endAt),
-  ]
-    .map(Date.parse)
-    .filter((boundaryMs) => Math.abs(boundaryMs - atMs) <= toleranceMs)
-    .sort((left, right) => Math.abs(left - atMs) - Math.abs(right - atMs))[0];
+  const statusStartsMs = buildTimeline(events).map(({ startAt }) => Date.parse(startAt));
+  const driveEndsMs = listDrivingPeriods(events).map(({ endAt }) => Date.parse(endAt));
+  const getDistanceMs = (boundaryMs: number): number => Math.abs(boundaryMs - atMs);
+  const [nearestMs] = [...statusStartsMs, ...driveEndsMs]
+    .filter((boundaryMs) => getDistanceMs(boundaryMs) <= toleranceMs)
+    .sort((left, right) => getDistanceMs(left) - getDistanceMs(right));
+  return nearestMs;
 }

@@ -1,10 +1,10 @@
 import {
   buildTimeline,
   evaluateLog,
+  filterUncertifiedDates,
   getDayContent,
   HOS_LOOKBACK_MS,
   isSameDayContent,
-  selectUncertifiedDates,
 } from '../duty-log';
 import type { HosViolation } from '../hos/types';
 import type { ClockValues, DutyEvent, LogChange } from '../schemas';
@@ -23,11 +23,11 @@ interface ChangePreview {
   removedViolations: HosViolation[];
 }
 
-/** Lists the parts of a log that a preview needs: the surroundings of `changed`, and the history of the present clocks. */
+/** Lists the parts of a log that a preview needs: `changed` with the HOS lookback on each side, and the history of the present clocks. */
 export function listPreviewIntervals(changed: Interval, nowMs: number): Interval[] {
-  const surroundings = { startMs: changed.startMs - HOS_LOOKBACK_MS, endMs: changed.endMs + HOS_LOOKBACK_MS };
+  const paddedInterval = { startMs: changed.startMs - HOS_LOOKBACK_MS, endMs: changed.endMs + HOS_LOOKBACK_MS };
   const recent = { startMs: nowMs - HOS_LOOKBACK_MS, endMs: nowMs };
-  return surroundings.endMs < recent.startMs ? [surroundings, recent] : [{ ...surroundings, endMs: nowMs }];
+  return paddedInterval.endMs < recent.startMs ? [paddedInterval, recent] : [{ ...paddedInterval, endMs: nowMs }];
 }
 
 export function listChangedDates(events: DutyEvent[], change: LogChange, calendar: Calendar): string[] {
@@ -56,7 +56,7 @@ export function previewChange(
   const before = evaluateLog(events, settings, nowMs);
   const after = evaluateLog(eventsAfter, settings, nowMs);
   const changedDates = listChangedDates(events, change, settings);
-  const uncertifiedDates = selectUncertifiedDates(events, changedDates, settings);
+  const uncertifiedDates = filterUncertifiedDates(events, changedDates, settings);
   return {
     eventsAfter,
     changedDates,

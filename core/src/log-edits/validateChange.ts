@@ -1,11 +1,12 @@
 import { assertStatusAllowed, isStatusAllowed } from '../accounts';
+import { areArraysEqual } from '../collections';
 import {
   assertNotImported,
   assertNotInFuture,
   buildTimeline,
+  filterStatusesInRange,
   isForeignRecord,
   listDrivingPeriods,
-  selectStatusesInRange,
   type DrivingPeriod,
   type TimelineEvent,
 } from '../duty-log';
@@ -24,21 +25,20 @@ import { findClosingEvent } from './drives';
 
 /** An edit elsewhere in the same entry gives the opening status another event, which does not matter. */
 export function isChangeOutdated(events: TimelineEvent[], change: LogChange): boolean {
-  const presentEvents = selectStatusesInRange(buildTimeline(events), change);
+  const presentEvents = filterStatusesInRange(buildTimeline(events), change);
   const openingEvent = presentEvents.find(({ startAt }) => startAt < change.startAt);
   const comparedIndex = openingEvent && openingEvent.status === change.openingStatus ? 1 : 0;
   const presentIds = presentEvents.map(({ id }) => id);
-  return presentIds.slice(comparedIndex).join() !== change.expectedEventIds.slice(comparedIndex).join();
+  return !areArraysEqual(presentIds.slice(comparedIndex), change.expectedEventIds.slice(comparedIndex));
 }
 
 /** Lists automatic driving, with a period that is still in progress extended to `nowAt`. */
 function listProtectedPeriods(events: DutyEvent[], nowAt: string): DrivingPeriod[] {
   const latestStatus = buildTimeline(events).at(-1);
-  return listDrivingPeriods(events).map((period) =>
-    period.id === latestStatus?.drivingPeriodId && !findClosingEvent(events, period)
-      ? { ...period, endAt: nowAt }
-      : period,
-  );
+  return listDrivingPeriods(events).map((period) => {
+    const isInProgress = period.id === latestStatus?.drivingPeriodId && !findClosingEvent(events, period);
+    return isInProgress ? { ...period, endAt: nowAt } : period;
+  });
 }
 
 function assertDrivingPreserved(
@@ -56,15 +56,13 @@ function assertDrivingPreserved(
   const hasSamePeriods =
     serializePeriods(listDrivingPeriods(applyChange(events, change))) === serializePeriods(expectedPeriods);
 
-  const isInterrupted = ({ id, startAt, endAt }: DrivingPeriod): boolean =>
-    change.events.some(
-      (event) =>
-        isDutyStatus(event.status) &&
-        event.startAt >= startAt &&
-        event.startAt < endAt &&
-        !(event.status === 'D' && event.drivingPeriodId === id),
-    ) ||
-    (addedPeriod !== undefined && addedPeriod.startAt < endAt && startAt < addedPeriod.endAt);
+  const addedStatuses = change.events.filter(({ status }) => isDutyStatus(status));
+  const isInterrupted = ({ id, startAt, endAt }: DrivingPeriod): boolean => {
+    const overlapsAddedPeriod = addedPeriod !== undefined && addedPeriod.startAt < endAt && startAt < addedPeriod.endAt;
+    const statusesInPeriod = addedStatuses.filter((event) => event.startAt >= startAt && event.startAt < endAt);
+    const hasOtherStatus = statusesInPeriod.some((event) => event.status !== 'D' || event.drivingPeriodId !== id);
+    return overlapsAddedPeriod || hasOtherStatus;
+  };
 
   if (!hasSamePeriods || listProtectedPeriods(events, nowAt).some(isInterrupted)) {
     throw new RefusalError(
@@ -111,7 +109,7 @@ export function assertChangeValid(
 /** A change can add PC or YM for a time at which the carrier allowed it, or while the carrier allows it. */
 export function assertStatusesAllowed(events: DutyEvent[], change: LogChange, company: Company, driver: User): void {
   const settings = getLogSettings({ user: driver, company });
-  const existingStatuses = selectStatusesInRange(buildTimeline(events), change).map(({ status }) => status);
+  const existingStatuses = filterStatusesInRange(buildTimeline(events), change).map(({ status }) => status);
   for (const { status, startAt } of change.events) {
     if (!isDutyStatus(status) || existingStatuses.includes(status)) continue;
     const wasAllowed = isStatusAllowed(status, getRulesAt(settings, Date.parse(startAt)));
@@ -133,8 +131,7 @@ export function assertDriverAuthored(
     assertNotImported(event);
     const isDrivePoint = kind === 'claim' && (event.status === 'INTERMEDIATE' || event.status === 'ENGINE_DATA_GAP');
     const isInRange = event.startAt >= change.startAt && event.startAt <= change.endAt;
-    const hasEditRecord =
-      event.edit?.id === id && event.edit.replacedEventIds.join() === change.replacedEventIds.join();
+    const hasEditRecord = event.edit?.id === id && areArraysEqual(event.edit.replacedEventIds, change.replacedEventIds);
     if (event.origin !== origin || !hasEditRecord || !isInRange || !(isDutyStatus(event.status) || isDrivePoint)) {
       throw new RefusalError(
         'invalid_request',

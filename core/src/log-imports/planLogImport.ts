@@ -1,10 +1,10 @@
 import {
   buildTimeline,
   createDutyEvent,
+  filterEventsWithin,
   findStatusAt,
   isOwnEvent,
   listDayHours,
-  selectEventsWithin,
   type StatusEvent,
   type TimelineEvent,
 } from '../duty-log';
@@ -64,7 +64,7 @@ function listIntervalRecords(
   interval: Interval,
 ): ForeignRecord[] {
   const { startAt, endAt } = toTimeRange(interval);
-  const intervalRecords = selectEventsWithin(records, interval);
+  const intervalRecords = filterEventsWithin(records, interval);
 
   const opening = findStatusAt(
     records.filter(({ status }) => isDutyStatus(status)),

@@ -14,10 +14,10 @@ import {
 import {
   markup,
   renderDocument,
-  renderFacts,
+  renderLabeledValues,
   renderTable,
   type DocumentContext,
-  type Fact,
+  type LabeledValue,
   type Markup,
   type TextContext,
 } from './html';
@@ -27,10 +27,10 @@ function getHeader(dvir: Dvir, { account, vehicles }: DocumentContext): DvirHead
   return dvir.header ?? buildDvirHeader(account.company, { vehicles, trailers: [] }, dvir, () => '');
 }
 
-export function listDvirFacts(dvir: Dvir, context: DocumentContext): Fact[] {
+export function listDvirValues(dvir: Dvir, context: DocumentContext): LabeledValue[] {
   const { t, formatter } = context;
   const { unitNumber, vin } = getHeader(dvir, context);
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     [t(`dvir.types.${dvir.type}`), formatter.formatFullDateTime(dvir.signedAt)],
     [t('roles.driver'), dvir.driverName],
     [t('equipment.truck'), unitNumber],
@@ -38,7 +38,7 @@ export function listDvirFacts(dvir: Dvir, context: DocumentContext): Fact[] {
     [t('equipment.trailers'), dvir.trailerNumbers],
     [t('pairing.odometer'), dvir.odometer === null ? '' : formatter.formatMiles(dvir.odometer)],
   ];
-  return facts.filter(([, value]) => value !== '');
+  return labeledValues.filter(([, value]) => value !== '');
 }
 
 export function listDefectSignatures(defect: Defect, { t, formatter }: TextContext): string[] {
@@ -97,7 +97,7 @@ export function renderDvirPage(dvir: DvirWithDefects, context: DocumentContext):
   ];
   return markup`
     <h1>${t('dvir.reportTitle')}</h1>
-    ${renderFacts([[t('company.name'), carrierName], [t('company.dotNumber'), dotNumber], ...listDvirFacts(dvir, context)])}
+    ${renderLabeledValues([[t('company.name'), carrierName], [t('company.dotNumber'), dotNumber], ...listDvirValues(dvir, context)])}
     ${tables}
     <p>${t('dvir.signature')}: ${dvir.driverName}</p>
     <svg width="240" viewBox="0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}">

@@ -21,7 +21,7 @@ export interface DocumentContext {
 
 export type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
 
-export type Fact = [label: string, value: string];
+export type LabeledValue = [label: string, value: string];
 
 const STYLE = `
   @page { margin: 0.5in }
@@ -51,8 +51,8 @@ export function markup(literals: TemplateStringsArray, ...contents: Content[]): 
   };
 }
 
-export function renderFacts(facts: Fact[]): Markup {
-  return markup`<dl>${facts.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
+export function renderLabeledValues(labeledValues: LabeledValue[]): Markup {
+  return markup`<dl>${labeledValues.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
 export function renderTable(headers: string[], rows: Content[][]): Markup {

@@ -5,10 +5,10 @@ import { formatClock, FULL_DATE, joinDetails } from '../formatting';
 import { isSpecialStatus } from '../schemas';
 import { getDayRule, listDates } from '../time';
 import { buildGridGeometry } from './gridGeometry';
-import { markup, renderFacts, renderTable, type Markup } from './html';
+import { markup, renderLabeledValues, renderTable, type Markup } from './html';
 import {
   listEventLines,
-  listHeaderFacts,
+  listHeaderValues,
   listUnidentifiedLines,
   type EventLine,
   type ReportContext,
@@ -38,16 +38,15 @@ function renderGrid(day: DailyLog, timezone: string): Markup {
     ({ status, x1, x2, y }) =>
       markup`<path d="M${x1} ${y}H${x2}" stroke-dasharray="${isSpecialStatus(status) ? '2 2' : 'none'}" />`,
   );
-  const labels = [
-    hourLines.map(({ x, hour }) => renderLabel(x, -5, hour)),
-    GRID_ROWS.map((row, index) => [
-      renderLabel(-18, getRowY(index), row),
-      renderLabel(GRID_WIDTH + 22, getRowY(index), formatClock(roundGridTotals(day.totalsMs)[row])),
-    ]),
-    segments
-      .filter(({ status }) => isSpecialStatus(status))
-      .map(({ status, x1, x2, y }) => renderLabel((x1 + x2) / 2, status === 'PC' ? y - 5 : y + 14, status)),
-  ];
+  const hourLabels = hourLines.map(({ x, hour }) => renderLabel(x, -5, hour));
+  const rowLabels = GRID_ROWS.map((row, index) => [
+    renderLabel(-18, getRowY(index), row),
+    renderLabel(GRID_WIDTH + 22, getRowY(index), formatClock(roundGridTotals(day.totalsMs)[row])),
+  ]);
+  const specialStatusLabels = segments
+    .filter(({ status }) => isSpecialStatus(status))
+    .map(({ status, x1, x2, y }) => renderLabel((x1 + x2) / 2, status === 'PC' ? y - 5 : y + 14, status));
+  const labels = [hourLabels, rowLabels, specialStatusLabels];
 
   return markup`
     <svg viewBox="-36 -18 ${GRID_WIDTH + 78} ${GRID_HEIGHT + 22}" font-size="10">
@@ -74,7 +73,7 @@ export function renderDayPages(date: string, context: ReportContext): Markup[] {
     markup`
     <section>
       <h1>${joinDetails(t('officer.pdfTitle'), getFullName(report.driver), formatter.formatDate(date, FULL_DATE))}</h1>
-      ${renderFacts(listHeaderFacts(day, context))}${renderGrid(day, getDayRule(date, report.settings).timezone)}
+      ${renderLabeledValues(listHeaderValues(day, context))}${renderGrid(day, getDayRule(date, report.settings).timezone)}
       ${renderEventTable(listEventLines(day, context), context)}
     </section>`,
   ];

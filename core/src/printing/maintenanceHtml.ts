@@ -1,6 +1,13 @@
 import { FULL_DATE } from '../formatting';
 import type { Asset, Maintenance } from '../schemas';
-import { markup, renderDocument, renderFacts, renderTable, type DocumentContext, type Fact } from './html';
+import {
+  markup,
+  renderDocument,
+  renderLabeledValues,
+  renderTable,
+  type DocumentContext,
+  type LabeledValue,
+} from './html';
 import { describeRemainders, describeServiceRecord } from './serviceText';
 
 /** The record that 49 CFR 396.3(b) requires for each vehicle. */
@@ -11,7 +18,7 @@ export function buildMaintenanceHtml(
 ): string {
   const { t, formatter, account } = context;
   const formatOdometer = (miles: number | null): string => (miles === null ? '' : formatter.formatMiles(miles));
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     [t('company.name'), account.company.name],
     [t('company.dotNumber'), account.company.dotNumber],
     [t(asset.kind === 'truck' ? 'vehicles.unitNumber' : 'trailers.number'), asset.unitNumber],
@@ -43,7 +50,7 @@ export function buildMaintenanceHtml(
   ];
   return renderDocument([
     markup`<h1>${t('maintenance.history')}</h1>`,
-    renderFacts(facts),
+    renderLabeledValues(labeledValues),
     renderTable(recordHeaders, recordRows),
     markup`<h2>${t('maintenance.services')}</h2>`,
     renderTable([t('maintenance.work'), t('maintenance.lastDone'), t('safety.state')], serviceRows),

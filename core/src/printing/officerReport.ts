@@ -18,7 +18,7 @@ import { isCycleRule, isDutyStatus, type CycleRule, type HosExemption, type Unid
 import { getRulesAt } from '../settings';
 import { listDistinctTexts, translatePresetNote } from '../text';
 import { formatLocalTime, getDayRule, getUtcOffsetMinutes } from '../time';
-import type { DocumentContext, Fact } from './html';
+import type { DocumentContext, LabeledValue } from './html';
 
 /** What the officer's view and the log PDF show. `t` and `formatter` are English. */
 export interface ReportContext extends DocumentContext {
@@ -38,10 +38,10 @@ export interface EventLine {
 }
 
 /** The daily header of 49 CFR 395 Appendix A 4.8.1.3(b). */
-export function listHeaderFacts(
+export function listHeaderValues(
   day: ReportDay,
   { t, formatter, eldRegistration, report: { driver, company, settings, nowMs } }: ReportContext,
-): Fact[] {
+): LabeledValue[] {
   const { vehicles, faults, appliedRules } = day;
   const dayRule = getDayRule(day.date, settings);
   const { terminalName, terminalAddress } = getRulesAt(settings, day.startMs);

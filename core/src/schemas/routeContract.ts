@@ -61,7 +61,7 @@ export function buildHttpRequest<Route extends RouteContract>(route: Route, inpu
   return { method: route.method, url: queryString ? `${path}?${queryString}` : path, body };
 }
 
-export function admitsAccessLevel({ accessLevels, isPersonal, method }: RouteContract, level: AccessLevel): boolean {
+export function allowsAccessLevel({ accessLevels, isPersonal, method }: RouteContract, level: AccessLevel): boolean {
   if (accessLevels) return accessLevels.includes(level);
   return isPersonal === true || level === 'full' || (level === 'readOnly' && method === 'GET');
 }

@@ -24,11 +24,10 @@ function applyCorrection(
   });
   return [...changes, ...boundaryChanges]
     .sort((left, right) => compareText(left.startAt, right.startAt))
-    .map((change) =>
-      day.startAt <= change.startAt && change.startAt < day.endAt
-        ? { ...change, trailerNumbers, shippingDocument }
-        : change,
-    );
+    .map((change) => {
+      const isOnCorrectedDay = day.startAt <= change.startAt && change.startAt < day.endAt;
+      return isOnCorrectedDay ? { ...change, trailerNumbers, shippingDocument } : change;
+    });
 }
 
 function listLoadChanges(events: DutyEvent[], calendar: Calendar): LoadChange[] {

@@ -41,7 +41,7 @@ export class DutyRecorder {
     this.sendSamples(minutes, { speedMph: 0, engineRpm: 0 });
   }
 
-  selectStatus(status) {
+  changeStatus(status) {
     const selection = { status, coordinates: COORDINATES, manualLocation: '', note: '' };
     this.dispatchInput({ type: 'statusSelected', driverId: TEST_DRIVER.id, selection });
   }

@@ -1,7 +1,7 @@
 import { sumBy } from '../collections';
 import { getDurationMs, MINUTE_MS, SECOND_MS, toTimestamp, type Interval } from './durations';
 
-// 49 CFR 395 Appendix A 4.6.1.3
+// 49 CFR 395 Appendix A 4.6.1.3: an error of over 10 minutes from UTC is a timing malfunction.
 export const MAX_CLOCK_ERROR_MS = 10 * MINUTE_MS;
 
 /** A smaller difference from the server is measurement noise. */

@@ -1,3 +1,4 @@
+import { compareTrueFirst } from '@dutyline/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, RecordList, ScreenLayout } from '../../src/components/common';
@@ -30,8 +31,8 @@ export default function EditRequestsScreen(): ReactNode {
           {(requests) => (
             <RecordList
               header={role === 'driver' && <PendingRequestList />}
-              items={[...requests].sort(
-                (left, right) => Number(right.state === 'pending') - Number(left.state === 'pending'),
+              items={[...requests].sort((left, right) =>
+                compareTrueFirst(left.state === 'pending', right.state === 'pending'),
               )}
               getKey={({ id }) => id}
               renderRow={(request) => (

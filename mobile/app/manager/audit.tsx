@@ -41,7 +41,7 @@ export default function AuditExportScreen(): ReactNode {
   const { kind, ids } = selection;
   const allIds = (kind === 'drivers' ? drivers : vehicles).map(({ id }) => id);
   const getName = kind === 'drivers' ? getDriverName : getTruckName;
-  const selectIds = (selectedIds: string[]): void => setSelection({ kind, ids: selectedIds });
+  const changeSelection = (selectedIds: string[]): void => setSelection({ kind, ids: selectedIds });
   const action = useAsyncAction(async (handleFiles: (files: AuditFiles) => unknown) =>
     handleFiles(await listAuditFiles(sendRequest, selection, range)),
   );
@@ -80,7 +80,7 @@ export default function AuditExportScreen(): ReactNode {
         <SwitchRow
           title={t(kind === 'drivers' ? 'drivers.all' : 'exports.allVehicles')}
           value={ids.length > 0 && ids.length === allIds.length}
-          onChange={(isOn) => selectIds(isOn ? allIds : [])}
+          onChange={(isOn) => changeSelection(isOn ? allIds : [])}
         />
       </ListCard>
     </>
@@ -136,7 +136,7 @@ export default function AuditExportScreen(): ReactNode {
           <SwitchRow
             title={getName(id)}
             value={ids.includes(id)}
-            onChange={(isOn) => selectIds(setMembership(ids, id, isOn))}
+            onChange={(isOn) => changeSelection(setMembership(ids, id, isOn))}
           />
         )}
         emptyState={{ icon: 'people-outline', title: t(`${kind}.empty`) }}

@@ -1,4 +1,4 @@
-import { admitsAccessLevel, RefusalError, type RouteContract } from '@dutyline/core';
+import { allowsAccessLevel, RefusalError, type RouteContract } from '@dutyline/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { API_KEY_PREFIX } from '../accounts/api-keys/apiKeys';
 import { createTokenVerifier, type TokenClaims } from '../accounts/credentials/tokens';
@@ -20,7 +20,7 @@ function assertAuthorized(caller: Caller | GatewayCaller, contract: RouteContrac
       'forbidden',
       `the caller must be one of ${String(contract.access)}, received ${caller.kind}`,
     );
-  if (caller.kind === 'manager' && !admitsAccessLevel(contract, caller.user.accessLevel))
+  if (caller.kind === 'manager' && !allowsAccessLevel(contract, caller.user.accessLevel))
     throw new RefusalError('limited_access', `the access level ${caller.user.accessLevel} does not include this route`);
 }
 

@@ -3,5 +3,5 @@ import type { Job } from '../infrastructure/jobs/jobQueue';
 export const deleteAbandonedUploadsJob: Job<unknown> = {
   name: 'deleteAbandonedUploads',
   maxAttemptCount: 1,
-  run: ({ mediaStore }) => mediaStore.deleteAbandonedFiles(),
+  run: ({ mediaStore }) => mediaStore.deleteStaleFiles(),
 };

@@ -3,7 +3,7 @@ import { addDriver, addVehicle } from '../../../dev/api/testAccounts';
 import { ELD_MODELS, EldSimulator } from '../../../dev/simulators/EldSimulator';
 import { SimulatedClock } from '../../../dev/simulators/SimulatedClock';
 import { TruckSimulator } from '../../../dev/simulators/TruckSimulator';
-import { selectEquipment } from '../../../mobile/src/lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../../mobile/src/lib/duty-tracking/driverActions';
 import { listDriverAccounts } from '../../../mobile/src/lib/session/sessionState';
 import { SeededRandom } from '../SeededRandom';
 import { CabRadios } from './CabRadios';
@@ -92,7 +92,7 @@ export class DrivingModel {
     const { vehicleId, serial, simulator } = truck;
     this.radios.truck = truck;
     this.radios.updateLink();
-    await selectEquipment(services, account, { vehicleId });
+    await changeEquipment(services, account, { vehicleId });
     await this.phone.syncNow();
     const { unit } = services.engineLink.store.getState();
     if (!unit || unit.isRevoked) {

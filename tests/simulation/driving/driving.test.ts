@@ -4,8 +4,8 @@ import { SIMULATION_SEEDS } from '../SeededRandom';
 import { DRIVING_ACTIONS, restoreOperation } from './drivingActions';
 import { DrivingModel } from './DrivingModel';
 import {
-  listInventedMinutes,
   listMisplacedMinutes,
+  listSpuriousMinutes,
   listUnconfirmedSpecialMinutes,
   measureDriverMiles,
   readCompanyEvents,
@@ -58,7 +58,7 @@ describe.each(SIMULATION_SEEDS)('random driving, seed %i', (seed) => {
   });
 
   it('records no other time as automatic driving', () => {
-    expect(listInventedMinutes(model, events), history).toEqual([]);
+    expect(listSpuriousMinutes(model, events), history).toEqual([]);
   });
 
   it('keeps PC and YM past no power cycle unconfirmed', () => {
@@ -74,7 +74,8 @@ describe.each(SIMULATION_SEEDS)('random driving, seed %i', (seed) => {
   });
 
   it('has the same statuses on the phone, on the server and in the output file', () => {
-    expect([views.serverRows, views.fileRows], history).toEqual([views.phoneRows, views.phoneRows]);
+    expect(views.serverRows, history).toEqual(views.phoneRows);
+    expect(views.fileRows, history).toEqual(views.phoneRows);
   });
 
   it('shows the manager the operator and their status', () => {

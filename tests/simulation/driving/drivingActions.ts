@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { companyRoutes, DAY_MS, deviceRoutes, HOUR_MS, isStatusAllowed } from '@dutyline/core';
-import { selectOperator, selectStatus } from '../../../mobile/src/lib/duty-tracking/driverActions';
+import { changeOperator, changeStatus } from '../../../mobile/src/lib/duty-tracking/driverActions';
 
 const CLOCK_ERRORS_MS = [0, 0, -2 * HOUR_MS, 12 * HOUR_MS];
 const FALSE_SAMPLES = [
@@ -47,7 +47,7 @@ export async function restoreOperation(model) {
 
 async function chooseStatus(model, phone, account, status) {
   const coordinates = model.radios.hasGps ? model.truck.simulator.getPosition() : null;
-  await selectStatus(phone.services, account, {
+  await changeStatus(phone.services, account, {
     status,
     coordinates,
     manualLocation: 'Rest area',
@@ -122,7 +122,7 @@ export const DRIVING_ACTIONS = {
       server.dependencies.clock = server.clock;
     },
   },
-  selectStatus: {
+  changeStatus: {
     weight: 8,
     isPossible: canEnter,
     async run(model) {
@@ -147,7 +147,7 @@ export const DRIVING_ACTIONS = {
       model.confirmedStatus = 'PC';
     },
   },
-  selectOffOnSparePhone: {
+  recordOffOnSparePhone: {
     weight: 2,
     isPossible: (model) => isOnline(model) && !isStopped(model) && model.radios.isLinked && model.accounts.length > 0,
     async run(model) {
@@ -178,7 +178,7 @@ export const DRIVING_ACTIONS = {
   swapDrivers: {
     weight: 6,
     isPossible: (model) => canEnter(model) && model.accounts.length === 2,
-    run: ({ phone, accounts }) => selectOperator(phone.services, accounts[1].user.id),
+    run: ({ phone, accounts }) => changeOperator(phone.services, accounts[1].user.id),
   },
   swapTrucks: {
     weight: 1,

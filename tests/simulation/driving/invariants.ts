@@ -36,7 +36,7 @@ export async function readCompanyEvents({ server, manager }) {
   return rows.map(convertRowToEvent);
 }
 
-const selectLog = (events, driverId) => events.filter((event) => event.driverId === driverId);
+const filterDriverEvents = (events, driverId) => events.filter((event) => event.driverId === driverId);
 
 function listPeriods(events) {
   return listDrivingPeriods(events).map((period) => {
@@ -48,7 +48,7 @@ function listPeriods(events) {
 function findOperatorStatus(events, { startMs, operatorId }) {
   return (
     operatorId &&
-    findStatusAt(buildTimeline(selectLog(events, operatorId)), toTimestamp(startMs + SAMPLE_OFFSET_MS))?.status
+    findStatusAt(buildTimeline(filterDriverEvents(events, operatorId)), toTimestamp(startMs + SAMPLE_OFFSET_MS))?.status
   );
 }
 
@@ -87,8 +87,8 @@ export function listMisplacedMinutes({ motion }, events) {
 }
 
 /** Lists the minutes of automatic driving that neither motion nor the stop timeout explains. */
-export function listInventedMinutes({ motion }, events) {
-  const inventedMinutes = [];
+export function listSpuriousMinutes({ motion }, events) {
+  const spuriousMinutes = [];
   for (const { vehicleId, startMs, endMs } of listPeriods(events)) {
     for (let atMs = startMs; atMs < endMs; atMs += MINUTE_MS) {
       // The stop timer starts when the phone learns of the stop.
@@ -98,10 +98,10 @@ export function listInventedMinutes({ motion }, events) {
           minute.startMs <= atMs &&
           atMs <= minute.startMs + 2 * MINUTE_MS + STOP_DEADLINE_MS,
       );
-      if (!isExplained) inventedMinutes.push(toTimestamp(atMs));
+      if (!isExplained) spuriousMinutes.push(toTimestamp(atMs));
     }
   }
-  return inventedMinutes;
+  return spuriousMinutes;
 }
 
 export function listUnconfirmedSpecialMinutes({ motion }, events) {
@@ -115,7 +115,7 @@ export function listUnconfirmedSpecialMinutes({ motion }, events) {
 
 /** Returns a driver's logged miles, and the bounds from the truck's miles with and without a link. */
 export function measureDriverMiles({ motion, server }, events, driverId) {
-  const log = selectLog(events, driverId);
+  const log = filterDriverEvents(events, driverId);
   const drivenMinutes = motion.filter(
     (minute) => minute.operatorId === driverId && findOperatorStatus(events, minute) === 'D',
   );

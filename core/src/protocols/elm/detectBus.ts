@@ -48,11 +48,11 @@ export function* detectBus(knownBus: VehicleBus | undefined): ElmScript<VehicleB
   if (knownBus && (yield* probeBus(knownBus)) === 'answered') return knownBus;
 
   const isStn = (yield { command: 'STP 42' }).lines.includes('OK');
-  let hasHeardSilence = false;
+  let hasSilentProbe = false;
   for (const bus of isStn ? STN_J1939_BUSES : ELM_J1939_BUSES) {
     const result = yield* probeBus(bus);
     if (result === 'answered') return bus;
-    if (result === 'silent') hasHeardSilence = true;
+    if (result === 'silent') hasSilentProbe = true;
   }
-  return hasHeardSilence ? yield* searchObdProtocols() : undefined;
+  return hasSilentProbe ? yield* searchObdProtocols() : undefined;
 }

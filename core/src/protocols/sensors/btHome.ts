@@ -20,9 +20,11 @@ const DOOR_IDS = [0x11, 0x1a, 0x1b, 0x2d];
 /** Returns 0 for an unknown id. */
 function getValueLength(id: number, nextByte = 0): number {
   if (LENGTH_PREFIXED_IDS.includes(id)) return 1 + nextByte;
-  return (
-    1 + ID_RANGES_BY_LENGTH.findIndex((ranges) => ranges.some(([first = 0, last = first]) => id >= first && id <= last))
-  );
+  for (const [index, ranges] of ID_RANGES_BY_LENGTH.entries()) {
+    const hasId = ranges.some(([first = 0, last = first]) => id >= first && id <= last);
+    if (hasId) return index + 1;
+  }
+  return 0;
 }
 
 /** Returns undefined for another version and for encrypted data. */

@@ -24,7 +24,7 @@ export function LanguageButton(): ReactNode {
           label={t('settings.language')}
           options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
           value={language}
-          onChange={(value) => reportFailure(languageSetting.selectLanguage(value))}
+          onChange={(value) => reportFailure(languageSetting.changeLanguage(value))}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -5,7 +5,7 @@ import {
   tripRoutes,
   vehicleRoutes,
   type Asset,
-  type Fact,
+  type LabeledValue,
   type Maintenance,
 } from '@dutyline/core';
 import { Redirect, router } from 'expo-router';
@@ -40,16 +40,16 @@ import { ServiceList } from '../maintenance/ServiceList';
 import { FormerSensors } from '../sensors/FormerSensors';
 import { TrailerLocationRows } from './trailerLocations';
 
-function AssetFacts({ asset }: { asset: Asset }): ReactNode {
+function AssetSummary({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const baseJurisdiction = useVehicle(asset.id)?.baseJurisdiction ?? '';
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     [t('vehicles.description'), asset.description ?? ''],
     [t('vehicles.vin'), asset.vin],
     [t('vehicles.plate'), asset.plate],
     [t('vehicles.baseJurisdiction'), JURISDICTION_NAMES[baseJurisdiction] ?? ''],
   ];
-  const rows = facts
+  const rows = labeledValues
     .filter(([, value]) => value !== '')
     .map(([label, value]) => <ValueRow key={label} label={label} value={value} />);
   return rows.length > 0 && <ListCard>{rows}</ListCard>;
@@ -157,7 +157,7 @@ export function AssetPage({ id }: { id: string }): ReactNode {
         <VehicleDevices asset={asset} />
         <FormerSensors assetId={id} />
       </RequireAccess>
-      <AssetFacts asset={asset} />
+      <AssetSummary asset={asset} />
       {!asset.deleted && canCall(vehicleRoutes.delete) && (
         <Button variant="destructive" label={deleteLabel} onPress={() => setIsDeleting(true)} />
       )}

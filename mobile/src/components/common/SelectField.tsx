@@ -38,7 +38,7 @@ function OptionList<Value>({
   const matches = options.filter((option) =>
     `${option.label} ${option.detail ?? ''}`.toLowerCase().includes(search.trim().toLowerCase()),
   );
-  const selectOption = (option: Option<Value>): void => {
+  const chooseOption = (option: Option<Value>): void => {
     onClose();
     onChange(option.value);
   };
@@ -66,7 +66,7 @@ function OptionList<Value>({
                   <Icon name="ellipse-outline" />
                 )
               }
-              onPress={() => selectOption(option)}
+              onPress={() => chooseOption(option)}
             />
           ))}
         </ListCard>

@@ -8,7 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMutationSender } from '../../hooks/useServerQuery';
 import { useServices } from '../../hooks/useServices';
-import { selectEquipment } from '../../lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../lib/duty-tracking/driverActions';
 import type { PairedUnit } from '../../lib/engine-link/EngineLink';
 import { typedEngineHoursSchema, typedOdometerSchema } from '../../utils/typedNumbers';
 import { AppText, FormSheet, FormTextField, ListCard, Notice, showToast, ValueRow } from '../common';
@@ -57,7 +57,7 @@ export function UnitConfirmationSheet({
     defaultValues: { odometer: sample.odometer?.toFixed(1) ?? '', engineHours: sample.engineHours?.toFixed(1) ?? '' },
     onSubmit: (totals) =>
       pairOrAsk(unit, async () => {
-        await selectEquipment(services, account, { vehicleId: vehicle.id });
+        await changeEquipment(services, account, { vehicleId: vehicle.id });
         await services.dutyTracker.performAction({ type: 'odometerEntered', ...totals });
         await services.engineLink.pairUnit(unit, account.user.id);
         finishPairing();

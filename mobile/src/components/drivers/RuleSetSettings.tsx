@@ -19,11 +19,11 @@ import { useSettingsSender } from './useSettingsSender';
 
 function OtherRuleSetsSheet({
   driver,
-  usualRule,
+  defaultRule,
   onClose,
 }: {
   driver: User;
-  usualRule: CycleRule;
+  defaultRule: CycleRule;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ function OtherRuleSetsSheet({
     <FormSheet title={t('rules.otherRuleSets')} form={form} submitLabel={t('common.save')} onClose={onClose}>
       <AppText variant="detail">{t('rules.stateRulesText')}</AppText>
       <ListCard>
-        {CYCLE_RULES.filter((rule) => rule !== usualRule).map((rule) => (
+        {CYCLE_RULES.filter((rule) => rule !== defaultRule).map((rule) => (
           <SwitchRow
             key={rule}
             title={formatRuleSet(t, rule)}
@@ -95,7 +95,7 @@ export function RuleSetSettings({ driver }: { driver: User }): ReactNode {
       {isChoosingOthers && (
         <OtherRuleSetsSheet
           driver={driver}
-          usualRule={driver.cycleRule ?? company.cycleRule}
+          defaultRule={driver.cycleRule ?? company.cycleRule}
           onClose={() => setIsChoosingOthers(false)}
         />
       )}

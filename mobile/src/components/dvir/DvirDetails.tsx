@@ -2,7 +2,7 @@ import {
   buildDvirHtml,
   joinLines,
   listDefectSignatures,
-  listDvirFacts,
+  listDvirValues,
   needsSignOff,
   type Defect,
   type DvirWithDefects,
@@ -35,7 +35,7 @@ export function DvirDetails({ dvir }: { dvir: DvirWithDefects }): ReactNode {
   return (
     <>
       <ListCard>
-        {listDvirFacts(dvir, context).map(([label, value]) => (
+        {listDvirValues(dvir, context).map(([label, value]) => (
           <ValueRow key={label} label={label} value={value} />
         ))}
       </ListCard>

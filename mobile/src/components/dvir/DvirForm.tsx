@@ -10,7 +10,7 @@ import { useNames } from '../../hooks/useNames';
 import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useVehicleOptions } from '../../hooks/useVehicles';
-import { selectEquipment } from '../../lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../lib/duty-tracking/driverActions';
 import {
   dvirFormSchema,
   formatKnownOdometer,
@@ -150,7 +150,7 @@ export function DvirForm({
           text={t('dvir.switchText', { inspected: getTruckName(vehicleId), selected: getTruckName(selectedVehicleId) })}
           confirmLabel={t('dvir.switch')}
           cancelLabel={t('dvir.keepTruck')}
-          onConfirm={() => selectEquipment(services, account, otherCombination)}
+          onConfirm={() => changeEquipment(services, account, otherCombination)}
           onClose={navigateBack}
         />
       )}

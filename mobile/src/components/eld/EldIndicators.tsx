@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { BadgeButton, Row, type BadgeProps } from '../common';
 import { EldStatusSheet } from './EldStatusSheet';
 
-/** 49 CFR 395 Appendix A 4.6.2 */
+/** 49 CFR 395 Appendix A 4.6.2: an active malfunction must stay visible to the driver. */
 export function useMalfunctionBadge(): BadgeProps | null {
   const { t } = useTranslation();
   return useActiveFaults().some(isMalfunction)

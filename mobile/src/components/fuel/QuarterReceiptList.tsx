@@ -23,10 +23,11 @@ export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode 
       listLocalPayloads(reader, user.id, 'fuelReceipt'),
     ).data ?? [],
   );
-  const receipts = [
-    ...unsent,
-    ...(query.data ?? []).filter((stored) => !unsent.some(({ id }) => id === stored.id)),
-  ].filter(({ deleted, date }) => !deleted && getQuarter(date) === quarter);
+  const unsentIds = new Set(unsent.map(({ id }) => id));
+  const storedReceipts = query.data?.filter(({ id }) => !unsentIds.has(id)) ?? [];
+  const receipts = [...unsent, ...storedReceipts].filter(
+    ({ deleted, date }) => !deleted && getQuarter(date) === quarter,
+  );
 
   return (
     <>

@@ -7,7 +7,7 @@ import { useCurrentFix } from '../../hooks/useCurrentFix';
 import { useEquipment } from '../../hooks/useDutyView';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
-import { selectEquipment, selectStatus } from '../../lib/duty-tracking/driverActions';
+import { changeEquipment, changeStatus } from '../../lib/duty-tracking/driverActions';
 import { AppText, ConfirmSheet, FormSheet, Row, SegmentedControl } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { LocationField } from '../status/LocationField';
@@ -35,8 +35,8 @@ export function DropAndHookSheet({ onClose }: { onClose: () => void }): ReactNod
       shippingDocument: '',
     },
     async onSubmit({ trailerNumbers, shippingDocument, ...selection }) {
-      await selectStatus(services, account, selection);
-      await selectEquipment(services, account, { vehicleId, trailerNumbers, shippingDocument });
+      await changeStatus(services, account, selection);
+      await changeEquipment(services, account, { vehicleId, trailerNumbers, shippingDocument });
       if (trailerNumbers) setHookedNumbers(trailerNumbers);
       else onClose();
     },

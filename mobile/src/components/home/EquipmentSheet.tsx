@@ -6,7 +6,7 @@ import { useDutyView, useEquipment } from '../../hooks/useDutyView';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useVehicleOptions } from '../../hooks/useVehicles';
-import { selectEquipment } from '../../lib/duty-tracking/driverActions';
+import { changeEquipment } from '../../lib/duty-tracking/driverActions';
 import { FormSelectField, FormSheet } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { EntryGuard } from '../status/EntryGuard';
@@ -26,7 +26,7 @@ export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode 
       trailerNumbers: unconfirmedTrailerNumbers ?? presentEquipment.trailerNumbers,
     },
     async onSubmit(equipment) {
-      await selectEquipment(services, account, equipment);
+      await changeEquipment(services, account, equipment);
       onClose();
     },
   });

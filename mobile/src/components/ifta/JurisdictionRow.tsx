@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeLineName, describeLineNotes, listLineQuantityFacts } from '../../lib/ifta/lineText';
+import { describeLineName, describeLineNotes, listLineQuantityValues } from '../../lib/ifta/lineText';
 import { AppText, Badge, Column, ListRow, ProgressBar, Row } from '../common';
 
 export function JurisdictionRow({
@@ -37,7 +37,7 @@ export function JurisdictionRow({
     >
       <ProgressBar fraction={miles / Math.max(1, maxMiles)} color={COLOR.accent} />
       <Row justify="space-between" wraps>
-        {listLineQuantityFacts(line, { t, formatter }).map(([label, value]) => (
+        {listLineQuantityValues(line, { t, formatter }).map(([label, value]) => (
           <Column key={label} accessible aria-label={`${label}: ${value}`}>
             <AppText variant="axis">{label}</AppText>
             <AppText>{value}</AppText>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { COLOR, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useLogDate';
-import { describeFuelTotals, listReportCaveats } from '../../lib/ifta/lineText';
+import { describeFuelTotals, listReportWarnings } from '../../lib/ifta/lineText';
 import { AppText, Badge, Card, Row } from '../common';
 
 export function TotalCard({ report }: { report: IftaReport }): ReactNode {
@@ -37,7 +37,7 @@ export function TotalCard({ report }: { report: IftaReport }): ReactNode {
           {describeFuelTotals(totals, { t, formatter })}
         </AppText>
       ))}
-      {listReportCaveats(report, { t, formatter }).map((text) => (
+      {listReportWarnings(report, { t, formatter }).map((text) => (
         <AppText key={text} variant="detail" color={COLOR.warning}>
           {text}
         </AppText>

@@ -10,7 +10,7 @@ import { getRefusalCode } from '../../utils/errorText';
 import { AppText, Button, ErrorNotice, Notice, QueryView, RecordList, ScreenLayout, showToast } from '../common';
 import { ColumnList } from './ColumnList';
 import { ImportQuestions } from './ImportQuestions';
-import { listDoubtfulRows, orderPreviewRows, ReadyPreviewRow, SkippedPreviewRow } from './PreviewRow';
+import { listFlaggedRows, orderPreviewRows, ReadyPreviewRow, SkippedPreviewRow } from './PreviewRow';
 
 interface ImportPreviewPageProps {
   kind: ImportKind;
@@ -59,7 +59,7 @@ export function ImportPreviewPage({ kind, file, filePicker }: ImportPreviewPageP
     </>
   );
   const renderHeader = (preview: ImportPreview): ReactNode => {
-    const doubtfulCount = listDoubtfulRows(preview).length;
+    const flaggedCount = listFlaggedRows(preview).length;
     const questionProps = {
       kind,
       preview,
@@ -73,7 +73,7 @@ export function ImportPreviewPage({ kind, file, filePicker }: ImportPreviewPageP
             {t('imports.summary', { readyCount: rowCount, skippedCount: preview.skippedRows.length })}
           </AppText>
         )}
-        {doubtfulCount > 0 && <Notice tone="warning" text={t('imports.doubtfulRows', { doubtfulCount })} />}
+        {flaggedCount > 0 && <Notice tone="warning" text={t('imports.flaggedRows', { flaggedCount })} />}
         <ImportQuestions {...questionProps} />
         {preview.columns.length > 0 && <ColumnList {...questionProps} />}
       </>

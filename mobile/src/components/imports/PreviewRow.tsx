@@ -26,7 +26,7 @@ const EXPECTED_REASONS: SkipReason[] = [
   'other_kind',
 ];
 
-export function listDoubtfulRows({ rows, skippedRows }: ImportPreview): (ImportRow | SkippedRow)[] {
+export function listFlaggedRows({ rows, skippedRows }: ImportPreview): (ImportRow | SkippedRow)[] {
   return [
     ...skippedRows.filter(({ reason }) => !EXPECTED_REASONS.includes(reason)),
     ...rows.filter(({ warnings }) => warnings.length > 0),
@@ -36,7 +36,7 @@ export function listDoubtfulRows({ rows, skippedRows }: ImportPreview): (ImportR
 /** Lists what needs attention first. */
 export function orderPreviewRows(preview: ImportPreview): (ImportRow | SkippedRow)[] {
   return [
-    ...listDoubtfulRows(preview),
+    ...listFlaggedRows(preview),
     ...preview.rows.filter(({ warnings }) => warnings.length === 0),
     ...preview.skippedRows.filter(({ reason }) => EXPECTED_REASONS.includes(reason)),
   ];

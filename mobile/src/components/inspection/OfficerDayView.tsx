@@ -1,7 +1,7 @@
 import {
   buildReportDay,
   listEventLines,
-  listHeaderFacts,
+  listHeaderValues,
   listUnidentifiedLines,
   PAPER_COLOR,
   type EldReport,
@@ -25,8 +25,12 @@ export function OfficerDayView({ report, date }: { report: EldReport; date: stri
   return (
     <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
       <Row wraps align="flex-start">
-        {listHeaderFacts(day, context).map(([label, value]) => (
-          <View key={label} accessible style={[styles.fact, value.length > MAX_COLUMN_TEXT_LENGTH && styles.wideFact]}>
+        {listHeaderValues(day, context).map(([label, value]) => (
+          <View
+            key={label}
+            accessible
+            style={[styles.headerValue, value.length > MAX_COLUMN_TEXT_LENGTH && styles.wideHeaderValue]}
+          >
             <PaperText variant="axis" isSecondary>
               {label}
             </PaperText>
@@ -48,7 +52,7 @@ export function OfficerDayView({ report, date }: { report: EldReport; date: stri
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingBottom: SPACING.md },
-  fact: { flexBasis: '30%', flexGrow: 1 },
-  wideFact: { flexBasis: '100%' },
+  headerValue: { flexBasis: '30%', flexGrow: 1 },
+  wideHeaderValue: { flexBasis: '100%' },
   grid: { padding: SPACING.sm, borderWidth: 1, borderColor: PAPER_COLOR.border, borderRadius: CORNER.control },
 });

@@ -1,11 +1,11 @@
 import {
   buildDailyLog,
+  filterEventsWithin,
   filterLogRequiredDates,
+  filterUncertifiedDates,
   isAutomaticDriving,
   isWhollyImported,
   listCertifications,
-  selectEventsWithin,
-  selectUncertifiedDates,
   TIMELINE_MARGIN_MS,
   type DailyLog,
   type DutyEvent,
@@ -69,7 +69,7 @@ function DayView({
   const [selectedEventId, setSelectedEventId] = useState<string>();
   const [drivingEvent, setDrivingEvent] = useState<DutyEvent | null>(null);
   const selectedEntry = log.entries.find(({ event }) => event.id === selectedEventId);
-  const isCertified = selectUncertifiedDates(events, [date], settings).length === 0;
+  const isCertified = filterUncertifiedDates(events, [date], settings).length === 0;
   const needsCertification = !isCertified && filterLogRequiredDates(events, [date], settings, knownUntilMs).length > 0;
 
   const header = (
@@ -111,7 +111,7 @@ function DayView({
         renderRow={(entry) => (
           <LogEntryRow
             entry={entry}
-            overriddenStatuses={selectEventsWithin(log.overriddenStatuses, entry)}
+            overriddenStatuses={filterEventsWithin(log.overriddenStatuses, entry)}
             syncState={syncStateById?.[entry.event.id] ?? 'synced'}
             isSelected={entry === selectedEntry}
             onPress={() =>

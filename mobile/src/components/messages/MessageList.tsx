@@ -1,4 +1,4 @@
-import type { Message } from '@dutyline/core';
+import { compareTrueFirst, type Message } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -14,8 +14,7 @@ interface MessageListProps {
 
 /** Newest first. Unsent messages have no `seq` yet, and keep their order. */
 function compareMessages(left: Message, right: Message): number {
-  if (left.seq === 0 || right.seq === 0) return Math.sign(left.seq) - Math.sign(right.seq);
-  return right.seq - left.seq;
+  return compareTrueFirst(left.seq === 0, right.seq === 0) || right.seq - left.seq;
 }
 
 export function MessageList({ messages, isDriverSide, renderActions, onEndReached }: MessageListProps): ReactNode {

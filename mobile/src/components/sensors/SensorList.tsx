@@ -1,4 +1,4 @@
-import { compareText, groupBy, hasSensorAlert, type SensorKind } from '@dutyline/core';
+import { compareText, compareTrueFirst, groupBy, hasSensorAlert, type SensorKind } from '@dutyline/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,14 +19,20 @@ export function SensorList({ assetIds }: { assetIds?: string[] }): ReactNode {
   const openDetail = useOpenDetail();
   const isManaging = assetIds === undefined;
   const statesById = groupBy(useSensorStates(), ({ deviceId }) => deviceId);
-  const rows = devices
-    .filter((device) => device.type === 'sensor' && (isManaging || assetIds.includes(device.vehicleId)))
-    .flatMap((device) => (statesById.get(device.id) ?? [undefined]).map((state) => ({ device, state })))
-    .sort(
-      (left, right) =>
-        Number(hasSensorAlert(right.state)) - Number(hasSensorAlert(left.state)) ||
-        compareText(left.device.vehicleId + left.device.name, right.device.vehicleId + right.device.name),
-    );
+  const visibleSensors = devices.filter(
+    ({ type, vehicleId }) => type === 'sensor' && (isManaging || assetIds.includes(vehicleId)),
+  );
+  const rows = visibleSensors.flatMap((device) => {
+    // A sensor without a reading has one row without a state.
+    const sensorStates = statesById.get(device.id) ?? [undefined];
+    return sensorStates.map((state) => ({ device, state }));
+  });
+  rows.sort(
+    (left, right) =>
+      compareTrueFirst(hasSensorAlert(left.state), hasSensorAlert(right.state)) ||
+      compareText(left.device.vehicleId, right.device.vehicleId) ||
+      compareText(left.device.name, right.device.name),
+  );
 
   const openSensor = (id: string, kind: SensorKind | undefined): void =>
     openDetail({

@@ -18,7 +18,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useEnglishContext } from '../../hooks/useInspection';
 import { useToday } from '../../hooks/useLogDate';
 import { useRequestSender, useServerQuery } from '../../hooks/useServerQuery';
-import { listSensorFacts, renderSensorRecord } from '../../lib/safety/sensorRecordHtml';
+import { listSensorValues, renderSensorRecord } from '../../lib/safety/sensorRecordHtml';
 import { DateRangeFields, ExportButtons, ListCard, QueryView, SegmentedControl, ValueRow } from '../common';
 import { SensorChart } from './SensorChart';
 
@@ -42,7 +42,7 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
       : toTimeRange(getDateRangeInterval(range.firstDate, range.lastDate, formatter.getTimezone(range.lastDate)));
   const query = useServerQuery(sensorRoutes.listReadings, { params: { id, kind }, query: times });
 
-  const selectPeriod = (newPeriod: typeof period): void => {
+  const changePeriod = (newPeriod: typeof period): void => {
     setPeriod(newPeriod);
     if (newPeriod === 'week' || newPeriod === 'month')
       setRange({ firstDate: addDays(today, 1 - DAY_COUNT_BY_PERIOD[newPeriod]), lastDate: today });
@@ -55,7 +55,7 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
       <>
         <SensorChart record={record} kind={kind} thresholds={findSensorLimits(fleet, id, kind)} />
         <ListCard>
-          {listSensorFacts(record, kind, { t, formatter }).map(([label, value]) => (
+          {listSensorValues(record, kind, { t, formatter }).map(([label, value]) => (
             <ValueRow key={label} label={label} value={value} />
           ))}
         </ListCard>
@@ -75,7 +75,7 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
       <SegmentedControl
         options={PERIODS.map((value) => ({ value, label: t(`sensors.periods.${value}`) }))}
         value={period}
-        onChange={selectPeriod}
+        onChange={changePeriod}
       />
       {period === 'dates' && <DateRangeFields isUnlimited range={range} onChange={setRange} />}
       {range.firstDate <= range.lastDate && <QueryView query={query}>{renderRecord}</QueryView>}

@@ -5,8 +5,8 @@ import { COLOR } from '../../constants/theme';
 import { useFleet } from '../../hooks/useCompanyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { listSensorFacts } from '../../lib/safety/sensorRecordHtml';
-import { listShipmentFacts } from '../../lib/shipments/shipmentHtml';
+import { listSensorValues } from '../../lib/safety/sensorRecordHtml';
+import { listShipmentValues } from '../../lib/shipments/shipmentHtml';
 import { formatMinutes, sumDetentionMinutes } from '../../lib/shipments/stopTexts';
 import { Button, Column, ErrorNotice, ListCard, QueryView, ScreenLayout, ValueRow } from '../common';
 import { DocumentCard } from '../documents/DocumentCard';
@@ -27,7 +27,7 @@ function ShipmentDetails({ record }: { record: ShipmentRecord }): ReactNode {
           value={formatMinutes(detentionMinutes)}
           color={detentionMinutes > 0 ? COLOR.warning : undefined}
         />
-        {listShipmentFacts(record, fleet, context).map(([label, value]) => (
+        {listShipmentValues(record, fleet, context).map(([label, value]) => (
           <ValueRow key={label} label={label} value={value} />
         ))}
       </ListCard>
@@ -36,7 +36,7 @@ function ShipmentDetails({ record }: { record: ShipmentRecord }): ReactNode {
       {record.sensorRecords.map(({ kind, ...sensorRecord }, index) => (
         <Column key={index} gap="md">
           <ListCard title={joinDetails(sensorRecord.sensor.name, t(`sensors.kinds.${kind}`))}>
-            {listSensorFacts(sensorRecord, kind, context).map(([label, value]) => (
+            {listSensorValues(sensorRecord, kind, context).map(([label, value]) => (
               <ValueRow key={label} label={label} value={value} />
             ))}
           </ListCard>

@@ -6,7 +6,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
-import { selectStatus } from '../../lib/duty-tracking/driverActions';
+import { changeStatus } from '../../lib/duty-tracking/driverActions';
 import { FormSheet, FormTextField, Notice, PresetChips } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { LocationField } from './LocationField';
@@ -37,7 +37,7 @@ export function StatusSheet({ initialStatus, initialNote = '', onClose }: Status
     schema: statusSelectionSchema,
     defaultValues: { status: initialStatus, coordinates: null, manualLocation: '', note: initialNote },
     async onSubmit(selection) {
-      await selectStatus(services, account, selection);
+      await changeStatus(services, account, selection);
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       onClose();
     },
@@ -49,7 +49,7 @@ export function StatusSheet({ initialStatus, initialNote = '', onClose }: Status
   const [status, note, manualLocation] = watch(['status', 'note', 'manualLocation']);
   const needsNote = isSpecialStatus(status);
   const presets: string[] = NOTE_PRESETS[status].map((preset) => t(`status.presets.${preset}`));
-  const changeStatus = (value: DutyStatus): void => {
+  const chooseStatus = (value: DutyStatus): void => {
     if (value !== status && presets.includes(note)) setValue('note', '');
     setValue('status', value);
     form.clearErrors();
@@ -62,7 +62,7 @@ export function StatusSheet({ initialStatus, initialNote = '', onClose }: Status
       submitLabel={t(`status.actions.${status}`)}
       onClose={onClose}
     >
-      <StatusPicker value={status} onChange={changeStatus} />
+      <StatusPicker value={status} onChange={chooseStatus} />
       {!isStatusAllowed(status, account.company, account.user) && !form.submission.error && (
         <Notice tone="warning" text={t('errors.status_not_allowed')} />
       )}

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDutyView } from '../../hooks/useDutyView';
 import { useServices } from '../../hooks/useServices';
 import { useSessionState } from '../../hooks/useSessionState';
-import { selectOperator } from '../../lib/duty-tracking/driverActions';
+import { changeOperator } from '../../lib/duty-tracking/driverActions';
 import { AppText, Button, Column, ErrorNotice, SegmentedControl } from '../common';
 import { PinSheet } from '../pin/PinSheet';
 
@@ -18,7 +18,7 @@ export function TeamCard(): ReactNode {
   const coDriver = useSessionState().coDriverAccount?.user;
   const { operatorId, isMoving } = useDutyView();
   const [isAskingPin, setIsAskingPin] = useState(false);
-  const swap = useAsyncAction((driverId: string) => selectOperator(services, driverId));
+  const swap = useAsyncAction((driverId: string) => changeOperator(services, driverId));
   if (!coDriver) return null;
 
   const drivers = [user, coDriver].sort((left, right) => compareText(left.eldUsername, right.eldUsername));

@@ -10,6 +10,7 @@ import {
   type LogCalendar,
   type PendingEvent,
 } from '@dutyline/core';
+import isDeepEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters } from '../../adapters/types';
 import { SerialQueue } from '../../utils/SerialQueue';
@@ -191,6 +192,6 @@ export class DutyTracker implements ClockObserver {
       this.speedListeners.forEach((listener) => listener({ atMs: lastSampleMs, speedMph: lastSpeedMph }));
 
     const view = buildDutyView(changes.state);
-    if (JSON.stringify(view) !== JSON.stringify(this.store.getState())) this.store.setState(view);
+    if (!isDeepEqual(view, this.store.getState())) this.store.setState(view);
   }
 }

@@ -51,7 +51,7 @@ async function assertSafeToDrive(
 }
 
 /** A co-driver who selects D, PC or YM also takes the wheel. */
-export async function selectStatus(
+export async function changeStatus(
   dependencies: ActionDependencies,
   account: Account,
   selection: StatusSelection,
@@ -62,7 +62,7 @@ export async function selectStatus(
   const combination = getCombination(dutyTracker.getState().equipment);
   if (selection.status === 'D') await assertSafeToDrive(dependencies, user.id, combination);
   if (isMovingStatus(selection.status) && dutyTracker.store.getState().operatorId !== user.id)
-    await selectOperator(dependencies, user.id);
+    await changeOperator(dependencies, user.id);
 
   const { events } = await database.runTransaction((reader) =>
     readDriverLog(reader, user.id, { startMs: clock.now(), endMs: clock.now() }),
@@ -89,7 +89,7 @@ export function enterMissingLocation(
 }
 
 /** Changes the given fields of the equipment, and keeps the others. In D, what is added must be safe. */
-export async function selectEquipment(
+export async function changeEquipment(
   dependencies: ActionDependencies,
   { user }: Account,
   { vehicleId, ...load }: Pick<Equipment, 'vehicleId'> & Partial<Equipment>,
@@ -156,8 +156,8 @@ export function declineDrive({ dutyTracker }: ActionDependencies, { user }: Acco
   });
 }
 
-/** Hands the wheel to one of the two signed-in drivers (49 CFR 395 Appendix A 4.1.4(b)). */
-export async function selectOperator({ dutyTracker, session }: ActionDependencies, operatorId: string): Promise<void> {
+/** Sets `operatorId` to one of the two signed-in drivers (49 CFR 395 Appendix A 4.1.4(b)). */
+export async function changeOperator({ dutyTracker, session }: ActionDependencies, operatorId: string): Promise<void> {
   if (dutyTracker.getState().engine.isMoving)
     throw new RefusalError('vehicle_moving', 'drivers cannot swap while the vehicle is in motion');
   await session.setPreferences({ operatorId });

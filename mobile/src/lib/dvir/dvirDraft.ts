@@ -18,7 +18,7 @@ import {
 import { z } from 'zod';
 import { allowEmptyText, typedOdometerSchema } from '../../utils/typedNumbers';
 import { StoredValue } from '../database/storedValues';
-import { selectEquipment, type ActionDependencies } from '../duty-tracking/driverActions';
+import { changeEquipment, type ActionDependencies } from '../duty-tracking/driverActions';
 import { enqueuePhotos } from '../media/photos';
 import type { EnqueueDependencies } from '../records/enqueueNow';
 import { enqueueRecord } from '../records/queueRows';
@@ -124,7 +124,7 @@ export async function saveDvir(
   };
   const selectedVehicle = dutyTracker.getState().equipment.vehicle;
   if (!selectedVehicle || selectedVehicle.id === vehicleId)
-    await selectEquipment(dependencies, account, { vehicleId, trailerNumbers });
+    await changeEquipment(dependencies, account, { vehicleId, trailerNumbers });
   await dependencies.database.runTransaction(async (transaction) => {
     await enqueueRecord(transaction, {
       kind: 'dvir',

@@ -2,14 +2,14 @@ import {
   joinDetails,
   markup,
   renderDocument,
-  renderFacts,
+  renderLabeledValues,
   renderTable,
   type DocumentContext,
-  type Fact,
   type IftaReport,
+  type LabeledValue,
 } from '@dutyline/core';
-import { describeFuelTotals, describeLineName, describeLineNotes, listLineQuantityFacts } from '../ifta/lineText';
-import { listReportCaveats } from './lineText';
+import { describeFuelTotals, describeLineName, describeLineNotes, listLineQuantityValues } from '../ifta/lineText';
+import { listReportWarnings } from './lineText';
 
 export function buildIftaHtml(report: IftaReport, context: DocumentContext): string {
   const {
@@ -31,24 +31,24 @@ export function buildIftaHtml(report: IftaReport, context: DocumentContext): str
   const { jurisdictions, totalTax } = report.estimate ?? report;
   const rows = jurisdictions.map((line) => [
     describeLineName(t, line),
-    ...listLineQuantityFacts(line, context).map(([, value]) => value),
+    ...listLineQuantityValues(line, context).map(([, value]) => value),
     describeLineNotes(line, context),
     formatTax(line.taxDue),
   ]);
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     [t('company.name'), company.name],
     [t('company.dotNumber'), company.dotNumber],
     [t('ifta.taxDue'), joinDetails(formatTax(totalTax), report.estimate && t('ifta.estimated'))],
   ];
   const summaries = [
     ...report.fuelTypes.map((totals) => describeFuelTotals(totals, context)),
-    ...listReportCaveats(report, context),
+    ...listReportWarnings(report, context),
     report.filedAt ? t('ifta.filed', { time: formatter.formatFullDateTime(report.filedAt) }) : '',
   ];
 
   return renderDocument([
     markup`<h1>IFTA ${formatter.formatQuarter(report.quarter)}</h1>`,
-    renderFacts(facts),
+    renderLabeledValues(labeledValues),
     summaries.map((text) => markup`<p>${text}</p>`),
     renderTable(headers, rows),
   ]);

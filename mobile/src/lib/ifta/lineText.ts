@@ -4,11 +4,11 @@ import {
   startsMidQuarter,
   sumBy,
   type DocumentContext,
-  type Fact,
   type IftaLine,
   type IftaRate,
   type IftaReport,
   type IftaReturn,
+  type LabeledValue,
 } from '@dutyline/core';
 import type { TFunction } from 'i18next';
 
@@ -40,10 +40,10 @@ export function describeLineNotes(
   );
 }
 
-export function listLineQuantityFacts(
+export function listLineQuantityValues(
   { miles, taxableGallons, purchasedGallons, netGallons }: IftaLine,
   { t, formatter }: TextContext,
-): Fact[] {
+): LabeledValue[] {
   return [
     [t('planner.miles'), formatter.formatNumber(miles)],
     [t('ifta.taxableGallons'), taxableGallons === null ? '—' : formatter.formatNumber(taxableGallons)],
@@ -66,15 +66,15 @@ export function describeFuelTotals(
 }
 
 /** Lists what makes the total uncertain. */
-export function listReportCaveats(
+export function listReportWarnings(
   { fuelTypes, jurisdictions, estimate, estimatedMiles }: IftaReport,
   { t, formatter }: TextContext,
 ): string[] {
-  const caveats: string[] = [];
-  if (fuelTypes.some(({ mpg }) => mpg === null)) caveats.push(t('ifta.noMpg'));
-  if (estimate) caveats.push(t('ifta.estimateText'));
-  if (jurisdictions.some(({ rate }) => rate?.isProvisional)) caveats.push(t('ifta.provisionalText'));
+  const warnings: string[] = [];
+  if (fuelTypes.some(({ mpg }) => mpg === null)) warnings.push(t('ifta.noMpg'));
+  if (estimate) warnings.push(t('ifta.estimateText'));
+  if (jurisdictions.some(({ rate }) => rate?.isProvisional)) warnings.push(t('ifta.provisionalText'));
   const gpsMiles = sumBy(estimatedMiles, ({ miles }) => miles);
-  if (gpsMiles > 0) caveats.push(joinDetails(t('ifta.problems.estimatedMiles'), formatter.formatMiles(gpsMiles)));
-  return caveats;
+  if (gpsMiles > 0) warnings.push(joinDetails(t('ifta.problems.estimatedMiles'), formatter.formatMiles(gpsMiles)));
+  return warnings;
 }

@@ -35,7 +35,7 @@ export class LanguageSetting {
     });
   }
 
-  async selectLanguage(language: Language): Promise<void> {
+  async changeLanguage(language: Language): Promise<void> {
     const { account } = this.dependencies.session.store.getState();
     this.isChosenForSignIn = account === null;
     if (account) await enqueueNow(this.dependencies, 'profile', account.user.id, { language });
@@ -54,7 +54,7 @@ export class LanguageSetting {
       (await listLocalPayloads(database, user.id, 'profile')).some(({ language }) => language)
     )
       return;
-    await (isPhonePreferred ? this.selectLanguage(getLanguage(i18n)) : this.applyLanguage(user.language));
+    await (isPhonePreferred ? this.changeLanguage(getLanguage(i18n)) : this.applyLanguage(user.language));
   }
 
   private async applyLanguage(language: Language): Promise<void> {

@@ -18,7 +18,7 @@ export interface MeasuredFix extends LocationFix {
 
 /** Dates the phone's fixes, and passes them on only while the phone is with its truck. */
 export class LocationTracker {
-  private withheldFix: MeasuredFix | undefined;
+  private pendingFix: MeasuredFix | undefined;
   private readonly listeners = new Set<(fix: MeasuredFix) => void>();
 
   constructor(private readonly dependencies: LocationDependencies) {}
@@ -26,7 +26,7 @@ export class LocationTracker {
   startTracking(): void {
     const { adapters, dutyTracker, engineLink } = this.dependencies;
     adapters.location.subscribeToFixes((fix) => {
-      this.withheldFix = { ...fix, elapsedMs: adapters.clock.readElapsedMs() - this.getAgeMs(fix) };
+      this.pendingFix = { ...fix, elapsedMs: adapters.clock.readElapsedMs() - this.getAgeMs(fix) };
       this.publishFix();
     });
     dutyTracker.store.subscribe(() => this.publishFix());
@@ -47,10 +47,10 @@ export class LocationTracker {
     const { adapters, dutyTracker, engineLink } = this.dependencies;
     const { operatorStatus, isOperatingHere } = dutyTracker.store.getState();
     const isWithTruck = engineLink.store.getState().isConnected || isOperatingHere || operatorStatus === 'ON';
-    const fix = this.withheldFix;
+    const fix = this.pendingFix;
     if (!fix || !isWithTruck) return;
 
-    this.withheldFix = undefined;
+    this.pendingFix = undefined;
     const ageMs = adapters.clock.readElapsedMs() - fix.elapsedMs;
     if (ageMs > MAX_FIX_AGE_MS) return;
     void dutyTracker.observeInput({ type: 'locationFix', coordinates: fix, ageMs });

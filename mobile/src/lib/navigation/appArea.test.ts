@@ -1,4 +1,4 @@
-import { selectAppArea } from './appArea';
+import { getAppArea } from './appArea';
 
 it.each([
   [undefined, 'drive', 'auth'],
@@ -7,5 +7,5 @@ it.each([
   ['owner', 'drive', 'driver'],
   ['owner', 'manage', 'manager'],
 ])('gives role %s in mode %s the %s area', (role, ownerMode, expectedArea) => {
-  expect(selectAppArea({ role, ownerMode })).toBe(expectedArea);
+  expect(getAppArea({ role, ownerMode })).toBe(expectedArea);
 });

@@ -17,7 +17,7 @@ interface NavigationState extends Omit<SessionPreferences, 'operatorId'> {
   role: Role | undefined;
 }
 
-export function selectAppArea({ role, ownerMode, isInspecting, isLocked }: NavigationState): AppArea {
+export function getAppArea({ role, ownerMode, isInspecting, isLocked }: NavigationState): AppArea {
   if (role === undefined) return 'auth';
   if (isLocked) return 'locked';
   if (isInspecting) return 'inspection';

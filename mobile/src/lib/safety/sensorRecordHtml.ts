@@ -4,12 +4,12 @@ import {
   joinDetails,
   markup,
   parseTimeRange,
-  renderFacts,
+  renderLabeledValues,
   renderTable,
   sumBy,
   type Asset,
   type DocumentContext,
-  type Fact,
+  type LabeledValue,
   type Markup,
   type SensorKind,
   type SensorRecord,
@@ -21,15 +21,19 @@ import { buildSensorChart } from './sensorChart';
 const CHART_WIDTH = 640;
 const CHART_HEIGHT = 160;
 
-export function listSensorFacts(record: SensorRecord, kind: SensorKind, { t, formatter }: TextContext): Fact[] {
+export function listSensorValues(
+  record: SensorRecord,
+  kind: SensorKind,
+  { t, formatter }: TextContext,
+): LabeledValue[] {
   const { lowest, highest, excursions, doorOpenings, gaps } = record;
   const describePeriods = (periods: TimeRange[]): string => {
     const totalMs = sumBy(periods, (period) => getDurationMs(parseTimeRange(period)));
     return joinDetails(String(periods.length), periods.length > 0 && formatter.formatDuration(totalMs));
   };
-  const facts: Fact[] = [];
+  const labeledValues: LabeledValue[] = [];
   if (kind !== 'door' && lowest && highest) {
-    facts.push(
+    labeledValues.push(
       [
         t('sensors.lowest'),
         joinDetails(formatter.formatSensorValue(kind, lowest.value), formatter.formatDateTime(lowest.at)),
@@ -42,9 +46,9 @@ export function listSensorFacts(record: SensorRecord, kind: SensorKind, { t, for
     );
   }
   if (kind === 'door' || doorOpenings.length > 0)
-    facts.push([t('sensors.doorOpenings'), describePeriods(doorOpenings)]);
-  facts.push([t('sensors.gaps'), describePeriods(gaps)]);
-  return facts;
+    labeledValues.push([t('sensors.doorOpenings'), describePeriods(doorOpenings)]);
+  labeledValues.push([t('sensors.gaps'), describePeriods(gaps)]);
+  return labeledValues;
 }
 
 function renderChart(record: SensorRecord, kind: SensorKind, { formatter }: TextContext): Markup {
@@ -66,14 +70,14 @@ export function renderSensorRecord(
 ): Markup {
   const { t, formatter, account } = context;
   const { sensor, excursions, doorOpenings, gaps } = record;
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     [t('company.name'), account.company.name],
     [t(asset.kind === 'truck' ? 'equipment.truck' : 'trailers.number'), asset.unitNumber],
     [t('devices.types.sensor'), joinDetails(sensor.name, sensor.serial)],
     [t('sensors.readingCount'), formatter.formatNumber(record.readingCount)],
     [t('exports.from'), formatter.formatFullDateTime(record.startAt)],
     [t('exports.to'), joinDetails(formatter.formatFullDateTime(record.endAt), formatter.getTimezone(record.endAt))],
-    ...listSensorFacts(record, kind, context),
+    ...listSensorValues(record, kind, context),
   ];
   const findings = [
     ...excursions.map((excursion) => ({
@@ -95,7 +99,7 @@ export function renderSensorRecord(
     ]);
   const parts = [
     markup`<h1>${joinDetails(t('sensors.record'), t(`sensors.kinds.${kind}`))}</h1>`,
-    renderFacts(facts),
+    renderLabeledValues(labeledValues),
     record.readingCount > 0 ? renderChart(record, kind, context) : '',
     renderTable([t('edits.start'), t('edits.end'), t('status.note')], rows),
   ];

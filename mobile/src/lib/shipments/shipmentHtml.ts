@@ -4,11 +4,11 @@ import {
   listAssets,
   markup,
   renderDocument,
-  renderFacts,
+  renderLabeledValues,
   renderTable,
   type DocumentContext,
-  type Fact,
   type Fleet,
+  type LabeledValue,
   type Markup,
   type ShipmentRecord,
   type Stop,
@@ -18,12 +18,12 @@ import type { TextContext } from '../ifta/lineText';
 import { renderSensorRecord } from '../safety/sensorRecordHtml';
 import { describeStop, formatMinutes, sumDetentionMinutes } from './stopTexts';
 
-export function listShipmentFacts(
+export function listShipmentValues(
   { driverIds, vehicleIds, trailerNumbers, startAt, endAt }: ShipmentRecord,
   { drivers, vehicles }: Fleet,
   { t, formatter }: TextContext,
-): Fact[] {
-  const facts: Fact[] = [
+): LabeledValue[] {
+  const labeledValues: LabeledValue[] = [
     [
       t('roles.driver'),
       drivers
@@ -42,28 +42,29 @@ export function listShipmentFacts(
     [t('exports.from'), formatter.formatFullDateTime(startAt)],
     [t('exports.to'), formatter.formatFullDateTime(endAt)],
   ];
-  return facts.filter(([, value]) => value !== '');
+  return labeledValues.filter(([, value]) => value !== '');
 }
 
 function renderStops(stops: Stop[], { t, formatter }: TextContext): Markup {
   const columns = ['stop', 'arrived', 'departed', 'duration', 'freeTime', 'detention', 'source'] as const;
-  return renderTable(
-    columns.map((column) => t(`stops.${column}`)),
-    stops.map((stop) => [
+  const listCells = (stop: Stop): string[] => {
+    const { departedAt, restMinutes, freeMinutes, coordinates } = stop;
+    const isCustomerStop = freeMinutes !== null;
+    const restText = restMinutes > 0 && t('stops.rest', { duration: formatMinutes(restMinutes) });
+    const coordinateText = isCustomerStop && coordinates && `${coordinates.lat}, ${coordinates.lon}`;
+    return [
       describeStop(stop, t),
       formatter.formatFullDateTime(stop.arrivedAt),
-      stop.departedAt ? formatter.formatFullDateTime(stop.departedAt) : t('stops.stillThere'),
-      joinDetails(
-        formatMinutes(stop.durationMinutes),
-        stop.restMinutes > 0 && t('stops.rest', { duration: formatMinutes(stop.restMinutes) }),
-      ),
-      stop.freeMinutes === null ? '' : formatMinutes(stop.freeMinutes),
-      stop.freeMinutes === null ? '' : formatMinutes(stop.detentionMinutes),
-      joinDetails(
-        t(`stops.sources.${stop.source}`),
-        stop.freeMinutes !== null && stop.coordinates && `${stop.coordinates.lat}, ${stop.coordinates.lon}`,
-      ),
-    ]),
+      departedAt ? formatter.formatFullDateTime(departedAt) : t('stops.stillThere'),
+      joinDetails(formatMinutes(stop.durationMinutes), restText),
+      isCustomerStop ? formatMinutes(freeMinutes) : '',
+      isCustomerStop ? formatMinutes(stop.detentionMinutes) : '',
+      joinDetails(t(`stops.sources.${stop.source}`), coordinateText),
+    ];
+  };
+  return renderTable(
+    columns.map((column) => t(`stops.${column}`)),
+    stops.map(listCells),
   );
 }
 
@@ -97,16 +98,16 @@ export function buildShipmentHtml(
       ? markup`<section>${renderSensorRecord(sensorRecord, sensorRecord.kind, asset, context)}</section>`
       : [];
   });
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     [t('company.name'), company.name],
     [t('company.dotNumber'), company.dotNumber],
-    ...listShipmentFacts(record, fleet, context),
+    ...listShipmentValues(record, fleet, context),
     [t('stops.detention'), formatMinutes(sumDetentionMinutes(record.stops))],
   ];
   return renderDocument([
     markup`<section>
       <h1>${joinDetails(t('shipments.record'), record.number)}</h1>
-      ${renderFacts(facts)}${renderStops(record.stops, context)}
+      ${renderLabeledValues(labeledValues)}${renderStops(record.stops, context)}
       <p>${t('shipments.method', { timezone: formatter.getTimezone(record.endAt) })}</p>
     </section>`,
     sensorPages,

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { AUDIT_REPORT_NAMES, getFullName, type AuditReportName, type Fact } from '@dutyline/core';
+import { AUDIT_REPORT_NAMES, getFullName, type AuditReportName, type LabeledValue } from '@dutyline/core';
 import { createArchiveStream, type ArchiveFile } from '../../infrastructure/archives/createArchiveStream';
 import { createCsvStream, type CsvRow } from '../../infrastructure/csv/writeCsv';
 import { listAssetFiles } from './assetFiles';
@@ -38,13 +38,13 @@ async function* listAuditFiles(scope: AuditScope, includesPhotos: boolean): Asyn
 
 export function createAuditArchive(scope: AuditScope, includesPhotos: boolean): Readable {
   const { firstDate, lastDate, isWholeFleet, drivers, vehicles } = scope;
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     ['Period', `${firstDate} to ${lastDate}`],
     ['Drivers', isWholeFleet ? 'All' : drivers.map(getFullName).join(', ')],
     ['Trucks', isWholeFleet ? 'All' : vehicles.map(({ unitNumber }) => unitNumber).join(', ')],
     ['Photos', includesPhotos ? 'Included' : 'Left out'],
   ];
   return createArchiveStream(listAuditFiles(scope, includesPhotos), (entries) =>
-    renderArchiveIndex(scope, 'Audit archive', facts, entries),
+    renderArchiveIndex(scope, 'Audit archive', labeledValues, entries),
   );
 }

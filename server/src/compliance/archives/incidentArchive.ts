@@ -7,7 +7,7 @@ import {
   SECOND_MS,
   toTimeRange,
   toTimestamp,
-  type Fact,
+  type LabeledValue,
   type SafetyEvent,
 } from '@dutyline/core';
 import { getAccessibleDriver } from '../../accounts/users/access';
@@ -117,7 +117,7 @@ export async function createIncidentArchive(
     driverIds: event.driverId ? [event.driverId] : undefined,
     vehicleIds: [event.vehicleId],
   });
-  const facts: Fact[] = [
+  const labeledValues: LabeledValue[] = [
     ['Time', formatReportTime(scope, event.at)],
     ['Near', event.town ?? 'Unknown'],
     ['Driver', getUserName(scope, event.driverId)],
@@ -125,6 +125,6 @@ export async function createIncidentArchive(
   ];
   const title = `Incident: ${scope.context.t(`safety.types.${event.type}`)}`;
   return createArchiveStream(listIncidentFiles(scope, event), (entries) =>
-    renderArchiveIndex(scope, title, facts, entries),
+    renderArchiveIndex(scope, title, labeledValues, entries),
   );
 }

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import {
   buildEldReport,
   filterEventsForDates,
+  filterEventsWithin,
   Formatter,
   getDateRangeInterval,
   getFullName,
@@ -12,7 +13,6 @@ import {
   renderDayPages,
   renderDocument,
   renderUnidentifiedPages,
-  selectEventsWithin,
   toTimestamp,
   type Markup,
   type ReportContext,
@@ -60,7 +60,7 @@ export async function* listDriverFiles(
   const settings = getLogSettings({ user: driver, company });
   const interval = getDateRangeInterval(firstDate, lastDate, settings);
   const records = await readDriverRecords(database, driver, interval);
-  const hadLeft = !driver.active && selectEventsWithin(records.events, interval).length === 0;
+  const hadLeft = !driver.active && filterEventsWithin(records.events, interval).length === 0;
   if (hadLeft || !records.events.some(({ status }) => isDutyStatus(status))) return;
 
   const source = { ...records, ...range, driver, company, settings };

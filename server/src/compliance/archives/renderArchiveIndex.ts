@@ -1,8 +1,21 @@
-import { getFullName, markup, renderDocument, renderFacts, renderTable, toTimestamp, type Fact } from '@dutyline/core';
+import {
+  getFullName,
+  markup,
+  renderDocument,
+  renderLabeledValues,
+  renderTable,
+  toTimestamp,
+  type LabeledValue,
+} from '@dutyline/core';
 import type { ArchiveEntry } from '../../infrastructure/archives/createArchiveStream';
 import { formatReportTime, type AuditScope } from './AuditScope';
 
-export function renderArchiveIndex(scope: AuditScope, title: string, facts: Fact[], entries: ArchiveEntry[]): string {
+export function renderArchiveIndex(
+  scope: AuditScope,
+  title: string,
+  labeledValues: LabeledValue[],
+  entries: ArchiveEntry[],
+): string {
   const { company, caller, dependencies } = scope;
   const rows = entries.map(({ path, description, digest }) => [
     description,
@@ -11,12 +24,12 @@ export function renderArchiveIndex(scope: AuditScope, title: string, facts: Fact
   ]);
   return renderDocument([
     markup`<h1>${title}</h1>`,
-    renderFacts([
+    renderLabeledValues([
       ['Carrier', company.name],
       ['USDOT number', company.dotNumber],
       ['Made by', getFullName(caller.user)],
       ['Made at', formatReportTime(scope, toTimestamp(dependencies.clock.now()))],
-      ...facts,
+      ...labeledValues,
     ]),
     markup`<p>To check that no file has changed, run <code>sha256sum --check SHA256SUMS</code> in this directory.</p>`,
     renderTable(['Content', 'File', 'SHA-256'], rows),

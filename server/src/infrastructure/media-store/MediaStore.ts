@@ -101,7 +101,7 @@ export class MediaStore {
   }
 
   /** Removes the temporary files that a killed process left behind. */
-  async deleteAbandonedFiles(): Promise<void> {
+  async deleteStaleFiles(): Promise<void> {
     for (const fileName of (await readdir(this.directory)).filter((name) => name.endsWith(PARTIAL_FILE_SUFFIX))) {
       const filePath = path.join(this.directory, fileName);
       const modifiedMs = statSync(filePath, { throwIfNoEntry: false })?.mtimeMs ?? Infinity;

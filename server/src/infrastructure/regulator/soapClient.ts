@@ -60,9 +60,8 @@ async function callOperation(regulator: Regulator, operation: 'Submit' | 'Ping',
   const response = await new Promise<IncomingMessage>((resolve, reject) =>
     httpRequest.on('response', resolve).on('error', reject).end(envelope.replaceAll('\r', '&#13;')),
   );
-  const result: unknown = parser.parse(await text(response)).Envelope?.Body?.[`${operation}Response`]?.[
-    `${operation}Result`
-  ];
+  const body = parser.parse(await text(response)).Envelope?.Body;
+  const result: unknown = body?.[`${operation}Response`]?.[`${operation}Result`];
   if (!result) throw new Error(`${operation} returned status ${response.statusCode} without a result`);
   return result;
 }

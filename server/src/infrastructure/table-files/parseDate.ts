@@ -1,4 +1,4 @@
-import { addDays, dateSchema, type ImportOptions } from '@dutyline/core';
+import { addDays, areArraysEqual, dateSchema, type ImportOptions } from '@dutyline/core';
 
 export type DateOrder = NonNullable<ImportOptions['dateOrder']>;
 
@@ -36,7 +36,6 @@ export function detectDateOrder(texts: string[]): DateOrder | undefined {
   const parseAll = (order: DateOrder): string[] => [...new Set(texts)].flatMap((text) => parseDate(text, order) ?? []);
   const [monthFirstDates, dayFirstDates] = [parseAll('monthFirst'), parseAll('dayFirst')];
   if (dayFirstDates.length > monthFirstDates.length) return 'dayFirst';
-  return monthFirstDates.length > dayFirstDates.length || monthFirstDates.join() === dayFirstDates.join()
-    ? 'monthFirst'
-    : undefined;
+  if (monthFirstDates.length > dayFirstDates.length) return 'monthFirst';
+  return areArraysEqual(monthFirstDates, dayFirstDates) ? 'monthFirst' : undefined;
 }

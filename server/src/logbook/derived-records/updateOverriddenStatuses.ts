@@ -1,8 +1,8 @@
 import {
   buildTimeline,
+  filterEventsWithin,
   isDutyStatus,
   listOverriddenStatuses,
-  selectEventsWithin,
   TIMELINE_MARGIN_MS,
   type DutyEvent,
   type TimelineEvent,
@@ -25,7 +25,7 @@ export async function updateOverriddenStatuses(
   const events = await listDriverTimeline(transaction, driver.id, interval);
   const overriddenEvents = listOverriddenStatuses(events);
   const overriddenIds = overriddenEvents.map(({ id }) => id);
-  const effectiveIds = selectEventsWithin(buildTimeline(events), {
+  const effectiveIds = filterEventsWithin(buildTimeline(events), {
     ...interval,
     endMs: interval.endMs + TIMELINE_MARGIN_MS,
   }).map(({ id }) => id);

@@ -2,9 +2,9 @@ import {
   buildTimeline,
   convertPositionToReading,
   DAY_MS,
+  filterEventsWithin,
   listDistinctTexts,
   mergeById,
-  selectEventsWithin,
   toTimeRange,
   toTimestamp,
   type DutyEvent,
@@ -88,7 +88,7 @@ export async function readDriverRecords(
   interval: Interval,
 ): Promise<Required<ReportRecords>> {
   const events = await listDriverEvents(database, driver.id, interval);
-  const rangeEvents = selectEventsWithin(events, interval).filter(({ recordState }) => recordState === 'active');
+  const rangeEvents = filterEventsWithin(events, interval).filter(({ recordState }) => recordState === 'active');
   const vehicleIds = listDistinctTexts(rangeEvents.map(({ vehicleId }) => vehicleId ?? ''));
   const vehicleEvents = mergeById(
     await listVehicleEvents(database, vehicleIds, toTimeRange(interval)),

@@ -26,7 +26,7 @@ import { listDriverViolations, saveViolation } from './queries';
 /** A phone's time can be slightly ahead of the server's when it reports that it has passed a limit. */
 export const MAX_WATERMARK_LEAD_MS = 10 * SECOND_MS;
 
-const USUAL_SHIFT_AND_REST_MS = 2 * DAY_MS;
+const TYPICAL_SHIFT_AND_REST_MS = 2 * DAY_MS;
 
 /** Returns the time up to which the log is known to be complete: the watermark of the latest status's installation. */
 async function getCompleteUntil({ transaction, driver }: LogTransaction, latestStatus: TimelineEvent): Promise<string> {
@@ -81,9 +81,9 @@ async function readAffectedLog(
   const readEvents = (sinceMs: number): Promise<TimelineEvent[]> =>
     listDriverTimeline(transaction, driver.id, { startMs: sinceMs - HOS_LOOKBACK_MS, endMs: nowMs });
 
-  const events = await readEvents(changeMs - USUAL_SHIFT_AND_REST_MS);
+  const events = await readEvents(changeMs - TYPICAL_SHIFT_AND_REST_MS);
   const shiftStartMs = findShiftStartMs(events, settings, changeMs);
-  const hasEnoughHistory = changeMs - shiftStartMs <= USUAL_SHIFT_AND_REST_MS;
+  const hasEnoughHistory = changeMs - shiftStartMs <= TYPICAL_SHIFT_AND_REST_MS;
   return { sinceAt: toTimestamp(shiftStartMs), events: hasEnoughHistory ? events : await readEvents(shiftStartMs) };
 }
 

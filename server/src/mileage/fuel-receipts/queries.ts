@@ -38,7 +38,7 @@ export function isReceiptOnReturn(companyId: string, quarter: string): RawBuilde
 }
 
 /** Lists the receipts to check before filing. A duplicate repeats an earlier one's vehicle, date, jurisdiction and gallons. */
-export async function listDoubtfulReceipts(
+export async function listFlaggedReceipts(
   database: Database,
   companyId: string,
   quarter: string,

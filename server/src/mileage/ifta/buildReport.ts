@@ -15,7 +15,7 @@ import { isOnIftaDate } from '../../equipment/vehicles/iftaMembership';
 import { listVehicles } from '../../equipment/vehicles/queries';
 import type { Database } from '../../infrastructure/database/connection';
 import { requireRow } from '../../infrastructure/database/refusals';
-import { isReceiptOnReturn, listDoubtfulReceipts } from '../fuel-receipts/queries';
+import { isReceiptOnReturn, listFlaggedReceipts } from '../fuel-receipts/queries';
 import { readAdjustedMiles } from './adjustedMiles';
 import { listAdjustments } from './adjustments';
 import { listEstimatedMiles, listOdometerJumps } from './mileageWarnings';
@@ -60,12 +60,12 @@ async function readActivities(
 
 /** Builds the report from everything that is stored now, whether or not the quarter is filed. */
 async function buildCurrentReport(database: Database, companyId: string, quarter: string): Promise<IftaReport> {
-  const [{ activities, unallocatedMiles }, ownRates, adjustments, doubtfulReceipts, estimatedMiles, odometerJumps] =
+  const [{ activities, unallocatedMiles }, ownRates, adjustments, flaggedReceipts, estimatedMiles, odometerJumps] =
     await Promise.all([
       readActivities(database, companyId, quarter),
       listOwnRates(database, companyId, quarter),
       listAdjustments(database, companyId, quarter),
-      listDoubtfulReceipts(database, companyId, quarter),
+      listFlaggedReceipts(database, companyId, quarter),
       listEstimatedMiles(database, companyId, quarter),
       listOdometerJumps(database, companyId, quarter),
     ]);
@@ -80,7 +80,7 @@ async function buildCurrentReport(database: Database, companyId: string, quarter
 
   return {
     ...iftaReturn,
-    ...doubtfulReceipts,
+    ...flaggedReceipts,
     quarter,
     estimate,
     unallocatedMiles: unallocatedMiles.map((gap) => ({ ...gap, miles: Math.round(gap.miles) })),

@@ -14,7 +14,12 @@ import { completeMileage } from '../tracks/awaitMileage';
 import { isAdjustmentInQuarter } from './adjustments';
 import { buildReport } from './buildReport';
 
-async function freezeReturn(transaction: Database, companyId: string, quarter: string, nowMs: number): Promise<void> {
+async function saveReturnSnapshot(
+  transaction: Database,
+  companyId: string,
+  quarter: string,
+  nowMs: number,
+): Promise<void> {
   const { timezone } = await getCompany(transaction, companyId);
   if (getLogDate(nowMs, timezone) <= getQuarterRange(quarter).lastDate)
     throw new RefusalError('quarter_not_ended', `${quarter} has not ended`);
@@ -46,5 +51,5 @@ export async function fileReturn(dependencies: ServerDependencies, companyId: st
   await database
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute((transaction) => freezeReturn(transaction, companyId, quarter, clock.now()));
+    .execute((transaction) => saveReturnSnapshot(transaction, companyId, quarter, clock.now()));
 }

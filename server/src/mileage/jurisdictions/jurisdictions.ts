@@ -74,12 +74,12 @@ function createNearestOutlineLookup(areas: Areas): Lookup {
 
 function createLookup(): Lookup {
   const topology = readBoundaries();
-  const neighbours = feature(topology, topology.objects.canadaMexico) as Areas;
+  const foreignAreas = feature(topology, topology.objects.canadaMexico) as Areas;
   // The US outlines come first, because they are exact along both international borders.
   const findState = createPolygonLookup(feature(topology, topology.objects.us) as Areas);
-  const findNeighbour = createPolygonLookup(neighbours);
-  const findNearestCoast = createNearestOutlineLookup(neighbours);
-  return (point) => findState(point) ?? findNeighbour(point) ?? findNearestCoast(point);
+  const findForeignJurisdiction = createPolygonLookup(foreignAreas);
+  const findNearestCoast = createNearestOutlineLookup(foreignAreas);
+  return (point) => findState(point) ?? findForeignJurisdiction(point) ?? findNearestCoast(point);
 }
 
 // Built at the first call, because indexing the boundaries takes about 0.3 s.

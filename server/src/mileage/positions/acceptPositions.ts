@@ -33,6 +33,7 @@ export function createPositionAcceptor(dependencies: ServerDependencies): Positi
       isFromTracker: caller.kind === 'device' && caller.device.type !== 'eld',
     };
     const positions = uploadedPositions.filter(({ at }) => !user?.deactivatedAt || at <= user.deactivatedAt);
+    // Object.assign avoids a copy of each row, on the route with the most traffic.
     await writer.writePositions(positions.map((position) => Object.assign(position, source)));
     return { acceptedCount: positions.length, logRevision: user?.logRevision };
   };

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@dutyline/core';
 import { KeyedQueue } from '../../infrastructure/concurrency/KeyedQueue';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import { admitMisdatedPositions } from './admitMisdatedPositions';
+import { includeMisdatedPositions } from './includeMisdatedPositions';
 import { applyNewPositions, updateMileage } from './updateMileage';
 
 const REPORT_TIMEOUT_MS = 3 * SECOND_MS;
@@ -13,7 +13,7 @@ const companyQueue = new KeyedQueue();
 /** Resolves when the company's miles and trips include every stored position. For a filing or an export. */
 export function completeMileage({ database, clock }: ServerDependencies, companyId: string): Promise<void> {
   return companyQueue.runTask(companyId, async () => {
-    await admitMisdatedPositions(database, clock.now());
+    await includeMisdatedPositions(database, clock.now());
     await updateMileage(database, companyId);
   });
 }

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@dutyline/core';
 import { sql } from 'kysely';
 import { enqueueJob, type Job } from '../../infrastructure/jobs/jobQueue';
-import { admitMisdatedPositions } from './admitMisdatedPositions';
+import { includeMisdatedPositions } from './includeMisdatedPositions';
 import { updateMileage } from './updateMileage';
 
 export const MILEAGE_JOB_DELAY_MS = 5 * SECOND_MS;
@@ -17,7 +17,7 @@ export const updateMileageJob: Job<unknown> = {
         .executeTakeFirstOrThrow();
       if (!hasLock)
         return enqueueJob(lockTransaction, updateMileageJob, {}, { delayMs: MILEAGE_JOB_DELAY_MS, isUnique: true });
-      await admitMisdatedPositions(database, clock.now());
+      await includeMisdatedPositions(database, clock.now());
       await updateMileage(database);
     }),
 };

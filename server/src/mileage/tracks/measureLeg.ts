@@ -17,7 +17,7 @@ export interface OdometerBaseline extends Pick<StoredPosition, 'at' | 'isFromTra
   /** The GPS miles that were counted since this reading. The next reading scales them. */
   unscaledEntries: MileageEntry[];
   /** Those of them during which the odometer was seen to stand still, as on a ferry. */
-  standstillMiles?: number;
+  stationaryMiles?: number;
 }
 
 interface Leg {
@@ -48,13 +48,13 @@ function measureByGps(baseline: OdometerBaseline, leg: Leg): MeasuredLeg {
   const nextBaseline = { ...baseline, unscaledEntries };
   if (isRepeated) nextBaseline.repeatedAt = to.at;
   if (isRepeated && isOdometerObserved(leg))
-    nextBaseline.standstillMiles = (baseline.standstillMiles ?? 0) + sumMiles(entries);
+    nextBaseline.stationaryMiles = (baseline.stationaryMiles ?? 0) + sumMiles(entries);
   return { entries, baseline: nextBaseline };
 }
 
 /** A reading that falls, leaps, or lacks miles that were driven without it is from a replaced or faulty unit. */
 function isConsistentIncrease(baseline: OdometerBaseline, leg: Leg, odometerMiles: number): boolean {
-  const earlierMiles = sumMiles(baseline.unscaledEntries) - (baseline.standstillMiles ?? 0);
+  const earlierMiles = sumMiles(baseline.unscaledEntries) - (baseline.stationaryMiles ?? 0);
   const unobservedMiles = earlierMiles + (isOdometerObserved(leg) ? 0 : sumMiles(leg.gpsEntries));
   const minMiles = Math.max(0, unobservedMiles / 2 - DISTANCE_TOLERANCE_MILES);
   return odometerMiles >= minMiles && odometerMiles <= getMaxMiles(baseline, leg.to);

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { compareText, getLogDate, groupBy, mergeById, splitIntoChunks } from '@dutyline/core';
+import { compareText, deduplicateById, getLogDate, groupBy, splitIntoChunks } from '@dutyline/core';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { matchAny } from '../../infrastructure/database/expressions';
@@ -61,7 +61,7 @@ function foldPositions(track: Track, positions: StoredPosition[], changes: Track
     });
   }
   changes.trips.push(
-    ...mergeById([], trips).map((trip) => ({
+    ...deduplicateById(trips).map((trip) => ({
       companyId,
       vehicleId,
       driverId: trip.driverId,

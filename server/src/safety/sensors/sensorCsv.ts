@@ -26,20 +26,18 @@ function listRemarks({
   gaps,
   endAt,
 }: SensorRecord): { at: string; text: string }[] {
-  const remarks = [
-    ...(lowest ? [{ at: lowest.at, text: 'Minimum' }] : []),
-    ...(highest ? [{ at: highest.at, text: 'Maximum' }] : []),
-    ...excursions.map((excursion) => ({ at: excursion.startAt, text: `Excursion of ${formatMinutes(excursion)}` })),
-    ...doorOpenings.map((opening) => ({
-      at: opening.startAt,
-      text: `Door opened at ${opening.startAt} for ${formatMinutes(opening)}`,
-    })),
-    ...gaps.map((gap) =>
-      gap.endAt === endAt
-        ? { at: gap.startAt, text: `Gap of ${formatMinutes(gap)} follows` }
-        : { at: gap.endAt, text: `After a gap of ${formatMinutes(gap)}` },
-    ),
-  ];
+  const remarks: { at: string; text: string }[] = [];
+  if (lowest) remarks.push({ at: lowest.at, text: 'Minimum' });
+  if (highest) remarks.push({ at: highest.at, text: 'Maximum' });
+  for (const excursion of excursions)
+    remarks.push({ at: excursion.startAt, text: `Excursion of ${formatMinutes(excursion)}` });
+  for (const opening of doorOpenings)
+    remarks.push({ at: opening.startAt, text: `Door opened at ${opening.startAt} for ${formatMinutes(opening)}` });
+  for (const gap of gaps) {
+    const endsWithPeriod = gap.endAt === endAt;
+    if (endsWithPeriod) remarks.push({ at: gap.startAt, text: `Gap of ${formatMinutes(gap)} follows` });
+    else remarks.push({ at: gap.endAt, text: `After a gap of ${formatMinutes(gap)}` });
+  }
   return remarks.sort((left, right) => compareText(left.at, right.at));
 }
 

@@ -47,7 +47,7 @@ export default function PairDeviceScreen(): ReactNode {
         setCredentials(await sendMutation(deviceRoutes.pair, { body: { ...pairing, allowsMove } })),
       ),
   });
-  const selectDevice = (advertisement: Advertisement): void => {
+  const chooseDevice = (advertisement: Advertisement): void => {
     form.setValue('serial', decodeSensor(advertisement)?.serial ?? advertisement.name ?? '', { shouldValidate: true });
     form.setValue('bleId', advertisement.bleId);
   };
@@ -71,7 +71,7 @@ export default function PairDeviceScreen(): ReactNode {
         {...CODE_INPUT}
       />
       <FormTextField control={form.control} name="name" label={t('devices.name')} />
-      <DeviceScanList isMatch={type === 'sensor' ? isSensor : isOtherNamedDevice} onSelect={selectDevice} />
+      <DeviceScanList isMatch={type === 'sensor' ? isSensor : isOtherNamedDevice} onSelect={chooseDevice} />
       {moveSheet}
       {credentials && (
         <ModalSheet

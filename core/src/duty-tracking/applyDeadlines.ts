@@ -4,7 +4,7 @@ import { applyStopDeadlines } from './statusRules';
 import type { Transition } from './transition';
 
 /** Applies the deadlines that have passed, and dates each event at its deadline. */
-export function settleDeadlines(transition: Transition): void {
+export function applyDeadlines(transition: Transition): void {
   applySampleTimeout(transition);
   applyStopDeadlines(transition);
   applyEngineOutage(transition);

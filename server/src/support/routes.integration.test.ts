@@ -52,5 +52,6 @@ it('reports a request as forwarded only after the e-mail is sent', async () => {
   await server.runJobs();
 
   const forwarded = await sendRequest(server.httpClient, supportRoutes.getState, { params: received });
-  expect([received.state, forwarded.state]).toEqual(['received', 'forwarded']);
+  expect(received.state).toBe('received');
+  expect(forwarded.state).toBe('forwarded');
 });

@@ -63,10 +63,10 @@ it('returns a long log in pages that together hold every event', async () => {
   const firstPage = await driver.send(dutyLogRoutes.pullChanges, { query: { afterRevision: 0 } });
   const secondPage = await driver.send(dutyLogRoutes.pullChanges, { query: { afterRevision: firstPage.revision } });
 
-  expect([firstPage, secondPage].map(({ events, hasMore }) => [events.length, hasMore])).toEqual([
-    [1200, true],
-    [400, false],
-  ]);
+  expect(firstPage.events).toHaveLength(1200);
+  expect(firstPage.hasMore).toBe(true);
+  expect(secondPage.events).toHaveLength(400);
+  expect(secondPage.hasMore).toBe(false);
 });
 
 it("computes a driver's remaining hours for the manager", async () => {

@@ -10,7 +10,7 @@ const COLUMNS = sql`vehicle_id, at, lat, lon, speed_mph, heading, odometer, driv
  * A position that arrives dated in the future is set aside, but it can be the server's clock that is wrong. Once its
  * time has come, it counts, unless the vehicle has other positions from just after it.
  */
-export async function admitMisdatedPositions(database: Database, nowMs: number): Promise<void> {
+export async function includeMisdatedPositions(database: Database, nowMs: number): Promise<void> {
   const isDue = sql`NOT is_reviewed AND at BETWEEN ${toTimestamp(nowMs - ADMISSION_PERIOD_MS)} AND ${toTimestamp(nowMs)}`;
   const months = await sql<{
     at: string;
