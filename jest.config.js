@@ -39,7 +39,8 @@ module.exports = {
   // With an empty cache, the first screen test also compiles the app.
   testTimeout: 300_000,
   projects: [
-    buildProject('ios', ['mobile/src', 'tests/acceptance', 'tests/background', 'tests/screens']),
-    buildProject('android', ['mobile/src', 'tests/acceptance', 'tests/background']),
+    { ...buildProject('ios', ['mobile/src']), displayName: 'unit' },
+    buildProject('ios', ['tests/acceptance', 'tests/background', 'tests/screens']),
+    buildProject('android', ['mobile/src/adapters', 'mobile/src/components', 'tests/acceptance', 'tests/background']),
   ],
 };

@@ -3,8 +3,10 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { createServer, type Server } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { areArraysEqual } from '@dutyline/core';
 import type { Regulator } from '@dutyline/server/src/infrastructure/regulator/regulator';
 import { XMLBuilder, XMLParser } from 'fast-xml-parser';
+import { listFileProblems } from './listFileProblems';
 import { createTestCertificate } from './testCertificates';
 
 const SERVICE_NAMESPACE = 'http://www.fmcsa.dot.gov/schemas/FMCSA.ELD.Infrastructure';
@@ -24,11 +26,11 @@ const ELEMENT_ORDER: Record<string, string[]> = {
 
 const parser = new XMLParser({ removeNSPrefix: true, parseTagValue: false, trimValues: false, htmlEntities: true });
 
-/** FMCSA's web service on loopback. It requires the client certificate. */
+/** FMCSA's web service on loopback. It requires the client certificate, and validates each file. */
 export class RegulatorMock {
   readonly submissions: Record<string, string>[] = [];
-  /** `Unavailable` answers with HTTP 503. */
-  status: 'Valid' | 'Error' | 'Unavailable' = 'Valid';
+  /** `Error` refuses even a valid file, `Unavailable` answers with HTTP 503, and `Hanging` never answers. */
+  status: 'Valid' | 'Error' | 'Unavailable' | 'Hanging' = 'Valid';
   /** The key that decrypts the e-mails. */
   privateKey = '';
   private server: Server | undefined;
@@ -61,8 +63,23 @@ export class RegulatorMock {
   }
 
   private async handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    if (this.status === 'Hanging') return;
     const [status, body] = this.handleCall(request.headers['content-type'] ?? '', await text(request));
     response.writeHead(status, { 'content-type': 'application/soap+xml' }).end(body);
+  }
+
+  private receiveSubmission(data: Record<string, string>): object {
+    this.submissions.push(data);
+    const { OutputFilename = '', OutputFileBody = '' } = data;
+    const problems = this.status === 'Error' ? ['Invalid Date'] : listFileProblems(OutputFilename, OutputFileBody);
+    const errors = problems.map((problem) => ({ Detail: '', ErrorType: 'Error', Message: problem }));
+    const messages = errors.length > 0 ? errors : [{ Detail: '', ErrorType: 'Information', Message: 'File Received' }];
+    return {
+      ErrorCount: messages.length,
+      Errors: { ValidationError: messages },
+      Status: errors.length > 0 ? 'Error' : 'Valid',
+      SubmissionId: crypto.randomUUID(),
+    };
   }
 
   private handleCall(contentType: string, xml: string): [status: number, body: string] {
@@ -70,25 +87,12 @@ export class RegulatorMock {
     const operation = /^application\/soap\+xml;.*\/IELDSubmissionService\/(\w+)"$/.exec(contentType)?.[1] ?? '';
     const data = parser.parse(xml).Envelope?.Body?.[operation]?.data ?? {};
     if (
-      Object.keys(data).join() !== ELEMENT_ORDER[operation]?.join() ||
+      !areArraysEqual(Object.keys(data), ELEMENT_ORDER[operation] ?? []) ||
       !xml.includes(`<${operation} xmlns="${SERVICE_NAMESPACE}">`)
     )
       return [400, ''];
 
-    if (operation === 'Submit') this.submissions.push(data);
-    const message =
-      this.status === 'Error'
-        ? { Detail: 'Line 12', ErrorType: 'Error', Message: 'Invalid Date' }
-        : { Detail: '', ErrorType: 'Information', Message: 'File Received' };
-    const result =
-      operation === 'Ping'
-        ? { Status: 'Success' }
-        : {
-            ErrorCount: 1,
-            Errors: { ValidationError: message },
-            Status: this.status,
-            SubmissionId: crypto.randomUUID(),
-          };
+    const result = operation === 'Ping' ? { Status: 'Success' } : this.receiveSubmission(data);
     const body = new XMLBuilder().build({ [`${operation}Response`]: { [`${operation}Result`]: result } });
     return [
       200,

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 interface ReceivedMail {
   to: string[];
@@ -18,7 +18,10 @@ export class SmtpMock {
   readonly messages: ReceivedMail[] = [];
   private readonly smtpServer: SMTPServer;
 
-  constructor(private readonly onMail?: (mail: ReceivedMail) => void) {
+  constructor(
+    private readonly onMail?: (mail: ReceivedMail) => void,
+    options: SMTPServerOptions = {},
+  ) {
     this.smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
@@ -26,14 +29,15 @@ export class SmtpMock {
         const recipients = envelope.rcptTo.map(({ address }) => address);
         this.receiveMail(stream, recipients).then(() => acknowledge(), acknowledge);
       },
+      ...options,
     });
   }
 
   /** Returns the value for SMTP_URL. */
-  async start(): Promise<string> {
-    const server = this.smtpServer.listen(0, '127.0.0.1');
+  async start(host = '127.0.0.1'): Promise<string> {
+    const server = this.smtpServer.listen(0, host);
     await once(server, 'listening');
-    return `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`;
+    return `smtp://${host}:${(server.address() as AddressInfo).port}`;
   }
 
   stop(): void {

@@ -14,11 +14,11 @@ export interface Mailer {
 }
 
 /** TLS is required, except to a relay on the same host. */
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+export function createSmtpMailer(smtpUrl: string, from: string, timeoutMs: number = SMTP_TIMEOUT_MS): Mailer {
   const url = new URL(smtpUrl);
   url.searchParams.set('requireTLS', String(!LOOPBACK_HOSTS.includes(url.hostname)));
-  url.searchParams.set('connectionTimeout', String(SMTP_TIMEOUT_MS));
-  url.searchParams.set('socketTimeout', String(SMTP_TIMEOUT_MS));
+  url.searchParams.set('connectionTimeout', String(timeoutMs));
+  url.searchParams.set('socketTimeout', String(timeoutMs));
   const transport = createTransport(url.href, { from });
   return { from, sendMail: (message) => transport.sendMail(message), verifyConnection: () => transport.verify() };
 }

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { CYCLE_RULES } from '../schemas';
-import { buildLog } from '../testing/logBuilders';
-import { HOUR_MS, listDates } from '../time';
-import { getAvailableMs } from './clocks';
-import { buildHosLog, extendLog } from './hosLog';
-import { planTrip } from './planTrip';
-import { RULE_SETS } from './ruleSets';
-import { getHosState } from './usage';
+import { getAvailableMs } from '../../core/src/hos/clocks';
+import { buildHosLog, extendLog } from '../../core/src/hos/hosLog';
+import { planTrip } from '../../core/src/hos/planTrip';
+import { RULE_SETS } from '../../core/src/hos/ruleSets';
+import { getHosState } from '../../core/src/hos/usage';
+import { CYCLE_RULES } from '../../core/src/schemas';
+import { buildLog } from '../../core/src/testing/logBuilders';
+import { HOUR_MS, listDates } from '../../core/src/time';
 
 const REST_LENGTHS_MS = [0, 0.5, ...Array.from({ length: 34 }, (_, index) => index + 1)].map(
   (hours) => hours * HOUR_MS,
