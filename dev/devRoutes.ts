@@ -3,6 +3,8 @@ import {
   defineRoute,
   emptyObjectSchema,
   idParamsSchema,
+  idSchema,
+  messageRoutes,
   positionRoutes,
   safetyRoutes,
   tokenResponseSchema,
@@ -35,6 +37,14 @@ export const devRoutes = {
     access: 'public',
     body: safetyRoutes.report.body.pick({ vehicleId: true, type: true, lat: true, lon: true }),
     response: idParamsSchema,
+  }),
+  sendOfficeMessage: defineRoute({
+    method: 'POST',
+    path: '/dev/office-messages',
+    summary: 'Make a manager write to a driver',
+    access: 'public',
+    body: z.object({ driverId: idSchema, kind: z.enum(['text', 'load']), text: z.string() }),
+    response: messageRoutes.send.response,
   }),
   getTruckState: defineRoute({
     method: 'GET',

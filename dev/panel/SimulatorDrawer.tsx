@@ -8,6 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ClockControls } from './ClockControls';
 import type { DevPhone } from './DevPhone';
 import { DistanceControls } from './DistanceControls';
+import { OfficeControls } from './OfficeControls';
 import { PhoneControls } from './PhoneControls';
 import { SafetyControls } from './SafetyControls';
 import { TruckControls } from './TruckControls';
@@ -50,6 +51,7 @@ export function SimulatorDrawer({
               <TruckControls {...startedPhone} />
               <PhoneControls {...startedPhone} />
               <SafetyControls {...startedPhone} />
+              <OfficeControls {...startedPhone} />
               <DistanceControls {...startedPhone} />
               {children}
             </ScrollView>

@@ -1,4 +1,4 @@
-import { MANAGING_ROLES, toTimestamp } from '@dutyline/core';
+import { MANAGING_ROLES, messageRoutes, toTimestamp } from '@dutyline/core';
 import { signUserToken } from '@dutyline/server/src/accounts/credentials/tokens';
 import { requireRow } from '@dutyline/server/src/infrastructure/database/refusals';
 import type { ServerDependencies } from '@dutyline/server/src/infrastructure/dependencies/ServerDependencies';
@@ -7,6 +7,7 @@ import { findLastLinkedEvent } from '@dutyline/server/src/logbook/duty-log/event
 import type { AxiosInstance } from 'axios';
 import type { FastifyInstance } from 'fastify';
 import { createApiCaller } from '../api/testAccounts';
+import { buildMessage } from '../api/testRecords';
 import { devRoutes } from '../devRoutes';
 import { createTestDriver } from '../seed/createTestDriver';
 import { CRUISE_SPEED_MPH } from '../seed/schedule';
@@ -43,6 +44,21 @@ export function registerDevRoutes(
       engineHours: event?.engineHours ?? undefined,
     };
   });
+
+  registerRoute(app, devRoutes.sendOfficeMessage, async ({ body: { driverId, kind, text } }) => {
+    const manager = await database
+      .selectFrom('users')
+      .innerJoin('users as drivers', 'drivers.companyId', 'users.companyId')
+      .selectAll('users')
+      .where('drivers.id', '=', driverId)
+      .where('users.role', '=', 'manager')
+      .where('users.accessLevel', '=', 'full')
+      .executeTakeFirst();
+    const token = signUserToken(dependencies, requireRow(manager, `a manager of driver ${driverId}`));
+    const message = { ...buildMessage(driverId, text, toTimestamp(clock.now())), kind };
+    return createApiCaller(httpClient, token).send(messageRoutes.send, { body: { messages: [message] } });
+  });
+
   registerRoute(app, devRoutes.postCameraEvent, async ({ body }) => {
     const manager = await database
       .selectFrom('users')

@@ -124,6 +124,22 @@ it("refuses a suspended company's tokens", async () => {
   await expect(readSnapshot(manager)).rejects.toMatchObject({ code: 'company_suspended' });
 });
 
+it("refuses a suspended company's devices", async () => {
+  const tracker = await pairDevice(manager, vehicle.id, { type: 'tracker', serial: 'GPS-1' });
+
+  await updateCompany(server.database, manager.user.companyId, { isSuspended: true });
+
+  await expect(postPositions(tracker, buildDrive(vehicle.id, ILLINOIS, 1))).rejects.toMatchObject({
+    code: 'company_suspended',
+  });
+});
+
+it("refuses a deactivated driver's reads", async () => {
+  await setActive(manager, driver, false);
+
+  await expect(readSnapshot(driver)).rejects.toMatchObject({ code: 'account_deactivated' });
+});
+
 describe('recovery', () => {
   const issueCode = () => manager.send(companyRoutes.issueResetCode, { params: driver.user, body: {} });
 

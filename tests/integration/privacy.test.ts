@@ -1,7 +1,7 @@
 import { positionRoutes, snapshotRoute, tripRoutes } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildDutyEvent } from '../../core/src/testing/logBuilders';
-import { pairDevice } from '../../dev/api/testAccounts';
+import { addUser, pairDevice } from '../../dev/api/testAccounts';
 import { buildDriverEvent, uploadEvents } from '../support/eventUploads';
 import { buildDrive, postPositions } from '../support/positions';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -29,8 +29,8 @@ const buildTripHome = () =>
   buildDrive(vehicle.id, { ...HOME, lat: 39 }, 9, { startAt: getTestTime(-200), odometer: null });
 const readMapPosition = async () => (await manager.send(positionRoutes.listLatest, {})).vehicles[0].position;
 const listTrips = async () => (await manager.send(tripRoutes.list, { query: QUARTER })).items;
-const exportPositions = (precision?) =>
-  manager.send(positionRoutes.export, { params: vehicle, query: { ...QUARTER, precision } });
+const exportPositions = (precision?, caller = manager) =>
+  caller.send(positionRoutes.export, { params: vehicle, query: { ...QUARTER, precision } });
 
 describe("a tracker's trip home, whose PC event arrives after its positions", () => {
   const driveAway = () =>
@@ -79,6 +79,12 @@ describe("a tracker's trip home, whose PC event arrives after its positions", ()
 
   it('is precise in an export that asks for it', async () => {
     expect(await exportPositions('full')).toContain(String(HOME.lat));
+  });
+
+  it('cannot be exported precisely with read-only access', async () => {
+    const reader = await addUser(manager, 'manager', { accessLevel: 'readOnly' });
+
+    await expect(exportPositions('full', reader)).rejects.toMatchObject({ code: 'limited_access' });
   });
 
   it('tells the driver of such an export', async () => {

@@ -167,6 +167,19 @@ describe('split sleeper berth', () => {
     expect(remainingMs).toMatchObject({ drive: 7 * HOUR_MS, window: 10 * HOUR_MS });
   });
 
+  it('does not pair 6:59 in the sleeper berth', () => {
+    const { remainingMs } = evaluateHos(
+      buildLog([
+        ['D', 420],
+        ['SB', 419],
+        ['D', 240],
+        ['OFF', 181],
+      ]),
+    );
+
+    expect(remainingMs.drive).toBe(0);
+  });
+
   it('does not pair periods that total under 10 hours', () => {
     expect(
       evaluateHos(

@@ -97,17 +97,16 @@ describe('the 16-hour exception', () => {
     });
   });
 
-  it('is refused a second time within 7 days', () => {
-    expect(
-      findRefusal(
-        [
-          ['ON', 600],
-          ['OFF', 840],
-          ['ON', 60],
-        ],
-        [firstClaim],
-      ),
-    ).toBe('exception_used_this_week');
+  it.each([
+    [6, 'exception_used_this_week'],
+    [7, undefined],
+  ])('%i days after a claim has the refusal %s', (dayCount, expectedRefusal) => {
+    const workdays = Array(dayCount).fill([
+      ['ON', 480],
+      ['OFF', 960],
+    ]);
+
+    expect(findRefusal([...workdays.flat(), ['ON', 60]], [firstClaim])).toBe(expectedRefusal);
   });
 
   it('is allowed again after a restart', () => {

@@ -97,3 +97,17 @@ it('computes each fuel type apart', () => {
 
   expect(fuelTypes.map(({ mpg }) => mpg)).toEqual([6, 9]);
 });
+
+it('applies a rate from its first day', () => {
+  const activities = [buildActivity('OH', { miles: 600, gallons: 100 }, '2026-07-01')];
+
+  const { jurisdictions } = computeIftaReturn(activities, [buildRate('OH', 0.47)]);
+
+  expect(jurisdictions).toMatchObject([{ rate: { ratePerGallon: 0.47 } }]);
+});
+
+it('counts miles without a jurisdiction toward the MPG', () => {
+  const activities = [buildActivity('OH', { miles: 500, gallons: 100 }), buildActivity(null, { miles: 100 })];
+
+  expect(computeIftaReturn(activities, []).mpg).toBe(6);
+});

@@ -11,9 +11,11 @@ import { DUTY_STATUSES, RefusalError } from '../schemas';
 import {
   applyEdit,
   applyPlan,
+  buildPlannedChange,
   buildShift,
   EDIT_TIME_AT,
   formatTimeline,
+  planMinuteEdit,
   TEST_PERIOD_ID,
   TEST_TIMEZONE,
 } from '../testing/editBuilders';
@@ -21,6 +23,7 @@ import { buildDutyEvent, getMinuteTimestamp } from '../testing/logBuilders';
 import { getDayInterval } from '../time';
 import { listEditHistory } from './editHistory';
 import { planDriveAddition } from './planDriveTransfer';
+import { assertChangeValid } from './validateChange';
 
 const addCertification = (events, date) => [
   ...events,
@@ -40,6 +43,14 @@ describe('an edit', () => {
 
   it('moves the next status when an event ends sooner', () => {
     expect(formatTimeline(applyEdit(events, events[2], 'ON', 180, 200))).toBe('ON@0 D@60 ON@180 OFF@200');
+  });
+
+  it('cannot replace an event outside its range', () => {
+    const change = buildPlannedChange(events, planMinuteEdit(events, null, 'SB', 300, 400));
+
+    expect(() => assertChangeValid(events, { ...change, replacedEventIds: [events[0].id] }, EDIT_TIME_AT)).toThrow(
+      'replacedEventIds must be among expectedEventIds',
+    );
   });
 
   it('keeps the original as inactive_changed', () => {
@@ -105,8 +116,15 @@ describe('automatic driving', () => {
     expect(formatTimeline(applyEdit(extended, null, 'ON', 180, 200))).toBe('ON@0 D@40 D@60 ON@180 ON@200 OFF@240');
   });
 
-  it('cannot be overlapped by a claimed drive', () => {
-    const points = [150, 200].map((minute) => ({ startAt: getMinuteTimestamp(minute), lat: null, lon: null }));
+  it.each([
+    [150, 200],
+    [30, 200],
+  ])('cannot be overlapped by a claimed drive from minute %i to %i', (startMinute, endMinute) => {
+    const points = [startMinute, endMinute].map((minute) => ({
+      startAt: getMinuteTimestamp(minute),
+      lat: null,
+      lon: null,
+    }));
     const drive = { id: crypto.randomUUID(), startAt: points[0].startAt, endAt: points[1].startAt, points };
 
     expect(() => applyPlan(events, planDriveAddition(events, drive, null, 'Mine'), drive)).toThrow(protectedError);
