@@ -31,7 +31,7 @@ export function recordSchedule(log: SeedLog, profile: DriverProfile, schedule: S
       elapsedEngineHours: (odometer - powerUpOdometer) / LIFETIME_AVERAGE_MPH,
       isVinFromEngine: true,
       trailerNumbers: profile.trailerNumbers,
-      shippingDocument: `BOL ${7720 + shiftCount}`,
+      shippingDocument: `BOL ${log.context.vehicle?.unitNumber}-${720 + shiftCount}`,
       ...fields,
     });
   };

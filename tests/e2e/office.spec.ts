@@ -43,7 +43,7 @@ test('a manager shares the record of a 4-hour wait in four taps', async ({ openA
   await manager.openTab('More');
   await manager.pressControls('Shipments', /^BOL 5512/);
   const download = manager.page.waitForEvent('download');
-  await manager.pressControl('Share PDF');
+  await manager.pressControl('Share as PDF');
 
   await manager.page.setContent(await readFile(await (await download).path(), 'utf8'));
   await expect(manager.page.locator('body')).toContainText(/Detention:?\s*2:00/);

@@ -5,6 +5,7 @@ export function convertReceiptToDocument(
   { id, vehicleId, date, seller, jurisdiction, photoKey, deleted }: FuelReceipt,
   driverId: string | null,
 ): SupportingDocument {
+  const isStateInSeller = seller.endsWith(` ${jurisdiction}`);
   return {
     id,
     driverId,
@@ -15,7 +16,7 @@ export function convertReceiptToDocument(
     location: null,
     isTranscribed: true,
     shippingDocument: '',
-    note: joinDetails(seller, jurisdiction),
+    note: isStateInSeller ? seller : joinDetails(seller, jurisdiction),
     photoKeys: photoKey ? [photoKey] : [],
     isWithdrawn: deleted,
   };

@@ -33,15 +33,15 @@ function ScreenHeader({ title, subtitle, isTab, headerAction }: ScreenHeaderProp
   const { t } = useTranslation();
   const closePage = useClosePage();
   return (
-    <Row gap="xs" style={[styles.header, !isTab && styles.headerWithBack]}>
+    <Row wraps={isTab} gap="xs" style={[styles.header, !isTab && styles.headerWithBack]}>
       {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={closePage} />}
-      <Column grows>
+      <Column grows={!isTab} style={isTab && styles.tabTitle}>
         <AppText role="heading" variant={isTab ? 'title' : 'heading'}>
           {title}
         </AppText>
         {Boolean(subtitle) && <AppText variant="detail">{subtitle}</AppText>}
       </Column>
-      {headerAction}
+      {headerAction && <Row>{headerAction}</Row>}
     </Row>
   );
 }
@@ -85,6 +85,8 @@ export function ScreenLayout({
 }
 
 const styles = StyleSheet.create({
+  // It keeps its own width, so that with large text the actions move below it.
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   limitedWidth: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
   header: { minHeight: 60, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },

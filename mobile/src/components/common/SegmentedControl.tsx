@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLOR, CORNER, SPACING } from '../../constants/theme';
+import { COLOR, CORNER, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import type { Option } from '../../utils/Option';
 import { AppText } from './AppText';
 import { CARD_SURFACE } from './Card';
@@ -40,7 +40,7 @@ export function SegmentedControl<const Value>({ options, value, onChange }: Segm
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: CORNER.pill },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: TOUCH_TARGET / 2 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CORNER, SPACING } from '../../constants/theme';
 import { useEnglishContext } from '../../hooks/useInspection';
+import { useIsWide } from '../../hooks/useLayout';
 import { Row } from '../common';
 import { DutyGrid } from '../grid/DutyGrid';
 import { EventTable } from './EventTable';
@@ -17,10 +18,14 @@ import { PaperText } from './PaperText';
 
 /** About two lines of one column. */
 const MAX_COLUMN_TEXT_LENGTH = 30;
+const NARROW_SCREEN_WIDTHS = { short: '30%', long: '100%' } as const;
+/** Six columns leave room for the grid on a cab tablet. */
+const WIDE_SCREEN_WIDTHS = { short: '15%', long: '30%' } as const;
 
 export function OfficerDayView({ report, date }: { report: EldReport; date: string }): ReactNode {
   const context = { ...useEnglishContext(), report };
   const day = buildReportDay(report, date);
+  const widths = useIsWide() ? WIDE_SCREEN_WIDTHS : NARROW_SCREEN_WIDTHS;
 
   return (
     <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
@@ -29,7 +34,7 @@ export function OfficerDayView({ report, date }: { report: EldReport; date: stri
           <View
             key={label}
             accessible
-            style={[styles.headerValue, value.length > MAX_COLUMN_TEXT_LENGTH && styles.wideHeaderValue]}
+            style={{ flexGrow: 1, flexBasis: value.length > MAX_COLUMN_TEXT_LENGTH ? widths.long : widths.short }}
           >
             <PaperText variant="axis" isSecondary>
               {label}
@@ -52,7 +57,5 @@ export function OfficerDayView({ report, date }: { report: EldReport; date: stri
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingBottom: SPACING.md },
-  headerValue: { flexBasis: '30%', flexGrow: 1 },
-  wideHeaderValue: { flexBasis: '100%' },
   grid: { padding: SPACING.sm, borderWidth: 1, borderColor: PAPER_COLOR.border, borderRadius: CORNER.control },
 });
