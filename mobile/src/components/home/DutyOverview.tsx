@@ -104,8 +104,8 @@ export function DutyOverview({ log }: { log: DriverLog }): ReactNode {
         <UnassignedDrivePrompt events={log.events} />
         {log.hasHistory && user.shortHaul && canUseShortHaul && <ShortHaulCard shortHaul={user.shortHaul} />}
         {!isWide && clocks}
-        {log.hasHistory && <TaskList events={log.events} />}
         {!isWide && <InspectionButton />}
+        {log.hasHistory && <TaskList events={log.events} />}
         <DropAndHookButton />
         {hasRuleChoices && (
           <Button
