@@ -18,7 +18,10 @@ export default defineConfig({
       {
         test: {
           name: 'integration',
-          include: [SERVER_INTEGRATION_TESTS, 'tests/{api,boundaries,contract,integration,simulation,upgrade}/**/*.test.ts'],
+          include: [
+            SERVER_INTEGRATION_TESTS,
+            'tests/{api,boundaries,contract,integration,simulation,upgrade}/**/*.test.ts',
+          ],
           isolate: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -1,4 +1,11 @@
-import { FINDING_KINDS, type Finding, type FindingFilter, type ManagerAlerts } from '@dutyline/core';
+import {
+  FINDING_KINDS,
+  PAGE_SIZE,
+  type Finding,
+  type FindingFilter,
+  type FindingKind,
+  type ManagerAlerts,
+} from '@dutyline/core';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
@@ -19,8 +26,22 @@ export function listFindings(
         sql<boolean>`driver_id IN (SELECT id FROM users WHERE company_id = ${filter.companyId} AND coalesce(terminal_id, company_id) = ${terminalId})`,
       ),
     );
-  const orderedQuery = filter.state === 'open' ? query.orderBy(URGENCY).orderBy('at') : query.orderBy('at', 'desc');
-  return readPage(orderedQuery.orderBy('id'), offset);
+  const isOpen = filter.state === 'open';
+  const direction = isOpen ? 'asc' : 'desc';
+  // The index is ordered within a kind, so this reads only the rows that can reach the page.
+  const firstRowsOfKind = query
+    .where('kind', '=', sql<FindingKind>`listed_kind`)
+    .orderBy('at', direction)
+    .orderBy('id', direction)
+    .limit(offset + PAGE_SIZE + 1);
+  const orderedQuery = database
+    .selectFrom(sql`unnest(${FINDING_KINDS}::text[])`.as('listedKind'))
+    .crossJoinLateral(firstRowsOfKind.as('findings'))
+    .selectAll('findings')
+    .$if(isOpen, (findings) => findings.orderBy(URGENCY))
+    .orderBy('at', direction)
+    .orderBy('id', direction);
+  return readPage(orderedQuery, offset);
 }
 
 export function countFindingsByKind(database: Database, companyId: string): Promise<ManagerAlerts['findingCounts']> {

@@ -19,7 +19,7 @@ CREATE TABLE findings (
   reminded_at timestamptz,
   UNIQUE (subject_id, kind, key)
 );
-CREATE INDEX ON findings (company_id, state, kind, date);
+CREATE INDEX ON findings (company_id, state, kind, at, id);
 CREATE INDEX ON findings (driver_id, state);
 CREATE CONSTRAINT TRIGGER alerts_changed AFTER INSERT OR UPDATE OF state ON findings INITIALLY DEFERRED
   FOR EACH ROW EXECUTE FUNCTION record_fleet_change('alerts', 'company_id', 'managers');
