@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { addDriver } from '../../dev/api/testAccounts';
 import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import { listFailedRows, retryFailedRow } from '../../mobile/src/lib/records/queueRows';
+import { recordRequests } from '../support/phoneActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -36,6 +37,19 @@ describe('upload', () => {
 
     expect(await listSyncStates()).toEqual(['synced', 'synced', 'synced']);
     expect(await listServerStatuses()).toEqual(['ON', 'SB', 'OFF']);
+  });
+
+  it('keeps its backoff when signals arrive but responses do not', async () => {
+    phone.handleRequest = () => Promise.reject(new Error('reset'));
+    await phone.changeStatus('ON');
+    phone.pushGateway.emitChange();
+    await phone.waitUntilIdle();
+    const requests = recordRequests(phone);
+
+    phone.pushGateway.emitChange();
+    await phone.waitUntilIdle();
+
+    expect(requests).toEqual([]);
   });
 
   it.each([200, 401, 403, 502])(

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@dutyline/core';
+import { MINUTE_MS, SECOND_MS } from '@dutyline/core';
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters } from '../../adapters/types';
 import { ConnectionError, describeFailure, type Failure } from '../../api/errors';
@@ -15,6 +15,8 @@ import type { UploadDependencies } from './uploadBatch';
 
 /** The fallback for a change that no signal announced. */
 const POLL_INTERVAL_MS = 30 * MINUTE_MS;
+/** An upload whose response is lost causes a signal too, so retrying at every signal would loop. */
+const MIN_SIGNAL_RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 interface SyncStatus {
   /** False without a network, and after a request that did not reach the server. */
@@ -39,6 +41,7 @@ export class SyncEngine {
   private readonly uploads: { queue: QueueName; uploader: QueueUploader; task: RetryingTask }[];
   private readonly pullTask: RetryingTask;
   private readonly failureByTask = new Map<string, Failure>();
+  private lastSignalRetryMs = -Infinity;
 
   constructor(private readonly dependencies: SyncDependencies) {
     const uploadDependencies = { ...dependencies, requestPull: () => void this.pullTask.requestRun() };
@@ -96,7 +99,11 @@ export class SyncEngine {
 
   /** A signal also proves that the server can be reached again, so the uploads need not wait for their backoff. */
   private handleChangeSignal(): Promise<void> {
-    return this.store.getState().isOnline ? this.pullTask.requestRun() : this.syncNow();
+    const elapsedMs = this.dependencies.adapters.clock.readElapsedMs();
+    const hasRetriedRecently = elapsedMs - this.lastSignalRetryMs < MIN_SIGNAL_RETRY_INTERVAL_MS;
+    if (this.store.getState().isOnline || hasRetriedRecently) return this.pullTask.requestRun();
+    this.lastSignalRetryMs = elapsedMs;
+    return this.syncNow();
   }
 
   private createTask(description: string, operation: () => Promise<void>, intervalMs?: number): RetryingTask {
