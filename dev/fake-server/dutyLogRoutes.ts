@@ -44,11 +44,11 @@ function summarizeDriver(store: FakeStore, driver: User): DriverSummary {
 }
 
 function buildViolationFinding(store: FakeStore, violation: Violation): Finding {
-  const { id, driverId, rule, state, startedAt } = violation;
+  const { driverId, rule, state, startedAt } = violation;
   const settings = getDriverSettings(store, getRow(store.users, driverId));
   const hosLog = buildHosLog(buildHosInput(listDriverRows(store.events, driverId), settings, store.clock.now()));
   return {
-    id,
+    id: crypto.randomUUID(),
     kind: 'violation',
     driverId,
     vehicleId: null,
