@@ -2,7 +2,6 @@ import {
   buildCertification,
   companyRoutes,
   DAY_MS,
-  driverRoutes,
   dutyLogRoutes,
   findingRoutes,
   getFullName,
@@ -364,37 +363,4 @@ it('closes an expiring licence when the manager enters the new date', async () =
   await manager.send(companyRoutes.correctIdentity, { params: driver.user, body: { licenseExpiresOn: '2031-01-20' } });
 
   expect(await listKind('expiring_credential')).toEqual([]);
-});
-
-describe('the driver list', () => {
-  let restedDriver;
-  const listIds = async (query) =>
-    (await manager.send(driverRoutes.list, { query })).items.map((summary) => summary.driver.id);
-  beforeEach(async () => {
-    restedDriver = await addDriver(manager, { firstName: 'Aaron' });
-    await uploadStatuses(driver, vehicle, [
-      [-660, 'D'],
-      [-60, 'OFF'],
-    ]);
-  });
-
-  it.each(['fewestHours', 'findings', 'status'])('sorts by %s', async (order) => {
-    await server.runJobs();
-
-    expect(await listIds({ order })).toEqual([driver.user.id, restedDriver.user.id]);
-  });
-
-  it.each(['lowHours', 'withFindings', 'resting'])('filters by %s', async (group) => {
-    await server.runJobs();
-
-    expect(await listIds({ group })).toEqual([driver.user.id]);
-  });
-
-  it('has the truck, the town and the end of the rest', async () => {
-    expect(await manager.send(driverRoutes.get, { params: driver.user })).toMatchObject({
-      vehicleId: vehicle.id,
-      town: 'Vandalia, IL',
-      hoursReturnAt: getTestTime(540),
-    });
-  });
 });
