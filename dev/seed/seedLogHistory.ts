@@ -91,7 +91,8 @@ export async function seedProposal(seeded: SeededDriver, outcome: 'pending' | 'r
 
 export async function seedDriverEdit(seeded: SeededDriver): Promise<void> {
   const { driver, log, nowMs } = seeded;
-  const [id, recordedAt] = [crypto.randomUUID(), toTimestamp(nowMs)];
+  const id = crypto.randomUUID();
+  const recordedAt = toTimestamp(nowMs);
   const plan = planEdit(
     log.events,
     buildMealIntent(seeded, { status: 'SB', note: 'Обед, потом сон', annotation: 'Выбрал не тот статус' }),

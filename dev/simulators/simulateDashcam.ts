@@ -13,7 +13,8 @@ export async function simulateDashcam(
     type: 'dashcam',
     serial: `CAM-${report.vehicleId.slice(0, 6)}`,
   });
-  const [id, clipKey] = [crypto.randomUUID(), crypto.randomUUID()];
+  const id = crypto.randomUUID();
+  const clipKey = crypto.randomUUID();
   await camera.send(safetyRoutes.report, { body: { ...report, id, clipKey } });
   await camera.send(mediaRoutes.upload, {
     query: { key: clipKey },

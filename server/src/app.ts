@@ -57,7 +57,7 @@ const JSON_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 
 /** Ends a request on which no byte has moved. */
 const IDLE_TIMEOUT_MS = MINUTE_MS;
-/** Ends an upload that only trickles. The app gives up after the same time. */
+/** Ends an upload that is too slow. The app's own timeout is the same. */
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 const FEATURES: ((app: FastifyInstance, dependencies: ServerDependencies) => void | Promise<void>)[] = [

@@ -1,6 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { appVersionSchema, LANGUAGES } from '@dutyline/core';
+import { appVersionSchema, isDefined, LANGUAGES } from '@dutyline/core';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -99,15 +99,19 @@ const environmentSchema = z
 /** The value of each `_FILE` variable is the file's text. */
 export type Config = z.infer<typeof environmentSchema> & { regulator?: z.infer<typeof regulatorSchema> };
 
+function describeMissingValue({ input }: { input?: unknown }): string | undefined {
+  return input === undefined ? 'must be set' : undefined;
+}
+
 /** Validates `environment`, or throws an error with one line per invalid variable. An empty variable is unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const hasRegulator = Object.keys(regulatorSchema.shape).some((name) => name in variables);
-  const { data, error } = z
-    .tuple([environmentSchema, regulatorSchema.optional()])
-    .safeParse([variables, hasRegulator ? variables : undefined], {
-      error: ({ input }) => (input === undefined ? 'must be set' : undefined),
-    });
-  if (error) throw new Error(error.issues.map((issue) => `${String(issue.path[1])}: ${issue.message}`).join('\n'));
-  return { ...data[0], regulator: data[1] };
+  const base = environmentSchema.safeParse(variables, { error: describeMissingValue });
+  const regulator = regulatorSchema
+    .optional()
+    .safeParse(hasRegulator ? variables : undefined, { error: describeMissingValue });
+  if (base.success && regulator.success) return { ...base.data, regulator: regulator.data };
+  const issues = [base.error, regulator.error].filter(isDefined).flatMap((error) => error.issues);
+  throw new Error(issues.map(({ path: [name], message }) => `${String(name)}: ${message}`).join('\n'));
 }

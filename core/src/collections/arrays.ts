@@ -60,3 +60,8 @@ export function setMembership<Item>(items: Item[], item: Item, isMember: boolean
 export function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index] as Item, item]);
 }
+
+/** A predicate for `filter` that removes null and undefined. */
+export function isDefined<Value>(value: Value): value is NonNullable<Value> {
+  return value !== null && value !== undefined;
+}

@@ -1,7 +1,7 @@
-import { sumBy } from '../collections';
+import { isDefined, sumBy } from '../collections';
 import { buildTimeline, filterEventsWithin, findStatusAt } from '../duty-log';
 import { formatEventTown, getCoordinates, getDistanceMiles, MAX_TRUCK_SPEED_MPH, type Coordinates } from '../geo';
-import { isMovingStatus, type DutyEvent } from '../schemas';
+import { isMovingStatus, isOffOrSleeper, type DutyEvent } from '../schemas';
 import { getOverlapMs, HOUR_MS, toTimestamp, type Interval } from '../time';
 import { buildDriverFinding } from './buildDriverFinding';
 import type { DriverReview, FindingDraft } from './types';
@@ -17,10 +17,8 @@ function findContradictingEvent(
   location: Coordinates,
   interval: Interval,
 ): DutyEvent | undefined {
-  const nearbyEvents = [
-    findStatusAt(buildTimeline(events), toTimestamp(interval.startMs)) ?? [],
-    filterEventsWithin(events, interval),
-  ].flat();
+  const openingEvent = findStatusAt(buildTimeline(events), toTimestamp(interval.startMs));
+  const nearbyEvents = [openingEvent, ...filterEventsWithin(events, interval)].filter(isDefined);
   // A resting co-driver travels too.
   if (nearbyEvents.some(({ coDriverId }) => coDriverId !== null)) return undefined;
   return nearbyEvents.find((event) => {
@@ -45,7 +43,7 @@ export function listDocumentFindings(review: DriverReview): FindingDraft[] {
     const hasSyncedSince = (review.driver.lastSyncedAt ?? '') >= toTimestamp(interval.endMs);
     if (!entries[0] || !hasSyncedSince) return [];
 
-    const wasOffDuty = entries.every(({ status }) => status === 'OFF' || status === 'SB');
+    const wasOffDuty = entries.every(({ status }) => isOffOrSleeper(status));
     const loggedEvent = wasOffDuty ? entries[0].event : location && findContradictingEvent(review, location, interval);
     if (!loggedEvent) return [];
     return buildDriverFinding(

@@ -1,6 +1,6 @@
 import { buildHosInput, buildTimeline, isOwnEvent, listLogEntries, listShifts } from '../duty-log';
 import { buildHosLog, RULE_SETS } from '../hos';
-import type { FindingKind } from '../schemas';
+import { isOffOrSleeper, type FindingKind } from '../schemas';
 import { getRulesAt } from '../settings';
 import { getLogDayAt } from '../time';
 import { listCredentialFindings } from './credentials';
@@ -38,7 +38,7 @@ export function listDriverFindings(records: DriverRecords): FindingDraft[] {
   const { events, settings, completeUntilMs, nowMs } = records;
   const timeline = buildTimeline(events);
   const lastStatus = timeline.at(-1)?.status;
-  const knownUntilMs = lastStatus === 'OFF' || lastStatus === 'SB' ? nowMs : Math.min(nowMs, completeUntilMs);
+  const knownUntilMs = isOffOrSleeper(lastStatus) ? nowMs : Math.min(nowMs, completeUntilMs);
   const entries = listLogEntries(timeline, { startMs: 0, endMs: Infinity }, knownUntilMs).filter(({ event }) =>
     isOwnEvent(event),
   );

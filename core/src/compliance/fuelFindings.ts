@@ -1,6 +1,6 @@
 import { buildTimeline, filterStatusesInRange, isAutomaticDriving, type TimelineEvent } from '../duty-log';
 import { formatEventTown } from '../geo';
-import type { DutyEvent, FuelReceipt } from '../schemas';
+import { isOffOrSleeper, type DutyEvent, type FuelReceipt } from '../schemas';
 import {
   getDayInterval,
   getDayStartMs,
@@ -46,9 +46,7 @@ export function findFuelMismatch(
   if (driverStatuses.length === 0 || (driver.lastSyncedAt ?? '') < range.endAt) return undefined;
 
   const identifiedEntries = truckEntries.filter(({ event }) => event.driverId !== null);
-  const wasOffDuty = [...driverStatuses, ...identifiedEntries].every(
-    ({ status }) => status === 'OFF' || status === 'SB',
-  );
+  const wasOffDuty = [...driverStatuses, ...identifiedEntries].every(({ status }) => isOffOrSleeper(status));
   // Driving that was logged by hand has no hourly locations.
   const isRouteKnown =
     lastEvent !== undefined &&

@@ -45,7 +45,7 @@ function listShiftFindings(review: DriverReview, shift: Shift): FindingDraft[] {
   return findings;
 }
 
-/** Each truck that a shift drove needs the inspections that the company required at its start. A co-driver's count. */
+/** Each truck that a shift drove needs the inspections that the company required at its start. Those of a co-driver count too. */
 export function listInspectionFindings(review: DriverReview): FindingDraft[] {
   return listShifts(review.events, review.settings, review.knownUntilMs).flatMap((shift) =>
     listShiftFindings(review, shift),

@@ -1,7 +1,7 @@
 import { groupBy, listAdjacentPairs, sumBy } from '../collections';
 import { filterEventsWithin, type LogEntry } from '../duty-log';
 import { getCoordinates, getDistanceMiles, isPlausibleDistance } from '../geo';
-import { getAvailableMs, getRemainingMs, getUsageAt } from '../hos';
+import { getAvailableWithBreaksMs, getRemainingMs, getUsageAt } from '../hos';
 import { isMovingStatus, isRestStatus, type DutyEvent } from '../schemas';
 import { getValuesAt } from '../settings';
 import { getDurationMs, getLogDate, getOverlapMs, HOUR_MS, MINUTE_MS, parseTimeRange, toTimeRange } from '../time';
@@ -76,9 +76,7 @@ function followsExhaustedHours({ entries, hosLog }: DriverReview, trip: LogEntry
   const lastDuty = entries.findLast(({ status, endMs }) => !isRestStatus(status) && endMs <= trip.startMs);
   if (!lastDuty || trip.startMs - lastDuty.endMs > MAX_DELAY_AFTER_DUTY_MS) return false;
   const usage = getUsageAt(hosLog, lastDuty.endMs);
-  return (
-    !usage.rules.isSuspended && getAvailableMs({ ...getRemainingMs(usage), break: undefined }) <= EXHAUSTED_CLOCK_MS
-  );
+  return !usage.rules.isSuspended && getAvailableWithBreaksMs(getRemainingMs(usage)) <= EXHAUSTED_CLOCK_MS;
 }
 
 export function listPersonalConveyanceFindings(review: DriverReview): FindingDraft[] {

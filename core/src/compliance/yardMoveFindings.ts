@@ -13,14 +13,16 @@ const MIN_MEASURED_MILES = 3;
 function getConfirmedSpeedMph({ yardMovePositions }: DriverReview, move: LogEntry): number {
   const { startAt, endAt } = toTimeRange(move);
   const speedsMph = yardMovePositions.filter(({ at }) => startAt <= at && at < endAt).map(({ speedMph }) => speedMph);
-  return speedsMph.sort((left, right) => right - left)[1] ?? 0;
+  const [, secondHighestMph = 0] = speedsMph.sort((left, right) => right - left);
+  return secondHighestMph;
 }
 
 function getAverageSpeedMph({ events }: DriverReview, move: LogEntry): number {
   const readings = listOdometerReadings(filterEventsWithin(events, { ...move, endMs: move.endMs + 1 })).filter(
     ({ vehicleId }) => vehicleId === move.event.vehicleId,
   );
-  const [first, last] = [readings[0], readings.at(-1)];
+  const first = readings[0];
+  const last = readings.at(-1);
   if (!first || !last) return 0;
   const miles = last.odometer - first.odometer;
   const durationMs = Date.parse(last.startAt) - Date.parse(first.startAt);

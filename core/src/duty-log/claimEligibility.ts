@@ -1,3 +1,4 @@
+import { isDefined } from '../collections';
 import { findNearestTown, getCoordinates } from '../geo';
 import { getCycleRuleAt, RULE_SETS, type RuleSet } from '../hos';
 import {
@@ -32,7 +33,8 @@ export function findRuleSetRefusal(
   const recentEvents = filterEventsWithin(events, { startMs: nowMs - dayCount * DAY_MS, endMs: nowMs + 1 });
   const workPoints = recentEvents
     .filter(({ status, recordState }) => (status === 'D' || status === 'ON') && recordState === 'active')
-    .flatMap((event) => getCoordinates(event) ?? []);
+    .map((event) => getCoordinates(event))
+    .filter(isDefined);
   const hasLeftState = workPoints.some((point) => {
     const milesToTownInState = findNearestTown(point, intrastateJurisdiction).distanceMiles;
     const milesToAnyTown = findNearestTown(point).distanceMiles;

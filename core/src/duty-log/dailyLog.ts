@@ -1,8 +1,16 @@
-import { sumBy } from '../collections';
+import { listAdjacentPairs, sumBy } from '../collections';
 import { isPlausibleDistance } from '../geo';
 import type { StatusInterval } from '../hos/types';
 import type { DayHours, DutyEvent, DutyStatus } from '../schemas';
-import { getDayInterval, getDurationMs, MINUTE_MS, toTimeRange, type Calendar, type Interval } from '../time';
+import {
+  getDayInterval,
+  getDurationMs,
+  getOverlapMs,
+  MINUTE_MS,
+  toTimeRange,
+  type Calendar,
+  type Interval,
+} from '../time';
 import { isOwnEvent } from './importedEvents';
 import { resolveEvents } from './resolveEvents';
 import {
@@ -58,9 +66,8 @@ export function roundGridTotals(totalsMs: Record<GridRow, number>): Record<GridR
   );
   const roundingOrder: GridRow[] = getRemainderMs('D') >= MINUTE_MS / 2 ? ['D', ...otherRows] : [...otherRows, 'D'];
   const roundedTotalsMs = { ...totalsMs };
-  roundingOrder.forEach((row, index) => {
-    roundedTotalsMs[row] += (index < roundedUpCount ? MINUTE_MS : 0) - getRemainderMs(row);
-  });
+  for (const row of GRID_ROWS) roundedTotalsMs[row] -= getRemainderMs(row);
+  for (const row of roundingOrder.slice(0, roundedUpCount)) roundedTotalsMs[row] += MINUTE_MS;
   return roundedTotalsMs;
 }
 
@@ -92,14 +99,15 @@ function sumEntryMiles(entry: LogEntry, timeline: StatusEvent[], events: DutyEve
       return miles === null ? [] : [{ atMs: Date.parse(event.startAt), miles }];
     });
 
-  return readings.reduce((totalMiles, reading, index) => {
-    const next = readings[index + 1];
-    if (!next || !isPlausibleDistance(next.miles - reading.miles, next.atMs - reading.atMs)) return totalMiles;
-    const overlapMs = Math.min(next.atMs, entry.endMs) - Math.max(reading.atMs, entry.startMs);
-    return overlapMs > 0
-      ? totalMiles + ((next.miles - reading.miles) * overlapMs) / (next.atMs - reading.atMs)
-      : totalMiles;
-  }, 0);
+  let totalMiles = 0;
+  for (const [reading, next] of listAdjacentPairs(readings)) {
+    const miles = next.miles - reading.miles;
+    const interval = { startMs: reading.atMs, endMs: next.atMs };
+    const overlapMs = getOverlapMs(interval, entry);
+    if (overlapMs > 0 && isPlausibleDistance(miles, getDurationMs(interval)))
+      totalMiles += (miles * overlapMs) / getDurationMs(interval);
+  }
+  return totalMiles;
 }
 
 function sumDrivenMiles(entries: LogEntry[], timeline: StatusEvent[], events: DutyEvent[]): number {

@@ -1,3 +1,4 @@
+import { isDefined } from '../collections';
 import { getCoordinates, getDistanceMiles, type Coordinates } from '../geo';
 import { isRestStatus, type DutyEvent, type ErrorCode, type HosException } from '../schemas';
 import type { LogSettings } from '../settings';
@@ -23,7 +24,8 @@ function wasReleasedElsewhere(events: DutyEvent[], settings: LogSettings, shiftS
   return listShifts(events, settings, shiftStartMs)
     .filter(({ hasEnded }) => hasEnded)
     .slice(-RETURN_TOUR_COUNT)
-    .flatMap(({ endMs }) => getLocationAt(endMs) ?? [])
+    .map(({ endMs }) => getLocationAt(endMs))
+    .filter(isDefined)
     .some(
       (releaseLocation) =>
         reportingLocation && getDistanceMiles(reportingLocation, releaseLocation) > REPORTING_LOCATION_RADIUS_MILES,

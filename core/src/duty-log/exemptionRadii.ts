@@ -1,3 +1,4 @@
+import { isDefined } from '../collections';
 import { getCoordinates, getDistanceMiles, type Coordinates } from '../geo';
 import { MAX_RADIUS_AIR_MILES, type DutyEvent } from '../schemas';
 import { getRulesAt, type LogSettings } from '../settings';
@@ -25,7 +26,7 @@ export function listActiveRadii(events: DutyEvent[], settings: LogSettings, nowM
   const claim = findOpenClaim(events, settings, 'AGRICULTURAL', nowMs);
   if (claim) {
     const laterEvents = events.filter(({ startAt }) => startAt >= claim.event.startAt).sort(compareEvents);
-    const [center] = laterEvents.flatMap((event) => getCoordinates(event) ?? []);
+    const [center] = laterEvents.map((event) => getCoordinates(event)).filter(isDefined);
     if (center) radii.push({ exemption: 'AGRICULTURAL', center, radiusAirMiles: MAX_RADIUS_AIR_MILES });
   }
   return radii;

@@ -4,7 +4,8 @@ import { TIMELINE_MARGIN_MS } from './timeline';
 
 /** Returns the events that the logs of the ordered `dates` depend on, so that work on a part of a long range stays small. */
 export function filterEventsForDates(events: DutyEvent[], dates: string[], calendar: Calendar): DutyEvent[] {
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  const firstDate = dates[0];
+  const lastDate = dates.at(-1);
   if (!firstDate || !lastDate) return [];
   const interval = getDateRangeInterval(firstDate, lastDate, calendar);
   const firstAt = toTimestamp(interval.startMs);

@@ -31,11 +31,8 @@ function listShortHaulPeriods(events: TimelineEvent[], settings: LogSettings, no
 
 /** Lists the driver's latest entry of hours from before the log, without the days that were imported since. */
 export function listPriorDutyDays(events: TimelineEvent[], calendar: Calendar): PriorDutyDay[] {
-  const priorDuty =
-    events
-      .filter((event) => event.priorDuty)
-      .sort(compareEvents)
-      .at(-1)?.priorDuty ?? [];
+  const entries = events.filter((event) => event.priorDuty).sort(compareEvents);
+  const priorDuty = entries.at(-1)?.priorDuty ?? [];
   const importedDates = listImportedDates(events, calendar);
   return priorDuty.filter(({ date }) => !importedDates.includes(date));
 }

@@ -1,4 +1,4 @@
-import { dutyEventSchema, parseOrRefuse, RefusalError, type DutyEvent } from '../schemas';
+import { dutyEventSchema, isOffOrSleeper, parseOrRefuse, RefusalError, type DutyEvent } from '../schemas';
 import { DAY_MS, getLogDate, toTimestamp } from '../time';
 import { assertNotImported } from './importedEvents';
 import { buildTimeline, findStatusAt } from './timeline';
@@ -44,7 +44,7 @@ export function assertRecordedWhileActive(recordedAt: string, deactivatedAt: str
 /** After a deactivation, `log` still takes what the ELD records by itself, and the driver's entries until they rest. */
 export function assertAcceptedAfterDeactivation(event: DutyEvent, log: DutyEvent[], deactivatedAt: string): void {
   const previousStatus = findStatusAt(buildTimeline(log), event.startAt)?.status ?? 'OFF';
-  const continuesShift = event.origin === 'auto' || (previousStatus !== 'OFF' && previousStatus !== 'SB');
+  const continuesShift = event.origin === 'auto' || !isOffOrSleeper(previousStatus);
   const isRepeatedUpload = log.some(({ id }) => id === event.id);
   const graceMs = continuesShift || isRepeatedUpload ? DEACTIVATION_GRACE_MS : 0;
   const acceptedUntilAt = toTimestamp(Date.parse(deactivatedAt) + graceMs);

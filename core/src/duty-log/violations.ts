@@ -33,7 +33,7 @@ export function diffViolations(
   ].filter(({ startedAt }) => startedAt >= sinceAt);
 }
 
-/** Lists the times that count as driving although the wheels had stopped. */
+/** Lists the times that count as driving although the vehicle had stopped. */
 export function listStopsInDriving(events: DutyEvent[]): TimeRange[] {
   return events.flatMap(({ stoppedAt, startAt }) => (stoppedAt ? [{ startAt: stoppedAt, endAt: startAt }] : []));
 }

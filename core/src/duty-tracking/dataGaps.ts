@@ -29,19 +29,19 @@ export function trackLoggedMove({ state, nowMs }: Transition): void {
   const gap = getOpenGap(state.engine);
   if (!gap) return;
   const { driver, status, statusSinceMs, lastLoggedMs, hasPassedPowerCycle } = getOperator(state);
-  const isAtWheel = status === 'D' || (isSpecialStatus(status) && !hasPassedPowerCycle);
+  const isOperating = status === 'D' || (isSpecialStatus(status) && !hasPassedPowerCycle);
 
   const openMove = gap.moves.find(({ endMs }) => endMs === null);
   if (openMove) {
     const isSameDriver = openMove.driver.id === driver?.id;
     const wasChosenAgain = isSpecialStatus(status) && statusSinceMs > openMove.startMs;
-    if (isSameDriver && openMove.status === status && isAtWheel && !wasChosenAgain) {
+    if (isSameDriver && openMove.status === status && isOperating && !wasChosenAgain) {
       openMove.lastLoggedMs = lastLoggedMs;
       return;
     }
     openMove.endMs = isSameDriver && openMove.status !== status ? Math.max(openMove.startMs, statusSinceMs) : nowMs;
   }
-  if (driver && status && isAtWheel) {
+  if (driver && status && isOperating) {
     const move = { driver, status, drivingPeriodId: null, startMs: nowMs, endMs: null, lastLoggedMs };
     gap.moves = [...gap.moves, move].slice(-MAX_MOVE_COUNT);
   }

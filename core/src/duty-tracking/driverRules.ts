@@ -52,7 +52,7 @@ function switchOperator(transition: Transition, nextOperator: DutyProfile): void
   state.profiles = [nextOperator, ...state.profiles.filter((profile) => profile !== nextOperator)];
 }
 
-/** Records logins and logouts, and hands the vehicle to the first of `drivers`. */
+/** Records logins and logouts, and makes the first of `drivers` the operator. */
 export function changeDrivers(transition: Transition, drivers: TrackedDriver[]): void {
   const { state } = transition;
   for (const profile of state.profiles) {
@@ -98,7 +98,7 @@ function applyLoggedStatus({ engine }: DutyState, profile: DutyProfile, log: Log
   profile.hasPassedPowerCycle = log.startMs <= engine.lastPowerCycleMs;
 }
 
-/** Brings a driver's profile into line with their stored log. */
+/** Updates a driver's profile from their stored log. */
 export function applyLoggedState(transition: Transition, log: LoggedState): void {
   const { state } = transition;
   const profile = findProfile(state, log.driverId);

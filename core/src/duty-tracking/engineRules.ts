@@ -10,7 +10,7 @@ import { applyMotionRules, resolveCompetingStatus } from './statusRules';
 import { MAX_MILES_SINCE_FIX, MOTION_THRESHOLD_MPH, SILENT_BUS_MS, STOP_THRESHOLD_MS } from './thresholds';
 import { emitEvent, type Transition } from './transition';
 
-/** A wheel speed sensor reports a lower speed for a vehicle that stands. */
+/** A wheel speed sensor reports a lower speed for a stationary vehicle. */
 const MIN_SPEED_MPH = 0.5;
 /** A stopped vehicle whose engine speed is absent for this long has its ignition off. */
 const MISSING_RPM_MS = 30 * SECOND_MS;

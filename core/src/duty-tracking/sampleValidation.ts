@@ -17,7 +17,7 @@ const HIGH_SPEED_CONFIRMATION_MS = 15 * SECOND_MS;
 
 /** The relative error of a distance that is derived from speed samples. */
 const ESTIMATE_TOLERANCE = 0.2;
-/** An odometer that disagrees with the speed for this long is believed, as after a repair. */
+/** An odometer that disagrees with the speed for this long is accepted, as after a repair. */
 const ODOMETER_CONFIRMATION_MS = 2 * MINUTE_MS;
 const ENGINE_HOURS_TOLERANCE = 0.25;
 

@@ -1,3 +1,4 @@
+import { isDefined } from '../collections';
 import type { EventContext, EventDraft } from '../duty-log';
 import type { FaultCode } from '../eld-fields';
 import type { Coordinates } from '../geo';
@@ -37,7 +38,7 @@ export interface TrackedEquipment {
 }
 
 /**
- * Everything that the ELD must remember across a process restart. It is plain JSON, in which every field whose name
+ * Everything that the ELD persists across a process restart. It is plain JSON, in which every field whose name
  * ends in `Ms` is an instant; a clock correction relies on that.
  */
 export interface DutyState {
@@ -115,7 +116,7 @@ export function findProfile({ profiles }: DutyState, driverId: string): DutyProf
 }
 
 export function listLoggedInIds({ profiles }: Pick<DutyState, 'profiles'>): string[] {
-  return profiles.flatMap(({ driver }) => driver?.id ?? []);
+  return profiles.map(({ driver }) => driver?.id).filter(isDefined);
 }
 
 /** Returns true while ending the session or the engine link would leave a drive unfinished. */

@@ -61,7 +61,8 @@ function emitIntermediates(
 }
 
 function emitUnidentifiedDrive(gapImport: GapImport, legs: Leg[]): void {
-  const [firstLeg, lastLeg] = [legs[0], legs.at(-1)];
+  const firstLeg = legs[0];
+  const lastLeg = legs.at(-1);
   if (!firstLeg || !lastLeg) return;
   const profile = createDutyProfile(null);
   const drivingPeriodId = gapImport.transition.createId();
@@ -165,7 +166,7 @@ function importGap(
 }
 
 /**
- * Fills the data gaps from the unit's memory. Motion belongs to the driver whose log has them at the wheel, and is
+ * Fills the data gaps from the unit's memory. Motion belongs to the driver whose log has D, PC or YM then, and is
  * otherwise unidentified. Records that an earlier download delivered, or that live samples cover, are skipped.
  */
 export function importStoredRecords(

@@ -1,4 +1,4 @@
-import { mergeById } from '../collections';
+import { isDefined, mergeById } from '../collections';
 import type { Defect, DefectSignature, Dvir, DvirItem } from '../schemas';
 import { getItemTrailerNumber, listDefectNotes } from './defects';
 
@@ -40,10 +40,7 @@ export function replaceCertification(
   state: Defect['state'],
   certification: DefectSignature | null,
 ): Defect {
-  const earlierCertifications = [
-    ...defect.earlierCertifications,
-    ...(defect.certification ? [defect.certification] : []),
-  ];
+  const earlierCertifications = [...defect.earlierCertifications, defect.certification].filter(isDefined);
   return { ...defect, state, certification, earlierCertifications, needsManagerCheck: false };
 }
 

@@ -1,3 +1,4 @@
+import { isDefined } from '../collections';
 import { findTrailer, listAssetIds, splitTrailerNumbers, type Combination } from '../equipment';
 import type { Defect, Dvir, DvirItem, DvirWithDefects, Trailer } from '../schemas';
 import { listDistinctTexts } from '../text';
@@ -7,8 +8,10 @@ export function getItemTrailerNumber(
   { part, trailerNumber }: Pick<DvirItem, 'part' | 'trailerNumber'>,
   trailerNumbers: string[],
 ): string | null {
+  if (isDefined(trailerNumber)) return trailerNumber;
+  const [firstNumber = null] = trailerNumbers;
   const isOnOnlyTrailer = part === 'trailerBody' && trailerNumbers.length === 1;
-  return trailerNumber ?? (isOnOnlyTrailer ? trailerNumbers[0] : null) ?? null;
+  return isOnOnlyTrailer ? firstNumber : null;
 }
 
 export function listDefectNotes({ note, laterReports }: Defect): string[] {
@@ -39,7 +42,7 @@ function findReportedDefect({ id: dvirId, signedAt }: Dvir, defect: Defect): Def
 
 /** Adds to `dvir` the defects that it reported or found again, and their combined state. */
 export function attachDefects(dvir: Dvir, allDefects: Defect[]): DvirWithDefects {
-  const defects = allDefects.flatMap((defect) => findReportedDefect(dvir, defect) ?? []);
+  const defects = allDefects.map((defect) => findReportedDefect(dvir, defect)).filter(isDefined);
   const defectState = (['open', 'repaired', 'not_needed'] as const).find((state) =>
     defects.some((defect) => defect.state === state),
   );

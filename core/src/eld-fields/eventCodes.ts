@@ -2,7 +2,7 @@ import type { RegulatoryRow } from '../schemas';
 
 export type RowCodes = Pick<RegulatoryRow, 'eventType' | 'eventCode'>;
 
-// 49 CFR 395 Appendix A, Table 6
+// 49 CFR 395 Appendix A, Table 6: each output file row has an event type and a code within that type.
 export const EVENT_TYPE = {
   dutyStatus: 1,
   intermediate: 2,

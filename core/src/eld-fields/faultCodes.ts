@@ -1,4 +1,4 @@
-// 49 CFR 395 Appendix A, Table 4
+// 49 CFR 395 Appendix A, Table 4: a malfunction has a letter code, and a diagnostic has a digit.
 export const MALFUNCTION = {
   power: 'P',
   engineSync: 'E',

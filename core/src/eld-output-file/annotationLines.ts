@@ -68,7 +68,7 @@ export function listAnnotationLines(report: EldReport, { driverRows, unidentifie
   const lines = statusRows.flatMap((row) => {
     const { event } = row;
     const remarkTexts = (remarksByEvent.get(event) ?? []).flatMap(({ texts }) => texts);
-    const annotations = [...listDistinctTexts([event.edit?.annotation ?? '', event.note]), ...remarkTexts];
+    const annotations = [...listDistinctTexts([event.edit?.annotation, event.note]), ...remarkTexts];
     if (annotations.length === 0 && event.locationSource !== 'gps' && event.locationText !== '') annotations.push('');
     return annotations.map((annotation) => buildLine(row, annotation));
   });

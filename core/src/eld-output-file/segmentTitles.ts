@@ -1,4 +1,4 @@
-// 49 CFR 395 Appendix A 4.8.2.1.1 to 4.8.2.1.11
+// 49 CFR 395 Appendix A 4.8.2.1.1 to 4.8.2.1.11: each segment starts with its fixed title, in this order.
 export const SEGMENT_TITLES = {
   header: 'ELD File Header Segment:',
   users: 'User List:',

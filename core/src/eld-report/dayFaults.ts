@@ -11,9 +11,9 @@ function isFaultStart({ status }: DutyEvent): boolean {
 function listUsedInstallationIds(events: DutyEvent[], day: DailyLog): Set<string> {
   const previousEvent = events.findLast(({ edit, startAt }) => edit === null && Date.parse(startAt) < day.startMs);
   const isStillLoggedIn = previousEvent !== undefined && previousEvent.status !== 'LOGOUT';
-  return new Set(
-    [...(isStillLoggedIn ? [previousEvent] : []), ...day.events].map(({ installationId }) => installationId),
-  );
+  const installationIds = new Set(day.events.map(({ installationId }) => installationId));
+  if (isStillLoggedIn) installationIds.add(previousEvent.installationId);
+  return installationIds;
 }
 
 /** Lists the fault events of those phones up to the end of `day`, under whichever driver they were recorded. */

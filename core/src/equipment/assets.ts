@@ -1,3 +1,4 @@
+import { isDefined } from '../collections';
 import { TRAILER_SEPARATOR_PATTERN, type Asset, type Equipment, type Fleet, type Trailer } from '../schemas';
 import { listDistinctTexts } from '../text';
 
@@ -22,7 +23,9 @@ export function listAssets({ vehicles, trailers }: Pick<Fleet, 'vehicles' | 'tra
 
 /** Lists the ids of the truck and of those trailers that are in the fleet. */
 export function listAssetIds(trailers: Trailer[], { vehicleId, trailerNumbers }: Combination): string[] {
-  const trailerIds = splitTrailerNumbers(trailerNumbers).flatMap((number) => findTrailer(trailers, number)?.id ?? []);
+  const trailerIds = splitTrailerNumbers(trailerNumbers)
+    .map((number) => findTrailer(trailers, number)?.id)
+    .filter(isDefined);
   return vehicleId ? [vehicleId, ...trailerIds] : trailerIds;
 }
 

@@ -86,11 +86,16 @@ function normalizeTownName(text: string): string {
 
 let townSearchKeys: string[] | undefined;
 
+function getTownSearchKeys(): string[] {
+  townSearchKeys ??= towns.map(([name, jurisdiction]) => normalizeTownName(`${name} ${jurisdiction}`));
+  return townSearchKeys;
+}
+
 /** Lists the towns whose name, followed by their state's code, starts with `text`. Shorter names are first. */
 export function searchTowns(text: string): (Coordinates & { name: string })[] {
   const searchKey = normalizeTownName(text);
   if (searchKey === '') return [];
-  const keys = (townSearchKeys ??= towns.map(([name, jurisdiction]) => normalizeTownName(`${name} ${jurisdiction}`)));
+  const keys = getTownSearchKeys();
   return towns
     .filter((_town, index) => keys[index]?.startsWith(searchKey))
     .map(([name, jurisdiction, lat, lon]) => ({ name: `${name}, ${jurisdiction}`, lat, lon }))

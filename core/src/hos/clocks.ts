@@ -31,6 +31,11 @@ export function getAvailableMs(remainingMs: ClockValues): number {
   return Math.min(drive, window, onDuty, untilBreak, cycle);
 }
 
+/** Returns the time available to drive, if the driver takes each break that is due. */
+export function getAvailableWithBreaksMs(remainingMs: ClockValues): number {
+  return getAvailableMs({ ...remainingMs, break: undefined });
+}
+
 export function findLimitingClock(remainingMs: ClockValues): ClockName {
   const availableMs = getAvailableMs(remainingMs);
   return CLOCK_NAMES.find((clock) => remainingMs[clock] === availableMs) ?? 'drive';

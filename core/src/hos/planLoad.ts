@@ -65,7 +65,8 @@ export function estimateDeliveryMs(
   const shiftRestMs = Math.max(0, getMinimumRestMs(log, hos, drivingMs, { hasSplit: false }) - restInProgressMs);
   const cycleLeftMs = hos.remainingMs.cycle + (listRecapDays(log, hos.usage)[0]?.onDutyMs ?? 0);
   const cycleRestMs = cycleLeftMs < drivingMs + loadingMs ? (restartMs ?? DAY_MS) - hos.currentRestartMs : 0;
-  const restedTripMs =
-    loadingMs + loadedDrivingMs + Math.max(0, Math.ceil(loadedDrivingMs / hos.limitMs.drive) - 1) * resetMs;
-  return Math.max(log.endMs + drivingMs + loadingMs + Math.max(shiftRestMs, cycleRestMs), pickupMs + restedTripMs);
+  const loadedResetCount = Math.max(0, Math.ceil(loadedDrivingMs / hos.limitMs.drive) - 1);
+  const restedTripMs = loadingMs + loadedDrivingMs + loadedResetCount * resetMs;
+  const tripFromNowMs = drivingMs + loadingMs + Math.max(shiftRestMs, cycleRestMs);
+  return Math.max(log.endMs + tripFromNowMs, pickupMs + restedTripMs);
 }

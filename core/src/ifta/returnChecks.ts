@@ -57,23 +57,29 @@ export function canFileReturn({ totalTax, unallocatedMiles }: IftaReport): boole
   return totalTax !== null && unallocatedMiles.length === 0;
 }
 
+function getLineKey({ code, fuelType }: IftaLine): string {
+  return `${code} ${fuelType}`;
+}
+
 /** Lists, per jurisdiction and fuel type, how much `current` exceeds `filed`. */
 export function diffReturns(filed: IftaReturn, current: IftaReturn): IftaDifference[] {
-  const signedLines = [
-    ...current.jurisdictions.map((line) => ({ line, sign: 1 })),
-    ...filed.jurisdictions.map((line) => ({ line, sign: -1 })),
-  ];
-  return [...groupBy(signedLines, ({ line }) => `${line.code} ${line.fuelType}`).values()].flatMap((group) => {
-    const subtractField = (field: 'miles' | 'purchasedGallons' | 'taxDue'): number =>
-      sumDollars(group.map(({ line, sign }) => sign * (line[field] ?? 0)));
-    const amounts = {
-      miles: subtractField('miles'),
-      purchasedGallons: subtractField('purchasedGallons'),
-      taxDue: subtractField('taxDue'),
+  const currentLinesByKey = groupBy(current.jurisdictions, getLineKey);
+  const filedLinesByKey = groupBy(filed.jurisdictions, getLineKey);
+  const lineByKey = new Map([...current.jurisdictions, ...filed.jurisdictions].map((line) => [getLineKey(line), line]));
+  const differences: IftaDifference[] = [];
+  for (const [key, { code, fuelType }] of lineByKey) {
+    const currentLines = currentLinesByKey.get(key) ?? [];
+    const filedLines = filedLinesByKey.get(key) ?? [];
+    const subtractField = (field: 'miles' | 'purchasedGallons' | 'taxDue'): number => {
+      const currentValues = currentLines.map((line) => line[field] ?? 0);
+      const negatedFiledValues = filedLines.map((line) => -(line[field] ?? 0));
+      return sumDollars([...currentValues, ...negatedFiledValues]);
     };
-    const line = group[0]?.line;
-    return line && Object.values(amounts).some(Boolean)
-      ? [{ code: line.code, fuelType: line.fuelType, ...amounts }]
-      : [];
-  });
+    const miles = subtractField('miles');
+    const purchasedGallons = subtractField('purchasedGallons');
+    const taxDue = subtractField('taxDue');
+    if (miles !== 0 || purchasedGallons !== 0 || taxDue !== 0)
+      differences.push({ code, fuelType, miles, purchasedGallons, taxDue });
+  }
+  return differences;
 }

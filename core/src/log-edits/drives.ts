@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { isDefined, sumBy } from '../collections';
 import { compareEvents, isAutomaticDriving, listDrivingPeriods, type DrivingPeriod } from '../duty-log';
 import { driveSchema, isDutyStatus, type Drive, type DutyEvent } from '../schemas';
 import { DAY_MS, getDurationMs, getOverlapMs, MINUTE_MS, parseTimeRange, type Interval } from '../time';
@@ -36,7 +36,7 @@ export function listDrives(events: DutyEvent[]): Drive[] {
 }
 
 export function getDriveMiles({ points }: Drive): number {
-  const odometers = points.flatMap(({ odometer }) => odometer ?? []);
+  const odometers = points.map(({ odometer }) => odometer).filter(isDefined);
   return Math.max(0, (odometers.at(-1) ?? 0) - (odometers[0] ?? 0));
 }
 

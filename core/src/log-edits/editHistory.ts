@@ -31,7 +31,8 @@ export function listEditHistory(events: DutyEvent[], day: Interval): EditHistory
   const entries: EditHistoryEntry[] = [];
 
   for (const addedEvents of groupBy(statusEvents, ({ edit }) => edit?.id).values()) {
-    const [firstEvent, lastEvent] = [addedEvents[0], addedEvents.at(-1)];
+    const firstEvent = addedEvents[0];
+    const lastEvent = addedEvents.at(-1);
     if (!firstEvent?.edit || !lastEvent) continue;
     const { edit, recordedAt, recordState } = firstEvent;
     const replacedEvents = statusEvents.filter(({ id }) => edit.replacedEventIds.includes(id));

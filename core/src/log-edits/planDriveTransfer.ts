@@ -7,7 +7,15 @@ import {
   type StatusEvent,
 } from '../duty-log';
 import { getCoordinates } from '../geo';
-import { isDutyStatus, RefusalError, type Drive, type DutyEvent, type DutyStatus, type EventStatus } from '../schemas';
+import {
+  isDutyStatus,
+  isOffOrSleeper,
+  RefusalError,
+  type Drive,
+  type DutyEvent,
+  type DutyStatus,
+  type EventStatus,
+} from '../schemas';
 import { copyEvent, type ChangePlan } from './buildLogChange';
 import { findClosingEvent } from './drives';
 
@@ -79,7 +87,7 @@ function filterPeriodEvents(
 /** Returns the OFF or SB that `drivingEvent` interrupted, if any. */
 export function findInterruptedRest(events: DutyEvent[], drivingEvent: DutyEvent): DutyStatus | undefined {
   const status = buildTimeline(events).findLast(({ startAt }) => startAt < drivingEvent.startAt)?.status;
-  return status === 'OFF' || status === 'SB' ? status : undefined;
+  return isOffOrSleeper(status) ? status : undefined;
 }
 
 /**

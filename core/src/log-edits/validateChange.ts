@@ -1,5 +1,5 @@
 import { assertStatusAllowed, isStatusAllowed } from '../accounts';
-import { areArraysEqual } from '../collections';
+import { areArraysEqual, isDefined } from '../collections';
 import {
   assertNotImported,
   assertNotInFuture,
@@ -41,20 +41,20 @@ function listProtectedPeriods(events: DutyEvent[], nowAt: string): DrivingPeriod
   });
 }
 
+function arePeriodSetsEqual(periods: DrivingPeriod[], expectedPeriods: DrivingPeriod[]): boolean {
+  const isExpected = ({ id, startAt, endAt }: DrivingPeriod): boolean =>
+    expectedPeriods.some((expected) => expected.id === id && expected.startAt === startAt && expected.endAt === endAt);
+  return periods.length === expectedPeriods.length && periods.every(isExpected);
+}
+
 function assertDrivingPreserved(
   events: DutyEvent[],
   change: LogChange,
   nowAt: string,
   addedPeriod?: DrivingPeriod,
 ): void {
-  const serializePeriods = (periods: DrivingPeriod[]): string =>
-    periods
-      .map(({ id, startAt, endAt }) => `${startAt} ${endAt} ${id}`)
-      .sort()
-      .join();
-  const expectedPeriods = [...listDrivingPeriods(events), ...(addedPeriod ? [addedPeriod] : [])];
-  const hasSamePeriods =
-    serializePeriods(listDrivingPeriods(applyChange(events, change))) === serializePeriods(expectedPeriods);
+  const expectedPeriods = [...listDrivingPeriods(events), addedPeriod].filter(isDefined);
+  const hasSamePeriods = arePeriodSetsEqual(listDrivingPeriods(applyChange(events, change)), expectedPeriods);
 
   const addedStatuses = change.events.filter(({ status }) => isDutyStatus(status));
   const isInterrupted = ({ id, startAt, endAt }: DrivingPeriod): boolean => {
@@ -75,9 +75,11 @@ function assertDrivingPreserved(
 /** Returns the end of each status that another ELD recorded. */
 function mapImportedEnds(events: DutyEvent[]): Map<string, string | undefined> {
   const timeline = buildTimeline(events);
-  return new Map(
-    timeline.flatMap((event, index) => (isForeignRecord(event) ? [[event.id, timeline[index + 1]?.startAt]] : [])),
-  );
+  const endAtById = new Map<string, string | undefined>();
+  for (const [index, event] of timeline.entries()) {
+    if (isForeignRecord(event)) endAtById.set(event.id, timeline[index + 1]?.startAt);
+  }
+  return endAtById;
 }
 
 function assertImportsPreserved(events: DutyEvent[], change: LogChange): void {

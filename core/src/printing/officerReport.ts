@@ -17,7 +17,7 @@ import { hasDeclinedDrive } from '../log-edits';
 import { isCycleRule, isDutyStatus, type CycleRule, type HosExemption, type UnidentifiedDrive } from '../schemas';
 import { getRulesAt } from '../settings';
 import { listDistinctTexts, translatePresetNote } from '../text';
-import { formatLocalTime, getDayRule, getUtcOffsetMinutes } from '../time';
+import { formatLocalTime, getDayRule, getUtcOffsetMinutes, type Calendar } from '../time';
 import type { DocumentContext, LabeledValue } from './html';
 
 /** What the officer's view and the log PDF show. `t` and `formatter` are English. */
@@ -35,6 +35,10 @@ export interface EventLine {
   origin: string;
   /** Record numbers, state and annotations. */
   details: string;
+}
+
+function formatHourAndMinute(epochMs: number, calendar: Calendar): string {
+  return formatLocalTime(epochMs, calendar).slice(-'HH:MM'.length);
 }
 
 /** The daily header of 49 CFR 395 Appendix A 4.8.1.3(b). */
@@ -69,7 +73,8 @@ export function listHeaderValues(
     ? `${eldRegistration.identifier} (${eldRegistration.registrationId})`
     : t('officer.notRegistered');
   const combineSources = (importedText: string | undefined, ownText: string): string =>
-    listDistinctTexts([importedText ?? '', isWhollyImported(day) ? '' : ownText]).join('; ');
+    listDistinctTexts([importedText, isWhollyImported(day) ? '' : ownText]).join('; ');
+  const hoursBehindUtc = -getUtcOffsetMinutes(day.endMs - 1, dayRule.timezone) / 60;
   const valueByField = {
     driver: formatRecordName(driver),
     license: `${driver.licenseState} ${driver.licenseNumber}`,
@@ -78,7 +83,7 @@ export function listHeaderValues(
     dotNumber: combineSources(importedDay?.dotNumber, company.dotNumber),
     terminal: joinDetails(terminalName, terminalAddress),
     rules: listDistinctTexts(appliedRules.cycleRules.map(({ cycleRule }) => RULE_SETS[cycleRule].name)).join('; '),
-    dayStart: `${formatLocalTime(day.startMs, dayRule.timezone).slice(-5)}, UTC−${-getUtcOffsetMinutes(day.endMs - 1, dayRule.timezone) / 60}`,
+    dayStart: `${formatHourAndMinute(day.startMs, dayRule.timezone)}, UTC−${hoursBehindUtc}`,
     truck: vehicles.map(({ unitNumber }) => unitNumber).join(', '),
     trailer: day.trailerNumbers.join(', '),
     shippingDocument: day.shippingDocuments.join(', '),
@@ -112,7 +117,7 @@ export function listHeaderValues(
 }
 
 function formatEventTime(startAt: string, { settings }: EldReport): string {
-  return formatLocalTime(Date.parse(startAt), settings).slice(-5);
+  return formatHourAndMinute(Date.parse(startAt), settings);
 }
 
 function getClaimName(claim: CycleRule | HosExemption): string {

@@ -59,15 +59,20 @@ export function isDutyStatus(status: string): status is DutyStatus {
   return (DUTY_STATUSES as readonly string[]).includes(status);
 }
 
-export function isRestStatus(status: DutyStatus): boolean {
-  return status === 'OFF' || status === 'SB' || status === 'PC';
+/** The rest statuses in which the driver does not move the vehicle. */
+export function isOffOrSleeper(status: DutyStatus | null | undefined): boolean {
+  return status === 'OFF' || status === 'SB';
+}
+
+export function isRestStatus(status: DutyStatus | null | undefined): boolean {
+  return isOffOrSleeper(status) || status === 'PC';
 }
 
 export function isSpecialStatus(status: string | null | undefined): boolean {
   return status === 'PC' || status === 'YM';
 }
 
-/** The statuses of a driver who is at the wheel. */
+/** The statuses of the vehicle's operator. */
 export const MOVING_STATUSES: DutyStatus[] = ['D', 'PC', 'YM'];
 
 export function isMovingStatus(status: DutyStatus | null | undefined): boolean {

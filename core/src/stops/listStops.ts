@@ -1,4 +1,4 @@
-import { listAdjacentPairs, sumBy } from '../collections';
+import { isDefined, listAdjacentPairs, sumBy } from '../collections';
 import { listLogEntries, type LogEntry, type StatusEvent } from '../duty-log';
 import { getDistanceMiles, type Coordinates } from '../geo';
 import { DEFAULT_FREE_MINUTES, isRestStatus, type Position, type Site, type Stop } from '../schemas';
@@ -24,11 +24,8 @@ type SitedPeriod = StopPeriod & Pick<Stop, 'site'>;
 
 function findSite(sites: Site[], coordinates: Coordinates): Site | null {
   const containingSites = sites.filter((site) => getDistanceMiles(site, coordinates) <= site.radiusMiles);
-  return (
-    containingSites.sort(
-      (left, right) => getDistanceMiles(left, coordinates) - getDistanceMiles(right, coordinates),
-    )[0] ?? null
-  );
+  containingSites.sort((left, right) => getDistanceMiles(left, coordinates) - getDistanceMiles(right, coordinates));
+  return containingSites[0] ?? null;
 }
 
 function mergeWithinSites(periods: StopPeriod[], sites: Site[]): SitedPeriod[] {
@@ -61,7 +58,7 @@ function buildStop(
 ): Stop {
   const elapsedInterval = { startMs, endMs: Math.max(startMs, Math.min(endMs, nowMs)) };
   const entries = allEntries.filter((entry) => entry.startMs < endMs && entry.endMs > startMs);
-  const activities = [...new Set(entries.flatMap(({ event }) => getStopActivity(event) ?? []))];
+  const activities = [...new Set(entries.map(({ event }) => getStopActivity(event)).filter(isDefined))];
   const freeMinutes = period.site?.freeMinutes ?? (activities.length > 0 ? DEFAULT_FREE_MINUTES : null);
   // In clock minutes, so that it equals the difference of the printed times.
   const durationMinutes = Math.floor(elapsedInterval.endMs / MINUTE_MS) - Math.floor(startMs / MINUTE_MS);

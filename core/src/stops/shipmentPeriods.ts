@@ -71,7 +71,8 @@ export function isStopOfShipment(
   { vehicleId, arrivedAt, departedAt, activities }: Stop,
   periods: ShipmentPeriod[],
 ): boolean {
-  const [arrivalMs, departureMs] = [Date.parse(arrivedAt), departedAt ? Date.parse(departedAt) : Infinity];
+  const arrivalMs = Date.parse(arrivedAt);
+  const departureMs = departedAt ? Date.parse(departedAt) : Infinity;
   const stopPeriods = periods.filter(
     (period) => period.vehicleId === vehicleId && period.startMs <= departureMs && period.endMs > arrivalMs,
   );

@@ -1,4 +1,6 @@
-/** Drops empty and repeated texts, and keeps the order. */
-export function listDistinctTexts(texts: string[]): string[] {
-  return [...new Set(texts)].filter((text) => text !== '');
+import { isDefined } from '../collections';
+
+/** Drops absent, empty and repeated texts, and keeps the order. */
+export function listDistinctTexts(texts: (string | null | undefined)[]): string[] {
+  return [...new Set(texts)].filter(isDefined).filter((text) => text !== '');
 }

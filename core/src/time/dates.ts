@@ -11,6 +11,11 @@ export function getUtcDate(epochMs: number): string {
   return getOrCreate(dateByDayNumber, dayNumber, () => toTimestamp(epochMs).slice(0, 10));
 }
 
+/** Returns YYYY-MM of a date, or of a timestamp in UTC. */
+export function getMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
@@ -37,6 +42,7 @@ export function listDates(firstDate: string, lastDate: string): string[] {
 
 /** Returns the Monday and the Sunday of the week of `date`. */
 export function getWeekRange(date: string): { firstDate: string; lastDate: string } {
-  const firstDate = addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  const firstDate = addDays(date, -daysSinceMonday);
   return { firstDate, lastDate: addDays(firstDate, 6) };
 }

@@ -1,4 +1,4 @@
-import { toTimestamp } from './durations';
+import { getUtcDate } from './dates';
 
 /** Returns the quarter (YYYY-Qn) of `date`. */
 export function getQuarter(date: string): string {
@@ -9,7 +9,7 @@ export function getQuarterRange(quarter: string): { firstDate: string; lastDate:
   const [, year, number] = /^(\d{4})-Q([1-4])$/.exec(quarter)?.map(Number) ?? [];
   if (!year || !number) throw new RangeError(`quarter must match YYYY-Qn, received "${quarter}"`);
   return {
-    firstDate: toTimestamp(Date.UTC(year, number * 3 - 3, 1)).slice(0, 10),
-    lastDate: toTimestamp(Date.UTC(year, number * 3, 0)).slice(0, 10),
+    firstDate: getUtcDate(Date.UTC(year, number * 3 - 3, 1)),
+    lastDate: getUtcDate(Date.UTC(year, number * 3, 0)),
   };
 }

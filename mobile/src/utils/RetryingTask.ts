@@ -4,7 +4,7 @@ import type { Logger } from './logging';
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
-/** Exponential backoff with jitter, so that a fleet does not retry in step after an outage. */
+/** Exponential backoff with jitter, so that a fleet does not retry simultaneously after an outage. */
 function getRetryDelayMs(failureCount: number): number {
   return Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1)) * (0.5 + Math.random() / 2);
 }

@@ -1,4 +1,4 @@
-import { idSchema, toTimestamp } from '@dutyline/core';
+import { getUtcDate, idSchema, toTimestamp } from '@dutyline/core';
 import { createDecoder, TokenError } from 'fast-jwt';
 import { z } from 'zod';
 import { updateDevice } from '../equipment/devices/queries';
@@ -42,7 +42,7 @@ export async function reportRefusedDevice(
   await notifyManagers(database, companyId, {
     key: 'deviceRefused',
     values: { serial },
-    deduplicationKey: `${id}_refused_${refusedAt.slice(0, 10)}`,
+    deduplicationKey: `${id}_refused_${getUtcDate(Date.parse(refusedAt))}`,
     subject: { kind: 'vehicle', id: vehicleId },
   });
 }

@@ -39,7 +39,7 @@ export function saveImport(
         'columns_not_chosen',
         'options.columns must name each missing field and each column that the preview left open',
       );
-    if (rows.length !== (expectedRowCount ?? rows.length))
+    if (expectedRowCount !== undefined && rows.length !== expectedRowCount)
       throw new RefusalError(
         'import_outdated',
         `expectedRowCount is ${expectedRowCount}, but the file now gives ${rows.length} rows`,

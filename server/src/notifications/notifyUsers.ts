@@ -48,13 +48,12 @@ export async function notifyUserById(
   userId: string | null,
   notice: Notice,
 ): Promise<void> {
-  const user =
-    userId &&
-    (await database
-      .selectFrom('users')
-      .selectAll()
-      .where((where) => where.and({ id: userId, companyId }))
-      .executeTakeFirst());
+  if (userId === null) return;
+  const user = await database
+    .selectFrom('users')
+    .selectAll()
+    .where((where) => where.and({ id: userId, companyId }))
+    .executeTakeFirst();
   if (user) await notifyUser(database, user, notice);
 }
 

@@ -1,3 +1,4 @@
+import { isDefined } from '../../collections';
 import { KILOMETERS_PER_MILE } from '../../geo/coordinates';
 import { decodeAscii, parseHexBytes, readUnsigned } from '../bytes';
 import { mergeSamples, parseVin, scaleValue, type EngineSample } from '../engineProtocol';
@@ -76,7 +77,7 @@ function assembleTransfers(frames: Message[], requestedPgn: number): Message[] {
 
 /** When several senders have a valid value, the lowest source address applies; 0 is the engine. */
 export function decodeJ1939Response(lines: string[], requestedPgn: number): EngineSample {
-  const frames = lines.flatMap((line) => parseFrame(line) ?? []);
+  const frames = lines.map((line) => parseFrame(line)).filter(isDefined);
   const messages = [...frames, ...assembleTransfers(frames, requestedPgn)].sort(
     (left, right) => right.sourceAddress - left.sourceAddress,
   );

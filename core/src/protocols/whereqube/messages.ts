@@ -101,7 +101,8 @@ export function decodeVersion1Message(packets: number[][]): WhereQubeMessage {
   const atMs = readValue('storedTime', SECOND_MS);
   if (atMs === undefined) return { sample, storedCount };
 
-  const [lat, lon] = [readValue('storedLatitude', DEGREES_PER_UNIT), readValue('storedLongitude', DEGREES_PER_UNIT)];
+  const lat = readValue('storedLatitude', DEGREES_PER_UNIT);
+  const lon = readValue('storedLongitude', DEGREES_PER_UNIT);
   const storedRecord = {
     atMs,
     speedMph: readValue('storedSpeed', MILES_PER_UNIT),

@@ -1,4 +1,4 @@
-import { companyRoutes, getFullName, type DutyStatus, type User } from '@dutyline/core';
+import { companyRoutes, getFullName, isOffOrSleeper, type DutyStatus, type User } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
@@ -41,7 +41,7 @@ export function ActivationButton({ user, status, lastSyncText }: ActivationButto
           }
           onClose={() => setAction(null)}
         >
-          {action === 'deactivate' && status && status !== 'OFF' && status !== 'SB' && (
+          {action === 'deactivate' && status && !isOffOrSleeper(status) && (
             <Notice
               tone="warning"
               title={t(status === 'ON' ? 'drivers.deactivate.onDuty' : 'team.isDriving', { name: user.firstName })}

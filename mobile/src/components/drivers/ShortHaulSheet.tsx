@@ -1,4 +1,4 @@
-import { MAX_RADIUS_AIR_MILES, roundCoordinates, shortHaulSchema, type User } from '@dutyline/core';
+import { isDefined, MAX_RADIUS_AIR_MILES, roundCoordinates, shortHaulSchema, type User } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFleet } from '../../hooks/useCompanyState';
@@ -16,7 +16,9 @@ export function ShortHaulSheet({ driver, onClose }: { driver: User; onClose: () 
   const formatter = useFormatter();
   const saveSettings = useSettingsSender(driver);
   const fix = useCurrentFix().data;
-  const usedLocations = useFleet().drivers.flatMap(({ shortHaul }) => shortHaul?.location ?? []);
+  const usedLocations = useFleet()
+    .drivers.map(({ shortHaul }) => shortHaul?.location)
+    .filter(isDefined);
   const phoneLocations = fix ? [{ name: formatter.formatCoordinates(fix), ...roundCoordinates(fix, 3) }] : [];
   const locationByName = new Map([...phoneLocations, ...usedLocations].map((location) => [location.name, location]));
   const form = useSchemaForm({

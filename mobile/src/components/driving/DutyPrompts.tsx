@@ -49,7 +49,7 @@ function SecondsLeft({ deadlineMs }: { deadlineMs: number }): ReactNode {
   );
 }
 
-/** The two questions that the ELD asks the driver at the wheel. */
+/** The two questions that the ELD asks the operator. */
 export function DutyPrompts(): ReactNode {
   const { stopDeadlineMs, needsPcConfirmation } = useDutyView();
   // Kept here, so that the sheet and its typed text outlast the prompt's timeout.

@@ -30,7 +30,7 @@ function OperatorCountdown({ events }: { events: DutyEvent[] }): ReactNode {
   );
 }
 
-/** The countdown of the driver at the wheel, above their co-driver's records. */
+/** The countdown of the operator, above their co-driver's records. */
 export function OperatorBanner(): ReactNode {
   const log = useRecentLog().data;
   return log?.hasHistory ? <OperatorCountdown events={log.events} /> : null;

@@ -1,4 +1,4 @@
-import type { Dvir } from '@dutyline/core';
+import { isRestStatus, type Dvir } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLogEvaluation, useRecentLog } from '../../hooks/useDriverLog';
@@ -11,7 +11,7 @@ export function OnDutyOffer({ type }: Pick<Dvir, 'type'>): ReactNode {
   const log = useRecentLog().data;
   const status = useLogEvaluation(log?.events ?? []).currentEvent?.status ?? 'OFF';
   const [isOpen, setIsOpen] = useState(false);
-  const isOffDuty = status === 'OFF' || status === 'SB' || status === 'PC';
+  const isOffDuty = isRestStatus(status);
   if (!log || !isOffDuty) return null;
   return (
     <Notice tone="warning" icon="time-outline" text={t('dvir.offDuty')}>

@@ -1,4 +1,4 @@
-import { getCoordinates, joinDetails, MAX_ROUTE_MS, toTimeRange, type Finding } from '@dutyline/core';
+import { getCoordinates, isDefined, joinDetails, MAX_ROUTE_MS, toTimeRange, type Finding } from '@dutyline/core';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ function EvidenceView({ finding: { evidence, vehicleId, at } }: { finding: Findi
           <RouteMap
             vehicleId={evidence.drive.vehicleId}
             range={evidence.drive}
-            loggedPoints={evidence.drive.points.flatMap((point) => getCoordinates(point) ?? [])}
+            loggedPoints={evidence.drive.points.map((point) => getCoordinates(point)).filter(isDefined)}
           />
         </>
       );

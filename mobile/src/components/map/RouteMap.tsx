@@ -25,7 +25,8 @@ export function RouteMap({ vehicleId, range, loggedPoints = [] }: RouteMapProps)
   const renderRoute = (route: { lines: Coordinates[][] }): ReactNode => {
     const lines = route.lines.length > 0 ? route.lines : [loggedPoints];
     const points = lines.flat();
-    const [start, end] = [points[0], points.at(-1)];
+    const start = points[0];
+    const end = points.at(-1);
     if (!start || !end) return <Notice text={t('map.noRoute')} />;
     const pins = [
       { ...start, id: 'start', label: t('edits.start'), description: t('edits.start'), color: COLOR.text },

@@ -10,7 +10,8 @@ const CONTIGUOUS_STATES: MapRegion = { latitude: 39, longitude: -96, latitudeDel
 export function getRegionAround(points: Coordinates[], minSpanDegrees = MIN_SPAN_DEGREES): MapRegion {
   if (points.length === 0) return CONTIGUOUS_STATES;
   const measureAxis = (values: number[]): [center: number, span: number] => {
-    const [min, max] = [Math.min(...values), Math.max(...values)];
+    const min = Math.min(...values);
+    const max = Math.max(...values);
     return [(min + max) / 2, Math.max(minSpanDegrees, (max - min) * PADDING_FACTOR)];
   };
   const [latitude, latitudeDelta] = measureAxis(points.map(({ lat }) => lat));

@@ -1,4 +1,4 @@
-import type { Coordinates, VehicleLocation } from '@dutyline/core';
+import { isDefined, type Coordinates, type VehicleLocation } from '@dutyline/core';
 import { useState } from 'react';
 import type { MapRegion } from '../../adapters/types';
 import { containsPoints, getRegionAround } from './mapRegions';
@@ -15,7 +15,7 @@ interface MapRegionState {
 
 function listPositions(locations: VehicleLocation[], selectedId?: string): Coordinates[] {
   const followed = selectedId ? locations.filter(({ vehicleId }) => vehicleId === selectedId) : locations;
-  return followed.flatMap(({ position }) => position ?? []);
+  return followed.map(({ position }) => position).filter(isDefined);
 }
 
 /** Keeps the selected truck, or else the fleet, in view, unless the user has moved the map away from it. */

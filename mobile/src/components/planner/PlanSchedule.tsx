@@ -19,7 +19,8 @@ export function PlanSchedule({ steps }: { steps: StatusInterval[] }): ReactNode 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const settings = useLogSettings();
-  const [firstStep, lastStep] = [steps[0], steps.at(-1)];
+  const firstStep = steps[0];
+  const lastStep = steps.at(-1);
   if (!firstStep || !lastStep) return null;
   return (
     <>

@@ -1,11 +1,11 @@
-import { addDays, addMonths, getWeekRange, type DateRange } from '@dutyline/core';
+import { addDays, addMonths, getMonth, getWeekRange, type DateRange } from '@dutyline/core';
 
 export const PAY_PERIODS = ['thisWeek', 'lastWeek', 'lastTwoWeeks', 'lastMonth'] as const;
 export type PayPeriod = (typeof PAY_PERIODS)[number];
 
 export function getPayPeriodRange(period: PayPeriod, today: string): DateRange {
   const lastWeek = getWeekRange(addDays(today, -7));
-  const monthStart = `${today.slice(0, 7)}-01`;
+  const monthStart = `${getMonth(today)}-01`;
   switch (period) {
     case 'thisWeek':
       return { firstDate: getWeekRange(today).firstDate, lastDate: today };

@@ -6,7 +6,7 @@ import { AppText, Button, ModalSheet } from '../common';
 import { StatusSheet } from './StatusSheet';
 
 /**
- * 49 CFR 395 Appendix A 4.3.2: shows `children` once the driver at the wheel is at 0 mph and out of D. They then stay
+ * 49 CFR 395 Appendix A 4.3.2: shows `children` once the operator is at 0 mph and out of D. They then stay
  * mounted, so that moving the truck loses no typed text.
  */
 export function EntryGuard({ onCancel, children }: { onCancel: () => void; children: ReactNode }): ReactNode {

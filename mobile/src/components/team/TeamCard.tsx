@@ -10,7 +10,7 @@ import { changeOperator } from '../../lib/duty-tracking/driverActions';
 import { AppText, Button, Column, ErrorNotice, SegmentedControl } from '../common';
 import { PinSheet } from '../pin/PinSheet';
 
-/** Who is at the wheel, and the way into the co-driver's records. It renders nothing for a solo driver. */
+/** Names the operator, and links to the co-driver's records. It renders nothing for a solo driver. */
 export function TeamCard(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();

@@ -3,6 +3,8 @@ import type { AppAdapters } from '../../adapters/types';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import { readEventCounters } from '../duty-log/eventCounters';
 
+const MAX_NAME_LENGTH = 40;
+
 /** Names this phone in a request that starts a session. */
 export async function describePhone({
   adapters,
@@ -12,5 +14,6 @@ export async function describePhone({
   database: LocalDatabase;
 }): Promise<SessionPhone> {
   const { installationId } = await readEventCounters(database);
-  return { id: installationId, name: [...adapters.system.getPhoneName()].slice(0, 40).join('') };
+  const characters = [...adapters.system.getPhoneName()];
+  return { id: installationId, name: characters.slice(0, MAX_NAME_LENGTH).join('') };
 }

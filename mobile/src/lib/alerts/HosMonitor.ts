@@ -44,7 +44,7 @@ interface MonitorDependencies {
 const REVIEW_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_WARNING_ERROR_MS = 10 * SECOND_MS;
 
-/** Keeps the local warnings in step with the log, and tells the server as soon as the violations change. */
+/** Reschedules the local warnings when the log changes, and tells the server as soon as the violations change. */
 export class HosMonitor {
   readonly task: RetryingTask;
   private nextLimitMs = Infinity;
@@ -88,7 +88,8 @@ export class HosMonitor {
     const { adapters, clock, session } = this.dependencies;
     const state = session.store.getState();
     this.nextLimitMs = Infinity;
-    const warnings = (await Promise.all(listDriverAccounts(state).map((account) => this.reviewLog(account)))).flat();
+    const warningsByDriver = await Promise.all(listDriverAccounts(state).map((account) => this.reviewLog(account)));
+    const warnings = warningsByDriver.flat();
     this.wallOffsetMs = adapters.clock.now() - clock.now();
     const futureWarnings = warnings
       .filter(({ atMs }) => atMs > clock.now())
@@ -117,10 +118,13 @@ export class HosMonitor {
     const mustReturn = shift?.isOnDuty && shift.fullLogReason === null;
     if (mustReturn) this.nextLimitMs = Math.min(this.nextLimitMs, shift.returnByMs);
 
-    // A full disk must not cancel the warnings.
-    await Promise.all([this.reportViolations(user, violations), shift && this.reportFullLog(user, shift)]).catch(
-      (error: unknown) => this.dependencies.adapters.logger.logError('queueing a watermark failed', error),
-    );
+    try {
+      await this.reportViolations(user, violations);
+      if (shift) await this.reportFullLog(user, shift);
+    } catch (error) {
+      // A full disk must not cancel the warnings.
+      this.dependencies.adapters.logger.logError('queueing a watermark failed', error);
+    }
 
     const { operatorId, isStoppedInDriving } = dutyTracker.store.getState();
     const isStopped = isStoppedInDriving && operatorId === user.id;

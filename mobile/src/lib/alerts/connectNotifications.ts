@@ -83,7 +83,7 @@ function announceDutyPrompts(
     if (unit?.isRevoked && !previous.unit?.isRevoked) announcePrompt('unpaired');
   });
   session.store.subscribe(({ endedSessions }, previous) => {
-    const endedSession = endedSessions[previous.endedSessions.length];
+    const [endedSession] = endedSessions.slice(previous.endedSessions.length);
     if (endedSession && isRecordingDrive(dutyTracker.getState()))
       announcePrompt(endedSession.isDeactivated ? 'deactivated' : 'expired');
   });

@@ -32,7 +32,10 @@ export function createPresenter({ adapters, session, dutyTracker }: PresenterDep
       adapters.notifications.present({ ...notification, isSilent }),
     );
   };
-  for (const { store } of [session, dutyTracker])
-    store.subscribe(() => heldNotifications.splice(0).forEach(presentNotification));
+  const retryHeldNotifications = (): void => {
+    for (const notification of heldNotifications.splice(0)) presentNotification(notification);
+  };
+  session.store.subscribe(retryHeldNotifications);
+  dutyTracker.store.subscribe(retryHeldNotifications);
   return presentNotification;
 }

@@ -2,6 +2,7 @@ import {
   CLOCK_BY_RULE,
   getFullLogKey,
   getViolationId,
+  isRestStatus,
   MINUTE_MS,
   toTimestamp,
   type DutyStatus,
@@ -35,7 +36,7 @@ export function buildHosWarnings(
   limits: UpcomingLimit[],
 ): ScheduledNotification[] {
   const values = { name: driver.firstName };
-  const isOffDuty = status === 'OFF' || status === 'SB' || status === 'PC';
+  const isOffDuty = isRestStatus(status);
   const stoppedBody = isStopped ? t('warnings.stoppedBody', values) : undefined;
 
   return limits.flatMap(({ clock, rule, atMs }) => {

@@ -76,7 +76,7 @@ export class BackgroundService {
     });
     const { appliedPlan } = this;
 
-    // GPS is switched also when the service cannot start, because the process can live on without it.
+    // GPS is switched also when the service cannot start, because the process can keep running without it.
     try {
       if (needsService !== appliedPlan.needsService) await this.switchService(needsService);
       appliedPlan.needsService = needsService;

@@ -22,7 +22,7 @@ interface GuardDependencies {
 const NOTIFICATION_ID = 'recordingStopped';
 const NOTIFICATION_DELAY_MS = 5 * MINUTE_MS;
 const POSTPONE_INTERVAL_MS = MINUTE_MS;
-/** A parked phone's fixes wander less than this. */
+/** A parked phone's fixes differ by less than this. */
 const MIN_GEOFENCE_MOVE_MILES = 0.05;
 
 async function postponeNotification({

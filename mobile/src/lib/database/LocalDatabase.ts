@@ -61,7 +61,9 @@ export class LocalDatabase implements SqlReader {
   }
 
   subscribeToTopics(topics: string[], listener: () => void): Unsubscribe {
-    return this.subscribeToChanges((changedTopics) => topics.some((topic) => changedTopics.has(topic)) && listener());
+    return this.subscribeToChanges((changedTopics) => {
+      if (topics.some((topic) => changedTopics.has(topic))) listener();
+    });
   }
 
   /** Calls `listener` when any write fails, usually because the disk is full. */

@@ -2,6 +2,7 @@ import {
   CLAIM_STATUSES,
   compareEvents,
   DUTY_STATUSES,
+  getUtcDate,
   readStoredEvent,
   TIMELINE_MARGIN_MS,
   toTimestamp,
@@ -62,7 +63,7 @@ export async function listStoredEvents(
     `SELECT recorded, record_state AS recordState FROM duty_events WHERE driver_id IS ? AND start_at >= ? AND start_at < ?
      UNION ALL
      SELECT recorded, record_state FROM duty_events WHERE driver_id IS ? AND certified_date BETWEEN ? AND ? AND start_at >= ?`,
-    [driverId, startAt, endAt, driverId, startAt.slice(0, 10), endAt, endAt],
+    [driverId, startAt, endAt, driverId, getUtcDate(Date.parse(startAt)), endAt, endAt],
   );
   const claimRows = await reader.selectRows<EventRow>(
     `SELECT recorded, recordState FROM (

@@ -7,6 +7,7 @@ import {
   getCombination,
   getDayInterval,
   getLogSettings,
+  isDefined,
   isMovingStatus,
   isRepeatedSelection,
   isSameDayContent,
@@ -50,7 +51,7 @@ async function assertSafeToDrive(
   if (defect) throw new RefusalError('unsafe_defect', `defect ${defect.id} is unsafe and open`);
 }
 
-/** A co-driver who selects D, PC or YM also takes the wheel. */
+/** A co-driver who selects D, PC or YM also becomes the operator. */
 export async function changeStatus(
   dependencies: ActionDependencies,
   account: Account,
@@ -129,9 +130,9 @@ export function certifyDates(
     const certifications = await database.runTransaction((reader) =>
       Promise.all(dates.map((date) => readNewCertification(reader, account, date))),
     );
-    const drafts = certifications.flatMap((certification) =>
-      certification ? [{ status: 'CERTIFICATION' as const, certification }] : [],
-    );
+    const drafts = certifications
+      .filter(isDefined)
+      .map((certification) => ({ status: 'CERTIFICATION' as const, certification }));
     return { type: 'eventsEntered', driverId: account.user.id, drafts };
   });
 }

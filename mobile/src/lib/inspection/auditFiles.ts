@@ -27,7 +27,7 @@ export async function listAuditFiles(
 
   const selectedUses = vehicleUses.filter(({ vehicleId }) => ids.includes(vehicleId));
   return {
-    driverIds: listDistinctTexts(selectedUses.map(({ driverId }) => driverId ?? '')),
+    driverIds: listDistinctTexts(selectedUses.map(({ driverId }) => driverId)),
     vehicleIds: ids,
     emptyIds: ids.filter((id) => !selectedUses.some(({ vehicleId }) => vehicleId === id)),
   };

@@ -18,7 +18,7 @@ interface LanguageDependencies {
   session: Session;
 }
 
-/** Keeps the app's language, the phone's stored choice and the account's language in step. */
+/** Synchronizes the app's language, the phone's stored choice and the account's language. */
 export class LanguageSetting {
   private isChosenForSignIn = false;
 

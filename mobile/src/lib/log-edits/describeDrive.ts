@@ -2,6 +2,7 @@ import {
   getCoordinates,
   getDriveMiles,
   getDurationMs,
+  isDefined,
   joinDetails,
   parseTimeRange,
   type Drive,
@@ -10,7 +11,8 @@ import {
 
 export function describeDrive(formatter: Formatter, drive: Drive): string {
   const locations = [drive.points[0], drive.points.at(-1)]
-    .flatMap((point) => (point && getCoordinates(point)) ?? [])
+    .map((point) => point && getCoordinates(point))
+    .filter(isDefined)
     .map((coordinates) => formatter.formatCoordinates(coordinates));
   const summary = joinDetails(
     formatter.formatDateTime(drive.startAt),

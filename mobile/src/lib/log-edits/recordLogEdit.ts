@@ -2,12 +2,12 @@ import {
   assertChangeValid,
   assertStatusesAllowed,
   buildLogChange,
+  deduplicateById,
   expandToLogDays,
   getLogSettings,
   listAnswerEffects,
   listChangeEffects,
   listPreviewIntervals,
-  mergeById,
   parseTimeRange,
   planDriveClaim,
   planEdit,
@@ -41,10 +41,7 @@ export async function readPreviewEvents(
   readInterval: (interval: Interval) => Promise<{ events: DutyEvent[] }>,
 ): Promise<DutyEvent[]> {
   const logs = await Promise.all(listPreviewIntervals(range, nowMs).map(readInterval));
-  return mergeById(
-    [],
-    logs.flatMap(({ events }) => events),
-  );
+  return deduplicateById(logs.flatMap(({ events }) => events));
 }
 
 /** Builds and validates the change that `planChange` describes. For a preview, omit `counters`. */
@@ -82,9 +79,10 @@ function enqueueLogEdit(
   edit: LogEdit,
   effects: DutyEvent[],
 ): Promise<void> {
-  const occurredAt = [edit.recordedAt, ...effects.map(({ startAt }) => startAt)].reduce((earliest, time) =>
-    time < earliest ? time : earliest,
-  );
+  let occurredAt = edit.recordedAt;
+  for (const { startAt } of effects) {
+    if (startAt < occurredAt) occurredAt = startAt;
+  }
   return enqueueRecord(transaction, {
     kind: 'logEdit',
     ownerId: driverId,

@@ -53,15 +53,15 @@ export class PinStore {
     if (remainingDelayMs > 0 && remainingDelayMs <= MAX_DELAY_MS)
       throw new RefusalError('pin_locked', `the next attempt is allowed in ${remainingDelayMs} ms`);
 
-    const failureCount = (await isPinCorrect(pin, stored.hash)) ? 0 : stored.failureCount + 1;
+    if (await isPinCorrect(pin, stored.hash)) {
+      if (stored.failureCount > 0) await this.writePin(userId, { ...stored, failureCount: 0, lockedUntilMs: 0 });
+      return;
+    }
+    const failureCount = stored.failureCount + 1;
     const delayMs = Math.min(MAX_DELAY_MS, FIRST_DELAY_MS * 2 ** (failureCount - FREE_ATTEMPT_COUNT));
-    if (failureCount !== stored.failureCount)
-      await this.writePin(userId, {
-        ...stored,
-        failureCount,
-        lockedUntilMs: failureCount < FREE_ATTEMPT_COUNT ? 0 : this.dependencies.clock.now() + delayMs,
-      });
-    if (failureCount > 0) throw new RefusalError('wrong_pin', 'the PIN is incorrect');
+    const lockedUntilMs = failureCount < FREE_ATTEMPT_COUNT ? 0 : this.dependencies.clock.now() + delayMs;
+    await this.writePin(userId, { ...stored, failureCount, lockedUntilMs });
+    throw new RefusalError('wrong_pin', 'the PIN is incorrect');
   }
 
   deletePin(userId: string): Promise<void> {

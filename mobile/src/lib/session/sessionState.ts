@@ -2,7 +2,7 @@ import { canDrive, type Account } from '@dutyline/core';
 
 export interface SessionPreferences {
   ownerMode: 'drive' | 'manage';
-  /** Which of two signed-in drivers is at the wheel. */
+  /** Which of two signed-in drivers operates the vehicle. */
   operatorId: string | null;
   isInspecting: boolean;
   /** True when a co-driver's sign-out exposed the other driver's records. That driver's PIN clears it. */
@@ -42,7 +42,7 @@ export const INITIAL_SESSION: SessionState = {
   uploadingUserIds: [],
 };
 
-/** Lists the signed-in users, with the one at the wheel first. */
+/** Lists the signed-in users, with the operator first. */
 export function listAccounts({ account, coDriverAccount, operatorId }: SessionState): Account[] {
   const accounts = [account, coDriverAccount].filter((candidate) => candidate !== null);
   return coDriverAccount?.user.id === operatorId ? accounts.reverse() : accounts;
@@ -52,7 +52,7 @@ export function listDriverAccounts(state: SessionState): Account[] {
   return listAccounts(state).filter(({ user }) => canDrive(user.role));
 }
 
-/** A remaining co-driver has the wheel. */
+/** A remaining co-driver becomes the operator. */
 export function removeAccount(state: SessionState, userId: string): SessionState {
   const remainingAccount = listAccounts(state).find(({ user }) => user.id !== userId) ?? null;
   const wasShown = state.account?.user.id === userId;

@@ -31,8 +31,8 @@ export function correctIdentity(
     if (correctedDriver === driver) return driver;
 
     const changes = pickChangedFields(driver, createStoredReader(identitySchema)(correctedDriver));
-    const describeValues = (user: User): string =>
-      joinDetails(...(Object.keys(changes) as (keyof typeof changes)[]).map((name) => user[name])) || '—';
+    const changedNames = Object.keys(changes) as (keyof typeof changes)[];
+    const describeValues = (user: User): string => joinDetails(...changedNames.map((name) => user[name])) || '—';
     const detail = `${describeValues(driver)} → ${describeValues(correctedDriver)}`;
     await recordAccountEvent(transaction, caller.user, driver, {
       kind: 'identityCorrected',

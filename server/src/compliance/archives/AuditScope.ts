@@ -60,9 +60,9 @@ export async function readAuditScope(
   const range = toTimeRange(getDateRangeInterval(firstDate, lastDate, company.timezone));
   const isWholeFleet = !driverIds && !vehicleIds;
   const uses = isWholeFleet ? [] : (await listAuditSubjects(database, company.id, range)).vehicleUses;
-  const selectedUses = uses.filter(
-    ({ driverId, vehicleId }) => driverIds?.includes(driverId ?? '') ?? vehicleIds?.includes(vehicleId),
-  );
+  const selectedUses = driverIds
+    ? uses.filter(({ driverId }) => driverId !== null && driverIds.includes(driverId))
+    : uses.filter(({ vehicleId }) => vehicleIds?.includes(vehicleId));
   const includedDriverIds = driverIds ?? selectedUses.map(({ driverId }) => driverId);
   const includedVehicleIds = vehicleIds ?? selectedUses.map(({ vehicleId }) => vehicleId);
   const t = getAppTranslator('en');

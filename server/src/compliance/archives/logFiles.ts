@@ -7,6 +7,7 @@ import {
   getDateRangeInterval,
   getFullName,
   getLogSettings,
+  getMonth,
   groupBy,
   isDutyStatus,
   listDates,
@@ -26,7 +27,7 @@ import type { AuditScope } from './AuditScope';
 
 async function* listPrintedLogs(context: ReportContext, directory: string): AsyncIterable<ArchiveFile> {
   const { driver, events, settings, firstDate, lastDate } = context.report;
-  for (const [month, dates] of groupBy(listDates(firstDate, lastDate), (date) => date.slice(0, 7))) {
+  for (const [month, dates] of groupBy(listDates(firstDate, lastDate), getMonth)) {
     const report = { ...context.report, events: filterEventsForDates(events, dates, settings) };
     const pages: Markup[] = [];
     for (const date of dates) {

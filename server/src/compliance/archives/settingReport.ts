@@ -14,7 +14,9 @@ function listChangeRows<Subject extends object>(
 ): CsvRow[] {
   return changes.flatMap(({ changedAt, authorName, previous }, index) => {
     if (changedAt < scope.startAt || changedAt >= scope.endAt) return [];
-    const values = getValuesAt(subject, changes.slice(index + 1), -Infinity);
+    // Undoing every later change gives the values that this one set.
+    const laterChanges = changes.slice(index + 1);
+    const values = getValuesAt(subject, laterChanges, -Infinity);
     return (Object.keys(previous) as (keyof Subject & string)[]).map((name) => [
       subjectName,
       formatReportTime(scope, changedAt),

@@ -43,7 +43,7 @@ export function remindDrivers(
       .where(sql<boolean>`EXISTS (SELECT FROM users WHERE id = driver_id AND active AND id != ${manager.id})`)
       .returning(['driverId', 'kind', 'date'])
       .execute();
-    const driverIds = listDistinctTexts(findings.map(({ driverId }) => driverId ?? '')).sort();
+    const driverIds = listDistinctTexts(findings.map(({ driverId }) => driverId)).sort();
     for (const driverId of driverIds) {
       const log = await lockDriverLog(transaction, driverId, clock.now());
       const text = buildReminderText(

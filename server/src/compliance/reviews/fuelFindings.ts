@@ -4,6 +4,7 @@ import {
   findFuelMismatch,
   getCoordinates,
   getReceiptInterval,
+  isDefined,
   type Company,
   type Coordinates,
   type DutyEvent,
@@ -39,7 +40,10 @@ async function wasTruckNearPump(
     .executeTakeFirst();
   return (
     mileage !== undefined ||
-    truckEvents.flatMap((event) => getCoordinates(event) ?? []).some((point) => isNearJurisdiction(point, jurisdiction))
+    truckEvents
+      .map((event) => getCoordinates(event))
+      .filter(isDefined)
+      .some((point) => isNearJurisdiction(point, jurisdiction))
   );
 }
 

@@ -71,7 +71,7 @@ export async function reviewDriver(
     inspections: await database
       .selectFrom('dvirs')
       .select(['driverId', 'vehicleId', 'signedAt', sql<Dvir['type']>`recorded ->> 'type'`.as('type')])
-      .where('vehicleId', '=', matchAny(listDistinctTexts(timeline.map(({ vehicleId }) => vehicleId ?? ''))))
+      .where('vehicleId', '=', matchAny(listDistinctTexts(timeline.map(({ vehicleId }) => vehicleId))))
       .where('signedAt', '>=', toTimestamp(interval.startMs - DAY_MS))
       .execute(),
     yardMovePositions: await listYardMovePositions(database, yardMoves),

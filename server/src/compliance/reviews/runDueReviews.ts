@@ -78,7 +78,7 @@ async function reviewSubject(transaction: Database, { companyId, subjectId }: Su
     .execute();
 }
 
-/** A review that fails is postponed, so that it does not hold up the others. */
+/** A review that fails is postponed, so that it does not block the others. */
 async function runReview({ database, clock, logger }: ServerDependencies, subject: Subject): Promise<void> {
   try {
     await database.transaction().execute((transaction) => reviewSubject(transaction, subject, clock.now()));

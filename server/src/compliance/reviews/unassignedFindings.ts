@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { selectStatusAt } from '../../infrastructure/database/dutyStatuses';
 
-/** Lists the uses of the drive's truck by active drivers who have not declined the drive, and were not at another wheel. */
+/** Lists the uses of the drive's truck by active drivers who have not declined the drive, and drove no other truck then. */
 async function listCandidateUses(database: Database, drive: Drive): Promise<{ driverId: string; startAt: string }[]> {
   const { startAt, endAt } = getSuggestionRange(drive);
   const { rows } = await sql<{ driverId: string; startAt: string }>`

@@ -3,6 +3,7 @@ import {
   blocksDriving,
   buildPlanningLog,
   compareText,
+  compareTrueFirst,
   DAY_MS,
   estimateDeliveryMs,
   estimateDrivingMs,
@@ -105,12 +106,13 @@ function planCandidate(
 }
 
 function compareEstimates({ trip: left }: Estimate, { trip: right }: Estimate): number {
-  if (!left || !right) return Number(!left) - Number(!right);
+  if (!left || !right) return compareTrueFirst(left !== undefined, right !== undefined);
   return left.deliveryMs - right.deliveryMs || left.emptyMiles - right.emptyMiles;
 }
 
 function compareCandidates(left: DispatchCandidate, right: DispatchCandidate): number {
-  if (!left.deliveryAt || !right.deliveryAt) return Number(!left.deliveryAt) - Number(!right.deliveryAt);
+  if (!left.deliveryAt || !right.deliveryAt)
+    return compareTrueFirst(left.deliveryAt !== null, right.deliveryAt !== null);
   return (
     compareText(left.deliveryAt, right.deliveryAt) ||
     left.problems.length - right.problems.length ||

@@ -1,4 +1,4 @@
-import { getCoordinates, type Coordinates, type DutyEvent, type VehicleLocation } from '@dutyline/core';
+import { getCoordinates, isDefined, type Coordinates, type DutyEvent, type VehicleLocation } from '@dutyline/core';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { listVehicleLocations } from '../../mileage/positions/queries';
@@ -39,7 +39,7 @@ export async function readDriverLocations(
   const trucks = await listVehicleLocations(
     database,
     companyId,
-    lastEvents.flatMap(({ vehicleId }) => vehicleId ?? []),
+    lastEvents.map(({ vehicleId }) => vehicleId).filter(isDefined),
   );
   const truckById = new Map<string | null, VehicleLocation>(trucks.map((truck) => [truck.vehicleId, truck]));
   return new Map(

@@ -1,7 +1,8 @@
 import {
   buildHosLog,
+  compareTrueFirst,
   findStatusAt,
-  getAvailableMs,
+  getAvailableWithBreaksMs,
   getHosState,
   getLogSettings,
   HOUR_MS,
@@ -72,7 +73,7 @@ export async function searchDrivers(
     rankedDrivers = await mapHosInputs(database, drivers, clock.now(), (input, driver) => ({
       ...rankByFindings(driver),
       status: findStatusAt(input.events, input.evaluatedAt)?.status,
-      availableMs: getAvailableMs({ ...getHosState(buildHosLog(input)).remainingMs, break: undefined }),
+      availableMs: getAvailableWithBreaksMs(getHosState(buildHosLog(input)).remainingMs),
     }));
   }
 
@@ -80,7 +81,8 @@ export async function searchDrivers(
   const sortedDrivers = rankedDrivers
     .filter(IS_IN_GROUP[group])
     .sort(
-      (left, right) => Number(right.driver.active) - Number(left.driver.active) || getSortKey(left) - getSortKey(right),
+      (left, right) =>
+        compareTrueFirst(left.driver.active, right.driver.active) || getSortKey(left) - getSortKey(right),
     );
   return slicePage(
     sortedDrivers.map(({ driver }) => driver),

@@ -2,7 +2,7 @@ import { ASSIGNMENT_STATUSES, DUTY_STATUSES, EQUIPMENT_USE_STATUSES, MOVING_STAT
 import { sql, type RawBuilder } from 'kysely';
 import { IS_IN_EFFECT, selectStatusAt } from '../../infrastructure/database/dutyStatuses';
 
-/** A subquery of the status event of whoever was at the wheel of a vehicle at an instant. It has at most one row. */
+/** A subquery of the status event of a vehicle's operator at an instant. It has at most one row. */
 export function selectOperatorAt(vehicleId: RawBuilder<unknown>, at: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
     SELECT operator.* FROM (
@@ -19,7 +19,7 @@ const IS_EQUIPMENT_USE = sql`(status = ANY (${EQUIPMENT_USE_STATUSES}) OR (statu
 
 /**
  * A subquery of the driver who had a truck at an instant, with their status and their last assignment event. It is the
- * one at the wheel, or else the last to use it. It has no row after that driver signed out or chose another truck, or
+ * operator, or else the last to use it. It has no row after that driver signed out or chose another truck, or
  * after unidentified driving that followed their last event.
  */
 export function selectVehicleDriver(

@@ -31,10 +31,8 @@ export async function updateTrailerUses(
     .forUpdate()
     .execute();
 
-  for (const trailerNumber of listDistinctTexts([
-    ...namedNumbers,
-    ...storedUses.map((use) => use.trailerNumber),
-  ]).sort()) {
+  const trailerNumbers = listDistinctTexts([...namedNumbers, ...storedUses.map((use) => use.trailerNumber)]).sort();
+  for (const trailerNumber of trailerNumbers) {
     const storedUse = storedUses.find((use) => use.trailerNumber === trailerNumber);
     let use: TrailerUse | undefined = storedUse;
     for (const event of events) use = advanceTrailerUse(use, trailerNumber, driverId, event);

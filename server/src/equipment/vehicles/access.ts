@@ -1,4 +1,4 @@
-import { idSchema, RefusalError } from '@dutyline/core';
+import { idSchema, isDefined, RefusalError } from '@dutyline/core';
 import { LruMap } from 'toad-cache';
 import { createRowLoader } from '../../infrastructure/database/batching';
 import type { Database } from '../../infrastructure/database/connection';
@@ -14,7 +14,9 @@ export async function filterWritableVehicleIds(
   candidateIds: unknown[],
 ): Promise<Set<string>> {
   if (caller.kind === 'device') return new Set([caller.device.vehicleId]);
-  const vehicleIds = [...new Set(candidateIds)].flatMap((candidateId) => idSchema.safeParse(candidateId).data ?? []);
+  const vehicleIds = [...new Set(candidateIds)]
+    .map((candidateId) => idSchema.safeParse(candidateId).data)
+    .filter(isDefined);
   if (vehicleIds.length === 0) return new Set();
   const rows = await database
     .selectFrom('vehicles')

@@ -34,11 +34,8 @@ export async function endIftaPeriod(
     .where('vehicleId', '=', vehicleId)
     .returningAll()
     .execute();
-  const firstDate =
-    periods
-      .map((period) => period.endDate)
-      .sort()
-      .at(-1) ?? EARLIEST_DATE;
+  const endDates = periods.map((period) => period.endDate).sort();
+  const firstDate = endDates.at(-1) ?? EARLIEST_DATE;
   periods.push({ vehicleId, firstDate, endDate, wasQualified: isIftaQualified, endedBy });
 
   for (const period of periods) {

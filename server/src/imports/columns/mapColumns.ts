@@ -61,7 +61,7 @@ export function mapColumns(
   const usedFields = new Set(uses.filter((use) => use !== undefined));
 
   const columns = header.map((name, index): ImportPreview['columns'][number] => {
-    const texts = listDistinctTexts(records.map(({ cells }) => cells[index]?.slice(0, MAX_SAMPLE_LENGTH) ?? ''));
+    const texts = listDistinctTexts(records.map(({ cells }) => cells[index]?.slice(0, MAX_SAMPLE_LENGTH)));
     const use = uses[index];
     const significantText = use ? undefined : texts.find((text) => rules.isSignificantCell(text, name, usedFields));
     if (significantText) return { header: name, sample: significantText, use: null };

@@ -27,8 +27,10 @@ export class AssetRegistry {
   reserveAsset({ unitNumber, vin }: TrailerFields): SkipReason | undefined {
     const numberKey = normalizeIdentifier(unitNumber);
     const knownVin = this.vinByNumber.get(numberKey);
-    if (knownVin !== undefined)
-      return knownVin === vin || knownVin === '' || vin === '' ? 'already_exists' : 'number_in_use';
+    if (knownVin !== undefined) {
+      const canBeSameAsset = knownVin === vin || knownVin === '' || vin === '';
+      return canBeSameAsset ? 'already_exists' : 'number_in_use';
+    }
     const reason = vin === '' ? undefined : this.reasonByVin.get(vin);
     if (reason) return reason;
 

@@ -25,7 +25,8 @@ export function readAssetFields(
   kind: Asset['kind'],
   schema: z.ZodType<TrailerFields>,
 ): TrailerFields | SkippedRow {
-  if ((parseAssetKind(row.getText('assetType')) ?? kind) !== kind) return row.buildSkip('other_kind');
+  const statedKind = parseAssetKind(row.getText('assetType'));
+  if (statedKind && statedKind !== kind) return row.buildSkip('other_kind');
   if (isInactiveRow(row)) return row.buildSkip('inactive');
   if (NO_NUMBER_PATTERN.test(row.getText('unitNumber'))) return row.buildSkip('invalid_unit_number', 'unitNumber');
 

@@ -2,6 +2,7 @@ import {
   ALL_ROLES,
   emailSchema,
   getFullName,
+  isDefined,
   listDistinctTexts,
   toTimestamp,
   type ImportRow,
@@ -21,7 +22,7 @@ type Person = Pick<User, 'firstName' | 'lastName'> & Partial<Pick<User, 'email' 
 
 /** Lists the values by which a person is recognized. The name comes last. */
 function listIdentifiers(person: Person): string[] {
-  return listDistinctTexts([person.email ?? '', person.licenseNumber ?? '', getFullName(person).toLowerCase()]);
+  return listDistinctTexts([person.email, person.licenseNumber, getFullName(person).toLowerCase()]);
 }
 
 /** The name decides only for a row that has neither an e-mail address nor a licence. */
@@ -38,7 +39,10 @@ async function planDriverImport(
   const { companyId } = caller;
   const users = await listUsers(database, companyId, ALL_ROLES);
   const invites = await listPendingInvites(database, companyId, toTimestamp(dependencies.clock.now()));
-  const people = [...users.filter(({ isDeleted }) => !isDeleted), ...invites.flatMap(({ invitee }) => invitee ?? [])];
+  const people = [
+    ...users.filter(({ isDeleted }) => !isDeleted),
+    ...invites.map(({ invitee }) => invitee).filter(isDefined),
+  ];
   const knownIdentifiers = new Set(people.flatMap(listIdentifiers));
   let inviteCount = invites.length;
 

@@ -20,6 +20,14 @@ function splitFullName(fullName: string): { firstName: string; lastName: string 
   return { firstName, lastName: otherWords.filter((word) => !/^\p{Lu}\.?$/u.test(word)).join(' ') };
 }
 
+function readNames(row: MappedRow): { firstName: string; lastName: string } {
+  const firstName = row.getText('firstName');
+  const lastName = row.getText('lastName');
+  const fullName = row.getText('fullName');
+  if (lastName === '') return splitFullName(fullName || firstName);
+  return { firstName: firstName || splitFullName(fullName).firstName, lastName };
+}
+
 function parseLanguage(text: string): Language | undefined {
   const name = normalizeName(text);
   return LANGUAGES.find((language) => language === name || NAMES_BY_LANGUAGE[language].includes(name));
@@ -27,13 +35,7 @@ function parseLanguage(text: string): Language | undefined {
 
 /** Only the name is required. The driver types what else is missing when they join. */
 export function readInvitee(row: MappedRow): Invitee | SkippedRow {
-  const names =
-    row.getText('lastName') === ''
-      ? splitFullName(row.getText('fullName') || row.getText('firstName'))
-      : {
-          firstName: row.getText('firstName') || splitFullName(row.getText('fullName')).firstName,
-          lastName: row.getText('lastName'),
-        };
+  const names = readNames(row);
   if ((names.firstName + names.lastName).includes(REPLACEMENT_CHARACTER)) return row.buildSkip('not_utf8');
 
   const licenseState = parseJurisdiction(row.getText('licenseState'));

@@ -15,7 +15,8 @@ export async function listStoredEntries(
   purchases: IdentifiedPurchase[],
 ): Promise<LedgerEntry[]> {
   const dates = purchases.map(({ fields }) => fields.date).sort();
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  const firstDate = dates[0];
+  const lastDate = dates.at(-1);
   if (!firstDate || !lastDate) return [];
   const receipts = await database
     .selectFrom('fuelReceipts')

@@ -11,6 +11,8 @@ import type { MappedRow } from '../columns/MappedRow';
 import { parseQuantityUnit } from './fuelWords';
 
 const CURRENCY_PATTERN = /\b(usd|cad|cdn|mxn)\b|\b(us|ca|c)(?=\$)/gi;
+const QUANTITY_FIELDS = ['gallons', 'litres', 'quantity'] as const;
+const EMPTY_OR_ZERO_PATTERN = /^[0.,]*$/;
 /** Fuel is sold by the litre there. */
 const METRIC_JURISDICTIONS = ['AB', 'BC', 'MB', 'NB', 'NL', 'NS', 'NT', 'NU', 'ON', 'PE', 'QC', 'SK', 'YT', 'MX', 'PR'];
 
@@ -41,9 +43,7 @@ export function readQuantity(
   const dieselCells = row.listCells('dieselGallons');
   if (dieselCells.length > 0) return { gallons: Number(sumCells(dieselCells, decimalSeparator).toFixed(3)) };
 
-  const field = (['gallons', 'litres', 'quantity'] as const).find(
-    (candidate) => !/^[0.,]*$/.test(row.getText(candidate)),
-  );
+  const field = QUANTITY_FIELDS.find((candidate) => !EMPTY_OR_ZERO_PATTERN.test(row.getText(candidate)));
   if (!field) return { gallons: 0 };
   const [digits = '', suffix = ''] = row.getText(field).split(/(\p{L}.*)/u);
   const quantity = parseSignedNumber(digits, decimalSeparator);

@@ -28,7 +28,7 @@ export interface ServerDependencies {
   /** Without it, only the first company can register. */
   isRegistrationOpen: boolean;
   jwtSecret: string;
-  /** An app that names an earlier version is told to update. */
+  /** An app that names an earlier version gets `upgrade_required`. */
   minAppVersion?: string;
   mediaStore: MediaStore;
   mailer?: Mailer;

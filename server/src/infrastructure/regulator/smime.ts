@@ -14,7 +14,7 @@ import {
 import type { Mailer } from '../mail/mailer';
 import type { Regulator, Submission, SubmissionResult } from './regulator';
 
-// RFC 4056
+// RFC 4056: the message is signed with RSASSA-PSS.
 const SIGNATURE_ALGORITHM = { name: 'RSA-PSS', hash: 'SHA-256' };
 const CONTENT_CIPHER = { name: 'AES-CBC', length: 256 };
 

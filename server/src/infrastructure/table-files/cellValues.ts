@@ -26,9 +26,11 @@ export function parseUnitNumber(text: string): string {
   return cleanIdentifier(text.replace(/^((truck|tractor|trailer|unit)[\s#]+|#\s*)/i, ''));
 }
 
-const JURISDICTION_BY_NAME = new Map(
-  Object.entries(JURISDICTION_NAMES).flatMap(([code, name]) => [code, name].map((text) => [normalizeName(text), code])),
-).set('newfoundland', 'NL');
+const JURISDICTION_BY_NAME = new Map([['newfoundland', 'NL']]);
+for (const [code, name] of Object.entries(JURISDICTION_NAMES)) {
+  JURISDICTION_BY_NAME.set(normalizeName(code), code);
+  JURISDICTION_BY_NAME.set(normalizeName(name), code);
+}
 
 /** Accepts a postal code or a full name. */
 export function parseJurisdiction(text: string): string | undefined {

@@ -1,4 +1,4 @@
-import { addDays, areArraysEqual, dateSchema, type ImportOptions } from '@dutyline/core';
+import { addDays, areArraysEqual, dateSchema, isDefined, type ImportOptions } from '@dutyline/core';
 
 export type DateOrder = NonNullable<ImportOptions['dateOrder']>;
 
@@ -22,19 +22,20 @@ export function parseDate(text: string, order: DateOrder | undefined): string | 
   if (SPREADSHEET_SERIAL_PATTERN.test(text)) return addDays(SPREADSHEET_EPOCH, parseInt(text));
 
   const patterns = order ? [...UNAMBIGUOUS_PATTERNS, PATTERN_BY_ORDER[order]] : UNAMBIGUOUS_PATTERNS;
-  const {
-    year = '',
-    month = '',
-    day = '',
-  } = patterns.map((pattern) => pattern.exec(text.toLowerCase())).find(Boolean)?.groups ?? {};
-  const monthDigits = String(MONTH_NAMES.indexOf(month) + 1 || month);
-  return dateSchema.safeParse(`${year.padStart(4, '20')}-${monthDigits.padStart(2, '0')}-${day.padStart(2, '0')}`).data;
+  const matches = patterns.map((pattern) => pattern.exec(text.toLowerCase()));
+  const { year, month, day } = matches.find(isDefined)?.groups ?? {};
+  if (!year || !month || !day) return undefined;
+  const fullYear = year.length === 2 ? `20${year}` : year;
+  const monthDigits = MONTH_NAMES.includes(month) ? String(MONTH_NAMES.indexOf(month) + 1) : month;
+  return dateSchema.safeParse(`${fullYear}-${monthDigits.padStart(2, '0')}-${day.padStart(2, '0')}`).data;
 }
 
 /** Returns the order that fits more of `texts`, or undefined when both fit equally but give different dates. */
 export function detectDateOrder(texts: string[]): DateOrder | undefined {
-  const parseAll = (order: DateOrder): string[] => [...new Set(texts)].flatMap((text) => parseDate(text, order) ?? []);
-  const [monthFirstDates, dayFirstDates] = [parseAll('monthFirst'), parseAll('dayFirst')];
+  const parseAll = (order: DateOrder): string[] =>
+    [...new Set(texts)].map((text) => parseDate(text, order)).filter(isDefined);
+  const monthFirstDates = parseAll('monthFirst');
+  const dayFirstDates = parseAll('dayFirst');
   if (dayFirstDates.length > monthFirstDates.length) return 'dayFirst';
   if (monthFirstDates.length > dayFirstDates.length) return 'monthFirst';
   return areArraysEqual(monthFirstDates, dayFirstDates) ? 'monthFirst' : undefined;

@@ -9,7 +9,8 @@ export interface Sheet {
 }
 
 function formatCell(value: unknown): string {
-  return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '').replaceAll('\0', '');
+  if (value instanceof Date) return value.toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return String(value ?? '').replaceAll('\0', '');
 }
 
 async function postSheets(): Promise<void> {

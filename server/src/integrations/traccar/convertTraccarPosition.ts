@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import {
+  convertToFahrenheit,
+  isDefined,
   KILOMETERS_PER_MILE,
   odometerSchema,
   positionSchema,
@@ -55,7 +57,7 @@ export function listAttributeReadings({ attributes, deviceTime, fixTime }: Tracc
     if (attribute === 'door' && (typeof value === 'boolean' || typeof value === 'number'))
       return [{ attribute, kind: 'door', at, value: value ? 1 : 0 }];
     if (!TEMPERATURE_ATTRIBUTE_PATTERN.test(attribute) || typeof value !== 'number') return [];
-    const fahrenheit = sensorValueSchema.safeParse(Number((value * 1.8 + 32).toFixed(2))).data;
+    const fahrenheit = sensorValueSchema.safeParse(convertToFahrenheit(value)).data;
     return fahrenheit === undefined ? [] : [{ attribute, kind: 'temp', at, value: fahrenheit }];
   });
 }
@@ -72,7 +74,12 @@ export function listAlarmReports(position: TraccarPosition, vehicleId: string): 
   const at = position.deviceTime ?? position.fixTime;
   const fix = convertFix(position, vehicleId);
   const types =
-    typeof alarm === 'string' ? alarm.split(',').flatMap((name) => EVENT_TYPE_BY_ALARM.get(name) ?? []) : [];
+    typeof alarm === 'string'
+      ? alarm
+          .split(',')
+          .map((name) => EVENT_TYPE_BY_ALARM.get(name))
+          .filter(isDefined)
+      : [];
   return [...new Set(types)].map((type) => ({
     id: deriveUuid(`${vehicleId} ${type} ${at}`),
     vehicleId,

@@ -1,6 +1,7 @@
 import {
   ASSIGNMENT_STATUSES,
   compareEvents,
+  isDefined,
   isDutyStatus,
   isLoadEvent,
   isOwnEvent,
@@ -28,7 +29,7 @@ export async function updateDerivedRecords(log: LogTransaction, changedEvents: D
 
   const assignmentEvents = changedEvents.filter(({ status }) => ASSIGNMENT_STATUSES.includes(status));
   const [firstChange] = [...assignmentEvents, ...overriddenEvents].sort(compareEvents);
-  const vehicleIds = changedEvents.flatMap(({ vehicleId }) => vehicleId ?? []);
+  const vehicleIds = changedEvents.map(({ vehicleId }) => vehicleId).filter(isDefined);
   if (firstChange) await attributeSafetyEvents(transaction, vehicleIds, firstChange.startAt);
   if (!company.isTimezoneLocked && changedEvents.some(({ certification }) => certification))
     await updateCompany(transaction, company.id, { isTimezoneLocked: true });

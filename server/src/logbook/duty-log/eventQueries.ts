@@ -2,6 +2,7 @@ import {
   addDays,
   compareEvents,
   DUTY_STATUSES,
+  getUtcDate,
   readStoredEvent,
   TIMELINE_MARGIN_MS,
   toTimestamp,
@@ -113,7 +114,7 @@ function selectEventsAround<Row>(
   const endAt = toTimestamp(interval.endMs + TIMELINE_MARGIN_MS);
   const firstAt = sql`coalesce(opening.start_at, ${startAt}) - ${TIMELINE_MARGIN_MS} * interval '1 millisecond'`;
   // A log day that starts in the evening has an earlier date than its start has in UTC.
-  const firstDate = addDays(startAt.slice(0, 10), -1);
+  const firstDate = addDays(getUtcDate(Date.parse(startAt)), -1);
   return sql<Row>`
     SELECT events.* FROM unnest(${driverIds}::uuid[]) AS drivers (id)
     LEFT JOIN LATERAL (
@@ -129,7 +130,7 @@ function selectEventsAround<Row>(
       UNION ALL
       SELECT ${columns} FROM duty_events
       WHERE driver_id = drivers.id AND start_at >= ${endAt} AND certification IS NOT NULL
-        AND certification ->> 'date' BETWEEN ${firstDate} AND ${endAt.slice(0, 10)}
+        AND certification ->> 'date' BETWEEN ${firstDate} AND ${getUtcDate(Date.parse(endAt))}
     ) AS events`;
 }
 

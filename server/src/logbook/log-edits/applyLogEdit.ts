@@ -4,6 +4,7 @@ import {
   assertRecordedWhileActive,
   assertStatusesAllowed,
   getRequestedPeriod,
+  isDefined,
   listAnswerEffects,
   listChangeEffects,
   RefusalError,
@@ -48,11 +49,7 @@ async function applyDriverChange(
   const { transaction, driver, company, nowMs } = log;
   const { change } = edit;
   assertDriverAuthored(edit, driver.id, nowMs);
-  await assertVehiclesWritable(
-    transaction,
-    caller,
-    change.events.flatMap(({ vehicleId }) => vehicleId ?? []),
-  );
+  await assertVehiclesWritable(transaction, caller, change.events.map(({ vehicleId }) => vehicleId).filter(isDefined));
 
   const drive = edit.kind === 'claim' ? await takeUnassignedDrive(log, edit.drivingPeriodId) : undefined;
   const events = await readEventsAround(log, change);

@@ -1,4 +1,4 @@
-import type { DutyEvent } from '@dutyline/core';
+import { getUtcDate, type DutyEvent } from '@dutyline/core';
 import type { Database } from '../../infrastructure/database/connection';
 import { notifyManagers } from '../../notifications/notifyUsers';
 
@@ -13,7 +13,7 @@ export async function announceMalfunctions(
     await notifyManagers(transaction, companyId, {
       key: 'malfunction',
       values: { faultCode, name: unitNumber || eldUsername },
-      deduplicationKey: `${installationId}_${faultCode}_${startAt.slice(0, 10)}`,
+      deduplicationKey: `${installationId}_${faultCode}_${getUtcDate(Date.parse(startAt))}`,
       subject: { kind: 'malfunction', id },
     });
   }

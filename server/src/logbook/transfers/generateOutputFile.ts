@@ -51,9 +51,9 @@ export async function renderOutputFile(
   comment: string,
 ): Promise<OutputFile> {
   const userIds = [...source.events, ...source.vehicleEvents].flatMap(({ driverId, authorId, coDriverId }) => [
-    driverId ?? '',
-    authorId ?? '',
-    coDriverId ?? '',
+    driverId,
+    authorId,
+    coDriverId,
   ]);
   const users = await database
     .selectFrom('users')

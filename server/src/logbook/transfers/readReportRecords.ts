@@ -89,7 +89,7 @@ export async function readDriverRecords(
 ): Promise<Required<ReportRecords>> {
   const events = await listDriverEvents(database, driver.id, interval);
   const rangeEvents = filterEventsWithin(events, interval).filter(({ recordState }) => recordState === 'active');
-  const vehicleIds = listDistinctTexts(rangeEvents.map(({ vehicleId }) => vehicleId ?? ''));
+  const vehicleIds = listDistinctTexts(rangeEvents.map(({ vehicleId }) => vehicleId));
   const vehicleEvents = mergeById(
     await listVehicleEvents(database, vehicleIds, toTimeRange(interval)),
     await listEldMalfunctions(database, driver.companyId, events, interval),

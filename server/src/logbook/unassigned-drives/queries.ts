@@ -1,5 +1,6 @@
 import {
   DUTY_STATUSES,
+  isDefined,
   listDrives,
   toTimestamp,
   UNASSIGNED_HISTORY_MS,
@@ -30,7 +31,7 @@ export async function storeUnassignedEvents(
   await checkNewDrives(transaction, companyId, newEvents);
   await announceMalfunctions(transaction, companyId, newEvents);
 
-  const periodIds = events.flatMap(({ drivingPeriodId }) => drivingPeriodId ?? []);
+  const periodIds = events.map(({ drivingPeriodId }) => drivingPeriodId).filter(isDefined);
   if (periodIds.length === 0) return;
 
   const rows = await transaction

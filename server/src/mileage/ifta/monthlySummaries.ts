@@ -1,4 +1,12 @@
-import { compareText, computeMpg, getQuarterRange, groupBy, sumBy, type MonthlySummary } from '@dutyline/core';
+import {
+  compareText,
+  computeMpg,
+  getMonth,
+  getQuarterRange,
+  groupBy,
+  sumBy,
+  type MonthlySummary,
+} from '@dutyline/core';
 import { sql } from 'kysely';
 import { isOnIftaDate } from '../../equipment/vehicles/iftaMembership';
 import { listVehicles } from '../../equipment/vehicles/queries';
@@ -31,10 +39,10 @@ async function listMonthParts(database: Database, companyId: string, quarter: st
 
   const { adjustments, unallocatedMiles } = await readAdjustedMiles(database, companyId, quarter);
   for (const { kind, vehicleId, date, jurisdiction, miles } of adjustments) {
-    if (kind !== 'exemption') parts.push({ vehicleId, month: date.slice(0, 7), code: jurisdiction, miles, gallons: 0 });
+    if (kind !== 'exemption') parts.push({ vehicleId, month: getMonth(date), code: jurisdiction, miles, gallons: 0 });
   }
   for (const { vehicleId, date, miles } of unallocatedMiles)
-    parts.push({ vehicleId, month: date.slice(0, 7), code: null, miles, gallons: 0 });
+    parts.push({ vehicleId, month: getMonth(date), code: null, miles, gallons: 0 });
   return parts.sort(
     (left, right) => compareText(left.month, right.month) || compareText(left.code ?? '', right.code ?? ''),
   );

@@ -54,7 +54,8 @@ export async function* listReportRows(
     ];
   }
 
-  yield* [[], ['Quarter', 'Fuel type', 'Total miles', 'Total gallons', 'MPG']];
+  yield [];
+  yield ['Quarter', 'Fuel type', 'Total miles', 'Total gallons', 'MPG'];
   for (const { fuelType, totalMiles, totalGallons, mpg } of report.fuelTypes)
     yield [report.quarter, fuelType, totalMiles, totalGallons, formatCsvNumber(mpg, 2)];
   yield ['Total tax due', formatTax(report.totalTax)];
@@ -62,7 +63,8 @@ export async function* listReportRows(
   if (report.estimatedMiles.length > 0)
     yield ['Miles estimated from GPS alone', sumBy(report.estimatedMiles, ({ miles }) => miles)];
 
-  yield* [[], ['Receipt date', 'Unit', 'Jurisdiction', 'Fuel type', 'Gallons', 'Amount', 'Seller', 'Entered by']];
+  yield [];
+  yield ['Receipt date', 'Unit', 'Jurisdiction', 'Fuel type', 'Gallons', 'Amount', 'Seller', 'Entered by'];
   const receipts = await database
     .selectFrom('fuelReceipts')
     .innerJoin('vehicles', 'vehicles.id', 'vehicleId')

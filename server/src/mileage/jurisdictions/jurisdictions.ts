@@ -36,10 +36,8 @@ function findBorderCellIds(areas: Areas): Set<number> {
   for (const { points } of listRings(areas)) {
     points.forEach((to, index) => {
       const from = points[index - 1] ?? to;
-      const [lastRow, lastColumn] = [
-        getCellIndex(Math.max(from.lat, to.lat)),
-        getCellIndex(Math.max(from.lon, to.lon)),
-      ];
+      const lastRow = getCellIndex(Math.max(from.lat, to.lat));
+      const lastColumn = getCellIndex(Math.max(from.lon, to.lon));
       for (let row = getCellIndex(Math.min(from.lat, to.lat)); row <= lastRow; row += 1) {
         for (let column = getCellIndex(Math.min(from.lon, to.lon)); column <= lastColumn; column += 1)
           cellIds.add(getCellId(row, column));
@@ -69,7 +67,10 @@ function createNearestOutlineLookup(areas: Areas): Lookup {
   const index = new Flatbush(codes.length);
   for (const { lon, lat } of rings.flatMap(({ points }) => points)) index.add(lon, lat);
   index.finish();
-  return ({ lat, lon }) => codes[index.neighbors(lon, lat, 1, MAX_COAST_DISTANCE_DEGREES)[0] ?? -1];
+  return ({ lat, lon }) => {
+    const [nearestIndex] = index.neighbors(lon, lat, 1, MAX_COAST_DISTANCE_DEGREES);
+    return nearestIndex === undefined ? undefined : codes[nearestIndex];
+  };
 }
 
 function createLookup(): Lookup {

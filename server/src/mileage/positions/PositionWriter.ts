@@ -1,6 +1,6 @@
 import {
   DAY_MS,
-  groupBy,
+  getMonth,
   MAX_TELEMETRY_BATCH_SIZE,
   MINUTE_MS,
   splitIntoChunks,
@@ -65,9 +65,8 @@ export class PositionWriter {
 
   /** Resolves after the commit. */
   async writePositions(positions: UploadedPosition[]): Promise<void> {
-    await (positions.length <= MAX_SMALL_UPLOAD_SIZE
-      ? this.storeBatchedPositions(positions)
-      : this.storePositions(positions));
+    if (positions.length <= MAX_SMALL_UPLOAD_SIZE) await this.storeBatchedPositions(positions);
+    else await this.storePositions(positions);
   }
 
   private async storePositions(positions: UploadedPosition[]): Promise<void> {
@@ -76,9 +75,7 @@ export class PositionWriter {
       startMs: clock.now() - MAX_POSITION_AGE_MS,
       endMs: clock.now() + MAX_POSITION_LEAD_MS,
     });
-    const positionsByValidity = groupBy(positions, ({ at }) => at >= startAt && at <= endAt);
-
-    const misdatedPositions = positionsByValidity.get(false) ?? [];
+    const misdatedPositions = positions.filter(({ at }) => at < startAt || at > endAt);
     for (const chunk of splitIntoChunks(misdatedPositions, MAX_TELEMETRY_BATCH_SIZE)) {
       await database
         .insertInto('misdatedPositions')
@@ -87,8 +84,8 @@ export class PositionWriter {
         .execute();
     }
 
-    const datedPositions = positionsByValidity.get(true);
-    if (!datedPositions) return;
+    const datedPositions = positions.filter(({ at }) => at >= startAt && at <= endAt);
+    if (datedPositions.length === 0) return;
     await this.createPartitions(datedPositions);
     await insertIntoPartitions(database, datedPositions);
     await this.scheduleMileageJob();
@@ -96,7 +93,7 @@ export class PositionWriter {
 
   private async createPartitions(positions: Position[]): Promise<void> {
     for (const { at } of positions) {
-      const month = at.slice(0, 7);
+      const month = getMonth(at);
       if (this.partitionedMonths.has(month)) continue;
       await sql`SELECT create_position_partition(${at})`.execute(this.dependencies.database);
       this.partitionedMonths.add(month);

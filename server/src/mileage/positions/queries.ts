@@ -1,4 +1,5 @@
 import {
+  isOffOrSleeper,
   MOTION_THRESHOLD_MPH,
   toTimestamp,
   type Coordinates,
@@ -36,7 +37,7 @@ export async function listVehicleLocations(
     const position = { ...latest, ...getDisclosedCoordinates({ ...latest, isPersonal }), isPersonal };
 
     const stoppedAt = isPersonal ? null : latest.stoppedAt;
-    const isResting = row.status === 'OFF' || row.status === 'SB';
+    const isResting = isOffOrSleeper(row.status);
     const hasMovedSince = latest.speedMph >= MOTION_THRESHOLD_MPH && latest.at > (statusAt ?? '');
     if (isResting && hasMovedSince)
       return { vehicleId: row.vehicleId, driverId: null, status: null, position, stoppedAt };

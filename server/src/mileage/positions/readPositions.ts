@@ -2,6 +2,7 @@ import { MOTION_THRESHOLD_MPH, type TimeRange } from '@dutyline/core';
 import type { Selectable } from 'kysely';
 import { isPrivateAt, listPrivatePeriods } from '../../equipment/assignments/privatePeriods';
 import type { Database } from '../../infrastructure/database/connection';
+import { isWithin } from '../../infrastructure/database/expressions';
 import type { PositionTable } from '../../infrastructure/database/tables/mileage';
 import { isStillPersonal } from '../tracks/advanceTrack';
 
@@ -28,8 +29,7 @@ export async function readPositions(database: Database, vehicleId: string, range
     .selectFrom('positions')
     .selectAll()
     .where('vehicleId', '=', vehicleId)
-    .where('at', '>=', range.startAt)
-    .where('at', '<', range.endAt)
+    .where(isWithin('at', range))
     .orderBy('at')
     .execute();
   if (positions.length === 0) return positions;

@@ -1,7 +1,16 @@
-import { ALL_ROLES, RefusalError, toTimestamp, type TimeRange, type User, type Vehicle } from '@dutyline/core';
+import {
+  ALL_ROLES,
+  isDefined,
+  RefusalError,
+  toTimestamp,
+  type TimeRange,
+  type User,
+  type Vehicle,
+} from '@dutyline/core';
 import { recordAccountEvent } from '../../accounts/history/accountEvents';
 import { listUsers } from '../../accounts/users/queries';
 import { listPrivatePeriods } from '../../equipment/assignments/privatePeriods';
+import { isWithin } from '../../infrastructure/database/expressions';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 
 /** Adds the export to the history of its author, and of each driver whose personal conveyance it shows. */
@@ -20,11 +29,10 @@ export async function recordPreciseExport(
     .select('driverId')
     .distinct()
     .where((where) => where.and({ vehicleId: vehicle.id, isPersonal: true }))
-    .where('at', '>=', range.startAt)
-    .where('at', '<', range.endAt)
+    .where(isWithin('at', range))
     .execute();
   const exportedPeriods = periods.filter(({ endAt }) => endAt === null || endAt > range.startAt);
-  const driverIds = [...exportedPeriods, ...flaggedPositions].flatMap(({ driverId }) => driverId ?? []);
+  const driverIds = [...exportedPeriods, ...flaggedPositions].map(({ driverId }) => driverId).filter(isDefined);
 
   const event = {
     kind: 'precisePositionsExported',

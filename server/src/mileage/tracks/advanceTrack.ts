@@ -12,7 +12,7 @@ interface GpsLeg {
   entries: MileageEntry[];
 }
 
-/** What the calculation remembers between two positions of one vehicle. It is plain JSON. */
+/** The calculation's state between two positions of one vehicle. It is plain JSON. */
 export interface TrackState {
   /** The last plausible fix. */
   lastFix?: TrackFix;

@@ -52,7 +52,7 @@ function measureByGps(baseline: OdometerBaseline, leg: Leg): MeasuredLeg {
   return { entries, baseline: nextBaseline };
 }
 
-/** A reading that falls, leaps, or lacks miles that were driven without it is from a replaced or faulty unit. */
+/** A reading that decreases, jumps, or lacks miles that were driven without it is from a replaced or faulty unit. */
 function isConsistentIncrease(baseline: OdometerBaseline, leg: Leg, odometerMiles: number): boolean {
   const earlierMiles = sumMiles(baseline.unscaledEntries) - (baseline.stationaryMiles ?? 0);
   const unobservedMiles = earlierMiles + (isOdometerObserved(leg) ? 0 : sumMiles(leg.gpsEntries));

@@ -49,7 +49,8 @@ export async function rewindTrack(transaction: Database, vehicleId: string, from
     transaction,
   );
 
-  const track = requireRow((await readTracks(transaction, [vehicleId]))[0], `vehicle ${vehicleId}`);
+  const [storedTrack] = await readTracks(transaction, [vehicleId]);
+  const track = requireRow(storedTrack, `vehicle ${vehicleId}`);
   await transaction
     .deleteFrom('trips')
     .where('vehicleId', '=', vehicleId)

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { compareText, deduplicateById, getLogDate, groupBy, splitIntoChunks } from '@dutyline/core';
+import { deduplicateById, getLogDate, groupBy, splitIntoChunks } from '@dutyline/core';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { matchAny } from '../../infrastructure/database/expressions';
@@ -72,7 +72,11 @@ function foldPositions(track: Track, positions: StoredPosition[], changes: Track
   );
 }
 
-async function updateVehicles(transaction: Database, requestedIds: string[], skipsLocked: boolean): Promise<void> {
+async function updateVehicles(
+  transaction: Database,
+  requestedIds: string[],
+  { skipsLocked }: { skipsLocked: boolean },
+): Promise<void> {
   const lockedVehicles = await transaction
     .selectFrom('vehicles')
     .select('id')
@@ -87,11 +91,11 @@ async function updateVehicles(transaction: Database, requestedIds: string[], ski
     .where('vehicleId', '=', matchAny(vehicleIds))
     .returningAll()
     .execute();
-  const fromAtById = new Map(
-    pendingRows
-      .sort((left, right) => compareText(right.fromAt, left.fromAt))
-      .map(({ vehicleId, fromAt }) => [vehicleId, fromAt]),
-  );
+  const fromAtById = new Map<string, string>();
+  for (const { vehicleId, fromAt } of pendingRows) {
+    const earliestAt = fromAtById.get(vehicleId);
+    if (earliestAt === undefined || fromAt < earliestAt) fromAtById.set(vehicleId, fromAt);
+  }
 
   let tracks: Track[] = [];
   for (const track of await readTracks(transaction, [...fromAtById.keys()])) {
@@ -146,7 +150,9 @@ async function listPendingVehicles(
 export async function applyNewPositions(database: Database, companyId: string): Promise<void> {
   const { recentIds } = await listPendingVehicles(database, companyId);
   for (const vehicleIds of splitIntoChunks(recentIds, VEHICLES_PER_TRANSACTION))
-    await database.transaction().execute((transaction) => updateVehicles(transaction, vehicleIds, true));
+    await database
+      .transaction()
+      .execute((transaction) => updateVehicles(transaction, vehicleIds, { skipsLocked: true }));
 }
 
 /** Brings miles, trips and last positions up to date with the stored positions: of one company, or of all. */
@@ -155,5 +161,7 @@ export async function updateMileage(database: Database, companyId?: string): Pro
   // Each recalculation has its own transaction, so that it locks one vehicle.
   const batches = [...splitIntoChunks(recentIds, VEHICLES_PER_TRANSACTION), ...splitIntoChunks(lateIds, 1)];
   for (const vehicleIds of batches)
-    await database.transaction().execute((transaction) => updateVehicles(transaction, vehicleIds, false));
+    await database
+      .transaction()
+      .execute((transaction) => updateVehicles(transaction, vehicleIds, { skipsLocked: false }));
 }

@@ -2,6 +2,7 @@ import {
   compareEvents,
   getLogDate,
   getUnsafeDrivingKey,
+  isDefined,
   splitTrailerNumbers,
   type Asset,
   type Defect,
@@ -59,7 +60,7 @@ export async function announceUnsafeDriving(
 export async function checkNewDrives(transaction: Database, companyId: string, newEvents: DutyEvent[]): Promise<void> {
   const drives = newEvents.filter(({ status }) => DRIVE_START_STATUSES.includes(status)).sort(compareEvents);
   if (!drives[0]) return;
-  const truckIds = drives.flatMap(({ vehicleId }) => vehicleId ?? []);
+  const truckIds = drives.map(({ vehicleId }) => vehicleId).filter(isDefined);
   const trailerNumbers = drives.flatMap((drive) => splitTrailerNumbers(drive.trailerNumbers));
   const { rows } = await sql<{ vehicleId: string }>`
     SELECT vehicle_id FROM defects JOIN vehicles ON vehicles.id = vehicle_id

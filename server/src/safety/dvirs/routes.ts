@@ -22,9 +22,10 @@ export function registerDvirRoutes(app: FastifyInstance, dependencies: ServerDep
     listDvirs(database, caller, filter, offset),
   );
 
-  registerRoute(app, dvirRoutes.get, async ({ caller, params }) =>
-    requireRow((await listDvirs(database, caller, params)).items[0], `DVIR ${params.id}`),
-  );
+  registerRoute(app, dvirRoutes.get, async ({ caller, params }) => {
+    const { items } = await listDvirs(database, caller, params);
+    return requireRow(items[0], `DVIR ${params.id}`);
+  });
 
   registerCommand(app, dvirRoutes.signOff, ({ caller, params, body }) =>
     signOffDefect(dependencies, caller, params.id, body),

@@ -10,7 +10,7 @@ import {
 } from '@dutyline/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
-import { matchAny } from '../../infrastructure/database/expressions';
+import { isWithin, matchAny } from '../../infrastructure/database/expressions';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
 import { requireRow } from '../../infrastructure/database/refusals';
 
@@ -60,7 +60,7 @@ export async function listSafetyEvents(
       ),
     ])
     .where((where) => where.and({ ...filter, companyId: reader.companyId }));
-  if (range) query = query.where('at', '>=', range.startAt).where('at', '<', range.endAt);
+  if (range) query = query.where(isWithin('at', range));
   const { items, nextOffset } = await readPage(query.orderBy('at', 'desc').orderBy('id'), offset);
   const allNotes = await database
     .selectFrom('safetyNotes')

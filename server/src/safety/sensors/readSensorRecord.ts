@@ -42,8 +42,8 @@ export async function* readReadingParts(
   for (;;) {
     const readings = await readFirstReadings(database, deviceId, kind, { startAt, endAt: period.endAt });
     yield readings;
-    const lastReading = readings[READINGS_PER_QUERY - 1];
-    if (!lastReading) return;
+    const lastReading = readings.at(-1);
+    if (!lastReading || readings.length < READINGS_PER_QUERY) return;
     startAt = toTimestamp(lastReading.atMs + 1);
   }
 }

@@ -156,7 +156,7 @@ export async function readShipmentRecord(
     startAt: stops[0] && stops[0].arrivedAt < startAt ? stops[0].arrivedAt : startAt,
     endAt,
     driverIds: drivers.map(({ id }) => id),
-    vehicleIds: listDistinctTexts(periods.map(({ vehicleId }) => vehicleId ?? '')),
+    vehicleIds: listDistinctTexts(periods.map(({ vehicleId }) => vehicleId)),
     trailerNumbers: listDistinctTexts(periods.flatMap(({ trailerNumbers }) => splitTrailerNumbers(trailerNumbers))),
     stops,
     sensorRecords: await listSensorRecords(database, companyId, periods, stops),

@@ -25,18 +25,19 @@ export async function announceDetention(
   nowMs: number,
 ): Promise<number> {
   const statuses = truckEvents.filter(isActiveStatusEvent);
-  const stopStatuses = statuses.slice(statuses.findLastIndex(({ status }) => status === 'D' || status === 'PC') + 1);
+  const lastDriveIndex = statuses.findLastIndex(({ status }) => status === 'D' || status === 'PC');
+  const stopStatuses = statuses.slice(lastDriveIndex + 1);
   const lastEvent = truckEvents.findLast(({ driverId, recordState }) => driverId !== null && recordState === 'active');
   if (stopStatuses.length === 0 || !lastEvent) return Infinity;
   const sites = await listAllSites(database, companyId);
   if (sites.length === 0 && !stopStatuses.some(getStopActivity)) return Infinity;
 
-  const stop = (
-    await readStops(database, truck.id, { startMs: nowMs, endMs: nowMs }, sites, nowMs, MAX_STOP_AGE_MS + HOUR_MS)
-  ).at(-1);
+  const present = { startMs: nowMs, endMs: nowMs };
+  const stops = await readStops(database, truck.id, present, sites, nowMs, MAX_STOP_AGE_MS + HOUR_MS);
+  const stop = stops.at(-1);
   if (!stop || stop.freeMinutes === null || stop.durationMinutes * MINUTE_MS > MAX_STOP_AGE_MS) return Infinity;
-  if (stop.detentionMinutes === 0)
-    return nowMs + (stop.freeMinutes + stop.restMinutes - stop.durationMinutes + 1) * MINUTE_MS;
+  const freeMinutesLeft = stop.freeMinutes + stop.restMinutes - stop.durationMinutes;
+  if (stop.detentionMinutes === 0) return nowMs + (freeMinutesLeft + 1) * MINUTE_MS;
 
   const { driverId, shippingDocument } = lastEvent;
   const notice = {

@@ -70,13 +70,9 @@ async function listVisibleDrives(
   if (!canDrive(user.role)) return [];
   if (canManage(user.role)) return listRecentUnassignedDrives(database, companyId, clock.now(), vehicleIds);
   const recentUses = await selectRecentVehicleIds(database, user.id, clock.now()).distinct().execute();
-  const usedIds = listDistinctTexts([selectedVehicleId ?? '', ...recentUses.map(({ vehicleId }) => vehicleId ?? '')]);
-  return listRecentUnassignedDrives(
-    database,
-    companyId,
-    clock.now(),
-    usedIds.filter((id) => vehicleIds?.includes(id) ?? true),
-  );
+  const usedIds = listDistinctTexts([selectedVehicleId, ...recentUses.map(({ vehicleId }) => vehicleId)]);
+  const requestedIds = vehicleIds ? usedIds.filter((id) => vehicleIds.includes(id)) : usedIds;
+  return listRecentUnassignedDrives(database, companyId, clock.now(), requestedIds);
 }
 
 export function selectRecentVehicleIds(

@@ -80,7 +80,8 @@ export class AppSocket {
 
   private async confirmReceipt(id: string): Promise<void> {
     await markNotificationReceived(this.dependencies.database, this.user.id, id);
-    const isPageConfirmed = this.unconfirmedIds.delete(id) && this.unconfirmedIds.size === 0;
+    const wasUnconfirmed = this.unconfirmedIds.delete(id);
+    const isPageConfirmed = wasUnconfirmed && this.unconfirmedIds.size === 0;
     if (isPageConfirmed) await this.sendUnreceived();
   }
 
