@@ -7,9 +7,9 @@ import {
   formatFileText,
   replaceDelimiters,
 } from '../eld-fields';
-import { buildEldReport } from '../eld-report';
+import { buildEldReport, type EldReport } from '../eld-report';
 import { getLogDate } from '../time';
-import { collectFileRecords, type FileLine, type OutputFileInput } from './fileRecords';
+import { collectFileRecords, type FileLine, type FileRecords, type OutputFileInput } from './fileRecords';
 import { buildHeaderLines } from './headerSegment';
 import { buildRecordSegments, type FileSegment } from './recordSegments';
 import { SEGMENT_TITLES } from './segmentTitles';
@@ -45,16 +45,33 @@ function renderSegments(segments: FileSegment[]): { text: string; checkValues: s
   };
 }
 
-export function buildOutputFile(input: OutputFileInput): OutputFile {
+export interface FileContents {
+  report: EldReport;
+  records: FileRecords;
+}
+
+export function collectFileContents(input: OutputFileInput): FileContents {
   const report = buildEldReport({ ...input, events: input.events.filter(isOwnEvent) });
-  const records = collectFileRecords(report, input.users);
-  const body = renderSegments(buildRecordSegments(report, records));
-  const header = renderSegments([
-    [SEGMENT_TITLES.header, buildHeaderLines(input, report, records, input.signRecords(body.text))],
-  ]);
+  return { report, records: collectFileRecords(report, input.users) };
+}
+
+/** Adds the header and the check values to `recordSegments`. */
+export function assembleOutputFile(
+  input: OutputFileInput,
+  { report, records }: FileContents,
+  recordSegments: FileSegment[],
+): OutputFile {
+  const body = renderSegments(recordSegments);
+  const headerLines = buildHeaderLines(input, report, records, input.signRecords(body.text));
+  const header = renderSegments([[SEGMENT_TITLES.header, headerLines]]);
   const fileCheckValue = computeFileCheckValue([...header.checkValues, ...body.checkValues]);
   return {
     fileName: buildFileName(input),
     text: `${header.text}${body.text}${SEGMENT_TITLES.end}\r${fileCheckValue}\r`,
   };
+}
+
+export function buildOutputFile(input: OutputFileInput): OutputFile {
+  const contents = collectFileContents(input);
+  return assembleOutputFile(input, contents, buildRecordSegments(contents.report, contents.records));
 }

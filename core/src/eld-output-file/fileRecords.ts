@@ -44,10 +44,12 @@ export function getVehicleKey({ unitNumber, vin }: DutyEvent): string {
 }
 
 function listRows(events: DutyEvent[]): FileRow[] {
-  return [...events]
-    .sort(compareEvents)
-    .flatMap((event) => event.regulatoryRows.map((row) => ({ ...row, event })))
-    .reverse();
+  const rows: FileRow[] = [];
+  for (const event of [...events].sort(compareEvents)) {
+    for (const { sequenceId, eventType, eventCode, checkValue } of event.regulatoryRows)
+      rows.push({ sequenceId, eventType, eventCode, checkValue, event });
+  }
+  return rows.reverse();
 }
 
 /** 49 CFR 395 Appendix A 4.8.2.1.2: the most recent user is first. Of equally recent ones, the inspected driver is. */
@@ -67,12 +69,14 @@ function listFileUsers(
   const drivers: ReportDriver[] = [driver, ...users.filter(({ id }) => id !== driver.id && otherDriverIds.has(id))];
   if (driver.id !== null) drivers.push(UNIDENTIFIED_DRIVER);
 
-  const findLastUseAt = (isUsersEvent: (event: DutyEvent) => boolean): string =>
-    [...rangeEvents, ...vehicleEvents]
-      .filter(isUsersEvent)
-      .map(({ edit, recordedAt, startAt }) => (edit ? recordedAt : startAt))
-      .sort()
-      .at(-1) ?? '';
+  const findLastUseAt = (isUsersEvent: (event: DutyEvent) => boolean): string => {
+    let lastUseAt = '';
+    for (const { edit, recordedAt, startAt } of [...rangeEvents, ...vehicleEvents].filter(isUsersEvent)) {
+      const usedAt = edit ? recordedAt : startAt;
+      if (usedAt > lastUseAt) lastUseAt = usedAt;
+    }
+    return lastUseAt;
+  };
   const driverUsers = drivers.map((user) => ({
     ...user,
     username: user.eldUsername,

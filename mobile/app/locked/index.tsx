@@ -7,7 +7,7 @@ import { PinSheet } from '../../src/components/pin/PinSheet';
 import { useAccount } from '../../src/hooks/useAccount';
 import { useServices } from '../../src/hooks/useServices';
 
-/** Shown after one of two drivers signs out, so that they do not land in the other's records. */
+/** Shown after one of two drivers signs out, so that they cannot see the other's records. */
 export default function LockedScreen(): ReactNode {
   const { t } = useTranslation();
   const { session } = useServices();

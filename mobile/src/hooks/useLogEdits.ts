@@ -3,7 +3,6 @@ import {
   getReminderRange,
   listWaitingDates,
   MINUTE_MS,
-  roundUpToMinute,
   type Drive,
   type DutyEvent,
   type EditRequest,
@@ -41,7 +40,9 @@ export function usePreviewEvents(range: Interval): UseQueryResult<DutyEvent[]> {
 
 export function useWaitingDates(): string[] {
   const settings = useLogSettings();
-  const minuteEndMs = roundUpToMinute(useNow(MINUTE_MS) + 1) - 1;
+  // The last millisecond of the present minute, so that the memo's input changes once a minute.
+  const minuteStartMs = Math.floor(useNow(MINUTE_MS) / MINUTE_MS) * MINUTE_MS;
+  const minuteEndMs = minuteStartMs + MINUTE_MS - 1;
   const { firstDate, lastDate } = getReminderRange(useLogToday());
   const events = useDriverLog(getDateRangeInterval(firstDate, lastDate, settings)).data?.events;
   return useMemo(() => listWaitingDates(events ?? [], settings, minuteEndMs), [events, settings, minuteEndMs]);

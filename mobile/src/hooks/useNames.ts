@@ -18,7 +18,8 @@ const indexByList = new WeakMap<object, Map<string, number>>();
 function findById<Item extends { id: string }>(items: Item[], id: string | null): Item | undefined {
   const indexById = indexByList.get(items) ?? new Map(items.map((item, index) => [item.id, index]));
   indexByList.set(items, indexById);
-  return items[indexById.get(id ?? '') ?? -1];
+  const index = id === null ? undefined : indexById.get(id);
+  return index === undefined ? undefined : items[index];
 }
 
 /** Looks up display names in the fleet. */

@@ -34,10 +34,10 @@ export function useSupportChannels(): SupportChannels | undefined {
   const [channels, saveChannels] = useStoredValue(storedChannels);
   useQuery({
     queryKey: ['supportChannels'],
-    queryFn: () =>
-      sendRequest(httpClient, supportRoutes.getChannels, {})
-        .then(saveChannels)
-        .then(() => null),
+    async queryFn() {
+      await saveChannels(await sendRequest(httpClient, supportRoutes.getChannels, {}));
+      return null;
+    },
   });
   return channels ?? support;
 }

@@ -36,8 +36,10 @@ function StartButtons(): ReactNode {
     );
   }
 
-  const discardDraft = (): Promise<void> =>
-    saveDraft(null).then(() => draft.photoKeys.forEach((key) => photoFiles.deletePhoto(key)));
+  const discardDraft = async (): Promise<void> => {
+    await saveDraft(null);
+    for (const key of draft.photoKeys) photoFiles.deletePhoto(key);
+  };
   return (
     <Row>
       <Button grows label={t('dvir.continueDraft')} onPress={() => router.push('/driver/dvir-form')} />

@@ -49,5 +49,6 @@ function FleetMapPage(): ReactNode {
 }
 
 export default function FleetMapScreen(): ReactNode {
-  return useCanCall()(positionRoutes.listLatest) ? <FleetMapPage /> : <Redirect href="/manager/alerts" />;
+  const canCall = useCanCall();
+  return canCall(positionRoutes.listLatest) ? <FleetMapPage /> : <Redirect href="/manager/alerts" />;
 }

@@ -23,7 +23,8 @@ export default function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getDriverName } = useNames();
-  const canSend = useCanCall()(messageRoutes.send);
+  const canCall = useCanCall();
+  const canSend = canCall(messageRoutes.send);
   const query = usePagedServerQuery(messageRoutes.listConversations, (offset) => ({ query: { offset } }));
   useRefetchOnAlerts(query.refetch);
 

@@ -4,5 +4,6 @@ import { useCanCall } from '../../hooks/useAccess';
 
 /** Shows `children` only to a user whose access level includes `route`. */
 export function RequireAccess({ route, children }: { route: RouteContract; children: ReactNode }): ReactNode {
-  return useCanCall()(route) ? children : null;
+  const canCall = useCanCall();
+  return canCall(route) ? children : null;
 }

@@ -22,7 +22,8 @@ export function CandidateList({ load }: { load: LoadDetails }): ReactNode {
   const settings = useLogSettings();
   const { user } = useAccount();
   const { findDriver } = useNames();
-  const canSend = useCanCall()(messageRoutes.send);
+  const canCall = useCanCall();
+  const canSend = canCall(messageRoutes.send);
   const [milesByDriverId, setMilesByDriverId] = useState<Record<string, number>>({});
   const [sentDriverIds, setSentDriverIds] = useState<string[]>([]);
   const [openCandidate, setOpenCandidate] = useState<DispatchCandidate | null>(null);

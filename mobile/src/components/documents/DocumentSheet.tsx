@@ -15,7 +15,8 @@ export function DocumentSheet({ document, onClose }: { document: SupportingDocum
   const { t } = useTranslation();
   const services = useServices();
   const { user } = useAccount();
-  const canSave = useCanCall()(documentRoutes.save);
+  const canCall = useCanCall();
+  const canSave = canCall(documentRoutes.save);
   const area = useAppArea();
   const [isCorrecting, setIsCorrecting] = useState(false);
   if (isCorrecting)

@@ -16,7 +16,8 @@ interface DocumentsPageProps {
 
 export function DocumentsPage({ query, filters, renderForm }: DocumentsPageProps): ReactNode {
   const { t } = useTranslation();
-  const canSave = useCanCall()(documentRoutes.save);
+  const canCall = useCanCall();
+  const canSave = canCall(documentRoutes.save);
   const [isAdding, setIsAdding] = useState(false);
   const [openDocument, setOpenDocument] = useState<SupportingDocument | null>(null);
   return (

@@ -60,7 +60,8 @@ function SelectionActions({ findingIds, onDone }: { findingIds: string[]; onDone
 
 export function WorklistPage({ kind }: { kind?: FindingKind }): ReactNode {
   const { t } = useTranslation();
-  const canDecide = useCanCall()(findingRoutes.decide);
+  const canCall = useCanCall();
+  const canDecide = canCall(findingRoutes.decide);
   const { driverId } = useLocalSearchParams<{ driverId?: string }>();
   const [filter, setFilter] = useState<FindingFilter>({ state: 'open', kind, driverId });
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);

@@ -24,7 +24,8 @@ export function ConversationPage({ driverId }: { driverId: string }): ReactNode 
   const services = useServices();
   const { user } = useAccount();
   const { findDriver, getDriverName } = useNames();
-  const canSend = useCanCall()(messageRoutes.send);
+  const canCall = useCanCall();
+  const canSend = canCall(messageRoutes.send);
   const driver = findDriver(driverId);
   const silenceReason = getSilenceReason(
     useServerQuery(driverRoutes.get, { params: { id: driverId } }).data?.currentStatus?.status,

@@ -15,7 +15,8 @@ export function SafetyReviewPage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getSource = useServerSource();
-  const canReview = useCanCall()(safetyRoutes.review);
+  const canCall = useCanCall();
+  const canReview = canCall(safetyRoutes.review);
   const sendMutation = useMutationSender();
   const query = useServerQuery(safetyRoutes.get, { params: { id } });
   const driverOptions = useDriverOptions();

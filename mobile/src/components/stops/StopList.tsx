@@ -13,7 +13,8 @@ import { SiteSheet } from './SiteSheet';
 export function StopList({ stops }: { stops: Stop[] }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const canName = useCanCall()(stopRoutes.saveSite);
+  const canCall = useCanCall();
+  const canName = canCall(stopRoutes.saveSite);
   const [editedSite, setEditedSite] = useState<Coordinates | Site | null>(null);
   if (stops.length === 0) return null;
   return (

@@ -1,7 +1,10 @@
 import { createHash, sign } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import {
+  assembleOutputFile,
   buildOutputFile,
+  buildRecordSegments,
+  collectFileContents,
   countDaysBetween,
   getDateRangeInterval,
   getLogSettings,
@@ -10,6 +13,7 @@ import {
   UNIDENTIFIED_DRIVER,
   type DateRange,
   type OutputFile,
+  type OutputFileInput,
   type ReportSource,
   type User,
   type Vehicle,
@@ -30,19 +34,34 @@ function signRecords(text: string, privateKey: string | undefined): string {
 }
 
 const LONG_RANGE_DAY_COUNT = 14;
-/** Lets the requests that one task has delayed finish before the next task delays them again. */
-const LONG_RANGE_PAUSE_MS = 40;
+/** Lets the requests that one step has delayed finish before the next step delays them again. */
+const LONG_RANGE_PAUSE_MS = 15;
 const longRangeQueue = new KeyedQueue();
+
+function isLongRange({ firstDate, lastDate }: DateRange): boolean {
+  return countDaysBetween(firstDate, lastDate) >= LONG_RANGE_DAY_COUNT;
+}
 
 /** Runs a company's work on long ranges in turn, so that it cannot occupy the server. A roadside range never waits. */
 export function limitLongRanges<Result>(
   companyId: string,
-  { firstDate, lastDate }: DateRange,
+  range: DateRange,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  return countDaysBetween(firstDate, lastDate) < LONG_RANGE_DAY_COUNT
-    ? task()
-    : longRangeQueue.runTask(companyId, () => setTimeout(LONG_RANGE_PAUSE_MS).then(task));
+  if (!isLongRange(range)) return task();
+  return longRangeQueue.runTask(companyId, async () => {
+    await setTimeout(LONG_RANGE_PAUSE_MS);
+    return task();
+  });
+}
+
+async function buildLongOutputFile(input: OutputFileInput): Promise<OutputFile> {
+  await setTimeout(LONG_RANGE_PAUSE_MS);
+  const contents = collectFileContents(input);
+  await setTimeout(LONG_RANGE_PAUSE_MS);
+  const recordSegments = buildRecordSegments(contents.report, contents.records);
+  await setTimeout(LONG_RANGE_PAUSE_MS);
+  return assembleOutputFile(input, contents, recordSegments);
 }
 
 export async function renderOutputFile(
@@ -61,14 +80,15 @@ export async function renderOutputFile(
     .where('companyId', '=', source.company.id)
     .where('id', '=', matchAny(listDistinctTexts(userIds)))
     .execute();
-  return buildOutputFile({
+  const input: OutputFileInput = {
     ...source,
     users,
     comment,
     nowMs: clock.now(),
     registration: regulator?.registration ?? UNREGISTERED,
     signRecords: (text) => signRecords(text, regulator?.privateKey),
-  });
+  };
+  return isLongRange(source) ? buildLongOutputFile(input) : buildOutputFile(input);
 }
 
 export async function generateOutputFile(
