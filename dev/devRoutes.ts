@@ -49,10 +49,11 @@ export const devRoutes = {
   getTruckState: defineRoute({
     method: 'GET',
     path: '/dev/trucks/:id',
-    summary: "Read a vehicle's VIN, and its last recorded position and totals",
+    summary: "Read a vehicle's unit number and VIN, and its last recorded position and totals",
     access: 'public',
     params: idParamsSchema,
     response: z.object({
+      unitNumber: z.string(),
       vin: z.string(),
       coordinates: coordinatesSchema.optional(),
       odometer: z.number().optional(),

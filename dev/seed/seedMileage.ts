@@ -17,6 +17,7 @@ import {
 import { listPublishedRates } from '@dutyline/server/src/mileage/ifta/rates';
 import { findJurisdiction } from '@dutyline/server/src/mileage/jurisdictions/jurisdictions';
 import { pairDevice, type ApiCaller } from '../api/testAccounts';
+import { buildUnitSerial } from '../simulators/EldSimulator';
 import { getLanePosition } from '../simulators/lanes';
 import { CRUISE_SPEED_MPH, getOdometerAt, type ScheduleEntry } from './schedule';
 import type { SeededDriver } from './SeededDriver';
@@ -38,7 +39,7 @@ export function countMileageDays(nowMs: number): number {
 }
 
 export function pairSeedUnit({ manager, vehicle }: SeededDriver): Promise<ApiCaller> {
-  return pairDevice(manager, vehicle.id, { type: 'eld', serial: `WQ-87A4${vehicle.unitNumber.padStart(3, '0')}` });
+  return pairDevice(manager, vehicle.id, { type: 'eld', serial: buildUnitSerial(vehicle.unitNumber) });
 }
 
 export async function seedMileage(seeded: SeededDriver): Promise<void> {

@@ -38,6 +38,7 @@ export function registerDevRoutes(
       .where('vehicleId', '=', id)
       .executeTakeFirst();
     return {
+      unitNumber: vehicle.unitNumber,
       vin: vehicle.vin,
       coordinates: position,
       odometer: event?.odometer ?? undefined,

@@ -27,6 +27,10 @@ interface EldState {
   isInRange: boolean;
 }
 
+export function buildUnitSerial(unitNumber: string): string {
+  return `WQ-87A4${unitNumber.padStart(3, '0')}`;
+}
+
 /** An ELD unit in the simulated truck. It emits protocol bytes, so the production decoders run. */
 export class EldSimulator {
   readonly store = createStore<EldState>(() => ({ model: 'whereQube', isInRange: true }));
@@ -63,7 +67,7 @@ export class EldSimulator {
     if (!isInRange) return undefined;
     return {
       bleId: SIMULATED_BLE_ID,
-      name: model === 'whereQube' ? 'WQ-87A4204' : 'OBDLink CX',
+      name: model === 'whereQube' ? buildUnitSerial(this.truck.store.getState().unitNumber) : 'OBDLink CX',
       serviceUuids: [this.getProfile().serviceUuid],
       serviceData: {},
       manufacturerData: null,

@@ -9,6 +9,7 @@ export type SimulatedSample = Required<Omit<EngineSample, 'isDownloading'>>;
 interface TruckState {
   /** The vehicle whose recorded history the truck continues. */
   vehicleId?: string;
+  unitNumber: string;
   isEngineOn: boolean;
   speedMph: number;
   odometer: number;
@@ -26,6 +27,7 @@ export class TruckSimulator {
     speedMph: 0,
     odometer: 120_468,
     engineHours: 2868.3,
+    unitNumber: '204',
     vin: buildVin('204'),
     waypoints: [TOWNS.Effingham, TOWNS.Marion, TOWNS.Sikeston, TOWNS.Blytheville, TOWNS.Memphis],
     routeMiles: 0,

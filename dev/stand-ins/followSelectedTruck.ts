@@ -5,18 +5,18 @@ import { devRoutes } from '../devRoutes';
 import { buildRouteFrom } from '../simulators/lanes';
 import type { Simulation } from './Simulation';
 
-/** Gives the simulated truck the VIN, and the last recorded position and totals, of `vehicleId`. */
+/** Gives the simulated truck the identity, and the last recorded position and totals, of `vehicleId`. */
 export async function loadTruckState(
   { adapters }: AppServices,
   { truck }: Simulation,
   vehicleId: string,
 ): Promise<void> {
   if (truck.store.getState().vehicleId === vehicleId) return;
-  const { vin, coordinates, ...totals } = await sendRequest(adapters.httpClient, devRoutes.getTruckState, {
+  const { coordinates, ...recordedState } = await sendRequest(adapters.httpClient, devRoutes.getTruckState, {
     params: { id: vehicleId },
   });
   const route = coordinates ? { waypoints: buildRouteFrom(coordinates), routeMiles: 0 } : {};
-  truck.updateState({ vehicleId, vin, ...totals, ...route });
+  truck.updateState({ vehicleId, ...recordedState, ...route });
 }
 
 /** Makes the simulator continue the selected truck's history, so that the first drive raises no fault. */

@@ -1,7 +1,7 @@
 import type { Account, Vehicle } from '@dutyline/core';
 import type { AppServices } from '@dutyline/mobile/src/lib/appServices';
 import { changeEquipment } from '@dutyline/mobile/src/lib/duty-tracking/driverActions';
-import { SIMULATED_BLE_ID } from '../simulators/EldSimulator';
+import { buildUnitSerial, SIMULATED_BLE_ID } from '../simulators/EldSimulator';
 import type { Simulation } from '../stand-ins/Simulation';
 
 function getAccount({ session }: AppServices): Account {
@@ -11,7 +11,7 @@ function getAccount({ session }: AppServices): Account {
 }
 
 /** Returns the selected truck, or the company's first. */
-export function findVehicleToPair(services: AppServices): Pick<Vehicle, 'id' | 'vin'> {
+export function findVehicleToPair(services: AppServices): Pick<Vehicle, 'id' | 'unitNumber' | 'vin'> {
   const { vehicles } = services.companyCache.getFleet(getAccount(services).user.id);
   const vehicle = services.dutyTracker.getState().equipment.vehicle ?? vehicles[0];
   if (!vehicle) throw new Error('Sign in to a company with a vehicle first.');
@@ -22,14 +22,14 @@ export function findVehicleToPair(services: AppServices): Pick<Vehicle, 'id' | '
 export async function pairSimulatedUnit(services: AppServices, { truck }: Simulation): Promise<void> {
   const account = getAccount(services);
   const vehicle = findVehicleToPair(services);
-  truck.updateState({ vin: vehicle.vin });
+  truck.updateState({ unitNumber: vehicle.unitNumber, vin: vehicle.vin });
   await changeEquipment(services, account, { vehicleId: vehicle.id });
   await services.engineLink.pairUnit(
     {
       id: services.adapters.createUuid(),
       vehicleId: vehicle.id,
       type: 'eld',
-      serial: 'WQ-87A4204',
+      serial: buildUnitSerial(vehicle.unitNumber),
       bleId: SIMULATED_BLE_ID,
       name: '',
     },

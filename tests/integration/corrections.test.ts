@@ -1,9 +1,11 @@
 import {
   companyRoutes,
   getRoadsideRange,
+  getWeekRange,
   HOUR_MS,
   logEditRoutes,
   readOutputFile,
+  safetyRoutes,
   transferRoutes,
   unassignedRoutes,
 } from '@dutyline/core';
@@ -74,6 +76,24 @@ describe('an unidentified drive of 70 minutes', () => {
       await returnDrive();
 
       expect(await listPhoneStatuses(phone)).toEqual(['SB', 'SB']);
+    });
+
+    it('causes no refusal when it is returned twice without a signal', async () => {
+      await phone.setAirplaneMode(true);
+      await returnDrive();
+      await returnDrive();
+
+      await phone.setAirplaneMode(false);
+
+      expect(listQueueRows(phone)).toEqual([]);
+    });
+
+    it("counts toward the driver's miles in the safety rates", async () => {
+      await server.runJobs(HOUR_MS);
+
+      const { rates } = await manager.send(safetyRoutes.listRates, { query: getWeekRange('2027-01-08') });
+
+      expect(rates).toMatchObject([{ driverId: driver.user.id, miles: expect.closeTo(70, 0) }]);
     });
 
     it('is open again after its return', async () => {

@@ -1,6 +1,6 @@
-import { companyRoutes, deviceRoutes, positionRoutes, profileRoutes, transferRoutes } from '@dutyline/core';
+import { companyRoutes, deviceRoutes, iftaRoutes, positionRoutes, profileRoutes, transferRoutes } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addDriver, TEST_PASSWORD } from '../../dev/api/testAccounts';
+import { addDriver, addVehicle, TEST_PASSWORD } from '../../dev/api/testAccounts';
 import { changeEquipment } from '../../mobile/src/lib/duty-tracking/driverActions';
 import {
   driveAndPark,
@@ -139,6 +139,15 @@ describe('a driver in D', () => {
     expect(await readServerStatuses()).toEqual(['D', 'OFF']);
   });
 
+  it('leaves the miles after a deactivation on the fuel tax return', async () => {
+    await deactivateDriver();
+
+    await finishDay();
+
+    const report = await manager.send(iftaRoutes.getReport, { query: { quarter: '2027-Q1' } });
+    expect(report.jurisdictions).toMatchObject([{ code: 'IL', miles: 15 }]);
+  });
+
   it('is signed out after the drive that follows a deactivation', async () => {
     await deactivateDriver();
 
@@ -227,4 +236,16 @@ it('adds no event when the driver selects the present status again', async () =>
   await phone.changeStatus('ON');
 
   expect(await listPhoneStatuses(phone)).toEqual(['ON']);
+});
+
+it('gives each simulated truck a unit of its own', async () => {
+  const secondVehicle = await addVehicle(manager, { unitNumber: '305' });
+  const secondPhone = await server.startPhone(await addDriver(manager));
+  await changeEquipment(secondPhone.services, secondPhone.account, { vehicleId: secondVehicle.id });
+
+  await secondPhone.pairUnit();
+  await phone.syncNow();
+
+  const serials = [phone, secondPhone].map(({ services }) => services.engineLink.store.getState().unit?.serial);
+  expect(serials).toEqual(['WQ-87A4204', 'WQ-87A4305']);
 });

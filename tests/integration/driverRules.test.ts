@@ -134,6 +134,13 @@ describe('a home terminal', () => {
     });
   });
 
+  it('is replaced by the main one when it was deleted before its driver is reactivated', async () => {
+    await changeSettings({ terminalId: terminal.id, active: false });
+    await manager.send(terminalRoutes.delete, { params: terminal });
+
+    expect(await changeSettings({ active: true })).toMatchObject({ terminalId: null });
+  });
+
   it("cannot be another company's", async () => {
     ({ manager, driver } = await server.createFleet());
 

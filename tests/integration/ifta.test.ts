@@ -2,6 +2,7 @@ import { csvTextSchema, iftaRoutes, receiptRoutes } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildDrive, INDIANA, postPositions, postReceipt, postTwoStateQuarter } from '../support/positions';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { TEST_START_AT } from '../support/testClock';
 
 const server = setUpTestServer();
 const quarter = '2026-Q3';
@@ -81,6 +82,12 @@ it('adds nothing when a fuel card file is imported a second time', async () => {
 
   expect((await importFile()).skippedRows).toEqual([{ lineNumber: 2, reason: 'already_imported' }]);
   expect((await getReport()).totalGallons).toBe(250);
+});
+
+it('files a return that two managers file at once', async () => {
+  await Promise.all([1, 2].map(() => manager.send(iftaRoutes.file, { body: { quarter } })));
+
+  expect((await getReport()).filedAt).toBe(TEST_START_AT);
 });
 
 describe('a filed return', () => {

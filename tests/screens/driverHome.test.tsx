@@ -45,6 +45,16 @@ describe('status sheet', () => {
     expect(await phone.readTimeline()).toEqual([]);
   });
 
+  it("records driving in the company's only truck when none is chosen", async () => {
+    const { phone } = await createFleet();
+    await renderApp(phone);
+
+    await pressControl('Driving');
+    await pressControl('Start driving');
+
+    expect(await phone.readTimeline()).toMatchObject([{ status: 'D', unitNumber: '204' }]);
+  });
+
   it('requires a note for YM', async () => {
     await renderApp((await createFleet()).phone);
 
@@ -89,6 +99,25 @@ describe('Home', () => {
     await advanceMinutes(backend, 10);
 
     expect(screen.getByText('0:20')).toBeOnTheScreen();
+  });
+
+  describe("on a phone that is outside the home terminal's time zone", () => {
+    beforeEach(async () => {
+      const { phone } = await createFleet();
+      await phone.changeStatus('D', 120);
+      await phone.changeStatus('OFF');
+      await renderApp(phone);
+    });
+
+    it("gives the end of a rest in the phone's zone", () => {
+      expect(screen.getByText(/7:30.AM MST/)).toBeOnTheScreen();
+    });
+
+    it("labels a log time with the terminal's zone", async () => {
+      await pressControl('Logs');
+
+      expect(screen.getByText(/8:00.AM CST/)).toBeOnTheScreen();
+    });
   });
 
   it('explains which hours return to the cycle', async () => {

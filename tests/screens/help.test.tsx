@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { TEST_SUPPORT_CONTACTS } from '../../dev/api/testAccounts';
+import { registerCompany, TEST_SUPPORT_CONTACTS } from '../../dev/api/testAccounts';
 import { createBackend, fillField, pressControl, renderApp, runAndSettle, startPhone } from '../support/renderApp';
 
 async function openHelp(support = { phoneNumbers: TEST_SUPPORT_CONTACTS.phoneNumbers, isChatAvailable: true }) {
@@ -62,4 +62,14 @@ it('finds an article by a word of its text', async () => {
 
   expect(screen.getByRole('button', { name: 'Malfunction instructions' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Transfer instructions' })).not.toBeOnTheScreen();
+});
+
+it('shows an owner-operator no article about dispatch', async () => {
+  const backend = createBackend();
+  const owner = await registerCompany(backend.httpClient, {}, { role: 'owner' });
+
+  await renderApp(await startPhone(backend, owner), '/help');
+
+  expect(screen.getByRole('button', { name: 'Transfer instructions' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Who has the hours for a load?' })).not.toBeOnTheScreen();
 });

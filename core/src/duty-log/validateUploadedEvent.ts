@@ -41,13 +41,17 @@ export function assertRecordedWhileActive(recordedAt: string, deactivatedAt: str
   }
 }
 
+/** Returns the time until which the ELD's own records are accepted after a deactivation. */
+export function getGraceEndAt(deactivatedAt: string): string {
+  return toTimestamp(Date.parse(deactivatedAt) + DEACTIVATION_GRACE_MS);
+}
+
 /** After a deactivation, `log` still takes what the ELD records by itself, and the driver's entries until they rest. */
 export function assertAcceptedAfterDeactivation(event: DutyEvent, log: DutyEvent[], deactivatedAt: string): void {
   const previousStatus = findStatusAt(buildTimeline(log), event.startAt)?.status ?? 'OFF';
   const continuesShift = event.origin === 'auto' || !isOffOrSleeper(previousStatus);
   const isRepeatedUpload = log.some(({ id }) => id === event.id);
-  const graceMs = continuesShift || isRepeatedUpload ? DEACTIVATION_GRACE_MS : 0;
-  const acceptedUntilAt = toTimestamp(Date.parse(deactivatedAt) + graceMs);
+  const acceptedUntilAt = continuesShift || isRepeatedUpload ? getGraceEndAt(deactivatedAt) : deactivatedAt;
   assertRecordedWhileActive(event.recordedAt, acceptedUntilAt);
   assertRecordedWhileActive(event.startAt, acceptedUntilAt);
 }

@@ -32,6 +32,8 @@ export class Formatter {
   constructor(
     private readonly t: TFunction,
     private readonly calendar: Calendar,
+    /** Returns true for an instant whose time needs the name of its zone. */
+    private readonly needsZoneLabel: (epochMs: number) => boolean = () => false,
   ) {}
 
   formatNumber(value: number, options: Intl.NumberFormatOptions = { maximumFractionDigits: 0 }): string {
@@ -114,19 +116,19 @@ export class Formatter {
   }
 
   formatTime(instant: Instant): string {
-    return this.formatInstant(instant, { hour: 'numeric', minute: '2-digit' });
+    return this.formatLabelledInstant(instant, { hour: 'numeric', minute: '2-digit' });
   }
 
   formatDateTime(instant: Instant): string {
-    return this.formatInstant(instant, DATE_TIME);
+    return this.formatLabelledInstant(instant, DATE_TIME);
   }
 
   formatZonedDateTime(instant: Instant): string {
-    return this.formatInstant(instant, { ...DATE_TIME, timeZoneName: 'short' });
+    return this.appendZoneName(this.formatInstant(instant, DATE_TIME), instant);
   }
 
   formatFullDateTime(instant: Instant): string {
-    return this.formatInstant(instant, { ...FULL_DATE, hour: 'numeric', minute: '2-digit' });
+    return this.formatLabelledInstant(instant, { ...FULL_DATE, hour: 'numeric', minute: '2-digit' });
   }
 
   /** `date` is YYYY-MM-DD. */
@@ -163,8 +165,23 @@ export class Formatter {
     return lat === null || lon === null ? locationText : this.formatCoordinates({ lat, lon });
   }
 
-  private formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
-    const locale = this.t('format.locale');
+  private formatLabelledInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
+    const text = this.formatInstant(instant, options);
+    return this.needsZoneLabel(new Date(instant).getTime()) ? this.appendZoneName(text, instant) : text;
+  }
+
+  /** Other locales write an offset such as GMT-6, so the English abbreviation is used in every language. */
+  private appendZoneName(text: string, instant: Instant): string {
+    const hourAndZone = this.formatInstant(instant, { hour: 'numeric', timeZoneName: 'short' }, 'en-US');
+    const zoneName = hourAndZone.split(/\s/).at(-1);
+    return `${text}\u00a0${zoneName}`;
+  }
+
+  private formatInstant(
+    instant: Instant,
+    options: Intl.DateTimeFormatOptions,
+    locale: string = this.t('format.locale'),
+  ): string {
     const zonedOptions = { timeZone: this.getTimezone(instant), ...options };
     const format = getOrCreate(
       dateFormatCache,

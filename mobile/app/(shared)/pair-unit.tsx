@@ -25,7 +25,7 @@ export default function PairUnitScreen(): ReactNode {
   const [advertisement, setAdvertisement] = useState<Advertisement | null>(null);
   const vehicle = useVehicle(vehicleId);
   const isManaging = useAppArea() === 'manager';
-  const vehicleOptions = useVehicleOptions();
+  const vehicleOptions = useVehicleOptions(vehicleId);
   return (
     <ScreenLayout title={t('pairing.title')}>
       <SelectField

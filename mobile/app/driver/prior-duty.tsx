@@ -1,5 +1,5 @@
 import { DAY_MS, formatClock, listPriorDutyDays, type DutyEvent } from '@dutyline/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AppText, FormScreen, FormTextField, QueryScreen } from '../../src/components/common';
@@ -25,7 +25,9 @@ function PriorDutyForm({ events }: { events: DutyEvent[] }): ReactNode {
   const { dutyTracker } = useServices();
   const { user } = useAccount();
   const settings = useLogSettings();
-  const dates = listPriorDates(events, useLogToday(), settings);
+  const today = useLogToday();
+  // The form's values are bound to these dates by index, so the dates must not change at midnight.
+  const [dates] = useState(() => listPriorDates(events, today, settings));
   const priorDuty = listPriorDutyDays(events, settings);
   const textByDate = Object.fromEntries(priorDuty.map(({ date, onDutyMs }) => [date, formatClock(onDutyMs)]));
 

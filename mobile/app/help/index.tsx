@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { LanguageButton } from '../../src/components/account/LanguageButton';
 import { AppText, LinkRow, ListCard, ScreenLayout, SearchField } from '../../src/components/common';
 import { SupportChannelList } from '../../src/components/help/SupportChannelList';
-import { ARTICLE_IDS } from '../../src/constants/articles';
+import { ARTICLE_IDS, OFFICE_ARTICLE_IDS, type ArticleId } from '../../src/constants/articles';
+import { useIsOwnerOperator } from '../../src/hooks/useCompanyState';
 
 /** Ignores letter case and Latin accents. */
 function normalizeText(text: string): string {
@@ -17,13 +18,13 @@ export default function HelpScreen(): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const words = normalizeText(search).split(/\s+/);
+  const hiddenIds = useIsOwnerOperator() ? OFFICE_ARTICLE_IDS : [];
+  const isListed = (id: ArticleId): boolean => {
+    const text = normalizeText(`${t(`articles.${id}.title`)} ${t(`articles.${id}.body`)}`);
+    return !hiddenIds.includes(id) && words.every((word) => text.includes(word));
+  };
   const sections = (['cab', 'questions', 'about'] as const)
-    .map((name) => ({
-      name,
-      ids: ARTICLE_IDS[name].filter((id) =>
-        words.every((word) => normalizeText(`${t(`articles.${id}.title`)} ${t(`articles.${id}.body`)}`).includes(word)),
-      ),
-    }))
+    .map((name) => ({ name, ids: ARTICLE_IDS[name].filter(isListed) }))
     .filter(({ ids }) => ids.length > 0);
 
   return (

@@ -25,7 +25,8 @@ export default function InspectionScreen(): ReactNode {
   const { user } = useAccount();
   const query = useRoadsideReport();
   const { firstDate, lastDate } = getRoadsideRange(useLogToday());
-  const [date, setDate] = useState(lastDate);
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const date = selectedDate !== null && selectedDate >= firstDate ? selectedDate : lastDate;
   const isLogEmpty = query.data !== undefined && buildTimeline(query.data.rangeEvents).length === 0;
   const [isAskingPin, setIsAskingPin] = useState(false);
   const [isShowingDocuments, setIsShowingDocuments] = useState(false);
@@ -65,7 +66,7 @@ export default function InspectionScreen(): ReactNode {
             />
             <BadgeButton icon="lock-closed" color={PAPER_COLOR.text} label={t('common.back')} onPress={askForPin} />
           </Row>
-          <DayTabs dates={listDates(firstDate, lastDate).reverse()} value={date} onChange={setDate} />
+          <DayTabs dates={listDates(firstDate, lastDate).reverse()} value={date} onChange={setSelectedDate} />
           <QueryView query={query}>{(report) => <OfficerDayView report={report} date={date} />}</QueryView>
         </ScreenLayout>
         {isShowingDocuments && (

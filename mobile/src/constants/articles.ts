@@ -26,3 +26,8 @@ export const ARTICLE_IDS = {
   ],
   about: ['privacy', 'credits'],
 } as const;
+
+export type ArticleId = (typeof ARTICLE_IDS)[keyof typeof ARTICLE_IDS][number];
+
+/** These describe features that an owner-operator does not have. */
+export const OFFICE_ARTICLE_IDS: ArticleId[] = ['messages', 'dispatch'];

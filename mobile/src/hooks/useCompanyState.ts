@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAccount } from './useAccount';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
+import { useSessionState } from './useSessionState';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -38,11 +39,14 @@ export function useRefreshedFleet(): Fleet {
   return useFleet();
 }
 
-/** True for an owner who is the company's only active driver, and so has no use for an office's features. */
+/** True for an owner who is the company's only active driver, and so has no use for an office's features. It needs no sign-in. */
 export function useIsOwnerOperator(): boolean {
-  const { user } = useAccount();
-  const { drivers } = useFleet();
-  return user.role === 'owner' && !drivers.some(({ id, active }) => active && id !== user.id);
+  const user = useSessionState().account?.user;
+  return useStore(useServices().companyCache.store, ({ fleetByUserId }) => {
+    if (user?.role !== 'owner') return false;
+    const { drivers } = fleetByUserId[user.id] ?? EMPTY_FLEET;
+    return !drivers.some(({ id, active }) => active && id !== user.id);
+  });
 }
 
 /** Reloads a query when the feed reports a change of the company's findings or messages. */

@@ -21,18 +21,14 @@ export function formatPlate({ baseJurisdiction, plate }: Vehicle): string {
   return `${baseJurisdiction} ${plate}`;
 }
 
-export function useVehicleOptions(): Option<string>[] {
+/** Lists the archived trucks last. Their fuel and miles can still belong on a return. */
+export function useAllVehicleOptions(): Option<string>[] {
   const { t } = useTranslation();
-  return useActiveVehicles().map((vehicle) => ({
+  const activeOptions = useActiveVehicles().map((vehicle) => ({
     value: vehicle.id,
     label: t('vehicles.truck', { unitNumber: vehicle.unitNumber }),
     detail: formatPlate(vehicle),
   }));
-}
-
-/** Adds the archived trucks, whose fuel and miles can still belong on a return. */
-export function useAllVehicleOptions(): Option<string>[] {
-  const { t } = useTranslation();
   const archivedOptions = useFleet()
     .vehicles.filter(({ deleted }) => deleted)
     .map(({ id, unitNumber, vin }) => ({
@@ -40,7 +36,13 @@ export function useAllVehicleOptions(): Option<string>[] {
       label: joinDetails(t('vehicles.truck', { unitNumber }), t('vehicles.archive')),
       detail: vin,
     }));
-  return [...useVehicleOptions(), ...archivedOptions];
+  return [...activeOptions, ...archivedOptions];
+}
+
+/** Lists the active trucks, and the form's `selectedId` even if it has been archived. */
+export function useVehicleOptions(selectedId: string | null | undefined): Option<string>[] {
+  const activeIds = new Set(useActiveVehicles().map(({ id }) => id));
+  return useAllVehicleOptions().filter(({ value }) => activeIds.has(value) || value === selectedId);
 }
 
 /** Returns the selected truck, or the company's only one. */

@@ -15,7 +15,10 @@ export default function NewMessageScreen(): ReactNode {
   const services = useServices();
   const { user } = useAccount();
   const drivers = useFleet().drivers.filter(({ id, active }) => active && id !== user.id);
-  const [driverIds, setDriverIds] = useState<string[]>([]);
+  const allDriverIds = drivers.map(({ id }) => id);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  // A selected driver can be deactivated while the message is written.
+  const driverIds = allDriverIds.filter((id) => selectedIds.includes(id));
 
   const sendToSelection = async (content: MessageContent): Promise<void> => {
     if (driverIds.length === 0) throw new RefusalError('recipient_required', 'driverIds must not be empty');
@@ -33,7 +36,7 @@ export default function NewMessageScreen(): ReactNode {
               title={t('drivers.all')}
               detail={t('messages.broadcastText')}
               value={driverIds.length > 0 && driverIds.length === drivers.length}
-              onChange={(isOn) => setDriverIds(isOn ? drivers.map(({ id }) => id) : [])}
+              onChange={(isOn) => setSelectedIds(isOn ? allDriverIds : [])}
             />
           </ListCard>
         }
@@ -43,7 +46,7 @@ export default function NewMessageScreen(): ReactNode {
           <SwitchRow
             title={getFullName(driver)}
             value={driverIds.includes(driver.id)}
-            onChange={(isOn) => setDriverIds(setMembership(driverIds, driver.id, isOn))}
+            onChange={(isOn) => setSelectedIds(setMembership(driverIds, driver.id, isOn))}
           />
         )}
         emptyState={{ icon: 'people-outline', title: t('drivers.empty') }}

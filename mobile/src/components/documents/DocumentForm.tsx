@@ -56,7 +56,6 @@ export function DocumentForm({
   const { getTruckName } = useNames();
   const equipment = useEquipment();
   const driverOptions = useDriverOptions();
-  const vehicleOptions = useVehicleOptions();
   const fix = useCurrentFix().data;
   const nowMs = useNow();
   const isNewPhoto = driverId !== undefined && !previous;
@@ -99,6 +98,7 @@ export function DocumentForm({
     'photoKeys',
     'vehicleId',
   ]);
+  const vehicleOptions = useVehicleOptions(vehicleId);
 
   return (
     <FormSheet

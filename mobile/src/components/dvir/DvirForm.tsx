@@ -48,7 +48,6 @@ export function DvirForm({
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
-  const vehicleOptions = useVehicleOptions();
   const selectedVehicleId = useEquipment().vehicleId;
   const { getTruckName } = useNames();
   const [otherCombination, setOtherCombination] = useState<Combination | null>(null);
@@ -71,6 +70,7 @@ export function DvirForm({
   const { control, subscribe } = form;
   const { vehicleId, trailerNumbers, type, items, photoKeys } = form.watch();
   const defects = useCombinationDefects({ vehicleId, trailerNumbers });
+  const vehicleOptions = useVehicleOptions(vehicleId);
   const defectCount = items.filter(({ ok }) => !ok).length;
 
   const storeDraft = useEffectEvent((values: DvirDraft) =>

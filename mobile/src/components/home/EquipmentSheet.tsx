@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDutyView, useEquipment } from '../../hooks/useDutyView';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
-import { useVehicleOptions } from '../../hooks/useVehicles';
+import { useDefaultVehicleId, useVehicleOptions } from '../../hooks/useVehicles';
 import { changeEquipment } from '../../lib/duty-tracking/driverActions';
 import { FormSelectField, FormSheet } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
@@ -16,13 +16,14 @@ export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode 
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
-  const vehicleOptions = useVehicleOptions();
+  const defaultVehicleId = useDefaultVehicleId();
   const presentEquipment = useEquipment();
   const { unconfirmedTrailerNumbers } = useDutyView();
   const form = useSchemaForm({
     schema: equipmentSchema,
     defaultValues: {
       ...presentEquipment,
+      vehicleId: defaultVehicleId ?? null,
       trailerNumbers: unconfirmedTrailerNumbers ?? presentEquipment.trailerNumbers,
     },
     async onSubmit(equipment) {
@@ -30,6 +31,7 @@ export function EquipmentSheet({ onClose }: { onClose: () => void }): ReactNode 
       onClose();
     },
   });
+  const vehicleOptions = useVehicleOptions(form.watch('vehicleId'));
   return (
     <EntryGuard onCancel={onClose}>
       <FormSheet title={t('equipment.title')} form={form} submitLabel={t('common.save')} onClose={onClose}>

@@ -11,7 +11,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useDeadlineFormatter, useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { AppText, ListCard, ModalSheet, Notice, ValueRow } from '../common';
 
@@ -59,6 +59,7 @@ export function ClockExplanationSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const deadlineFormatter = useDeadlineFormatter();
   const nowMs = useNow();
   const { startMs, countedMs } = getClockUsage(hos, clock);
   const { excludedRest, calculationPointMs, resetEndMs } = hos.usage.shift;
@@ -93,7 +94,7 @@ export function ClockExplanationSheet({
         {restoringRest && countedMs > 0 && (
           <ValueRow
             label={t('hos.resetsAt')}
-            value={formatter.formatDateTime(getRestEndMs(nowMs, restoringRest.remainingMs))}
+            value={deadlineFormatter.formatDateTime(getRestEndMs(nowMs, restoringRest.remainingMs))}
           />
         )}
       </ListCard>

@@ -10,13 +10,13 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_COLOR } from '../../constants/theme';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useDeadlineFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { AppText, ListCard, ListRow, ProgressBar } from '../common';
 
 export function RestProgressCard({ hos, status }: { hos: HosResult; status: DutyStatus }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const formatter = useDeadlineFormatter();
   const nowMs = useNow();
   const rests = listPendingRests(hos, status);
   if (rests.length === 0) return null;

@@ -1,12 +1,20 @@
-import { isSpecialStatus, isStatusAllowed, statusSelectionSchema, type DutyStatus } from '@dutyline/core';
+import {
+  isMovingStatus,
+  isSpecialStatus,
+  isStatusAllowed,
+  statusSelectionSchema,
+  type DutyStatus,
+} from '@dutyline/core';
 import * as Haptics from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
+import { useEquipment } from '../../hooks/useDutyView';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
-import { changeStatus } from '../../lib/duty-tracking/driverActions';
+import { useDefaultVehicleId } from '../../hooks/useVehicles';
+import { changeEquipment, changeStatus } from '../../lib/duty-tracking/driverActions';
 import { FormSheet, FormTextField, Notice, PresetChips } from '../common';
 import { UnsafeDefectNotice } from '../defects/UnsafeDefectNotice';
 import { LocationField } from './LocationField';
@@ -31,12 +39,16 @@ export function StatusSheet({ initialStatus, initialNote = '', onClose }: Status
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
+  const selectedVehicleId = useEquipment().vehicleId;
+  const defaultVehicleId = useDefaultVehicleId();
   const fixQuery = useCurrentFix();
   const fix = fixQuery.data ?? null;
   const form = useSchemaForm({
     schema: statusSelectionSchema,
     defaultValues: { status: initialStatus, coordinates: null, manualLocation: '', note: initialNote },
     async onSubmit(selection) {
+      const needsTruck = isMovingStatus(selection.status) && selectedVehicleId === null;
+      if (needsTruck && defaultVehicleId) await changeEquipment(services, account, { vehicleId: defaultVehicleId });
       await changeStatus(services, account, selection);
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       onClose();

@@ -9,6 +9,7 @@ import {
   resolveEdit,
   toTimestamp,
   type Account,
+  type Company,
   type profileRoutes,
   type RouteBody,
   type User,
@@ -35,6 +36,10 @@ export async function changeProfile(
 /** 49 CFR 390.23 gives at most 30 days. The last of them can end a day later by the clock. */
 const MAX_EMERGENCY_MS = 31 * DAY_MS;
 
+function hasTerminal(company: Company, terminalId: string): boolean {
+  return listTerminals(company).some(({ id }) => id === terminalId);
+}
+
 function assertChangesAllowed(
   author: User,
   { user, company }: Account,
@@ -51,11 +56,8 @@ function assertChangesAllowed(
     throw new RefusalError('forbidden', 'accessLevel can be set only for another manager');
   if (exemptFlag && !exemptReason)
     throw new RefusalError('annotation_length', 'exemptReason is required with exemptFlag');
-  if (terminalId)
-    requireRow(
-      listTerminals(company).find(({ id }) => id === terminalId),
-      `terminal ${terminalId}`,
-    );
+  if (terminalId && !hasTerminal(company, terminalId))
+    throw new RefusalError('not_found', `terminal ${terminalId} does not exist`);
   const emergencyMs = emergency ? Date.parse(emergency.endAt) - nowMs : 0;
   if (emergencyMs < 0 || emergencyMs > MAX_EMERGENCY_MS)
     throw new RefusalError(
@@ -64,9 +66,12 @@ function assertChangesAllowed(
     );
 }
 
-function pickChangedSettings(user: User, settings: Partial<UserSettings>): Partial<UserSettings> {
-  const isMainTerminal = settings.terminalId === user.companyId;
-  const entries = Object.entries(isMainTerminal ? { ...settings, terminalId: null } : settings);
+function pickChangedSettings({ user, company }: Account, settings: Partial<UserSettings>): Partial<UserSettings> {
+  // A terminal can be deleted while its drivers are deactivated.
+  const isTerminalDeleted = user.terminalId !== null && !hasTerminal(company, user.terminalId);
+  const needsTerminal = settings.active === true && isTerminalDeleted && !settings.terminalId;
+  const usesMainTerminal = settings.terminalId === company.id || needsTerminal;
+  const entries = Object.entries(usesMainTerminal ? { ...settings, terminalId: null } : settings);
   return Object.fromEntries(
     entries.filter(([name, value]) => !isDeepStrictEqual(value, user[name as keyof UserSettings])),
   );
@@ -87,7 +92,7 @@ export function changeUserSettings(
     const currentAuthor = await findUser(transaction, author.companyId, author.id);
     if (!currentAuthor?.active || currentAuthor.accessLevel !== 'full')
       throw new RefusalError('forbidden', 'the caller is no longer an active manager with full access');
-    const changes = pickChangedSettings(user, settings);
+    const changes = pickChangedSettings({ user, company }, settings);
     assertChangesAllowed(author, { user, company }, changes, clock.now());
     if (isEmptyObject(changes)) return user;
 

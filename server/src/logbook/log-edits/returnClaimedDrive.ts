@@ -12,9 +12,15 @@ export async function returnClaimedDrive(
   { id, eventId, annotation }: LogEdit & { kind: 'return' },
 ): Promise<void> {
   const { transaction, driver, company } = log;
-  const { drivingPeriodId } = requireRow(await findDriverEvent(transaction, driver.id, eventId), `event ${eventId}`);
+  const { drivingPeriodId, origin } = requireRow(
+    await findDriverEvent(transaction, driver.id, eventId),
+    `event ${eventId}`,
+  );
   const drive = drivingPeriodId && (await lockDriveIfUnassigned(transaction, company.id, drivingPeriodId));
-  if (!drive || drive.state !== 'claimed' || drive.driverId !== driver.id)
+  const isClaimedByCaller = drive && drive.state === 'claimed' && drive.driverId === driver.id;
+  const isAlreadyReturned = origin === 'unassigned' && !isClaimedByCaller;
+  if (drive && isAlreadyReturned) return;
+  if (!isClaimedByCaller)
     throw new RefusalError('driving_protected', `event ${eventId} must belong to a drive that the caller has claimed`);
 
   const events = await readEventsAround(log, drive);

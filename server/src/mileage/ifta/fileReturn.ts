@@ -8,6 +8,7 @@ import {
 } from '@dutyline/core';
 import { getCompany } from '../../accounts/companies/queries';
 import type { Database } from '../../infrastructure/database/connection';
+import { runSnapshotTransaction } from '../../infrastructure/database/runSnapshotTransaction';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
 import { isReceiptOnReturn } from '../fuel-receipts/queries';
 import { completeMileage } from '../tracks/awaitMileage';
@@ -31,6 +32,8 @@ async function saveReturnSnapshot(
   await transaction
     .insertInto('iftaFilings')
     .values({ companyId, quarter, filedAt: toTimestamp(nowMs), filedReturn: iftaReturnSchema.parse(report) })
+    // With this clause a concurrent filing is a serialization failure, and the next attempt finds the return filed.
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   await transaction
     .updateTable('fuelReceipts')
@@ -48,8 +51,7 @@ export async function fileReturn(dependencies: ServerDependencies, companyId: st
   const { database, clock } = dependencies;
   await completeMileage(dependencies, companyId);
   // One snapshot, so that exactly the receipts in the frozen return are locked.
-  await database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((transaction) => saveReturnSnapshot(transaction, companyId, quarter, clock.now()));
+  await runSnapshotTransaction(database, (transaction) =>
+    saveReturnSnapshot(transaction, companyId, quarter, clock.now()),
+  );
 }

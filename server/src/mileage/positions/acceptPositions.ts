@@ -1,13 +1,27 @@
-import { canDrive, RefusalError, type Position, type positionRoutes, type RouteResponse } from '@dutyline/core';
+import {
+  canDrive,
+  getGraceEndAt,
+  RefusalError,
+  type Position,
+  type positionRoutes,
+  type RouteResponse,
+} from '@dutyline/core';
 import { createVehicleCompanyLookup } from '../../equipment/vehicles/access';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import type { Caller } from '../../infrastructure/http/callers';
+import type { Caller, UserCaller } from '../../infrastructure/http/callers';
 import { PositionWriter } from './PositionWriter';
 
 export type PositionAcceptor = (
   caller: Caller,
   positions: Position[],
 ) => Promise<RouteResponse<typeof positionRoutes.upload>>;
+
+/** A deactivated driver's positions are accepted for as long as their automatic driving is, so that no miles are missing. */
+function filterAcceptedPositions({ role, deactivatedAt }: UserCaller['user'], positions: Position[]): Position[] {
+  if (deactivatedAt === null) return positions;
+  const acceptedUntilAt = canDrive(role) ? getGraceEndAt(deactivatedAt) : deactivatedAt;
+  return positions.filter(({ at }) => at <= acceptedUntilAt);
+}
 
 /** Returns a function that checks and stores one upload of positions. */
 export function createPositionAcceptor(dependencies: ServerDependencies): PositionAcceptor {
@@ -32,7 +46,7 @@ export function createPositionAcceptor(dependencies: ServerDependencies): Positi
       driverId: user && canDrive(user.role) ? user.id : null,
       isFromTracker: caller.kind === 'device' && caller.device.type !== 'eld',
     };
-    const positions = uploadedPositions.filter(({ at }) => !user?.deactivatedAt || at <= user.deactivatedAt);
+    const positions = user ? filterAcceptedPositions(user, uploadedPositions) : uploadedPositions;
     // Object.assign avoids a copy of each row, on the route with the most traffic.
     await writer.writePositions(positions.map((position) => Object.assign(position, source)));
     return { acceptedCount: positions.length, logRevision: user?.logRevision };

@@ -1,5 +1,5 @@
 import { groupBy, splitIntoChunks, toTimeRange, type TimeRange, type Trip, type Vehicle } from '@dutyline/core';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { getDisclosedCoordinates, isPrivateAt, listPrivatePeriods } from '../../equipment/assignments/privatePeriods';
 import { selectOperatorAt } from '../../equipment/assignments/statusExpressions';
 import { listVehicles } from '../../equipment/vehicles/queries';
@@ -90,4 +90,12 @@ export async function* readTripsByVehicle(
     );
   for (const vehicles of splitIntoChunks(await listVehicles(database, companyId), CONCURRENT_QUERY_COUNT))
     yield* await Promise.all(vehicles.map(async (vehicle) => ({ vehicle, rows: await readRows(vehicle.id) })));
+}
+
+/** A subquery of each driver's miles in the trips that started within a range. */
+export function selectDriverMiles(database: Database, companyId: string, range: TimeRange): RawBuilder<unknown> {
+  const trips = buildTripQuery(database, { companyId }, range)
+    .clearSelect()
+    .select(['miles', TRIP_DRIVER_ID.as('driverId')]);
+  return sql`SELECT driver_id, sum(miles) AS miles FROM ${trips} AS driven_trips GROUP BY driver_id`;
 }

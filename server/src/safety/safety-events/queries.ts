@@ -13,6 +13,7 @@ import type { Database } from '../../infrastructure/database/connection';
 import { isWithin, matchAny } from '../../infrastructure/database/expressions';
 import { readPage, type Page } from '../../infrastructure/database/pagination';
 import { requireRow } from '../../infrastructure/database/refusals';
+import { selectDriverMiles } from '../../mileage/positions/tripQueries';
 
 /** A rate over fewer miles is mostly chance. */
 const MIN_RATE_MILES = 10;
@@ -91,16 +92,14 @@ export async function listSafetyRates(
   { startAt, endAt }: TimeRange,
 ): Promise<SafetyRate[]> {
   const { rows } = await sql<SafetyRate>`
+    WITH distances AS MATERIALIZED (${selectDriverMiles(database, companyId, { startAt, endAt })})
     SELECT *, 1000 * event_count / miles AS events_per_thousand_miles
-    FROM (
-      SELECT driver_id, sum(miles) AS miles FROM trips
-      WHERE company_id = ${companyId} AND start_at >= ${startAt} AND start_at < ${endAt} AND driver_id IS NOT NULL
-      GROUP BY driver_id HAVING sum(miles) >= ${MIN_RATE_MILES}
-    ) AS distances
+    FROM distances
     CROSS JOIN LATERAL (
       SELECT count(*) AS event_count FROM safety_events
       WHERE driver_id = distances.driver_id AND at >= ${startAt} AND at < ${endAt} AND state != 'dismissed'
     ) AS counts
+    WHERE driver_id IS NOT NULL AND miles >= ${MIN_RATE_MILES}
     ORDER BY events_per_thousand_miles DESC, miles DESC LIMIT ${MAX_RATE_COUNT}`.execute(database);
   return rows;
 }
