@@ -33,7 +33,7 @@ export function findRuleSetRefusal(
   const recentEvents = filterEventsWithin(events, { startMs: nowMs - dayCount * DAY_MS, endMs: nowMs + 1 });
   const workPoints = recentEvents
     .filter(({ status, recordState }) => (status === 'D' || status === 'ON') && recordState === 'active')
-    .map((event) => getCoordinates(event))
+    .map(getCoordinates)
     .filter(isDefined);
   const hasLeftState = workPoints.some((point) => {
     const milesToTownInState = findNearestTown(point, intrastateJurisdiction).distanceMiles;

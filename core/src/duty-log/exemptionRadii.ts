@@ -26,7 +26,7 @@ export function listActiveRadii(events: DutyEvent[], settings: LogSettings, nowM
   const claim = findOpenClaim(events, settings, 'AGRICULTURAL', nowMs);
   if (claim) {
     const laterEvents = events.filter(({ startAt }) => startAt >= claim.event.startAt).sort(compareEvents);
-    const [center] = laterEvents.map((event) => getCoordinates(event)).filter(isDefined);
+    const [center] = laterEvents.map(getCoordinates).filter(isDefined);
     if (center) radii.push({ exemption: 'AGRICULTURAL', center, radiusAirMiles: MAX_RADIUS_AIR_MILES });
   }
   return radii;

@@ -67,7 +67,7 @@ function ReadinessChecks({ report }: { report: EldReport }): ReactNode {
         />
         <CheckRow
           title={t('inspection.checks.faults')}
-          problem={joinDetails(...faults.map((code) => t(`faults.${code}.title`))) || false}
+          problem={faults.length > 0 && joinDetails(...faults.map((code) => t(`faults.${code}.title`)))}
           onFix={() => setSheet('eld')}
         />
         <CheckRow

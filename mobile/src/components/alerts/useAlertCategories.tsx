@@ -32,7 +32,9 @@ function summarizeItems<Item>(
   items: Item[],
   describeItem: (item: Item) => string[],
 ): Pick<AlertCategory, 'count' | 'latestText'> {
-  return { count: items.length, latestText: (items[0] && joinDetails(...describeItem(items[0]))) || undefined };
+  const [latestItem] = items;
+  if (!latestItem) return { count: 0, latestText: undefined };
+  return { count: items.length, latestText: joinDetails(...describeItem(latestItem)) };
 }
 
 /** What waits for a manager. */
@@ -46,6 +48,9 @@ export function useAlertCategories(): AlertCategory[] {
   const [latestEvent] = alerts.safetyEvents;
   const safetyDate = latestEvent ? formatter.getCalendarDate(latestEvent.at) : today;
   const isMaintenanceUser = useAccount().user.accessLevel === 'maintenance';
+  const findingLines = alerts.findingCounts
+    .slice(0, MAX_SUMMARIZED_KINDS)
+    .map(({ kind, count }) => `${t(`findings.kinds.${kind}`)}: ${count}`);
   const categories: AlertCategory[] = [
     {
       href: '/manager/worklist',
@@ -53,12 +58,7 @@ export function useAlertCategories(): AlertCategory[] {
       icon: 'shield-checkmark-outline',
       title: t('findings.title'),
       count: sumBy(alerts.findingCounts, ({ count }) => count),
-      latestText:
-        joinLines(
-          ...alerts.findingCounts
-            .slice(0, MAX_SUMMARIZED_KINDS)
-            .map(({ kind, count }) => `${t(`findings.kinds.${kind}`)}: ${count}`),
-        ) || undefined,
+      latestText: findingLines.length > 0 ? joinLines(...findingLines) : undefined,
     },
     {
       href: '/manager/defects',

@@ -15,9 +15,11 @@ const SheetContext = createContext<SetSheet | null>(null);
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [sheetById, setSheetById] = useState<Record<string, ReactNode>>({});
   const setSheet = useCallback<SetSheet>((id, sheet) => {
-    setSheetById((sheets) =>
-      Object.fromEntries(Object.entries({ ...sheets, [id]: sheet }).filter(([, node]) => node !== null)),
-    );
+    setSheetById((previousSheets) => {
+      const sheets = { ...previousSheets, [id]: sheet };
+      if (sheet === null) delete sheets[id];
+      return sheets;
+    });
   }, []);
 
   const sheets = Object.entries(sheetById);

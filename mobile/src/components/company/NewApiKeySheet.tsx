@@ -27,7 +27,10 @@ export function NewApiKeySheet({ onClose }: { onClose: () => void }): ReactNode 
   const form = useSchemaForm({
     schema: newApiKeySchema,
     defaultValues: { id, name: '', scope: 'read' },
-    onSubmit: async (body) => setToken((await sendMutation(apiKeyRoutes.create, { body })).token),
+    async onSubmit(body) {
+      const apiKey = await sendMutation(apiKeyRoutes.create, { body });
+      setToken(apiKey.token);
+    },
   });
 
   if (token) {

@@ -51,7 +51,8 @@ export function TerminalSheet({ terminal, showsOnlyLogDay = false, onClose }: Te
     async onSubmit(fields) {
       const sendFields = (body: TerminalFields): Promise<unknown> =>
         sendMutation(terminalRoutes.save, { body: { ...body, id } });
-      await (terminal ? saveEdit(fields, sendFields) : sendFields(fields));
+      if (terminal) await saveEdit(fields, sendFields);
+      else await sendFields(fields);
       showToast(t('common.saved'));
       onClose();
     },

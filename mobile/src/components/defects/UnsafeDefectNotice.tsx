@@ -11,7 +11,8 @@ export function UnsafeDefectNotice({ combination }: { combination?: Combination 
   const { t } = useTranslation();
   const equipment = useEquipment();
   const defects = useCombinationDefects(combination ?? equipment).filter(blocksDriving);
-  return [...groupBy(defects, (defect) => describeUnsafeAsset(t, defect))].map(([title, assetDefects]) => (
+  const defectsByTitle = groupBy(defects, (defect) => describeUnsafeAsset(t, defect));
+  return [...defectsByTitle].map(([title, assetDefects]) => (
     <Notice
       key={title}
       tone="error"

@@ -7,9 +7,9 @@ import {
   toTimestamp,
   tripMilesSchema,
   type LoadRequest,
+  type TextContext,
 } from '@dutyline/core';
 import { z } from 'zod';
-import type { TextContext } from '../../lib/ifta/lineText';
 import { buildTypedDurationSchema, buildTypedNumberSchema } from '../../utils/typedNumbers';
 
 export const loadFormSchema = z.object({

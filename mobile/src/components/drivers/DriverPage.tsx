@@ -125,7 +125,8 @@ export function DriverPage({ initialId, listedIds }: { initialId: string; listed
   const { drivers } = useFleet();
   const [id, setId] = useState(initialId);
   const orderedIds = listedIds ?? drivers.map((driver) => driver.id);
-  const nextId = orderedIds[(orderedIds.indexOf(id) + 1) % orderedIds.length] ?? id;
+  const nextIndex = (orderedIds.indexOf(id) + 1) % orderedIds.length;
+  const nextId = orderedIds[nextIndex] ?? id;
   const query = useServerQuery(driverRoutes.get, { params: { id } });
   return (
     <ScreenLayout

@@ -53,7 +53,8 @@ export function ChecklistRow({ form, part }: FormProps & { part: DvirPart }): Re
   const { t } = useTranslation();
   const [items, trailerNumbers] = form.watch(['items', 'trailerNumbers']);
   const firstIndex = items.findIndex((item) => item.part === part);
-  const defects = [...items.entries()].filter(([, item]) => item.part === part && !item.ok);
+  const defects = items.map((item, index) => ({ ...item, index })).filter((item) => item.part === part && !item.ok);
+  const hasDefect = defects.length > 0;
 
   const trailerOptions = TRAILER_PARTS.includes(part)
     ? splitTrailerNumbers(trailerNumbers).map((value) => ({
@@ -65,9 +66,8 @@ export function ChecklistRow({ form, part }: FormProps & { part: DvirPart }): Re
   const assetOptions = isTrailerOnly
     ? trailerOptions
     : [{ value: null, label: t('equipment.truck') }, ...trailerOptions];
-  const nextAsset = assetOptions.find(
-    ({ value }) => !defects.some(([, item]) => (item.trailerNumber ?? null) === value),
-  );
+  const defectiveAssets = defects.map(({ trailerNumber }) => trailerNumber ?? null);
+  const nextAsset = assetOptions.find(({ value }) => !defectiveAssets.includes(value));
 
   const togglePart = (): void => {
     form.setValue(
@@ -75,7 +75,7 @@ export function ChecklistRow({ form, part }: FormProps & { part: DvirPart }): Re
       items.filter((item, index) => item.part !== part || index === firstIndex),
     );
     form.setValue(`items.${firstIndex}.trailerNumber`, assetOptions[0]?.value);
-    form.setValue(`items.${firstIndex}.ok`, defects.length > 0);
+    form.setValue(`items.${firstIndex}.ok`, hasDefect);
     form.clearErrors('items');
   };
   const addDefect = (trailerNumber: string | null): void =>
@@ -89,15 +89,15 @@ export function ChecklistRow({ form, part }: FormProps & { part: DvirPart }): Re
           defects.length === 0 ? (
             <Badge icon="checkmark" color={COLOR.success} label={t('dvir.ok')} />
           ) : (
-            <DefectBadge state="open" isUnsafe={defects.some(([, item]) => item.isUnsafe)} />
+            <DefectBadge state="open" isUnsafe={defects.some(({ isUnsafe }) => isUnsafe)} />
           )
         }
         onPress={togglePart}
       />
-      {defects.map(([index]) => (
+      {defects.map(({ index }) => (
         <DefectFields key={index} form={form} index={index} assetOptions={assetOptions} />
       ))}
-      {defects.length > 0 && defects.length < assetOptions.length && nextAsset && (
+      {hasDefect && defects.length < assetOptions.length && nextAsset && (
         <Button
           variant="link"
           icon="add"

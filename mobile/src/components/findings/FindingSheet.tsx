@@ -31,7 +31,7 @@ function EvidenceView({ finding: { evidence, vehicleId, at } }: { finding: Findi
           <RouteMap
             vehicleId={evidence.drive.vehicleId}
             range={evidence.drive}
-            loggedPoints={evidence.drive.points.map((point) => getCoordinates(point)).filter(isDefined)}
+            loggedPoints={evidence.drive.points.map(getCoordinates).filter(isDefined)}
           />
         </>
       );

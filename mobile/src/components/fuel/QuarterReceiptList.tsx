@@ -1,14 +1,13 @@
-import { getQuarter, mergeById, receiptRoutes, type FuelReceipt } from '@dutyline/core';
+import { deduplicateById, getQuarter, receiptRoutes, type FuelReceipt } from '@dutyline/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { COLOR, SPACING } from '../../constants/theme';
+import { COLOR } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { getQueueTopic, listLocalPayloads } from '../../lib/records/queueRows';
-import { BadgeButton, PagedRecordList, Row } from '../common';
+import { BadgeButton, BadgeButtonRow, PagedRecordList } from '../common';
 import { ReceiptRow } from './ReceiptRow';
 import { ReceiptSheet } from './ReceiptSheet';
 
@@ -17,21 +16,23 @@ export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode 
   const { user } = useAccount();
   const [sheet, setSheet] = useState<{ receipt?: FuelReceipt } | null>(null);
   const query = usePagedServerQuery(receiptRoutes.listQuarter, (offset) => ({ query: { quarter, offset } }));
-  const unsent = mergeById(
-    [],
-    useLocalQuery(['unsentReceipts', user.id], [getQueueTopic('documents')], (reader) =>
-      listLocalPayloads(reader, user.id, 'fuelReceipt'),
-    ).data ?? [],
+  const { data: queuedVersions = [] } = useLocalQuery(
+    ['unsentReceipts', user.id],
+    [getQueueTopic('documents')],
+    (reader) => listLocalPayloads(reader, user.id, 'fuelReceipt'),
   );
+  const unsent = deduplicateById(queuedVersions);
   const unsentIds = new Set(unsent.map(({ id }) => id));
   const storedReceipts = query.data?.filter(({ id }) => !unsentIds.has(id)) ?? [];
   const receipts = [...unsent, ...storedReceipts].filter(
     ({ deleted, date }) => !deleted && getQuarter(date) === quarter,
   );
 
+  const hasData = query.data !== undefined || receipts.length > 0;
+
   return (
     <>
-      <Row wraps style={styles.actions}>
+      <BadgeButtonRow>
         <BadgeButton icon="add" color={COLOR.accent} label={t('fuel.add')} onPress={() => setSheet({})} />
         <BadgeButton
           icon="download-outline"
@@ -39,9 +40,9 @@ export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode 
           label={t('imports.kinds.fuel.title')}
           onPress={() => router.push('/manager/imports/fuel')}
         />
-      </Row>
+      </BadgeButtonRow>
       <PagedRecordList
-        query={{ ...query, data: query.data || receipts.length > 0 ? receipts : undefined }}
+        query={{ ...query, data: hasData ? receipts : undefined }}
         getKey={({ id }) => id}
         renderRow={(receipt) => (
           <ReceiptRow
@@ -56,5 +57,3 @@ export function QuarterReceiptList({ quarter }: { quarter: string }): ReactNode 
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { rowGap: 0, marginVertical: -SPACING.sm } });

@@ -1,4 +1,4 @@
-import { isDutyStatus, joinDetails, type DutyEvent, type EditHistoryEntry } from '@dutyline/core';
+import { isDutyStatus, joinDetails, joinLines, type DutyEvent, type EditHistoryEntry } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR } from '../../constants/theme';
@@ -9,17 +9,16 @@ import { AppText, Column, Row } from '../common';
 export function ChangeSummary({ interruptedEvent, replacedEvents, addedEvents }: EditHistoryEntry): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const describeEvents = (events: DutyEvent[]): string =>
-    events
-      .filter(({ status }) => isDutyStatus(status))
-      .map((event) =>
-        joinDetails(
-          `${event.status} ${formatter.formatDateTime(event.startAt)}`,
-          formatter.formatEventLocation(event),
-          event.note,
-        ),
-      )
-      .join('\n') || t('edits.noEntry');
+  const describeEvent = (event: DutyEvent): string =>
+    joinDetails(
+      `${event.status} ${formatter.formatDateTime(event.startAt)}`,
+      formatter.formatEventLocation(event),
+      event.note,
+    );
+  const describeEvents = (events: DutyEvent[]): string => {
+    const lines = events.filter(({ status }) => isDutyStatus(status)).map(describeEvent);
+    return lines.length > 0 ? joinLines(...lines) : t('edits.noEntry');
+  };
 
   return (
     <Row gap="md" align="flex-start">

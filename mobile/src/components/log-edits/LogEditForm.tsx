@@ -2,6 +2,7 @@ import {
   applyChange,
   buildDailyLog,
   buildTimeline,
+  DAY_MS,
   editIntentSchema,
   getDayInterval,
   getFullName,
@@ -55,7 +56,10 @@ function buildDefaultIntent({ events, date, target }: LogEditFormProps, calendar
   }
 
   const day = getDayInterval(date, calendar);
-  const endMs = Math.min(day.startMs + 13 * HOUR_MS, Math.floor(nowMs / MINUTE_MS) * MINUTE_MS);
+  // A new period is one hour in the middle of the grid, where both handles can be dragged, or the last hour.
+  const middleOfDayMs = day.startMs + DAY_MS / 2;
+  const currentMinuteMs = Math.floor(nowMs / MINUTE_MS) * MINUTE_MS;
+  const endMs = Math.min(middleOfDayMs + HOUR_MS, currentMinuteMs);
   return {
     ...texts,
     eventId: null,

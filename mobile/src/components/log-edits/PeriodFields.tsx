@@ -41,10 +41,15 @@ export function PeriodFields({ form, events, log }: PeriodFieldsProps): ReactNod
     form.setValue(name, toTimestamp(snappedMs), { shouldDirty: true });
     void form.trigger('endAt');
   };
-  const dragTime = (name: 'startAt' | 'endAt') => (atMs: number) =>
+  const dragTime = (name: 'startAt' | 'endAt', atMs: number): void =>
     setTime(name, Math.min(nowMs, atMs), DRAG_STEP_MS, DRAG_SNAP_MS);
   // A picked time can be in the future until the date is picked too.
-  const pickTime = (name: 'startAt' | 'endAt') => (atMs: number) => setTime(name, atMs, MINUTE_MS, MINUTE_MS / 2 - 1);
+  const pickTime = (name: 'startAt' | 'endAt', atMs: number): void => setTime(name, atMs, MINUTE_MS, MINUTE_MS / 2 - 1);
+
+  const setIsOngoing = (isOngoing: boolean): void => {
+    const defaultEndAt = toTimestamp(Math.min(nowMs, period.startMs + HOUR_MS));
+    form.setValue('endAt', isOngoing ? null : defaultEndAt, { shouldValidate: true });
+  };
 
   return (
     <>
@@ -54,9 +59,21 @@ export function PeriodFields({ form, events, log }: PeriodFieldsProps): ReactNod
         highlight={getOverlapMs(period, log) > 0 ? clampInterval(period, log) : undefined}
         renderOverlay={(width) => (
           <>
-            <GridHandle day={log} width={width} atMs={period.startMs} edge="top" onDrag={dragTime('startAt')} />
+            <GridHandle
+              day={log}
+              width={width}
+              atMs={period.startMs}
+              edge="top"
+              onDrag={(atMs) => dragTime('startAt', atMs)}
+            />
             {endAt !== null && (
-              <GridHandle day={log} width={width} atMs={period.endMs} edge="bottom" onDrag={dragTime('endAt')} />
+              <GridHandle
+                day={log}
+                width={width}
+                atMs={period.endMs}
+                edge="bottom"
+                onDrag={(atMs) => dragTime('endAt', atMs)}
+              />
             )}
           </>
         )}
@@ -66,7 +83,7 @@ export function PeriodFields({ form, events, log }: PeriodFieldsProps): ReactNod
         dateLabel={t('edits.startDate')}
         valueMs={period.startMs}
         maximumMs={nowMs}
-        onSelect={pickTime('startAt')}
+        onSelect={(atMs) => pickTime('startAt', atMs)}
       />
       {endAt !== null && (
         <DateTimeField
@@ -75,20 +92,12 @@ export function PeriodFields({ form, events, log }: PeriodFieldsProps): ReactNod
           valueMs={period.endMs}
           maximumMs={nowMs}
           errorCode={form.formState.errors.endAt?.message}
-          onSelect={pickTime('endAt')}
+          onSelect={(atMs) => pickTime('endAt', atMs)}
         />
       )}
       {form.watch('eventId') === null && (
         <ListCard>
-          <SwitchRow
-            title={t('edits.untilNow')}
-            value={endAt === null}
-            onChange={(isOngoing) =>
-              form.setValue('endAt', isOngoing ? null : toTimestamp(Math.min(nowMs, period.startMs + HOUR_MS)), {
-                shouldValidate: true,
-              })
-            }
-          />
+          <SwitchRow title={t('edits.untilNow')} value={endAt === null} onChange={setIsOngoing} />
         </ListCard>
       )}
     </>

@@ -30,13 +30,11 @@ export function FleetMap({ locations }: { locations: VehicleLocation[] }): React
   const unlocatedIds = locations
     .filter((location) => !location.position && matchesFilter(location, filter))
     .map(({ vehicleId }) => vehicleId);
-  const listedLocations = useMemo(
-    () =>
-      locations.filter(
-        (location) => matchesFilter(location, filter) && (openList?.vehicleIds?.includes(location.vehicleId) ?? true),
-      ),
-    [locations, filter, openList],
-  );
+  const listedLocations = useMemo(() => {
+    const matches = locations.filter((location) => matchesFilter(location, filter));
+    const listedIds = openList?.vehicleIds;
+    return listedIds ? matches.filter(({ vehicleId }) => listedIds.includes(vehicleId)) : matches;
+  }, [locations, filter, openList]);
   const showVehicle = (vehicleId: string): void => {
     setSelectedId(vehicleId);
     setOpenList(null);

@@ -3,6 +3,7 @@ import {
   driverRoutes,
   formatClock,
   formatTown,
+  getAvailableMs,
   joinDetails,
   joinLines,
   type VehicleLocation,
@@ -21,7 +22,7 @@ function DrivingTimeLeft({ driverId }: { driverId: string }): ReactNode {
   const remainingMs = useServerQuery(driverRoutes.get, { params: { id: driverId } }).data?.remainingMs;
   return (
     <Column align="flex-end">
-      <AppText variant="emphasis">{remainingMs ? formatClock(Math.min(...Object.values(remainingMs))) : '—'}</AppText>
+      <AppText variant="emphasis">{remainingMs ? formatClock(getAvailableMs(remainingMs)) : '—'}</AppText>
       <AppText variant="axis">{t('home.toDrive')}</AppText>
     </Column>
   );

@@ -7,79 +7,43 @@ import {
 } from '@dutyline/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { COLOR, SPACING } from '../../constants/theme';
 import { useOpenDetail } from '../../hooks/useDetailPane';
 import { useDriverOptions } from '../../hooks/useNames';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import type { Option } from '../../utils/Option';
-import { BadgeButton, OptionSheet, PagedRecordList, Row } from '../common';
+import { BadgeButtonRow, FilterButton, PagedRecordList } from '../common';
 import { SafetyEventRow } from './SafetyEventRow';
 import { SafetyReviewPage } from './SafetyReviewPage';
-
-function FilterButton<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: {
-  label: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <BadgeButton
-        icon="funnel-outline"
-        color={COLOR.accent}
-        isFilled={value !== undefined}
-        label={options.find((option) => option.value === value)?.label ?? label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          label={label}
-          options={[{ value: undefined, label: t('map.filters.all') }, ...options]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function SafetyEventList({ range }: { range: DateRange }): ReactNode {
   const { t } = useTranslation();
   const openDetail = useOpenDetail();
   const [filter, setFilter] = useState<SafetyFilter>({});
+  const driverOptions = useDriverOptions();
+  const allOption = { value: undefined, label: t('map.filters.all') };
   const query = usePagedServerQuery(safetyRoutes.list, (offset) => ({ query: { ...range, ...filter, offset } }));
 
   return (
     <>
-      <Row wraps style={styles.filters}>
+      <BadgeButtonRow>
         <FilterButton
           label={t('roles.driver')}
-          options={useDriverOptions()}
+          options={[allOption, ...driverOptions]}
           value={filter.driverId}
           onChange={(driverId) => setFilter({ ...filter, driverId })}
         />
         <FilterButton
           label={t('safety.type')}
-          options={SAFETY_EVENT_TYPES.map((value) => ({ value, label: t(`safety.types.${value}`) }))}
+          options={[allOption, ...SAFETY_EVENT_TYPES.map((value) => ({ value, label: t(`safety.types.${value}`) }))]}
           value={filter.type}
           onChange={(type) => setFilter({ ...filter, type })}
         />
         <FilterButton
           label={t('safety.state')}
-          options={SAFETY_EVENT_STATES.map((value) => ({ value, label: t(`safety.states.${value}`) }))}
+          options={[allOption, ...SAFETY_EVENT_STATES.map((value) => ({ value, label: t(`safety.states.${value}`) }))]}
           value={filter.state}
           onChange={(state) => setFilter({ ...filter, state })}
         />
-      </Row>
+      </BadgeButtonRow>
       <PagedRecordList
         query={query}
         getKey={({ id }) => id}
@@ -96,5 +60,3 @@ export function SafetyEventList({ range }: { range: DateRange }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ filters: { rowGap: 0, marginVertical: -SPACING.sm } });

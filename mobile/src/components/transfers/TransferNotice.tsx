@@ -1,4 +1,4 @@
-import { joinDetails, type SyncState, type Transfer } from '@dutyline/core';
+import { joinDetails, joinLines, type SyncState, type Transfer } from '@dutyline/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -21,9 +21,10 @@ export function TransferNotice({
   const textBySyncState = {
     local: t(isOnline ? 'transfers.sending' : 'transfers.willSend'),
     failed: t('transfers.refused'),
-    synced: [transfer.response, transfer.submissionId && t('transfers.submissionId', { id: transfer.submissionId })]
-      .filter(Boolean)
-      .join('\n'),
+    synced: joinLines(
+      transfer.response,
+      transfer.submissionId !== null && t('transfers.submissionId', { id: transfer.submissionId }),
+    ),
   };
   return (
     <Notice tone={TONE_BY_STATE[state]} title={t(`transfers.states.${state}`)} text={textBySyncState[syncState]} />

@@ -9,8 +9,8 @@ import {
   type Finding,
   type FindingEvidence,
   type FindingKind,
+  type TextContext,
 } from '@dutyline/core';
-import type { TextContext } from '../ifta/lineText';
 import { describeDrive } from '../log-edits/describeDrive';
 
 type Evidence<Kind extends FindingKind> = FindingEvidence & { kind: Kind };

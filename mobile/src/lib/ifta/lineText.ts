@@ -3,16 +3,14 @@ import {
   JURISDICTION_NAMES,
   startsMidQuarter,
   sumBy,
-  type DocumentContext,
   type IftaLine,
   type IftaRate,
   type IftaReport,
   type IftaReturn,
   type LabeledValue,
+  type TextContext,
 } from '@dutyline/core';
 import type { TFunction } from 'i18next';
-
-export type TextContext = Pick<DocumentContext, 't' | 'formatter'>;
 
 export function describeLineName(t: TFunction, { code, fuelType }: Pick<IftaLine, 'code' | 'fuelType'>): string {
   return joinDetails(JURISDICTION_NAMES[code], fuelType !== 'diesel' && t(`fuel.types.${fuelType}`));

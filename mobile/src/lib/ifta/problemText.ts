@@ -1,5 +1,5 @@
-import { joinDetails, listDistinctTexts, type FilingProblem } from '@dutyline/core';
-import { describeFuelTotals, type TextContext } from './lineText';
+import { joinDetails, listDistinctTexts, type FilingProblem, type TextContext } from '@dutyline/core';
+import { describeFuelTotals } from './lineText';
 
 export function describeFilingProblem(
   problem: FilingProblem,

@@ -13,9 +13,9 @@ import {
   type Markup,
   type SensorKind,
   type SensorRecord,
+  type TextContext,
   type TimeRange,
 } from '@dutyline/core';
-import type { TextContext } from '../ifta/lineText';
 import { buildSensorChart } from './sensorChart';
 
 const CHART_WIDTH = 640;

@@ -13,8 +13,8 @@ import {
   type ShipmentRecord,
   type Stop,
   type SupportingDocument,
+  type TextContext,
 } from '@dutyline/core';
-import type { TextContext } from '../ifta/lineText';
 import { renderSensorRecord } from '../safety/sensorRecordHtml';
 import { describeStop, formatMinutes, sumDetentionMinutes } from './stopTexts';
 

@@ -41,7 +41,7 @@ async function wasTruckNearPump(
   return (
     mileage !== undefined ||
     truckEvents
-      .map((event) => getCoordinates(event))
+      .map(getCoordinates)
       .filter(isDefined)
       .some((point) => isNearJurisdiction(point, jurisdiction))
   );
