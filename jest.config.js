@@ -39,7 +39,10 @@ module.exports = {
   // With an empty cache, the first screen test also compiles the app.
   testTimeout: 300_000,
   projects: [
-    { ...buildProject('ios', ['mobile/src']), displayName: 'unit' },
+    {
+      ...buildProject('ios', ['mobile/src/adapters', 'mobile/src/components', 'mobile/src/constants']),
+      displayName: 'unit',
+    },
     buildProject('ios', ['tests/acceptance', 'tests/background', 'tests/screens']),
     buildProject('android', ['mobile/src/adapters', 'mobile/src/components', 'tests/acceptance', 'tests/background']),
   ],

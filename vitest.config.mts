@@ -9,7 +9,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{core,server}/src/**/*.test.ts'],
+          include: ['{core,server}/src/**/*.test.ts', 'mobile/src/{api,lib,utils}/**/*.test.ts'],
           exclude: [SERVER_INTEGRATION_TESTS],
           isolate: false,
           testTimeout: 60_000,

@@ -25,6 +25,7 @@ beforeEach(() => {
   jest.mocked(Location.getBackgroundPermissionsAsync).mockResolvedValue({ granted: true });
   AppState.currentState = 'active';
   clock = new FakeClock();
+  jest.spyOn(clock, 'emitTick');
   location = createNativeLocation(clock, new FakeLogger());
   fixes = [];
   location.subscribeToFixes((fix) => fixes.push(fix));

@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { ApiError, ConnectionError, isFinalRefusal } from './errors';
 
 it('treats a conflict as final', () => {

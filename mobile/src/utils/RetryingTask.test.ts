@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@dutyline/core';
+import { expect, it, vi } from 'vitest';
 import { FakeClock } from '../adapters/testing/FakeClock';
-import { FakeLogger } from '../adapters/testing/FakeLogger';
 import { RetryingTask } from './RetryingTask';
 
 function createFailingTask() {
-  const dependencies = { clock: new FakeClock(), logger: new FakeLogger() };
-  const operation = jest.fn().mockRejectedValue(new Error('timeout'));
+  const dependencies = { clock: new FakeClock(), logger: { logError: vi.fn() } };
+  const operation = vi.fn().mockRejectedValue(new Error('timeout'));
   return { ...dependencies, operation, task: new RetryingTask(dependencies, { description: 'pulling', operation }) };
 }
 

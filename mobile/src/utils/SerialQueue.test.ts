@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { SerialQueue } from './SerialQueue';
 
 it('starts a task only after the previous one has ended', async () => {

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@dutyline/core';
+import { expect, it } from 'vitest';
 import { allowEmptyText, buildTypedDurationSchema, typedOdometerSchema } from './typedNumbers';
 
 const durationSchema = buildTypedDurationSchema(0, DAY_MS);

@@ -42,6 +42,7 @@ beforeEach(() => {
   mockManager = new FakeBleManager();
   mockManager.connectToDevice.mockResolvedValue(device);
   clock = new FakeClock();
+  jest.spyOn(clock, 'emitTick');
   bluetooth = createNativeBluetooth(clock, new FakeLogger());
 });
 

@@ -4,7 +4,9 @@ export class FakeClock implements NativeClock {
   private nowMs = Date.parse('2026-07-01T12:00:00Z');
   private readonly listeners = new Set<() => unknown>();
 
-  readonly emitTick = jest.fn(() => this.listeners.forEach((listener) => listener()));
+  async emitTick() {
+    await Promise.all([...this.listeners].map((listener) => listener()));
+  }
 
   now() {
     return this.nowMs;
@@ -21,6 +23,6 @@ export class FakeClock implements NativeClock {
 
   advanceTime(durationMs: number) {
     this.nowMs += durationMs;
-    this.emitTick();
+    return this.emitTick();
   }
 }

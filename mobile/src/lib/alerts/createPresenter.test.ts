@@ -1,3 +1,4 @@
+import { beforeEach, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand';
 import { createPresenter } from './createPresenter';
 
@@ -6,7 +7,7 @@ const WARNING = { id: 'warning', subject: { kind: 'hours' } };
 let present, presentNotification, sessionStore, dutyStore, profiles;
 
 beforeEach(() => {
-  present = jest.fn(async () => {});
+  present = vi.fn(async () => {});
   sessionStore = createStore(() => ({ isInspecting: false }));
   dutyStore = createStore(() => ({ isMoving: false, operatorStatus: 'ON' }));
   profiles = [];

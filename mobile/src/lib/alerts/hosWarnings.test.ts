@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@dutyline/core';
+import { expect, it } from 'vitest';
 import { buildHosWarnings } from './hosWarnings';
 
 const LIMIT_MS = Date.parse('2027-01-08T20:00:00Z');

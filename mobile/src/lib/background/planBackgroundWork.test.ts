@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { planBackgroundWork } from './planBackgroundWork';
 
 const PARKED = { isOperatingHere: false, isEngineOn: false, isPaired: true, isConnected: true, isTurnedOff: false };

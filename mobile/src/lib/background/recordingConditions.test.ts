@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { findRecordingProblem, listRecordingConditions } from './recordingConditions';
 
 function findProblemName(inputs, isAtWork = true) {

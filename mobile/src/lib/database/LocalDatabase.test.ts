@@ -1,4 +1,5 @@
 import Sqlite from 'better-sqlite3';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { connectSqlite } from '../../../../tests/support/phoneStorage';
 import { LocalDatabase } from './LocalDatabase';
 import { StoredValue } from './storedValues';
@@ -7,7 +8,7 @@ const storedNote = new StoredValue('note');
 let database;
 
 beforeEach(async () => {
-  database = new LocalDatabase(connectSqlite(new Sqlite(':memory:')), { logError: jest.fn() });
+  database = new LocalDatabase(connectSqlite(new Sqlite(':memory:')), { logError: vi.fn() });
   await database.migrateSchema();
 });
 
@@ -24,7 +25,7 @@ it('hides the writes of a failing transaction from a concurrent read', async () 
 });
 
 it('notifies no listener after a rollback', async () => {
-  const listener = jest.fn();
+  const listener = vi.fn();
   database.subscribeToChanges(listener);
 
   await expect(writeAndFail()).rejects.toThrow('disk full');
@@ -33,7 +34,7 @@ it('notifies no listener after a rollback', async () => {
 });
 
 it('notifies a listener once for a transaction with two writes', async () => {
-  const listener = jest.fn();
+  const listener = vi.fn();
   database.subscribeToTopics([storedNote.topic], listener);
 
   await database.runTransaction(async (transaction) => {

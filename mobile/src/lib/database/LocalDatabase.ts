@@ -81,7 +81,7 @@ export class LocalDatabase implements SqlReader {
   }
 
   private async commitOrRollBack<Result>(task: () => Promise<Result>): Promise<Result> {
-    await this.connection.execAsync('BEGIN IMMEDIATE');
+    await this.reportFailure(this.connection.execAsync('BEGIN IMMEDIATE'));
     try {
       const result = await task();
       await this.reportFailure(this.connection.execAsync('COMMIT'));

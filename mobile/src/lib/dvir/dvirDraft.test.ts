@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { createDraft, dvirFormSchema } from './dvirDraft';
 
 const TRUCK_ID = '0b1f6f0e-55f1-4c0e-9d55-1c8f4f3f8a01';

@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { FakeClock } from '../../adapters/testing/FakeClock';
 import { TrafficLog } from './TrafficLog';
 

@@ -1,4 +1,5 @@
 import { buildEldReport, createI18n, Formatter } from '@dutyline/core';
+import { expect, it, vi } from 'vitest';
 import { buildDutyEvent } from '../../../../core/src/testing/logBuilders';
 import { buildFileInput, REPORT_CO_DRIVER, REPORT_DRIVER } from '../../../../core/src/testing/reportBuilders';
 import { shareLogPdfs } from './shareLogPdfs';
@@ -10,7 +11,7 @@ it('prints each driver of an audit in a PDF of their own', async () => {
     const events = [buildDutyEvent({ status: 'ON', startAt: '2027-01-08T12:00:00.000Z' }, { driver })];
     return buildEldReport(buildFileInput({ driver, events }));
   });
-  const sharePdf = jest.fn();
+  const sharePdf = vi.fn();
 
   await shareLogPdfs({ sharePdf }, context, reports);
 

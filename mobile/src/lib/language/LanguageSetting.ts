@@ -45,16 +45,15 @@ export class LanguageSetting {
   /** A language picked on the sign-in screen wins. So does the phone's own, over the default of English. */
   private async followAccount(user: User): Promise<void> {
     const { adapters, database, i18n } = this.dependencies;
-    const isPhonePreferred =
-      this.isChosenForSignIn ||
-      (user.language === 'en' && (await adapters.settings.getItem(LANGUAGE_SETTING)) === null);
+    const { isChosenForSignIn } = this;
     this.isChosenForSignIn = false;
-    if (
-      user.language === i18n.language ||
-      (await listLocalPayloads(database, user.id, 'profile')).some(({ language }) => language)
-    )
-      return;
-    await (isPhonePreferred ? this.changeLanguage(getLanguage(i18n)) : this.applyLanguage(user.language));
+    const storedLanguage = await adapters.settings.getItem(LANGUAGE_SETTING);
+    const isNeverChosen = user.language === 'en' && storedLanguage === null;
+    const unsentProfiles = await listLocalPayloads(database, user.id, 'profile');
+    const hasUnsentChoice = unsentProfiles.some(({ language }) => language !== undefined);
+    if (user.language === i18n.language || hasUnsentChoice) return;
+    if (isChosenForSignIn || isNeverChosen) await this.changeLanguage(getLanguage(i18n));
+    else await this.applyLanguage(user.language);
   }
 
   private async applyLanguage(language: Language): Promise<void> {

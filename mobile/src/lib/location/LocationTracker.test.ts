@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@dutyline/core';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand';
 import { FakeClock } from '../../adapters/testing/FakeClock';
 import { LocationTracker } from './LocationTracker';
@@ -9,12 +10,12 @@ describe('a fix of an off-duty driver away from the truck', () => {
   beforeEach(() => {
     clock = new FakeClock();
     dutyStore = createStore(() => ({ operatorStatus: 'OFF', isOperatingHere: false }));
-    onFix = jest.fn();
+    onFix = vi.fn();
     const location = { subscribeToFixes: (listener) => listener({ lat: 39.12, lon: -88.54, atMs: clock.now() }) };
     const tracker = new LocationTracker({
       clock,
       adapters: { clock, location },
-      dutyTracker: { store: dutyStore, observeInput: jest.fn() },
+      dutyTracker: { store: dutyStore, observeInput: vi.fn() },
       engineLink: { store: createStore(() => ({ isConnected: false })) },
     });
     tracker.subscribeToFixes(onFix);

@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { getAppArea } from './appArea';
 
 it.each([

@@ -1,4 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@dutyline/core';
+import { beforeEach, expect, it } from 'vitest';
 import { createMemoryStorage } from '../../../../tests/support/phoneStorage';
 import { FakeClock } from '../../adapters/testing/FakeClock';
 import { hashPin } from './pinHash';

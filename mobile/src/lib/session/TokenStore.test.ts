@@ -1,22 +1,18 @@
 import { snapshotRoute } from '@dutyline/core';
-import { createMemoryStorage } from '../../../../tests/support/phoneStorage';
-import { ApiError } from '../../api/errors';
-import { sendRequest } from '../../api/sendRequest';
-import { TokenStore } from './TokenStore';
+import { beforeEach, expect, it } from 'vitest';
+import { buildErrorResponse, createBaseDependencies } from '../testing/baseDependencies';
 
-jest.mock('../../api/sendRequest');
-
-let store;
+let handleRequest, store;
 
 beforeEach(async () => {
-  store = new TokenStore({ secureStorage: createMemoryStorage() });
+  ({ handleRequest, tokens: store } = await createBaseDependencies());
   await store.saveToken('driver', 'first');
 });
 
 async function sendRefusedRequest(code, runDuringRequest = async () => {}) {
-  jest.mocked(sendRequest).mockImplementation(async () => {
+  handleRequest.mockImplementation(async () => {
     await runDuringRequest();
-    throw new ApiError(401, code, '');
+    return buildErrorResponse(401, code);
   });
   await expect(store.createSender('driver')(snapshotRoute, { query: {} })).rejects.toMatchObject({ code });
 }
