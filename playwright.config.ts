@@ -7,8 +7,12 @@ const APP_PORT = 8190;
 
 export default defineConfig({
   testDir: 'tests/e2e',
-  // The flows share one server and its clock.
-  workers: 1,
+  workers: '75%',
+  // The flows share one server, so those that advance its clock run alone, after the others.
+  projects: [
+    { name: 'real time', grepInvert: /@advancesClock/, fullyParallel: true },
+    { name: 'advanced clock', grep: /@advancesClock/, workers: 1, dependencies: ['real time'] },
+  ],
   // With an empty cache, the first flow also waits for the bundle.
   timeout: 360_000,
   expect: { timeout: 20_000 },

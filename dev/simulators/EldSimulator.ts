@@ -111,10 +111,12 @@ export class EldSimulator {
 
   /** Stores each change of ignition or speed, and a record every few minutes of motion. */
   private storeRecord(): void {
-    const record = { ...this.truck.readEngine(), atMs: this.clock.now(), coordinates: this.truck.getPosition() };
-    const isDue =
-      record.speedMph > 0 && record.atMs - (this.storedRecords.at(-1)?.atMs ?? 0) >= STORED_RECORD_INTERVAL_MS;
-    if (isDue || record.engineRpm !== this.previousRpm) this.storedRecords.push(record);
+    const sample = this.truck.readEngine();
+    const atMs = this.clock.now();
+    const lastRecordMs = this.storedRecords.at(-1)?.atMs ?? 0;
+    const isDue = sample.speedMph > 0 && atMs - lastRecordMs >= STORED_RECORD_INTERVAL_MS;
+    const hasChanged = sample.engineRpm !== this.previousRpm;
+    if (isDue || hasChanged) this.storedRecords.push({ ...sample, atMs, coordinates: this.truck.getPosition() });
   }
 
   private receiveWrite(bytes: Uint8Array): void {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { MANAGER_EMAIL } from '../../dev/seed/drivers';
 import { test } from './AppPage';
 
-test('check 4: driving past 11 hours warns the driver and alerts the manager', async ({ openApp }) => {
+test('check 4: driving past 11 hours warns the driver and alerts the manager @advancesClock', async ({ openApp }) => {
   const manager = await openApp();
   await manager.signIn(MANAGER_EMAIL);
   const driver = await openApp();

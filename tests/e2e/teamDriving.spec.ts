@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { addDriver, TEST_PIN } from '../../dev/api/testAccounts';
 import { createFleet, test } from './AppPage';
 
-test("a team's day with two swaps gives two correct logs", async ({ openApp }, testInfo) => {
+test("a team's day with two swaps gives two correct logs @advancesClock", async ({ openApp }, testInfo) => {
   const { manager, driver } = await createFleet();
   const coDriver = await addDriver(manager, { firstName: 'Harjit', lastName: 'Gill' });
   const phone = await openApp();

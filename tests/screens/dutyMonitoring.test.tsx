@@ -100,7 +100,7 @@ it("shows the time to park by in the phone's time zone", async () => {
   await renderApp(phone);
 
   // 14:00 at the terminal in Chicago is 13:00 in Denver.
-  expect(await screen.findByText(/^Park by 1:00\sPM$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Park by 1:00\sPM MST$/)).toBeOnTheScreen();
 });
 
 it('names the clock that limits the main ring', async () => {

@@ -67,5 +67,5 @@ it('keeps a time that is picked before its date, although it is then still in th
   await fillField('YYYY-MM-DD', '2027-01-07');
   await pressControl('Set');
 
-  expect(screen.getByText(/^6:00.PM$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^6:00.PM CST$/)).toBeOnTheScreen();
 });

@@ -1,9 +1,12 @@
 import pg from 'pg';
+import { SerialQueue } from '../../mobile/src/utils/SerialQueue';
 import { CHANGE_CHANNEL, listAudiences } from '../../server/src/sync/socket/ChangeSubscription';
 
 /** Passes the database's change signals to test phones, as their sockets would. */
 export class SignalRelay {
   private client: pg.Client;
+  /** A client runs one query at a time. */
+  private readonly queryQueue = new SerialQueue();
 
   constructor(private readonly listPhones) {}
 
@@ -16,7 +19,7 @@ export class SignalRelay {
 
   /** PostgreSQL delivers the signals of earlier commits before it completes a query on the same connection. */
   async waitForSignals() {
-    await this.client.query('SELECT 1');
+    await this.queryQueue.runTask(() => this.client.query('SELECT 1'));
   }
 
   stop() {
