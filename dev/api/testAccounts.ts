@@ -67,7 +67,9 @@ export function buildNewUser(fields: Partial<NewUser> = {}): NewUser & { license
 /** Builds an invented VIN with a valid check digit. */
 export function buildVin(serialNumber: string): string {
   const candidates = [...'0123456789X'].map((checkDigit) => `1XXEXAMP${checkDigit}LE${serialNumber.padStart(6, '0')}`);
-  return candidates.filter(hasValidCheckDigit).join('');
+  const vin = candidates.find(hasValidCheckDigit);
+  if (!vin) throw new RangeError(`serialNumber must have up to 6 VIN characters, received "${serialNumber}"`);
+  return vin;
 }
 
 export async function registerCompany(

@@ -1,12 +1,27 @@
-const MONTH_NAMES = ['ਜਨ', 'ਫ਼ਰ', 'ਮਾਰਚ', 'ਅਪ੍ਰੈ', 'ਮਈ', 'ਜੂਨ', 'ਜੁਲਾ', 'ਅਗ', 'ਸਤੰ', 'ਅਕਤੂ', 'ਨਵੰ', 'ਦਸੰ'];
-const WEEKDAY_NAMES = ['ਐਤ', 'ਸੋਮ', 'ਮੰਗਲ', 'ਬੁੱਧ', 'ਵੀਰ', 'ਸ਼ੁੱਕਰ', 'ਸ਼ਨੀ'];
-const ENGLISH_PREFIXES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec Sun Mon Tue Wed Thu Fri Sat'.split(' ');
+const NAME_BY_ENGLISH_PREFIX: Record<string, string> = {
+  Jan: 'ਜਨ',
+  Feb: 'ਫ਼ਰ',
+  Mar: 'ਮਾਰਚ',
+  Apr: 'ਅਪ੍ਰੈ',
+  May: 'ਮਈ',
+  Jun: 'ਜੂਨ',
+  Jul: 'ਜੁਲਾ',
+  Aug: 'ਅਗ',
+  Sep: 'ਸਤੰ',
+  Oct: 'ਅਕਤੂ',
+  Nov: 'ਨਵੰ',
+  Dec: 'ਦਸੰ',
+  Sun: 'ਐਤ',
+  Mon: 'ਸੋਮ',
+  Tue: 'ਮੰਗਲ',
+  Wed: 'ਬੁੱਧ',
+  Thu: 'ਵੀਰ',
+  Fri: 'ਸ਼ੁੱਕਰ',
+  Sat: 'ਸ਼ਨੀ',
+};
 
 function translateNames(englishDate: string): string {
-  return englishDate.replace(
-    /[A-Z][a-z]{2,}/g,
-    (name) => [...MONTH_NAMES, ...WEEKDAY_NAMES][ENGLISH_PREFIXES.indexOf(name.slice(0, 3))] ?? name,
-  );
+  return englishDate.replace(/[A-Z][a-z]{2,}/g, (name) => NAME_BY_ENGLISH_PREFIX[name.slice(0, 3)] ?? name);
 }
 
 /** Stands in for the Punjabi locale data that phones have. Desktop Chromium lacks it, and prints January as "M01". */

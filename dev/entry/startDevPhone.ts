@@ -37,9 +37,9 @@ function createHttpClient(clock: SimulatedClock): AxiosInstance {
 
 /** Clears this phone's storage after `npm run dev:reset`. */
 async function clearStorageOfOtherDatabase(httpClient: AxiosInstance): Promise<void> {
-  const state = await sendRequest(httpClient, devRoutes.getState, {}).catch(() => null);
+  const state = await sendRequest(httpClient, devRoutes.getState, {});
   const storedDatabaseId = await AsyncStorage.getItem('databaseId');
-  if (!state || state.databaseId === storedDatabaseId) return;
+  if (state.databaseId === storedDatabaseId) return;
   if (storedDatabaseId !== null) {
     await AsyncStorage.clear();
     await deleteDatabaseAsync(DATABASE_NAME);
@@ -66,7 +66,10 @@ export async function startDevPhone(): Promise<DevPhone> {
   installPunjabiDateNames();
   const clock = new SimulatedClock(Date.now);
   const httpClient = createHttpClient(clock);
-  await clearStorageOfOtherDatabase(httpClient);
+  // The app also starts while the server is down.
+  await clearStorageOfOtherDatabase(httpClient).catch((error: unknown) =>
+    consoleLogger.logError('comparing the database id failed', error),
+  );
   await persistClockOffset(clock);
   const simulation = new Simulation(clock);
   await persistSettings(simulation);

@@ -61,8 +61,8 @@ async function seedCarrier(httpClient: AxiosInstance, clock: SimulatedClock): Pr
     unitNumber: MARIA.trailerNumbers,
     description: '53 ft reefer, 2022, 295/75R22.5',
   });
-  for (const unitNumber of [HARJIT, PAVEL, LUC, TASHA].map(({ trailerNumbers }) => trailerNumbers).concat('TR63'))
-    await addTrailer(manager, { unitNumber });
+  const otherTrailerNumbers = [HARJIT, PAVEL, LUC, TASHA].map(({ trailerNumbers }) => trailerNumbers);
+  for (const unitNumber of [...otherTrailerNumbers, 'TR63']) await addTrailer(manager, { unitNumber });
   const addSeededDriver = async (profile: DriverProfile, secondVehicle?: Vehicle): Promise<SeededDriver> =>
     seedDriver(manager, await addDriver(manager, profile.user), profile, nowMs, secondVehicle);
   const [maria, harjit, pavel, luc, tasha] = await Promise.all([
@@ -111,7 +111,8 @@ export async function seedDatabase(httpClient: AxiosInstance, clock: SimulatedCl
   );
   await owner.send(companyRoutes.update, SPECIAL_STATUSES_ON);
 
-  for (const seeded of [...carrierDrivers, await seedDriver(owner, owner, OWNER_OPERATOR, clock.now())]) {
+  const ownerOperator = await seedDriver(owner, owner, OWNER_OPERATOR, clock.now());
+  for (const seeded of [...carrierDrivers, ownerOperator]) {
     await seedCertifications(seeded);
     await seedInspections(seeded);
   }

@@ -27,9 +27,8 @@ const READING_INTERVAL_MS = 5 * MINUTE_MS;
 const READINGS_PER_DAY = DAY_MS / READING_INTERVAL_MS;
 
 export async function seedInspections({ driver, vehicle, log }: SeededDriver): Promise<void> {
-  for (const { note, startAt, odometer, trailerNumbers } of log.events
-    .filter((event) => event.note.endsWith('-trip'))
-    .slice(-6)) {
+  const inspectionEvents = log.events.filter((event) => event.note.endsWith('-trip')).slice(-6);
+  for (const { note, startAt, odometer, trailerNumbers } of inspectionEvents) {
     await driver.send(dvirRoutes.create, {
       body: buildDvirReport(vehicle.id, startAt, [], {
         type: note === 'Pre-trip' ? 'pre' : 'post',

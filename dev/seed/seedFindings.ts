@@ -44,7 +44,11 @@ const STATUSES: SeedStatus[] = [
 /** Runs `work` with the server's clock set back, for what the server dates itself. */
 async function runEarlier(clock: SimulatedClock, hoursAgo: number, work: () => Promise<unknown>): Promise<void> {
   clock.offsetMs -= hoursAgo * HOUR_MS;
-  await work().finally(() => (clock.offsetMs += hoursAgo * HOUR_MS));
+  try {
+    await work();
+  } finally {
+    clock.offsetMs += hoursAgo * HOUR_MS;
+  }
 }
 
 /** Adds a driver with each kind of finding that the other drivers lack, and a shipment with detention. */

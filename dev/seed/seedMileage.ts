@@ -30,12 +30,16 @@ const MILES_PER_FILL = 800;
 const MPG = 6.4;
 const DOLLARS_PER_GALLON = 3.79;
 
+function hasFinalRates(quarter: string): boolean {
+  return listPublishedRates(quarter).some(({ isProvisional }) => !isProvisional);
+}
+
 /** Counts the days back to the start of the last quarter that has final rates. */
 export function countMileageDays(nowMs: number): number {
-  let { firstDate } = getQuarterRange(getQuarter(getLogDate(nowMs, SEED_TIMEZONE)));
-  while (listPublishedRates(getQuarter(firstDate))[0]?.isProvisional !== false)
-    ({ firstDate } = getQuarterRange(getQuarter(addDays(firstDate, -1))));
-  return Math.min(MAX_DAY_COUNT, Math.ceil((nowMs - Date.parse(firstDate)) / DAY_MS));
+  let quarter = getQuarter(getLogDate(nowMs, SEED_TIMEZONE));
+  while (!hasFinalRates(quarter)) quarter = getQuarter(addDays(getQuarterRange(quarter).firstDate, -1));
+  const startMs = Date.parse(getQuarterRange(quarter).firstDate);
+  return Math.min(MAX_DAY_COUNT, Math.ceil((nowMs - startMs) / DAY_MS));
 }
 
 export function pairSeedUnit({ manager, vehicle }: SeededDriver): Promise<ApiCaller> {

@@ -18,6 +18,7 @@ import { encodeWhereQubePackets } from './whereQubeBytes';
 export const ELD_MODELS = ['whereQube', 'J1939', 'OBD-II'] as const;
 export const SIMULATED_BLE_ID = 'simulated-eld';
 
+const WHEREQUBE_COMMAND = { setDownload: 2, purgeRecords: 3 };
 const NOTIFICATION_BYTES = 20;
 const ELM_REPLIES_PER_TICK = 12;
 const STORED_RECORD_INTERVAL_MS = 5 * MINUTE_MS;
@@ -51,7 +52,7 @@ export class EldSimulator {
       const hasChanged = engineRpm !== this.previousRpm;
       this.runCycle();
       this.previousRpm = engineRpm;
-      // A real truck changes speed over several samples, and the app does not believe a single one.
+      // A real truck changes speed over several samples, and the app ignores a change in a single one.
       if (hasChanged) this.runCycle();
     });
     this.store.subscribe(() => {
@@ -83,7 +84,9 @@ export class EldSimulator {
       this.runCycle();
       previousListener?.onDisconnect();
     });
-    return () => this.listener === listener && this.dropConnection();
+    return () => {
+      if (this.listener === listener) this.dropConnection();
+    };
   }
 
   private getProfile(): GattProfile {
@@ -120,9 +123,13 @@ export class EldSimulator {
   }
 
   private receiveWrite(bytes: Uint8Array): void {
-    if (this.store.getState().model !== 'whereQube') this.pendingCommand = decodeAscii(bytes).trim();
-    else if (bytes[0] === 2) this.isDownloadRequested = bytes[1] === 1;
-    else if (bytes[0] === 3) this.storedRecords = [];
+    if (this.store.getState().model !== 'whereQube') {
+      this.pendingCommand = decodeAscii(bytes).trim();
+      return;
+    }
+    const [commandCode, argument] = bytes;
+    if (commandCode === WHEREQUBE_COMMAND.setDownload) this.isDownloadRequested = argument === 1;
+    if (commandCode === WHEREQUBE_COMMAND.purgeRecords) this.storedRecords = [];
   }
 
   private sendWhereQubeMessage(record?: StoredEngineRecord): void {

@@ -7,6 +7,12 @@ export const SIMULATED_SENSORS = {
   tire_pressure: { serial: '80EACA204003', name: 'Left steer tire' },
 };
 
+const RUUVI = { manufacturerId: 0x0499, dataFormat: 5, celsiusPerUnit: 0.005, unusedByteCount: 15 };
+const BTHOME = { deviceInfo: 0x44, batteryId: 0x01, windowId: 0x2d };
+const TPMS = { manufacturerId: 0x0100, centiCelsius: 2500, noAlarm: 0 };
+const BATTERY_PERCENT = 80;
+
+/** Little-endian. */
 function encodeInteger(value: number, byteCount: number): number[] {
   return Array.from({ length: byteCount }, (_, index) => (Math.round(value) >> (8 * index)) & 0xff);
 }
@@ -25,11 +31,10 @@ export class SensorSimulator {
         bleId: temp.serial,
         name: 'Ruuvi 4001',
         manufacturerData: Uint8Array.of(
-          0x99,
-          0x04,
-          5,
-          ...encodeInteger(celsius / 0.005, 2).reverse(),
-          ...new Uint8Array(15),
+          ...encodeInteger(RUUVI.manufacturerId, 2),
+          RUUVI.dataFormat,
+          ...encodeInteger(celsius / RUUVI.celsiusPerUnit, 2).reverse(),
+          ...new Uint8Array(RUUVI.unusedByteCount),
           ...parseHexBytes(temp.serial),
         ),
       },
@@ -37,20 +42,27 @@ export class SensorSimulator {
         ...empty,
         bleId: door.serial,
         name: 'SBDW-002C',
-        serviceData: { [BTHOME_SERVICE_UUID]: Uint8Array.of(0x44, 0x01, 90, 0x2d, Number(isDoorOpen)) },
+        serviceData: {
+          [BTHOME_SERVICE_UUID]: Uint8Array.of(
+            BTHOME.deviceInfo,
+            BTHOME.batteryId,
+            BATTERY_PERCENT,
+            BTHOME.windowId,
+            Number(isDoorOpen),
+          ),
+        },
       },
       {
         ...empty,
         bleId: tire.serial,
         name: 'TPMS1_204003',
         manufacturerData: Uint8Array.of(
-          0,
-          1,
+          ...encodeInteger(TPMS.manufacturerId, 2),
           ...parseHexBytes(tire.serial),
           ...encodeInteger(kilopascals * 1000, 4),
-          ...encodeInteger(2500, 4),
-          80,
-          0,
+          ...encodeInteger(TPMS.centiCelsius, 4),
+          BATTERY_PERCENT,
+          TPMS.noAlarm,
         ),
       },
     ];

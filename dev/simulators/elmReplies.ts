@@ -62,7 +62,11 @@ function buildObdReplies({ speedMph, engineRpm, vin }: SimulatedSample): Record<
 export function getElmReply(bus: 'J1939' | 'OBD-II', command: string, sample: SimulatedSample): string[] | null {
   if (command === '') return ['STOPPED'];
   if (command === 'ATZ') return ['ELM327 v1.4b'];
-  const reply = (bus === 'J1939' ? buildJ1939Replies : buildObdReplies)(sample)[command];
-  if (reply || command.startsWith('ATMP')) return reply ?? null;
-  return [/^(AT|ST)/.test(command) ? 'OK' : 'NO DATA'];
+  const replyByCommand = bus === 'J1939' ? buildJ1939Replies(sample) : buildObdReplies(sample);
+  const reply = replyByCommand[command];
+  if (reply) return reply;
+  const isMonitorCommand = command.startsWith('ATMP');
+  if (isMonitorCommand) return null;
+  const isAdapterCommand = /^(AT|ST)/.test(command);
+  return [isAdapterCommand ? 'OK' : 'NO DATA'];
 }

@@ -2,6 +2,8 @@ import { encodeAscii, KILOMETERS_PER_MILE, SECOND_MS, WHEREQUBE_TAG, type Stored
 import type { SimulatedSample } from './TruckSimulator';
 
 const PACKET_PAYLOAD_BYTES = 19;
+const HEADER_BYTES = 6;
+const VERSION_1_PREFIX = [0xcb, 1];
 
 function encodeNumber(name: keyof typeof WHEREQUBE_TAG, value: number | undefined, factor = 1): number[] {
   const integer = value === undefined ? -1 : Math.round(value * factor);
@@ -35,8 +37,8 @@ export function encodeWhereQubePackets(
     ...encodeNumber('storedCount', storedCount),
     ...(storedRecord ? encodeStoredRecord(storedRecord) : []),
   ];
-  const packetCount = Math.ceil((6 + items.length) / PACKET_PAYLOAD_BYTES);
-  const message = [0xcb, 1, packetCount, 0, 0, 0, ...items];
+  const packetCount = Math.ceil((HEADER_BYTES + items.length) / PACKET_PAYLOAD_BYTES);
+  const message = [...VERSION_1_PREFIX, packetCount, 0, 0, 0, ...items];
   return Array.from({ length: packetCount }, (_, index) =>
     Uint8Array.of(index, ...message.slice(index * PACKET_PAYLOAD_BYTES, (index + 1) * PACKET_PAYLOAD_BYTES)),
   );

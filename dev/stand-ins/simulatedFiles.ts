@@ -52,8 +52,9 @@ export function createSimulatedPhotoFiles({ store }: Simulation, httpClient: Axi
 }
 
 export function createSimulatedDocuments(simulation: Simulation): Documents {
-  const shareFile = async (name: string, text: string): Promise<void> =>
-    void simulation.sharedFiles.push({ name, text });
+  const shareFile = async (name: string, text: string): Promise<void> => {
+    simulation.sharedFiles.push({ name, text });
+  };
   return {
     shareCsv: shareFile,
     shareJson: shareFile,

@@ -24,7 +24,9 @@ export function createSimulatedLocation(simulation: Simulation): LocationSource 
 
   return {
     getCurrentFix: async () => readFix(),
-    subscribeToFixes: (listener) => void listeners.add(listener),
+    subscribeToFixes(listener) {
+      listeners.add(listener);
+    },
     async startUpdates() {
       if (!isAllowed()) throw new Error('location must be allowed and turned on');
       if (store.getState().isInBackground) throw new Error('the location service cannot start in the background');

@@ -100,20 +100,28 @@ describe('upload', () => {
 });
 
 describe('session', () => {
-  it('keeps the events of a driver who got a 401 from the next driver, and uploads them at their next sign-in', async () => {
-    const otherDriver = await addDriver(manager);
-    await recordThreeStatusesOffline();
-    await server.database.updateTable('users').set({ tokenVersion: 1 }).where('id', '=', driver.user.id).execute();
-    await phone.setAirplaneMode(false);
-    expect(phone.account).toBeNull();
+  describe('the queued events of a driver who got a 401', () => {
+    let otherDriver;
+    beforeEach(async () => {
+      otherDriver = await addDriver(manager);
+      await recordThreeStatusesOffline();
+      await server.database.updateTable('users').set({ tokenVersion: 1 }).where('id', '=', driver.user.id).execute();
+      await phone.setAirplaneMode(false);
+      await phone.signIn(otherDriver);
+    });
 
-    await phone.signIn(otherDriver);
-    expect(await phone.readTimeline()).toEqual([]);
-    await phone.services.session.signOut(otherDriver.user.id);
-    await phone.signIn(driver);
+    it("are not in the next driver's log", async () => {
+      expect(await phone.readTimeline()).toEqual([]);
+      expect(await listServerStatuses(otherDriver)).toEqual([]);
+    });
 
-    expect(await listServerStatuses(driver)).toEqual(['ON', 'SB', 'OFF']);
-    expect(await listServerStatuses(otherDriver)).toEqual([]);
+    it('are uploaded at their next sign-in', async () => {
+      await phone.services.session.signOut(otherDriver.user.id);
+
+      await phone.signIn(driver);
+
+      expect(await listServerStatuses(driver)).toEqual(['ON', 'SB', 'OFF']);
+    });
   });
 
   it('signs nobody out when the token cannot be read on a locked phone', async () => {

@@ -57,9 +57,7 @@ describe('driving that was recorded for the wrong driver', () => {
     await answerEditRequest(phone.services, phone.account, request, true);
     await phone.syncNow();
 
-    expect([
-      listDrivingPeriods(await server.readEvents(driver)),
-      listDrivingPeriods(await server.readEvents(coDriver)),
-    ]).toEqual([[], [period]]);
+    expect(listDrivingPeriods(await server.readEvents(driver))).toEqual([]);
+    expect(listDrivingPeriods(await server.readEvents(coDriver))).toEqual([period]);
   });
 });

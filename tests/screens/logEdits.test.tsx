@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { createFleet, fillField, pressControl, renderApp } from '../support/renderApp';
 
-it("previews a driver's edit, saves it offline and lists it in the history", async () => {
+async function reviewOfflineEdit() {
   const { phone } = await createFleet();
   await phone.changeStatus('ON', 60);
   await phone.setAirplaneMode(true);
@@ -11,7 +11,17 @@ it("previews a driver's edit, saves it offline and lists it in the history", asy
   await pressControl('Wrong status');
 
   await pressControl('Review the change');
+}
+
+it("previews the effect of a driver's edit on the clocks", async () => {
+  await reviewOfflineEdit();
+
   expect(screen.getByText('69:00 → 70:00')).toBeOnTheScreen();
+});
+
+it('lists an edit that was saved offline in the history', async () => {
+  await reviewOfflineEdit();
+
   await pressControl('Save the edit');
 
   await pressControl('History');
@@ -60,12 +70,12 @@ it('keeps a time that is picked before its date, although it is then still in th
   const { phone } = await createFleet();
   await renderApp(phone, '/driver/edit-log');
 
-  await pressControl(/^Start:/);
+  await pressControl(/^Start \(CST\):/);
   await fillField('HH:MM', '18:00');
   await pressControl('Set');
   await pressControl(/^Start date:/);
   await fillField('YYYY-MM-DD', '2027-01-07');
   await pressControl('Set');
 
-  expect(screen.getByText(/^6:00.PM CST$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^6:00.PM$/)).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ import type { FindingDraft } from './types';
 /** 49 CFR 395.34(d)(1) allows a carrier 8 days to repair a malfunction. */
 export const REPAIR_PERIOD_MS = 8 * DAY_MS;
 /** A tracker reports every 15 minutes, also while parked. */
-export const TRACKER_TIMEOUT_MS = DAY_MS;
+const TRACKER_TIMEOUT_MS = DAY_MS;
 /** Below 5 mph a truck moves without a status change. */
 const ODOMETER_GAP_MILES = 5;
 /** A driver whose last or next use of the truck is further away than this is no likelier than any other. */

@@ -12,7 +12,7 @@ const REMINDER_DAY_COUNT = 14;
 type DayContent = Pick<Certification, 'openingStatus' | 'eventIds'>;
 
 /** Lists what a certification covers: this ELD's own timeline, then the corrections of the load. */
-export function listCertifiedEvents(events: TimelineEvent[]): TimelineEvent[] {
+function listCertifiedEvents(events: TimelineEvent[]): TimelineEvent[] {
   return [
     ...buildTimeline(events.filter(isOwnEvent)),
     ...events.filter(({ status }) => status === 'LOAD_CORRECTION').sort(compareEvents),

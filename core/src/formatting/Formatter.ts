@@ -9,13 +9,8 @@ type Instant = number | string;
 
 export const FULL_DATE: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric' };
 
-const DATE_TIME: Intl.DateTimeFormatOptions = {
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-};
+const TIME: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+const DATE_TIME: Intl.DateTimeFormatOptions = { weekday: 'short', month: 'short', day: 'numeric', ...TIME };
 
 // Memoized because creating an Intl formatter is slow on Hermes.
 const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
@@ -108,7 +103,7 @@ export class Formatter {
   }
 
   formatTimeOfDay(minute: number): string {
-    return this.formatInstant(minute * MINUTE_MS, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+    return this.formatInstant(minute * MINUTE_MS, { ...TIME, timeZone: 'UTC' });
   }
 
   hasTwelveHourClock(): boolean {
@@ -116,7 +111,17 @@ export class Formatter {
   }
 
   formatTime(instant: Instant): string {
-    return this.formatLabelledInstant(instant, { hour: 'numeric', minute: '2-digit' });
+    return this.formatLabelledInstant(instant, TIME);
+  }
+
+  /** For a time below a heading or a label that names the zone. */
+  formatTimeWithoutZone(instant: Instant): string {
+    return this.formatInstant(instant, TIME);
+  }
+
+  /** Returns the zone's name if a time at `instant` needs it. */
+  findZoneLabel(instant: Instant): string | undefined {
+    return this.needsZoneLabel(new Date(instant).getTime()) ? this.getZoneName(instant) : undefined;
   }
 
   formatDateTime(instant: Instant): string {
@@ -124,11 +129,11 @@ export class Formatter {
   }
 
   formatZonedDateTime(instant: Instant): string {
-    return this.appendZoneName(this.formatInstant(instant, DATE_TIME), instant);
+    return `${this.formatInstant(instant, DATE_TIME)}\u00a0${this.getZoneName(instant)}`;
   }
 
   formatFullDateTime(instant: Instant): string {
-    return this.formatLabelledInstant(instant, { ...FULL_DATE, hour: 'numeric', minute: '2-digit' });
+    return this.formatLabelledInstant(instant, { ...FULL_DATE, ...TIME });
   }
 
   /** `date` is YYYY-MM-DD. */
@@ -167,14 +172,14 @@ export class Formatter {
 
   private formatLabelledInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
     const text = this.formatInstant(instant, options);
-    return this.needsZoneLabel(new Date(instant).getTime()) ? this.appendZoneName(text, instant) : text;
+    const zoneLabel = this.findZoneLabel(instant);
+    return zoneLabel ? `${text}\u00a0${zoneLabel}` : text;
   }
 
   /** Other locales write an offset such as GMT-6, so the English abbreviation is used in every language. */
-  private appendZoneName(text: string, instant: Instant): string {
+  private getZoneName(instant: Instant): string {
     const hourAndZone = this.formatInstant(instant, { hour: 'numeric', timeZoneName: 'short' }, 'en-US');
-    const zoneName = hourAndZone.split(/\s/).at(-1);
-    return `${text}\u00a0${zoneName}`;
+    return hourAndZone.slice(hourAndZone.lastIndexOf(' ') + 1);
   }
 
   private formatInstant(
@@ -188,7 +193,8 @@ export class Formatter {
       JSON.stringify([locale, zonedOptions]),
       () => new Intl.DateTimeFormat(locale, zonedOptions),
     );
-    // A French time such as "13 h 30" must not wrap.
-    return format.format(new Date(instant)).replace(' h ', '\u00a0h\u00a0');
+    const text = format.format(new Date(instant));
+    // A time such as "13 h 30" or "1:30 PM" must not wrap.
+    return text.replace(' h ', '\u00a0h\u00a0').replace(/ ([AP]M)/, '\u00a0$1');
   }
 }

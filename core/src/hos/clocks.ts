@@ -1,7 +1,7 @@
 import type { ClockName, ClockValues, HosRule } from '../schemas';
 import type { RuleSet } from './ruleSets';
 
-export const CLOCK_NAMES = ['drive', 'window', 'onDuty', 'break', 'cycle'] as const;
+const CLOCK_NAMES = ['drive', 'window', 'onDuty', 'break', 'cycle'] as const;
 
 const PROPERTY_RULES: Record<ClockName, HosRule> = {
   drive: 'drive11',

@@ -21,7 +21,7 @@ export type HosException = (typeof HOS_EXCEPTIONS)[number];
 /** Such an event names a rule set or an exemption in `claim`, and stays in effect until the next one about it. */
 export const CLAIM_STATUSES = ['RULE_SET_CHANGE', 'EXEMPTION_START', 'EXEMPTION_END'] as const;
 
-export const EVENT_STATUSES = [
+const EVENT_STATUSES = [
   ...DUTY_STATUSES,
   ...HOS_EXCEPTIONS,
   ...CLAIM_STATUSES,

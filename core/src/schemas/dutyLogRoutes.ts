@@ -31,7 +31,7 @@ export const dateRangeSchema = z
   );
 export type DateRange = z.infer<typeof dateRangeSchema>;
 
-export const driverSummarySchema = z.object({
+const driverSummarySchema = z.object({
   driver: userSchema,
   currentStatus: z.object({ status: z.enum(DUTY_STATUSES), startAt: timestampSchema }).nullable(),
   remainingMs: clockValuesSchema,

@@ -59,7 +59,7 @@ export const MAX_SIGNATURE_LENGTH = 20_000;
 /** The coordinate space of a signature's path. */
 export const SIGNATURE_SIZE = { width: 600, height: 240 };
 
-export const defectNoteSchema = buildTextSchema(1, 300, 'defect_note_length');
+const defectNoteSchema = buildTextSchema(1, 300, 'defect_note_length');
 
 const trailerNumberSchema = buildTextSchema(1, 10).toUpperCase();
 

@@ -12,7 +12,7 @@ export const MAX_FEED_PAGE_SIZE = 1000;
 const revisionSchema = z.coerce.number<number>().int().min(0);
 
 /** How far a phone has pulled. It sends the fields of the last response's cursor with its next request. */
-export const feedCursorSchema = z.object({
+const feedCursorSchema = z.object({
   fleetRevision: revisionSchema,
   /** The vehicle whose devices, defects, sensors and unassigned driving are up to date on the phone. */
   pulledVehicleId: idSchema.optional(),

@@ -18,7 +18,7 @@ import { FUEL_TYPES } from './vehicles';
 
 export const ratePerGallonSchema = z.number().min(0).max(5);
 
-export const iftaRateSchema = z.object({
+const iftaRateSchema = z.object({
   jurisdiction: jurisdictionSchema,
   fuelType: z.enum(FUEL_TYPES),
   /** The rate applies from this date to the end of its quarter, or to the next rate's date. */

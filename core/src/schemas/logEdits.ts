@@ -31,7 +31,7 @@ export const editIntentSchema = z
 export type EditIntent = z.infer<typeof editIntentSchema>;
 
 /** One atomic change of a log between `startAt` and `endAt`: it adds events and names the ones they replace. */
-export const logChangeSchema = z.object({
+const logChangeSchema = z.object({
   startAt: timestampSchema,
   endAt: timestampSchema,
   /** The status events that were in effect in that range. The change is outdated once they differ. */
@@ -65,7 +65,7 @@ export type EditRequest = z.infer<typeof editRequestSchema>;
 const recordSchema = z.object({ id: idSchema, recordedAt: timestampSchema });
 
 /** What a driver does to their own log, other than recording an event. */
-export const logEditSchema = z.discriminatedUnion('kind', [
+const logEditSchema = z.discriminatedUnion('kind', [
   recordSchema.extend({ kind: z.literal('edit'), change: logChangeSchema }),
   recordSchema.extend({ kind: z.literal('claim'), drivingPeriodId: idSchema, change: logChangeSchema }),
   recordSchema.extend({ kind: z.literal('answer'), requestId: idSchema, isAccepted: z.boolean() }),

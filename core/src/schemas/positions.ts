@@ -45,7 +45,7 @@ const vehicleLocationSchema = z.object({
 });
 export type VehicleLocation = z.infer<typeof vehicleLocationSchema>;
 
-export const tripSchema = z.object({
+const tripSchema = z.object({
   id: z.string(),
   vehicleId: idSchema,
   driverId: idSchema.nullable(),

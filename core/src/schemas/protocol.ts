@@ -16,7 +16,7 @@ export const CHECKPOINT_HEADER = 'dutyline-checkpoint';
 export const REQUEST_COUNT_HEADER = 'dutyline-request-count';
 
 /** Identifies the server history that a phone has seen: the number of requests that the server completed for it. */
-export const checkpointSchema = z.object({ id: idSchema, requestCount: z.int().min(0) });
+const checkpointSchema = z.object({ id: idSchema, requestCount: z.int().min(0) });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export function formatCheckpoint({ id, requestCount }: Checkpoint): string {

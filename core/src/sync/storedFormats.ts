@@ -14,7 +14,7 @@ export function readStoredEvent(event: StoredEvent): DutyEvent {
   return Object.assign({}, EVENT_FIELD_DEFAULTS, event);
 }
 
-export function readStoredLogChange(change: StoredLogChange): LogChange {
+function readStoredLogChange(change: StoredLogChange): LogChange {
   return { ...change, events: change.events.map(readStoredEvent) };
 }
 

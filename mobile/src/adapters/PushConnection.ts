@@ -100,7 +100,9 @@ export class PushConnection {
         logger.logError('handling a socket message failed', error);
       }
     };
-    this.socket.onclose = () => (this.reconnectAtMs = clock.readElapsedMs() + Math.random() * MAX_RECONNECT_DELAY_MS);
+    this.socket.onclose = () => {
+      this.reconnectAtMs = clock.readElapsedMs() + Math.random() * MAX_RECONNECT_DELAY_MS;
+    };
   }
 
   private async sendPushToken(): Promise<void> {

@@ -10,7 +10,7 @@ const TOKEN_PATTERN = /eyJ[\w-]*\.[\w-]*\.[\w-]*/g;
 /** Any number that could be a latitude or a longitude. It does not match a part of a time, a version or an address. */
 const COORDINATE_PATTERN = /(?<![\w.]|\d:)-?\d{1,3}\.\d+(?!\.?\d)/g;
 
-function describeError(error: unknown): string {
+function formatRedactedError(error: unknown): string {
   const text = error instanceof Error ? (error.stack ?? error.message) : String(JSON.stringify(error));
   return text.replace(TOKEN_PATTERN, '[token]').replace(COORDINATE_PATTERN, '[number]').slice(0, MAX_DETAIL_LENGTH);
 }
@@ -28,7 +28,7 @@ export class RecentErrorLog implements Logger {
   logError(message: string, error: unknown): void {
     this.destination.logError(message, error);
     const lastAt = toTimestamp(this.clock.now());
-    const storing = this.queue.runTask(() => this.storeError({ message, detail: describeError(error), lastAt }));
+    const storing = this.queue.runTask(() => this.storeError({ message, detail: formatRedactedError(error), lastAt }));
     runInBackground(this.destination, 'storing an error', storing);
   }
 

@@ -118,7 +118,9 @@ export function createNativeLocation(clock: NativeClock, logger: Logger): Locati
 
   return {
     getCurrentFix: () => getCurrentFix(logger),
-    subscribeToFixes: (listener) => void listeners.add(listener),
+    subscribeToFixes(listener) {
+      listeners.add(listener);
+    },
     startUpdates,
     stopUpdates: () => stopTask(SERVICE_TASK_NAME),
     setHighAccuracy,

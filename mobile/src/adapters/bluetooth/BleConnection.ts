@@ -57,33 +57,35 @@ export class BleConnection {
       );
   }
 
-  /** `sighting` resolves when a scan sees the unit. The scanner logs a failed scan and starts it again. */
-  private waitForAdvertisement(profiles: GattProfile[]): { sighting: Promise<null>; stopScan: Unsubscribe } {
+  /** `discovery` resolves when a scan sees the unit. The scanner logs a failed scan and starts it again. */
+  private waitForAdvertisement(profiles: GattProfile[]): { discovery: Promise<null>; stopScan: Unsubscribe } {
     let stopScan: Unsubscribe = () => undefined;
-    const sighting = new Promise<null>((resolve) => {
+    const discovery = new Promise<null>((resolve) => {
       const serviceUuids = profiles.map(({ serviceUuid }) => serviceUuid);
       stopScan = this.dependencies.scanner.addListener(
         {
-          onAdvertisement: ({ bleId }) => bleId === this.bleId && resolve(null),
+          onAdvertisement: ({ bleId }) => {
+            if (bleId === this.bleId) resolve(null);
+          },
           onFailure: () => undefined,
         },
         serviceUuids,
       );
     });
-    return { sighting, stopScan };
+    return { discovery, stopScan };
   }
 
   /**
-   * After a reboot or a Bluetooth toggle, Android has forgotten the address type of a unit that is not bonded, and
+   * After a reboot or a Bluetooth toggle, Android has discarded the address type of a unit that is not bonded, and
    * an attempt by address never completes. A scan result restores it for the next attempt.
    */
   private async connectDevice(profiles: GattProfile[]): Promise<Device> {
     const pendingConnection = getBleManager().connectToDevice(this.bleId, { autoConnect: true });
     if (Platform.OS !== 'android') return pendingConnection;
 
-    const { sighting, stopScan } = this.waitForAdvertisement(profiles);
+    const { discovery, stopScan } = this.waitForAdvertisement(profiles);
     this.unsubscribers.push(stopScan);
-    const device = await Promise.race([pendingConnection, sighting]).finally(stopScan);
+    const device = await Promise.race([pendingConnection, discovery]).finally(stopScan);
     if (device) return device;
 
     await this.cancelConnection();

@@ -27,12 +27,13 @@ function PickerField({ label, errorCode, isEmpty, ...picker }: PickerFieldProps)
   const isThisYear = date.slice(0, 4) === useToday().slice(0, 4);
   const text = isDate
     ? formatter.formatDate(date, isThisYear ? undefined : FULL_DATE)
-    : formatter.formatTime(picker.valueMs);
+    : formatter.formatTimeWithoutZone(picker.valueMs);
+  const zoneLabel = isDate ? undefined : formatter.findZoneLabel(picker.valueMs);
 
   return (
     <>
       <ValueField
-        label={label}
+        label={zoneLabel ? `${label} (${zoneLabel})` : label}
         text={isEmpty ? undefined : text}
         icon={isDate ? 'calendar-outline' : 'time-outline'}
         errorCode={errorCode}

@@ -23,7 +23,9 @@ export function GridHandle({ day, width, atMs, edge, onDrag }: GridHandleProps):
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-2, 2])
-    .onBegin(({ absoluteX }) => (dragOffsetX.current = x - absoluteX))
+    .onBegin(({ absoluteX }) => {
+      dragOffsetX.current = x - absoluteX;
+    })
     .onUpdate(({ absoluteX }) => onDrag(getGridTimeMs(day, width, absoluteX + dragOffsetX.current)));
 
   if (atMs < day.startMs || atMs > day.endMs) return null;

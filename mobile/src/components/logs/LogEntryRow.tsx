@@ -32,13 +32,16 @@ export function LogEntryRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const overriddenTexts = overriddenStatuses.map(({ status, startAt }) =>
-    t('logs.overridden', { status, time: formatter.formatTime(startAt) }),
+    t('logs.overridden', { status, time: formatter.formatTimeWithoutZone(startAt) }),
   );
   const isImported = isForeignRecord(entry.event);
   return (
     <ListRow
       leading={<StatusTag status={entry.status} />}
-      title={joinDetails(formatter.formatTime(entry.startMs), formatter.formatDuration(getDurationMs(entry)))}
+      title={joinDetails(
+        formatter.formatTimeWithoutZone(entry.startMs),
+        formatter.formatDuration(getDurationMs(entry)),
+      )}
       detail={joinDetails(formatter.formatEventLocation(entry.event), entry.event.note, ...overriddenTexts)}
       trailing={
         <Row>

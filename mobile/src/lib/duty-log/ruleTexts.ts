@@ -24,7 +24,7 @@ export function formatRuleSet(t: TFunction, cycleRule: CycleRule): string {
   return family === 'property' ? cycle : joinDetails(t(`rules.families.${family}`), cycle);
 }
 
-export function describeRuleSet(t: TFunction, cycleRule: CycleRule): string {
+function describeRuleSet(t: TFunction, cycleRule: CycleRule): string {
   const { family, limitMs, resetMs, dayCount } = RULE_SETS[cycleRule];
   const limits = listClocks(limitMs)
     .filter(({ clock }) => clock !== 'cycle' && clock !== 'break')

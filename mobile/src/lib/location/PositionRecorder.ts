@@ -32,7 +32,9 @@ export class PositionRecorder {
 
   startRecording(): void {
     const { clock, logger } = this.dependencies.adapters;
-    this.dependencies.locationTracker.subscribeToFixes((fix) => (this.fix = fix));
+    this.dependencies.locationTracker.subscribeToFixes((fix) => {
+      this.fix = fix;
+    });
     clock.subscribeToTicks(() =>
       this.recordIfDue().catch((error: unknown) => logger.logError('queueing a position failed', error)),
     );

@@ -43,7 +43,9 @@ export async function createCheckedSender(
     let serverRequestCount = 0;
     const sendRequest = tokens.createSender(ownerId, {
       checkpoint,
-      onRequestCount: (requestCount) => (serverRequestCount = requestCount),
+      onRequestCount: (requestCount) => {
+        serverRequestCount = requestCount;
+      },
     });
     try {
       const response = await sendRequest(route, input);

@@ -105,7 +105,9 @@ export class AppClock {
   private async applyCorrection(correctedAnchor: ClockAnchor, correction: ClockCorrection): Promise<void> {
     const previousAnchor = this.anchor;
     try {
-      await this.observer?.applyClockCorrection(correction, () => (this.anchor = correctedAnchor));
+      await this.observer?.applyClockCorrection(correction, () => {
+        this.anchor = correctedAnchor;
+      });
     } catch (error) {
       this.anchor = previousAnchor;
       throw error;

@@ -21,7 +21,7 @@ import { formatReportTime, type AuditScope } from './AuditScope';
 import { openMediaFile } from './mediaFiles';
 
 /** An archived unit can share its number with one in use, so the name ends with a part of the id. */
-export function getAssetDirectory({ id, kind, unitNumber }: Asset): string {
+function getAssetDirectory({ id, kind, unitNumber }: Asset): string {
   return `${kind}s/${toSafeFileName(unitNumber)}-${id.slice(0, 8)}`;
 }
 

@@ -29,7 +29,9 @@ async function appendFile(
       return chunk;
     },
   );
-  const closeSource = (): void => void source.destroy(new Error(`the reader closed the archive during ${path}`));
+  const closeSource = (): void => {
+    source.destroy(new Error(`the reader closed the archive during ${path}`));
+  };
   zip.once('close', closeSource);
   await new Promise((resolve, reject) => {
     source.once('error', reject);

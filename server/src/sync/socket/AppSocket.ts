@@ -35,7 +35,9 @@ export class AppSocket {
     const deliverNotifications = (): void => this.runTask(() => this.sendUnreceived());
     const unsubscribe = listener.subscribe(NOTIFICATION_CHANNEL, user.id, deliverNotifications);
     const pingTimer = setInterval(() => this.sendPing(), HEARTBEAT_INTERVAL_MS);
-    socket.on('pong', () => (this.hasAnsweredPing = true));
+    socket.on('pong', () => {
+      this.hasAnsweredPing = true;
+    });
     socket.on('message', (data) => this.runTask(() => this.runCommand(String(data))));
     socket.on('close', () => {
       clearInterval(pingTimer);
