@@ -11,6 +11,7 @@ import {
   type Message,
   type NewUser,
   type Position,
+  type SensorLimits,
   type SupportingDocument,
   type Transfer,
   type User,
@@ -36,6 +37,7 @@ export class FakeStore {
   readonly receipts = new Map<string, FuelReceipt & { companyId: string }>();
   readonly messages = new Map<string, Message>();
   readonly documents = new Map<string, SupportingDocument>();
+  readonly sensorLimitsByDeviceId = new Map<string, SensorLimits>();
   readonly pushGateways = new Set<FakePushGateway>();
   revision = 0;
 

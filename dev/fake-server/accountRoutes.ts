@@ -6,8 +6,10 @@ import {
   deviceRoutes,
   inviteRoutes,
   NEW_DRIVER_SETTINGS,
+  pickChangedFields,
   profileRoutes,
   RefusalError,
+  sensorRoutes,
   toTimestamp,
   vehicleRoutes,
   type NewUser,
@@ -106,5 +108,11 @@ export function addAccountRoutes(router: FakeRouter, store: FakeStore): void {
   router.addRoute(deviceRoutes.pair, ({ claims: { companyId }, body }) => {
     store.devices.set(body.id, { ...body, companyId, lastSeenAt: null });
     return { id: body.id, token: createUnsignedToken({ sub: body.id, companyId, role: 'device' }) };
+  });
+
+  router.addRoute(sensorRoutes.setThresholds, ({ params: { id, kind }, body: { original, ...edited } }) => {
+    const stored = store.sensorLimitsByDeviceId.get(id) ?? { deviceId: id, kind, minimum: null, maximum: null };
+    store.sensorLimitsByDeviceId.set(id, { ...stored, ...pickChangedFields(original ?? stored, edited) });
+    return {};
   });
 }

@@ -13,6 +13,7 @@ function buildSnapshot(store: FakeStore, userId: string): Snapshot {
     vehicles: listCompanyRows(store.vehicles, companyId),
     drivers: canManage(user.role) ? companyDrivers : [user],
     devices: listCompanyRows(store.devices, companyId),
+    pendingSensorLimits: [...store.sensorLimitsByDeviceId.values()],
     defects: listCompanyRows(store.defects, companyId).filter(({ review }) => review === null),
     violations: canManage(user.role) ? openViolations : [],
     inspectionPin: user.inspectionPin,

@@ -1,6 +1,6 @@
-import { getLogSettings, HOUR_MS, listPriorDutyDays } from '@dutyline/core';
+import { getLogSettings, HOUR_MS, listPriorDutyDays, sensorRoutes } from '@dutyline/core';
 import { screen } from 'expo-router/testing-library';
-import { addDriver } from '../../dev/api/testAccounts';
+import { addDriver, pairDevice } from '../../dev/api/testAccounts';
 import { listLocalPayloads } from '../../mobile/src/lib/records/queueRows';
 import {
   advanceMinutes,
@@ -13,8 +13,9 @@ import {
   toggleSwitch,
 } from '../support/renderApp';
 
+const BEFORE_MIDNIGHT_AT = '2027-01-09T05:59:00.000Z';
+
 describe('at midnight', () => {
-  const BEFORE_MIDNIGHT_AT = '2027-01-09T05:59:00.000Z';
   let backend, phone;
 
   beforeEach(async () => {
@@ -68,4 +69,34 @@ it('a message is not sent to a selected driver who was deactivated', async () =>
 
   const messages = await listLocalPayloads(phone.services.database, manager.user.id, 'message');
   expect(messages).toMatchObject([{ driverId: otherDriver.user.id }]);
+});
+
+it("a sensor's form shows another manager's limit after a save", async () => {
+  const { backend, manager, vehicle } = await createFleet();
+  const { id } = await pairDevice(manager, vehicle.id, { type: 'sensor', serial: 'C4D1A0204001' });
+  await renderApp(await startPhone(backend, manager), `/manager/sensors/${id}`);
+  await fillField('Max °F', '15');
+  await manager.send(sensorRoutes.setThresholds, {
+    params: { id, kind: 'temp' },
+    body: { minimum: -20, maximum: null },
+  });
+
+  await pressControl('Save');
+
+  expect(screen.getByLabelText('Min °F')).toHaveDisplayValue('-20');
+});
+
+it("a sensor's 7 days include the new day after midnight", async () => {
+  const { backend, manager, vehicle } = await createFleet(BEFORE_MIDNIGHT_AT);
+  const { id } = await pairDevice(manager, vehicle.id, { type: 'sensor', serial: 'C4D1A0204001' });
+  const phone = await startPhone(backend, manager);
+  const handleRequest = jest.spyOn(phone, 'handleRequest');
+  await renderApp(phone, `/manager/sensors/${id}?kind=temp`);
+  await pressControl('7 days', 'radio');
+
+  await advanceMinutes(backend, 2);
+
+  expect(handleRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ url: expect.stringContaining('endAt=2027-01-10') }),
+  );
 });

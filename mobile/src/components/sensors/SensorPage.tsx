@@ -16,6 +16,8 @@ export function SensorPage({ id, kind: knownKind }: { id: string; kind?: SensorK
   const [chosenKind, setChosenKind] = useState(
     fleet.pendingSensorLimits.find(({ deviceId }) => deviceId === id)?.kind ?? 'temp',
   );
+  // The form is mounted again after each save, so that it also shows what another manager changed.
+  const [saveCount, setSaveCount] = useState(0);
   const kind = knownKind ?? chosenKind;
   const device = fleet.devices.find((candidate) => candidate.id === id);
   const state = fleet.sensorReadings.find((reading) => reading.deviceId === id && reading.kind === kind);
@@ -37,7 +39,13 @@ export function SensorPage({ id, kind: knownKind }: { id: string; kind?: SensorK
           onChange={setChosenKind}
         />
       )}
-      {device && <ThresholdForm key={kind} limits={{ deviceId: id, kind, ...findSensorLimits(fleet, id, kind) }} />}
+      {device && (
+        <ThresholdForm
+          key={`${kind} ${saveCount}`}
+          onSaved={() => setSaveCount(saveCount + 1)}
+          limits={{ deviceId: id, kind, ...findSensorLimits(fleet, id, kind) }}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -24,7 +24,13 @@ import { SensorChart } from './SensorChart';
 
 const readingsCsvRoute = { ...sensorRoutes.listReadings, response: csvTextSchema };
 const PERIODS = ['day', 'week', 'month', 'dates'] as const;
-const DAY_COUNT_BY_PERIOD = { week: 7, month: 30 };
+type Period = (typeof PERIODS)[number];
+/** The last 24 hours lie on two dates. */
+const DAY_COUNT_BY_PERIOD = { day: 2, week: 7, month: 30 };
+
+function getRecentRange(period: Exclude<Period, 'dates'>, today: string): DateRange {
+  return { firstDate: addDays(today, 1 - DAY_COUNT_BY_PERIOD[period]), lastDate: today };
+}
 
 /** The chart, the findings and the exports of a period that the user chooses. */
 export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind }): ReactNode {
@@ -34,18 +40,18 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
   const sendRequest = useRequestSender();
   const context = useEnglishContext();
   const today = useToday();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('day');
-  const [range, setRange] = useState<DateRange>({ firstDate: addDays(today, -1), lastDate: today });
+  const [period, setPeriod] = useState<Period>('day');
+  const [chosenRange, setChosenRange] = useState(getRecentRange('day', today));
+  const range = period === 'dates' ? chosenRange : getRecentRange(period, today);
   const times =
     period === 'day'
       ? {}
       : toTimeRange(getDateRangeInterval(range.firstDate, range.lastDate, formatter.getTimezone(range.lastDate)));
   const query = useServerQuery(sensorRoutes.listReadings, { params: { id, kind }, query: times });
 
-  const changePeriod = (newPeriod: typeof period): void => {
+  const changePeriod = (newPeriod: Period): void => {
+    setChosenRange(range);
     setPeriod(newPeriod);
-    if (newPeriod === 'week' || newPeriod === 'month')
-      setRange({ firstDate: addDays(today, 1 - DAY_COUNT_BY_PERIOD[newPeriod]), lastDate: today });
   };
 
   const renderRecord = (record: SensorRecord): ReactNode => {
@@ -77,7 +83,7 @@ export function SensorRecordView({ id, kind }: { id: string; kind: SensorKind })
         value={period}
         onChange={changePeriod}
       />
-      {period === 'dates' && <DateRangeFields isUnlimited range={range} onChange={setRange} />}
+      {period === 'dates' && <DateRangeFields isUnlimited range={range} onChange={setChosenRange} />}
       {range.firstDate <= range.lastDate && <QueryView query={query}>{renderRecord}</QueryView>}
     </>
   );

@@ -12,7 +12,15 @@ import { AppText, FieldPair, FormFooter, FormTextField, ListCard, showToast, Swi
 const typedLimitSchema = allowEmptyText(buildTypedNumberSchema(sensorValueSchema, ','));
 const schema = z.object({ minimum: typedLimitSchema, maximum: typedLimitSchema }).pipe(thresholdsSchema);
 
-export function ThresholdForm({ limits: { deviceId, kind, minimum, maximum } }: { limits: SensorLimits }): ReactNode {
+interface ThresholdFormProps {
+  limits: SensorLimits;
+  onSaved: () => void;
+}
+
+export function ThresholdForm({
+  limits: { deviceId, kind, minimum, maximum },
+  onSaved,
+}: ThresholdFormProps): ReactNode {
   const { t } = useTranslation();
   const sendMutation = useMutationSender();
   const saveEdit = useConcurrentEdit({ minimum, maximum });
@@ -24,6 +32,7 @@ export function ThresholdForm({ limits: { deviceId, kind, minimum, maximum } }: 
         sendMutation(sensorRoutes.setThresholds, { params: { id: deviceId, kind }, body }),
       );
       showToast(t('common.saved'));
+      onSaved();
     },
   });
   const unit = SENSOR_UNITS[kind];
