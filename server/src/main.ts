@@ -9,6 +9,9 @@ import type { ServerDependencies } from './infrastructure/dependencies/ServerDep
 import { registerMetrics } from './infrastructure/metrics/registerMetrics';
 import { runWorker } from './worker';
 
+/** Thousands of phones connect at once after an outage, and Node's default is 511. The system can set a lower limit. */
+const LISTEN_BACKLOG = 16_384;
+
 const CLOCK_CHECK_INTERVAL_MS = MINUTE_MS;
 /** Service managers commonly kill a process 30 s after SIGTERM. */
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
@@ -75,7 +78,7 @@ async function startServer(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void shutDown(signal).catch(exitWithError));
   process.on('SIGHUP', () => reloadCertificates(app, dependencies));
 
-  await app.listen({ host: config.HOST, port: config.PORT });
+  await app.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
   monitorEnvironment(dependencies);
 }
 

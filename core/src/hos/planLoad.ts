@@ -23,16 +23,23 @@ function waitUntil(log: HosLog, endMs: number): HosLog {
   return endMs > log.endMs ? extendLog(log, getWaitingStatus(log), endMs - log.endMs) : log;
 }
 
-function addEarliestTrip(log: HosLog, drivingMs: number): HosLog {
-  const [plan] = listTripPlans(log, { drivingMs, stopsMs: 0 });
-  if (!plan) throw new RangeError(`no plan exists for drivingMs ${drivingMs}`);
-  return plan.log;
+/** Returns `log` with the earliest trip added, if that ends by `latestEndMs`. */
+function addEarliestTrip(log: HosLog, drivingMs: number, latestEndMs: number): HosLog | undefined {
+  const [plan] = listTripPlans(log, { drivingMs, stopsMs: 0 }, latestEndMs + 1);
+  return plan?.log;
 }
 
-function planFromDeparture(log: HosLog, load: LoadTimes, departureMs: number): LoadPlan {
-  const arrivedLog = addEarliestTrip(waitUntil(log, departureMs), load.emptyDrivingMs);
+function planFromDeparture(
+  log: HosLog,
+  load: LoadTimes,
+  departureMs: number,
+  { latestPickupMs = Infinity, latestDeliveryMs = Infinity } = {},
+): LoadPlan | undefined {
+  const arrivedLog = addEarliestTrip(waitUntil(log, departureMs), load.emptyDrivingMs, latestPickupMs);
+  if (!arrivedLog) return undefined;
   const loadedLog = extendLog(waitUntil(arrivedLog, load.pickupMs), 'ON', load.loadingMs);
-  const deliveredLog = addEarliestTrip(loadedLog, load.loadedDrivingMs);
+  const deliveredLog = addEarliestTrip(loadedLog, load.loadedDrivingMs, latestDeliveryMs);
+  if (!deliveredLog) return undefined;
   return {
     pickupArrivalMs: arrivedLog.endMs,
     deliveryMs: deliveredLog.endMs,
@@ -43,11 +50,13 @@ function planFromDeparture(log: HosLog, load: LoadTimes, departureMs: number): L
 /** Plans the drive to a pickup and the loaded trip. Spare time is a rest before leaving or at the pickup, whichever delivers sooner. */
 export function planLoad(log: HosLog, load: LoadTimes): LoadPlan {
   const earlyPlan = planFromDeparture(log, load, log.endMs);
+  if (!earlyPlan) throw new RangeError(`no plan exists for load ${JSON.stringify(load)}`);
   if (earlyPlan.pickupArrivalMs >= load.pickupMs || load.emptyDrivingMs === 0) return earlyPlan;
-  const latePlan = planFromDeparture(log, load, load.pickupMs - load.emptyDrivingMs);
-  return latePlan.pickupArrivalMs <= load.pickupMs && latePlan.deliveryMs <= earlyPlan.deliveryMs
-    ? latePlan
-    : earlyPlan;
+  const latePlan = planFromDeparture(log, load, load.pickupMs - load.emptyDrivingMs, {
+    latestPickupMs: load.pickupMs,
+    latestDeliveryMs: earlyPlan.deliveryMs,
+  });
+  return latePlan ?? earlyPlan;
 }
 
 /** Estimates the result of `planLoad` from the present clocks, without a search. It decides which drivers are planned first. */

@@ -72,8 +72,11 @@ export function listPlanSteps(log: HosLog, startMs: number): StatusInterval[] {
   return steps;
 }
 
-/** Plans a trip from the end of `log`. A split or a restart is offered only where it arrives sooner than every simpler plan. */
-export function listTripPlans(log: HosLog, request: TripRequest): TripPlan[] {
+/**
+ * Plans a trip from the end of `log` that arrives before `deadlineMs`. A split or a restart is offered only where it
+ * arrives sooner than every simpler plan.
+ */
+export function listTripPlans(log: HosLog, request: TripRequest, deadlineMs = Infinity): TripPlan[] {
   const {
     remainingMs,
     usage: { rules },
@@ -81,7 +84,7 @@ export function listTripPlans(log: HosLog, request: TripRequest): TripPlan[] {
   const isCycleShort = remainingMs.cycle < request.drivingMs + request.stopsMs;
   const plans: TripPlan[] = [];
   for (const { strategy, ...kinds } of REST_STRATEGIES.filter(({ hasRestart }) => isCycleShort || !hasRestart)) {
-    const plan = searchTrip(log, request, kinds, Math.min(...plans.map(({ arrivalMs }) => arrivalMs)));
+    const plan = searchTrip(log, request, kinds, Math.min(deadlineMs, ...plans.map(({ arrivalMs }) => arrivalMs)));
     if (!plan) continue;
     const longRestMs = (kinds.hasRestart ? rules.restartMs : null) ?? rules.ruleSet.resetMs;
     plans.push({

@@ -27,11 +27,12 @@ import {
   type LoadRequest,
   type LoadTimes,
 } from '@dutyline/core';
-import { listDriversWithSettings } from '../../accounts/users/driverSettings';
+import { listDriversWithSettings, type DriverWithSettings } from '../../accounts/users/driverSettings';
+import { mapInChunks } from '../../infrastructure/database/mapInChunks';
 import { slicePage, type Page } from '../../infrastructure/database/pagination';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import { mapHosInputs } from '../../logbook/duty-log/hosEvents';
+import { listHosInputs } from '../../logbook/duty-log/hosEvents';
 import { applyNewPositions } from '../../mileage/tracks/updateMileage';
 import { listUnreviewedDefects } from '../../safety/dvirs/queries';
 import { readDriverLocations, type DriverLocation } from '../locations/readDriverLocations';
@@ -48,6 +49,13 @@ interface Estimate {
   location: DriverLocation | undefined;
   /** Absent for a driver without a position. */
   trip?: { emptyMiles: number; load: LoadTimes; log: HosLog; deliveryMs: number };
+}
+
+/** What orders a driver. It has no log, because keeping a large fleet's logs makes garbage collection slow. */
+interface SortKey {
+  driverId: string;
+  deliveryMs: number;
+  emptyMiles: number;
 }
 
 function estimateCandidate(
@@ -105,8 +113,13 @@ function planCandidate(
   };
 }
 
-function compareEstimates({ trip: left }: Estimate, { trip: right }: Estimate): number {
-  if (!left || !right) return compareTrueFirst(left !== undefined, right !== undefined);
+/** A driver without a position is last. */
+function getSortKey({ driver, trip }: Estimate): SortKey {
+  if (!trip) return { driverId: driver.id, deliveryMs: Number.MAX_SAFE_INTEGER, emptyMiles: 0 };
+  return { driverId: driver.id, deliveryMs: trip.deliveryMs, emptyMiles: trip.emptyMiles };
+}
+
+function compareSortKeys(left: SortKey, right: SortKey): number {
   return left.deliveryMs - right.deliveryMs || left.emptyMiles - right.emptyMiles;
 }
 
@@ -132,20 +145,28 @@ export async function rankCandidates(
     throw new RefusalError('invalid_pickup_time', `pickupAt must be within 30 days, received ${request.pickupAt}`);
   await applyNewPositions(database, companyId);
   const drivers = (await listDriversWithSettings(database, { companyId })).filter(({ driver }) => driver.active);
-  const locationByDriverId = await readDriverLocations(
-    database,
-    companyId,
-    drivers.map(({ driver }) => driver.id),
-  );
-  const estimates = await mapHosInputs(database, drivers, nowMs, (input, driver) =>
-    estimateCandidate(request, input, driver, locationByDriverId.get(driver.id)),
-  );
+
+  const estimateDrivers = async (chunk: DriverWithSettings[]): Promise<Estimate[]> => {
+    const driverIds = chunk.map(({ driver }) => driver.id);
+    const [inputs, locationByDriverId] = await Promise.all([
+      listHosInputs(database, chunk, nowMs),
+      readDriverLocations(database, companyId, driverIds),
+    ]);
+    return inputs.map(({ driver, input }) =>
+      estimateCandidate(request, input, driver, locationByDriverId.get(driver.id)),
+    );
+  };
+
+  const sortKeys = await mapInChunks(drivers, async (chunk) => (await estimateDrivers(chunk)).map(getSortKey));
   const pageSize = drivers.length <= PAGE_SIZE ? PAGE_SIZE : LARGE_FLEET_PAGE_SIZE;
-  const { items, nextOffset } = slicePage(estimates.sort(compareEstimates), offset, pageSize);
+  const { items, nextOffset } = slicePage(sortKeys.sort(compareSortKeys), offset, pageSize);
+  const pageDriverIds = new Set(items.map(({ driverId }) => driverId));
+  const pageDrivers = drivers.filter(({ driver }) => pageDriverIds.has(driver.id));
+  const estimates = await estimateDrivers(pageDrivers);
 
   const unsafeDefects = (await listUnreviewedDefects(database, companyId)).filter(blocksDriving);
   const candidates: DispatchCandidate[] = [];
-  for (const estimate of items) {
+  for (const estimate of estimates) {
     const hasUnsafeDefect = unsafeDefects.some(({ vehicleId }) => vehicleId === estimate.location?.vehicleId);
     candidates.push(planCandidate(estimate, request, hasUnsafeDefect, nowMs));
     await setImmediate();

@@ -12,10 +12,11 @@ import {
 } from '@dutyline/core';
 import { getCompany } from '../../accounts/companies/queries';
 import { selectMatchingDrivers } from '../../accounts/users/queries';
+import { mapInChunks } from '../../infrastructure/database/mapInChunks';
 import { readPage, slicePage, type Page } from '../../infrastructure/database/pagination';
 import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import type { ServerDependencies } from '../../infrastructure/dependencies/ServerDependencies';
-import { mapHosInputs } from '../../logbook/duty-log/hosEvents';
+import { listHosInputs } from '../../logbook/duty-log/hosEvents';
 import { countOpenFindings } from './summarizeDrivers';
 
 const LOW_HOURS_MS = 2 * HOUR_MS;
@@ -70,11 +71,14 @@ export async function searchDrivers(
   if (needsClocks) {
     const company = await getCompany(database, companyId);
     const drivers = matches.map((driver) => ({ driver, settings: getLogSettings({ user: driver, company }) }));
-    rankedDrivers = await mapHosInputs(database, drivers, clock.now(), (input, driver) => ({
-      ...rankByFindings(driver),
-      status: findStatusAt(input.events, input.evaluatedAt)?.status,
-      availableMs: getAvailableWithBreaksMs(getHosState(buildHosLog(input)).remainingMs),
-    }));
+    rankedDrivers = await mapInChunks(drivers, async (chunk) => {
+      const inputs = await listHosInputs(database, chunk, clock.now());
+      return inputs.map(({ driver, input }) => ({
+        ...rankByFindings(driver),
+        status: findStatusAt(input.events, input.evaluatedAt)?.status,
+        availableMs: getAvailableWithBreaksMs(getHosState(buildHosLog(input)).remainingMs),
+      }));
+    });
   }
 
   const getSortKey = GET_SORT_KEY[order];

@@ -185,7 +185,8 @@ export async function findLastLinkedEvent(database: Database, vehicleId: string)
   // PC hides the odometer, although the miles that follow are recorded.
   const { rows } = await sql<EventRow>`
     SELECT recorded, record_state FROM (
-      SELECT * FROM duty_events WHERE vehicle_id = ${vehicleId} ORDER BY start_at DESC LIMIT ${MAX_SEARCHED_EVENT_COUNT}
+      SELECT * FROM duty_events WHERE vehicle_id = ${vehicleId}
+      ORDER BY start_at DESC, seq DESC LIMIT ${MAX_SEARCHED_EVENT_COUNT}
     ) AS recent_events
     WHERE recorded ->> 'edit' IS NULL AND (recorded ->> 'odometer' IS NOT NULL OR status = 'PC')
     ORDER BY start_at DESC, seq DESC LIMIT 1`.execute(database);

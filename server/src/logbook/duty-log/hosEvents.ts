@@ -1,11 +1,9 @@
-import { Readable } from 'node:stream';
 import {
   buildHosInput,
   CLAIM_STATUSES,
   DUTY_STATUSES,
   HOS_EXCEPTIONS,
   HOS_LOOKBACK_MS,
-  splitIntoChunks,
   toTimestamp,
   type DutyStatus,
   type EventStatus,
@@ -20,8 +18,6 @@ import type { UserRow } from '../../infrastructure/database/tables/accounts';
 import { FORMATTED_START_AT, selectLastClaims, TIMELINE_COLUMNS } from './eventQueries';
 
 const OTHER_HOS_STATUSES: EventStatus[] = [...HOS_EXCEPTIONS, ...CLAIM_STATUSES, 'PRIOR_DUTY', 'IMPORTED_DAY'];
-/** Other requests run between two chunks. */
-const DRIVERS_PER_CHUNK = 50;
 
 /** One JSON value for each driver is several times faster to receive than its rows. */
 async function listStatuses(
@@ -75,25 +71,16 @@ export async function listHosEvents(
   return eventsByDriverId;
 }
 
-/** Calls `convert` with the present HOS input of each driver. The next chunk is read while one is converted. */
-export async function mapHosInputs<Result>(
+/** Lists the present HOS input of each driver. */
+export async function listHosInputs(
   database: Database,
   drivers: DriverWithSettings[],
   nowMs: number,
-  convert: (input: HosInput, driver: UserRow) => Result,
-): Promise<Result[]> {
-  const convertChunk = async (chunk: DriverWithSettings[]): Promise<Result[]> => {
-    const eventsByDriverId = await listHosEvents(
-      database,
-      chunk.map(({ driver }) => driver.id),
-      nowMs - HOS_LOOKBACK_MS,
-    );
-    return chunk.map(({ driver, settings }) =>
-      convert(buildHosInput(eventsByDriverId.get(driver.id) ?? [], settings, nowMs), driver),
-    );
-  };
-  const results: Result[][] = await Readable.from(splitIntoChunks(drivers, DRIVERS_PER_CHUNK))
-    .map(convertChunk, { concurrency: 2 })
-    .toArray();
-  return results.flat();
+): Promise<{ driver: UserRow; input: HosInput }[]> {
+  const driverIds = drivers.map(({ driver }) => driver.id);
+  const eventsByDriverId = await listHosEvents(database, driverIds, nowMs - HOS_LOOKBACK_MS);
+  return drivers.map(({ driver, settings }) => ({
+    driver,
+    input: buildHosInput(eventsByDriverId.get(driver.id) ?? [], settings, nowMs),
+  }));
 }

@@ -20,16 +20,17 @@ export async function listVehicleLocations(
   companyId: string,
   vehicleIds?: string[],
 ): Promise<VehicleLocation[]> {
-  const { rows } = await sql<Omit<VehicleLocation, 'position'> & { statusAt: string | null }>`
+  const driverQuery = sql<Omit<VehicleLocation, 'position'> & { statusAt: string | null }>`
     SELECT vehicles.id AS vehicle_id, current.driver_id, current.status, current.start_at AS status_at,
       coalesce(current.recorded ->> 'trailerNumbers', '') AS trailer_numbers,
       coalesce(current.recorded ->> 'shippingDocument', '') AS shipping_document
     FROM vehicles
     LEFT JOIN LATERAL (${selectVehicleDriver(sql`vehicles.id`)}) AS current ON true
-    WHERE company_id = ${companyId} AND kind = 'truck' AND NOT deleted AND ${isAmong('vehicles.id', vehicleIds)}`.execute(
-    database,
-  );
-  const positionByVehicleId = await readDisclosedPositions(database, companyId, 'truck', vehicleIds);
+    WHERE company_id = ${companyId} AND kind = 'truck' AND NOT deleted AND ${isAmong('vehicles.id', vehicleIds)}`;
+  const [{ rows }, positionByVehicleId] = await Promise.all([
+    driverQuery.execute(database),
+    readDisclosedPositions(database, companyId, 'truck', vehicleIds),
+  ]);
   return rows.map(({ statusAt, ...row }) => {
     const latest = positionByVehicleId.get(row.vehicleId);
     if (!latest) return { ...row, position: null };
