@@ -40,8 +40,9 @@ function reloadCertificates(app: FastifyInstance, dependencies: ServerDependenci
 }
 
 function monitorEnvironment({ clockMonitor, logger, mediaStore }: ServerDependencies): void {
-  const checkClock = (): void =>
-    void clockMonitor.checkClock().catch((error: Error) => logger.warn({ error }, 'checking the clock failed'));
+  const checkClock = (): void => {
+    clockMonitor.checkClock().catch((error: Error) => logger.warn({ error }, 'checking the clock failed'));
+  };
   checkClock();
   setInterval(checkClock, CLOCK_CHECK_INTERVAL_MS).unref();
   mediaStore.assertAvailable().catch((error: Error) => logger.error({ error }, 'MEDIA_DIRECTORY cannot store files'));

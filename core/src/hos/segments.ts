@@ -21,6 +21,7 @@ export interface Segment extends Interval {
   isAgricultural: boolean;
   isWaitingAtWell: boolean;
   totalsAtStart: LogTotals;
+  totalsAtEnd: LogTotals;
 }
 
 export type Segments = [Segment, ...Segment[]];
@@ -43,7 +44,29 @@ function advanceTotals(segment: Segment, atMs: number): LogTotals {
 }
 
 export function getTotalsAt(segments: Segments, atMs: number): LogTotals {
+  // The planner mostly asks about the end of the log.
+  const lastSegment = segments.at(-1);
+  if (atMs === lastSegment?.endMs) return lastSegment.totalsAtEnd;
   return advanceTotals(getIntervalAt(segments, atMs), atMs);
+}
+
+function buildSegment(
+  status: DutyStatus,
+  { startMs, endMs }: Interval,
+  exemptions: RulePeriod['exemptions'],
+  totalsAtStart: LogTotals,
+): Segment {
+  const segment = {
+    status,
+    startMs,
+    endMs,
+    isAgricultural: exemptions.includes('AGRICULTURAL'),
+    isWaitingAtWell: exemptions.includes('WELL_SERVICE') && exemptions.includes('WELL_WAITING') && isRestStatus(status),
+    totalsAtStart,
+    totalsAtEnd: totalsAtStart,
+  };
+  segment.totalsAtEnd = advanceTotals(segment, endMs);
+  return segment;
 }
 
 /** The driver is assumed fully rested at `endMs`, where the log starts. */
@@ -57,7 +80,7 @@ export function buildFirstSegment(endMs: number): Segment {
     lastOnDutyEndMs: startMs,
     lastBreakEndMs: startMs,
   };
-  return { status: 'OFF', startMs, endMs, isAgricultural: false, isWaitingAtWell: false, totalsAtStart };
+  return buildSegment('OFF', { startMs, endMs }, [], totalsAtStart);
 }
 
 export function buildNextSegment(
@@ -66,12 +89,5 @@ export function buildNextSegment(
   endMs: number,
   { exemptions }: RulePeriod,
 ): Segment {
-  return {
-    status,
-    startMs: previous.endMs,
-    endMs,
-    isAgricultural: exemptions.includes('AGRICULTURAL'),
-    isWaitingAtWell: isRestStatus(status) && exemptions.includes('WELL_SERVICE') && exemptions.includes('WELL_WAITING'),
-    totalsAtStart: advanceTotals(previous, previous.endMs),
-  };
+  return buildSegment(status, { startMs: previous.endMs, endMs }, exemptions, previous.totalsAtEnd);
 }

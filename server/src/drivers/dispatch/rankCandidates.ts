@@ -152,9 +152,12 @@ export async function rankCandidates(
       listHosInputs(database, chunk, nowMs),
       readDriverLocations(database, companyId, driverIds),
     ]);
-    return inputs.map(({ driver, input }) =>
-      estimateCandidate(request, input, driver, locationByDriverId.get(driver.id)),
-    );
+    const estimates: Estimate[] = [];
+    for (const { driver, input } of inputs) {
+      estimates.push(estimateCandidate(request, input, driver, locationByDriverId.get(driver.id)));
+      await setImmediate();
+    }
+    return estimates;
   };
 
   const sortKeys = await mapInChunks(drivers, async (chunk) => (await estimateDrivers(chunk)).map(getSortKey));

@@ -10,12 +10,13 @@ import { listVisibleDrivers, readAccount, readEquipmentState, readManagerAlerts,
 async function readWholeFleet(dependencies: ServerDependencies, caller: UserCaller): Promise<Fleet> {
   const { database } = dependencies;
   const { companyId, user } = caller;
-  return {
-    ...(await readEquipmentState(dependencies, caller)),
-    vehicles: await listVehicles(database, companyId),
-    trailers: await listTrailers(database, companyId),
-    drivers: canManage(user.role) ? await listVisibleDrivers(database, caller) : [user],
-  };
+  const [equipmentState, vehicles, trailers, drivers] = await Promise.all([
+    readEquipmentState(dependencies, caller),
+    listVehicles(database, companyId),
+    listTrailers(database, companyId),
+    canManage(user.role) ? listVisibleDrivers(database, caller) : [user],
+  ]);
+  return { ...equipmentState, vehicles, trailers, drivers };
 }
 
 export async function readSnapshot(
@@ -28,11 +29,15 @@ export async function readSnapshot(
   const isFleetOmitted = maxVehicleCount !== undefined && (await countVehicles(database, companyId)) > maxVehicleCount;
   // Read first, so that the feed repeats a change that commits during the reads below.
   const fleetRevision = isFleetOmitted ? 0 : await readFleetRevision(database, companyId);
+  const [fleet, alerts] = await Promise.all([
+    isFleetOmitted ? EMPTY_FLEET : readWholeFleet(dependencies, caller),
+    canManage(user.role) ? readManagerAlerts(dependencies, caller) : NO_ALERTS,
+  ]);
   return {
     fleetRevision,
     ...(await readAccount(database, caller)),
-    ...(isFleetOmitted ? EMPTY_FLEET : await readWholeFleet(dependencies, caller)),
-    ...(canManage(user.role) ? await readManagerAlerts(dependencies, caller) : NO_ALERTS),
+    ...fleet,
+    ...alerts,
     ...(await readServerInfo(dependencies)),
     serverTime: toTimestamp(clock.now()),
     renewedToken: await renewOldToken(dependencies, caller),
