@@ -5,8 +5,10 @@ import {
   getFullName,
   joinDetails,
   REPAIR_PERIOD_MS,
+  splitIntoChunks,
   toTimestamp,
   translatePresetNote,
+  type User,
 } from '@dutyline/core';
 import { sql } from 'kysely';
 import { formatCsvNumber, type CsvRow } from '../../infrastructure/csv/writeCsv';
@@ -14,6 +16,8 @@ import { isWithin, matchAny } from '../../infrastructure/database/expressions';
 import { convertRowToEvent } from '../../logbook/duty-log/eventQueries';
 import { listMalfunctionsDuring } from '../../logbook/malfunctions/queries';
 import { formatReportTime, getUnitNumber, getUserName, type AuditScope } from './AuditScope';
+
+const DRIVERS_PER_QUERY = 10;
 
 export async function* listViolationRows(scope: AuditScope): AsyncIterable<CsvRow> {
   yield [
@@ -56,40 +60,48 @@ export async function* listViolationRows(scope: AuditScope): AsyncIterable<CsvRo
   }
 }
 
-export async function* listEditRows(scope: AuditScope): AsyncIterable<CsvRow> {
-  const {
-    dependencies: { database },
-    context: { t },
-  } = scope;
-  yield ['Driver', 'Time in the log', 'Entry', 'Replaces', 'State', 'Made by', 'Made at', 'Reason'];
-  for (const driver of scope.drivers) {
-    const driverEvents = database.selectFrom('dutyEvents').where('driverId', '=', driver.id).orderBy('startAt');
-    const rows = await driverEvents
-      .select(['recorded', 'recordState'])
-      .where(isWithin('startAt', scope))
-      .where(sql<boolean>`(recorded ->> 'edit' IS NOT NULL OR status = 'LOAD_CORRECTION')`)
-      .execute();
-    const events = rows.map(convertRowToEvent);
-    const replacedEvents = await driverEvents
-      .select(['id', 'status', 'startAt'])
-      .where('id', '=', matchAny(events.flatMap(({ edit }) => edit?.replacedEventIds ?? [])))
-      .execute();
-    for (const { startAt, status, recordState, recordedAt, edit, note, trailerNumbers, shippingDocument } of events) {
+async function readEditRows(scope: AuditScope, drivers: User[]): Promise<CsvRow[]> {
+  const { t } = scope.context;
+  const driverIds = drivers.map(({ id }) => id);
+  const driverEvents = scope.dependencies.database
+    .selectFrom('dutyEvents')
+    .where('driverId', '=', matchAny(driverIds))
+    .orderBy(sql`array_position(${driverIds}::uuid[], driver_id)`)
+    .orderBy('startAt');
+  const rows = await driverEvents
+    .select(['recorded', 'recordState'])
+    .where(isWithin('startAt', scope))
+    .where(sql<boolean>`(recorded ->> 'edit' IS NOT NULL OR status = 'LOAD_CORRECTION')`)
+    .execute();
+  const events = rows.map(convertRowToEvent);
+  const replacedEvents = await driverEvents
+    .select(['id', 'status', 'startAt'])
+    .where('id', '=', matchAny(events.flatMap(({ edit }) => edit?.replacedEventIds ?? [])))
+    .execute();
+
+  return events.map(
+    ({ driverId, startAt, status, recordState, recordedAt, edit, note, trailerNumbers, shippingDocument }) => {
+      const driverName = getUserName(scope, driverId);
       const replacedTexts = replacedEvents
         .filter(({ id }) => edit?.replacedEventIds.includes(id))
         .map((event) => `${t(`officer.events.${event.status}`)} ${formatReportTime(scope, event.startAt)}`);
-      yield [
-        getFullName(driver),
+      return [
+        driverName,
         formatReportTime(scope, startAt),
         joinDetails(t(`officer.events.${status}`), !edit && joinDetails(trailerNumbers, shippingDocument)),
         replacedTexts.join('; '),
         recordState,
-        edit?.authorName ?? getFullName(driver),
+        edit?.authorName ?? driverName,
         formatReportTime(scope, recordedAt),
         translatePresetNote(edit?.annotation ?? note),
       ];
-    }
-  }
+    },
+  );
+}
+
+export async function* listEditRows(scope: AuditScope): AsyncIterable<CsvRow> {
+  yield ['Driver', 'Time in the log', 'Entry', 'Replaces', 'State', 'Made by', 'Made at', 'Reason'];
+  for (const drivers of splitIntoChunks(scope.drivers, DRIVERS_PER_QUERY)) yield* await readEditRows(scope, drivers);
 }
 
 export async function* listUnassignedRows(scope: AuditScope): AsyncIterable<CsvRow> {

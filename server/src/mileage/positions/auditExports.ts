@@ -17,6 +17,9 @@ import { findJurisdiction } from '../jurisdictions/jurisdictions';
 import { readPositions } from './readPositions';
 import { readTripsByVehicle } from './tripQueries';
 
+/** Few enough positions to hold in memory, even from a tracker that reports every second. */
+const CHUNK_MS = 4 * DAY_MS;
+
 /** The fields of IFTA's Procedures Manual, P540.200. Personal positions are rounded unless `isFullPrecision` is set. */
 export async function* listPositionRows(
   database: Database,
@@ -37,9 +40,9 @@ export async function* listPositionRows(
     'Rounded for personal conveyance',
   ];
   const { startMs, endMs } = parseTimeRange(range);
-  for (let dayStartMs = startMs; dayStartMs < endMs; dayStartMs += DAY_MS) {
-    const day = toTimeRange({ startMs: dayStartMs, endMs: Math.min(endMs, dayStartMs + DAY_MS) });
-    for (const position of await readPositions(database, id, day)) {
+  for (let chunkStartMs = startMs; chunkStartMs < endMs; chunkStartMs += CHUNK_MS) {
+    const chunkRange = toTimeRange({ startMs: chunkStartMs, endMs: Math.min(endMs, chunkStartMs + CHUNK_MS) });
+    for (const position of await readPositions(database, id, chunkRange)) {
       const { at, odometer, speedMph, isImplausible } = position;
       const isRounded = position.isPersonal && !isFullPrecision;
       const { lat, lon } = isRounded ? getDisclosedCoordinates(position) : position;
@@ -87,15 +90,12 @@ export async function* listTripRows(database: Database, companyId: string, range
   const nameById = new Map(
     (await listUsers(database, companyId, DRIVING_ROLES)).map((driver) => [driver.id, getFullName(driver)]),
   );
-  for await (const {
-    vehicle: { unitNumber, vin },
-    rows,
-  } of readTripsByVehicle(database, companyId, range)) {
+  for await (const { vehicle, rows } of readTripsByVehicle(database, companyId, range)) {
     const formatStop = createTownFormatter();
     for (const { trip, driverId } of rows) {
       const tripFields = [
-        unitNumber,
-        vin,
+        vehicle.unitNumber,
+        vehicle.vin,
         nameById.get(driverId ?? ''),
         trip.startAt,
         trip.endAt,

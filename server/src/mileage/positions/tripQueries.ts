@@ -1,4 +1,5 @@
-import { groupBy, splitIntoChunks, toTimeRange, type TimeRange, type Trip, type Vehicle } from '@dutyline/core';
+import { Readable } from 'node:stream';
+import { groupBy, toTimeRange, type TimeRange, type Trip, type Vehicle } from '@dutyline/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { getDisclosedCoordinates, isPrivateAt, listPrivatePeriods } from '../../equipment/assignments/privatePeriods';
 import { selectOperatorAt } from '../../equipment/assignments/statusExpressions';
@@ -14,6 +15,11 @@ const CONCURRENT_QUERY_COUNT = 3;
 interface TripRow {
   trip: Trip;
   driverId: string | null;
+}
+
+interface VehicleTrips {
+  vehicle: Vehicle;
+  rows: TripRow[];
 }
 
 /** The log says who drove, because a claim or a reassignment can come after the positions. */
@@ -82,14 +88,15 @@ export async function* readTripsByVehicle(
   database: Database,
   companyId: string,
   range: TimeRange,
-): AsyncIterable<{ vehicle: Vehicle; rows: TripRow[] }> {
-  const readRows = async (vehicleId: string): Promise<TripRow[]> =>
-    discloseTrips(
-      database,
-      await buildTripQuery(database, { companyId, vehicleId }, range).orderBy('startAt').execute(),
-    );
-  for (const vehicles of splitIntoChunks(await listVehicles(database, companyId), CONCURRENT_QUERY_COUNT))
-    yield* await Promise.all(vehicles.map(async (vehicle) => ({ vehicle, rows: await readRows(vehicle.id) })));
+): AsyncIterable<VehicleTrips> {
+  const readVehicleTrips = async (vehicle: Vehicle): Promise<VehicleTrips> => {
+    const rows = await buildTripQuery(database, { companyId, vehicleId: vehicle.id }, range)
+      .orderBy('startAt')
+      .execute();
+    return { vehicle, rows: await discloseTrips(database, rows) };
+  };
+  const vehicles = await listVehicles(database, companyId);
+  yield* Readable.from(vehicles).map(readVehicleTrips, { concurrency: CONCURRENT_QUERY_COUNT });
 }
 
 /** A subquery of each driver's miles in the trips that started within a range. */
