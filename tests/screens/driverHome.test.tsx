@@ -113,10 +113,12 @@ describe('Home', () => {
       expect(screen.getByText(/7:30.AM MST/)).toBeOnTheScreen();
     });
 
-    it("labels a log time with the terminal's zone", async () => {
+    it("names the terminal's zone beside a time to edit", async () => {
       await pressControl('Logs');
 
-      expect(screen.getByText(/8:00.AM CST/)).toBeOnTheScreen();
+      await pressControl(/8:00.AM/);
+
+      expect(screen.getByRole('button', { name: /^Start \(CST\): 8:00.AM/ })).toBeOnTheScreen();
     });
   });
 
