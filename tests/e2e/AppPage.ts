@@ -16,8 +16,11 @@ class AppPage {
     return this.page.getByRole(role, { name, exact: true });
   }
 
-  pressControl(name: string | RegExp, role = 'button') {
-    return this.findControl(name, role).click();
+  async pressControl(name: string | RegExp, role = 'button') {
+    const control = this.findControl(name, role);
+    // The trial scrolls to the control first, because a scroll event during a press cancels the press.
+    await control.click({ trial: true });
+    await control.click();
   }
 
   async pressControls(...names: (string | RegExp)[]) {

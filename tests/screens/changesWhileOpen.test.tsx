@@ -100,3 +100,22 @@ it("a sensor's 7 days include the new day after midnight", async () => {
     expect.objectContaining({ url: expect.stringContaining('endAt=2027-01-10') }),
   );
 });
+
+it('a message waits for a photo that is still being resized', async () => {
+  const { phone } = await createFleet();
+  const { camera } = phone.services.adapters;
+  const photo = await camera.capturePhoto('camera');
+  let finishCapture;
+  camera.capturePhoto = () => new Promise((resolve) => (finishCapture = resolve));
+  await phone.setAirplaneMode(true);
+  await renderApp(phone, '/driver/messages');
+  await fillField('Message', 'The seal is broken');
+  await pressControl('Add a photo');
+  await pressControl('Take a photo');
+
+  await pressControl('Send');
+  await runAndSettle(() => finishCapture(photo));
+
+  const messages = await listLocalPayloads(phone.services.database, phone.account.user.id, 'message');
+  expect(messages).toMatchObject([{ photoKey: expect.any(String) }]);
+});

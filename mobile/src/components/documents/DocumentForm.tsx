@@ -113,6 +113,7 @@ export function DocumentForm({
         onSelect={(value) => setValue('type', value)}
       />
       <PhotoField
+        form={form}
         formName={`document ${previous?.id ?? 'new'}`}
         photoKeys={photoKeys}
         maxCount={MAX_DOCUMENT_PHOTOS}

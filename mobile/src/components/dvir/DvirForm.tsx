@@ -82,8 +82,7 @@ export function DvirForm({
   );
 
   const signReport = async (fields: DvirFields, signature: string): Promise<void> => {
-    // A photo can finish resizing after the signature sheet has opened.
-    await saveDvir(services, account, { ...fields, photoKeys }, defects, signature);
+    await saveDvir(services, account, fields, defects, signature);
     setUnsignedFields(null);
     showToast(t('common.saved'));
     const isOtherTruck = selectedVehicleId !== null && selectedVehicleId !== fields.vehicleId;
@@ -132,6 +131,7 @@ export function DvirForm({
         ))}
       </ListCard>
       <PhotoField
+        form={form}
         formName="dvir"
         photoKeys={photoKeys}
         maxCount={MAX_DVIR_PHOTOS}

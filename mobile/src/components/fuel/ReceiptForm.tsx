@@ -168,6 +168,7 @@ export function ReceiptForm({ receipt, quarter, localJurisdiction, onClose }: Re
         options={FUEL_TYPES.map((value) => ({ value, label: t(`fuel.types.${value}`) }))}
       />
       <PhotoField
+        form={form}
         formName={`receipt ${receipt?.id ?? 'new'}`}
         photoKeys={photoKey ? [photoKey] : []}
         maxCount={1}

@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePendingPhotoKeys } from '../../hooks/useMedia';
 import { usePermissionRequest } from '../../hooks/usePermission';
+import type { PendingInputTracker } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { addPhoto, storedCapture } from '../../lib/media/photos';
@@ -17,6 +18,7 @@ import { PhotoThumbnail, THUMBNAIL_SIZE } from './PhotoThumbnail';
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'images-outline' } as const;
 
 interface PhotoFieldProps {
+  form: PendingInputTracker;
   /** A photo that outlives the app returns to the form with this name. */
   formName: string;
   photoKeys: string[];
@@ -25,7 +27,7 @@ interface PhotoFieldProps {
   onChange: (photoKeys: string[]) => void;
 }
 
-export function PhotoField({ formName, photoKeys, maxCount, errorCode, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField({ form, formName, photoKeys, maxCount, errorCode, onChange }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const { adapters } = services;
@@ -33,11 +35,15 @@ export function PhotoField({ formName, photoKeys, maxCount, errorCode, onChange 
   const pendingKeys = usePendingPhotoKeys();
   const requestPermission = usePermissionRequest();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  const attachPhoto = async (source: PhotoSource): Promise<void> => {
+    const key = await addPhoto(services, source, { userId, formName });
+    if (key) onChange([...photoKeys, key]);
+  };
   const capture = useAsyncAction(async (source: PhotoSource) => {
     const needsPermission = source === 'camera' && (await adapters.permissions.camera.getStatus()) !== 'granted';
     if (needsPermission && (await requestPermission('camera')) !== 'granted') return setIsCameraDenied(true);
-    const key = await addPhoto(services, source, { userId, formName });
-    if (key) onChange([...photoKeys, key]);
+    await form.trackPendingInput(attachPhoto(source));
   });
 
   const [interrupted, saveInterrupted] = useStoredValue(storedCapture);

@@ -46,6 +46,7 @@ export function MessageForm({ isHidden, onSend, children, ...layout }: MessageFo
       {children}
       {hasPhotoField && (
         <PhotoField
+          form={form}
           formName="message"
           maxCount={1}
           photoKeys={photoKey ? [photoKey] : []}
