@@ -19,6 +19,8 @@ const VEHICLES_PER_TRANSACTION = 200;
 /** After this much work, the requests that are waiting run first. */
 const MAX_BLOCKING_MS = 1;
 const POSITIONS_PER_PASS = 1000;
+/** One vehicle's positions of a pass are folded without a pause. */
+const MAX_POSITIONS_PER_VEHICLE = 250;
 
 /** Advances `track` over `positions`, and appends the rows to store to `changes`. */
 function foldPositions(track: Track, positions: StoredPosition[], changes: TrackChanges): void {
@@ -104,7 +106,7 @@ async function updateVehicles(
   }
 
   while (tracks.length > 0) {
-    const limit = Math.ceil(POSITIONS_PER_PASS / tracks.length);
+    const limit = Math.min(MAX_POSITIONS_PER_VEHICLE, Math.ceil(POSITIONS_PER_PASS / tracks.length));
     const positionsById = groupBy(await readNextPositions(transaction, tracks, limit), ({ vehicleId }) => vehicleId);
     const changes: TrackChanges = {
       checkpoints: [],
