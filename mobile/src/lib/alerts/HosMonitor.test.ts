@@ -2,11 +2,11 @@ import { HOUR_MS, NEW_DRIVER_SETTINGS, SECOND_MS, toTimestamp } from '@dutyline/
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { buildDutyEvent, TEST_COMPANY, TEST_DRIVER } from '../../../../core/src/testing/logBuilders';
+import { createBaseDependencies } from '../../../../tests/support/baseDependencies';
 import { saveEvent } from '../database/eventRows';
 import { listLocalPayloads } from '../records/queueRows';
 import { getLogCompleteSince } from '../session/feedCursor';
 import { INITIAL_SESSION } from '../session/sessionState';
-import { createBaseDependencies } from '../testing/baseDependencies';
 import { HosMonitor } from './HosMonitor';
 
 const ACCOUNT = { user: { ...NEW_DRIVER_SETTINGS, ...TEST_DRIVER, role: 'driver' }, company: TEST_COMPANY };

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { createBaseDependencies } from '../../../../tests/support/baseDependencies';
 import { flushPromises } from '../../adapters/testing/flushPromises';
-import { createBaseDependencies } from '../testing/baseDependencies';
 import { BackgroundService } from './BackgroundService';
 
 let dependencies, location, service;

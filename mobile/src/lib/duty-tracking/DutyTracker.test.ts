@@ -1,8 +1,8 @@
 import { MALFUNCTION, MINUTE_MS } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { TEST_DRIVER } from '../../../../core/src/testing/logBuilders';
+import { createBaseDependencies, TEST_VEHICLE } from '../../../../tests/support/baseDependencies';
 import { listLocalPayloads } from '../records/queueRows';
-import { createBaseDependencies, TEST_VEHICLE } from '../testing/baseDependencies';
 import { DutyTracker } from './DutyTracker';
 
 const ON_DUTY_INPUT = {

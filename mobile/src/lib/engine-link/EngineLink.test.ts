@@ -1,7 +1,7 @@
 import { createDutyState, EMPTY_FLEET, SECOND_MS } from '@dutyline/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import { createBaseDependencies, TEST_VEHICLE } from '../testing/baseDependencies';
+import { createBaseDependencies, TEST_VEHICLE } from '../../../../tests/support/baseDependencies';
 import { EngineLink } from './EngineLink';
 import { TrafficLog } from './TrafficLog';
 

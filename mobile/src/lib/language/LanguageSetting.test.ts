@@ -1,8 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { createBaseDependencies } from '../../../../tests/support/baseDependencies';
 import { flushPromises } from '../../adapters/testing/flushPromises';
 import { listLocalPayloads } from '../records/queueRows';
-import { createBaseDependencies } from '../testing/baseDependencies';
 import { LanguageSetting } from './LanguageSetting';
 
 let base, sessionStore, setting;

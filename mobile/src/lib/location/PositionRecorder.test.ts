@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@dutyline/core';
 import { beforeEach, expect, it } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { createBaseDependencies, TEST_VEHICLE } from '../../../../tests/support/baseDependencies';
 import { listLocalPayloads } from '../records/queueRows';
-import { createBaseDependencies, TEST_VEHICLE } from '../testing/baseDependencies';
 import { PositionRecorder } from './PositionRecorder';
 
 const MOVING_ENGINE = { isOn: true, isMoving: true, lastSpeedMph: 60 };

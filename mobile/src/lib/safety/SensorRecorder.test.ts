@@ -1,10 +1,10 @@
 import { BTHOME_SERVICE_UUID, EMPTY_FLEET, MINUTE_MS } from '@dutyline/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { createBaseDependencies, TEST_VEHICLE } from '../../../../tests/support/baseDependencies';
 import { flushPromises } from '../../adapters/testing/flushPromises';
 import { listLocalPayloads } from '../records/queueRows';
 import { INITIAL_SESSION } from '../session/sessionState';
-import { createBaseDependencies, TEST_VEHICLE } from '../testing/baseDependencies';
 import { SensorRecorder } from './SensorRecorder';
 
 const DOOR_SENSOR = {

@@ -1,8 +1,8 @@
 import { EMPTY_FLEET, SECOND_MS, toTimestamp } from '@dutyline/core';
 import { beforeEach, expect, it } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { createBaseDependencies, TEST_VEHICLE } from '../../../../tests/support/baseDependencies';
 import { listLocalPayloads } from '../records/queueRows';
-import { createBaseDependencies, TEST_VEHICLE } from '../testing/baseDependencies';
 import { SpeedHistory } from './SpeedHistory';
 
 let base, publishSpeed;

@@ -1,7 +1,7 @@
 import { timeRoute } from '@dutyline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { buildErrorResponse, createBaseDependencies } from '../../../../tests/support/baseDependencies';
 import { enqueueNow } from '../records/enqueueNow';
-import { buildErrorResponse, createBaseDependencies } from '../testing/baseDependencies';
 import { Session } from './Session';
 
 const MARIA = { user: { id: 'maria' } };

@@ -1,6 +1,6 @@
 import { snapshotRoute } from '@dutyline/core';
 import { beforeEach, expect, it } from 'vitest';
-import { buildErrorResponse, createBaseDependencies } from '../testing/baseDependencies';
+import { buildErrorResponse, createBaseDependencies } from '../../../../tests/support/baseDependencies';
 
 let handleRequest, store;
 

@@ -1,9 +1,9 @@
 import { toTimestamp } from '@dutyline/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { buildResponse, createBaseDependencies } from '../../../../tests/support/baseDependencies';
 import { getFeedCursor } from '../session/feedCursor';
 import { INITIAL_SESSION } from '../session/sessionState';
-import { buildResponse, createBaseDependencies } from '../testing/baseDependencies';
 import { ChangeFeed } from './ChangeFeed';
 
 const FIRST_CURSOR = { fleetRevision: 0, logRevision: 0 };

@@ -1,9 +1,14 @@
 import { toTimestamp } from '@dutyline/core';
 import { beforeEach, expect, it, vi } from 'vitest';
+import {
+  buildErrorResponse,
+  buildResponse,
+  createBaseDependencies,
+  TEST_VEHICLE,
+} from '../../../../tests/support/baseDependencies';
 import { buildDrive, ILLINOIS } from '../../../../tests/support/positions';
 import { enqueueNow } from '../records/enqueueNow';
 import { listUnsyncedRows } from '../records/queueRows';
-import { buildErrorResponse, buildResponse, createBaseDependencies, TEST_VEHICLE } from '../testing/baseDependencies';
 import { QueueUploader } from './QueueUploader';
 
 const POSITIONS = buildDrive(TEST_VEHICLE.id, ILLINOIS, 2);

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@dutyline/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { createBaseDependencies } from '../../../../tests/support/baseDependencies';
 import { ConnectionError } from '../../api/errors';
-import { createBaseDependencies } from '../testing/baseDependencies';
 import { SyncEngine } from './SyncEngine';
 
 let base, pullChanges, signalListener, sync;

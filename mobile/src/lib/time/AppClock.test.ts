@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '@dutyline/core';
 import { beforeEach, expect, it, vi } from 'vitest';
-import { createBaseDependencies } from '../testing/baseDependencies';
+import { createBaseDependencies } from '../../../../tests/support/baseDependencies';
 import { AppClock } from './AppClock';
 
 let adapters, clock, database, startMs;

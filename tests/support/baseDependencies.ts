@@ -1,14 +1,14 @@
 import { createI18n } from '@dutyline/core';
 import Sqlite from 'better-sqlite3';
 import { vi } from 'vitest';
-import { createInProcessHttpClient } from '../../../../dev/api/inProcessHttpClient';
-import { connectSqlite, createMemoryStorage } from '../../../../tests/support/phoneStorage';
-import { FakeClock } from '../../adapters/testing/FakeClock';
-import { LocalDatabase } from '../database/LocalDatabase';
-import { verifyInstallation } from '../installation/verifyInstallation';
-import { CompanyCache } from '../session/CompanyCache';
-import { TokenStore } from '../session/TokenStore';
-import { AppClock } from '../time/AppClock';
+import { createInProcessHttpClient } from '../../dev/api/inProcessHttpClient';
+import { FakeClock } from '../../mobile/src/adapters/testing/FakeClock';
+import { LocalDatabase } from '../../mobile/src/lib/database/LocalDatabase';
+import { verifyInstallation } from '../../mobile/src/lib/installation/verifyInstallation';
+import { CompanyCache } from '../../mobile/src/lib/session/CompanyCache';
+import { TokenStore } from '../../mobile/src/lib/session/TokenStore';
+import { AppClock } from '../../mobile/src/lib/time/AppClock';
+import { connectSqlite, createMemoryStorage } from './phoneStorage';
 
 export const TEST_VEHICLE = { id: '00000000-0000-4000-8000-000000000204', unitNumber: '204', vin: '1XXEXAMP0LE000204' };
 
